@@ -1,0 +1,74 @@
+/**
+ * Field schemas shared by forms and the server. Each accepts typed text as well as its own output,
+ * and each issue's `message` is a stable error code.
+ */
+import * as z from 'zod';
+
+import {
+  MAX_EMAIL_LENGTH,
+  MAX_LABEL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MIN_NAME_LENGTH,
+} from './constants.js';
+import { isAmbiguousDecimal, parseDecimal } from './decimal.js';
+import { normalizePhone } from './phone.js';
+import { normalizeDigits, stripInvisibleControls } from './text.js';
+
+const cleanText = (text) => stripInvisibleControls(text).trim();
+const isBlank = (value) =>
+  value === null || value === undefined || (typeof value === 'string' && cleanText(value) === '');
+
+/** Treats blank text and null, which callables substitute for undefined, as an absent value. */
+export function makeOptional(schema) {
+  return z
+    .preprocess((value) => (isBlank(value) ? undefined : value), schema.optional())
+    .optional();
+}
+
+/** Non-empty single-line text, trimmed, with runs of whitespace collapsed. */
+export function createLineSchema(requiredCode = 'required') {
+  return z
+    .string(requiredCode)
+    .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
+    .min(1, { error: requiredCode, abort: true });
+}
+
+/** A number, or text that `parseDecimal` reads, checked against `numberSchema`. */
+export function createNumberSchema(numberSchema, requiredCode = 'required') {
+  return z.preprocess((value, context) => {
+    if (typeof value === 'number' && Number.isFinite(value)) return value;
+    const parsedValue = parseDecimal(value);
+    if (parsedValue !== null) return parsedValue;
+    let message = 'number-invalid';
+    if (isBlank(value)) message = requiredCode;
+    else if (typeof value === 'string' && isAmbiguousDecimal(value)) message = 'number-ambiguous';
+    context.issues.push({ code: 'custom', message, input: value });
+    return z.NEVER;
+  }, numberSchema);
+}
+
+// Firestore reserves ids that match __.*__.
+export const documentIdSchema = z.string('id-invalid').regex(/^(?!__)[\w-]{1,128}$/, 'id-invalid');
+
+export const nameSchema = createLineSchema('name-required')
+  .min(MIN_NAME_LENGTH, 'name-length')
+  .max(MAX_NAME_LENGTH, 'name-length');
+
+export const labelSchema = createLineSchema().max(MAX_LABEL_LENGTH, 'label-too-long');
+
+export const citySchema = createLineSchema('city-required').max(MAX_LABEL_LENGTH, 'label-too-long');
+
+export const noteSchema = z
+  .string('required')
+  .overwrite(cleanText)
+  .max(MAX_NOTE_LENGTH, 'note-too-long');
+
+export const phoneSchema = createLineSchema('phone-required')
+  .refine((text) => normalizePhone(text) !== null, 'phone-invalid')
+  .transform(normalizePhone);
+
+export const emailSchema = createLineSchema('email-required')
+  .overwrite((text) => normalizeDigits(text).toLowerCase())
+  .max(MAX_EMAIL_LENGTH, 'email-invalid')
+  .pipe(z.email('email-invalid'));

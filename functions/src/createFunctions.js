@@ -1,0 +1,31 @@
+/** Builds every Cloud Function from the services that an entry point supplies. */
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createAccountFunctions } from './accounts/index.js';
+import { createCatalogFunctions } from './catalog/index.js';
+import { createMediaFunctions } from './media/index.js';
+import { createRequestFunctions } from './requests/index.js';
+import { createStaffFunctions } from './staff/index.js';
+import { createSubmissionFunctions } from './submissions/index.js';
+
+/** `pushSecrets` are the secret parameters that a function must declare in order to call `sendPush`. */
+export function createFunctions({ sendPush, pushSecrets = [] }) {
+  const app = initializeApp();
+  const dependencies = {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    getNow: () => new Date(),
+    sendPush,
+    pushSecrets,
+  };
+  return {
+    ...createSubmissionFunctions(dependencies),
+    ...createRequestFunctions(dependencies),
+    ...createAccountFunctions(dependencies),
+    ...createStaffFunctions(dependencies),
+    ...createCatalogFunctions(dependencies),
+    ...createMediaFunctions(dependencies),
+  };
+}

@@ -1,0 +1,22 @@
+const createNodeProject = (layer) => ({
+  displayName: layer,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/tests/${layer}/**/*.test.js`],
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+});
+
+const createComponentProject = (platform) => ({
+  displayName: `components-${platform}`,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/components/**/*.test.jsx'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+  setupFilesAfterEnv: ['<rootDir>/tests/components/support/setup.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    ...['unit', 'rules', 'functions'].map(createNodeProject),
+    ...['android', 'ios'].map(createComponentProject),
+  ],
+};
