@@ -1,0 +1,94 @@
+/** Starts the Auth, Firestore and Functions emulators at the ports of dev/emulatorSettings.js. */
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import {
+  EMULATOR_HOST,
+  EMULATOR_PROJECT_ID,
+  getEmulatorPort,
+  getFunctionUrl,
+  getPortOffset,
+} from '../../dev/emulatorSettings.js';
+import { assertEmulatorPrerequisites, assertPortFree } from './prerequisites.mjs';
+import {
+  CACHE_DIRECTORY,
+  createLogError,
+  registerCleanup,
+  ROOT_DIRECTORY,
+  startProcess,
+  waitUntil,
+} from './processes.mjs';
+
+const START_TIMEOUT_MS = 300_000;
+
+/** The CLI takes ports only from a config file, and refuses paths outside that file's directory. */
+function writeConfig(names, host) {
+  const config = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8'));
+  for (const name of names) {
+    Object.assign(config.emulators[name], { host, port: getEmulatorPort(name) });
+  }
+  config.emulators.firestore.websocketPort += getPortOffset();
+  const configPath = path.join(ROOT_DIRECTORY, `firebase.generated-${getPortOffset()}.json`);
+  writeFileSync(configPath, JSON.stringify(config));
+  registerCleanup(() => rmSync(configPath, { force: true }));
+  return configPath;
+}
+
+function createEnvironment() {
+  // The CLI locates a suite by a file in TMPDIR, so two suites would export each other's data.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'marmar-'));
+  registerCleanup(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
+  return {
+    TMPDIR: temporaryDirectory,
+    NO_UPDATE_NOTIFIER: '1',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // Each concurrent invocation takes a Node process; the default limit is 50.
+    FUNCTIONS_EMULATOR_PARALLEL: '6',
+  };
+}
+
+function getPersistenceArguments(dataDirectory) {
+  if (!dataDirectory) return [];
+  const hasExport = existsSync(path.join(dataDirectory, 'firebase-export-metadata.json'));
+  return ['--export-on-exit', dataDirectory, ...(hasExport ? ['--import', dataDirectory] : [])];
+}
+
+/**
+ * Resolves to `{ exitCode, stop, logPath }` once the emulators respond; they stop with the script.
+ * With `dataDirectory`, data is loaded from it at the start and saved to it at the end.
+ */
+export async function startEmulators({
+  names = ['auth', 'firestore', 'functions'],
+  host = EMULATOR_HOST,
+  dataDirectory,
+} = {}) {
+  assertEmulatorPrerequisites();
+  for (const name of names) await assertPortFree(getEmulatorPort(name), `${name} emulator`);
+
+  console.log(`Starting the emulators (${names.join(', ')})...`);
+  const logPath = path.join(CACHE_DIRECTORY, `emulators-${getPortOffset()}`, 'emulators.log');
+  const emulators = startProcess(
+    'firebase',
+    [
+      'emulators:start',
+      `--config=${writeConfig(names, host)}`,
+      `--project=${EMULATOR_PROJECT_ID}`,
+      `--only=${names.join(',')}`,
+      ...getPersistenceArguments(dataDirectory),
+    ],
+    // Detached, so that Ctrl+C reaches the CLI only once: a second SIGINT aborts its export.
+    { cwd: path.dirname(logPath), env: createEnvironment(), logPath, detached: true },
+  );
+
+  const isReady = () => readFileSync(logPath, 'utf8').includes('All emulators ready');
+  await waitUntil(() => isReady() || !emulators.isRunning(), START_TIMEOUT_MS);
+  if (!isReady()) throw createLogError('The emulators did not start.', logPath);
+
+  // The CLI also reports readiness when the functions fail to load.
+  if (names.includes('functions')) {
+    const response = await fetch(`${getFunctionUrl('listPushMessages')}?token=health-check`);
+    if (!response.ok) throw createLogError('The Cloud Functions did not load.', logPath);
+  }
+  return { ...emulators, logPath };
+}

@@ -1,0 +1,65 @@
+/** The client SDK, the rules and the emulated trigger together. */
+import { randomUUID } from 'node:crypto';
+
+import { doc, getDoc, setLogLevel } from 'firebase/firestore';
+
+import { connectToAppBackend } from '../../support/backend.js';
+import { createClient } from '../../support/client.js';
+import { buildRequestItem, buildSubmission } from '../../support/factories.js';
+import { waitForSubmissionResult } from '../../support/waitForSubmissionResult.js';
+
+const backend = connectToAppBackend();
+const items = [buildRequestItem({ id: 'galala', nameAr: 'جلالة' })];
+let client;
+
+beforeAll(() => setLogLevel('silent'));
+afterEach(() => client.close());
+afterAll(() => backend.close());
+
+test('gives a guest a number, and keeps it when the request is sent again', async () => {
+  client = await createClient();
+  const requestId = randomUUID();
+  const submission = buildSubmission({ items });
+
+  await client.sendRequest(requestId, submission);
+  const result = await waitForSubmissionResult(client, requestId);
+
+  expect(result).toEqual({ number: expect.stringMatching(/^Q-\d{6}$/) });
+  await expect(client.sendRequest(requestId, submission)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+  expect(await backend.readDocument(`requests/${requestId}`)).toMatchObject({
+    ...submission,
+    ...result,
+  });
+});
+
+test('lets a customer read the numbered request with their contact details', async () => {
+  const user = await backend.createUser();
+  client = await createClient({ user });
+  const requestId = randomUUID();
+
+  await client.sendRequest(requestId, buildSubmission({ user, items }));
+  const { number } = await waitForSubmissionResult(client, requestId);
+
+  const snapshot = await getDoc(doc(client.firestore, 'requests', requestId));
+  expect(snapshot.data()).toMatchObject({
+    number,
+    customerSnapshot: { name: user.name, phone: user.phone, email: user.email },
+  });
+});
+
+test('deletes a request with malformed items and closes its id', async () => {
+  client = await createClient();
+  const requestId = randomUUID();
+
+  await client.sendRequest(requestId, buildSubmission({ items: ['not an item'] }));
+
+  expect(await waitForSubmissionResult(client, requestId)).toEqual({
+    errorCode: 'request-invalid',
+  });
+  expect(await backend.readDocument(`requests/${requestId}`)).toBeUndefined();
+  await expect(client.sendRequest(requestId, buildSubmission({ items }))).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
