@@ -19,6 +19,10 @@ const cleanText = (text) => stripInvisibleControls(text).trim();
 const isBlank = (value) =>
   value === null || value === undefined || (typeof value === 'string' && cleanText(value) === '');
 
+/** Counts UTF-16 code units, as firestore.rules does. zod's max() counts an emoji once, not twice. */
+const createLengthCheck = (maxLength, errorCode) =>
+  z.refine((text) => text.length <= maxLength, errorCode);
+
 /** Treats blank text and null, which callables substitute for undefined, as an absent value. */
 export function makeOptional(schema) {
   return z
@@ -31,7 +35,10 @@ export function createLineSchema(requiredCode = 'required') {
   return z
     .string(requiredCode)
     .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
-    .min(1, { error: requiredCode, abort: true });
+    .check(({ value, issues }) => {
+      // Skips this field's later refinements. `abort: true` would skip cross-field checks too.
+      if (value === '') issues.push({ code: 'custom', message: requiredCode, input: value });
+    });
 }
 
 /** A number, or text that `parseDecimal` reads, checked against `numberSchema`. */
@@ -52,17 +59,21 @@ export function createNumberSchema(numberSchema, requiredCode = 'required') {
 export const documentIdSchema = z.string('id-invalid').regex(/^(?!__)[\w-]{1,128}$/, 'id-invalid');
 
 export const nameSchema = createLineSchema('name-required')
-  .min(MIN_NAME_LENGTH, 'name-length')
-  .max(MAX_NAME_LENGTH, 'name-length');
+  .refine((name) => name.length >= MIN_NAME_LENGTH, 'name-length')
+  .check(createLengthCheck(MAX_NAME_LENGTH, 'name-length'));
 
-export const labelSchema = createLineSchema().max(MAX_LABEL_LENGTH, 'label-too-long');
+export const labelSchema = createLineSchema().check(
+  createLengthCheck(MAX_LABEL_LENGTH, 'label-too-long'),
+);
 
-export const citySchema = createLineSchema('city-required').max(MAX_LABEL_LENGTH, 'label-too-long');
+export const citySchema = createLineSchema('city-required').check(
+  createLengthCheck(MAX_LABEL_LENGTH, 'label-too-long'),
+);
 
 export const noteSchema = z
   .string('required')
   .overwrite(cleanText)
-  .max(MAX_NOTE_LENGTH, 'note-too-long');
+  .check(createLengthCheck(MAX_NOTE_LENGTH, 'note-too-long'));
 
 export const phoneSchema = createLineSchema('phone-required')
   .refine((text) => normalizePhone(text) !== null, 'phone-invalid')

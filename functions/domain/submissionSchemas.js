@@ -33,8 +33,12 @@ const projectFields = {
 };
 
 const guestEmailCheck = z.refine(
-  ({ guest, contactMethod }) => !guest || contactMethod !== 'email' || Boolean(guest.email),
-  { path: ['guest', 'email'], error: 'email-required-for-contact' },
+  ({ guest, contactMethod }) => contactMethod !== 'email' || Boolean(guest.email),
+  {
+    path: ['guest', 'email'],
+    error: 'email-required-for-contact',
+    when: ({ value }) => Boolean(value?.guest),
+  },
 );
 
 export const requestItemsSchema = z
