@@ -42,9 +42,11 @@ service cloud.firestore {
       return value.matches('[+]?[0-9]{8,15}');
     }
 
+    // Rules have no loops; only a list of strings equals itself after a join and a split.
     function isPushTokenList(value) {
       return value.size() <= 20
-        && value.join('').size() <= 8192;
+        && value.join('').size() <= 8192
+        && (value == [] || value.join(' ').split(' ') == value);
     }
 
     // Required fields are checked only when written: setUserRole creates a profile without a phone.

@@ -1,3 +1,5 @@
+/* eslint no-empty-pattern: ['warn', { allowObjectPatternsAsParameters: true }]
+   -- Playwright reads a fixture's dependencies from its destructuring pattern. */
 import { test as baseTest, expect } from '@playwright/test';
 
 import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../../dev/emulatorSettings.js';
@@ -28,7 +30,6 @@ async function clearEmulators() {
 
 export const test = baseTest.extend({
   backend: [
-    // Playwright requires a destructuring pattern as the first parameter.
     async ({}, provide) => {
       const backend = connectToAppBackend();
       await provide(backend);

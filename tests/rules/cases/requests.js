@@ -1,0 +1,171 @@
+/** Creating, resending and querying requests. */
+import {
+  CONTACT_METHODS,
+  MAX_CART_LINES,
+  MAX_EMAIL_LENGTH,
+  MAX_LABEL_LENGTH,
+  MAX_NOTE_LENGTH,
+  omitUndefined,
+} from '@marmar/domain';
+import { orderBy, serverTimestamp, where } from 'firebase/firestore';
+
+import { buildCustomerRequest, buildGuestRequest, GUEST, ITEM } from '../support/fixtures.js';
+import { pairCases } from '../support/pairCases.js';
+import { CONTACT_FIELD_ROWS, createTextRows } from './fieldRows.js';
+
+const SERVER_FIELDS = {
+  number: 'Q-000009',
+  sequenceNumber: 9,
+  statusHistory: [],
+  customerSnapshot: GUEST,
+  phoneKey: '+201000000002',
+  revision: 1,
+  assigneeId: 'staff',
+  offer: { total: 1 },
+  offerHistory: [],
+  offerResponse: {},
+  internalNote: 'ملاحظة',
+};
+
+const createMissingFieldRows = (object) =>
+  Object.keys(object).map((key) => [`a missing ${key}`, {}, { [key]: undefined }]);
+
+const GUEST_ROWS = [
+  ...CONTACT_FIELD_ROWS,
+  ...createTextRows('city', MAX_LABEL_LENGTH),
+  ...createTextRows('email', MAX_EMAIL_LENGTH),
+  ...createMissingFieldRows(GUEST),
+  ['an empty city', { city: 'م' }, { city: '' }],
+  ['an unknown field', {}, { role: 'admin' }],
+].map(([description, ...fieldSets]) => [
+  `a guest with ${description}`,
+  ...fieldSets.map((fields) => ({ guest: omitUndefined({ ...GUEST, ...fields }) })),
+]);
+
+const FIELD_ROWS = [
+  ...GUEST_ROWS,
+  ...createTextRows('projectName', MAX_LABEL_LENGTH),
+  ...createTextRows('projectCity', MAX_LABEL_LENGTH),
+  ...createTextRows('notes', MAX_NOTE_LENGTH),
+  ...createMissingFieldRows(buildGuestRequest()),
+  ...Object.entries(SERVER_FIELDS).map(([key, value]) => [`a forged ${key}`, {}, { [key]: value }]),
+  ...CONTACT_METHODS.map((contactMethod) => [
+    `contactMethod ${contactMethod} in upper case`,
+    { contactMethod },
+    { contactMethod: contactMethod.toUpperCase() },
+  ]),
+  ['empty items', { items: [ITEM] }, { items: [] }],
+  [
+    `more than ${MAX_CART_LINES} items`,
+    { items: Array(MAX_CART_LINES).fill(ITEM) },
+    { items: Array(MAX_CART_LINES + 1).fill(ITEM) },
+  ],
+  ['items as a map', { items: [ITEM] }, { items: ITEM }],
+  ['a status other than submitted', {}, { status: 'offer_sent' }],
+  ['a client-chosen createdAt', {}, { createdAt: new Date(0) }],
+  ['a client-chosen updatedAt', {}, { updatedAt: new Date(0) }],
+  ['neither userId nor guest', {}, { guest: null }],
+  ["a guest who sets a customer's userId", {}, { userId: 'owner' }],
+];
+
+const CREATE_CASE = {
+  caller: 'guest',
+  operation: 'set',
+  path: 'requests/new',
+  data: buildGuestRequest(),
+};
+
+const buildSenderCase = (uid, fields) => ({ caller: uid, data: buildCustomerRequest(uid, fields) });
+const buildQueryCase = (field, value) => ({
+  constraints: [where(field, '==', value), orderBy('sequenceNumber', 'desc')],
+});
+
+const createScenarios = [
+  ...FIELD_ROWS.map(([description, ...fieldSets]) => [
+    description,
+    ...fieldSets.map((fields) => ({ data: omitUndefined(buildGuestRequest(fields)) })),
+  ]),
+  ['both userId and guest', buildSenderCase('owner'), buildSenderCase('owner', { guest: GUEST })],
+  [
+    'the unexpired token of a deleted account',
+    buildSenderCase('newUser'),
+    buildSenderCase('deletedUser'),
+  ],
+  ['an id that has a result', {}, { path: 'requests/refused' }],
+  ['an id with a space', {}, { path: 'requests/new id' }],
+  [
+    'an id over 128 characters',
+    { path: `requests/${'a'.repeat(128)}` },
+    { path: `requests/${'a'.repeat(129)}` },
+  ],
+].map(([description, ...cases]) =>
+  pairCases(`create rejects ${description}`, CREATE_CASE, ...cases),
+);
+
+const RESEND_CASE = { ...CREATE_CASE, path: 'requests/guest-pending' };
+const OWNER_RESEND_CASE = { ...buildSenderCase('owner'), path: 'requests/pending' };
+
+const resendScenarios = [
+  ['changed items', {}, { data: buildGuestRequest({ items: [ITEM, ITEM] }) }],
+  ["a takeover of a guest's request", { caller: 'owner' }, buildSenderCase('owner')],
+  ["an overwrite of a guest's numbered request", {}, { path: 'requests/guest-numbered' }],
+  [
+    "an overwrite of a customer's numbered request",
+    OWNER_RESEND_CASE,
+    { ...OWNER_RESEND_CASE, path: 'requests/numbered' },
+  ],
+  [
+    'a direct cancellation by the owner',
+    OWNER_RESEND_CASE,
+    {
+      caller: 'owner',
+      operation: 'update',
+      path: 'requests/numbered',
+      data: { status: 'cancelled', updatedAt: serverTimestamp() },
+    },
+  ],
+].map(([description, ...cases]) =>
+  pairCases(`update rejects ${description}`, RESEND_CASE, ...cases),
+);
+
+const OWN_QUERY_CASE = {
+  caller: 'owner',
+  operation: 'list',
+  path: 'requests',
+  ...buildQueryCase('userId', 'owner'),
+};
+
+const queryScenarios = [
+  ["a customer's query for another customer's requests", {}, { caller: 'otherCustomer' }],
+  [
+    "a guest's query for guests' requests",
+    { caller: 'staff', ...buildQueryCase('userId', null) },
+    { caller: 'guest', ...buildQueryCase('userId', null) },
+  ],
+  ...Object.entries({ status: 'submitted', assigneeId: 'staff', phoneKey: '+201000000001' }).map(
+    ([field, value]) => [
+      `a customer's query by ${field}`,
+      { caller: 'staff', ...buildQueryCase(field, value) },
+      buildQueryCase(field, value),
+    ],
+  ),
+  ...['internal', 'notifications'].map((path) => [
+    `a collection group query on ${path}`,
+    {},
+    { operation: 'listGroup', path },
+  ]),
+].map(([description, ...cases]) =>
+  pairCases(`list rejects ${description}`, OWN_QUERY_CASE, ...cases),
+);
+
+export const requestScenarios = [
+  ...createScenarios,
+  ...resendScenarios,
+  ...queryScenarios,
+  pairCases(
+    "a customer cannot get another customer's request by id",
+    { operation: 'get', path: 'requests/numbered' },
+    { caller: 'owner' },
+    { caller: 'otherCustomer' },
+  ),
+];
