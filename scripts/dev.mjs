@@ -3,11 +3,10 @@ import { utimesSync, watch } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { getPortOffset } from '../dev/emulatorSettings.js';
 import { seedEmulatorsIfEmpty } from '../dev/seed/index.js';
 import { TEST_LOGINS } from '../dev/seed/testLogins.js';
 import { startEmulators } from './lib/emulators.mjs';
-import { startExpo } from './lib/expo.mjs';
+import { getAppPort, startExpo } from './lib/expo.mjs';
 import { assertPortFree } from './lib/prerequisites.mjs';
 import {
   CACHE_DIRECTORY,
@@ -18,7 +17,7 @@ import {
   waitUntil,
 } from './lib/processes.mjs';
 
-const METRO_PORT = 8081 + getPortOffset();
+const METRO_PORT = getAppPort();
 const METRO_TIMEOUT_MS = 300_000;
 const APP_URL = `http://localhost:${METRO_PORT}`;
 const DATA_DIRECTORY = path.join(CACHE_DIRECTORY, 'emulator-data');
@@ -57,9 +56,7 @@ await runScript(async () => {
   await seedEmulatorsIfEmpty();
   reloadFunctionsOnChange();
 
-  const metro = startExpo([
-    'start',
-    'dev',
+  const metro = startExpo('start', 'dev', [
     `--port=${METRO_PORT}`,
     values.lan ? '--lan' : '--localhost',
   ]);

@@ -1,6 +1,5 @@
 /** Starts the Auth, Firestore and Functions emulators at the ports of dev/emulatorSettings.js. */
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -14,6 +13,7 @@ import { assertEmulatorPrerequisites, assertPortFree } from './prerequisites.mjs
 import {
   CACHE_DIRECTORY,
   createLogError,
+  createTemporaryDirectory,
   registerCleanup,
   ROOT_DIRECTORY,
   startProcess,
@@ -21,6 +21,11 @@ import {
 } from './processes.mjs';
 
 const START_TIMEOUT_MS = 300_000;
+
+/** Moves this script and its children to other ports, so that it can run beside `npm run dev`. */
+export function shiftPorts(offset) {
+  process.env.MARMAR_PORT_OFFSET = String(getPortOffset() + offset);
+}
 
 /** The CLI takes ports only from a config file, and refuses paths outside that file's directory. */
 function writeConfig(names, host) {
@@ -36,11 +41,9 @@ function writeConfig(names, host) {
 }
 
 function createEnvironment() {
-  // The CLI locates a suite by a file in TMPDIR, so two suites would export each other's data.
-  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'marmar-'));
-  registerCleanup(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
   return {
-    TMPDIR: temporaryDirectory,
+    // The CLI locates a suite by a file in TMPDIR, so two suites would export each other's data.
+    TMPDIR: createTemporaryDirectory(),
     NO_UPDATE_NOTIFIER: '1',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     // Each concurrent invocation takes a Node process; the default limit is 50.
@@ -55,7 +58,7 @@ function getPersistenceArguments(dataDirectory) {
 }
 
 /**
- * Resolves to `{ exitCode, stop, logPath }` once the emulators respond; they stop with the script.
+ * Resolves to the process and its `logPath` once the emulators respond; they stop with the script.
  * With `dataDirectory`, data is loaded from it at the start and saved to it at the end.
  */
 export async function startEmulators({

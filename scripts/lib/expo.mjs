@@ -1,8 +1,78 @@
-import { startPackageBinary } from './processes.mjs';
+/** Runs the Expo CLI on the production project ('.') or the dev project ('dev'). */
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { getPortOffset } from '../../dev/emulatorSettings.js';
+import {
+  CACHE_DIRECTORY,
+  createLogError,
+  getPackageBinaryPath,
+  ROOT_DIRECTORY,
+  ScriptError,
+  startProcess,
+} from './processes.mjs';
+
+const EXPO_PATH = getPackageBinaryPath('expo');
 
 // Stops Expo's account and version requests, its telemetry and its DevTools download.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-export function startExpo(args, { env, ...options } = {}) {
-  return startPackageBinary('expo', args, { ...options, env: { ...EXPO_ENVIRONMENT, ...env } });
+export const getAppPort = () => 8081 + getPortOffset();
+
+/**
+ * A web bundle inlines the app config, but the key of Metro's cache in TMPDIR leaves it out, so a
+ * changed setting would keep its old value. Each config therefore gets its own TMPDIR.
+ */
+function createCacheDirectory(project, env) {
+  const { status, stdout, stderr } = spawnSync(
+    EXPO_PATH,
+    ['config', project, '--json', '--type=public'],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, ...env },
+      encoding: 'utf8',
+    },
+  );
+  if (status !== 0) throw new ScriptError(stderr.trim());
+  const hash = createHash('sha256').update(ROOT_DIRECTORY).update(stdout).digest('hex');
+  const cacheDirectory = path.join(tmpdir(), `marmar-metro-${hash.slice(0, 12)}`);
+  mkdirSync(cacheDirectory, { recursive: true });
+  return cacheDirectory;
+}
+
+export function startExpo(command, project, args, options) {
+  const env = {
+    ...EXPO_ENVIRONMENT,
+    NODE_ENV: command === 'export' ? 'production' : 'development',
+  };
+  return startProcess(EXPO_PATH, [command, project, ...args], {
+    ...options,
+    env: { ...env, TMPDIR: createCacheDirectory(project, env) },
+  });
+}
+
+/** Exports the production app for web, Android and iOS. */
+export async function exportProductionApp(outputDirectory, extraArgs = []) {
+  // The Hermes compiler has no build for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  const exitCode = await startExpo('export', '.', [
+    '--platform=all',
+    `--output-dir=${outputDirectory}`,
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+    ...extraArgs,
+  ]).exitCode;
+  if (exitCode !== 0) throw new ScriptError(`expo export exited with code ${exitCode}.`);
+}
+
+/** Exports the dev entry for web in production mode, and returns the output directory. */
+export async function exportDevWebApp() {
+  const outputDirectory = path.join(ROOT_DIRECTORY, `dev/dist/web-${getPortOffset()}`);
+  const logPath = path.join(CACHE_DIRECTORY, `export-${getPortOffset()}.log`);
+  const args = ['--platform=web', `--output-dir=${outputDirectory}`];
+  const exitCode = await startExpo('export', 'dev', args, { logPath }).exitCode;
+  if (exitCode !== 0) throw createLogError('The web export failed.', logPath);
+  return outputDirectory;
 }

@@ -1,7 +1,7 @@
 /** Child processes and cleanup for the scripts. */
 import { spawn } from 'node:child_process';
-import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
-import { constants } from 'node:os';
+import { closeSync, mkdirSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
+import { constants, tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
@@ -12,12 +12,23 @@ const POLL_INTERVAL_MS = 250;
 const LOG_TAIL_LINE_COUNT = 40;
 const cleanupCallbacks = [];
 
-/** An expected failure, which `runScript` prints without a stack trace. */
+/** An expected failure, which is printed without a stack trace. */
 export class ScriptError extends Error {}
+
+export function printError(error) {
+  console.error(error instanceof ScriptError ? error.message : error);
+}
 
 /** `callback` runs when the script ends for any reason, the last registered first. */
 export function registerCleanup(callback) {
   cleanupCallbacks.push(callback);
+}
+
+/** Creates a directory that is removed when the script ends. */
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'marmar-'));
+  registerCleanup(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
 }
 
 /** Runs `main`, then the cleanup callbacks, and exits with the code that `main` returns. */
@@ -28,7 +39,7 @@ export async function runScript(main) {
     }
   });
   const exitCode = await Promise.race([main(), signalExitCode]).catch((error) => {
-    console.error(error instanceof ScriptError ? error.message : error);
+    printError(error);
     return 1;
   });
   while (cleanupCallbacks.length > 0) await cleanupCallbacks.pop()();
@@ -64,9 +75,8 @@ export function startProcess(command, args, { env, logPath, ...spawnOptions } = 
   return { exitCode, stop, isRunning: () => child.exitCode === null && child.signalCode === null };
 }
 
-/** Starts an executable of node_modules/.bin, which need not be on PATH. */
-export function startPackageBinary(name, args, options) {
-  return startProcess(path.join(ROOT_DIRECTORY, 'node_modules/.bin', name), args, options);
+export function getPackageBinaryPath(name) {
+  return path.join(ROOT_DIRECTORY, 'node_modules/.bin', name);
 }
 
 /** Returns a ScriptError that ends with the last lines of `logPath`. */

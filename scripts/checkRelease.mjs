@@ -1,0 +1,108 @@
+/** `npm run check:release`: checks that the app and the functions ship without anything from dev/. */
+import { createHash } from 'node:crypto';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings.js';
+import sampleCatalog from '../dev/sample-catalog/catalog.json' with { type: 'json' };
+import { TEST_LOGINS, TEST_PASSWORD } from '../dev/seed/testLogins.js';
+import { exportProductionApp } from './lib/expo.mjs';
+import {
+  CACHE_DIRECTORY,
+  createTemporaryDirectory,
+  ROOT_DIRECTORY,
+  runScript,
+  ScriptError,
+  startProcess,
+} from './lib/processes.mjs';
+
+const PLACEHOLDER_SETTINGS = {
+  FIREBASE_API_KEY: 'release-check-key',
+  FIREBASE_AUTH_DOMAIN: 'release-check.invalid',
+  FIREBASE_PROJECT_ID: 'release-check-project',
+  FIREBASE_APP_ID: '1:0:web:0',
+};
+
+const DEV_STRINGS = [
+  EMULATOR_PROJECT_ID,
+  TEST_PASSWORD,
+  'listPushMessages',
+  ...Object.values(TEST_LOGINS).map(({ email }) => email),
+  ...sampleCatalog.products.flatMap(({ imageKeys }) => imageKeys),
+];
+
+const LOAD_FUNCTIONS_SCRIPT = `
+  const functions = require('./');
+  require('node:assert').ok(functions.numberRequest, 'the entry does not export numberRequest');
+  console.log('functions/ loads alone and exports', Object.keys(functions).join(', '));
+`;
+
+const hashContent = (content) => createHash('sha256').update(content).digest('hex');
+
+function listFiles(directory) {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+/** Source maps list every bundled module, so they reveal a fake whatever its name. */
+function findDevContent(filePath, sampleImageHashes) {
+  const content = readFileSync(filePath);
+  if (filePath.endsWith('.map')) {
+    return JSON.parse(content).sources.filter((source) =>
+      /^\/?(dev|tests)\//.test(source.replace(ROOT_DIRECTORY, '')),
+    );
+  }
+  if (sampleImageHashes.has(hashContent(content))) return ['a sample image'];
+  return DEV_STRINGS.filter((text) => content.includes(text));
+}
+
+async function checkAppExport() {
+  Object.assign(process.env, PLACEHOLDER_SETTINGS);
+  const outputDirectory = path.join(CACHE_DIRECTORY, 'release-check');
+  await exportProductionApp(outputDirectory, ['--source-maps']);
+
+  const filePaths = listFiles(outputDirectory);
+  for (const platform of ['web', 'android', 'ios']) {
+    if (!filePaths.some((filePath) => new RegExp(`/js/${platform}/.*\\.map$`).test(filePath))) {
+      throw new ScriptError(`The export has no ${platform} bundle with a source map.`);
+    }
+  }
+  const sampleImageHashes = new Set(
+    listFiles(path.join(ROOT_DIRECTORY, 'dev/sample-catalog/images')).map((filePath) =>
+      hashContent(readFileSync(filePath)),
+    ),
+  );
+  const findings = filePaths.flatMap((filePath) =>
+    findDevContent(filePath, sampleImageHashes).map(
+      (finding) => `${path.relative(outputDirectory, filePath)} contains ${finding}`,
+    ),
+  );
+  if (findings.length > 0) throw new ScriptError(findings.join('\n'));
+  console.log(`None of the ${filePaths.length} exported files contains development data.`);
+}
+
+/** A deployment uploads functions/ alone, so nothing may resolve through the workspace. */
+async function checkFunctionsPackage() {
+  const cwd = createTemporaryDirectory();
+  cpSync(path.join(ROOT_DIRECTORY, 'functions'), cwd, {
+    recursive: true,
+    filter: (source) => path.basename(source) !== 'node_modules',
+  });
+  const projectId = PLACEHOLDER_SETTINGS.FIREBASE_PROJECT_ID;
+  const env = { GCLOUD_PROJECT: projectId, FIREBASE_CONFIG: JSON.stringify({ projectId }) };
+  for (const [command, ...args] of [
+    ['npm', 'install', '--omit=dev', '--no-audit', '--no-fund', '--prefer-offline'],
+    [process.execPath, '--input-type=commonjs', '--eval', LOAD_FUNCTIONS_SCRIPT],
+  ]) {
+    const exitCode = await startProcess(command, args, { cwd, env }).exitCode;
+    if (exitCode !== 0) {
+      throw new ScriptError(`${command} exited with code ${exitCode} in a copy of functions/.`);
+    }
+  }
+}
+
+await runScript(async () => {
+  await checkFunctionsPackage();
+  await checkAppExport();
+});

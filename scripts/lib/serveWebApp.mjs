@@ -1,0 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+/** Serves a web export on a free loopback port until the script ends, and returns its URL. */
+export async function serveWebApp(directory) {
+  const server = createServer(sirv(directory, { single: true, etag: true }));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
+}
