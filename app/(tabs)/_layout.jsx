@@ -1,0 +1,20 @@
+/** The customer's five tabs. */
+import { Tabs } from 'expo-router/js-tabs';
+
+import { CustomerTabBar } from '../../src/components/navigation/CustomerTabBar';
+
+export default function CustomerTabsLayout() {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <CustomerTabBar {...props} />}
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="catalog" />
+      <Tabs.Screen name="cart" />
+      <Tabs.Screen name="requests" />
+      <Tabs.Screen name="profile" />
+    </Tabs>
+  );
+}

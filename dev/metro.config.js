@@ -1,0 +1,11 @@
+/** dev/ is its own Expo project root; the app's source and dependencies are in its parent. */
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = ['app', 'assets', 'functions/domain', 'node_modules', 'src'].map(
+  (directory) => path.resolve(__dirname, '..', directory),
+);
+
+module.exports = config;

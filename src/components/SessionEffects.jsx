@@ -1,0 +1,4 @@
+/** Runs the app-wide effects that need the deferred services. */
+export function SessionEffects() {
+  return null;
+}

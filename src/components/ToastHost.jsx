@@ -1,0 +1,75 @@
+/** Shows the current toast below the header, where it covers no navigation or main action. */
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToast } from '../context/ToastContext';
+import { useStoreSelector } from '../hooks/useStoreSelector';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { animationDriver } from '../theme/motion';
+import { Notice } from './ui';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+export function ToastHost() {
+  const styles = useThemedStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const { store, hideToast } = useToast();
+  const toast = useStoreSelector(store, (state) => state.toast);
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    opacity.setValue(0);
+    Animated.timing(opacity, { toValue: 1, duration: 160, ...animationDriver }).start();
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [hideToast, opacity, toast]);
+
+  if (!toast) return null;
+  const action = toast.action && {
+    label: toast.action.label,
+    onPress() {
+      hideToast();
+      toast.action.onPress();
+    },
+  };
+  return (
+    <Animated.View
+      style={[styles.anchor, action ? styles.interactive : styles.passive, { top, opacity }]}
+    >
+      <Notice
+        isAlert
+        tone={toast.tone}
+        message={toast.message}
+        action={action}
+        style={styles.toast}
+      />
+    </Animated.View>
+  );
+}
+
+const createStyles = ({ colors, maxWidths, shadows, sizes, spacing }) =>
+  StyleSheet.create({
+    anchor: {
+      position: 'absolute',
+      start: spacing.md,
+      end: spacing.md,
+      marginTop: sizes.touchTarget + spacing.lg,
+      alignItems: 'center',
+    },
+    interactive: { pointerEvents: 'box-none' },
+    passive: { pointerEvents: 'none' },
+    toast: {
+      width: '100%',
+      maxWidth: maxWidths.dialog,
+      minHeight: sizes.control,
+      borderWidth: 1,
+      borderColor: colors.border,
+      boxShadow: shadows.floating,
+    },
+  });

@@ -1,0 +1,37 @@
+/** The fields of a request that do not depend on who sends it. */
+import { CONTACT_METHODS } from '@marmar/domain';
+
+import { strings } from '../../i18n';
+import { createOptions, FieldRow, FormSelectField, FormTextField } from '../form';
+
+const CONTACT_METHOD_OPTIONS = createOptions(CONTACT_METHODS, strings.contactMethods);
+
+export const EMPTY_PROJECT = { projectName: '', contactMethod: 'whatsapp', notes: '' };
+
+export function ProjectFields({ control }) {
+  return (
+    <>
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="projectName"
+          label={strings.common.fields.projectName}
+          isOptional
+        />
+        <FormSelectField
+          control={control}
+          name="contactMethod"
+          label={strings.common.fields.contactMethod}
+          options={CONTACT_METHOD_OPTIONS}
+        />
+      </FieldRow>
+      <FormTextField
+        control={control}
+        name="notes"
+        label={strings.common.fields.notes}
+        multiline
+        isOptional
+      />
+    </>
+  );
+}

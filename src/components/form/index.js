@@ -1,0 +1,6 @@
+/** Form controls. They load with the deferred screens. */
+export { Checkbox } from './Checkbox';
+export { ChoiceField } from './ChoiceField';
+export { FieldRow } from './FieldRow';
+export { FormChoiceField, FormSelectField, FormTextField } from './FormFields';
+export { createOptions, SelectField } from './SelectField';

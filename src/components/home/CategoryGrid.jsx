@@ -1,0 +1,73 @@
+/** The active categories, each with its image and product count. */
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppText, Card, EmptyState } from '../ui';
+
+function countProductsByCategory(products) {
+  const productCounts = new Map();
+  products.forEach(({ categoryId }) =>
+    productCounts.set(categoryId, (productCounts.get(categoryId) ?? 0) + 1),
+  );
+  return productCounts;
+}
+
+export function CategoryGrid({ onSelect }) {
+  const styles = useThemedStyles(createStyles);
+  const columnCount = useGridColumnCount();
+  const categories = useCatalog((catalog) => catalog.categories);
+  const products = useCatalog((catalog) => catalog.products);
+  const productCounts = useMemo(() => countProductsByCategory(products), [products]);
+
+  if (categories.length === 0) {
+    return (
+      <EmptyState
+        icon="layers-outline"
+        title={strings.home.emptyTitle}
+        hint={strings.home.emptyHint}
+      />
+    );
+  }
+  return (
+    <View style={styles.grid}>
+      {categories.map(({ id, nameAr, imageKey }) => {
+        const countText = formatCount(productCounts.get(id) ?? 0, strings.counts.product);
+        return (
+          <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <Card
+              isPadded={false}
+              aria-label={strings.common.withCount(nameAr, countText)}
+              onPress={() => onSelect(id)}
+              style={styles.card}
+            >
+              <StoneImage imageKey={imageKey} style={styles.image} />
+              <View style={styles.caption}>
+                <AppText variant="strong" numberOfLines={2}>
+                  {nameAr}
+                </AppText>
+                <AppText variant="caption" color="muted">
+                  {countText}
+                </AppText>
+              </View>
+            </Card>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.gutter / 2 },
+    cell: { padding: spacing.gutter / 2 },
+    card: { flexGrow: 1 },
+    image: { width: '100%', aspectRatio: 5 / 3 },
+    caption: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  });

@@ -1,0 +1,35 @@
+/** The wordmark and the shortcuts at the top of Home. */
+import { useRouter } from 'expo-router';
+
+import { useAccount } from '../../context/AccountContext';
+import { useQuoteCart } from '../../context/QuoteCartContext';
+import { strings } from '../../i18n';
+import { AppText, Column, RoundButton, Row } from '../ui';
+
+export function HomeHeader() {
+  const router = useRouter();
+  const { isStaff } = useAccount();
+  const lineCount = useQuoteCart((cart) => cart.items.length);
+  return (
+    <Row>
+      <Column isFlexible>
+        <AppText role="heading" variant="display" color="primary">
+          {strings.common.appName}
+        </AppText>
+      </Column>
+      {isStaff && (
+        <RoundButton
+          icon="briefcase-outline"
+          label={strings.common.dashboard}
+          onPress={() => router.push('/admin')}
+        />
+      )}
+      <RoundButton
+        icon="cart-outline"
+        label={strings.cart.title}
+        badgeCount={lineCount}
+        onPress={() => router.navigate('/cart')}
+      />
+    </Row>
+  );
+}

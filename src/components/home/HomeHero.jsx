@@ -1,0 +1,64 @@
+/** The invitation to browse, over a black marble from the catalog when it has one. */
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useAppTheme } from '../../context/ThemeContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppButton, AppText } from '../ui';
+
+const selectHeroImageKey = ({ products, categories }) =>
+  products.find(({ type, colorFamily }) => type === 'marble' && colorFamily === 'black')
+    ?.imageKeys[0] ?? categories[0]?.imageKey;
+
+export function HomeHero({ onBrowse }) {
+  const { colors } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
+  const imageKey = useCatalog(selectHeroImageKey);
+  return (
+    <View style={styles.hero}>
+      {Boolean(imageKey) && (
+        <StoneImage
+          imageKey={imageKey}
+          rendition="zoom"
+          style={[StyleSheet.absoluteFill, styles.image]}
+        />
+      )}
+      <LinearGradient
+        colors={[colors.imageScrimEnd, colors.imageScrim]}
+        start={[0, 0]}
+        end={[0.8, 0]}
+        style={StyleSheet.absoluteFill}
+      />
+      <AppText variant="caption" color="onImageAccent">
+        {strings.home.heroEyebrow}
+      </AppText>
+      <AppText variant="title" color="onImage">
+        {strings.home.heroTitle}
+      </AppText>
+      <AppButton
+        variant="onImage"
+        isCompact
+        label={strings.common.browseCatalog}
+        onPress={onBrowse}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    hero: {
+      padding: spacing.md + spacing.xs,
+      borderRadius: radii.xl,
+      borderWidth: 1,
+      borderColor: colors.border,
+      overflow: 'hidden',
+      backgroundColor: colors.imageBackdrop,
+    },
+    image: { backgroundColor: colors.imageBackdrop },
+    button: { alignSelf: 'flex-start', marginTop: spacing.sm },
+  });

@@ -1,0 +1,31 @@
+/** Connects the tab navigator to the floating tab bar. */
+import { useQuoteCart } from '../../context/QuoteCartContext';
+import { strings } from '../../i18n';
+import { FloatingTabBar } from './FloatingTabBar';
+
+const TAB_ICONS = {
+  index: 'home',
+  catalog: 'grid',
+  cart: 'cart',
+  requests: 'receipt',
+  profile: 'person',
+};
+
+export function CustomerTabBar({ state, navigation }) {
+  const lineCount = useQuoteCart((cart) => cart.items.length);
+  const activeName = state.routes[state.index].name;
+  const tabs = state.routes.map(({ name }) => ({
+    name,
+    label: strings.tabs[name],
+    icon: TAB_ICONS[name],
+    badgeCount: name === 'cart' ? lineCount : 0,
+  }));
+
+  function selectTab(name) {
+    const target = state.routes.find((route) => route.name === name).key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== activeName) navigation.navigate(name);
+  }
+
+  return <FloatingTabBar tabs={tabs} activeName={activeName} onSelect={selectTab} />;
+}

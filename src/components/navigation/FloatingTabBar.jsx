@@ -1,0 +1,82 @@
+/** The floating glass tab bar. The active tab is a pill with its label. */
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { AppIcon, AppText, CountBadge, GlassPanel, PressableScale } from '../ui';
+
+/** A tab is `{ name, label, icon, badgeCount }`; `icon` has an `-outline` variant in Ionicons. */
+export function FloatingTabBar({ tabs, activeName, onSelect }) {
+  const styles = useThemedStyles(createStyles);
+  const bottomInset = useBottomInset();
+  return (
+    <View style={[styles.anchor, { bottom: bottomInset }]}>
+      <GlassPanel role="tablist" radius="xxl" style={styles.bar}>
+        {tabs.map(({ name, label, icon, badgeCount }) => {
+          const isActive = name === activeName;
+          return (
+            <PressableScale
+              key={name}
+              role="tab"
+              aria-label={badgeCount ? strings.common.withCount(label, badgeCount) : label}
+              aria-selected={isActive}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, isActive && styles.activeTab]}
+            >
+              <View style={!isActive && styles.iconFrame}>
+                <AppIcon
+                  name={isActive ? icon : `${icon}-outline`}
+                  size={24}
+                  color={isActive ? 'onPrimary' : 'muted'}
+                />
+                {!isActive && <CountBadge count={badgeCount} />}
+              </View>
+              {isActive && (
+                <AppText
+                  variant="label"
+                  color="onPrimary"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {label}
+                </AppText>
+              )}
+            </PressableScale>
+          );
+        })}
+      </GlassPanel>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, maxWidths, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    anchor: {
+      position: 'absolute',
+      start: spacing.md,
+      end: spacing.md,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
+    bar: {
+      width: '100%',
+      maxWidth: maxWidths.dialog,
+      height: sizes.tabBar,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: spacing.sm,
+    },
+    tab: {
+      flexGrow: 1,
+      minWidth: sizes.touchTarget,
+      height: sizes.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      borderRadius: radii.round,
+    },
+    activeTab: { paddingHorizontal: spacing.sm, backgroundColor: colors.primary },
+    iconFrame: { padding: spacing.sm },
+  });

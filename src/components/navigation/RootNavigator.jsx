@@ -1,0 +1,56 @@
+/** The root stack. The splash stays until the fonts, preferences and stored catalog are ready. */
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useDeferredChunk } from '../../context/ServicesContext';
+import { useAppTheme } from '../../context/ThemeContext';
+import { useAreFontsReady } from '../../hooks/useAreFontsReady';
+import { applySystemTheme } from '../../services/systemTheme';
+import { ToastHost } from '../ToastHost';
+
+SplashScreen.preventAutoHideAsync();
+
+function createNavigationTheme({ scheme, colors }) {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator() {
+  const theme = useAppTheme();
+  const { themeMode, isLoaded: arePreferencesLoaded } = usePreferences();
+  const isCatalogCacheLoaded = useCatalog((catalog) => catalog.isCacheLoaded);
+  const isReady = useAreFontsReady() && arePreferencesLoaded && isCatalogCacheLoaded;
+  const isOnline = useIsOnline();
+  const { screens, startDeferredLoad } = useDeferredChunk();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  useEffect(() => applySystemTheme(theme, themeMode), [theme, themeMode]);
+
+  // The timeout lets the first screen paint. A failed download is repeated when `isOnline` changes.
+  useEffect(() => {
+    if (!isReady) return undefined;
+    SplashScreen.hide();
+    const timer = setTimeout(startDeferredLoad);
+    return () => clearTimeout(timer);
+  }, [isOnline, isReady, startDeferredLoad]);
+
+  if (!isReady) return null;
+  return (
+    <View dir="rtl" style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <LocaleProvider direction="rtl">
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </ThemeProvider>
+      </LocaleProvider>
+      {screens && <screens.SessionEffects />}
+      <ToastHost />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+
+export const sheetInput = { Input: BottomSheetTextInput };

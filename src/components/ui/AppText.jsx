@@ -1,0 +1,51 @@
+/** All text in the app: typography, start alignment and the digit preference. */
+import { Children } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { usePreferences } from '../../context/PreferencesContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { convertToArabicDigits } from '../../i18n/numbers';
+import { textAlignments } from '../../theme/textDirection';
+
+const localizeChild = (child) =>
+  typeof child === 'string' || typeof child === 'number'
+    ? convertToArabicDigits(String(child))
+    : child;
+
+/** `color` names a theme color. `isVerbatim` marks text that a user typed, which is never altered. */
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  isVerbatim = false,
+  style,
+  children,
+  ...textProps
+}) {
+  const styles = useThemedStyles(createStyles);
+  const { hasArabicDigits } = usePreferences();
+  return (
+    <Text
+      dir="rtl"
+      maxFontSizeMultiplier={2}
+      style={[styles.variants[variant], styles.colors[color], styles.alignments[align], style]}
+      {...textProps}
+    >
+      {hasArabicDigits && !isVerbatim ? Children.map(children, localizeChild) : children}
+    </Text>
+  );
+}
+
+const mapToStyles = (tokens, createStyle) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(tokens).map(([name, token]) => [name, createStyle(token)])),
+  );
+
+const createStyles = (theme) => ({
+  variants: mapToStyles(theme.typography, (typography) => ({
+    ...typography,
+    writingDirection: 'rtl',
+  })),
+  colors: mapToStyles(theme.colors, (color) => ({ color })),
+  alignments: mapToStyles(textAlignments, (textAlign) => ({ textAlign })),
+});

@@ -1,0 +1,74 @@
+/** The label, border, hint and error that every form field shares. */
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { AppText } from './AppText';
+
+export function FieldFrame({
+  label,
+  isLabelHidden = false,
+  isOptional = false,
+  isFocused = false,
+  hasBorder = true,
+  hint,
+  errorText,
+  errorId,
+  style,
+  children,
+}) {
+  const styles = useThemedStyles(createStyles);
+  useAnnouncement(errorText);
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <AppText variant="caption" color="muted">
+          {isOptional ? strings.common.optional(label) : label}
+        </AppText>
+      )}
+      <View
+        style={
+          hasBorder && [
+            styles.box,
+            isFocused && styles.focused,
+            Boolean(errorText) && styles.invalid,
+          ]
+        }
+      >
+        {children}
+      </View>
+      {Boolean(errorText) && (
+        <AppText id={errorId} role="alert" variant="caption" color="error">
+          {errorText}
+        </AppText>
+      )}
+      {Boolean(hint) && !errorText && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    field: { gap: spacing.xs },
+    box: {
+      minHeight: sizes.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.fieldBorder,
+      backgroundColor: colors.card,
+    },
+    focused: {
+      borderColor: colors.primary,
+      outlineStyle: 'solid',
+      outlineWidth: 1,
+      outlineColor: colors.primary,
+    },
+    invalid: { borderColor: colors.error, outlineColor: colors.error },
+  });

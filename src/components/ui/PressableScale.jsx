@@ -1,0 +1,42 @@
+/** The base of every control: it dims and springs to PRESSED_SCALE while pressed. */
+import { useState } from 'react';
+import { Animated, Pressable } from 'react-native';
+
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { animationDriver, PRESSED_SCALE } from '../../theme/motion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const DISABLED_STYLE = { opacity: 0.5 };
+
+function createPressAnimation() {
+  const progress = new Animated.Value(0);
+  const interpolateTo = (pressedValue) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  const springTo = (toValue) => () =>
+    Animated.spring(progress, { toValue, speed: 40, bounciness: 4, ...animationDriver }).start();
+  return {
+    opacityStyle: { opacity: interpolateTo(0.8) },
+    scaleStyle: { transform: [{ scale: interpolateTo(PRESSED_SCALE) }] },
+    handlePressIn: springTo(1),
+    handlePressOut: springTo(0),
+  };
+}
+
+export function PressableScale({ role = 'button', isDisabled = false, style, ...pressableProps }) {
+  const isMotionReduced = useReducedMotion();
+  const [animation] = useState(createPressAnimation);
+  return (
+    <AnimatedPressable
+      role={role}
+      disabled={isDisabled}
+      onPressIn={animation.handlePressIn}
+      onPressOut={animation.handlePressOut}
+      style={[
+        style,
+        isDisabled ? DISABLED_STYLE : animation.opacityStyle,
+        !isMotionReduced && animation.scaleStyle,
+      ]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+/** The UI kit. It loads at start, so it imports no form, sheet or Firebase library. */
+export { ActionBar } from './ActionBar';
+export { AppButton } from './AppButton';
+export { AppIcon } from './AppIcon';
+export { AppText } from './AppText';
+export { AsyncContent } from './AsyncContent';
+export { Card } from './Card';
+export { Chip, ChipRow } from './Chip';
+export { CountBadge } from './CountBadge';
+export { DetailTable } from './DetailTable';
+export { EmptyState } from './EmptyState';
+export { FieldFrame } from './FieldFrame';
+export { GlassPanel } from './GlassPanel';
+export { Column, Row } from './Layout';
+export { MenuRow } from './MenuRow';
+export { ErrorNotice, Notice } from './Notice';
+export { PressableScale } from './PressableScale';
+export { ProgressBar } from './ProgressBar';
+export { RoundButton } from './RoundButton';
+export { Screen, useScreenContentStyle } from './Screen';
+export { SearchField } from './SearchField';
+export { SectionHeader } from './SectionHeader';
+export { SkeletonBlock, SkeletonList } from './Skeleton';
+export { Tag } from './Tag';
+export { TextField } from './TextField';
+export { useConfirmation } from './useConfirmation';
+export { OfflineBanner } from './OfflineBanner';

@@ -1,0 +1,53 @@
+/** The synchronized catalog. */
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+
+import { useStoreSelector } from '../hooks/useStoreSelector';
+import { createCatalogStore } from '../services/createCatalogStore';
+import { useServices } from './ServicesContext';
+import { useToast } from './ToastContext';
+
+const SYNC_RETRY_DELAY_MS = 30_000;
+
+const CatalogContext = createContext(null);
+
+export function CatalogProvider({ children }) {
+  const { storage, catalogApi } = useServices();
+  const { showError } = useToast();
+  const [store] = useState(() => createCatalogStore({ storage, onError: showError }));
+  const [attemptCount, setAttemptCount] = useState(0);
+  const syncError = useStoreSelector(store, (state) => state.syncError);
+  const value = useMemo(
+    () => ({ store, retrySync: () => setAttemptCount((count) => count + 1) }),
+    [store],
+  );
+
+  useEffect(() => {
+    store.loadCache();
+    return catalogApi && store.startSync(catalogApi);
+  }, [attemptCount, catalogApi, store]);
+
+  useEffect(() => {
+    if (!syncError) return undefined;
+    const timer = setTimeout(value.retrySync, SYNC_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [syncError, value]);
+
+  return <CatalogContext value={value}>{children}</CatalogContext>;
+}
+
+/**
+ * Selects from `{ products, categories, productsById, categoriesById, revision, syncError }`.
+ * `revision` is null until a catalog is known.
+ */
+export function useCatalog(selector) {
+  return useStoreSelector(useContext(CatalogContext).store, selector);
+}
+
+/** Returns the product, archived or not, or undefined. */
+export function useProduct(productId) {
+  return useCatalog((catalog) => catalog.productsById.get(productId));
+}
+
+export function useCatalogRetry() {
+  return useContext(CatalogContext).retrySync;
+}

@@ -1,0 +1,22 @@
+/** Composes the services that every entry point shares with those that it supplies. */
+import { connectivity } from './services/connectivity';
+import { storage } from './services/storage';
+
+/** `configureFirebase` receives the Firebase clients before their first use. */
+export function createServices({ settings, configureFirebase, ...entryServices }) {
+  let deferredPromise = null;
+
+  function loadDeferred() {
+    deferredPromise ??= import('./deferred').then(
+      ({ createDeferred }) =>
+        createDeferred({ firebaseOptions: settings.firebase, configureFirebase }),
+      (error) => {
+        deferredPromise = null;
+        throw error;
+      },
+    );
+    return deferredPromise;
+  }
+
+  return { ...entryServices, settings, storage, connectivity, loadDeferred };
+}

@@ -1,0 +1,11 @@
+/**
+ * Everything that Home does not need: Firebase, zod, Reanimated and the other screens. It is one
+ * chunk because Metro moves any module that two chunks share into a file that loads at start.
+ */
+import * as screens from './screens';
+import { createBackend } from './services/backend';
+import { storedFormats } from './services/storedFormats';
+
+export function createDeferred(backendOptions) {
+  return { screens, services: { ...createBackend(backendOptions), storedFormats } };
+}

@@ -1,0 +1,87 @@
+/** Display text for counts, money, sizes and dates. Digits are Latin; AppText localizes them. */
+import { getCairoDate, getCairoDateParts } from '@marmar/domain/dates';
+
+import { strings } from './index';
+import { formatAmount, formatNumber, isolateLtr } from './numbers';
+
+const MINUTE_MS = 60_000;
+const MINUTES_PER_DAY = 24 * 60;
+
+/** Applies the Arabic plural categories by hand, since Hermes has no Intl.PluralRules. */
+export function formatCount(count, forms) {
+  if (count === 1) return forms.one;
+  if (count === 2) return forms.two;
+  const remainder = count % 100;
+  let form = forms.other;
+  if (Number.isInteger(count) && remainder >= 3) form = remainder <= 10 ? forms.few : forms.many;
+  return `${formatNumber(count)} ${form}`;
+}
+
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatMoney(amount) {
+  return `${formatAmount(amount)} ${strings.common.currency}`;
+}
+
+/** A number with a Latin unit symbol, such as "2,680 kg/m³". */
+export function formatMeasure(value, unitSymbol) {
+  return isolateLtr(`${formatNumber(value)} ${unitSymbol}`);
+}
+
+export function formatQuantity({ quantity, unit }) {
+  if (unit === 'm2') return formatMeasure(quantity, strings.units.m2);
+  if (unit === 'linear_m') return `${formatNumber(quantity)} ${strings.units.linear_m}`;
+  return formatCount(quantity, strings.counts[unit]);
+}
+
+/** Returns "120 × 60 cm", a labelled single dimension, or an empty string. */
+export function formatSize(lengthCm, widthCm) {
+  if (lengthCm && widthCm) return isolateLtr(`${lengthCm} × ${widthCm} cm`);
+  if (lengthCm) return `${strings.cart.length} ${formatMeasure(lengthCm, 'cm')}`;
+  return widthCm ? `${strings.cart.width} ${formatMeasure(widthCm, 'cm')}` : '';
+}
+
+export function formatLineSize({ lengthCm, widthCm, thicknessMm }) {
+  return joinDetails([
+    formatSize(lengthCm, widthCm),
+    thicknessMm && formatMeasure(thicknessMm, 'mm'),
+  ]);
+}
+
+export function formatOrigin(countryCode) {
+  return strings.origins[countryCode] ?? countryCode;
+}
+
+/** Formats a YYYY-MM-DD string. */
+export function formatDate(isoDate) {
+  const [year, month, day] = isoDate.split('-').map(Number);
+  return `${day} ${strings.time.months[month - 1]} ${year}`;
+}
+
+/** Formats epoch milliseconds in Cairo time, omitting the year when it is that of `nowMs`. */
+export function formatDateTime(timeMs, nowMs = Date.now()) {
+  const date = new Date(timeMs);
+  const { hour, minute } = getCairoDateParts(date);
+  const dateText = formatDate(getCairoDate(date)).replace(
+    ` ${getCairoDateParts(new Date(nowMs)).year}`,
+    '',
+  );
+  return `${dateText}، ${hour % 12 || 12}:${minute} ${hour < 12 ? strings.time.am : strings.time.pm}`;
+}
+
+/** Formats a duration in its largest whole unit, at least one minute. */
+export function formatDuration(durationMs) {
+  const minuteCount = Math.max(1, Math.floor(durationMs / MINUTE_MS));
+  if (minuteCount < 60) return formatCount(minuteCount, strings.counts.minute);
+  if (minuteCount < MINUTES_PER_DAY)
+    return formatCount(Math.floor(minuteCount / 60), strings.counts.hour);
+  return formatCount(Math.floor(minuteCount / MINUTES_PER_DAY), strings.counts.day);
+}
+
+export function formatAge(timeMs, nowMs) {
+  return nowMs - timeMs < MINUTE_MS
+    ? strings.time.now
+    : strings.time.ago(formatDuration(nowMs - timeMs));
+}

@@ -1,0 +1,64 @@
+/** The quote cart. */
+import { getLineKey } from '@marmar/domain';
+import { useRouter } from 'expo-router';
+
+import { CartLine } from '../../components/cart/CartLine';
+import { EmptyCart } from '../../components/cart/EmptyCart';
+import { SubmissionNotice } from '../../components/cart/SubmissionNotice';
+import {
+  ActionBar,
+  AppButton,
+  AppText,
+  Column,
+  Notice,
+  Screen,
+  SkeletonList,
+} from '../../components/ui';
+import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
+import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+
+export function CartScreen() {
+  const router = useRouter();
+  const items = useQuoteCart();
+  const isLoaded = useIsQuoteCartLoaded();
+  const hasBlockedLines = useHasBlockedLines(items);
+
+  if (items.length === 0) {
+    return (
+      <Screen isTab title={strings.cart.title}>
+        <SubmissionNotice isCartEmpty />
+        {isLoaded ? <EmptyCart /> : <SkeletonList rowCount={3} rowHeight={148} />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isTab
+      title={strings.cart.title}
+      headerEnd={
+        <AppText variant="caption" color="muted">
+          {strings.cart.lineUsage(formatCount(items.length, strings.counts.line))}
+        </AppText>
+      }
+      footer={
+        <ActionBar>
+          {hasBlockedLines && <Notice tone="error" message={strings.cart.blockedLines} />}
+          <AppButton
+            label={strings.cart.goToCheckout}
+            isDisabled={hasBlockedLines}
+            onPress={() => router.push('/checkout')}
+          />
+        </ActionBar>
+      }
+    >
+      <SubmissionNotice isCartEmpty={false} />
+      <Column gap="gutter" role="list">
+        {items.map((item) => (
+          <CartLine key={getLineKey(item)} item={item} />
+        ))}
+      </Column>
+    </Screen>
+  );
+}

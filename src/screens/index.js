@@ -1,0 +1,6 @@
+/** The deferred screens. A route file names one of these exports in `createDeferredRoute`. */
+export { SessionEffects } from '../components/SessionEffects';
+export { SignInScreen } from './account/SignInScreen';
+export { CartScreen } from './cart/CartScreen';
+export { CheckoutScreen } from './cart/CheckoutScreen';
+export { ConfirmationScreen } from './cart/ConfirmationScreen';

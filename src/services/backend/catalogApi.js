@@ -1,0 +1,38 @@
+/** Public catalog reads. */
+import { collection, doc, getDocsFromServer, onSnapshot, query, where } from 'firebase/firestore';
+
+import { convertDocument, watchDocument } from './documents';
+
+export function createCatalogApi({ firestore }) {
+  async function fetchDocuments(collectionName, afterRevision) {
+    const constraints = afterRevision === null ? [] : [where('revision', '>', afterRevision)];
+    const snapshot = await getDocsFromServer(
+      query(collection(firestore, collectionName), ...constraints),
+    );
+    return snapshot.docs.map(convertDocument);
+  }
+
+  return {
+    watchRevision: (onData, onError) =>
+      onSnapshot(
+        doc(firestore, 'counters/catalog'),
+        { includeMetadataChanges: true },
+        (snapshot) =>
+          onData({
+            revision: snapshot.get('revision') ?? 0,
+            isFromCache: snapshot.metadata.fromCache,
+          }),
+        onError,
+      ),
+    /** Fetches the documents written after `afterRevision`, or all of them when it is null. */
+    async fetchChanges(afterRevision) {
+      const [products, categories] = await Promise.all([
+        fetchDocuments('products', afterRevision),
+        fetchDocuments('categories', afterRevision),
+      ]);
+      return { products, categories };
+    },
+    watchCompanySettings: (onData, onError) =>
+      watchDocument(doc(firestore, 'settings/company'), onData, onError),
+  };
+}

@@ -1,0 +1,41 @@
+/** Converts Firestore snapshots to plain objects, with timestamps as epoch milliseconds. */
+import { onSnapshot, Timestamp } from 'firebase/firestore';
+
+function convertValue(value) {
+  if (value === null || typeof value !== 'object') return value;
+  if (value instanceof Timestamp) return value.toMillis();
+  if (Array.isArray(value)) return value.map(convertValue);
+  return Object.fromEntries(
+    Object.entries(value).map(([key, child]) => [key, convertValue(child)]),
+  );
+}
+
+export function convertDocument(snapshot) {
+  if (!snapshot.exists()) return null;
+  return { ...convertValue(snapshot.data({ serverTimestamps: 'estimate' })), id: snapshot.id };
+}
+
+/** Reports the document, or null once the server confirms that it does not exist. */
+export function watchDocument(reference, onData, onError) {
+  return onSnapshot(
+    reference,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      // The session cache is shared by successive users and bypasses the rules.
+      if (!snapshot.metadata.fromCache) onData(convertDocument(snapshot));
+    },
+    onError,
+  );
+}
+
+/** Reports the query's documents. A cached snapshot may be partial or empty, so it is skipped. */
+export function watchQuery(documentQuery, onData, onError) {
+  return onSnapshot(
+    documentQuery,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache) onData(snapshot.docs.map(convertDocument));
+    },
+    onError,
+  );
+}

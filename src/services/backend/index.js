@@ -1,0 +1,16 @@
+/** The services that talk to Firebase. Screens reach them through `useServices()`. */
+import { createAuthApi } from './authApi';
+import { createCatalogApi } from './catalogApi';
+import { createFirebaseClient } from './firebaseClient';
+import { createProfileApi } from './profileApi';
+import { createSubmissionApi } from './submissionApi';
+
+export function createBackend(options) {
+  const client = createFirebaseClient(options);
+  return {
+    authApi: createAuthApi(client),
+    catalogApi: createCatalogApi(client),
+    profileApi: createProfileApi(client),
+    submissionApi: createSubmissionApi(client),
+  };
+}

@@ -1,0 +1,64 @@
+/**
+ * The catalog's copy on the device. Documents are spread over chunks by id, each chunk carries its
+ * own checksum, and the revision is written last. An interrupted write therefore leaves chunks that
+ * are newer than the revision, which the next sync fetches again harmlessly.
+ */
+import { hashText } from '../utils/hashText';
+
+const FORMAT_VERSION = 1;
+const CHUNK_COUNT = 32;
+const MANIFEST_KEY = 'marmar.catalog';
+const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) => `${MANIFEST_KEY}.${index}`);
+
+const getChunkIndex = (document) => hashText(document.id) % CHUNK_COUNT;
+
+function encodeEntry(value) {
+  const json = JSON.stringify(value);
+  return `${hashText(json)}:${json}`;
+}
+
+function decodeEntry(text) {
+  const separatorIndex = text.indexOf(':');
+  const json = text.slice(separatorIndex + 1);
+  if (String(hashText(json)) !== text.slice(0, separatorIndex))
+    throw new Error('catalog entry checksum mismatch');
+  return JSON.parse(json);
+}
+
+export function createCatalogCache(storage) {
+  /** Returns `{ revision, products, categories }`, or null when the copy is absent or corrupt. */
+  async function readCatalog() {
+    try {
+      const entries = await Promise.all(
+        [MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.getItem(key)),
+      );
+      const [{ version, revision }, ...chunks] = entries.map(decodeEntry);
+      if (version !== FORMAT_VERSION) return null;
+      return {
+        revision,
+        products: chunks.flatMap((chunk) => chunk.products),
+        categories: chunks.flatMap((chunk) => chunk.categories),
+      };
+    } catch {
+      return null;
+    }
+  }
+
+  /** Rewrites the chunks that hold `changedDocuments`, or every chunk when it is null. */
+  async function writeCatalog({ revision, products, categories }, changedDocuments) {
+    const chunks = CHUNK_KEYS.map(() => ({ products: [], categories: [] }));
+    products.forEach((product) => chunks[getChunkIndex(product)].products.push(product));
+    categories.forEach((category) => chunks[getChunkIndex(category)].categories.push(category));
+    if (!changedDocuments) await storage.removeItem(MANIFEST_KEY);
+    for (const chunkIndex of new Set(changedDocuments?.map(getChunkIndex) ?? chunks.keys())) {
+      await storage.setItem(CHUNK_KEYS[chunkIndex], encodeEntry(chunks[chunkIndex]));
+    }
+    await storage.setItem(MANIFEST_KEY, encodeEntry({ version: FORMAT_VERSION, revision }));
+  }
+
+  async function clearCatalog() {
+    await Promise.allSettled([MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.removeItem(key)));
+  }
+
+  return { readCatalog, writeCatalog, clearCatalog };
+}

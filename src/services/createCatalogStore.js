@@ -1,0 +1,97 @@
+/** The catalog in memory: the stored copy at once, then the documents newer than its revision. */
+import { DomainError } from '@marmar/domain/errors';
+
+import { createStore } from '../utils/createStore';
+import { createCatalogCache } from './catalogCache';
+
+const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
+
+const indexById = (documents) => new Map(documents.map((document) => [document.id, document]));
+const mergeDocuments = (documents, changedDocuments) => [
+  ...indexById([...documents, ...changedDocuments]).values(),
+];
+
+/** `products` and `categories` hold what customers browse; the maps include archived documents. */
+function deriveCatalogState({ revision, products, categories }) {
+  return {
+    revision,
+    productsById: indexById(products),
+    categoriesById: indexById(categories),
+    products: products.filter((product) => product.active),
+    categories: categories
+      .filter((category) => category.active)
+      .sort(
+        (first, second) => first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1),
+      ),
+  };
+}
+
+export function createCatalogStore({ storage, onError }) {
+  const cache = createCatalogCache(storage);
+  const store = createStore({
+    ...deriveCatalogState(EMPTY_CATALOG),
+    isCacheLoaded: false,
+    isServerReachable: true,
+    syncError: null,
+  });
+  let catalog = EMPTY_CATALOG;
+  let isCacheCurrent = false;
+  let syncQueue = null;
+
+  function loadCache() {
+    syncQueue ??= cache.readCatalog().then((storedCatalog) => {
+      catalog = storedCatalog ?? EMPTY_CATALOG;
+      isCacheCurrent = storedCatalog !== null;
+      store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
+    });
+    return syncQueue;
+  }
+
+  async function persistCatalog(changedDocuments) {
+    try {
+      await cache.writeCatalog(catalog, isCacheCurrent ? changedDocuments : null);
+      isCacheCurrent = true;
+    } catch (error) {
+      // The catalog can be fetched again and the cart cannot, so the catalog gives up its space.
+      isCacheCurrent = false;
+      await cache.clearCatalog();
+      onError(
+        new DomainError(
+          'storage-write-failed',
+          `catalog revision ${catalog.revision}: ${error.message}`,
+        ),
+      );
+    }
+  }
+
+  async function fetchRevision(catalogApi, revision) {
+    if (revision === catalog.revision) return;
+    const isFullRead = catalog.revision === null || revision < catalog.revision;
+    const baseCatalog = isFullRead ? EMPTY_CATALOG : catalog;
+    const changes = await catalogApi.fetchChanges(baseCatalog.revision);
+    catalog = {
+      revision,
+      products: mergeDocuments(baseCatalog.products, changes.products),
+      categories: mergeDocuments(baseCatalog.categories, changes.categories),
+    };
+    store.setState({ ...deriveCatalogState(catalog), syncError: null });
+    await persistCatalog(isFullRead ? null : [...changes.products, ...changes.categories]);
+  }
+
+  /** Follows the server's revision until the returned function is called. */
+  function startSync(catalogApi) {
+    const reportSyncError = (syncError) => store.setState({ syncError });
+    let latestRevision;
+    reportSyncError(null);
+    return catalogApi.watchRevision(({ revision, isFromCache }) => {
+      store.setState({ isServerReachable: !isFromCache });
+      if (isFromCache) return;
+      latestRevision = revision;
+      syncQueue = loadCache()
+        .then(() => fetchRevision(catalogApi, latestRevision))
+        .catch(reportSyncError);
+    }, reportSyncError);
+  }
+
+  return { getState: store.getState, subscribe: store.subscribe, loadCache, startSync };
+}

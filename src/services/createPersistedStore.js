@@ -1,0 +1,93 @@
+/** A store whose `value` is kept on the device as `{ version, value }` and validated on load. */
+import { DomainError } from '@marmar/domain/errors';
+
+import { createStore } from '../utils/createStore';
+
+export function createPersistedStore({ storage, name, initialValue, onError }) {
+  const key = `marmar.${name}`;
+  const store = createStore({ value: initialValue, isLoaded: false });
+  let format = null;
+  // Updates made before the stored value was read; null afterwards. They are replayed on top of it.
+  let earlyUpdaters = [];
+  let operationQueue = Promise.resolve();
+  let queuedWriteCount = 0;
+
+  /** Serializes storage access. Resolves to whether `operation` succeeded. */
+  function enqueueOperation(operation, errorCode) {
+    operationQueue = operationQueue.then(operation).then(
+      () => true,
+      (error) => {
+        onError(new DomainError(errorCode, `storage key ${key}: ${error.message}`));
+        return false;
+      },
+    );
+    return operationQueue;
+  }
+
+  async function readValue() {
+    const text = await storage.getItem(key);
+    if (text === null) return initialValue;
+    try {
+      const { version, value } = JSON.parse(text);
+      if (version !== format.version)
+        throw new RangeError(`version must be ${format.version}, got ${version}`);
+      return format.schema.parse(value);
+    } catch (error) {
+      await storage.setItem(`${key}.unreadable`, text);
+      onError(
+        new DomainError('storage-read-failed', `storage key ${key} is unreadable: ${error.name}`),
+      );
+      return initialValue;
+    }
+  }
+
+  function replayUpdater(value, updater) {
+    try {
+      return updater(value);
+    } catch (error) {
+      onError(error);
+      return value;
+    }
+  }
+
+  async function hydrateValue() {
+    const storedValue = await readValue();
+    const updaters = earlyUpdaters;
+    if (updaters === null && queuedWriteCount > 0) return;
+    earlyUpdaters = null;
+    store.setState({ value: (updaters ?? []).reduce(replayUpdater, storedValue) });
+    if (updaters?.length > 0) writeValue();
+  }
+
+  function writeValue() {
+    queuedWriteCount += 1;
+    return enqueueOperation(async () => {
+      queuedWriteCount -= 1;
+      // After a failed read, writing without reading again would overwrite the stored value.
+      if (earlyUpdaters) await hydrateValue();
+      await storage.setItem(
+        key,
+        JSON.stringify({ version: format.version, value: store.getState().value }),
+      );
+    }, 'storage-write-failed');
+  }
+
+  return {
+    key,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    /** Reads the stored value with `{ version, schema }`. */
+    async load(storedFormat) {
+      format = storedFormat;
+      await enqueueOperation(hydrateValue, 'storage-read-failed');
+      store.setState({ isLoaded: true });
+    },
+    /** Applies `updater` at once, or throws its error. Resolves to whether the value was stored. */
+    update(updater) {
+      const value = updater(store.getState().value);
+      earlyUpdaters?.push(updater);
+      store.setState({ value });
+      return format ? writeValue() : Promise.resolve(false);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+/** Start alignment under RTL: native Text mirrors `left`, while the web and TextInput do not. */
+import { Platform } from 'react-native';
+
+const isWeb = Platform.OS === 'web';
+
+export const textAlignments = {
+  start: isWeb ? 'right' : 'left',
+  center: 'center',
+  end: isWeb ? 'left' : 'right',
+};
+
+export const inputStartAlignment = 'right';
