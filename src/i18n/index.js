@@ -2,6 +2,7 @@
 import { account, accountErrors } from './account';
 import { cart, cartErrors, checkout } from './cart';
 import { common, commonErrors, tabs, time } from './common';
+import { dashboard } from './dashboard';
 import { home } from './home';
 import {
   colorFamilies,
@@ -15,6 +16,7 @@ import {
 } from './vocabulary';
 
 export const strings = {
+  dashboard,
   account,
   cart,
   checkout,

@@ -4,3 +4,5 @@ export { SignInScreen } from './account/SignInScreen';
 export { CartScreen } from './cart/CartScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';
+export { AdminLayout } from './admin/AdminLayout';
+export { AdminMoreScreen } from './admin/AdminMoreScreen';

@@ -1,0 +1,15 @@
+export const dashboard = {
+  inbox: 'الطلبات',
+  products: 'الخامات',
+  categories: 'الأقسام',
+  reports: 'التقارير',
+  team: 'فريق العمل',
+  company: 'بيانات الشركة',
+  more: 'المزيد',
+  shop: 'واجهة العملاء',
+  notifications: 'الإشعارات',
+  accessDenied: 'غير مصرّح لك بالدخول',
+  staffOnly: 'لوحة التحكم لفريق العمل فقط.',
+  adminOnly: 'هذه الصفحة للمدير فقط.',
+  backToInbox: 'العودة إلى الطلبات',
+};
