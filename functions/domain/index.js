@@ -10,3 +10,5 @@ export * from './phone.js';
 export * from './requestNumber.js';
 export * from './submissionSchemas.js';
 export * from './text.js';
+export * from './measures.js';
+export * from './roomSchemas.js';

@@ -1,6 +1,7 @@
 /** Schemas of a quoted line: in the Add to quote form, in the cart and in a request. */
 import * as z from 'zod';
 
+import { getLineErrorCode } from './cart.js';
 import { INTEGER_UNITS, MAX_DIMENSION_CM, MAX_QUANTITY, UNITS } from './constants.js';
 import { roundToHundredths } from './decimal.js';
 import {
@@ -56,6 +57,14 @@ export function createQuotedLineSchema(extraFields = {}) {
 }
 
 export const lineFormSchema = createQuotedLineSchema();
+
+/** `lineFormSchema` restricted to what `product` offers. */
+export function createProductLineSchema(product) {
+  return lineFormSchema.superRefine((line, context) => {
+    const message = getLineErrorCode(line, product);
+    if (message) context.addIssue({ code: 'custom', path: ['thicknessMm'], message });
+  });
+}
 
 export const cartItemSchema = createQuotedLineSchema({
   productId: documentIdSchema,

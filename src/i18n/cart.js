@@ -4,6 +4,8 @@ import {
   MAX_NOTE_LENGTH,
   MAX_QUANTITY,
   MAX_REQUESTS_PER_HOUR,
+  MAX_ROOM_SIDE_M,
+  MAX_WASTE_PERCENT,
 } from '@marmar/domain/constants';
 
 import { formatNumber } from './numbers';
@@ -36,6 +38,22 @@ export const cart = {
   pendingNotice: 'لديك طلب لم يتأكد وصوله بعد.',
   sentNotice: (number) => `وصلنا طلبك رقم ${number}.`,
   showSubmission: 'عرض',
+  approximately: (measuresText) => `نحو ${measuresText}`,
+  totalArea: 'إجمالي المساحة',
+  totalWeight: 'إجمالي الوزن',
+  atLeast: (totalText) => `${totalText} على الأقل`,
+  omittedLines: (lineCountText) => `خارج الحساب: ${lineCountText}`,
+  calculateArea: 'احسب المساحة',
+  calculatorTitle: 'حاسبة المساحة',
+  calculatorHint: 'أدخل أبعاد كل غرفة بالمتر',
+  roomLength: (roomNumber) => `طول الغرفة ${roomNumber}`,
+  roomWidth: (roomNumber) => `عرض الغرفة ${roomNumber}`,
+  removeRoom: (roomNumber) => `حذف الغرفة ${roomNumber}`,
+  addRoom: 'إضافة غرفة',
+  waste: 'نسبة الهالك',
+  wasteHint: 'زيادة تغطي القص والكسر أثناء التركيب.',
+  areaWithWaste: 'المساحة مع الهالك',
+  applyArea: 'اعتمد المساحة',
 };
 
 export const checkout = {
@@ -64,6 +82,8 @@ export const cartErrors = {
   'quantity-range': `الكمية أكبر من 0 وحتى ${formatNumber(MAX_QUANTITY)}`,
   'quantity-precision': 'رقمان على الأكثر بعد العلامة العشرية',
   'quantity-not-integer': 'الألواح والقطع بأعداد صحيحة فقط',
+  'room-side-range': `اكتب البعد بالمتر، حتى ${MAX_ROOM_SIDE_M}`,
+  'waste-range': `النسبة من 0 إلى ${MAX_WASTE_PERCENT}`,
   'unit-invalid': 'اختر الوحدة',
   'dimension-range': `المقاس من 1 إلى ${MAX_DIMENSION_CM} سنتيمتر`,
   'dimension-not-integer': 'اكتب المقاس بسنتيمترات صحيحة، بلا كسور',

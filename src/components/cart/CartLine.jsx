@@ -19,6 +19,7 @@ import {
   RoundButton,
   Row,
 } from '../ui';
+import { LineMeasures } from './LineMeasures';
 import { QuantityStepper } from './QuantityStepper';
 import { QuoteLineSheet } from './QuoteLineSheet';
 
@@ -76,6 +77,7 @@ export const CartLine = memo(function CartLine({ item }) {
               {sizeText}
             </AppText>
           )}
+          <LineMeasures line={item} />
           {Boolean(item.note) && (
             <AppText variant="caption" color="muted" isVerbatim>
               {item.note}

@@ -1,17 +1,22 @@
-/** The form for a line's quantity, size, thickness and note. */
-import { createCartItem, getLineErrorCode, lineFormSchema, UNITS } from '@marmar/domain';
-import { useMemo } from 'react';
+/** The form for a line, and the area calculator that fills in its quantity. */
+import {
+  calculateRoomsAreaM2,
+  createCartItem,
+  createProductLineSchema,
+  roomsSchema,
+} from '@marmar/domain';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
-import { formatMeasure } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
-import { createOptions, FieldRow, FormChoiceField, FormSelectField, FormTextField } from '../form';
+import { FieldRow } from '../form';
 import { Sheet } from '../sheet';
 import { AppButton, ErrorNotice } from '../ui';
+import { QuoteLineFields } from './QuoteLineFields';
+import { DEFAULT_ROOM_VALUES, RoomFields } from './RoomFields';
 
-const UNIT_OPTIONS = createOptions(UNITS, strings.units);
 const FIELD_NAMES = ['unit', 'quantity', 'lengthCm', 'widthCm', 'thicknessMm', 'note'];
 
 const convertToFormValues = (line) =>
@@ -19,82 +24,66 @@ const convertToFormValues = (line) =>
 
 /** `onSubmit` receives a cart item; an error that it throws is shown and the form is kept. */
 export function QuoteLineSheet({ product, initialLine, submitLabel, onSubmit, onClose }) {
-  const schema = useMemo(
-    () =>
-      lineFormSchema.superRefine((line, context) => {
-        const message = getLineErrorCode(line, product);
-        if (message) context.addIssue({ code: 'custom', path: ['thicknessMm'], message });
-      }),
-    [product],
-  );
-  const { control, handleSubmit, formState } = useSchemaForm(
+  const schema = useMemo(() => createProductLineSchema(product), [product]);
+  const { control, handleSubmit, formState, setValue, trigger } = useSchemaForm(
     schema,
     convertToFormValues(initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] }),
   );
+  const roomsForm = useSchemaForm(roomsSchema, DEFAULT_ROOM_VALUES);
+  const [isCalculating, setIsCalculating] = useState(false);
   const saveAction = useAsyncAction((lineValues) => onSubmit(createCartItem(product, lineValues)));
-  const submitForm = handleSubmit(saveAction.run);
-  const thicknessOptions = [
-    ...product.thicknessesMm.map((thickness) => ({
-      value: String(thickness),
-      label: formatMeasure(thickness, 'mm'),
-    })),
-    { value: '', label: strings.cart.anyThickness },
-  ];
+  const submitLine = handleSubmit(saveAction.run);
+  const isEditing = Boolean(initialLine);
+
+  useEffect(() => {
+    if (isEditing) trigger();
+  }, [isEditing, trigger]);
+
+  const applyArea = roomsForm.handleSubmit((roomValues) => {
+    setValue('unit', 'm2', { shouldDirty: true });
+    setValue('quantity', String(calculateRoomsAreaM2(roomValues)), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    setIsCalculating(false);
+  });
+
+  const calculatorFooter = (
+    <FieldRow>
+      <AppButton
+        variant="secondary"
+        label={strings.common.back}
+        onPress={() => setIsCalculating(false)}
+      />
+      <AppButton label={strings.cart.applyArea} onPress={applyArea} />
+    </FieldRow>
+  );
+  const lineFooter = (
+    <>
+      <ErrorNotice error={saveAction.error} />
+      <AppButton label={submitLabel} onPress={submitLine} />
+    </>
+  );
 
   return (
     <Sheet
-      title={product.nameAr}
-      subtitle={strings.cart.lineFormHint}
+      title={isCalculating ? strings.cart.calculatorTitle : product.nameAr}
+      subtitle={isCalculating ? strings.cart.calculatorHint : strings.cart.lineFormHint}
       headerStart={<StoneImage imageKey={product.imageKeys[0]} size={48} />}
-      isDirty={formState.isDirty}
+      isDirty={[formState.isDirty, roomsForm.formState.isDirty].includes(true)}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={saveAction.error} />
-          <AppButton label={submitLabel} onPress={submitForm} />
-        </>
-      }
+      footer={isCalculating ? calculatorFooter : lineFooter}
     >
-      <FieldRow>
-        <FormTextField
+      {isCalculating ? (
+        <RoomFields control={roomsForm.control} />
+      ) : (
+        <QuoteLineFields
           control={control}
-          name="quantity"
-          kind="decimal"
-          label={strings.cart.quantity}
-          onSubmitEditing={submitForm}
+          product={product}
+          onOpenCalculator={() => setIsCalculating(true)}
+          onSubmit={submitLine}
         />
-        <FormSelectField
-          control={control}
-          name="unit"
-          label={strings.cart.unit}
-          options={UNIT_OPTIONS}
-        />
-      </FieldRow>
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="lengthCm"
-          kind="integer"
-          label={strings.cart.length}
-          suffix="cm"
-          isOptional
-        />
-        <FormTextField
-          control={control}
-          name="widthCm"
-          kind="integer"
-          label={strings.cart.width}
-          suffix="cm"
-          isOptional
-        />
-      </FieldRow>
-      <FormChoiceField
-        control={control}
-        name="thicknessMm"
-        label={strings.cart.thickness}
-        options={thicknessOptions}
-      />
-      <FormTextField control={control} name="note" label={strings.cart.note} multiline isOptional />
+      )}
     </Sheet>
   );
 }

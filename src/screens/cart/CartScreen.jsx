@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 
 import { CartLine } from '../../components/cart/CartLine';
 import { EmptyCart } from '../../components/cart/EmptyCart';
+import { MeasureTotals } from '../../components/cart/MeasureTotals';
 import { SubmissionNotice } from '../../components/cart/SubmissionNotice';
 import {
   ActionBar,
@@ -44,7 +45,11 @@ export function CartScreen() {
       }
       footer={
         <ActionBar>
-          {hasBlockedLines && <Notice tone="error" message={strings.cart.blockedLines} />}
+          {hasBlockedLines ? (
+            <Notice tone="error" message={strings.cart.blockedLines} />
+          ) : (
+            <MeasureTotals lines={items} />
+          )}
           <AppButton
             label={strings.cart.goToCheckout}
             isDisabled={hasBlockedLines}
