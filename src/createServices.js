@@ -1,5 +1,6 @@
 /** Composes the services that every entry point shares with those that it supplies. */
 import { connectivity } from './services/connectivity';
+import { createPageExit } from './services/pageExit';
 import { storage } from './services/storage';
 
 /** `configureFirebase` receives the Firebase clients before their first use. */
@@ -18,5 +19,12 @@ export function createServices({ settings, configureFirebase, ...entryServices }
     return deferredPromise;
   }
 
-  return { ...entryServices, settings, storage, connectivity, loadDeferred };
+  return {
+    ...entryServices,
+    settings,
+    storage,
+    connectivity,
+    pageExit: createPageExit(),
+    loadDeferred,
+  };
 }

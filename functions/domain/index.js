@@ -12,3 +12,5 @@ export * from './submissionSchemas.js';
 export * from './text.js';
 export * from './measures.js';
 export * from './roomSchemas.js';
+export * from './catalogLimits.js';
+export * from './catalogSchemas.js';

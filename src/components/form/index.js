@@ -4,3 +4,4 @@ export { ChoiceField } from './ChoiceField';
 export { FieldRow } from './FieldRow';
 export { FormChoiceField, FormSelectField, FormTextField } from './FormFields';
 export { createOptions, SelectField } from './SelectField';
+export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -2,6 +2,7 @@
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createFirebaseClient } from './firebaseClient';
+import { createPriceApi } from './priceApi';
 import { createProfileApi } from './profileApi';
 import { createSubmissionApi } from './submissionApi';
 
@@ -10,6 +11,7 @@ export function createBackend(options) {
   return {
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
+    priceApi: createPriceApi(client),
     profileApi: createProfileApi(client),
     submissionApi: createSubmissionApi(client),
   };
