@@ -1,9 +1,11 @@
 /** The string table. Each area has one file; error texts are keyed by error code. */
 import { account, accountErrors } from './account';
 import { cart, cartErrors, checkout } from './cart';
+import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
 import { dashboard } from './dashboard';
 import { home } from './home';
+import { offer, offerDocument, requestErrors, requests } from './requests';
 import {
   colorFamilies,
   contactMethods,
@@ -19,13 +21,21 @@ export const strings = {
   dashboard,
   account,
   cart,
+  catalog,
   checkout,
   colorFamilies,
   common,
+  compare,
   contactMethods,
   counts,
   finishes,
+  favorites,
+  gallery,
   home,
+  product,
+  offer,
+  offerDocument,
+  requests,
   origins,
   status,
   stoneTypes,
@@ -36,6 +46,7 @@ export const strings = {
     ...commonErrors,
     ...accountErrors,
     ...cartErrors,
+    ...requestErrors,
   },
 };
 

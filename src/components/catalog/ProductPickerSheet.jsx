@@ -1,0 +1,110 @@
+/** A sheet for choosing one active product. `onSelect` is expected to unmount it. */
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatProductSummary } from '../../i18n/productText';
+import { queryCatalog } from '../../utils/search';
+import { Sheet } from '../sheet';
+import { AppText, Card, Column, EmptyState, PressableScale, SearchField } from '../ui';
+import { StockTag } from './StockTag';
+import { StoneImage } from './StoneImage';
+
+const MAX_OPTION_COUNT = 20;
+
+function ProductOptions({ title, products, onSelect }) {
+  const styles = useThemedStyles(createStyles);
+  if (products.length === 0) return null;
+  return (
+    <Column gap="sm">
+      {Boolean(title) && (
+        <AppText variant="label" color="muted">
+          {title}
+        </AppText>
+      )}
+      <Card isDivided>
+        {products.slice(0, MAX_OPTION_COUNT).map((product) => (
+          <PressableScale
+            key={product.id}
+            aria-label={product.nameAr}
+            onPress={() => onSelect(product)}
+            style={styles.option}
+          >
+            <StoneImage imageKey={product.imageKeys[0]} size={48} />
+            <Column isFlexible>
+              <AppText variant="strong" numberOfLines={2}>
+                {product.nameAr}
+              </AppText>
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {formatProductSummary(product)}
+              </AppText>
+            </Column>
+            {!product.inStock && <StockTag product={product} />}
+          </PressableScale>
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+/** `suggestedProducts` are listed first until the user changes the query. */
+export function ProductPickerSheet({
+  title,
+  initialQuery = '',
+  suggestedProducts = [],
+  onSelect,
+  onClose,
+}) {
+  const searchIndex = useSearchIndex();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState(initialQuery);
+  const matches = useMemo(() => queryCatalog(searchIndex, query), [query, searchIndex]);
+  const suggestions = query === initialQuery ? suggestedProducts : [];
+  const suggestedIds = new Set(suggestions.map((product) => product.id));
+  const otherMatches = matches.filter((product) => !suggestedIds.has(product.id));
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {/* The minimum height keeps the field in place while the results change. */}
+      <Column gap="gutter" style={{ minHeight: height }}>
+        <SearchField label={strings.catalog.searchLabel} value={query} onChangeText={setQuery} />
+        <ProductOptions
+          title={strings.catalog.suggestedProducts}
+          products={suggestions}
+          onSelect={onSelect}
+        />
+        <ProductOptions
+          title={suggestions.length > 0 && strings.catalog.otherProducts}
+          products={otherMatches}
+          onSelect={onSelect}
+        />
+        {otherMatches.length > MAX_OPTION_COUNT && (
+          <AppText variant="caption" color="muted" align="center">
+            {strings.catalog.narrowSearchHint}
+          </AppText>
+        )}
+        {suggestions.length + otherMatches.length === 0 && (
+          <Column>
+            <EmptyState
+              icon="search-outline"
+              title={strings.catalog.noSearchMatches}
+              hint={strings.catalog.noSearchMatchesHint}
+            />
+          </Column>
+        )}
+      </Column>
+    </Sheet>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    option: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.gutter,
+      padding: spacing.sm,
+      outlineOffset: -2,
+    },
+  });

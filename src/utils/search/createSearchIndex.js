@@ -1,0 +1,100 @@
+/** Everything that a query needs, computed once per catalog: terms, facets and both orders. */
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { colorFamilies, finishes, origins, stoneTypes } from '../../i18n/vocabulary';
+import { createFacetPostings } from './facets';
+import { splitWords, stripArticle } from './tokenize';
+
+const FIELD_WEIGHTS = { name: 16, alias: 12, attribute: 6 };
+const MAX_BREVITY_BONUS = 4;
+const SORTED_DIGIT_COUNT = 12;
+
+// A sync replaces only the changed products, so the others are not analyzed again.
+const productAnalyses = new WeakMap();
+const attributeTerms = new Map();
+
+/** «مصر» gives «مصري», and «إيطاليا» gives «إيطالي». */
+const createOriginAdjective = (countryName) => countryName.replace(/(?:يا|ية|ا)?$/, 'ي');
+
+/** A word keeps its article as a second term, which matches while the article is being typed. */
+const listTerms = (words) => [...words, ...words.map(stripArticle)];
+
+function getAttributeTerms(code, label = '') {
+  if (!attributeTerms.has(code)) {
+    const synonym = code in origins ? createOriginAdjective(label) : code;
+    attributeTerms.set(code, [...new Set(listTerms(splitWords(`${label} ${synonym}`)))]);
+  }
+  return attributeTerms.get(code);
+}
+
+// Unicode lists the normalized letters in alphabetical order. Intl.Collator is avoided because on
+// Android each of its comparisons is a call into Java.
+function createSortKey(nameWords) {
+  return nameWords
+    .map((word) => (/\d/.test(word) ? word.padStart(SORTED_DIGIT_COUNT, '0') : word))
+    .join(' ')
+    .replace(/^(?=[a-z])/, '\uFFFF');
+}
+
+function analyzeProduct({ nameAr, aliases, type, colorFamily, finish, origin }) {
+  const termWeights = new Map();
+  const addTerms = (terms, weight) =>
+    terms.forEach((term) => termWeights.set(term, Math.max(weight, termWeights.get(term) ?? 0)));
+  const addPhrase = (words, fieldWeight) =>
+    addTerms(listTerms(words), fieldWeight + Math.max(0, MAX_BREVITY_BONUS - words.length));
+
+  const nameWords = splitWords(nameAr);
+  addPhrase(nameWords, FIELD_WEIGHTS.name);
+  aliases?.forEach((alias) => addPhrase(splitWords(alias), FIELD_WEIGHTS.alias));
+  [
+    getAttributeTerms(type, stoneTypes[type]),
+    getAttributeTerms(colorFamily, colorFamilies[colorFamily]),
+    getAttributeTerms(finish, finishes[finish]),
+    getAttributeTerms(origin, origins[origin]),
+  ].forEach((terms) => addTerms(terms, FIELD_WEIGHTS.attribute));
+  return {
+    terms: [...termWeights.keys()],
+    weights: [...termWeights.values()],
+    sortKey: createSortKey(nameWords),
+  };
+}
+
+function getAnalysis(product) {
+  if (!productAnalyses.has(product))
+    productAnalyses.set(product, { product, ...analyzeProduct(product) });
+  return productAnalyses.get(product);
+}
+
+function compareByName(first, second) {
+  if (first.sortKey !== second.sortKey) return first.sortKey < second.sortKey ? -1 : 1;
+  return first.product.id < second.product.id ? -1 : 1;
+}
+
+function createTermPostings(analyses) {
+  const postings = new Map();
+  analyses.forEach(({ terms, weights }, productIndex) =>
+    terms.forEach((term, termIndex) => {
+      if (!postings.has(term)) postings.set(term, { productIndexes: [], weights: [] });
+      const posting = postings.get(term);
+      posting.productIndexes.push(productIndex);
+      posting.weights.push(weights[termIndex]);
+    }),
+  );
+  return SearchableMap.from(postings);
+}
+
+/** `products` of the result is in name order; postings and `orders` hold indexes into it. */
+export function createSearchIndex(unsortedProducts) {
+  const analyses = unsortedProducts.map(getAnalysis).sort(compareByName);
+  const products = analyses.map((analysis) => analysis.product);
+  const nameOrder = [...products.keys()];
+  const newestOrder = [...nameOrder].sort(
+    (first, second) => products[second].createdAt - products[first].createdAt || first - second,
+  );
+  return {
+    products,
+    orders: { name: nameOrder, newest: newestOrder },
+    termPostings: createTermPostings(analyses),
+    facetPostings: createFacetPostings(products),
+  };
+}

@@ -1,0 +1,3 @@
+export { createSearchIndex } from './createSearchIndex';
+export { countFacets, EMPTY_FILTERS, listSelectedFilters } from './facets';
+export { findSimilarProducts, queryCatalog, selectProducts } from './selectProducts';
