@@ -1,7 +1,10 @@
 /** `npm run dev [-- --lan]`: the emulators with sample data, and the app on Metro. */
 import { utimesSync, watch } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
+import { renderUnicodeCompact } from 'uqr';
 
 import { seedEmulatorsIfEmpty } from '../dev/seed/index.js';
 import { TEST_LOGINS } from '../dev/seed/testLogins.js';
@@ -29,13 +32,23 @@ function reloadFunctionsOnChange() {
   }).on('error', (error) => console.warn(`Watching functions/ failed: ${error.message}`));
 }
 
-async function printSummaryWhenReady(logPath) {
+function printExpoGoLink(isLan) {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  const url = `exp://${(isLan && lanInterface?.address) || '127.0.0.1'}:${METRO_PORT}`;
+  const hint = isLan ? '' : ' (this machine only; for a phone, run npm run dev -- --lan)';
+  console.log(`\n${renderUnicodeCompact(url)}\nExpo Go: ${url}${hint}`);
+}
+
+async function printSummaryWhenReady(logPath, isLan) {
   const isMetroReady = () =>
     fetch(`${APP_URL}/status`).then(
       (response) => response.ok,
       () => false,
     );
   if (!(await waitUntil(isMetroReady, METRO_TIMEOUT_MS))) return;
+  printExpoGoLink(isLan);
   console.log(`\nMarmar is running at ${APP_URL}\n\nTest logins:`);
   for (const { role, email, password } of Object.values(TEST_LOGINS)) {
     console.log(`  ${role.padEnd(10)}${email.padEnd(24)}${password}`);
@@ -60,7 +73,7 @@ await runScript(async () => {
     `--port=${METRO_PORT}`,
     values.lan ? '--lan' : '--localhost',
   ]);
-  printSummaryWhenReady(emulators.logPath);
+  printSummaryWhenReady(emulators.logPath, values.lan);
   const exitCode = await Promise.race([metro.exitCode, emulators.exitCode]);
   if (!emulators.isRunning()) throw createLogError('The emulators stopped.', emulators.logPath);
   return exitCode;

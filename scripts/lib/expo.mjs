@@ -17,7 +17,7 @@ import {
 
 const EXPO_PATH = getPackageBinaryPath('expo');
 
-// Stops Expo's account and version requests, its telemetry and its DevTools download.
+// Defaults that stop Expo's account and version requests, its telemetry and its DevTools download.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export const getAppPort = () => 8081 + getPortOffset();
@@ -32,11 +32,12 @@ function createCacheDirectory(project, env) {
     ['config', project, '--json', '--type=public'],
     {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, ...env },
+      env,
       encoding: 'utf8',
     },
   );
-  if (status !== 0) throw new ScriptError(stderr.trim());
+  // The CLI prints the message and then repeats it with a stack trace.
+  if (status !== 0) throw new ScriptError(stderr.trim().split('\nError: ')[0]);
   const hash = createHash('sha256').update(ROOT_DIRECTORY).update(stdout).digest('hex');
   const cacheDirectory = path.join(tmpdir(), `marmar-metro-${hash.slice(0, 12)}`);
   mkdirSync(cacheDirectory, { recursive: true });
@@ -46,9 +47,10 @@ function createCacheDirectory(project, env) {
 export function startExpo(command, project, args, options) {
   const env = {
     ...EXPO_ENVIRONMENT,
+    ...process.env,
     NODE_ENV: command === 'export' ? 'production' : 'development',
   };
-  return startProcess(EXPO_PATH, [command, project, ...args], {
+  return startProcess(EXPO_PATH, [command, ...args, project], {
     ...options,
     env: { ...env, TMPDIR: createCacheDirectory(project, env) },
   });
