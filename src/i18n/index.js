@@ -16,6 +16,7 @@ import {
   stoneTypes,
   units,
 } from './vocabulary';
+import { lossReasons, workflowErrors } from './workflow';
 
 export const strings = {
   dashboard,
@@ -42,10 +43,12 @@ export const strings = {
   tabs,
   time,
   units,
+  lossReasons,
   errors: {
     ...commonErrors,
     ...accountErrors,
     ...cartErrors,
+    ...workflowErrors,
     ...requestErrors,
   },
 };

@@ -4,6 +4,8 @@ import { createCatalogApi } from './catalogApi';
 import { createFirebaseClient } from './firebaseClient';
 import { createPriceApi } from './priceApi';
 import { createProfileApi } from './profileApi';
+import { createRequestApi } from './requestApi';
+import { createRequestActionsApi } from './requestActionsApi';
 import { createSubmissionApi } from './submissionApi';
 
 export function createBackend(options) {
@@ -13,6 +15,8 @@ export function createBackend(options) {
     catalogApi: createCatalogApi(client),
     priceApi: createPriceApi(client),
     profileApi: createProfileApi(client),
+    requestApi: createRequestApi(client),
+    requestActionsApi: createRequestActionsApi(client),
     submissionApi: createSubmissionApi(client),
   };
 }

@@ -1,0 +1,5 @@
+/** Limits of an offer. They keep every amount within the 15 digits that a number holds exactly. */
+export const MAX_UNIT_PRICE = 10_000_000;
+export const MAX_OFFER_TOTAL = 1_000_000_000;
+export const MAX_SERVICE_LINES = 10;
+export const DEFAULT_OFFER_VALIDITY_DAYS = 14;

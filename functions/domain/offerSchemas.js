@@ -1,0 +1,121 @@
+/** Schemas of an offer as staff send it. They accept a draft (see offerDraft.js) and their own output. */
+import * as z from 'zod';
+
+import { MAX_CART_LINES } from './constants.js';
+import { roundToHundredths } from './decimal.js';
+import {
+  createNumberSchema,
+  documentIdSchema,
+  labelSchema,
+  makeOptional,
+  noteSchema,
+} from './fieldSchemas.js';
+import { createQuotedLineSchema, quantitySchema } from './lineSchemas.js';
+import { omitUndefined } from './objects.js';
+import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from './offerLimits.js';
+import { calculateOfferTotals } from './offerTotals.js';
+import { isOfferExpired } from './requestStatus.js';
+
+function createAmountSchema({ minValue = 0, maxValue, rangeCode, requiredCode }) {
+  return createNumberSchema(
+    z
+      .number()
+      .min(minValue, rangeCode)
+      .max(maxValue, rangeCode)
+      .refine((amount) => roundToHundredths(amount) === amount, 'amount-precision'),
+    requiredCode,
+  );
+}
+
+const applyDefault = (schema, defaultValue) =>
+  makeOptional(schema)
+    .transform((value) => value ?? defaultValue)
+    .default(defaultValue);
+
+const unitPriceSchema = createAmountSchema({
+  maxValue: MAX_UNIT_PRICE,
+  rangeCode: 'unit-price-range',
+  requiredCode: 'unit-price-required',
+});
+
+const itemIndexSchema = z.int().min(0).lt(MAX_CART_LINES);
+
+export const offerLineSchema = z.discriminatedUnion('kind', [
+  createQuotedLineSchema({
+    kind: z.literal('item'),
+    itemIndex: itemIndexSchema,
+    productId: documentIdSchema,
+    unitPrice: unitPriceSchema,
+  }),
+  z.object({ kind: z.literal('unavailable'), itemIndex: itemIndexSchema }),
+  z.object({
+    kind: z.literal('service'),
+    label: labelSchema,
+    quantity: applyDefault(quantitySchema, 1),
+    unitPrice: unitPriceSchema,
+  }),
+]);
+
+const plainFields = {
+  mode: z.literal('plain'),
+  total: createAmountSchema({
+    minValue: 0.01,
+    maxValue: MAX_OFFER_TOTAL,
+    rangeCode: 'offer-total-range',
+    requiredCode: 'offer-total-required',
+  }),
+};
+
+const itemizedFields = {
+  mode: z.literal('itemized'),
+  lines: z
+    .array(offerLineSchema)
+    .refine(
+      (lines) => lines.filter((line) => line.kind === 'service').length <= MAX_SERVICE_LINES,
+      'service-line-limit',
+    ),
+  discountAmount: applyDefault(
+    createAmountSchema({ maxValue: MAX_OFFER_TOTAL, rangeCode: 'discount-range' }),
+    0,
+  ),
+  vatPercent: applyDefault(
+    createAmountSchema({ maxValue: 100, rangeCode: 'vat-percent-range' }),
+    0,
+  ),
+};
+
+function checkTotals({ value, issues }) {
+  if (issues.length > 0) return;
+  const { subtotal, total } = calculateOfferTotals(value);
+  const addIssue = (field, message) =>
+    issues.push({ code: 'custom', path: [field], message, input: value });
+  if (subtotal > 0 && value.discountAmount >= subtotal)
+    addIssue('discountAmount', 'discount-range');
+  else if (total <= 0 || total > MAX_OFFER_TOTAL) addIssue('total', 'offer-total-range');
+}
+
+/** Without a `mode`, an offer that has `lines` is itemized and any other is plain. */
+function createOfferSchema(validUntilSchema) {
+  const commonFields = { validUntil: validUntilSchema, notes: makeOptional(noteSchema) };
+  return z
+    .preprocess(
+      (offer) => ({ ...offer, mode: offer?.mode ?? (offer?.lines ? 'itemized' : 'plain') }),
+      z.discriminatedUnion('mode', [
+        z.object({ ...plainFields, ...commonFields }),
+        z.object({ ...itemizedFields, ...commonFields }).check(checkTotals),
+      ]),
+    )
+    .transform(omitUndefined);
+}
+
+const validUntilSchema = z.iso.date('valid-until-invalid');
+
+/** The server compares `validUntil` with its own clock after parsing. */
+export const offerSchema = createOfferSchema(validUntilSchema);
+
+export const offerFormSchema = createOfferSchema(
+  validUntilSchema.refine(
+    (validUntil) => !isOfferExpired({ validUntil }, Date.now()),
+    'valid-until-past',
+  ),
+);

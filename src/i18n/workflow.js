@@ -1,0 +1,39 @@
+import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from '@marmar/domain/offerLimits';
+
+import { formatNumber } from './numbers';
+
+export const lossReasons = {
+  price: 'السعر مرتفع',
+  competitor: 'اختار موردًا آخر',
+  unavailable: 'الخامة غير متوفرة',
+  delivery_time: 'مدة التوريد',
+  postponed: 'تأجّل المشروع',
+  no_response: 'العميل لا يرد',
+  other: 'سبب آخر',
+};
+
+export const workflowErrors = {
+  'status-not-allowed': 'تغيّرت حالة الطلب، ولم يعد هذا الإجراء متاحًا.',
+  'request-final': 'هذا الطلب مغلق أو ملغي، ولا يمكن تغييره.',
+  'request-id-taken': 'تعذّر إنشاء الطلب. أعد فتح الصفحة وحاول مرة أخرى.',
+  'request-contact-missing': 'حذف العميل حسابه، فلا يمكن نسخ طلبه.',
+  'assignee-not-staff': 'هذا الشخص لم يعد ضمن فريق العمل.',
+  'loss-reason-required': 'اختر سبب عدم إتمام البيع',
+  'offer-total-required': 'أدخل إجمالي العرض',
+  'offer-total-range': `إجمالي العرض أكبر من 0 وحتى ${formatNumber(MAX_OFFER_TOTAL)}`,
+  'unit-price-required': 'أدخل السعر',
+  'unit-price-range': `السعر من 0 إلى ${formatNumber(MAX_UNIT_PRICE)}`,
+  'amount-precision': 'رقمان على الأكثر بعد العلامة العشرية',
+  'discount-range': 'الخصم من 0 إلى أقل من مجموع البنود',
+  'vat-percent-range': 'نسبة الضريبة من 0 إلى 100',
+  'service-line-limit': `الحد الأقصى ${MAX_SERVICE_LINES} خدمات في العرض.`,
+  'valid-until-invalid': 'اختر تاريخ انتهاء العرض',
+  'valid-until-past': 'اختر تاريخ اليوم أو تاريخًا بعده',
+  'offer-lines-mismatch': 'سعّر كل بند في الطلب أو حدّده كغير متوفر.',
+  'substitute-unavailable': ({ itemIndex }) =>
+    `الخامة أو السُمك المختار للبند ${itemIndex + 1} لم يعد متاحًا. اختر بديلًا آخر.`,
+  'offer-already-sent': 'أُرسل عرض لهذا الطلب بالفعل.',
+  'offer-withdrawn': 'سُحب هذا العرض لتعديله، وسيصلك عرض جديد.',
+  'offer-superseded': 'وصلك عرض أحدث. راجعه ثم أرسل ردك.',
+  'offer-expired': 'انتهت صلاحية هذا العرض. تواصل معنا لتجديده.',
+};

@@ -1,0 +1,26 @@
+/**
+ * The request callables. `revision` is that of `requests/{id}`; `internalRevision` is that of
+ * `requests/{id}/internal/staff`, and is 0 while that document does not exist.
+ */
+export function createRequestActionsApi({ callFunction }) {
+  return {
+    /**
+     * `{ requestId, status, offer?, saleOutcome?, expectedRevision? }` -> `{ revision }`, plus
+     * `internalRevision` for staff. Sending an offer clears `offerDraft`; stepping back refills it.
+     */
+    changeRequestStatus: (data) => callFunction('changeRequestStatus', data),
+    /** `{ requestId, internalNote, expectedRevision? }` (internal) -> `{ internalRevision }` */
+    saveInternalNote: (data) => callFunction('saveInternalNote', data),
+    /** `{ requestId, offerDraft | null, expectedRevision? }` (internal) -> `{ internalRevision }` */
+    saveOfferDraft: (data) => callFunction('saveOfferDraft', data),
+    /** `{ requestId, assigneeId | null, expectedRevision? }` -> `{ revision }` */
+    assignRequest: (data) => callFunction('assignRequest', data),
+    /**
+     * `{ requestId, checkout, items }` or `{ requestId, sourceRequestId }` -> `{ requestId, number,
+     * revision }`. `requestId` is a new client id; a retry with the same id creates nothing.
+     */
+    createStaffRequest: (data) => callFunction('createStaffRequest', data),
+    /** `{ requestId, offerVersion, decision, comment? }` -> `{ revision }` */
+    respondToOffer: (data) => callFunction('respondToOffer', data),
+  };
+}
