@@ -4,8 +4,13 @@
  */
 import * as screens from './screens';
 import { createBackend } from './services/backend';
+import { exportPdf } from './services/documents/exportPdf';
+import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storedFormats';
 
 export function createDeferred(backendOptions) {
-  return { screens, services: { ...createBackend(backendOptions), storedFormats } };
+  return {
+    screens,
+    services: { ...createBackend(backendOptions), exportPdf, spreadsheets, storedFormats },
+  };
 }

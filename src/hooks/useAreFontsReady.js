@@ -2,13 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 
-import { lightTheme } from '../theme/tokens';
+import { TEXT_FONT_ASSETS } from '../theme/fontAssets';
 
-const FONT_ASSETS = {
-  ...Ionicons.font,
-  [lightTheme.fonts.regular]: require('../../assets/fonts/IBMPlexSansArabic-Regular.ttf'),
-  [lightTheme.fonts.semibold]: require('../../assets/fonts/IBMPlexSansArabic-SemiBold.ttf'),
-};
+const FONT_ASSETS = { ...Ionicons.font, ...TEXT_FONT_ASSETS };
 
 /** Loads the bundled fonts. A browser restyles text when they arrive, so it does not wait. */
 export function useAreFontsReady() {

@@ -6,6 +6,7 @@ import { common, commonErrors, tabs, time } from './common';
 import { dashboard } from './dashboard';
 import { home } from './home';
 import { offer, offerDocument, requestErrors, requests } from './requests';
+import { tableErrors } from './table';
 import {
   colorFamilies,
   contactMethods,
@@ -48,6 +49,7 @@ export const strings = {
     ...commonErrors,
     ...accountErrors,
     ...cartErrors,
+    ...tableErrors,
     ...workflowErrors,
     ...requestErrors,
   },

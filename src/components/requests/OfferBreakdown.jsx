@@ -1,0 +1,47 @@
+/** The lines and totals of an itemised offer, for a Card without padding. */
+import { StyleSheet, View } from 'react-native';
+
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatMoney } from '../../i18n/format';
+import { describeOfferLines, describeOfferTotals } from '../../utils/offer/describeOffer';
+import { AppText, Column, Row } from '../ui';
+import { RequestLine } from './RequestLine';
+
+export function OfferBreakdown({ request, offer }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="group" aria-label={strings.offer.breakdown}>
+      <View role="list">
+        {describeOfferLines(request, offer).map((line, index) => (
+          <View key={index} style={styles.line}>
+            <RequestLine line={line} />
+          </View>
+        ))}
+      </View>
+      <Column gap="xs" style={styles.totals}>
+        {describeOfferTotals(offer).map(({ label, amountText }) => (
+          <Row key={label}>
+            <AppText color="muted" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText>{amountText}</AppText>
+          </Row>
+        ))}
+        <Row justify="space-between" isWrapping>
+          <AppText variant="heading">{strings.offer.total}</AppText>
+          <AppText variant="heading" color="gold">
+            {formatMoney(offer.total)}
+          </AppText>
+        </Row>
+      </Column>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    line: { borderBottomWidth: 1, borderColor: colors.border },
+    totals: { padding: spacing.md },
+    label: { flex: 1 },
+  });

@@ -1,0 +1,87 @@
+/** An offer's total, validity and notes, above its actions (`children`) and its breakdown. */
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatDate, formatDateTime, formatMoney } from '../../i18n/format';
+import { getOfferState } from '../../utils/offer/describeOffer';
+import { AppIcon, AppText, Card, Column, PressableScale, Row, Tag } from '../ui';
+import { OfferBreakdown } from './OfferBreakdown';
+
+/** `hasBreakdown` is false where the screen lists the offer's lines itself. */
+export function OfferCard({ request, offer, hasBreakdown = true, children }) {
+  const styles = useThemedStyles(createStyles);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const state = getOfferState(request, offer, useNow());
+  const isValid = state === 'valid';
+  const title = offer.version > 1 ? strings.offer.revisedTitle : strings.offer.title;
+  return (
+    <Card isDivided role="group" aria-label={title} style={isValid && styles.validCard}>
+      <Column gap="gutter" style={styles.summary}>
+        <Column>
+          <Row justify="space-between" isWrapping>
+            <AppText variant="caption" color="muted">
+              {title}
+            </AppText>
+            {isValid ? (
+              <AppText variant="caption" color="muted">
+                {strings.offer.validUntil(formatDate(offer.validUntil))}
+              </AppText>
+            ) : (
+              <Tag
+                tone={state === 'expired' ? 'error' : 'muted'}
+                label={strings.offer.states[state]}
+              />
+            )}
+          </Row>
+          <AppText variant={isValid ? 'display' : 'title'} color={isValid ? 'gold' : 'muted'}>
+            {formatMoney(offer.total)}
+          </AppText>
+          {!isValid && (
+            <AppText variant="caption" color="muted">
+              {state === 'expired'
+                ? strings.offer.expiredOn(formatDate(offer.validUntil))
+                : strings.offer.sentOn(formatDateTime(offer.sentAt))}
+            </AppText>
+          )}
+          {Boolean(offer.notes) && (
+            <AppText variant="caption" color="muted" isVerbatim>
+              {offer.notes}
+            </AppText>
+          )}
+        </Column>
+        {children}
+      </Column>
+      {hasBreakdown && offer.lines && (
+        <PressableScale
+          aria-label={strings.offer.breakdown}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <AppText variant="label" color="primary">
+            {strings.offer.breakdown}
+          </AppText>
+          <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
+        </PressableScale>
+      )}
+      {isExpanded && offer.lines && <OfferBreakdown request={request} offer={offer} />}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, sizes, spacing }) =>
+  StyleSheet.create({
+    validCard: { borderColor: colors.goldBorder },
+    summary: { padding: spacing.md },
+    toggle: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingHorizontal: spacing.md,
+      outlineOffset: -2,
+    },
+  });

@@ -1,0 +1,51 @@
+/** Live reads of numbered requests, for their owner and for staff. */
+import { documentIdSchema } from '@marmar/domain';
+import {
+  collection,
+  doc,
+  endAt,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+
+import { watchDocument, watchQuery } from './documents';
+
+/** The requests whose fields equal the defined values of `filter`, newest first. */
+export function createRequestQuery(firestore, filter, ...constraints) {
+  return query(
+    collection(firestore, 'requests'),
+    ...Object.entries(filter)
+      .filter(([, value]) => value !== undefined)
+      .map(([field, value]) => where(field, '==', value)),
+    orderBy('sequenceNumber', 'desc'),
+    ...constraints,
+  );
+}
+
+export function createRequestApi({ firestore }) {
+  return {
+    /** Reports null for a malformed `id`, and for a request that is missing or not yet numbered. */
+    watchRequest(id, onData, onError) {
+      if (!documentIdSchema.safeParse(id).success) {
+        onData(null);
+        return () => {};
+      }
+      return watchDocument(
+        doc(firestore, 'requests', id),
+        (request) => onData(request?.number ? request : null),
+        onError,
+      );
+    },
+    /** The second parameter is the page range of `createPagedSubscription`. */
+    watchRequestPage(filter, { afterCursor, endCursor, maxCount }, onData, onError) {
+      const constraints = [
+        afterCursor && startAfter(afterCursor),
+        endCursor ? endAt(endCursor) : limit(maxCount),
+      ].filter(Boolean);
+      return watchQuery(createRequestQuery(firestore, filter, ...constraints), onData, onError);
+    },
+  };
+}

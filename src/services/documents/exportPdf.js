@@ -1,0 +1,27 @@
+/** Renders a document to a PDF file and opens the share sheet. */
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { PRINT_PAGE } from '../../theme/printPage';
+import { addFontFaces } from './addFontFaces';
+import { addWebKitPagination } from './addWebKitPagination';
+
+// The print web view cannot load local files.
+async function readDataUrl(fontAsset) {
+  const { localUri } = await fontAsset.downloadAsync();
+  return `data:font/ttf;base64,${await new File(localUri).base64()}`;
+}
+
+export async function exportPdf({ html, baseName }) {
+  const pagedHtml = Platform.OS === 'ios' ? addWebKitPagination(html) : html;
+  // iOS takes the margins from these options, and Android from the document's @page rule.
+  const { uri } = await printToFileAsync({
+    ...PRINT_PAGE,
+    html: await addFontFaces(pagedHtml, readDataUrl),
+  });
+  const namedFile = new File(Paths.cache, `${baseName}.pdf`);
+  await new File(uri).move(namedFile, { overwrite: true });
+  await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}

@@ -1,0 +1,73 @@
+/** The A4 offer document. Its digits are always Latin, so that staff and customer hold the same one. */
+import { getCairoDate, getRequestContact } from '@marmar/domain';
+import Mustache from 'mustache';
+
+import { strings } from '../../i18n';
+import {
+  formatDate,
+  formatMeasure,
+  formatMoney,
+  formatQuantity,
+  formatSize,
+} from '../../i18n/format';
+import { formatAmount, formatNumber } from '../../i18n/numbers';
+import { describeOfferLines, describeOfferTotals, getOfferState } from './describeOffer';
+import { OFFER_DOCUMENT_TEMPLATE } from './offerDocumentTemplate';
+
+const formatOptionalAmount = (amount) => (amount === undefined ? '—' : formatAmount(amount));
+
+function createLineView(line, index) {
+  return {
+    kind: line.kind,
+    lineNumber: index + 1,
+    name: line.productName ?? line.label,
+    note: line.note,
+    changeText: strings.offer.changes[line.change],
+    requestedText: line.requestedText,
+    size: formatSize(line.lengthCm, line.widthCm),
+    thickness: line.thicknessMm && formatMeasure(line.thicknessMm, 'mm'),
+    quantity: line.unit ? formatQuantity(line) : formatNumber(line.quantity),
+    unitPrice: formatOptionalAmount(line.unitPrice),
+    amount: formatOptionalAmount(line.amount),
+  };
+}
+
+function createCompanyView({ name, address, phone, whatsappPhone, email, taxNumber, offerTerms }) {
+  return {
+    companyName: name ?? strings.common.appName,
+    companyAddress: address,
+    companyContacts: [
+      { label: strings.offerDocument.phone, value: phone },
+      { label: strings.contactMethods.whatsapp, value: whatsappPhone },
+      { value: email },
+    ].filter(({ value }) => value),
+    taxNumber,
+    terms: offerTerms,
+  };
+}
+
+/**
+ * Returns `{ html, baseName }`, the latter being the file name without its extension. An offer
+ * that is only a total lists the requested items without prices. `companySettings` may be null.
+ */
+export function createOfferDocument({ request, offer, companySettings, nowMs }) {
+  const contact = getRequestContact(request);
+  const project = { name: request.projectName, city: request.projectCity ?? contact?.city };
+  const isRevised = offer.version > 1;
+  const html = Mustache.render(OFFER_DOCUMENT_TEMPLATE, {
+    ...createCompanyView(companySettings ?? {}),
+    title: isRevised ? strings.offerDocument.revisedTitle : strings.offerDocument.title,
+    number: request.number,
+    stateText: strings.offer.states[getOfferState(request, offer, nowMs)],
+    contact,
+    project: (project.name || project.city) && project,
+    sentDate: formatDate(getCairoDate(new Date(offer.sentAt))),
+    validUntil: formatDate(offer.validUntil),
+    isItemized: Boolean(offer.lines),
+    lines: (offer.lines ? describeOfferLines(request, offer) : request.items).map(createLineView),
+    totalRows: describeOfferTotals(offer),
+    total: formatMoney(offer.total),
+    notes: offer.notes,
+  });
+  return { html, baseName: isRevised ? `${request.number}-v${offer.version}` : request.number };
+}
