@@ -13,7 +13,7 @@ const NUMBER_PATTERNS = [
   /^()[.,٫](\d+)$/,
 ];
 
-function normalizeNumberText(text) {
+export function normalizeNumberText(text) {
   return normalizeDigits(stripInvisibleControls(text)).replace(/،/g, ',').trim();
 }
 

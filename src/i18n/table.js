@@ -1,0 +1,20 @@
+import { formatNumber, isolateLtr } from './numbers';
+
+const formatMegabytes = (byteCount) => isolateLtr(`${Math.round(byteCount / 1024 / 1024)} MB`);
+
+export const tableErrors = {
+  'table-too-many-rows': ({ maxRowCount }) =>
+    `الجدول أكبر من ${formatNumber(maxRowCount)} صف. قسّمه إلى أجزاء أصغر.`,
+  'table-too-many-columns': ({ maxColumnCount }) =>
+    `الجدول أعرض من ${maxColumnCount} عمودًا. احذف الأعمدة الزائدة.`,
+  'table-file-too-large': ({ maxByteCount }) =>
+    `حجم الملف أكبر من ${formatMegabytes(maxByteCount)}. احذف الصور والأوراق الزائدة أو قسّمه.`,
+  'table-workbook-too-large': ({ maxByteCount }) =>
+    `محتوى الملف بعد فك ضغطه أكبر من ${formatMegabytes(maxByteCount)}. انسخ الجدول وحده إلى ملف جديد.`,
+  'table-range-too-large': 'في الملف خلايا بعيدة جدًا عن الجدول. انسخ الجدول وحده إلى ملف جديد.',
+  'table-file-legacy':
+    'الملف بصيغة XLS القديمة أو محمي بكلمة مرور. افتحه في Excel واحفظه بصيغة XLSX بلا كلمة مرور.',
+  'table-file-unsupported':
+    'نقرأ الجداول بصيغة XLSX أو CSV فقط، ولا نقرأ الصور وملفات PDF والمستندات.',
+  'table-file-corrupt': 'تعذّرت قراءة الملف. افتحه في Excel واحفظه من جديد بصيغة XLSX.',
+};

@@ -1,0 +1,98 @@
+/** Locates a table's header below any titles, and maps its cells to column keys. */
+import { parseDecimal } from '@marmar/domain/decimal';
+
+import { tokenizeText } from '../search/tokenize';
+
+export const MAX_HEADER_ROW_COUNT = 50;
+const MAX_HEADER_LENGTH = 80;
+const MAX_EXTRA_TOKEN_COUNT = 3;
+const BRACKETED_TEXT_PATTERN = /[([].*?[)\]]/g;
+const UNIT_TOKENS = new Set(
+  tokenizeText('mm cm m2 m3 kg in مم ملم سم م2 م3 كجم بالمم بالسم بالمتر'),
+);
+// These words name another column: «رقم البند» is not «البند», and "Unit price" is not "Unit".
+const QUALIFIER_TOKENS = new Set(
+  tokenizeText(
+    'رقم كود رمز مسلسل سعر فئة قيمة تكلفة وزن مشروع عميل مورد شركة ' +
+      'no number num code id ref price rate cost weight project client supplier company',
+  ),
+);
+const MATCH_RANKS = { exact: 0, withoutUnit: 1, partial: 2 };
+
+const joinTokens = (tokens) => tokens.join('');
+
+function parseHeader(cell) {
+  if (typeof cell !== 'string' || cell.length > MAX_HEADER_LENGTH) return null;
+  const text = cell.replace(/#/g, ' no ');
+  const labelTokens = tokenizeText(text.replace(BRACKETED_TEXT_PATTERN, ' '));
+  return {
+    tokens: tokenizeText(text),
+    label: joinTokens(labelTokens.filter((token) => !UNIT_TOKENS.has(token))),
+  };
+}
+
+function getMatchRank({ tokens, label }, aliasTokens) {
+  const alias = joinTokens(aliasTokens);
+  if (alias === '') return Infinity;
+  if (alias === joinTokens(tokens)) return MATCH_RANKS.exact;
+  if (alias === label) return MATCH_RANKS.withoutUnit;
+  if (!aliasTokens.every((token) => tokens.includes(token))) return Infinity;
+  const extraTokens = tokens.filter((token) => !aliasTokens.includes(token));
+  const isOtherColumn =
+    extraTokens.length > MAX_EXTRA_TOKEN_COUNT ||
+    extraTokens.some((token) => QUALIFIER_TOKENS.has(token));
+  return isOtherColumn ? Infinity : MATCH_RANKS.partial;
+}
+
+function matchColumns(cells, aliases, maxRank) {
+  const matches = cells.map(parseHeader).flatMap((header, columnIndex) =>
+    (header ? aliases : []).flatMap((alias) => {
+      const rank = getMatchRank(header, alias.tokens);
+      return rank <= maxRank ? [{ ...alias, rank, columnIndex }] : [];
+    }),
+  );
+  matches.sort(
+    (first, second) =>
+      first.rank - second.rank ||
+      first.aliasIndex - second.aliasIndex ||
+      first.columnIndex - second.columnIndex,
+  );
+  const columnIndexes = {};
+  for (const { key, columnIndex } of matches) {
+    if (!Object.values(columnIndexes).includes(columnIndex)) columnIndexes[key] ??= columnIndex;
+  }
+  return columnIndexes;
+}
+
+const isNumericCell = (cell) => typeof cell === 'number' || parseDecimal(cell) !== null;
+
+/**
+ * Returns `{ rowIndex, columnIndexes }` for the first header for which `isSufficient(columnIndexes)`
+ * holds, or null. `columnAliases` maps each column key to its header texts, the preferred one first.
+ * A key takes one column: the header that equals an alias, else equals it apart from a unit, else
+ * (unless `isPartialMatchAllowed` is false) contains it.
+ */
+export function findHeaderRow(
+  rows,
+  columnAliases,
+  isSufficient,
+  { isPartialMatchAllowed = true } = {},
+) {
+  const aliases = Object.entries(columnAliases).flatMap(([key, texts]) =>
+    texts.map((text, aliasIndex) => ({ key, aliasIndex, tokens: tokenizeText(text) })),
+  );
+  const maxRank = isPartialMatchAllowed ? MATCH_RANKS.partial : MATCH_RANKS.withoutUnit;
+  let header = null;
+  let headerColumnCount = 0;
+  for (const [rowIndex, { cells }] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
+    // A title can resemble a header, so a fuller match replaces it until the data begins.
+    if (header && cells.some(isNumericCell)) break;
+    const columnIndexes = matchColumns(cells, aliases, maxRank);
+    const columnCount = Object.keys(columnIndexes).length;
+    if (columnCount > headerColumnCount && isSufficient(columnIndexes)) {
+      header = { rowIndex, columnIndexes };
+      headerColumnCount = columnCount;
+    }
+  }
+  return header;
+}

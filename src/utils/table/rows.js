@@ -1,0 +1,50 @@
+/**
+ * The row format of every table reader: `{ rowNumber, cells }`. A cell is trimmed text, or a number
+ * where a workbook stored one. Empty rows and trailing empty cells are omitted.
+ */
+import { DomainError } from '@marmar/domain/errors';
+import { stripInvisibleControls } from '@marmar/domain/text';
+
+const MAX_COLUMN_COUNT = 256;
+// Excel displays 15 significant digits; the rest of a computed value is floating-point error.
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+function normalizeCell(value) {
+  if (typeof value === 'number') return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#NUM!';
+  return stripInvisibleControls(String(value ?? ''))
+    .replace(/\r\n?/g, '\n')
+    .trim();
+}
+
+export function assertColumnCount(columnCount) {
+  if (columnCount <= MAX_COLUMN_COUNT) return;
+  throw new DomainError(
+    'table-too-many-columns',
+    `columnCount must be at most ${MAX_COLUMN_COUNT}, got ${columnCount}`,
+    { maxColumnCount: MAX_COLUMN_COUNT },
+  );
+}
+
+/** `maxHeaderRowCount` allows that many title and header rows on top of `maxRowCount`. */
+export function assertRowCount(rowCount, { maxRowCount = Infinity, maxHeaderRowCount = 0 }) {
+  if (rowCount <= maxRowCount + maxHeaderRowCount) return;
+  throw new DomainError('table-too-many-rows', `table has more than ${maxRowCount} rows`, {
+    maxRowCount,
+  });
+}
+
+/** Appends `values` to `rows` unless all are empty. Throws past the row or the column limit. */
+export function appendRow(rows, rowNumber, values, limits) {
+  let columnCount = values.length;
+  while (columnCount > 0 && normalizeCell(values[columnCount - 1]) === '') columnCount -= 1;
+  if (columnCount === 0) return;
+  assertColumnCount(columnCount);
+  assertRowCount(rows.length + 1, limits);
+  rows.push({ rowNumber, cells: values.slice(0, columnCount).map(normalizeCell) });
+}
+
+/** Returns '' for an undefined `columnIndex` or one past the row's last cell. */
+export function getCell(row, columnIndex) {
+  return row.cells[columnIndex] ?? '';
+}
