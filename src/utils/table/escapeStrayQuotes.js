@@ -14,10 +14,10 @@ function findTerminator(text, startIndex, terminators) {
   return index;
 }
 
-/** True when the two quotes are on different lines that are each a complete row. */
+/** True when two quotes of pasted text are on different lines that are each a complete row. */
 function areInSeparateRows(text, openingIndex, closingIndex, { delimiter, columnCount }) {
   const content = text.slice(openingIndex, closingIndex);
-  if (!content.includes('\n') || !content.includes(delimiter)) return false;
+  if (delimiter !== '\t' || !content.includes('\n') || !content.includes('\t')) return false;
   return [openingIndex, closingIndex].every((index) => {
     const line = text.slice(text.lastIndexOf('\n', index) + 1, findTerminator(text, index, '\n'));
     return line.split(delimiter, columnCount + 1).length === columnCount;
