@@ -6,7 +6,13 @@ import { ctx } from 'expo-router/_ctx';
 
 import { App } from './src/App';
 import { createServices } from './src/createServices';
+import { createCrashReporter } from './src/services/crashReporting/createCrashReporter';
+import { createPushService } from './src/services/createPushService';
 
-const services = createServices({ settings: Constants.expoConfig.extra });
+const services = createServices({
+  settings: Constants.expoConfig.extra,
+  crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
+  pushService: createPushService(),
+});
 
 registerRootComponent(() => <App services={services} routeContext={ctx} />);

@@ -5,14 +5,18 @@ import Constants from 'expo-constants';
 
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
+import { createCrashReporter } from '../src/services/crashReporting/createCrashReporter';
 import { connectEmulators } from './emulators';
 import { createFakeMediaStore } from './fakes/createFakeMediaStore';
+import { createFakePushService } from './fakes/createFakePushService';
 
 const routeContext = require.context('../app', true, /\.jsx$/);
 
 const services = createServices({
   settings: Constants.expoConfig.extra,
   configureFirebase: connectEmulators,
+  crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
+  pushService: createFakePushService(),
   mediaStore: createFakeMediaStore(),
 });
 

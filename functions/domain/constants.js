@@ -11,6 +11,8 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_NOTE_LENGTH = 1000;
 export const MIN_PHONE_DIGITS = 8;
 export const MAX_PHONE_DIGITS = 15;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_REQUESTS_PER_HOUR = 10;
 
 export const UNITS = ['m2', 'slab', 'linear_m', 'piece'];

@@ -1,3 +1,4 @@
+export * from './accountSchemas.js';
 export * from './cart.js';
 export * from './constants.js';
 export * from './dates.js';
@@ -8,6 +9,7 @@ export * from './lineSchemas.js';
 export * from './objects.js';
 export * from './phone.js';
 export * from './requestNumber.js';
+export * from './statusLabels.js';
 export * from './submissionSchemas.js';
 export * from './text.js';
 export * from './measures.js';
@@ -20,3 +22,5 @@ export * from './offerSchemas.js';
 export * from './offerTotals.js';
 export * from './requestActionSchemas.js';
 export * from './requestStatus.js';
+export * from './adminSchemas.js';
+export * from './images.js';

@@ -28,7 +28,7 @@ export function AppErrorBoundary({ children }) {
 
   function handleError(error) {
     SplashScreen.hide();
-    crashReporter?.captureError(error);
+    crashReporter.captureError(error);
   }
 
   return (

@@ -1,50 +1,99 @@
 /** The signed-in user, the profile, and the role that both the profile and the token confirm. */
 import { STAFF_ROLES } from '@marmar/domain/constants';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 
+import { useConfirmedRole } from '../hooks/useConfirmedRole';
+import { usePersistedStore } from '../hooks/usePersistedStore';
+import { useStoreSelector } from '../hooks/useStoreSelector';
 import { useSubscription } from '../hooks/useSubscription';
 import { useServices } from './ServicesContext';
 
+const PROFILE_RETRY_DELAY_MS = 10_000;
+const STORED_PROFILE_KEYS = ['name', 'phone', 'email', 'company', 'city', 'role', 'notifyEnabled'];
+
 const AccountContext = createContext(null);
 
-export function AccountProvider({ children }) {
-  const { authApi, profileApi } = useServices();
-  const { data: user = null, isLoading: isUserLoading } = useSubscription(
-    authApi?.watchUser ?? null,
+const pickStoredFields = (profile) =>
+  Object.fromEntries(
+    Object.entries(profile).filter(
+      ([key, value]) => STORED_PROFILE_KEYS.includes(key) && value !== null,
+    ),
   );
-  const uid = user?.uid;
+
+/** The server's view. Each value is undefined until known, and null when there is none. */
+function useLiveAccount() {
+  const { authApi, profileApi } = useServices();
+  const { data: liveUser } = useSubscription(authApi?.watchUser ?? null);
+  const uid = liveUser?.uid;
   const watchProfile = useMemo(
     () => (uid ? (onData, onError) => profileApi.watchProfile(uid, onData, onError) : null),
     [profileApi, uid],
   );
-  const { data: profile = null, isLoading: isDocumentLoading } = useSubscription(watchProfile);
-  const profileRole = profile?.role ?? 'customer';
-  const [claim, setClaim] = useState(null);
+  const { data: liveProfile, error, retry } = useSubscription(watchProfile);
 
   useEffect(() => {
-    if (!uid || isDocumentLoading) return;
-    authApi
-      .fetchRoleClaim(profileRole)
-      .catch(() => 'customer')
-      .then((role) => setClaim({ uid, profileRole, role }));
-  }, [authApi, isDocumentLoading, profileRole, uid]);
+    if (!error) return undefined;
+    const timer = setTimeout(retry, PROFILE_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [error, retry]);
+
+  // A missing profile can mean an account deleted elsewhere, which the refresh signs out.
+  useEffect(() => {
+    if (liveProfile === null) authApi.refreshUser().catch(() => {});
+  }, [authApi, liveProfile]);
+
+  return { liveUser, liveProfile, profileError: error, retryProfile: retry };
+}
+
+/** Mirrors the live account on the device, for a start without a connection. Sign-out clears it. */
+function useStoredAccount(liveUser, liveProfile) {
+  const store = usePersistedStore('account', null);
+
+  useEffect(() => {
+    if (liveUser === null) store.update(() => null);
+    else if (liveProfile !== undefined)
+      store.update(() => ({
+        user: liveUser,
+        profile: liveProfile && pickStoredFields(liveProfile),
+      }));
+  }, [liveProfile, liveUser, store]);
+
+  const isNeeded = liveUser !== null && liveProfile === undefined;
+  return useStoreSelector(store, ({ value }) =>
+    isNeeded && (!liveUser || liveUser.uid === value?.user.uid) ? value : null,
+  );
+}
+
+export function AccountProvider({ children }) {
+  const { liveUser, liveProfile, profileError, retryProfile } = useLiveAccount();
+  const storedAccount = useStoredAccount(liveUser, liveProfile);
+  const role = useConfirmedRole(liveUser?.uid, liveProfile?.role ?? 'customer');
 
   const value = useMemo(() => {
-    const isClaimCurrent = claim !== null && claim.uid === uid && claim.profileRole === profileRole;
-    const role = isClaimCurrent && claim.role === profileRole ? profileRole : 'customer';
+    const isDocumentLoading = liveUser !== null && liveProfile === undefined;
     return {
-      user,
-      profile,
-      role,
+      user: liveUser ?? storedAccount?.user ?? null,
+      profile: liveProfile ?? storedAccount?.profile ?? null,
+      role: role ?? 'customer',
       isStaff: STAFF_ROLES.includes(role),
-      isUserLoading,
-      isProfileLoading: isUserLoading || (Boolean(uid) && (isDocumentLoading || !isClaimCurrent)),
+      isUserLoading: liveUser === undefined,
+      isProfileLoading: isDocumentLoading || role === null,
+      profileResource: {
+        data: liveProfile,
+        error: profileError,
+        isLoading: isDocumentLoading,
+        retry: retryProfile,
+      },
     };
-  }, [claim, isDocumentLoading, isUserLoading, profile, profileRole, uid, user]);
+  }, [liveProfile, liveUser, profileError, retryProfile, role, storedAccount]);
 
   return <AccountContext value={value}>{children}</AccountContext>;
 }
 
+/**
+ * While `isUserLoading` or `isProfileLoading`, `user` and `profile` may be the device's last copy.
+ * `profileResource` holds only the server's profile, in the shape that `AsyncContent` takes.
+ */
 export function useAccount() {
   return useContext(AccountContext);
 }

@@ -3,7 +3,9 @@ import { AccountProvider } from './AccountContext';
 import { CatalogProvider } from './CatalogContext';
 import { CheckoutDraftProvider } from './CheckoutDraftContext';
 import { ConnectivityProvider } from './ConnectivityContext';
+import { NotificationsProvider } from './NotificationsContext';
 import { PreferencesProvider } from './PreferencesContext';
+import { PushProvider } from './PushContext';
 import { QuoteCartProvider } from './QuoteCartContext';
 import { AppThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
@@ -15,6 +17,8 @@ const PROVIDERS = [
   CatalogProvider,
   ConnectivityProvider,
   AccountProvider,
+  NotificationsProvider,
+  PushProvider,
   QuoteCartProvider,
   CheckoutDraftProvider,
 ];

@@ -1,5 +1,5 @@
 /** The string table. Each area has one file; error texts are keyed by error code. */
-import { account, accountErrors } from './account';
+import { account, accountErrors, contact, notifications, profile } from './account';
 import { cart, cartErrors, checkout } from './cart';
 import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
@@ -20,6 +20,9 @@ import {
 import { lossReasons, workflowErrors } from './workflow';
 
 export const strings = {
+  contact,
+  notifications,
+  profile,
   dashboard,
   account,
   cart,

@@ -67,14 +67,7 @@ export const units = { m2: 'm²', slab: 'لوح', linear_m: 'متر طولي', p
 
 export const contactMethods = { whatsapp: 'واتساب', call: 'اتصال هاتفي', email: 'بريد إلكتروني' };
 
-export const status = {
-  submitted: 'تم الإرسال',
-  under_review: 'قيد المراجعة',
-  contacted: 'تم التواصل',
-  offer_sent: 'تم إرسال العرض',
-  closed: 'مغلق',
-  cancelled: 'ملغي',
-};
+export { STATUS_LABELS as status } from '@marmar/domain/statusLabels';
 
 export const counts = {
   line: { one: 'بند واحد', two: 'بندان', few: 'بنود', many: 'بندًا', other: 'بند' },

@@ -2,7 +2,7 @@
  * The format of each value that `usePersistedStore` keeps on the device. A released version must
  * stay readable: changing a shape needs a new version and a tested migration.
  */
-import { cartItemSchema, submissionSchema } from '@marmar/domain';
+import { cartItemSchema, pushRegistrationSchema, submissionSchema } from '@marmar/domain';
 import * as z from 'zod';
 
 const submissionRecordSchema = z.object({
@@ -15,6 +15,19 @@ const submissionRecordSchema = z.object({
 });
 
 export const storedFormats = {
+  account: {
+    version: 1,
+    schema: z
+      .object({
+        user: z.object({ uid: z.string(), email: z.string(), emailVerified: z.boolean() }),
+        profile: z.record(z.string(), z.union([z.string(), z.boolean()])).nullable(),
+      })
+      .nullable(),
+  },
+  push: {
+    version: 1,
+    schema: z.object({ hasPrompted: z.boolean(), registration: pushRegistrationSchema.nullable() }),
+  },
   quoteCart: {
     version: 1,
     schema: z.object({

@@ -1,17 +1,16 @@
+import { createEmitter } from './createEmitter';
+
 /** Observable state for `useSyncExternalStore`, so that a component renders only for its slice. */
 export function createStore(initialState) {
   let state = initialState;
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   return {
     getState: () => state,
     /** Merges `changes` into the state. */
     setState(changes) {
       state = { ...state, ...changes };
-      listeners.forEach((listener) => listener());
+      emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,30 +1,83 @@
-/** Firebase Authentication. */
+/** Firebase Authentication. Every failure is a DomainError. */
 import { DomainError } from '@marmar/domain';
-import { onIdTokenChanged, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  deleteUser,
+  EmailAuthProvider,
+  onIdTokenChanged,
+  reauthenticateWithCredential,
+  reload,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
+
+import { runWithTimeout } from '../../utils/runWithTimeout';
+
+const ERROR_CODES = {
+  // Production reports the first; the emulator and older projects report the other two.
+  'auth/invalid-credential': 'invalid-credential',
+  'auth/user-not-found': 'invalid-credential',
+  'auth/wrong-password': 'invalid-credential',
+  'auth/email-already-in-use': 'email-in-use',
+  'auth/invalid-email': 'email-invalid',
+  'auth/network-request-failed': 'unreachable',
+  'auth/password-does-not-meet-requirements': 'password-weak',
+  'auth/weak-password': 'password-weak',
+  'auth/too-many-requests': 'too-many-attempts',
+  'auth/user-disabled': 'account-disabled',
+  'auth/user-token-expired': 'unauthenticated',
+};
+
+function awaitAuthCall(promise) {
+  return runWithTimeout(
+    promise.catch((error) => {
+      throw new DomainError(ERROR_CODES[error.code] ?? 'unknown', error.message);
+    }),
+  );
+}
+
+const convertUser = (user) =>
+  user && { uid: user.uid, email: user.email, emailVerified: user.emailVerified };
 
 export function createAuthApi({ auth }) {
   return {
-    watchUser: (listener) =>
-      onIdTokenChanged(auth, (user) =>
-        listener(user && { uid: user.uid, email: user.email, emailVerified: user.emailVerified }),
-      ),
+    watchUser: (listener) => onIdTokenChanged(auth, (user) => listener(convertUser(user))),
     /** Returns the role claim, refreshing the token when it differs from `expectedRole`. */
     async fetchRoleClaim(expectedRole) {
       const readClaim = async (shouldRefresh) =>
-        (await auth.currentUser.getIdTokenResult(shouldRefresh)).claims.role ?? 'customer';
+        (await awaitAuthCall(auth.currentUser.getIdTokenResult(shouldRefresh))).claims.role ??
+        'customer';
       const cachedRole = await readClaim(false);
       return cachedRole === expectedRole ? cachedRole : readClaim(true);
     },
+    /** Rereads `emailVerified`. It signs out an account that was deleted or disabled elsewhere. */
+    refreshUser: () => awaitAuthCall(reload(auth.currentUser)),
+    async registerUser({ email, password }) {
+      const { user } = await awaitAuthCall(createUserWithEmailAndPassword(auth, email, password));
+      return convertUser(user);
+    },
     async signIn({ email, password }) {
-      try {
-        await signInWithEmailAndPassword(auth, email, password);
-      } catch (error) {
-        throw new DomainError(
-          error.code === 'auth/network-request-failed' ? 'unreachable' : 'invalid-credential',
-          error.message,
-        );
-      }
+      await awaitAuthCall(signInWithEmailAndPassword(auth, email, password));
     },
     signOut: () => signOut(auth),
+    /** Succeeds for an unknown `email` too, so that the form does not reveal who has an account. */
+    sendPasswordReset: (email) =>
+      awaitAuthCall(sendPasswordResetEmail(auth, email)).catch((error) => {
+        if (error.code !== 'invalid-credential') throw error;
+      }),
+    sendVerificationEmail: () => awaitAuthCall(sendEmailVerification(auth.currentUser)),
+    /** Reauthenticates, then deletes the Auth user. The `eraseAccount` trigger removes the data. */
+    async deleteAccount(password) {
+      const user = auth.currentUser;
+      const credential = EmailAuthProvider.credential(user.email, password);
+      await awaitAuthCall(reauthenticateWithCredential(user, credential)).catch((error) => {
+        throw error.code === 'invalid-credential'
+          ? new DomainError('password-incorrect', error.message)
+          : error;
+      });
+      await awaitAuthCall(deleteUser(user));
+    },
   };
 }

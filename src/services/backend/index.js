@@ -3,6 +3,7 @@ import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createFirebaseClient } from './firebaseClient';
 import { createPriceApi } from './priceApi';
+import { createNotificationApi } from './notificationApi';
 import { createProfileApi } from './profileApi';
 import { createRequestApi } from './requestApi';
 import { createRequestActionsApi } from './requestActionsApi';
@@ -14,6 +15,7 @@ export function createBackend(options) {
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
     priceApi: createPriceApi(client),
+    notificationApi: createNotificationApi(client),
     profileApi: createProfileApi(client),
     requestApi: createRequestApi(client),
     requestActionsApi: createRequestActionsApi(client),

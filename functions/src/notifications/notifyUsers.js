@@ -1,0 +1,84 @@
+/**
+ * In-app notifications and pushes, sent after the change has committed. Neither function rejects.
+ * A notification names only the request number, so it holds nothing to erase with an account.
+ */
+import { STAFF_ROLES, STATUS_LABELS } from '@marmar/domain';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { PUSH_TIMEOUT_MS } from './createPushSender.js';
+
+const STAFF_EVENT_LABELS = {
+  new_request: 'طلب جديد',
+  customer_cancelled: 'ألغاه العميل',
+  offer_response: 'ردّ العميل على العرض',
+};
+
+const DECISION_LABELS = {
+  accepted: 'قبل العميل العرض',
+  change_requested: 'طلب العميل تعديل العرض',
+  declined: 'رفض العميل العرض',
+};
+
+const logFailure = (error) => logger.warn(`notification delivery failed: ${error.message}`);
+
+async function pushToUser(profileSnapshot, { text, type, requestId }, { sendPush }) {
+  const { pushTokens = [], notifyEnabled = true } = profileSnapshot.data();
+  if (!notifyEnabled || pushTokens.length === 0) return;
+  const data = { type, requestId, recipientId: profileSnapshot.id };
+  let timer;
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(resolve, PUSH_TIMEOUT_MS, { rejectedTokens: [] });
+  });
+  try {
+    const { rejectedTokens } = await Promise.race([sendPush(pushTokens, text, data), timeout]);
+    if (rejectedTokens.length > 0)
+      await profileSnapshot.ref.update({ pushTokens: FieldValue.arrayRemove(...rejectedTokens) });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function notifyProfiles(profileSnapshots, { request, type, status, label }, dependencies) {
+  const notification = {
+    type,
+    status,
+    requestId: request.id,
+    text: `الطلب ${request.number}: ${label}`,
+    createdAt: Timestamp.fromDate(dependencies.getNow()),
+    readAt: null,
+  };
+  return Promise.all(
+    profileSnapshots.flatMap((snapshot) => [
+      snapshot.ref.collection('notifications').add(notification).catch(logFailure),
+      pushToUser(snapshot, notification, dependencies).catch(logFailure),
+    ]),
+  );
+}
+
+/** Tells the owner of `request` its new `status`. A guest or a deleted account gets nothing. */
+export async function notifyCustomer({ request, status }, dependencies) {
+  if (!request.userId) return;
+  try {
+    const snapshot = await dependencies.firestore.doc(`users/${request.userId}`).get();
+    const event = { request, type: 'status_changed', status, label: STATUS_LABELS[status] };
+    if (snapshot.exists) await notifyProfiles([snapshot], event, dependencies);
+  } catch (error) {
+    logFailure(error);
+  }
+}
+
+/** Tells all staff and admins. `type` is new_request, offer_response or customer_cancelled. */
+export async function notifyStaff({ request, type }, dependencies) {
+  try {
+    const { docs } = await dependencies.firestore
+      .collection('users')
+      .where('role', 'in', STAFF_ROLES)
+      .get();
+    const decision = type === 'offer_response' ? request.offerResponse?.decision : undefined;
+    const label = DECISION_LABELS[decision] ?? STAFF_EVENT_LABELS[type];
+    await notifyProfiles(docs, { request, type, status: request.status, label }, dependencies);
+  } catch (error) {
+    logFailure(error);
+  }
+}

@@ -1,0 +1,45 @@
+/** The signed-in user's in-app notifications, newest first. */
+import {
+  collection,
+  doc,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+
+import { runWithTimeout } from '../../utils/runWithTimeout';
+import { watchQuery } from './documents';
+
+// A badge shows "99+" from this count on.
+const MAX_WATCHED_UNREAD_COUNT = 100;
+
+export function createNotificationApi({ firestore }) {
+  const getCollection = (uid) => collection(firestore, 'users', uid, 'notifications');
+  const queryNewest = (uid, ...constraints) =>
+    query(getCollection(uid), orderBy('createdAt', 'desc'), ...constraints);
+  const queryUnread = (uid, ...constraints) =>
+    queryNewest(uid, where('readAt', '==', null), ...constraints);
+
+  function markRead(uid, notifications) {
+    const batch = writeBatch(firestore);
+    for (const { id } of notifications)
+      batch.update(doc(getCollection(uid), id), { readAt: serverTimestamp() });
+    return runWithTimeout(batch.commit());
+  }
+
+  return {
+    watchNotifications: (uid, count, onData, onError) =>
+      watchQuery(queryNewest(uid, limit(count)), onData, onError),
+    watchUnread: (uid, onData, onError) =>
+      watchQuery(queryUnread(uid, limit(MAX_WATCHED_UNREAD_COUNT)), onData, onError),
+    markRead,
+    async markAllRead(uid) {
+      const { docs } = await runWithTimeout(getDocsFromServer(queryUnread(uid)));
+      await markRead(uid, docs);
+    },
+  };
+}
