@@ -7,6 +7,32 @@ export const requests = {
   items: 'البنود',
   newStatus: 'جديد',
   revisionStep: 'سُحب العرض لتعديله',
+  detailTitle: 'تفاصيل الطلب',
+  signInTitle: 'سجّل الدخول لعرض هذا الطلب',
+  signInHint: 'ادخل بالحساب الذي أرسلت منه الطلب، ونعيدك إلى هنا.',
+  accessDeniedTitle: 'لا يمكنك عرض هذا الطلب',
+  accessDeniedHint: 'الطلب يخص حسابًا آخر، أو أن الرابط غير صحيح.',
+  goToMyRequests: 'عرض طلباتي',
+  statusHints: {
+    submitted: 'وصلنا طلبك، وسيراجعه فريق المبيعات قريبًا.',
+    under_review: 'نراجع الخامات والكميات، ثم نتواصل معك.',
+    contacted: 'نجهّز عرض السعر، وسيظهر هنا فور إرساله.',
+  },
+  offerWithdrawn: 'نعدّل عرض السعر الآن، وسيظهر العرض الجديد هنا.',
+  cancel: 'إلغاء الطلب',
+  cancelTitle: (number) => `إلغاء الطلب ${number}؟`,
+  cancelMessage: 'لن يراجعه فريق المبيعات، ولا يمكن التراجع عن الإلغاء.',
+  cancelled: 'أُلغي طلبك',
+  requestAgain: 'اطلب مرة أخرى',
+  addedToCart: (lineCountText) => `أُضيف إلى السلة ${lineCountText}`,
+  skippedLines: 'بنود لن تُضاف إلى السلة',
+  addableLines: (lineCountText) => `سيُضاف إلى السلة ${lineCountText}`,
+  noAddableLines: 'لا يوجد بند يمكن إضافته',
+  mergedLines: 'بعض البنود موجود في سلتك بالفعل، وستُجمع كمياته.',
+  contactTitle: 'لديك سؤال عن هذا الطلب؟',
+  contactMessage: (number) => `استفسار عن الطلب ${number}`,
+  call: 'اتصال',
+  email: 'بريد',
 };
 
 export const offer = {
@@ -43,6 +69,20 @@ export const offer = {
   },
   earlierOfferResponse: 'رد على العرض السابق',
   documentButton: 'ملف PDF',
+  shortDocumentButton: 'PDF',
+  decisionActions: { accepted: 'قبول العرض', change_requested: 'طلب تعديل', declined: 'رفض العرض' },
+  decisionHints: {
+    accepted: 'لا دفع داخل التطبيق. سنتواصل معك للاتفاق على الدفع والتوريد.',
+    change_requested: 'اكتب ما تريد تغييره في الخامات أو الكميات أو السعر.',
+    declined: 'يهمّنا أن نعرف السبب لنقدّم لك عرضًا أنسب.',
+  },
+  awaitingResponse: 'العرض في انتظار ردّك',
+  responseTitle: 'ردّك على العرض',
+  decision: 'قرارك',
+  comment: 'تعليق',
+  sendResponse: 'إرسال الرد',
+  changeResponse: 'تغيير الرد',
+  responseSent: 'وصل ردّك إلى فريق المبيعات',
 };
 
 export const offerDocument = {

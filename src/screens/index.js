@@ -6,3 +6,5 @@ export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';
 export { AdminLayout } from './admin/AdminLayout';
 export { AdminMoreScreen } from './admin/AdminMoreScreen';
+export { MyRequestsScreen } from './requests/MyRequestsScreen';
+export { RequestDetailScreen } from './requests/RequestDetailScreen';

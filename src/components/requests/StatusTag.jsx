@@ -2,7 +2,7 @@
 import { strings } from '../../i18n';
 import { Tag } from '../ui';
 
-const STATUS_TONES = {
+export const STATUS_TONES = {
   submitted: 'warning',
   under_review: 'info',
   contacted: 'info',
@@ -11,12 +11,12 @@ const STATUS_TONES = {
   cancelled: 'error',
 };
 
+export function getStatusLabel(status, isStaffView) {
+  return isStaffView && status === 'submitted'
+    ? strings.requests.newStatus
+    : strings.status[status];
+}
+
 export function StatusTag({ status, isStaffView = false }) {
-  const isNew = isStaffView && status === 'submitted';
-  return (
-    <Tag
-      label={isNew ? strings.requests.newStatus : strings.status[status]}
-      tone={STATUS_TONES[status]}
-    />
-  );
+  return <Tag label={getStatusLabel(status, isStaffView)} tone={STATUS_TONES[status]} />;
 }

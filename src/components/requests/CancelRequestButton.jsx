@@ -1,0 +1,48 @@
+/** Lets the owner cancel a request that staff have not started on. */
+import { getAllowedStatuses } from '@marmar/domain';
+
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { strings } from '../../i18n';
+import { isolateLtr } from '../../i18n/numbers';
+import { AppButton, useConfirmation } from '../ui';
+
+export function CancelRequestButton({ request }) {
+  const { requestActionsApi } = useServices();
+  const { showToast, showError } = useToast();
+  const isOnline = useIsOnline();
+  const { confirmAction, confirmationDialog } = useConfirmation();
+  // The server checks the status itself, and a revision check would also refuse after an assignment.
+  const cancelAction = useAsyncAction(() =>
+    requestActionsApi
+      .changeRequestStatus({ requestId: request.id, status: 'cancelled' })
+      .then(() => showToast(strings.requests.cancelled), showError),
+  );
+
+  async function cancelRequest() {
+    const isConfirmed = await confirmAction({
+      title: strings.requests.cancelTitle(isolateLtr(request.number)),
+      message: strings.requests.cancelMessage,
+      confirmLabel: strings.requests.cancel,
+      isDestructive: true,
+    });
+    if (isConfirmed) await cancelAction.run();
+  }
+
+  return (
+    <>
+      {getAllowedStatuses(request, 'customer').includes('cancelled') && (
+        <AppButton
+          variant="danger"
+          label={strings.requests.cancel}
+          isDisabled={!isOnline}
+          isLoading={cancelAction.isPending}
+          onPress={cancelRequest}
+        />
+      )}
+      {confirmationDialog}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+/** The sections of a request as its owner sees it. */
+import { useMarkNotificationsRead } from '../../hooks/useMarkNotificationsRead';
+import { strings } from '../../i18n';
+import { AppText, Card, DetailTable, SectionHeader } from '../ui';
+import { CancelRequestButton } from './CancelRequestButton';
+import { CustomerOffer } from './CustomerOffer';
+import { OfferBreakdown } from './OfferBreakdown';
+import { OfferHistory } from './OfferHistory';
+import { RequestAgainButton } from './RequestAgainButton';
+import { RequestContactCard } from './RequestContactCard';
+import { RequestItemList } from './RequestItemList';
+import { StatusTimeline } from './StatusTimeline';
+
+export function CustomerRequest({ request }) {
+  const { offer, items, projectName, projectCity, contactMethod, notes } = request;
+  useMarkNotificationsRead(request.id);
+  return (
+    <>
+      <CustomerOffer request={request} />
+      <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
+      <SectionHeader title={strings.requests.items} />
+      {offer?.lines ? (
+        <Card isPadded={false}>
+          <OfferBreakdown request={request} offer={offer} />
+        </Card>
+      ) : (
+        <RequestItemList items={items} />
+      )}
+      <OfferHistory request={request} />
+      <SectionHeader title={strings.requests.detailTitle} />
+      <DetailTable
+        rows={[
+          { label: strings.common.fields.projectName, value: projectName, isVerbatim: true },
+          { label: strings.common.fields.city, value: projectCity, isVerbatim: true },
+          {
+            label: strings.common.fields.contactMethod,
+            value: strings.contactMethods[contactMethod],
+          },
+        ]}
+      />
+      {Boolean(notes) && (
+        <Card>
+          <AppText color="muted">{strings.common.fields.notes}</AppText>
+          <AppText isVerbatim>{notes}</AppText>
+        </Card>
+      )}
+      <RequestContactCard request={request} />
+      <RequestAgainButton request={request} />
+      <CancelRequestButton request={request} />
+    </>
+  );
+}

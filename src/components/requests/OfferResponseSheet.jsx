@@ -1,0 +1,67 @@
+/** The customer's decision on `offer`, with an optional comment. */
+import { OFFER_DECISIONS, offerResponseFormSchema } from '@marmar/domain';
+import { useWatch } from 'react-hook-form';
+
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { strings } from '../../i18n';
+import { formatMoney, joinDetails } from '../../i18n/format';
+import { isolateLtr } from '../../i18n/numbers';
+import { createOptions, FormChoiceField, FormTextField } from '../form';
+import { Sheet } from '../sheet';
+import { AppButton, ErrorNotice } from '../ui';
+
+export function OfferResponseSheet({ request, offer, initialDecision, onClose }) {
+  const { requestActionsApi } = useServices();
+  const { showToast } = useToast();
+  const { control, handleSubmit } = useSchemaForm(offerResponseFormSchema, {
+    decision: initialDecision,
+    comment: '',
+  });
+  const { decision, comment } = useWatch({ control });
+  const responseAction = useAsyncAction(async (values) => {
+    await requestActionsApi.respondToOffer({
+      ...values,
+      requestId: request.id,
+      offerVersion: offer.version,
+    });
+    showToast(strings.offer.responseSent);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={strings.offer.responseTitle}
+      subtitle={joinDetails([isolateLtr(request.number), formatMoney(offer.total)])}
+      isDirty={comment.trim() !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={responseAction.error} />
+          <AppButton
+            label={strings.offer.sendResponse}
+            isLoading={responseAction.isPending}
+            onPress={handleSubmit(responseAction.run)}
+          />
+        </>
+      }
+    >
+      <FormChoiceField
+        control={control}
+        name="decision"
+        label={strings.offer.decision}
+        options={createOptions(OFFER_DECISIONS, strings.offer.decisionActions)}
+      />
+      <FormTextField
+        control={control}
+        name="comment"
+        label={strings.offer.comment}
+        hint={strings.offer.decisionHints[decision]}
+        isOptional
+        multiline
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+/** Puts a request's items back in the cart. It asks first when a line would be skipped or merged. */
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useIsQuoteCartLoaded, useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useToast } from '../../context/ToastContext';
+import { getErrorText, strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { playSuccessHaptic } from '../../services/haptics';
+import { addRequestItemsToCart } from '../../utils/addRequestItemsToCart';
+import { Sheet } from '../sheet';
+import { AppButton, AppText, Card, Notice } from '../ui';
+import { RequestLine } from './RequestLine';
+
+const formatLineCount = (lineCount) => formatCount(lineCount, strings.counts.line);
+
+function PreviewSheet({ preview, onConfirm, onBrowse, onClose }) {
+  const { addedCount, hasMergedLines, skippedLines } = preview;
+  return (
+    <Sheet
+      title={strings.requests.requestAgain}
+      subtitle={
+        addedCount > 0
+          ? strings.requests.addableLines(formatLineCount(addedCount))
+          : strings.requests.noAddableLines
+      }
+      footer={
+        addedCount > 0 ? (
+          <AppButton label={strings.cart.addToCart} onPress={onConfirm} />
+        ) : (
+          <AppButton label={strings.common.browseCatalog} onPress={onBrowse} />
+        )
+      }
+      onClose={onClose}
+    >
+      {hasMergedLines && <Notice tone="info" message={strings.requests.mergedLines} />}
+      {skippedLines.length > 0 && (
+        <>
+          <AppText variant="label">{strings.requests.skippedLines}</AppText>
+          <Card isDivided role="list" aria-label={strings.requests.skippedLines}>
+            {skippedLines.map(({ item, errorCode }, index) => (
+              <RequestLine key={index} line={item}>
+                <AppText variant="label" color="error">
+                  {getErrorText(errorCode)}
+                </AppText>
+              </RequestLine>
+            ))}
+          </Card>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function RequestAgainButton({ request }) {
+  const router = useRouter();
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  const isCatalogKnown = useCatalog((catalog) => catalog.revision !== null);
+  const isCartLoaded = useIsQuoteCartLoaded();
+  const { getItems, updateItems } = useQuoteCartActions();
+  const { showToast } = useToast();
+  const [preview, setPreview] = useState(null);
+  const computeResult = () => addRequestItemsToCart(getItems(), request.items, productsById);
+
+  function openTab(href) {
+    setPreview(null);
+    router.dismissTo(href);
+  }
+
+  function applyResult({ items, addedCount }) {
+    updateItems(() => items);
+    playSuccessHaptic();
+    showToast(strings.requests.addedToCart(formatLineCount(addedCount)));
+    openTab('/cart');
+  }
+
+  function handlePress() {
+    const result = computeResult();
+    if (result.skippedLines.length > 0 || result.hasMergedLines) setPreview(result);
+    else applyResult(result);
+  }
+
+  return (
+    <>
+      <AppButton
+        variant="secondary"
+        icon="repeat"
+        label={strings.requests.requestAgain}
+        isDisabled={!isCatalogKnown || !isCartLoaded}
+        onPress={handlePress}
+      />
+      {preview && (
+        <PreviewSheet
+          preview={preview}
+          onConfirm={() => applyResult(computeResult())}
+          onBrowse={() => openTab('/catalog')}
+          onClose={() => setPreview(null)}
+        />
+      )}
+    </>
+  );
+}

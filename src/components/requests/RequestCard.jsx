@@ -1,0 +1,78 @@
+/** A row of My Requests, with the offer's total once there is one. */
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useProduct } from '../../context/CatalogContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../i18n/format';
+import { getCurrentDecision, getOfferState } from '../../utils/offer/describeOffer';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppText, Card, Column, Row } from '../ui';
+import { StatusTag } from './StatusTag';
+
+function OfferSummary({ request, nowMs }) {
+  const styles = useThemedStyles(createStyles);
+  const state = getOfferState(request, request.offer, nowMs);
+  const outcomeText =
+    strings.offer.decisions[getCurrentDecision(request)] ?? strings.offer.states[state];
+  const isAwaitingResponse = !outcomeText && request.status === 'offer_sent';
+  return (
+    <Row justify="space-between" isWrapping style={styles.offer}>
+      {isAwaitingResponse ? (
+        <AppText variant="label" color="gold">
+          {strings.offer.awaitingResponse}
+        </AppText>
+      ) : (
+        <AppText variant="caption" color="muted">
+          {outcomeText ?? strings.offer.title}
+        </AppText>
+      )}
+      <AppText variant="heading" color={state === 'valid' ? 'gold' : 'muted'}>
+        {formatMoney(request.offer.total)}
+      </AppText>
+    </Row>
+  );
+}
+
+export const RequestCard = memo(function RequestCard({ request, nowMs }) {
+  const router = useRouter();
+  const { id, number, status, projectName, items, createdAt, offer } = request;
+  const firstProduct = useProduct(items[0].productId);
+  const productNames = [...new Set(items.map((item) => item.productName))];
+  return (
+    <Card role="link" onPress={() => router.push(`/request/${id}`)}>
+      <Row gap="gutter">
+        <StoneImage imageKey={firstProduct?.imageKeys[0]} size={64} />
+        <Column isFlexible>
+          <Row justify="space-between" isWrapping>
+            <AppText variant="strong">{number}</AppText>
+            <StatusTag status={status} />
+          </Row>
+          <AppText variant="caption" numberOfLines={1} isVerbatim>
+            {projectName ?? productNames.join('، ')}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {joinDetails([
+              formatCount(items.length, strings.counts.line),
+              formatDateTime(createdAt, nowMs),
+            ])}
+          </AppText>
+        </Column>
+      </Row>
+      {offer && status !== 'cancelled' && <OfferSummary request={request} nowMs={nowMs} />}
+    </Card>
+  );
+});
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    offer: {
+      marginTop: spacing.xs,
+      marginBottom: -spacing.xs,
+      paddingTop: spacing.sm,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+  });

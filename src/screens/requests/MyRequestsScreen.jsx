@@ -1,0 +1,61 @@
+/** The signed-in customer's requests, newest first. */
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+
+import { PagedList } from '../../components/requests/PagedList';
+import { RequestCard } from '../../components/requests/RequestCard';
+import { SignInInvitation } from '../../components/requests/SignInInvitation';
+import { EmptyState, Screen, useScreenContentStyle } from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { useServices } from '../../context/ServicesContext';
+import { useNow } from '../../hooks/useNow';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
+import { strings } from '../../i18n';
+
+export function MyRequestsScreen() {
+  const router = useRouter();
+  const { requestApi } = useServices();
+  const { user, isUserLoading } = useAccount();
+  const userId = user?.uid;
+  const watchPage = useMemo(
+    () =>
+      userId ? (...parameters) => requestApi.watchRequestPage({ userId }, ...parameters) : null,
+    [requestApi, userId],
+  );
+  const resource = usePagedSubscription(watchPage);
+  const contentStyle = useScreenContentStyle({ isTab: true });
+  const nowMs = useNow();
+
+  if (!user && !isUserLoading) {
+    return (
+      <Screen isTab title={strings.tabs.requests}>
+        <SignInInvitation
+          icon="receipt-outline"
+          title={strings.checkout.trackingNeedsAccount}
+          hint={strings.requests.guestHint}
+          returnTo="/requests"
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isTab isScrollable={false} title={strings.tabs.requests}>
+      <PagedList
+        resource={resource}
+        contentContainerStyle={contentStyle}
+        renderItem={({ item }) => <RequestCard request={item} nowMs={nowMs} />}
+        emptyState={
+          <EmptyState
+            icon="receipt-outline"
+            title={strings.requests.emptyTitle}
+            hint={strings.requests.emptyHint}
+            action={{
+              label: strings.common.browseCatalog,
+              onPress: () => router.navigate('/catalog'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
