@@ -1,5 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 
+import { notifyNewRequest } from './notifyNewRequest.js';
 import { numberRequest } from './numberRequest.js';
 
 // Concurrent transactions on the one counter abort each other, so events are handled serially.
@@ -13,5 +14,10 @@ const TRIGGER_OPTIONS = {
 export const createSubmissionFunctions = (dependencies) => ({
   numberRequest: onDocumentCreated(TRIGGER_OPTIONS, (event) =>
     numberRequest(event.params.requestId, dependencies),
+  ),
+  // A separate function, so that a slow push does not delay the numbering of later requests.
+  notifyNewRequest: onDocumentCreated(
+    { document: 'submissionResults/{requestId}', secrets: dependencies.pushSecrets },
+    (event) => notifyNewRequest(event.params.requestId, dependencies),
   ),
 });

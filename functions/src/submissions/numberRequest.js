@@ -42,9 +42,8 @@ async function processSubmission(transaction, requestId, dependencies) {
 }
 
 /** Numbers or refuses a submitted request and publishes the outcome. Idempotent. */
-export async function numberRequest(requestId, dependencies) {
-  const numberedRequest = await dependencies.firestore.runTransaction((transaction) =>
+export function numberRequest(requestId, dependencies) {
+  return dependencies.firestore.runTransaction((transaction) =>
     processSubmission(transaction, requestId, dependencies),
   );
-  return numberedRequest;
 }

@@ -1,6 +1,8 @@
 import { formatRequestNumber, getPhoneKey, omitUndefined } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { updateDailyStats } from '../reports/dailyStats.js';
+
 /**
  * Gives a validated request the next number, writes it with its result, and returns it with its id.
  * `fields` is the output of `submissionSchema` with resolved `items` and a `customerSnapshot`.
@@ -30,5 +32,6 @@ export async function writeNumberedRequest(
   transaction.set(counterSnapshot.ref, { lastNumber: sequenceNumber });
   transaction.set(firestore.doc(`requests/${requestId}`), request);
   transaction.set(firestore.doc(`submissionResults/${requestId}`), { number: request.number });
+  updateDailyStats(transaction, { before: null, after: request }, { firestore });
   return { id: requestId, ...request };
 }

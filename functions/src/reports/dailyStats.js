@@ -1,0 +1,58 @@
+/**
+ * `dailyStats/{date}` sums the counters of the requests created on that Cairo date, so all figures
+ * of a period describe the same requests. Values are integers and an absent key is 0. A document
+ * has one key per requested product, however many requests there are.
+ */
+import { getCairoDate, getLatestOffer } from '@marmar/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+
+/** The first status change by staff. A request that staff entered has no response time. */
+function listResponseCounters([creation, firstChange]) {
+  if (creation.byStaffId || !firstChange?.byStaffId) return [];
+  return [
+    ['respondedCount', 1],
+    ['responseTimeMs', firstChange.at.toMillis() - creation.at.toMillis()],
+  ];
+}
+
+function listSaleCounters(offer, saleOutcome) {
+  const totalPiastres = Math.round((offer?.total ?? 0) * 100);
+  const counters = [];
+  if (offer) counters.push(['offeredCount', 1], ['offeredPiastres', totalPiastres]);
+  if (saleOutcome?.result === 'won') counters.push(['wonCount', 1], ['wonPiastres', totalPiastres]);
+  if (saleOutcome?.result === 'lost') counters.push([`lossReasonCounts.${saleOutcome.reason}`, 1]);
+  return counters;
+}
+
+/** Returns what one request contributes, as `[fieldPath, value]` pairs. */
+function listCounters(request) {
+  const productIds = new Set(request.items.map((item) => item.productId));
+  return [
+    ['requestCount', 1],
+    [`statusCounts.${request.status}`, 1],
+    ...[...productIds].map((productId) => [`productCounts.${productId}`, 1]),
+    ...listResponseCounters(request.statusHistory),
+    ...listSaleCounters(getLatestOffer(request), request.saleOutcome),
+  ];
+}
+
+/**
+ * Adds the difference between two states of a request, each with its `saleOutcome`. `before` is
+ * null for a new request. It only writes, so it takes no read lock on the day's document.
+ */
+export function updateDailyStats(transaction, { before, after }, { firestore }) {
+  const deltas = new Map(listCounters(after));
+  for (const [fieldPath, value] of before ? listCounters(before) : []) {
+    deltas.set(fieldPath, (deltas.get(fieldPath) ?? 0) - value);
+  }
+
+  const date = getCairoDate(after.createdAt.toDate());
+  const fields = { date };
+  for (const [fieldPath, delta] of deltas) {
+    if (delta === 0) continue;
+    const [name, key] = fieldPath.split('.');
+    const increment = FieldValue.increment(delta);
+    fields[name] = key ? { ...fields[name], [key]: increment } : increment;
+  }
+  transaction.set(firestore.doc(`dailyStats/${date}`), fields, { merge: true });
+}

@@ -1,0 +1,86 @@
+/** Creates a request taken by phone, or a copy of an earlier request, assigned to the caller. */
+import { createStaffRequestSchema, DomainError, omitUndefined, STAFF_ROLES } from '@marmar/domain';
+
+import { defineCallable } from '../callable.js';
+import { readCustomerSnapshot } from '../submissions/readCustomerSnapshot.js';
+import { resolveRequestItems } from '../submissions/resolveRequestItems.js';
+import { writeNumberedRequest } from '../submissions/writeNumberedRequest.js';
+import { createRevisionDraft } from './createRevisionDraft.js';
+import { readRequest, updateInternal } from './requestDocuments.js';
+
+/** Returns the request that an earlier call by `caller` created under `requestId`, or null. */
+async function findCreatedRequest(transaction, requestId, caller, { firestore }) {
+  const [requestSnapshot, resultSnapshot] = await transaction.getAll(
+    firestore.doc(`requests/${requestId}`),
+    firestore.doc(`submissionResults/${requestId}`),
+  );
+  if (!requestSnapshot.exists && !resultSnapshot.exists) return null;
+  if (requestSnapshot.get('statusHistory')?.[0].byStaffId !== caller.uid) {
+    throw new DomainError('request-id-taken', `requestId ${requestId} belongs to another request`);
+  }
+  return requestSnapshot.data();
+}
+
+async function preparePhoneRequest(transaction, { checkout, items }, dependencies) {
+  const resolvedItems = await resolveRequestItems(transaction, items, dependencies);
+  return { fields: { ...checkout, userId: null, items: resolvedItems } };
+}
+
+/** The items stay as the customer sent them, archived stones included: the offer substitutes those. */
+async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
+  const { request, internal } = await readRequest(transaction, sourceRequestId, dependencies);
+  const {
+    userId = null,
+    guest = null,
+    contactMethod,
+    projectName,
+    projectCity,
+    notes,
+    items,
+  } = request;
+  if (!userId && !guest) {
+    throw new DomainError('request-contact-missing', `request ${sourceRequestId} is anonymized`);
+  }
+  return {
+    fields: omitUndefined({
+      userId,
+      guest,
+      customerSnapshot: userId && (await readCustomerSnapshot(transaction, userId, dependencies)),
+      contactMethod,
+      projectName,
+      projectCity,
+      notes,
+      items,
+    }),
+    offerDraft:
+      internal.offerDraft ?? (await createRevisionDraft(transaction, request, dependencies)),
+  };
+}
+
+async function createRequest(transaction, { caller, data }, dependencies) {
+  const { requestId, sourceRequestId } = data;
+  const prepareRequest = sourceRequestId ? prepareCopy : preparePhoneRequest;
+  const { fields, offerDraft } = await prepareRequest(transaction, data, dependencies);
+  const request = await writeNumberedRequest(
+    transaction,
+    { requestId, fields: { ...fields, assigneeId: caller.uid }, byStaffId: caller.uid },
+    dependencies,
+  );
+  if (offerDraft)
+    updateInternal(transaction, { requestId, revision: 0 }, { offerDraft }, dependencies);
+  return request;
+}
+
+export const createStaffRequest = defineCallable({
+  roles: STAFF_ROLES,
+  schema: createStaffRequestSchema,
+  async execute({ caller, data }, dependencies) {
+    const { requestId } = data;
+    const { number, revision } = await dependencies.firestore.runTransaction(
+      async (transaction) =>
+        (await findCreatedRequest(transaction, requestId, caller, dependencies)) ??
+        createRequest(transaction, { caller, data }, dependencies),
+    );
+    return { requestId, number, revision };
+  },
+});

@@ -1,0 +1,36 @@
+/** Edits of `requests/{id}/internal/staff`. `expectedRevision` is that document's revision. */
+import {
+  DomainError,
+  saveInternalNoteSchema,
+  saveOfferDraftSchema,
+  STAFF_ROLES,
+} from '@marmar/domain';
+
+import { assertRevision, defineCallable } from '../callable.js';
+import { assertNotFinal, readRequest, updateInternal } from './requestDocuments.js';
+
+function defineInternalEdit(schema, assertEditable) {
+  return defineCallable({
+    roles: STAFF_ROLES,
+    schema,
+    execute: ({ data: { requestId, expectedRevision, ...changes } }, dependencies) =>
+      dependencies.firestore.runTransaction(async (transaction) => {
+        const { request, internal } = await readRequest(transaction, requestId, dependencies);
+        assertEditable?.(request);
+        assertRevision(expectedRevision, internal.revision);
+        return { internalRevision: updateInternal(transaction, internal, changes, dependencies) };
+      }),
+  });
+}
+
+function assertOfferEditable(request) {
+  assertNotFinal(request);
+  if (request.status === 'offer_sent') {
+    throw new DomainError('offer-already-sent', `request ${request.id} has the status offer_sent`);
+  }
+}
+
+/** A note can be edited in every status. */
+export const saveInternalNote = defineInternalEdit(saveInternalNoteSchema);
+
+export const saveOfferDraft = defineInternalEdit(saveOfferDraftSchema, assertOfferEditable);
