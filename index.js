@@ -6,11 +6,16 @@ import { ctx } from 'expo-router/_ctx';
 
 import { App } from './src/App';
 import { createServices } from './src/createServices';
+import { createMediaStore, getImageEndpoint } from './src/services/createMediaStore';
 import { createCrashReporter } from './src/services/crashReporting/createCrashReporter';
 import { createPushService } from './src/services/createPushService';
 
 const services = createServices({
   settings: Constants.expoConfig.extra,
+  mediaStore: createMediaStore({
+    imageEndpoint: getImageEndpoint(Constants.expoConfig.extra.firebase.projectId),
+    loadMediaApi: async () => (await services.loadDeferred()).services.mediaApi,
+  }),
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createPushService(),
 });

@@ -20,4 +20,7 @@ const services = createServices({
   mediaStore: createFakeMediaStore(),
 });
 
+// Browser tests call `failNextUpload` through this global.
+globalThis.fakeMediaStore = services.mediaStore;
+
 registerRootComponent(() => <App services={services} routeContext={routeContext} />);

@@ -5,12 +5,19 @@
 import * as screens from './screens';
 import { createBackend } from './services/backend';
 import { exportPdf } from './services/documents/exportPdf';
+import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storedFormats';
 
 export function createDeferred(backendOptions) {
   return {
     screens,
-    services: { ...createBackend(backendOptions), exportPdf, spreadsheets, storedFormats },
+    services: {
+      ...createBackend(backendOptions),
+      exportPdf,
+      photoLibrary,
+      spreadsheets,
+      storedFormats,
+    },
   };
 }

@@ -7,7 +7,7 @@ export const MAX_DENSITY_KG_M3 = 4000;
 export const MAX_LIST_PRICE = 1_000_000;
 export const MAX_PRODUCT_IMAGE_COUNT = 10;
 export const MAX_OFFER_VALIDITY_DAYS = 365;
-export const MAX_IMAGE_BYTE_COUNT = 10_000_000;
-export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+export const MAX_IMAGE_BYTE_COUNT = 20_000_000;
+export const MAX_IMAGE_PIXEL_COUNT = 65_000_000;
 /** The longest edge of each stored rendition, in pixels. */
 export const RENDITION_EDGES = { thumbnail: 560, zoom: 1600 };

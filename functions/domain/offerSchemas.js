@@ -38,6 +38,11 @@ const unitPriceSchema = createAmountSchema({
   requiredCode: 'unit-price-required',
 });
 
+export const vatPercentSchema = createAmountSchema({
+  maxValue: 100,
+  rangeCode: 'vat-percent-range',
+});
+
 const itemIndexSchema = z.int().min(0).lt(MAX_CART_LINES);
 
 export const offerLineSchema = z.discriminatedUnion('kind', [
@@ -78,10 +83,7 @@ const itemizedFields = {
     createAmountSchema({ maxValue: MAX_OFFER_TOTAL, rangeCode: 'discount-range' }),
     0,
   ),
-  vatPercent: applyDefault(
-    createAmountSchema({ maxValue: 100, rangeCode: 'vat-percent-range' }),
-    0,
-  ),
+  vatPercent: applyDefault(vatPercentSchema, 0),
 };
 
 function checkTotals({ value, issues }) {

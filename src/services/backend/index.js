@@ -1,23 +1,29 @@
 /** The services that talk to Firebase. Screens reach them through `useServices()`. */
+import { createAdminApi } from './adminApi';
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createFirebaseClient } from './firebaseClient';
+import { createMediaApi } from './mediaApi';
 import { createPriceApi } from './priceApi';
 import { createNotificationApi } from './notificationApi';
 import { createProfileApi } from './profileApi';
 import { createRequestApi } from './requestApi';
+import { createReportApi } from './reportApi';
 import { createRequestActionsApi } from './requestActionsApi';
 import { createSubmissionApi } from './submissionApi';
 
 export function createBackend(options) {
   const client = createFirebaseClient(options);
   return {
+    adminApi: createAdminApi(client),
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
+    mediaApi: createMediaApi(client),
     priceApi: createPriceApi(client),
     notificationApi: createNotificationApi(client),
     profileApi: createProfileApi(client),
     requestApi: createRequestApi(client),
+    reportApi: createReportApi(client),
     requestActionsApi: createRequestActionsApi(client),
     submissionApi: createSubmissionApi(client),
   };

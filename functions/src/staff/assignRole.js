@@ -1,0 +1,88 @@
+/** Grants, changes or removes a staff role. `setUserRole` and the first-admin script both use it. */
+import { randomBytes } from 'node:crypto';
+
+import { DomainError, MAX_NAME_LENGTH, omitUndefined, STAFF_ROLES } from '@marmar/domain';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+
+async function findUser(auth, email) {
+  const { users } = await auth.getUsers([{ email }]);
+  return users[0];
+}
+
+/** Nobody knows the password, so only the mailbox's owner can sign in, which verifies the email. */
+function createInvitedUser(auth, email) {
+  return auth.createUser({
+    email,
+    emailVerified: true,
+    password: randomBytes(32).toString('base64'),
+  });
+}
+
+/**
+ * Marks an admin as leaving before the claim changes, which no transaction can cover. Of two admins
+ * who demote each other, the second therefore sees the first's mark and is refused.
+ */
+function reserveDemotion(firestore, uid) {
+  return firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(
+      firestore.collection('staffProfiles').where('role', '==', 'admin'),
+    );
+    const target = docs.find(({ id }) => id === uid);
+    if (!target) return;
+    if (docs.every((admin) => admin === target || admin.get('isDemotionPending'))) {
+      throw new DomainError('last-admin', `user ${uid} is the last admin`);
+    }
+    transaction.update(target.ref, { isDemotionPending: true });
+  });
+}
+
+function writeClaim(auth, { uid, customClaims }, role) {
+  const roleClaim = STAFF_ROLES.includes(role) ? role : undefined;
+  return auth.setCustomUserClaims(uid, omitUndefined({ ...customClaims, role: roleClaim }));
+}
+
+function writeProfiles({ uid, email, role, name }, { firestore, getNow }) {
+  return firestore.runTransaction(async (transaction) => {
+    const profileSnapshot = await transaction.get(firestore.doc(`users/${uid}`));
+    const staffReference = firestore.doc(`staffProfiles/${uid}`);
+    if (!STAFF_ROLES.includes(role)) {
+      if (profileSnapshot.exists)
+        transaction.update(profileSnapshot.ref, { role: FieldValue.delete() });
+      transaction.delete(staffReference);
+      return;
+    }
+    const profile = profileSnapshot.data() ?? {
+      name: name ?? email.slice(0, MAX_NAME_LENGTH),
+      email,
+      pushTokens: [],
+      notifyEnabled: true,
+      createdAt: Timestamp.fromDate(getNow()),
+    };
+    transaction.set(profileSnapshot.ref, { ...profile, role });
+    transaction.set(staffReference, { name: profile.name, email, role });
+  });
+}
+
+/** `name` is used only for an account that has no profile. Returns `{ uid, isNewAccount }`. */
+export async function assignRole({ email, role, name }, dependencies) {
+  const { auth, firestore } = dependencies;
+  const existingUser = await findUser(auth, email);
+  const isGrant = STAFF_ROLES.includes(role);
+  if (!existingUser && !isGrant) throw new DomainError('not-found', 'email matches no account');
+  if (existingUser && isGrant && !existingUser.emailVerified) {
+    throw new DomainError('email-unverified', `user ${existingUser.uid} has an unverified email`);
+  }
+  const user = existingUser ?? (await createInvitedUser(auth, email));
+  const { uid } = user;
+
+  if (role !== 'admin') await reserveDemotion(firestore, uid);
+  // The app refreshes its token when the profile changes, so the claim is written first.
+  await writeClaim(auth, user, role);
+  try {
+    await writeProfiles({ uid, email, role, name }, dependencies);
+  } finally {
+    // After a failed or concurrent change the profile decides: a mismatch would deny all access.
+    await writeClaim(auth, user, (await firestore.doc(`users/${uid}`).get()).get('role'));
+  }
+  return { uid, isNewAccount: !existingUser };
+}
