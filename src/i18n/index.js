@@ -1,11 +1,23 @@
 /** The string table. Each area has one file; error texts are keyed by error code. */
 import { account, accountErrors, contact, notifications, profile } from './account';
+import {
+  adminErrors,
+  categoryAdmin,
+  companyAdmin,
+  editForm,
+  imageAdmin,
+  photoUpload,
+  productAdmin,
+  setupGuide,
+  team,
+} from './admin';
 import { cart, cartErrors, checkout } from './cart';
 import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
 import { dashboard } from './dashboard';
 import { home } from './home';
 import { offer, offerDocument, requestErrors, requests } from './requests';
+import { catalogImport, catalogImportErrors, catalogSheet, inboxExport } from './spreadsheets';
 import { tableErrors } from './table';
 import {
   colorFamilies,
@@ -17,9 +29,13 @@ import {
   stoneTypes,
   units,
 } from './vocabulary';
-import { lossReasons, workflowErrors } from './workflow';
+import { reports } from './reports';
+import { lossReasons, phoneRequest, workflowErrors } from './workflow';
 
 export const strings = {
+  catalogImport,
+  catalogSheet,
+  inboxExport,
   contact,
   notifications,
   profile,
@@ -48,11 +64,23 @@ export const strings = {
   time,
   units,
   lossReasons,
+  phoneRequest,
+  reports,
+  categoryAdmin,
+  companyAdmin,
+  editForm,
+  imageAdmin,
+  photoUpload,
+  productAdmin,
+  setupGuide,
+  team,
   errors: {
     ...commonErrors,
+    ...adminErrors,
     ...accountErrors,
     ...cartErrors,
     ...tableErrors,
+    ...catalogImportErrors,
     ...workflowErrors,
     ...requestErrors,
   },

@@ -9,7 +9,7 @@ const MAX_COLUMN_COUNT = 256;
 // Excel displays 15 significant digits; the rest of a computed value is floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-function normalizeCell(value) {
+export function normalizeCell(value) {
   if (typeof value === 'number') return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#NUM!';
   return stripInvisibleControls(String(value ?? ''))

@@ -1,0 +1,91 @@
+/** The inbox export: one sheet of requests, and one of their lines with the offered prices. */
+import { getCairoDateParts, getRequestContact } from '@marmar/domain';
+
+import { strings } from '../i18n';
+
+const createColumn = (header, width, getValue) => ({ header, width, getValue });
+
+/** Spreadsheet dates have no time zone, so Cairo's local time is written as if it were UTC. */
+function convertToCairoClock(timeMs) {
+  const { year, month, day, hour, minute } = getCairoDateParts(new Date(timeMs));
+  return new Date(`${year}-${month}-${day}T${hour}:${minute}:00Z`);
+}
+
+function getStatusLabel({ status }) {
+  return status === 'submitted' ? strings.requests.newStatus : strings.status[status];
+}
+
+function getResponseLabel({ offer, offerResponse }) {
+  const isCurrent = offer && offerResponse?.offerVersion === offer.version;
+  return isCurrent ? strings.offer.decisions[offerResponse.decision] : '';
+}
+
+function getOfferedName({ offerLine }) {
+  return offerLine?.kind === 'unavailable'
+    ? strings.offer.changes.unavailable
+    : offerLine?.productName;
+}
+
+const IDENTITY_COLUMNS = [
+  createColumn(strings.inboxExport.number, 12, ({ number }) => number),
+  createColumn(strings.inboxExport.date, 18, ({ createdAt }) => convertToCairoClock(createdAt)),
+  createColumn(strings.inboxExport.status, 16, getStatusLabel),
+  createColumn(strings.common.fields.name, 24, ({ contact }) => contact?.name),
+];
+
+const REQUEST_COLUMNS = [
+  ...IDENTITY_COLUMNS,
+  createColumn(strings.common.fields.phone, 17, ({ contact }) => contact?.phone),
+  createColumn(strings.common.fields.email, 28, ({ contact }) => contact?.email),
+  createColumn(strings.common.fields.company, 22, ({ contact }) => contact?.company),
+  createColumn(
+    strings.common.fields.city,
+    16,
+    ({ projectCity, contact }) => projectCity ?? contact?.city,
+  ),
+  createColumn(strings.common.fields.projectName, 24, ({ projectName }) => projectName),
+  createColumn(
+    strings.common.fields.contactMethod,
+    15,
+    ({ contactMethod }) => strings.contactMethods[contactMethod],
+  ),
+  createColumn(strings.inboxExport.lineCount, 11, ({ items }) => items.length),
+  createColumn(strings.inboxExport.offerTotal, 19, ({ offer }) => offer?.total),
+  createColumn(strings.offerDocument.validUntil, 13, ({ offer }) => offer?.validUntil),
+  createColumn(strings.inboxExport.offerResponse, 18, getResponseLabel),
+  createColumn(strings.common.fields.notes, 50, ({ notes }) => notes),
+];
+
+const LINE_COLUMNS = [
+  ...IDENTITY_COLUMNS,
+  createColumn(strings.inboxExport.product, 24, ({ item }) => item.productName),
+  createColumn(strings.inboxExport.quantity, 10, ({ item }) => item.quantity),
+  createColumn(strings.inboxExport.unit, 11, ({ item }) => strings.units[item.unit]),
+  createColumn(strings.inboxExport.length, 12, ({ item }) => item.lengthCm),
+  createColumn(strings.inboxExport.width, 12, ({ item }) => item.widthCm),
+  createColumn(strings.inboxExport.thickness, 13, ({ item }) => item.thicknessMm),
+  createColumn(strings.inboxExport.offeredProduct, 24, getOfferedName),
+  createColumn(strings.inboxExport.offeredQuantity, 16, ({ offerLine }) => offerLine?.quantity),
+  createColumn(strings.offerDocument.unitPrice, 13, ({ offerLine }) => offerLine?.unitPrice),
+  createColumn(strings.offerDocument.amount, 13, ({ offerLine }) => offerLine?.amount),
+  createColumn(strings.common.fields.notes, 50, ({ item }) => item.note),
+];
+
+/** Returns the sheets for `writeWorkbook`. */
+export function createInboxSheets(requests) {
+  const requestRecords = requests.map((request) => ({
+    ...request,
+    contact: getRequestContact(request),
+  }));
+  const lineRecords = requestRecords.flatMap((request) =>
+    request.items.map((item, itemIndex) => ({
+      ...request,
+      item,
+      offerLine: request.offer?.lines?.find((line) => line.itemIndex === itemIndex),
+    })),
+  );
+  return [
+    { name: strings.inboxExport.requestsSheet, columns: REQUEST_COLUMNS, records: requestRecords },
+    { name: strings.requests.items, columns: LINE_COLUMNS, records: lineRecords },
+  ];
+}
