@@ -14,7 +14,7 @@ import {
 import { cart, cartErrors, checkout } from './cart';
 import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
-import { dashboard } from './dashboard';
+import { calendar, dashboard, inbox, offerEditor, staffRequest } from './dashboard';
 import { home } from './home';
 import { offer, offerDocument, requestErrors, requests } from './requests';
 import { catalogImport, catalogImportErrors, catalogSheet, inboxExport } from './spreadsheets';
@@ -39,7 +39,11 @@ export const strings = {
   contact,
   notifications,
   profile,
+  calendar,
   dashboard,
+  inbox,
+  offerEditor,
+  staffRequest,
   account,
   cart,
   catalog,

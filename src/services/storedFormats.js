@@ -14,7 +14,24 @@ const submissionRecordSchema = z.object({
   number: z.string().optional(),
 });
 
+const stringListFormat = { version: 1, schema: z.array(z.string()) };
+
+// An unsaved edit may be one that the server refused, so only its structure is checked.
+const createEditSchema = (valueSchema) =>
+  z.looseObject({ value: valueSchema, baseValue: valueSchema.nullable() }).optional();
+
+const requestEditsSchema = z.object({
+  internalNote: createEditSchema(z.string()),
+  offerDraft: createEditSchema(
+    z.looseObject({ lines: z.array(z.looseObject({ kind: z.string() })), validUntil: z.string() }),
+  ),
+});
+
 export const storedFormats = {
+  requestEdits: { version: 1, schema: z.record(z.string(), requestEditsSchema) },
+  compareSelection: stringListFormat,
+  favorites: stringListFormat,
+  recentSearches: stringListFormat,
   account: {
     version: 1,
     schema: z

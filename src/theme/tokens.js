@@ -73,7 +73,7 @@ const sharedTokens = {
   },
   spacing: { none: 0, xs: 4, sm: 8, gutter: 12, md: 16, lg: 24, xl: 32, xxl: 48 },
   radii: { xs: 6, sm: 10, md: 14, lg: 18, xl: 24, xxl: 32, round: 999 },
-  sizes: { control: 48, touchTarget: 44, tabBar: 66 },
+  sizes: { control: 48, touchTarget: 44, tabBar: 66, sideRail: 188, inboxPane: 384 },
   maxWidths: { dialog: 420, sheet: 560, form: 680, wide: 1200 },
 };
 

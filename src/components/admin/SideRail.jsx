@@ -6,7 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppIcon, AppText, Column, CountBadge, PressableScale } from '../ui';
-import { CUSTOMER_LINKS, getSections, INBOX_HREF } from './adminSections';
+import { CUSTOMER_LINKS, findSection, getSections, INBOX_HREF } from './adminSections';
 
 function RailItem({ icon, label, isActive, badgeCount, onPress }) {
   const styles = useThemedStyles(createStyles);
@@ -29,7 +29,7 @@ function RailItem({ icon, label, isActive, badgeCount, onPress }) {
   );
 }
 
-export function SideRail({ activeHref, inboxBadgeCount, onSelect }) {
+export function SideRail({ pathname, inboxBadgeCount, onSelect }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { role } = useAccount();
@@ -39,7 +39,7 @@ export function SideRail({ activeHref, inboxBadgeCount, onSelect }) {
       key={href}
       icon={icon}
       label={label}
-      isActive={href === activeHref}
+      isActive={href === findSection(pathname)?.href}
       badgeCount={href === INBOX_HREF ? inboxBadgeCount : 0}
       onPress={() => onSelect(href)}
     />
@@ -65,7 +65,7 @@ export function SideRail({ activeHref, inboxBadgeCount, onSelect }) {
 const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     rail: {
-      width: 188,
+      width: sizes.sideRail,
       borderEndWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,

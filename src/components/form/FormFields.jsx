@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { getErrorText } from '../../i18n';
 import { TextField } from '../ui';
 import { ChoiceField } from './ChoiceField';
+import { DateField } from './DateField';
 import { SelectField } from './SelectField';
 
 function useFormField(control, name) {
@@ -33,4 +34,11 @@ export function FormSelectField({ control, name, ...fieldProps }) {
 export function FormChoiceField({ control, name, ...fieldProps }) {
   const { value, onChange, errorText } = useFormField(control, name);
   return <ChoiceField value={value} onChange={onChange} errorText={errorText} {...fieldProps} />;
+}
+
+export function FormDateField({ control, name, ...fieldProps }) {
+  const { ref, value, onChange, errorText } = useFormField(control, name);
+  return (
+    <DateField ref={ref} value={value} onChange={onChange} errorText={errorText} {...fieldProps} />
+  );
 }

@@ -2,6 +2,6 @@
 export { Checkbox } from './Checkbox';
 export { ChoiceField } from './ChoiceField';
 export { FieldRow } from './FieldRow';
-export { FormChoiceField, FormSelectField, FormTextField } from './FormFields';
+export { FormChoiceField, FormDateField, FormSelectField, FormTextField } from './FormFields';
 export { createOptions, SelectField } from './SelectField';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

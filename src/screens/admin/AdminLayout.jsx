@@ -1,13 +1,24 @@
 /** The dashboard's frame: its stack of guarded screens, and the side rail or the tab bar. */
 import { Stack, usePathname, useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AdminGuard } from '../../components/admin/AdminGuard';
 import { findSection, INBOX_HREF } from '../../components/admin/adminSections';
 import { AdminTabBar } from '../../components/admin/AdminTabBar';
+import { Inbox } from '../../components/admin/inbox/Inbox';
 import { SideRail } from '../../components/admin/SideRail';
 import { Column, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
+import { useNotifications } from '../../context/NotificationsContext';
+import { RequestSessionProvider } from '../../context/RequestSessionContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { usePushPermissionPrompt } from '../../hooks/usePushPermissionPrompt';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { setTabTitleCount } from '../../services/tabTitle';
+
+const INBOX_PATH_PATTERN = /^\/admin(?:\/requests\/([^/]+))?$/;
 
 // Guarding each screen keeps the stack mounted, so the URL survives a role change.
 const renderGuardedScreen = ({ route, children }) => (
@@ -19,7 +30,16 @@ export function AdminLayout() {
   const pathname = usePathname();
   const isWide = useIsWideLayout();
   const { isStaff } = useAccount();
-  const activeHref = findSection(pathname)?.href;
+  const { unreadCount } = useNotifications();
+  const styles = useThemedStyles(createStyles);
+  const inboxMatch = INBOX_PATH_PATTERN.exec(pathname);
+
+  usePushPermissionPrompt(isStaff);
+
+  useEffect(() => {
+    if (isStaff) setTabTitleCount(unreadCount);
+    return () => setTabTitleCount(0);
+  }, [isStaff, unreadCount]);
 
   // The inbox stays at the bottom of the stack, and the other sections replace each other.
   function openSection(href) {
@@ -28,13 +48,26 @@ export function AdminLayout() {
     else router.dismissTo(href);
   }
 
+  const navigationProps = { pathname, inboxBadgeCount: unreadCount, onSelect: openSection };
   return (
     <Row gap="none" align="stretch" isFlexible>
-      {isStaff && isWide && <SideRail activeHref={activeHref} onSelect={openSection} />}
-      <Column isFlexible>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
-        {isStaff && !isWide && <AdminTabBar pathname={pathname} onSelect={openSection} />}
+      {isStaff && isWide && <SideRail {...navigationProps} />}
+      {isStaff && isWide && inboxMatch && (
+        <View role="region" aria-label={strings.dashboard.inbox} style={styles.inboxPane}>
+          <Inbox selectedId={inboxMatch[1]} />
+        </View>
+      )}
+      <Column role="main" isFlexible>
+        <RequestSessionProvider>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
+        </RequestSessionProvider>
+        {isStaff && !isWide && <AdminTabBar {...navigationProps} />}
       </Column>
     </Row>
   );
 }
+
+const createStyles = ({ colors, sizes }) =>
+  StyleSheet.create({
+    inboxPane: { width: sizes.inboxPane, borderEndWidth: 1, borderColor: colors.border },
+  });

@@ -2,8 +2,10 @@
 import { createAdminApi } from './adminApi';
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
+import { createCatalogImportApi } from './catalogImportApi';
 import { createFirebaseClient } from './firebaseClient';
 import { createMediaApi } from './mediaApi';
+import { createInboxApi } from './inboxApi';
 import { createPriceApi } from './priceApi';
 import { createNotificationApi } from './notificationApi';
 import { createProfileApi } from './profileApi';
@@ -18,7 +20,9 @@ export function createBackend(options) {
     adminApi: createAdminApi(client),
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
+    catalogImportApi: createCatalogImportApi(client),
     mediaApi: createMediaApi(client),
+    inboxApi: createInboxApi(client),
     priceApi: createPriceApi(client),
     notificationApi: createNotificationApi(client),
     profileApi: createProfileApi(client),

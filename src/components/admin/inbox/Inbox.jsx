@@ -1,0 +1,86 @@
+/** The live list of requests: a screen on a phone, and a pane beside the request at a desk. */
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useNotifications } from '../../../context/NotificationsContext';
+import { useAppTheme } from '../../../context/ThemeContext';
+import { useInbox } from '../../../hooks/useInbox';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useNow } from '../../../hooks/useNow';
+import { strings } from '../../../i18n';
+import { PagedList } from '../../requests/PagedList';
+import { AppButton, EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
+import { InboxFilters } from './InboxFilters';
+import { InboxRow } from './InboxRow';
+
+function EmptyInbox({ inbox: { criteria, isSearching, resetCriteria } }) {
+  if (!isSearching && !criteria.status && !criteria.isMine) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title={strings.inbox.emptyTitle}
+        hint={strings.inbox.emptyHint}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={strings.inbox.noMatches}
+      hint={isSearching && strings.inbox.searchHint}
+      action={{ label: strings.inbox.showAll, variant: 'secondary', onPress: resetCriteria }}
+    />
+  );
+}
+
+export function Inbox({ selectedId }) {
+  const router = useRouter();
+  const { spacing } = useAppTheme();
+  const isTab = !useIsWideLayout();
+  const contentStyle = useScreenContentStyle({ isTab });
+  const { unreadCount } = useNotifications();
+  const inbox = useInbox();
+  const nowMs = useNow();
+  const navigate = selectedId ? router.replace : router.push;
+  const openRequest = useCallback((id) => navigate(`/admin/requests/${id}`), [navigate]);
+
+  return (
+    <Screen
+      title={strings.dashboard.inbox}
+      isTab={isTab}
+      isScrollable={false}
+      headerEnd={
+        <>
+          <AppButton
+            variant="text"
+            isCompact
+            icon="add"
+            label={strings.inbox.phoneRequest}
+            onPress={() => openRequest('new')}
+          />
+          <RoundButton
+            icon="notifications-outline"
+            label={strings.dashboard.notifications}
+            badgeCount={unreadCount}
+            onPress={() => router.push('/notifications')}
+          />
+        </>
+      }
+      header={<InboxFilters inbox={inbox} />}
+    >
+      <PagedList
+        resource={inbox.requests}
+        emptyState={<EmptyInbox inbox={inbox} />}
+        contentContainerStyle={[contentStyle, { gap: spacing.sm }]}
+        renderItem={({ item }) => (
+          <InboxRow
+            request={item}
+            nowMs={nowMs}
+            isSelected={item.id === selectedId}
+            onOpen={openRequest}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

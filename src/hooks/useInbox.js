@@ -1,0 +1,64 @@
+import { getPhoneKey, parseRequestNumber } from '@marmar/domain';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { useAccount } from '../context/AccountContext';
+import { useServices } from '../context/ServicesContext';
+import { usePagedSubscription } from './usePagedSubscription';
+import { useSubscription } from './useSubscription';
+
+const SEARCH_DELAY_MS = 250;
+const DEFAULT_CRITERIA = { searchText: '', status: undefined, isMine: false };
+
+/** A search covers all requests. Text that is neither a phone nor a number matches number 0: none. */
+function createInboxQuery({ searchText, status, assigneeId }) {
+  if (!searchText) return { filter: { status, assigneeId } };
+  const phoneKey = getPhoneKey(searchText);
+  if (phoneKey) return { filter: { phoneKey } };
+  const sequenceNumber = parseRequestNumber(searchText) ?? 0;
+  return { filter: {}, range: { afterCursor: sequenceNumber + 1, endCursor: sequenceNumber } };
+}
+
+/** The inbox's criteria, its live pages and its counts by status. */
+export function useInbox() {
+  const { inboxApi, requestApi } = useServices();
+  const { user } = useAccount();
+  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const [debouncedText, setDebouncedText] = useState('');
+  const typedText = criteria.searchText.trim();
+  const searchText = typedText && debouncedText;
+  const { status } = criteria;
+  const assigneeId = criteria.isMine ? user.uid : undefined;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(typedText), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [typedText]);
+
+  const { filter, range } = useMemo(
+    () => createInboxQuery({ searchText, status, assigneeId }),
+    [assigneeId, searchText, status],
+  );
+  const requests = usePagedSubscription(
+    useCallback(
+      (pageRange, onData, onError) =>
+        requestApi.watchRequestPage(filter, { ...pageRange, ...range }, onData, onError),
+      [filter, range, requestApi],
+    ),
+  );
+  const { data: statusCounts } = useSubscription(
+    useCallback(
+      (onData, onError) => inboxApi.watchStatusCounts(assigneeId, onData, onError),
+      [assigneeId, inboxApi],
+    ),
+  );
+
+  return {
+    criteria,
+    isSearching: Boolean(searchText),
+    requests,
+    statusCounts,
+    updateCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
+    resetCriteria: () => setCriteria(DEFAULT_CRITERIA),
+    fetchRequests: async () => (range ? (requests.data ?? []) : inboxApi.fetchRequests(filter)),
+  };
+}
