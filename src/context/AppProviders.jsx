@@ -1,5 +1,6 @@
 /** Nests the app's providers. Each may use those listed before it. */
 import { AccountProvider } from './AccountContext';
+import { BrowsingListsProvider } from './BrowsingListsContext';
 import { CatalogProvider } from './CatalogContext';
 import { CheckoutDraftProvider } from './CheckoutDraftContext';
 import { ConnectivityProvider } from './ConnectivityContext';
@@ -16,6 +17,7 @@ const PROVIDERS = [
   AppThemeProvider,
   CatalogProvider,
   ConnectivityProvider,
+  BrowsingListsProvider,
   AccountProvider,
   NotificationsProvider,
   PushProvider,

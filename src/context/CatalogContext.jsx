@@ -35,12 +35,17 @@ export function CatalogProvider({ children }) {
   return <CatalogContext value={value}>{children}</CatalogContext>;
 }
 
+/** For reading the catalog in an event handler without rendering on its changes. */
+export function useCatalogStore() {
+  return useContext(CatalogContext).store;
+}
+
 /**
  * Selects from `{ products, categories, productsById, categoriesById, revision, syncError }`.
- * `revision` is null until a catalog is known.
+ * `revision` is null until a catalog is known, and `isSynced` false while it may be out of date.
  */
 export function useCatalog(selector) {
-  return useStoreSelector(useContext(CatalogContext).store, selector);
+  return useStoreSelector(useCatalogStore(), selector);
 }
 
 /** Returns the product, archived or not, or undefined. */
@@ -48,6 +53,13 @@ export function useProduct(productId) {
   return useCatalog((catalog) => catalog.productsById.get(productId));
 }
 
+export function useIsCatalogKnown() {
+  return useCatalog((catalog) => catalog.revision !== null);
+}
+
+/** The user's Retry, which also skips Firestore's reconnection delay. */
 export function useCatalogRetry() {
-  return useContext(CatalogContext).retrySync;
+  const { catalogApi } = useServices();
+  const { store, retrySync } = useContext(CatalogContext);
+  return () => (store.getState().isServerReachable ? retrySync() : catalogApi.restartConnection());
 }

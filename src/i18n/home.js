@@ -1,5 +1,4 @@
 export const home = {
-  searchPlaceholder: 'ابحث بالاسم أو اللون أو المنشأ',
   heroEyebrow: 'رخام وجرانيت طبيعي',
   heroTitle: 'اختر خاماتك،\nواترك التسعير لنا',
   categories: 'الأقسام',

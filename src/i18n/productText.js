@@ -1,4 +1,6 @@
 /** Display text for a product's attributes. */
+import { stripInvisibleControls } from '@marmar/domain/text';
+
 import { formatMeasure, formatOrigin, formatSize, joinDetails } from './format';
 import { strings } from './index';
 import { isolateLtr } from './numbers';
@@ -47,4 +49,14 @@ const FACET_FORMATTERS = {
 
 export function formatFacetValue(facetName, value, categoriesById) {
   return FACET_FORMATTERS[facetName](value, categoriesById);
+}
+
+/** The name with a link to the product, or with its specs when there is no `webBaseUrl`. */
+export function createShareText(product, webBaseUrl) {
+  const lines = webBaseUrl
+    ? [`${webBaseUrl.replace(/\/+$/, '')}/product/${encodeURIComponent(product.id)}`]
+    : listProductSpecs(product)
+        .filter((spec) => spec.value)
+        .map(({ label, value }) => `${label}: ${stripInvisibleControls(value)}`);
+  return [product.nameAr, ...lines].join('\n');
 }

@@ -1,5 +1,13 @@
 /** The deferred screens. A route file names one of these exports in `createDeferredRoute`. */
 export { SessionEffects } from '../components/SessionEffects';
+export { ContactScreen } from './account/ContactScreen';
+export { DeleteAccountScreen } from './account/DeleteAccountScreen';
+export { EditProfileScreen } from './account/EditProfileScreen';
+export { PrivacyScreen, TermsScreen } from './account/LegalScreens';
+export { NotificationsScreen } from './account/NotificationsScreen';
+export { ProfileScreen } from './account/ProfileScreen';
+export { RegisterScreen } from './account/RegisterScreen';
+export { ResetPasswordScreen } from './account/ResetPasswordScreen';
 export { SignInScreen } from './account/SignInScreen';
 export { CartScreen } from './cart/CartScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
@@ -16,3 +24,5 @@ export { FavoritesScreen } from './catalog/FavoritesScreen';
 export { ProductScreen } from './catalog/ProductScreen';
 export { CatalogImportScreen } from './admin/CatalogImportScreen';
 export { InboxScreen } from './admin/InboxScreen';
+export { PhoneRequestScreen } from './admin/PhoneRequestScreen';
+export { ReportsScreen } from './admin/ReportsScreen';

@@ -17,6 +17,8 @@ function encodeEntry(value) {
   return `${hashText(json)}:${json}`;
 }
 
+const encodeManifest = (revision) => encodeEntry({ version: FORMAT_VERSION, revision });
+
 function decodeEntry(text) {
   const separatorIndex = text.indexOf(':');
   const json = text.slice(separatorIndex + 1);
@@ -44,16 +46,22 @@ export function createCatalogCache(storage) {
     }
   }
 
-  /** Rewrites the chunks that hold `changedDocuments`, or every chunk when it is null. */
-  async function writeCatalog({ revision, products, categories }, changedDocuments) {
+  /**
+   * Rewrites the chunks of the `documents` that changed since `baseRevision`. It rewrites every chunk
+   * when another revision is stored, as after a failed write or a write by another browser tab.
+   */
+  async function writeCatalog({ revision, products, categories }, { baseRevision, documents }) {
+    const isIncremental = (await storage.getItem(MANIFEST_KEY)) === encodeManifest(baseRevision);
     const chunks = CHUNK_KEYS.map(() => ({ products: [], categories: [] }));
     products.forEach((product) => chunks[getChunkIndex(product)].products.push(product));
     categories.forEach((category) => chunks[getChunkIndex(category)].categories.push(category));
-    if (!changedDocuments) await storage.removeItem(MANIFEST_KEY);
-    for (const chunkIndex of new Set(changedDocuments?.map(getChunkIndex) ?? chunks.keys())) {
+    if (!isIncremental) await storage.removeItem(MANIFEST_KEY);
+    for (const chunkIndex of new Set(
+      isIncremental ? documents.map(getChunkIndex) : chunks.keys(),
+    )) {
       await storage.setItem(CHUNK_KEYS[chunkIndex], encodeEntry(chunks[chunkIndex]));
     }
-    await storage.setItem(MANIFEST_KEY, encodeEntry({ version: FORMAT_VERSION, revision }));
+    await storage.setItem(MANIFEST_KEY, encodeManifest(revision));
   }
 
   async function clearCatalog() {

@@ -32,28 +32,25 @@ export function createCatalogStore({ storage, onError }) {
     ...deriveCatalogState(EMPTY_CATALOG),
     isCacheLoaded: false,
     isServerReachable: true,
+    isSynced: false,
     syncError: null,
   });
   let catalog = EMPTY_CATALOG;
-  let isCacheCurrent = false;
   let syncQueue = null;
 
   function loadCache() {
     syncQueue ??= cache.readCatalog().then((storedCatalog) => {
       catalog = storedCatalog ?? EMPTY_CATALOG;
-      isCacheCurrent = storedCatalog !== null;
       store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
     });
     return syncQueue;
   }
 
-  async function persistCatalog(changedDocuments) {
+  async function persistCatalog(changes) {
     try {
-      await cache.writeCatalog(catalog, isCacheCurrent ? changedDocuments : null);
-      isCacheCurrent = true;
+      await cache.writeCatalog(catalog, changes);
     } catch (error) {
       // The catalog can be fetched again and the cart cannot, so the catalog gives up its space.
-      isCacheCurrent = false;
       await cache.clearCatalog();
       onError(
         new DomainError(
@@ -74,8 +71,11 @@ export function createCatalogStore({ storage, onError }) {
       products: mergeDocuments(baseCatalog.products, changes.products),
       categories: mergeDocuments(baseCatalog.categories, changes.categories),
     };
-    store.setState({ ...deriveCatalogState(catalog), syncError: null });
-    await persistCatalog(isFullRead ? null : [...changes.products, ...changes.categories]);
+    store.setState(deriveCatalogState(catalog));
+    await persistCatalog({
+      baseRevision: baseCatalog.revision,
+      documents: [...changes.products, ...changes.categories],
+    });
   }
 
   /** Follows the server's revision until the returned function is called. */
@@ -84,12 +84,14 @@ export function createCatalogStore({ storage, onError }) {
     let latestRevision;
     reportSyncError(null);
     return catalogApi.watchRevision(({ revision, isFromCache }) => {
-      store.setState({ isServerReachable: !isFromCache });
+      store.setState(
+        isFromCache ? { isServerReachable: false, isSynced: false } : { isServerReachable: true },
+      );
       if (isFromCache) return;
       latestRevision = revision;
       syncQueue = loadCache()
         .then(() => fetchRevision(catalogApi, latestRevision))
-        .catch(reportSyncError);
+        .then(() => store.setState({ isSynced: true, syncError: null }), reportSyncError);
     }, reportSyncError);
   }
 

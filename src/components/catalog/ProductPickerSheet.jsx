@@ -8,7 +8,8 @@ import { strings } from '../../i18n';
 import { formatProductSummary } from '../../i18n/productText';
 import { queryCatalog } from '../../utils/search';
 import { Sheet } from '../sheet';
-import { AppText, Card, Column, EmptyState, PressableScale, SearchField } from '../ui';
+import { AppText, Card, Column, PressableScale, SearchField } from '../ui';
+import { NoResults } from './NoResults';
 import { StockTag } from './StockTag';
 import { StoneImage } from './StoneImage';
 
@@ -86,11 +87,7 @@ export function ProductPickerSheet({
         )}
         {suggestions.length + otherMatches.length === 0 && (
           <Column>
-            <EmptyState
-              icon="search-outline"
-              title={strings.catalog.noSearchMatches}
-              hint={strings.catalog.noSearchMatchesHint}
-            />
+            <NoResults criteria={{ query }} onChange={() => setQuery('')} />
           </Column>
         )}
       </Column>

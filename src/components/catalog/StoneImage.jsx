@@ -3,43 +3,62 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
+import { useServices } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppIcon } from '../ui';
 
-/** `rendition` is thumbnail or zoom. `size` makes it a rounded square. */
+function ImageLayer({ uri, label = '', fallback = null, ...imageProps }) {
+  const isMotionReduced = useReducedMotion();
+  const isOnline = useIsOnline();
+  // A failed image is requested again when the connection state changes.
+  const attemptKey = `${uri}|${isOnline}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  if (!uri || failedAttemptKey === attemptKey) return fallback;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={uri}
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      cachePolicy="memory-disk"
+      draggable={false}
+      transition={isMotionReduced ? 0 : 180}
+      onError={() => setFailedAttemptKey(attemptKey)}
+      style={StyleSheet.absoluteFill}
+      {...imageProps}
+    />
+  );
+}
+
+/**
+ * `rendition` is thumbnail or zoom. The zoom rendition is drawn over the thumbnail, which stands in
+ * for it while it loads and offline. `size` makes the image a rounded square.
+ */
 export function StoneImage({
   imageKey,
   rendition = 'thumbnail',
   size,
-  label = '',
+  label,
   contentFit = 'cover',
+  onLoad,
   style,
 }) {
   const styles = useThemedStyles(createStyles);
   const { mediaStore } = useServices();
-  const isMotionReduced = useReducedMotion();
-  const isOnline = useIsOnline();
-  const uri = imageKey ? mediaStore.urlFor(imageKey, rendition) : null;
-  // A failed image is requested again when the connection state changes.
-  const attemptKey = `${uri}|${isOnline}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  const getUri = (name) => (imageKey ? mediaStore.urlFor(imageKey, name) : null);
   return (
     <View style={[styles.frame, size && [styles.square, { width: size, height: size }], style]}>
-      {uri && failedAttemptKey !== attemptKey ? (
-        <Image
-          source={uri}
-          accessibilityLabel={label}
-          contentFit={contentFit}
-          cachePolicy="memory-disk"
-          transition={isMotionReduced ? 0 : 180}
-          onError={() => setFailedAttemptKey(attemptKey)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <AppIcon name="image-outline" color="fieldBorder" />
+      <ImageLayer
+        uri={getUri('thumbnail')}
+        label={label}
+        contentFit={contentFit}
+        onLoad={onLoad}
+        fallback={<AppIcon name="image-outline" color="fieldBorder" />}
+      />
+      {rendition === 'zoom' && (
+        <ImageLayer uri={getUri('zoom')} contentFit={contentFit} allowDownscaling={false} />
       )}
     </View>
   );

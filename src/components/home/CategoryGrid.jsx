@@ -7,8 +7,9 @@ import { useGridColumnCount } from '../../hooks/useGridColumnCount';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { EmptyCatalog } from '../catalog/EmptyCatalog';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Card, EmptyState } from '../ui';
+import { AppText, Card } from '../ui';
 
 function countProductsByCategory(products) {
   const productCounts = new Map();
@@ -25,15 +26,7 @@ export function CategoryGrid({ onSelect }) {
   const products = useCatalog((catalog) => catalog.products);
   const productCounts = useMemo(() => countProductsByCategory(products), [products]);
 
-  if (categories.length === 0) {
-    return (
-      <EmptyState
-        icon="layers-outline"
-        title={strings.home.emptyTitle}
-        hint={strings.home.emptyHint}
-      />
-    );
-  }
+  if (categories.length === 0) return <EmptyCatalog />;
   return (
     <View style={styles.grid}>
       {categories.map(({ id, nameAr, imageKey }) => {

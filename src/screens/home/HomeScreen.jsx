@@ -1,34 +1,72 @@
 /** Home: search, the hero and the categories. It is the only screen that loads at start. */
-import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useNavigation, useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
 
-import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
+import { CatalogGate, CatalogPlaceholder } from '../../components/catalog/CatalogGate';
 import { CategoryGrid } from '../../components/home/CategoryGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeHero } from '../../components/home/HomeHero';
-import { Screen, SearchField, SectionHeader } from '../../components/ui';
+import { Column, RoundButton, Row, Screen, SearchField, SectionHeader } from '../../components/ui';
+import { useIsCatalogKnown } from '../../context/CatalogContext';
+import { useDeferredChunk } from '../../context/ServicesContext';
+import { useCatalogSearchField } from '../../hooks/useCatalogSearchField';
 import { strings } from '../../i18n';
+
+function HomeContent() {
+  const router = useRouter();
+  const openCategory = (categoryId = 'all') =>
+    router.navigate({ pathname: '/catalog', params: { categoryId } });
+  return (
+    <>
+      <HomeHero onBrowse={openCategory} />
+      <CatalogGate skeleton={<CardGridSkeleton cardHeight={164} />}>
+        <SectionHeader
+          title={strings.home.categories}
+          action={{ label: strings.home.showAll, onPress: openCategory }}
+        />
+        <CategoryGrid onSelect={openCategory} />
+      </CatalogGate>
+    </>
+  );
+}
 
 export function HomeScreen() {
   const router = useRouter();
+  const navigation = useNavigation();
+  const { screens } = useDeferredChunk();
+  const canSearch = useIsCatalogKnown() && Boolean(screens);
   const [query, setQuery] = useState('');
-  const openCatalog = (params) => router.navigate({ pathname: '/catalog', params });
-  return (
-    <Screen isTab width="wide" header={<HomeHeader />}>
-      <SearchField
-        label={strings.home.searchPlaceholder}
-        value={query}
-        onChangeText={setQuery}
-        onSubmitEditing={() => openCatalog({ query })}
-      />
-      <HomeHero onBrowse={openCatalog} />
-      <CatalogGate>
-        <SectionHeader
-          title={strings.home.categories}
-          action={{ label: strings.home.showAll, onPress: openCatalog }}
+  const searchField = useCatalogSearchField(query, setQuery);
+  const isSearching = query.trim() !== '';
+
+  useEffect(() => navigation.addListener('tabPress', () => setQuery('')), [navigation]);
+
+  // The field stays mounted while the results replace the content, so it loses no keystroke.
+  const header = (
+    <>
+      <HomeHeader />
+      <Row>
+        <Column isFlexible>
+          <SearchField {...searchField.inputProps} />
+        </Column>
+        <RoundButton
+          icon="heart-outline"
+          label={strings.favorites.title}
+          onPress={() => router.navigate('/favorites')}
         />
-        <CategoryGrid onSelect={(categoryId) => openCatalog({ categoryId })} />
-      </CatalogGate>
+      </Row>
+      {screens && <screens.RecentSearches searchField={searchField} />}
+    </>
+  );
+
+  return (
+    <Screen isTab width="wide" header={header} isScrollable={!(isSearching && canSearch)}>
+      {!isSearching && <HomeContent />}
+      {isSearching && !canSearch && <CatalogPlaceholder skeleton={<CardGridSkeleton />} />}
+      {isSearching && canSearch && (
+        <screens.HomeSearchResults query={query} onClear={() => setQuery('')} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,14 @@
 /** Public catalog reads. */
-import { collection, doc, getDocsFromServer, onSnapshot, query, where } from 'firebase/firestore';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  where,
+} from 'firebase/firestore';
 
 import { convertDocument, watchDocument } from './documents';
 
@@ -31,6 +40,11 @@ export function createCatalogApi({ firestore }) {
         fetchDocuments('categories', afterRevision),
       ]);
       return { products, categories };
+    },
+    /** Reconnects at once. Firestore's own retry delay grows to a minute while it is offline. */
+    async restartConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
     },
     watchCompanySettings: (onData, onError) =>
       watchDocument(doc(firestore, 'settings/company'), onData, onError),

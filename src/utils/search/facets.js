@@ -9,7 +9,7 @@ const FACET_READERS = {
   inStock: (product) => (product.inStock ? [true] : []),
 };
 
-export const FACET_NAMES = Object.keys(FACET_READERS);
+const FACET_NAMES = Object.keys(FACET_READERS);
 export const EMPTY_FILTERS = Object.fromEntries(FACET_NAMES.map((facetName) => [facetName, []]));
 
 const getFacetBit = (facetName) => 1 << FACET_NAMES.indexOf(facetName);
@@ -71,4 +71,14 @@ export function listSelectedFilters(filters) {
   return FACET_NAMES.flatMap((facetName) =>
     filters[facetName].map((value) => ({ facetName, value })),
   );
+}
+
+export function toggleFilter(filters, facetName, value) {
+  const values = filters[facetName];
+  return {
+    ...filters,
+    [facetName]: values.includes(value)
+      ? values.filter((other) => other !== value)
+      : [...values, value],
+  };
 }

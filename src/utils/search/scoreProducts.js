@@ -1,7 +1,6 @@
 /** Scores products against a query. Every word must match, as a term, a prefix or a typo. */
+import { MAX_QUERY_LENGTH } from './limits';
 import { tokenizeText } from './tokenize';
-
-export const MAX_QUERY_LENGTH = 100;
 
 const MATCH_FACTORS = { exact: 6, prefix: 2, typo: 1 };
 const MIN_LENGTH_FOR_ONE_TYPO = 3;

@@ -1,0 +1,116 @@
+/** The catalog's filters. A change applies at once, and each option shows what it would give. */
+import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from '@marmar/domain';
+import { useMemo } from 'react';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { formatNumber } from '../../i18n/numbers';
+import { formatFacetValue } from '../../i18n/productText';
+import { countFacets, EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
+import { Checkbox } from '../form';
+import { Sheet } from '../sheet';
+import { AppButton, AppText, Chip, Column, Row } from '../ui';
+import { ColorSwatch } from './ColorSwatch';
+
+/** Lists only the values that the catalog has, in an order that filtering never changes. */
+function listSections({ facetPostings }, categories) {
+  const { origin, thicknessMm } = facetPostings;
+  const sortValues = (postings, getRank) =>
+    [...postings.keys()].sort((first, second) => getRank(first) - getRank(second));
+  return [
+    ['type', strings.product.type, STONE_TYPES],
+    ['categoryId', strings.product.category, categories.map((category) => category.id)],
+    ['colorFamily', strings.product.color, COLOR_FAMILIES],
+    ['finish', strings.product.finish, FINISHES],
+    ['origin', strings.product.origin, sortValues(origin, (code) => -origin.get(code).length)],
+    ['thicknessMm', strings.cart.thickness, sortValues(thicknessMm, Number)],
+  ].map(([facetName, title, values]) => ({
+    facetName,
+    title,
+    values: values.filter((value) => facetPostings[facetName].has(value)),
+  }));
+}
+
+function findSwatchImageKey({ products, facetPostings }, colorFamily) {
+  const productIndex = facetPostings.colorFamily
+    .get(colorFamily)
+    .find((index) => products[index].imageKeys.length > 0);
+  return products[productIndex]?.imageKeys[0];
+}
+
+/** `selection` is the result of `useProductSelection`. */
+export function FilterSheet({ filters, selection, onChange, onClose }) {
+  const searchIndex = useSearchIndex();
+  const categories = useCatalog((catalog) => catalog.categories);
+  const categoriesById = useCatalog((catalog) => catalog.categoriesById);
+  const { products, exclusionMasks } = selection;
+  const facetCounts = useMemo(
+    () => countFacets(searchIndex, exclusionMasks),
+    [exclusionMasks, searchIndex],
+  );
+
+  function getOptionProps(facetName, value) {
+    const productCount = facetCounts[facetName].get(value) ?? 0;
+    const isSelected = filters[facetName].includes(value);
+    return {
+      label: `${formatFacetValue(facetName, value, categoriesById)} (${formatNumber(productCount)})`,
+      isSelected,
+      isDisabled: productCount === 0 && !isSelected,
+      onPress: () => onChange(toggleFilter(filters, facetName, value)),
+    };
+  }
+
+  const inStockOption = getOptionProps('inStock', true);
+  return (
+    <Sheet
+      title={strings.catalog.filters}
+      headerEnd={
+        listSelectedFilters(filters).length > 0 && (
+          <AppButton
+            variant="text"
+            isCompact
+            label={strings.catalog.clearFilters}
+            onPress={() => onChange(EMPTY_FILTERS)}
+          />
+        )
+      }
+      footer={
+        <AppButton
+          label={
+            products.length > 0
+              ? strings.catalog.showResults(formatCount(products.length, strings.counts.product))
+              : strings.catalog.noResults
+          }
+          onPress={onClose}
+        />
+      }
+      onClose={onClose}
+    >
+      <Checkbox
+        label={inStockOption.label}
+        isChecked={inStockOption.isSelected}
+        onChange={inStockOption.onPress}
+      />
+      {listSections(searchIndex, categories).map(({ facetName, title, values }) => (
+        <Column key={facetName} role="group" aria-label={title}>
+          <AppText variant="strong">{title}</AppText>
+          <Row isWrapping style={{ rowGap: 0 }}>
+            {values.map((value) =>
+              facetName === 'colorFamily' ? (
+                <ColorSwatch
+                  key={value}
+                  imageKey={findSwatchImageKey(searchIndex, value)}
+                  {...getOptionProps(facetName, value)}
+                />
+              ) : (
+                <Chip key={value} role="checkbox" {...getOptionProps(facetName, value)} />
+              ),
+            )}
+          </Row>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+/** The ticked products and the way to their comparison. It is hidden while none is ticked. */
+import { useRouter } from 'expo-router';
+
+import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';
+import { strings } from '../../i18n';
+import { StoneImage } from '../catalog/StoneImage';
+import { ActionBar, AppButton, AppText, Column, RoundButton, Row } from '../ui';
+
+export function CompareBar() {
+  const router = useRouter();
+  const { products, clearProducts } = useCompareSelection();
+  if (products.length === 0) return null;
+  return (
+    <ActionBar>
+      <Row gap="xs">
+        {products.map(({ id, imageKeys }) => (
+          <StoneImage key={id} imageKey={imageKeys[0]} size={36} />
+        ))}
+        <Column isFlexible>
+          <AppText variant="caption" color="muted" align="center">
+            {strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
+          </AppText>
+        </Column>
+        <AppButton
+          isCompact
+          label={strings.compare.open}
+          onPress={() => router.navigate('/compare')}
+        />
+        <RoundButton
+          variant="plain"
+          icon="close"
+          color="muted"
+          label={strings.compare.clear}
+          onPress={clearProducts}
+        />
+      </Row>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,76 @@
+/** Products side by side. Each label sits above its values, so three columns fit on a phone. */
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { createComparisonRows } from '../../utils/createComparisonRows';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppText, Card, PressableScale, RoundButton, Row } from '../ui';
+
+function ProductHeader({ product, onRemove }) {
+  const styles = useThemedStyles(createStyles);
+  const openProduct = useOpenProduct();
+  return (
+    <View role="columnheader" style={styles.cell}>
+      <PressableScale aria-label={product.nameAr} onPress={() => openProduct(product)}>
+        <StoneImage imageKey={product.imageKeys[0]} style={styles.image} />
+        <AppText variant="strong" align="center">
+          {product.nameAr}
+        </AppText>
+      </PressableScale>
+      <RoundButton
+        variant="glass"
+        icon="close"
+        label={strings.compare.remove(product.nameAr)}
+        onPress={() => onRemove(product.id)}
+        style={styles.removeButton}
+      />
+    </View>
+  );
+}
+
+export function CompareTable({ products, onRemove }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Card isDivided role="table" aria-label={strings.compare.title}>
+      <View role="row" style={styles.row}>
+        {products.map((product) => (
+          <ProductHeader key={product.id} product={product} onRemove={onRemove} />
+        ))}
+      </View>
+      {createComparisonRows(products).map(({ label, values, isDifferent }) => (
+        <View key={label} role="row" style={[styles.row, isDifferent && styles.differentRow]}>
+          <Row role="rowheader" justify="space-between" style={styles.label}>
+            <AppText variant="caption" color="muted">
+              {label}
+            </AppText>
+            {isDifferent && (
+              <AppText variant="micro" color="primary">
+                {strings.compare.differs}
+              </AppText>
+            )}
+          </Row>
+          {values.map((value, index) => (
+            <View key={products[index].id} role="cell" style={styles.cell}>
+              <AppText variant={isDifferent ? 'label' : 'caption'} align="center">
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, padding: spacing.sm },
+    differentRow: { backgroundColor: colors.tint },
+    label: { width: '100%', paddingHorizontal: spacing.xs },
+    // Without a minimum width, a cell would fit beside the full-width label.
+    cell: { flex: 1, minWidth: spacing.xxl },
+    image: { height: 148, marginBottom: spacing.xs, borderRadius: radii.sm },
+    removeButton: { position: 'absolute', top: spacing.xs, end: spacing.xs },
+  });

@@ -1,0 +1,43 @@
+/** The results that replace Home's content while its search field has text. Loaded deferred. */
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+
+import { useProductSelection } from '../../hooks/useProductSelection';
+import { strings } from '../../i18n';
+import { ResultCount } from '../catalog/CatalogToolbar';
+import { NoResults } from '../catalog/NoResults';
+import { ProductGrid } from '../catalog/ProductGrid';
+import { AppButton, Row } from '../ui';
+
+export function HomeSearchResults({ query, onClear }) {
+  const router = useRouter();
+  const { products, appliedCriteria } = useProductSelection(useMemo(() => ({ query }), [query]));
+
+  function continueInCatalog() {
+    router.navigate({ pathname: '/catalog', params: { query } });
+    onClear();
+  }
+
+  return (
+    <ProductGrid
+      isTab
+      products={products}
+      resetKey={appliedCriteria}
+      header={
+        products.length > 0 ? (
+          <Row>
+            <ResultCount productCount={products.length} />
+            <AppButton
+              variant="text"
+              isCompact
+              icon="options-outline"
+              label={strings.catalog.refineResults}
+              onPress={continueInCatalog}
+            />
+          </Row>
+        ) : null
+      }
+      emptyState={<NoResults criteria={appliedCriteria} onChange={onClear} />}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+/** Product Detail on a phone: an edge-to-edge gallery under a header that fades in on scroll. */
+import { useState } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppTheme } from '../../context/ThemeContext';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { animationDriver } from '../../theme/motion';
+import { FloatingFooter } from '../catalog/FloatingFooter';
+import { CompareBar } from '../compare/CompareBar';
+import { ProductGallery } from '../gallery/ProductGallery';
+import { OfflineBanner, RoundButton, Row } from '../ui';
+import { ProductActionBar } from './ProductActionBar';
+import { ProductButtons } from './ProductButtons';
+import { ProductSpecs } from './ProductSpecs';
+import { SimilarProducts } from './SimilarProducts';
+
+const GALLERY_HEIGHT_SHARE = 0.42;
+
+export function NarrowProductLayout({ product, onAddToQuote }) {
+  const { radii, spacing } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const goBack = useGoBack('/catalog');
+  const [scrollY] = useState(() => new Animated.Value(0));
+  const [footerHeight, setFooterHeight] = useState(0);
+  const galleryHeight = Math.round(height * GALLERY_HEIGHT_SHARE);
+  const headerOpacity = scrollY.interpolate({
+    inputRange: [galleryHeight * 0.4, galleryHeight * 0.65],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <Row justify="space-between" style={[styles.header, { top }]}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.headerBackground, { opacity: headerOpacity }]}
+        />
+        <RoundButton icon="arrow-forward" label={strings.common.back} onPress={goBack} />
+        <Row>
+          <ProductButtons product={product} />
+        </Row>
+      </Row>
+      <Animated.ScrollView
+        scrollEventThrottle={16}
+        onScroll={Animated.event(
+          [{ nativeEvent: { contentOffset: { y: scrollY } } }],
+          animationDriver,
+        )}
+        contentContainerStyle={{ paddingBottom: footerHeight }}
+      >
+        <ProductGallery
+          product={product}
+          width={width}
+          height={galleryHeight}
+          bottomInset={radii.xl + spacing.sm}
+        />
+        <View style={styles.panel}>
+          <OfflineBanner />
+          <ProductSpecs product={product} />
+          <SimilarProducts product={product} />
+        </View>
+      </Animated.ScrollView>
+      <FloatingFooter
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height || footerHeight)}
+      >
+        <CompareBar />
+        <ProductActionBar product={product} onAddToQuote={onAddToQuote} />
+      </FloatingFooter>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    header: {
+      position: 'absolute',
+      start: 0,
+      end: 0,
+      zIndex: 1,
+      padding: spacing.md,
+      paddingBottom: spacing.sm,
+      pointerEvents: 'box-none',
+    },
+    headerBackground: { backgroundColor: colors.background, pointerEvents: 'none' },
+    panel: {
+      gap: spacing.md,
+      marginTop: -radii.xl,
+      padding: spacing.md,
+      borderTopStartRadius: radii.xl,
+      borderTopEndRadius: radii.xl,
+      backgroundColor: colors.background,
+    },
+  });

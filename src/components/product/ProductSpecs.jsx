@@ -1,0 +1,21 @@
+/** A product's name, stock, description and spec table. */
+import { listProductSpecs } from '../../i18n/productText';
+import { StockTag } from '../catalog/StockTag';
+import { AppText, Column, DetailTable, Row } from '../ui';
+
+export function ProductSpecs({ product }) {
+  return (
+    <Column gap="gutter">
+      <Row>
+        <Column isFlexible>
+          <AppText role="heading" variant="title">
+            {product.nameAr}
+          </AppText>
+        </Column>
+        <StockTag product={product} />
+      </Row>
+      {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
+      <DetailTable rows={listProductSpecs(product)} />
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+/** A row of similar products. Its cards render after the rest of the screen has been shown. */
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { useSimilarProducts } from '../../hooks/useSimilarProducts';
+import { strings } from '../../i18n';
+import { ProductCard, useProductCardHeight } from '../catalog/ProductCard';
+import { ChipRow, Column, SectionHeader } from '../ui';
+
+const CARD_WIDTH = 156;
+const NO_PRODUCTS = [];
+
+export function SimilarProducts({ product }) {
+  const products = useDeferredValue(useSimilarProducts(product), NO_PRODUCTS);
+  const cardHeight = useProductCardHeight(CARD_WIDTH);
+  if (products.length === 0) return null;
+  return (
+    <Column gap="sm" role="region" aria-label={strings.product.similar}>
+      <SectionHeader title={strings.product.similar} />
+      <ChipRow>
+        {products.map((similarProduct) => (
+          <View key={similarProduct.id} style={{ width: CARD_WIDTH, height: cardHeight }}>
+            <ProductCard product={similarProduct} />
+          </View>
+        ))}
+      </ChipRow>
+    </Column>
+  );
+}

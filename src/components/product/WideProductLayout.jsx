@@ -1,0 +1,37 @@
+/** Product Detail on a tablet or desktop: the gallery beside the specs. */
+import { useWindowDimensions } from 'react-native';
+
+import { useAppTheme } from '../../context/ThemeContext';
+import { CompareBar } from '../compare/CompareBar';
+import { ProductGallery } from '../gallery/ProductGallery';
+import { Column, Row, Screen } from '../ui';
+import { ProductActionBar } from './ProductActionBar';
+import { ProductButtons } from './ProductButtons';
+import { ProductSpecs } from './ProductSpecs';
+import { SimilarProducts } from './SimilarProducts';
+
+export function WideProductLayout({ product, onAddToQuote }) {
+  const { maxWidths, radii, spacing } = useAppTheme();
+  const gallerySize = Math.min(useWindowDimensions().width, maxWidths.wide) / 2 - spacing.xl;
+  return (
+    <Screen width="wide" backHref="/catalog" headerEnd={<ProductButtons product={product} />}>
+      <Column gap="lg">
+        <Row gap="lg" align="flex-start">
+          <ProductGallery
+            product={product}
+            width={gallerySize}
+            height={gallerySize}
+            bottomInset={spacing.md}
+            style={{ borderRadius: radii.xl }}
+          />
+          <Column gap="md" isFlexible>
+            <ProductSpecs product={product} />
+            <ProductActionBar product={product} onAddToQuote={onAddToQuote} />
+            <CompareBar />
+          </Column>
+        </Row>
+        <SimilarProducts product={product} />
+      </Column>
+    </Screen>
+  );
+}

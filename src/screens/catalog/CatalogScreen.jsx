@@ -1,0 +1,72 @@
+/** The Product List. */
+import { useState } from 'react';
+
+import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
+import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { CatalogToolbar } from '../../components/catalog/CatalogToolbar';
+import { FilterSheet } from '../../components/catalog/FilterSheet';
+import { NoResults } from '../../components/catalog/NoResults';
+import { ProductGrid } from '../../components/catalog/ProductGrid';
+import { RecentSearches } from '../../components/catalog/RecentSearches';
+import { Column, RoundButton, Row, Screen, SearchField } from '../../components/ui';
+import { useIsCatalogKnown } from '../../context/CatalogContext';
+import { useCatalogCriteria } from '../../hooks/useCatalogCriteria';
+import { useCatalogSearchField } from '../../hooks/useCatalogSearchField';
+import { useProductSelection } from '../../hooks/useProductSelection';
+import { strings } from '../../i18n';
+import { listSelectedFilters } from '../../utils/search';
+
+export function CatalogScreen() {
+  const isCatalogKnown = useIsCatalogKnown();
+  const { criteria, updateCriteria } = useCatalogCriteria();
+  const searchField = useCatalogSearchField(criteria.query, (query) => updateCriteria({ query }));
+  const selection = useProductSelection(criteria);
+  const { products, appliedCriteria } = selection;
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  const header = (
+    <>
+      <Row>
+        <Column isFlexible>
+          <SearchField {...searchField.inputProps} />
+        </Column>
+        <RoundButton
+          icon="options-outline"
+          label={strings.catalog.filters}
+          badgeCount={listSelectedFilters(criteria.filters).length}
+          isDisabled={!isCatalogKnown}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </Row>
+      <RecentSearches searchField={searchField} />
+    </>
+  );
+
+  return (
+    <Screen isTab width="wide" isScrollable={!isCatalogKnown} header={header}>
+      <CatalogGate skeleton={<CardGridSkeleton />}>
+        <ProductGrid
+          isTab
+          products={products}
+          resetKey={appliedCriteria}
+          header={
+            <CatalogToolbar
+              criteria={criteria}
+              productCount={products.length}
+              onChange={updateCriteria}
+            />
+          }
+          emptyState={<NoResults criteria={appliedCriteria} onChange={updateCriteria} />}
+        />
+      </CatalogGate>
+      {isFilterSheetOpen && (
+        <FilterSheet
+          filters={criteria.filters}
+          selection={selection}
+          onChange={(filters) => updateCriteria({ filters })}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

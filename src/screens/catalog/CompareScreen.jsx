@@ -1,0 +1,99 @@
+/** The ticked products side by side, each with its own Add to quote button. */
+import { useState } from 'react';
+
+import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
+import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
+import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
+import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
+import { CompareTable } from '../../components/compare/CompareTable';
+import { ActionBar, AppButton, Column, Notice, Row, Screen } from '../../components/ui';
+import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';
+import { useSimilarProducts } from '../../hooks/useSimilarProducts';
+import { strings } from '../../i18n';
+
+function ComparePickerSheet({ products, ...sheetProps }) {
+  const similarProducts = useSimilarProducts(products[0]);
+  return (
+    <ProductPickerSheet
+      title={strings.compare.addProduct}
+      suggestedProducts={similarProducts.filter((product) => !products.includes(product))}
+      {...sheetProps}
+    />
+  );
+}
+
+export function CompareScreen() {
+  const { products, isLoaded, addProduct, removeProduct } = useCompareSelection();
+  const [quotedProductId, setQuotedProductId] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const quotedProduct = products.find((product) => product.id === quotedProductId);
+
+  if (products.length === 0) {
+    return (
+      <Screen title={strings.compare.title} backHref="/catalog">
+        {isLoaded ? (
+          <BrowsePrompt
+            icon="git-compare-outline"
+            title={strings.compare.emptyTitle}
+            hint={strings.compare.emptyHint}
+          />
+        ) : (
+          <CatalogPlaceholder />
+        )}
+      </Screen>
+    );
+  }
+
+  function selectProduct(product) {
+    addProduct(product.id);
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <Screen
+      title={strings.compare.title}
+      backHref="/catalog"
+      headerEnd={
+        products.length < MAX_COMPARED_PRODUCTS && (
+          <AppButton
+            variant="secondary"
+            isCompact
+            icon="add"
+            label={strings.compare.addProduct}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )
+      }
+      footer={
+        <ActionBar>
+          <Row>
+            {products.map(({ id, nameAr }) => (
+              <Column key={id} isFlexible>
+                <AppButton
+                  isCompact
+                  icon="cart-outline"
+                  label={strings.compare.add}
+                  aria-label={strings.compare.addToQuote(nameAr)}
+                  onPress={() => setQuotedProductId(id)}
+                />
+              </Column>
+            ))}
+          </Row>
+        </ActionBar>
+      }
+    >
+      {products.length === 1 && <Notice tone="info" message={strings.compare.pickAnother} />}
+      <CompareTable products={products} onRemove={removeProduct} />
+      {quotedProduct && (
+        <AddToQuoteSheet product={quotedProduct} onClose={() => setQuotedProductId(null)} />
+      )}
+      {isPickerOpen && (
+        <ComparePickerSheet
+          products={products}
+          onSelect={selectProduct}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

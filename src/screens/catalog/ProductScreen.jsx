@@ -1,0 +1,31 @@
+/** Product Detail. Saving its Add to quote form returns to the previous screen. */
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
+import { MissingProduct } from '../../components/product/MissingProduct';
+import { NarrowProductLayout } from '../../components/product/NarrowProductLayout';
+import { WideProductLayout } from '../../components/product/WideProductLayout';
+import { useProduct } from '../../context/CatalogContext';
+import { useGoBack } from '../../hooks/useGoBack';
+
+const MIN_TWO_COLUMN_WIDTH = 660;
+
+export function ProductScreen() {
+  const product = useProduct(useLocalSearchParams().id);
+  const { width } = useWindowDimensions();
+  const goBack = useGoBack('/catalog');
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  if (!product?.active) return <MissingProduct product={product} />;
+
+  const Layout = width < MIN_TWO_COLUMN_WIDTH ? NarrowProductLayout : WideProductLayout;
+  return (
+    <>
+      <Layout key={product.id} product={product} onAddToQuote={() => setIsFormOpen(true)} />
+      {isFormOpen && (
+        <AddToQuoteSheet product={product} onAdded={goBack} onClose={() => setIsFormOpen(false)} />
+      )}
+    </>
+  );
+}
