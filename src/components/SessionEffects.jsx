@@ -1,4 +1,20 @@
 /** Runs the app-wide effects that need the deferred services. */
+import { useEffect } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { usePushMessages } from '../hooks/usePushMessages';
+import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useReadMarks } from '../hooks/useReadMarks';
+
 export function SessionEffects() {
+  const { crashReporter } = useServices();
+  usePushRegistration();
+  usePushMessages();
+  useReadMarks();
+
+  useEffect(() => {
+    crashReporter.loadClient();
+  }, [crashReporter]);
+
   return null;
 }

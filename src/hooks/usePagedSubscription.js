@@ -9,8 +9,11 @@ const PAGE_SIZE = 20;
  * The `resource` of a PagedList. `watchPage` is null to wait, or a memoized function such as
  * `(range, onData, onError) => requestApi.watchRequestPage(filter, range, onData, onError)`.
  */
-export function usePagedSubscription(watchPage) {
-  const subscription = useMemo(() => createPagedSubscription(watchPage, PAGE_SIZE), [watchPage]);
+export function usePagedSubscription(watchPage, cursorField) {
+  const subscription = useMemo(
+    () => createPagedSubscription(watchPage, PAGE_SIZE, cursorField),
+    [cursorField, watchPage],
+  );
   const { items, ...state } = useStoreSelector(subscription.store);
 
   useEffect(() => {

@@ -16,6 +16,7 @@ import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
 import { calendar, dashboard, inbox, offerEditor, staffRequest } from './dashboard';
 import { home } from './home';
+import { legal } from './legal';
 import { offer, offerDocument, requestErrors, requests } from './requests';
 import { catalogImport, catalogImportErrors, catalogSheet, inboxExport } from './spreadsheets';
 import { tableErrors } from './table';
@@ -37,6 +38,7 @@ export const strings = {
   catalogSheet,
   inboxExport,
   contact,
+  legal,
   notifications,
   profile,
   calendar,

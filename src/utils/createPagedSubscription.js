@@ -9,9 +9,9 @@ import { NETWORK_TIMEOUT_MS } from './runWithTimeout';
 /**
  * `watchPage({ afterCursor, endCursor, maxCount }, onData, onError)` reports the items after
  * `afterCursor`, through `endCursor` if set and otherwise `maxCount` of them, and returns its
- * unsubscribe function. An item's cursor is its `sequenceNumber`.
+ * unsubscribe function. An item's cursor is its `cursorField`.
  */
-export function createPagedSubscription(watchPage, pageSize) {
+export function createPagedSubscription(watchPage, pageSize, cursorField = 'sequenceNumber') {
   const store = createStore({
     items: undefined,
     error: null,
@@ -66,7 +66,7 @@ export function createPagedSubscription(watchPage, pageSize) {
   function loadMore() {
     const page = pages.at(-1);
     if (!page?.hasMore) return;
-    const endCursor = page.items.at(-1).sequenceNumber;
+    const endCursor = page.items.at(-1)[cursorField];
     page.unsubscribe();
     page.unsubscribe = watchPage(
       { afterCursor: page.afterCursor, endCursor },

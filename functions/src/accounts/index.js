@@ -1,1 +1,21 @@
-export const createAccountFunctions = () => ({});
+import { runWith } from 'firebase-functions/v1';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+
+import { bindCallable } from '../callable.js';
+import { eraseAccount } from './eraseAccount.js';
+import { releasePushToken } from './releasePushToken.js';
+import { syncProfile } from './syncProfile.js';
+
+export const createAccountFunctions = (dependencies) => ({
+  // A first-generation trigger, where `failurePolicy` enables redelivery.
+  eraseAccount: runWith({ failurePolicy: true, timeoutSeconds: 540 })
+    .auth.user()
+    .onDelete((user) => eraseAccount(user, dependencies)),
+  syncProfile: onDocumentWritten({ document: 'users/{uid}', retry: true }, ({ params, data }) =>
+    syncProfile(
+      { uid: params.uid, before: data.before.data(), after: data.after.data() },
+      dependencies,
+    ),
+  ),
+  releasePushToken: bindCallable(releasePushToken, dependencies),
+});

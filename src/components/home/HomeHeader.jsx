@@ -2,13 +2,15 @@
 import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
+import { useNotifications } from '../../context/NotificationsContext';
 import { useQuoteCart } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
 import { AppText, Column, RoundButton, Row } from '../ui';
 
 export function HomeHeader() {
   const router = useRouter();
-  const { isStaff } = useAccount();
+  const { user, isStaff } = useAccount();
+  const { unreadCount } = useNotifications();
   const lineCount = useQuoteCart((cart) => cart.items.length);
   return (
     <Row>
@@ -22,6 +24,14 @@ export function HomeHeader() {
           icon="briefcase-outline"
           label={strings.common.dashboard}
           onPress={() => router.push('/admin')}
+        />
+      )}
+      {user && (
+        <RoundButton
+          icon="notifications-outline"
+          label={strings.notifications.title}
+          badgeCount={unreadCount}
+          onPress={() => router.push('/notifications')}
         />
       )}
       <RoundButton

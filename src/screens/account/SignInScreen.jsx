@@ -1,56 +1,82 @@
 /** Sign-in with email and password. */
-import { emailSchema } from '@marmar/domain';
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect } from 'react';
-import * as z from 'zod';
+import { signInSchema } from '@marmar/domain';
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
-import { FormTextField } from '../../components/form';
-import { AppButton, ErrorNotice, Screen } from '../../components/ui';
+import {
+  createNextFieldProps,
+  EmailField,
+  PasswordField,
+} from '../../components/account/AccountFields';
+import { AuthLayout } from '../../components/account/AuthLayout';
+import { AuthSwitchRow } from '../../components/account/AuthSwitchRow';
+import { AppButton, Column, ErrorNotice, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
+import { useIsOnline } from '../../context/ConnectivityContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAuthNavigation } from '../../hooks/useAuthNavigation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
-
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'password-required'),
-});
+import { signInDraftStore } from './signInDraftStore';
 
 export function SignInScreen() {
   const router = useRouter();
-  const { returnTo } = useLocalSearchParams();
   const { authApi } = useServices();
-  const { user, isStaff, isProfileLoading } = useAccount();
-  const { control, handleSubmit } = useSchemaForm(signInSchema, { email: '', password: '' });
-  const signInAction = useAsyncAction(authApi.signIn);
-  const isSignedIn = Boolean(user) && !isProfileLoading;
+  const { user, isUserLoading, isProfileLoading, profileResource } = useAccount();
+  const { exitPath, switchScreen } = useAuthNavigation();
+  const form = useSchemaForm(signInSchema, { email: '', password: '' });
+  const { run, isPending, error } = useAsyncAction(authApi.signIn);
+  const submitForm = form.handleSubmit(run);
+  // The profile decides where to go, so the screen waits for it while it can arrive.
+  const isAwaitingProfile = useIsOnline() && isProfileLoading && !profileResource.error;
+  const isSignedIn = Boolean(user) && !isUserLoading && !isAwaitingProfile;
+
+  const leaveScreen = useEffectEvent(() => {
+    if (profileResource.data === null) switchScreen('/account/register');
+    else router.dismissTo(exitPath);
+  });
 
   useEffect(() => {
-    if (isSignedIn)
-      router.dismissTo(returnTo === '/checkout' ? returnTo : isStaff ? '/admin' : '/');
-  }, [isSignedIn, isStaff, returnTo, router]);
+    if (isSignedIn) leaveScreen();
+  }, [isSignedIn]);
+
+  useEffect(() => () => signInDraftStore.setState({ email: '' }), []);
+
+  function openPasswordReset() {
+    signInDraftStore.setState({ email: form.getValues('email') });
+    router.push('/account/reset-password');
+  }
 
   return (
-    <Screen title={strings.common.signIn} backHref="/">
-      <FormTextField
-        control={control}
-        name="email"
-        kind="email"
-        label={strings.common.fields.email}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        kind="password"
-        label={strings.account.password}
-      />
-      <ErrorNotice error={signInAction.error} />
+    <AuthLayout
+      title={strings.common.signIn}
+      headline={strings.account.signInHeadline}
+      hint={strings.account.signInHint}
+    >
+      <EmailField control={form.control} {...createNextFieldProps(form, 'password')} />
+      <Column>
+        <PasswordField control={form.control} onSubmitEditing={submitForm} />
+        <Row justify="flex-end">
+          <AppButton
+            variant="text"
+            isCompact
+            label={strings.account.forgotPassword}
+            onPress={openPasswordReset}
+          />
+        </Row>
+      </Column>
+      <ErrorNotice error={error} />
       <AppButton
         label={strings.common.signIn}
-        isLoading={signInAction.isPending}
-        onPress={handleSubmit(signInAction.run)}
+        isLoading={isPending || Boolean(user)}
+        onPress={submitForm}
       />
-    </Screen>
+      <AuthSwitchRow
+        prompt={strings.account.noAccount}
+        label={strings.common.register}
+        onPress={() => switchScreen('/account/register')}
+      />
+    </AuthLayout>
   );
 }

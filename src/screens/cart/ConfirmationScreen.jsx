@@ -17,6 +17,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
 import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
+import { usePushPermissionPrompt } from '../../hooks/usePushPermissionPrompt';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -28,6 +29,7 @@ export function ConfirmationScreen() {
   const isReady = useIsQuoteCartLoaded() && !isUserLoading;
   const { submission, acknowledgeSubmission } = useSubmission();
   const draftStore = useCheckoutDraftStore();
+  usePushPermissionPrompt(Boolean(submission?.number && submission.userId));
 
   useEffect(() => {
     if (submission?.phase !== 'numbered') return;

@@ -1,5 +1,5 @@
 /** Converts Firestore snapshots to plain objects, with timestamps as epoch milliseconds. */
-import { onSnapshot, Timestamp } from 'firebase/firestore';
+import { endAt, limit, onSnapshot, startAfter, Timestamp } from 'firebase/firestore';
 
 function convertValue(value) {
   if (value === null || typeof value !== 'object') return value;
@@ -38,4 +38,15 @@ export function watchQuery(documentQuery, onData, onError) {
     },
     onError,
   );
+}
+
+/** The query constraints of a page range of `createPagedSubscription`. */
+export function createPageConstraints(
+  { afterCursor, endCursor, maxCount },
+  convertCursor = (cursor) => cursor,
+) {
+  return [
+    afterCursor && startAfter(convertCursor(afterCursor)),
+    endCursor ? endAt(convertCursor(endCursor)) : limit(maxCount),
+  ].filter(Boolean);
 }

@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import { runWithTimeout } from '../../utils/runWithTimeout';
-import { watchQuery } from './documents';
+import { createPageConstraints, watchQuery } from './documents';
 
 // A badge shows "99+" from this count on.
 const MAX_WATCHED_UNREAD_COUNT = 100;
@@ -32,8 +32,10 @@ export function createNotificationApi({ firestore }) {
   }
 
   return {
-    watchNotifications: (uid, count, onData, onError) =>
-      watchQuery(queryNewest(uid, limit(count)), onData, onError),
+    watchNotificationPage(uid, range, onData, onError) {
+      const constraints = createPageConstraints(range, (timeMs) => new Date(timeMs));
+      return watchQuery(queryNewest(uid, ...constraints), onData, onError);
+    },
     watchUnread: (uid, onData, onError) =>
       watchQuery(queryUnread(uid, limit(MAX_WATCHED_UNREAD_COUNT)), onData, onError),
     markRead,

@@ -1,17 +1,8 @@
 /** Live reads of numbered requests, for their owner and for staff. */
 import { documentIdSchema } from '@marmar/domain';
-import {
-  collection,
-  doc,
-  endAt,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 
-import { watchDocument, watchQuery } from './documents';
+import { createPageConstraints, watchDocument, watchQuery } from './documents';
 
 /** The requests whose fields equal the defined values of `filter`, newest first. */
 export function createRequestQuery(firestore, filter, ...constraints) {
@@ -39,12 +30,8 @@ export function createRequestApi({ firestore }) {
         onError,
       );
     },
-    /** The second parameter is the page range of `createPagedSubscription`. */
-    watchRequestPage(filter, { afterCursor, endCursor, maxCount }, onData, onError) {
-      const constraints = [
-        afterCursor && startAfter(afterCursor),
-        endCursor ? endAt(endCursor) : limit(maxCount),
-      ].filter(Boolean);
+    watchRequestPage(filter, range, onData, onError) {
+      const constraints = createPageConstraints(range);
       return watchQuery(createRequestQuery(firestore, filter, ...constraints), onData, onError);
     },
   };

@@ -15,6 +15,10 @@ async function prepareContext(context, consoleMonitor) {
   consoleMonitor.watchContext(context);
   // The sockets never reach Metro, so saving a file does not reload a page under test.
   await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
+  // Otherwise other tests' requests would toast on a staff page. A push test overrides this.
+  await context.addInitScript(() => {
+    globalThis.fakePushOptions ??= { permissionAnswer: 'denied' };
+  });
   return context;
 }
 

@@ -1,0 +1,41 @@
+/** Handler of the Auth delete trigger, so that deletion from the Firebase console works too. */
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { anonymizeRequest } from './anonymizeRequest.js';
+
+/**
+ * A guest's request counts as the account's only by a verified email. Anyone can register another
+ * person's name and phone, and deleting that account must not erase the other's requests.
+ */
+async function findRequests({ uid, email, emailVerified }, { firestore }) {
+  const requests = firestore.collection('requests').select('number', 'guest', 'customerSnapshot');
+  const queries = [requests.where('userId', '==', uid)];
+  if (emailVerified) queries.push(requests.where('guest.email', '==', email.toLowerCase()));
+  const results = await Promise.all(queries.map((query) => query.get()));
+  return results.flatMap(({ docs }) => docs);
+}
+
+/** Removes the profile and notifications of `user` and anonymizes its requests. Idempotent. */
+export async function eraseAccount(user, dependencies) {
+  const { firestore, getNow } = dependencies;
+  // Written first: from here on, neither the unexpired token nor a staff copy can add a request.
+  await firestore.doc(`deletedUsers/${user.uid}`).set({ deletedAt: Timestamp.fromDate(getNow()) });
+
+  const profileSnapshot = await firestore.doc(`users/${user.uid}`).get();
+  const requestSnapshots = await findRequests(user, dependencies);
+  const contacts = [
+    { email: user.email },
+    profileSnapshot.data(),
+    ...requestSnapshots.map(
+      (snapshot) => snapshot.get('guest') ?? snapshot.get('customerSnapshot'),
+    ),
+  ];
+  // The numbering trigger deletes a deleted account's unnumbered request.
+  for (const snapshot of requestSnapshots) {
+    if (snapshot.get('number')) await anonymizeRequest(snapshot.id, contacts, dependencies);
+  }
+
+  await firestore.doc(`staffProfiles/${user.uid}`).delete();
+  // Deleted last, because a redelivery after a failure needs its contact details.
+  await firestore.recursiveDelete(profileSnapshot.ref);
+}

@@ -1,0 +1,121 @@
+/** Who is signed in, or a guest's invitation to sign in. */
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../context/AccountContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
+import { isolateLtr } from '../../i18n/numbers';
+import { FieldRow } from '../form';
+import {
+  AppButton,
+  AppIcon,
+  AppText,
+  Card,
+  Column,
+  RoundButton,
+  Row,
+  SkeletonList,
+  Tag,
+} from '../ui';
+
+function Avatar({ name }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.avatar} aria-hidden>
+      {name ? (
+        <AppText variant="title" color="primary" isVerbatim maxFontSizeMultiplier={1}>
+          {[...name][0]}
+        </AppText>
+      ) : (
+        <AppIcon name="person-outline" size={26} color="primary" />
+      )}
+    </View>
+  );
+}
+
+function GuestCard() {
+  const router = useRouter();
+  const openRoute = (pathname) => router.push({ pathname, params: { returnTo: '/profile' } });
+  return (
+    <Card>
+      <Column gap="md">
+        <Row gap="gutter">
+          <Avatar />
+          <Column isFlexible>
+            <AppText variant="heading">{strings.account.registerHeadline}</AppText>
+            <AppText variant="caption" color="muted">
+              {strings.account.registerHint}
+            </AppText>
+          </Column>
+        </Row>
+        <FieldRow>
+          <AppButton label={strings.common.signIn} onPress={() => openRoute('/account/sign-in')} />
+          <AppButton
+            variant="secondary"
+            label={strings.common.register}
+            onPress={() => openRoute('/account/register')}
+          />
+        </FieldRow>
+      </Column>
+    </Card>
+  );
+}
+
+export function IdentityCard() {
+  const router = useRouter();
+  const styles = useThemedStyles(createStyles);
+  const { user, profile, role, isStaff, isUserLoading } = useAccount();
+  if (!user) return isUserLoading ? <SkeletonList rowCount={1} rowHeight={120} /> : <GuestCard />;
+
+  const { name, phone, company, city } = profile ?? {};
+  const detailLines = [
+    { key: 'company', text: joinDetails([company, city]), isVerbatim: true },
+    { key: 'phone', text: phone && isolateLtr(phone) },
+    { key: 'email', text: isolateLtr(user.email), isVerbatim: true },
+  ].filter(({ text }) => text);
+  return (
+    <Card>
+      <Row gap="gutter">
+        <Avatar name={name} />
+        <Column isFlexible>
+          {isStaff && <Tag label={strings.profile.roles[role]} style={styles.role} />}
+          {Boolean(name) && (
+            <AppText variant="heading" isVerbatim>
+              {name}
+            </AppText>
+          )}
+          {detailLines.map(({ key, text, isVerbatim }) => (
+            <AppText key={key} variant="caption" color="muted" isVerbatim={isVerbatim}>
+              {text}
+            </AppText>
+          ))}
+        </Column>
+        <RoundButton
+          icon="create-outline"
+          color="primary"
+          label={strings.account.editTitle}
+          onPress={() => router.push('/account/edit')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const AVATAR_WIDTH = 56;
+
+const createStyles = ({ colors, radii }) =>
+  StyleSheet.create({
+    avatar: {
+      width: AVATAR_WIDTH,
+      height: 68,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.xs,
+      borderTopLeftRadius: AVATAR_WIDTH / 2,
+      borderTopRightRadius: AVATAR_WIDTH / 2,
+      backgroundColor: colors.tint,
+    },
+    role: { alignSelf: 'flex-start' },
+  });

@@ -1,0 +1,65 @@
+/** One in-app notification. It opens its request. */
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '../../context/ThemeContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatAge, joinDetails } from '../../i18n/format';
+import { getNotificationPath } from '../../utils/appPaths';
+import { AppIcon, AppText, Card, Column, Row } from '../ui';
+
+// Keyed by a staff notification's type, or else by the request's status.
+const APPEARANCES = {
+  new_request: { icon: 'file-tray-outline', tone: 'primary' },
+  offer_response: { icon: 'chatbubble-ellipses-outline', tone: 'gold' },
+  submitted: { icon: 'paper-plane-outline', tone: 'primary' },
+  under_review: { icon: 'search-outline', tone: 'info' },
+  contacted: { icon: 'call-outline', tone: 'info' },
+  offer_sent: { icon: 'pricetag-outline', tone: 'gold' },
+  closed: { icon: 'checkmark-done-outline', tone: 'success' },
+  cancelled: { icon: 'close-outline', tone: 'error' },
+};
+
+export function NotificationCard({ notification, nowMs }) {
+  const router = useRouter();
+  const { tones } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
+  const { type, status, text, createdAt, readAt } = notification;
+  const { icon, tone } = APPEARANCES[type] ?? APPEARANCES[status];
+  const isUnread = readAt === null;
+  const ageText = formatAge(createdAt, nowMs);
+  return (
+    <Card
+      aria-label={joinDetails([text, ageText, isUnread && strings.notifications.unread])}
+      onPress={() => router.push(getNotificationPath(notification))}
+      style={styles.card}
+    >
+      <Row gap="gutter">
+        <View style={[styles.icon, { backgroundColor: tones[tone] }]}>
+          <AppIcon name={icon} color={tone} />
+        </View>
+        <Column isFlexible>
+          <AppText variant={isUnread ? 'strong' : 'body'}>{text}</AppText>
+          <AppText variant="caption" color="muted">
+            {ageText}
+          </AppText>
+        </Column>
+        {isUnread && <View style={styles.unreadDot} />}
+      </Row>
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    card: { padding: spacing.gutter },
+    icon: {
+      width: sizes.touchTarget,
+      aspectRatio: 1,
+      borderRadius: radii.md,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    unreadDot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.primary },
+  });

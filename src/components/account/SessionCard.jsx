@@ -1,0 +1,43 @@
+/** Sign-out, and deletion for an account without a staff role. */
+import { STAFF_ROLES } from '@marmar/domain';
+import { useRouter } from 'expo-router';
+
+import { useAccount } from '../../context/AccountContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { strings } from '../../i18n';
+import { Card, MenuRow, useConfirmation } from '../ui';
+
+export function SessionCard() {
+  const router = useRouter();
+  const { authApi } = useServices();
+  const { profile } = useAccount();
+  const { hideToast, showError } = useToast();
+  const { confirmAction, confirmationDialog } = useConfirmation();
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirmAction({
+      title: strings.profile.signOutTitle,
+      message: strings.profile.signOutMessage,
+      confirmLabel: strings.profile.signOutConfirm,
+    });
+    if (isConfirmed) await authApi.signOut().then(hideToast, showError);
+  }
+
+  return (
+    <>
+      <Card isDivided>
+        <MenuRow icon="power-outline" label={strings.profile.signOut} onPress={confirmSignOut} />
+        {!STAFF_ROLES.includes(profile?.role) && (
+          <MenuRow
+            isDestructive
+            icon="trash-outline"
+            label={strings.account.deleteTitle}
+            onPress={() => router.push('/account/delete')}
+          />
+        )}
+      </Card>
+      {confirmationDialog}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useAccount } from '../context/AccountContext';
+import { useNotifications } from '../context/NotificationsContext';
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { strings } from '../i18n';
+import { getNotificationPath } from '../utils/appPaths';
+
+/** Hands each notification that arrives while the app is open to a PushService without a token. */
+function useNotificationRelay() {
+  const { pushService } = useServices();
+  const { user, profile } = useAccount();
+  const { unreadNotifications } = useNotifications();
+  const latestTimeRef = useRef(null);
+  const relayNotification = useEffectEvent(({ text, type, requestId }) => {
+    if (profile?.notifyEnabled === false) return;
+    pushService.relayMessage?.({ text, data: { type, requestId, recipientId: user.uid } });
+  });
+
+  useEffect(() => {
+    const latestTime = latestTimeRef.current;
+    latestTimeRef.current = unreadNotifications
+      ? Math.max(latestTime ?? 0, unreadNotifications[0]?.createdAt ?? 0)
+      : null;
+    if (latestTime === null) return;
+    for (const notification of unreadNotifications ?? []) {
+      if (notification.createdAt > latestTime) relayNotification(notification);
+    }
+  }, [unreadNotifications]);
+}
+
+/** Toasts a foreground push and opens the request of a tapped one. Another user's is ignored. */
+export function usePushMessages() {
+  const router = useRouter();
+  const { pushService } = useServices();
+  const { showToast } = useToast();
+  const { user, isUserLoading } = useAccount();
+  const userId = user?.uid;
+  const isOwnMessage = ({ data }) => Boolean(userId) && data.recipientId === userId;
+  const openRequest = ({ data }) => router.navigate(getNotificationPath(data));
+  useNotificationRelay();
+
+  const handleReceive = useEffectEvent((message) => {
+    if (!isOwnMessage(message)) return;
+    showToast(message.text, {
+      tone: 'info',
+      action: { label: strings.notifications.open, onPress: () => openRequest(message) },
+    });
+  });
+  const handleOpen = useEffectEvent((message) => {
+    if (isOwnMessage(message)) openRequest(message);
+  });
+
+  useEffect(() => {
+    if (isUserLoading) return undefined;
+    const unsubscribeFunctions = [
+      pushService.onReceive((message) => handleReceive(message)),
+      pushService.onOpen((message) => handleOpen(message)),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [isUserLoading, pushService]);
+
+  useEffect(() => {
+    if (!isUserLoading && !userId) pushService.dismissAll().catch(() => {});
+  }, [isUserLoading, pushService, userId]);
+}

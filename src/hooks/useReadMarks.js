@@ -1,0 +1,32 @@
+import { usePathname } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { AppState } from 'react-native';
+
+import { useAccount } from '../context/AccountContext';
+import { useNotifications } from '../context/NotificationsContext';
+import { useServices } from '../context/ServicesContext';
+import { getNotificationPath } from '../utils/appPaths';
+import { useForegroundEffect } from './useForegroundEffect';
+
+/** Marks the notifications of the request on screen as read, however it was opened. */
+export function useReadMarks() {
+  const { notificationApi } = useServices();
+  const { unreadNotifications } = useNotifications();
+  const userId = useAccount().user?.uid;
+  const pathname = usePathname();
+  // A refused write is rolled back to unread, and must not be sent again in a loop.
+  const markedIdsRef = useRef(new Set());
+
+  useForegroundEffect(
+    useCallback(() => {
+      const viewedNotifications = (unreadNotifications ?? []).filter(
+        (notification) =>
+          getNotificationPath(notification) === pathname &&
+          !markedIdsRef.current.has(notification.id),
+      );
+      if (viewedNotifications.length === 0 || AppState.currentState === 'background') return;
+      viewedNotifications.forEach(({ id }) => markedIdsRef.current.add(id));
+      notificationApi.markRead(userId, viewedNotifications).catch(() => {});
+    }, [notificationApi, pathname, unreadNotifications, userId]),
+  );
+}

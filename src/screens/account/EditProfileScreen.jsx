@@ -1,0 +1,96 @@
+/** Edits the profile, or writes the one that an interrupted registration left missing. */
+import { profileSchema } from '@marmar/domain';
+
+import { ContactFields, createNextFieldProps } from '../../components/account/AccountFields';
+import { AccountGate } from '../../components/account/AccountGate';
+import { FormTextField, useUnsavedChangesGuard } from '../../components/form';
+import {
+  ActionBar,
+  AppButton,
+  AppText,
+  ErrorNotice,
+  FieldFrame,
+  Notice,
+  Screen,
+} from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { strings } from '../../i18n';
+import { isolateLtr } from '../../i18n/numbers';
+
+function ProfileForm() {
+  const { profileApi } = useServices();
+  const { user, profile } = useAccount();
+  const { showToast } = useToast();
+  const isOnline = useIsOnline();
+  const goBack = useGoBack('/profile');
+  const { name = '', phone = '', company = '', city = '' } = profile ?? {};
+  const form = useSchemaForm(profileSchema, { name, phone, company, city });
+  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { run, isPending, error } = useAsyncAction(async (details) => {
+    await (profile
+      ? profileApi.updateDetails(user.uid, details)
+      : profileApi.createProfile(user, details));
+    showToast(strings.account.profileSaved);
+    allowExit();
+    goBack();
+  });
+
+  return (
+    <Screen
+      title={strings.account.editTitle}
+      backHref="/profile"
+      footer={
+        <ActionBar>
+          {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
+          <ErrorNotice error={error} />
+          <AppButton
+            label={strings.common.save}
+            isLoading={isPending}
+            isDisabled={!isOnline}
+            onPress={form.handleSubmit(run)}
+          />
+        </ActionBar>
+      }
+    >
+      {!profile && <Notice tone="info" message={strings.account.profileMissing} />}
+      <ContactFields form={form} nextName="company" />
+      <FormTextField
+        control={form.control}
+        name="company"
+        label={strings.common.fields.company}
+        isOptional
+        {...createNextFieldProps(form, 'city')}
+      />
+      <FormTextField
+        control={form.control}
+        name="city"
+        label={strings.common.fields.city}
+        isOptional
+      />
+      <FieldFrame
+        label={strings.common.fields.email}
+        hint={strings.account.emailHint}
+        hasBorder={false}
+      >
+        <AppText variant="strong" isVerbatim>
+          {isolateLtr(user.email)}
+        </AppText>
+      </FieldFrame>
+      {confirmationDialog}
+    </Screen>
+  );
+}
+
+export function EditProfileScreen() {
+  return (
+    <AccountGate title={strings.account.editTitle}>
+      <ProfileForm />
+    </AccountGate>
+  );
+}

@@ -1,0 +1,79 @@
+/** The in-app notification list, which needs no push permission. */
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+
+import { AccountGate } from '../../components/account/AccountGate';
+import { NotificationCard } from '../../components/account/NotificationCard';
+import { PushPermissionNotice } from '../../components/account/PushPermissionNotice';
+import { PagedList } from '../../components/requests/PagedList';
+import { AppButton, EmptyState, Screen, useScreenContentStyle } from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { useNotifications } from '../../context/NotificationsContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNow } from '../../hooks/useNow';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
+import { strings } from '../../i18n';
+
+function NotificationList() {
+  const router = useRouter();
+  const { notificationApi } = useServices();
+  const { uid } = useAccount().user;
+  const { unreadCount } = useNotifications();
+  const { showError } = useToast();
+  const watchPage = useCallback(
+    (...parameters) => notificationApi.watchNotificationPage(uid, ...parameters),
+    [notificationApi, uid],
+  );
+  const resource = usePagedSubscription(watchPage, 'createdAt');
+  const markAction = useAsyncAction(() => notificationApi.markAllRead(uid).catch(showError));
+  const contentStyle = useScreenContentStyle();
+  const nowMs = useNow();
+
+  return (
+    <Screen
+      title={strings.notifications.title}
+      backHref="/"
+      isScrollable={false}
+      header={<PushPermissionNotice />}
+      headerEnd={
+        unreadCount > 0 && (
+          <AppButton
+            variant="text"
+            isCompact
+            icon="checkmark-done-outline"
+            label={strings.notifications.markAllRead}
+            isLoading={markAction.isPending}
+            onPress={markAction.run}
+          />
+        )
+      }
+    >
+      <PagedList
+        resource={resource}
+        contentContainerStyle={contentStyle}
+        renderItem={({ item }) => <NotificationCard notification={item} nowMs={nowMs} />}
+        emptyState={
+          <EmptyState
+            icon="notifications-outline"
+            title={strings.notifications.emptyTitle}
+            hint={strings.notifications.emptyHint}
+            action={{
+              label: strings.common.browseCatalog,
+              onPress: () => router.dismissTo('/catalog'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function NotificationsScreen() {
+  return (
+    <AccountGate title={strings.notifications.title}>
+      <NotificationList />
+    </AccountGate>
+  );
+}
