@@ -1,6 +1,7 @@
 /** Nests the app's providers. Each may use those listed before it. */
 import { AccountProvider } from './AccountContext';
 import { BrowsingListsProvider } from './BrowsingListsContext';
+import { BillImportProvider } from './BillImportContext';
 import { CatalogProvider } from './CatalogContext';
 import { CheckoutDraftProvider } from './CheckoutDraftContext';
 import { ConnectivityProvider } from './ConnectivityContext';
@@ -23,6 +24,7 @@ const PROVIDERS = [
   PushProvider,
   QuoteCartProvider,
   CheckoutDraftProvider,
+  BillImportProvider,
 ];
 
 export function AppProviders({ children }) {

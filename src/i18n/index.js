@@ -11,6 +11,7 @@ import {
   setupGuide,
   team,
 } from './admin';
+import { billImport, billImportErrors } from './billImport';
 import { cart, cartErrors, checkout } from './cart';
 import { catalog, compare, favorites, gallery, product } from './catalog';
 import { common, commonErrors, tabs, time } from './common';
@@ -47,6 +48,7 @@ export const strings = {
   offerEditor,
   staffRequest,
   account,
+  billImport,
   cart,
   catalog,
   checkout,
@@ -84,6 +86,7 @@ export const strings = {
     ...commonErrors,
     ...adminErrors,
     ...accountErrors,
+    ...billImportErrors,
     ...cartErrors,
     ...tableErrors,
     ...catalogImportErrors,

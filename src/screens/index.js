@@ -9,6 +9,7 @@ export { ProfileScreen } from './account/ProfileScreen';
 export { RegisterScreen } from './account/RegisterScreen';
 export { ResetPasswordScreen } from './account/ResetPasswordScreen';
 export { SignInScreen } from './account/SignInScreen';
+export { BillImportScreen } from './cart/BillImportScreen';
 export { CartScreen } from './cart/CartScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';

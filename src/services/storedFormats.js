@@ -27,7 +27,27 @@ const requestEditsSchema = z.object({
   ),
 });
 
+const billSourceSchema = z.object({
+  sheetName: z.string(),
+  rowNumber: z.number(),
+  sourceText: z.string(),
+});
+
+const billRowSchema = billSourceSchema.extend({
+  id: z.number(),
+  productId: z.string().nullable(),
+  stoneErrorCode: z.string().nullable(),
+  candidateIds: z.array(z.string()),
+  line: z.record(z.string(), z.union([z.string(), z.number()])),
+  isSizeAmbiguous: z.boolean(),
+  decision: z.enum(['include', 'postpone', 'skip']),
+});
+
 export const storedFormats = {
+  billImport: {
+    version: 1,
+    schema: z.object({ rows: z.array(billRowSchema), ignoredRows: z.array(billSourceSchema) }),
+  },
   requestEdits: { version: 1, schema: z.record(z.string(), requestEditsSchema) },
   compareSelection: stringListFormat,
   favorites: stringListFormat,

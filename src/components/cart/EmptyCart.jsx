@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { strings } from '../../i18n';
+import { BillImportLink } from '../billImport/BillImportLink';
 import { EmptyState } from '../ui';
 
 export function EmptyCart() {
@@ -11,6 +12,8 @@ export function EmptyCart() {
       title={strings.cart.emptyTitle}
       hint={strings.cart.emptyHint}
       action={{ label: strings.common.browseCatalog, onPress: () => router.navigate('/catalog') }}
-    />
+    >
+      <BillImportLink />
+    </EmptyState>
   );
 }

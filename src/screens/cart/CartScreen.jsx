@@ -2,6 +2,7 @@
 import { getLineKey } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 
+import { BillImportLink } from '../../components/billImport/BillImportLink';
 import { CartLine } from '../../components/cart/CartLine';
 import { EmptyCart } from '../../components/cart/EmptyCart';
 import { MeasureTotals } from '../../components/cart/MeasureTotals';
@@ -64,6 +65,7 @@ export function CartScreen() {
           <CartLine key={getLineKey(item)} item={item} />
         ))}
       </Column>
+      <BillImportLink />
     </Screen>
   );
 }

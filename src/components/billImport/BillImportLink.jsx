@@ -1,0 +1,31 @@
+/** The cart's way into the import, or back to the rows that an earlier import left. */
+import { useRouter } from 'expo-router';
+
+import { useBillStore } from '../../context/BillImportContext';
+import { useStoreSelector } from '../../hooks/useStoreSelector';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { AppButton, Notice } from '../ui';
+
+export function BillImportLink() {
+  const router = useRouter();
+  const savedRowCount = useStoreSelector(useBillStore(), (state) => state.value.rows.length);
+  const openImport = () => router.push('/import');
+  if (savedRowCount === 0) {
+    return (
+      <AppButton
+        variant="text"
+        icon="document-text-outline"
+        label={strings.billImport.title}
+        onPress={openImport}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="info"
+      message={strings.billImport.savedRows(formatCount(savedRowCount, strings.counts.row))}
+      action={{ label: strings.billImport.resume, onPress: openImport }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+/** One row of a bill beside the stone that it matched, with the actions that fix or skip it. */
+import { memo } from 'react';
+
+import { useCatalog, useProduct } from '../../context/CatalogContext';
+import { strings } from '../../i18n';
+import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
+import { resolveBillRow } from '../../utils/quantityTable';
+import { StoneImage } from '../catalog/StoneImage';
+import { Checkbox } from '../form';
+import { AppButton, AppText, Card, Column, ErrorNotice, PressableScale, Row, Tag } from '../ui';
+
+const STATUS_TONES = {
+  included: 'success',
+  invalid: 'error',
+  postponed: 'warning',
+  skipped: 'muted',
+  ignored: 'muted',
+};
+
+function StoneCandidates({ candidateIds, onSelect }) {
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  return (
+    <Row gap="gutter" isWrapping>
+      {candidateIds
+        .map((productId) => productsById.get(productId))
+        .filter((product) => product?.active)
+        .map(({ id, nameAr, imageKeys }) => (
+          <PressableScale key={id} aria-label={nameAr} onPress={() => onSelect(id)}>
+            <Row>
+              <StoneImage imageKey={imageKeys[0]} size={44} />
+              <AppText variant="label" color="primary">
+                {nameAr}
+              </AppText>
+            </Row>
+          </PressableScale>
+        ))}
+    </Row>
+  );
+}
+
+export const BillRowCard = memo(function BillRowCard({
+  row,
+  status,
+  errorCode,
+  isSelectable,
+  onUpdate,
+  onSetIncluded,
+  onOpenSheet,
+}) {
+  const product = useProduct(row.productId);
+  const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
+  const isValid = status === 'included' || status === 'postponed';
+  const item = isValid ? resolveBillRow(row, product).item : null;
+  const renderAction = (label, onPress) => (
+    <AppButton variant="text" isCompact label={label} onPress={onPress} />
+  );
+
+  return (
+    <Card role="group" aria-label={rowLabel}>
+      <Row gap="gutter" align="flex-start">
+        {status !== 'ignored' && <StoneImage imageKey={product?.imageKeys[0]} size={56} />}
+        <Column isFlexible>
+          <Row justify="space-between" align="flex-start">
+            <Column isFlexible>
+              <AppText variant="strong">{product?.nameAr ?? rowLabel}</AppText>
+            </Column>
+            <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
+          </Row>
+          {item && (
+            <AppText variant="label">
+              {joinDetails([formatQuantity(item), formatLineSize(item)])}
+            </AppText>
+          )}
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={isValid ? 2 : undefined}
+            isVerbatim
+          >
+            {product ? `${rowLabel}: ${row.sourceText}` : row.sourceText}
+          </AppText>
+        </Column>
+      </Row>
+      <ErrorNotice error={errorCode} isAlert={false} />
+      {status === 'invalid' && !product && row.candidateIds.length > 0 && (
+        <StoneCandidates
+          candidateIds={row.candidateIds}
+          onSelect={(productId) => onUpdate(row.id, { productId })}
+        />
+      )}
+      {status !== 'ignored' && (
+        <Row gap="none" justify="flex-end" isWrapping>
+          {isValid && isSelectable && (
+            <Checkbox
+              isCompact
+              label={strings.billImport.includeRow}
+              isChecked={status === 'included'}
+              onChange={(isIncluded) => onSetIncluded(row.id, isIncluded)}
+              style={{ flexGrow: 1 }}
+            />
+          )}
+          {status === 'skipped' ? (
+            renderAction(strings.billImport.restore, () =>
+              onUpdate(row.id, { decision: 'include' }),
+            )
+          ) : (
+            <>
+              {renderAction(
+                product ? strings.billImport.changeStone : strings.billImport.chooseStone,
+                () => onOpenSheet({ row }),
+              )}
+              {product?.active &&
+                renderAction(strings.common.edit, () => onOpenSheet({ row, product }))}
+              {renderAction(strings.billImport.skip, () => onUpdate(row.id, { decision: 'skip' }))}
+            </>
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,95 @@
+/** The first step of the import: paste cells, type rows or pick a file. */
+import { DomainError } from '@marmar/domain';
+import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
+
+import { useBillStore } from '../../context/BillImportContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { BILL_LIMITS, readBill, readBillText } from '../../utils/quantityTable';
+import { CatalogGate } from '../catalog/CatalogGate';
+import { FieldRow } from '../form';
+import { ActionBar, AppButton, AppText, Card, ErrorNotice, Screen, TextField } from '../ui';
+
+const LIMITS_TEXT = strings.billImport.limits(
+  formatCount(BILL_LIMITS.maxRowCount, strings.counts.row),
+  BILL_LIMITS.maxByteCount / 2 ** 20,
+);
+
+export function BillSource() {
+  const { spreadsheets } = useServices();
+  const searchIndex = useSearchIndex();
+  const billStore = useBillStore();
+  const [text, setText] = useState('');
+
+  const readAction = useAsyncAction(async (readSource) => {
+    const bill = await readSource();
+    if (bill?.rows.length === 0) throw new DomainError('bill-empty', 'bill has no item rows');
+    if (bill) billStore.update(() => bill);
+  });
+
+  async function readClipboard() {
+    // A browser rejects the read when the user refuses the permission.
+    const clipboardText = await Clipboard.getStringAsync().catch(() => '');
+    if (!clipboardText) throw new DomainError('clipboard-empty', 'clipboard has no readable text');
+    return readBillText(clipboardText, searchIndex);
+  }
+
+  async function readFile() {
+    const file = await spreadsheets.pickTableFile(BILL_LIMITS);
+    return file && readBill(file.sheets, searchIndex);
+  }
+
+  return (
+    <Screen
+      title={strings.billImport.title}
+      backHref="/cart"
+      footer={
+        text.trim() !== '' && (
+          <ActionBar>
+            <AppButton
+              label={strings.billImport.review}
+              onPress={() => readAction.run(() => readBillText(text, searchIndex))}
+            />
+          </ActionBar>
+        )
+      }
+    >
+      <CatalogGate>
+        <Card>
+          <AppText>{strings.billImport.introduction}</AppText>
+          <FieldRow>
+            <AppButton
+              icon="clipboard-outline"
+              label={strings.billImport.paste}
+              isLoading={readAction.isPending}
+              onPress={() => readAction.run(readClipboard)}
+            />
+            <AppButton
+              variant="secondary"
+              icon="document-outline"
+              label={strings.billImport.pickFile}
+              onPress={() => readAction.run(readFile)}
+            />
+          </FieldRow>
+          <AppText variant="caption" color="muted">
+            {LIMITS_TEXT}
+          </AppText>
+        </Card>
+        <ErrorNotice error={readAction.error} />
+        <TextField
+          label={strings.billImport.textLabel}
+          placeholder={strings.billImport.textPlaceholder}
+          multiline
+          rows={8}
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        />
+      </CatalogGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { MAX_CART_LINES } from '@marmar/domain/constants';
+
+export const billImport = {
+  title: 'استيراد جدول كميات',
+  introduction:
+    'انسخ الخلايا من جدولك مع صف العناوين، أو اختر الملف. ستراجع كل صف قبل إضافته إلى السلة.',
+  paste: 'لصق الخلايا',
+  pickFile: 'اختيار ملف',
+  textLabel: 'أو الصق الجدول أو اكتبه هنا',
+  textPlaceholder: 'جلالة 60×60 سمك 2 سم، 85 متر مربع',
+  limits: (rowCountText, megabyteCount) =>
+    `ملف XLSX أو CSV حتى ${rowCountText} و${megabyteCount} ميجابايت.`,
+  review: 'مراجعة الصفوف',
+  reviewTitle: 'مراجعة الجدول',
+  discard: 'حذف الجدول',
+  discardTitle: 'حذف هذا الجدول؟',
+  discardMessage: 'ستُحذف صفوفه من المراجعة، ولن تتغير السلة.',
+  filtersLabel: 'حالة الصفوف',
+  filters: {
+    all: 'الكل',
+    invalid: 'تحتاج مراجعة',
+    included: 'جاهزة',
+    postponed: 'للطلب التالي',
+    skipped: 'متخطاة',
+    ignored: 'عناوين وإجماليات',
+  },
+  filterLabel: (label, count) => `${label} (${count})`,
+  statuses: {
+    included: 'جاهز',
+    invalid: 'يحتاج مراجعة',
+    postponed: 'للطلب التالي',
+    skipped: 'تم تخطيه',
+    ignored: 'ليس بندًا',
+  },
+  rowLabel: (rowNumber) => `الصف ${rowNumber}`,
+  chooseStone: 'اختيار الخامة',
+  changeStone: 'تغيير الخامة',
+  skip: 'تخطي',
+  restore: 'استرجاع',
+  includeRow: 'في هذا الطلب',
+  overflow: `يتسع الطلب لـ ${MAX_CART_LINES} بندًا. اختر ما يدخل الآن، ونحفظ الباقي للطلب التالي.`,
+  missingUnits: (rowCountText) => `بلا وحدة واضحة: ${rowCountText}. اختر وحدتها:`,
+  remainder: (rowCountText) => `يبقى محفوظًا خارج السلة: ${rowCountText}`,
+  confirm: (rowCountText) => `أضف إلى السلة (${rowCountText})`,
+  added: (rowCountText) => `أُضيف إلى السلة: ${rowCountText}`,
+  savedRows: (rowCountText) => `بقي من جدول الكميات: ${rowCountText}`,
+  resume: 'متابعة الاستيراد',
+};
+
+export const billImportErrors = {
+  'bill-empty': 'لم نجد بنودًا. يحتاج كل صف إلى اسم الخامة وكميتها.',
+  'clipboard-empty': 'لم نجد نصًا منسوخًا. انسخ الخلايا، أو الصقها في الحقل أدناه.',
+  'stone-unknown': 'لم نجد هذه الخامة في الكتالوج',
+  'stone-ambiguous': 'أكثر من خامة تطابق هذا الاسم',
+  'stone-unconfirmed': 'الاسم لا يطابق خامة بعينها. أكّد الخامة المقصودة.',
+  'size-ambiguous': 'في الصف أكثر من مقاس أو سُمك، أو وحدته غير واضحة. راجعه.',
+};

@@ -1,0 +1,10 @@
+/** Import of a bill of quantities into the cart. It runs on the device, offline too. */
+import { BillReview } from '../../components/billImport/BillReview';
+import { BillSource } from '../../components/billImport/BillSource';
+import { useBillStore } from '../../context/BillImportContext';
+import { useStoreSelector } from '../../hooks/useStoreSelector';
+
+export function BillImportScreen() {
+  const hasRows = useStoreSelector(useBillStore(), (state) => state.value.rows.length > 0);
+  return hasRows ? <BillReview /> : <BillSource />;
+}

@@ -1,0 +1,220 @@
+/**
+ * Finds the one stone that a cell or a sentence names, using the search index's terms. Search ranks
+ * anything plausible; this accepts a product only when it explains every word of the name.
+ */
+import { queryCatalog } from '../search';
+import { stripArticle, tokenizeText } from '../search/tokenize';
+import {
+  CONTEXT_TOKENS,
+  FILLER_TOKENS,
+  FINISH_BY_TOKEN,
+  GENERIC_TOKENS,
+  ORIGIN_TERM_BY_TOKEN,
+  OTHER_MATERIAL_TOKENS,
+  TYPE_BY_TOKEN,
+} from './vocabulary';
+
+const MAX_CANDIDATE_COUNT = 6;
+const MIN_TYPO_LENGTH = 6;
+const CLAUSE_SEPARATOR = /[.,;:،؛/+\n]/;
+const PARTICLE_PATTERN = /^(?:ولل|لل|وب|[وبل])(?=..)/;
+
+const stripParticle = (token) => stripArticle(token.replace(PARTICLE_PATTERN, ''));
+
+/** Transliterations of a name differ in their vowels and doubled letters: «كرارا», «كارارا». */
+const getConsonantKey = (term) => term.replace(/([a-z])\1/g, '$1').replace(/[اويaeiouy]|ه$/g, '');
+
+function groupTermsByConsonants(termPostings) {
+  const termGroups = new Map();
+  for (const term of termPostings.keys()) {
+    const key = getConsonantKey(term);
+    if (key.length >= 3 && !GENERIC_TOKENS.has(term))
+      termGroups.set(key, [...(termGroups.get(key) ?? []), term]);
+  }
+  return termGroups;
+}
+
+export function createStoneMatcher(searchIndex) {
+  const { products, termPostings } = searchIndex;
+  const termGroups = groupTermsByConsonants(termPostings);
+  const productNames = new Map();
+  const matchCache = new Map();
+
+  function findTerms(token) {
+    const exactTerms = [token, ORIGIN_TERM_BY_TOKEN.get(token)].filter(
+      (term) => term && termPostings.has(term),
+    );
+    if (GENERIC_TOKENS.has(token) || ORIGIN_TERM_BY_TOKEN.has(token)) return exactTerms;
+    const spellings = [...exactTerms, ...(termGroups.get(getConsonantKey(token)) ?? [])];
+    if (spellings.length > 0) return spellings;
+    if (termPostings.has(stripParticle(token))) return [stripParticle(token)];
+    return token.length >= MIN_TYPO_LENGTH ? [...termPostings.fuzzyGet(token, 1).keys()] : [];
+  }
+
+  /** Returns null for a word that ends a name. */
+  function readWord(token) {
+    if (/^\d/.test(token) || CONTEXT_TOKENS.has(token)) return null;
+    if (
+      !termPostings.has(token) &&
+      (CONTEXT_TOKENS.has(stripParticle(token)) || token.startsWith('لل'))
+    )
+      return null;
+    const terms = findTerms(token);
+    const isGeneric = GENERIC_TOKENS.has(token) || ORIGIN_TERM_BY_TOKEN.has(token);
+    return {
+      token,
+      terms,
+      isKnown: isGeneric || terms.length > 0,
+      isDistinctive: !isGeneric && termPostings.has(token),
+      productIndexes: new Set(terms.flatMap((term) => termPostings.get(term).productIndexes)),
+    };
+  }
+
+  /** Splits `text` into the runs of words that could be a name. */
+  function splitNameRuns(text) {
+    const runs = [];
+    for (const clause of text.split(CLAUSE_SEPARATOR)) {
+      runs.push([]);
+      for (const token of tokenizeText(clause)) {
+        if (TYPE_BY_TOKEN.has(token) || FILLER_TOKENS.has(token)) continue;
+        const word = readWord(token);
+        if (word) runs.at(-1).push(word);
+        else runs.push([]);
+      }
+    }
+    return runs.filter((run) => run.length > 0);
+  }
+
+  /** Returns the word count of the product's longest name or alias that `words` spell in full. */
+  function measureFullName(productIndex, words) {
+    const { nameAr, aliases = [] } = products[productIndex];
+    if (!productNames.has(productIndex)) {
+      const isNameToken = (token) => !TYPE_BY_TOKEN.has(token) && !FILLER_TOKENS.has(token);
+      productNames.set(
+        productIndex,
+        [nameAr, ...aliases].map((name) => tokenizeText(name).filter(isNameToken)),
+      );
+    }
+    const isSpelled = (name) =>
+      name.every((term) => words.some((word) => word.terms.includes(term)));
+    return Math.max(
+      0,
+      ...productNames
+        .get(productIndex)
+        .filter(isSpelled)
+        .map((name) => name.length),
+    );
+  }
+
+  /** `nameWords` adds the text's numbers and context words, which a name can contain too. */
+  function resolveRun(run, nameWords) {
+    const knownWords = run.filter((word) => word.isKnown);
+    if (knownWords.length === 0) return null;
+    const coveringIndexes = [...knownWords[0].productIndexes].filter((index) =>
+      knownWords.every((word) => word.productIndexes.has(index)),
+    );
+    const nameLengths = coveringIndexes.map((index) => measureFullName(index, nameWords));
+    const maxNameLength = nameLengths.reduce((max, length) => Math.max(max, length), 0);
+    const distinctiveWords = run.filter((word) => word.isDistinctive);
+    if (maxNameLength === 0 && distinctiveWords.length === 0) return null;
+    const productIndexes = coveringIndexes.filter(
+      (_, position) => nameLengths[position] === maxNameLength,
+    );
+    if (productIndexes.length === 0) {
+      return {
+        productIndexes: distinctiveWords.flatMap((word) => [...word.productIndexes]),
+        isExplained: false,
+      };
+    }
+    // Arabic qualifiers follow a name, so an unknown Arabic word before it describes the work.
+    const nameStart = run.findIndex((word) => word.isKnown || /[a-z]/.test(word.token));
+    return {
+      productIndexes,
+      nameLength: maxNameLength,
+      isExplained: run.slice(nameStart).every((word) => word.isKnown),
+    };
+  }
+
+  /** Products that words outside the run point to instead, as in «جلالة سمك 2 سم إكسترا». */
+  function findLongerNames(productIndex, nameLength, words) {
+    const sharedWords = words.filter(
+      (word) => word.isDistinctive && word.productIndexes.has(productIndex),
+    );
+    return sharedWords
+      .flatMap((word) => [...word.productIndexes])
+      .filter((index) => index !== productIndex && measureFullName(index, words) > nameLength);
+  }
+
+  function createFailure(errorCode, candidates, hasName = true) {
+    return {
+      errorCode,
+      hasName,
+      candidates: [...new Set(candidates)].slice(0, MAX_CANDIDATE_COUNT),
+    };
+  }
+
+  function matchText(text) {
+    const tokens = tokenizeText(text);
+    if (tokens.some((token) => OTHER_MATERIAL_TOKENS.has(token)))
+      return createFailure('stone-unknown', []);
+    const runs = splitNameRuns(text);
+    const words = runs.flat();
+    const contextWords = tokens
+      .filter((token) => /^\d/.test(token) || CONTEXT_TOKENS.has(token))
+      .map((token) => ({ terms: [token] }));
+    const resolutions = runs
+      .map((run) => resolveRun(run, [...run, ...contextWords]))
+      .filter(Boolean);
+    if (resolutions.length === 0) {
+      const query = [
+        ...tokens.filter((token) => TYPE_BY_TOKEN.has(token)),
+        ...(runs[0] ?? []).map((word) => word.token),
+      ].join(' ');
+      return createFailure(
+        'stone-unknown',
+        runs.length > 0 ? queryCatalog(searchIndex, query) : [],
+        query !== '',
+      );
+    }
+
+    let productIndexes = [
+      ...new Set(resolutions.flatMap((resolution) => resolution.productIndexes)),
+    ];
+    if (resolutions.length === 1 && resolutions[0].nameLength > 0) {
+      const finishes = tokens.map((token) => FINISH_BY_TOKEN.get(token));
+      const finishedIndexes = productIndexes.filter((index) =>
+        finishes.includes(products[index].finish),
+      );
+      if (finishedIndexes.length === 1) productIndexes = finishedIndexes;
+    }
+    const getProducts = (indexes) => indexes.map((index) => products[index]);
+    if (productIndexes.length > 1)
+      return createFailure('stone-ambiguous', getProducts(productIndexes));
+
+    const [productIndex] = productIndexes;
+    const longerNameIndexes = findLongerNames(productIndex, resolutions[0].nameLength, words);
+    const types = tokens.flatMap((token) => TYPE_BY_TOKEN.get(token) ?? []);
+    const isContradicted =
+      (types.length > 0 && !types.includes(products[productIndex].type)) ||
+      words.some(
+        (word) =>
+          ORIGIN_TERM_BY_TOKEN.has(word.token) &&
+          !word.token.endsWith('ه') &&
+          !word.productIndexes.has(productIndex),
+      );
+    if (
+      isContradicted ||
+      longerNameIndexes.length > 0 ||
+      !resolutions.every((resolution) => resolution.isExplained)
+    ) {
+      return createFailure('stone-unconfirmed', getProducts([...longerNameIndexes, productIndex]));
+    }
+    return { product: products[productIndex], hasName: true, candidates: [] };
+  }
+
+  /** Returns `{ product }` or `{ errorCode, candidates }`; `hasName` is false for context alone. */
+  return function matchStone(text) {
+    if (!matchCache.has(text)) matchCache.set(text, matchText(text));
+    return matchCache.get(text);
+  };
+}

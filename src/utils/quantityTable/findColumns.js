@@ -1,0 +1,88 @@
+/** Finds a bill's header, which may span two rows, and the role of each column. */
+import { findHeaderRow } from '../table/findHeaderRow';
+import { getCell } from '../table/rows';
+import { normalizeMeasureText } from './measureText';
+
+const splitAliases = (text) => text.split('|');
+
+const COLUMN_ALIASES = {
+  stone: splitAliases(
+    'الخامة|الخامات|اسم الخامة|نوع الخامة|نوع الرخام|نوع الجرانيت|نوع الحجر|الصنف|اسم الصنف|المنتج|المادة|الرخام|الجرانيت|الحجر|الاسم|stone|stone type|material|product|marble|granite|item name|name',
+  ),
+  type: splitAliases('النوع|type'),
+  color: splitAliases('اللون|color|colour'),
+  origin: splitAliases('المنشأ|origin'),
+  description: splitAliases(
+    'بيان الأعمال|البيان|الوصف|وصف البند|التوصيف|الأعمال|description|item description|desc|particulars|scope',
+  ),
+  specification: splitAliases(
+    'المواصفات|المواصفة|التفاصيل|specification|specifications|spec|specs|details',
+  ),
+  item: splitAliases('البند|البنود|العنصر|item|element'),
+  totalQuantity: splitAliases(
+    'إجمالي الكمية|إجمالي الكميات|الكمية الإجمالية|الكمية الكلية|total quantity|total qty',
+  ),
+  quantity: splitAliases(
+    'الكمية|الكميات|الكمية المطلوبة|المطلوب|الأمتار|quantity|qty|qnty|quant|q ty',
+  ),
+  area: splitAliases('إجمالي المساحة|المساحة|المسطح|م2|متر مربع|total area|area|sqm|m2'),
+  count: splitAliases(
+    'العدد|عدد القطع|عدد الألواح|count|pcs|pieces|slabs|nos|no of pieces|no of pcs|no of slabs',
+  ),
+  total: splitAliases('الإجمالي|المجموع|total'),
+  unit: splitAliases('الوحدة|وحدة القياس|unit|units|uom|unit of measure'),
+  length: splitAliases('الطول|length|len|l'),
+  width: splitAliases('العرض|الارتفاع|width|height|w'),
+  size: splitAliases('المقاس|المقاسات|الأبعاد|القياس|size|sizes|dimensions|dimension|dims'),
+  thickness: splitAliases('السمك|السماكة|التخانة|thickness|thick|thk|t'),
+  finish: splitAliases('التشطيب|finish'),
+  location: splitAliases(
+    'المكان|الموقع|الفراغ|الاستخدام|الغرفة|المنطقة|location|room|zone|usage|application',
+  ),
+  note: splitAliases('ملاحظة|ملاحظات|ملحوظة|note|notes|remarks|remark|comments|comment'),
+};
+
+export const NAME_COLUMNS = ['stone', 'type', 'color', 'origin'];
+export const SENTENCE_COLUMNS = ['item', 'description', 'specification'];
+const QUANTITY_COLUMNS = ['totalQuantity', 'quantity', 'area', 'count', 'total'];
+
+const QUANTITY_HEADER_PATTERN = /كميه|qty|quantity/;
+const PRICE_HEADER_PATTERN = /سعر|فيه|قيمه|جنيه|price|rate|amount|egp/;
+
+const hasAnyColumn = (columnIndexes, keys) => keys.some((key) => key in columnIndexes);
+const isSufficient = (columnIndexes) =>
+  hasAnyColumn(columnIndexes, [...NAME_COLUMNS, ...SENTENCE_COLUMNS]) &&
+  hasAnyColumn(columnIndexes, QUANTITY_COLUMNS);
+
+function createColumns(cells) {
+  const header = findHeaderRow([{ cells }], COLUMN_ALIASES, isSufficient);
+  if (!header) return null;
+  const headerTexts = cells.map(normalizeMeasureText);
+  return {
+    indexes: header.columnIndexes,
+    headerRow: { cells },
+    hasPrices: headerTexts.some((text) => PRICE_HEADER_PATTERN.test(text)),
+    hasSeveralQuantities:
+      headerTexts.filter((text) => QUANTITY_HEADER_PATTERN.test(text)).length > 1,
+  };
+}
+
+const hasNumberCell = (row) => row.cells.some((cell) => /^\d/.test(normalizeMeasureText(cell)));
+
+/** Returns `{ columns, rowCount }` when `row` begins a header, else null. */
+export function readHeader(row, nextRow) {
+  const columns = row.cells.length > 1 && !hasNumberCell(row) && createColumns(row.cells);
+  if (!columns) return null;
+  if (!nextRow || hasNumberCell(nextRow)) return { columns, rowCount: 1 };
+  // A merged cell such as «المقاس» stands above «طول», «عرض» and «سمك».
+  const mergedColumns = createColumns(
+    Array.from(
+      { length: Math.max(row.cells.length, nextRow.cells.length) },
+      (_, index) => getCell(nextRow, index) || getCell(row, index),
+    ),
+  );
+  const isFuller =
+    mergedColumns &&
+    Object.keys(mergedColumns.indexes).length > Object.keys(columns.indexes).length;
+  return isFuller ? { columns: mergedColumns, rowCount: 2 } : { columns, rowCount: 1 };
+}

@@ -1,0 +1,90 @@
+/** The words of a bill of quantities, as sets of search tokens. */
+import { colorFamilies, finishes, origins } from '../../i18n/vocabulary';
+import { tokenizeText } from '../search/tokenize';
+
+const createTokenSet = (text) => new Set(tokenizeText(text));
+const createTokenMap = (textsByCode) =>
+  new Map(
+    Object.entries(textsByCode).flatMap(([code, text]) =>
+      tokenizeText(text).map((token) => [token, code]),
+    ),
+  );
+
+export const TYPE_BY_TOKEN = createTokenMap({
+  marble: 'رخام رخامية رخامي برخام بالرخام marble',
+  granite: 'جرانيت غرانيت جرانيتية جرانت جارانيت بجرانيت بالجرانيت granite',
+});
+
+export const FINISH_BY_TOKEN = createTokenMap(
+  Object.fromEntries(Object.entries(finishes).map(([code, label]) => [code, `${code} ${label}`])),
+);
+
+/** Forms of an origin that the search index lacks, mapped to the country's indexed name. */
+export const ORIGIN_TERM_BY_TOKEN = createTokenMap(
+  Object.fromEntries(
+    Object.entries({
+      EG: 'مصري مصرية محلي egypt egyptian local',
+      IT: 'إيطالي إيطالية إيطاليا italy italian',
+      ES: 'إسباني إسبانية إسبانيا spain spanish',
+      TR: 'تركي تركية تركيا turkey turkish',
+      GR: 'يوناني يونانية greece greek',
+      IN: 'هندي هندية india indian',
+      IR: 'إيراني إيرانية iran iranian',
+      CN: 'صيني صينية china chinese',
+      BR: 'برازيلي برازيلية brazil brazilian',
+      FI: 'فنلندي finland finnish',
+    }).map(([code, text]) => [tokenizeText(origins[code])[0], text]),
+  ),
+);
+
+/** Part of many names, and never enough to identify a stone. */
+export const GENERIC_TOKENS = createTokenSet(`${Object.entries(colorFamilies).flat().join(' ')}
+  فاتح غامق داكن لايت دارك جولد ذهبي كريمي كريم كريما كريمة كلاسيك إكسترا رويال نيو جديد بلاك وايت جراي براون بيانكو نيرو دبل دابل
+  light dark gold golden cream crema classic extra royal new gray bianco nero verde double absolute`);
+
+/** A row that names one of these is another trade's, even when it imitates a stone. */
+export const OTHER_MATERIAL_TOKENS =
+  createTokenSet(`سيراميك بورسلين بورسيلين كوارتز صناعي كوريان باركيه فينيل موزايكو
+  ceramic porcelain quartz artificial engineered corian parquet vinyl terrazzo laminate`);
+
+/** May stand inside a name without belonging to it. */
+export const FILLER_TOKENS = createTokenSet(
+  'لون بلون باللون نوع منشأ طبيعي مستورد حجر color colour type origin natural imported stone',
+);
+
+/** Words around a name: work, places, parts, finishes, grades, units and particles. */
+export const CONTEXT_TOKENS = createTokenSet(`
+  توريد تركيب تنفيذ عمل أعمال تصنيع تجهيز لصق تبليط تجليد تكسية تكسيات كسوة كسوات تشطيب جلي تلميع قص تقطيع شطف تفصيل
+  أرضية أرضيات أرض حائط حوائط جدار جدران واجهة واجهات وزرة وزرات وزر سفل أسفال درج درجة درجات سلم سلالم نائمة نايمة نوائم قائمة قايمة قوائم
+  بسطة بسطات صدفة عتبة عتب عتبات أعتاب جلسة جلسات شباك شبابيك نوافذ باب أبواب حلق حلوق عمود أعمدة طبانة دروة سور أسوار كرانيش بردورة
+  قرصة قرص أقراص سطح أسطح مسطح كونتر كاونتر رخامة حوض أحواض مغسلة مغاسل ترابيزة طاولة رف أرفف مدفأة دفاية ديكور إطار كنار برواز شريط فلتات
+  بلاط بلاطة بلاطات ترابيع تربيعة لوح ألواح طاولات قطعة قطع شرائح
+  مطبخ مطابخ حمام حمامات مدخل مداخل صالة صالات صالون استقبال ريسبشن ريسيبشن بهو ردهة لوبي ممر ممرات طرقة طرقات غرفة غرف نوم معيشة سفرة
+  تراس بلكونة شرفة رووف حديقة سباحة مسبح جراج رصيف رامب منحدر مصعد مصاعد أسانسير مكتب مكاتب قاعة محل محلات فيلا شقة شقق عمارة مبنى دور أدوار
+  داخلي داخلية خارجي خارجية رئيسي رئيسية أرضي ميكانيكي ميكانيكية
+  لامع لامعة لميع ملمع مصقول مصقولة مجلي مطفي مطفية مط محروق معتق مصنفر مجلخ بوشاردة مبوشرد خشن ناعم مشطوف
+  فرز نخب أول أولى ثاني ثانية ممتاز فاخر أصلي نمرة عالي جودة معتمد
+  سمك سماكة تخانة مقاس مقاسات قياس أبعاد طول عرض ارتفاع مساحة كمية عدد متر أمتار مربع طولي سم مم ملم ملي م ط حوالي تقريبا
+  من في على إلى مع عن أو و أ ب ج د ما حسب طبقا وفقا شامل شاملا يشمل كامل حول عند أمام زوم لزوم خاص بند خامة صنف يماثله يعادله
+  مطلوب محتاج عايز أريد نحتاج مثله شرحه كالسابق سابق نفس ولكن لكن
+  supply supplying install installing installation fix fixing lay laying provide furnish deliver cut cutting work works
+  floor floors flooring wall walls cladding facade facades paving skirting skirtings stair stairs staircase step steps tread treads riser risers
+  landing landings threshold thresholds sill sills window windows door doors column columns coping border borders strip strips feature
+  top tops counter counters countertop countertops worktop worktops vanity vanities island table shelf backsplash fireplace
+  tile tiles tiling slab slabs panel panels piece pieces pcs
+  kitchen kitchens bath bathroom bathrooms toilet toilets entrance lobby lobbies reception hall corridor corridors room rooms bedroom bedrooms
+  living dining terrace balcony roof garden pool ramp lift elevator office offices villa ground internal external interior exterior main
+  polished honed flamed brushed matt matte tumbled sandblasted finish finished first grade choice quality premium approved equal equivalent similar
+  thick thickness thk size sizes length width height high wide long area qty quantity mm cm m sqm lm x
+  a an the and or of to in on for with at as per by from all incl including complete ditto same above but`);
+
+export const DITTO_PATTERN =
+  /^\s*(?:["'〃”“]+\s*$|\/\/|مثله|شرحه|كالسابق|(?:مثل|نفس) (?:البند|السابق|الخامة)|ditto\b|(?:same )?as above\b)/i;
+
+export const TOTAL_TOKENS = createTokenSet(
+  'إجمالي إجماليات مجموع جملة منقول total totals subtotal grand sub sum carried brought',
+);
+
+export const SECTION_TOKENS = createTokenSet(
+  'أولا ثانيا ثالثا رابعا خامسا سادسا أعمال قسم باب section division part works',
+);
