@@ -1,11 +1,25 @@
 /** A controlled, labelled checkbox. */
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { AppIcon, AppText } from '../ui';
+import { AppIcon, AppText, PressableScale } from '../ui';
+
+// The library's press handlers animate with the native driver, which logs a warning in a browser.
+function CheckboxPressable({
+  onToggle,
+  onPress,
+  onPressIn,
+  onPressOut,
+  onLongPress,
+  ...pressableProps
+}) {
+  const handlers =
+    Platform.OS === 'web' ? { onPress: onToggle } : { onPress, onPressIn, onPressOut };
+  return <PressableScale {...handlers} {...pressableProps} />;
+}
 
 export function Checkbox({
   label,
@@ -18,6 +32,7 @@ export function Checkbox({
   const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
+  const toggleChecked = () => onChange(!isChecked);
   return (
     <BouncyCheckbox
       role="checkbox"
@@ -25,7 +40,9 @@ export function Checkbox({
       aria-checked={isChecked}
       useBuiltInState={false}
       isChecked={isChecked}
-      onPress={() => onChange(!isChecked)}
+      TouchableComponent={CheckboxPressable}
+      onPress={toggleChecked}
+      onToggle={toggleChecked}
       size={isCompact ? 18 : 22}
       bounceEffectIn={isMotionReduced ? 1 : undefined}
       fillColor={colors.primary}

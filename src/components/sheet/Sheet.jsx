@@ -128,6 +128,8 @@ export function Sheet({
               enablePanDownToClose={!isDirty}
               // In a browser, dragging over the content scrolls it or selects text.
               enableContentPanningGesture={Platform.OS !== 'web'}
+              // Padding for overdrag would let a browser scroll the header away to reveal a control.
+              overDragResistanceFactor={0}
               keyboardBlurBehavior="restore"
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}

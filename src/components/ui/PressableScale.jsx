@@ -6,6 +6,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { animationDriver, PRESSED_SCALE } from '../../theme/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SPACE_PRESSED_ROLES = ['checkbox', 'radio', 'tab'];
 const DISABLED_STYLE = { opacity: 0.5 };
 
 function createPressAnimation() {
@@ -25,10 +26,19 @@ function createPressAnimation() {
 export function PressableScale({ role = 'button', isDisabled = false, style, ...pressableProps }) {
   const isMotionReduced = useReducedMotion();
   const [animation] = useState(createPressAnimation);
+
+  // react-native-web presses on Space only for the button role.
+  function pressOnSpace(event) {
+    if (event.key !== ' ' || isDisabled) return;
+    event.preventDefault();
+    if (!event.repeat) pressableProps.onPress?.(event);
+  }
+
   return (
     <AnimatedPressable
       role={role}
       disabled={isDisabled}
+      onKeyDown={SPACE_PRESSED_ROLES.includes(role) ? pressOnSpace : undefined}
       onPressIn={animation.handlePressIn}
       onPressOut={animation.handlePressOut}
       style={[

@@ -1,5 +1,5 @@
-/** Icon-only button in the variants outlined, glass and plain. `label` is its accessible name. */
-import { StyleSheet } from 'react-native';
+/** Icon-only button in the variants outlined, glass, overlay and plain. `label` is its accessible name. */
+import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
@@ -25,7 +25,8 @@ export function RoundButton({
       style={[styles.button, styles[variant], style]}
       {...pressableProps}
     >
-      <AppIcon name={icon} color={color} />
+      {variant === 'overlay' && <View style={styles.overlayDisc} />}
+      <AppIcon name={icon} color={color} size={variant === 'overlay' ? 18 : undefined} />
       <CountBadge count={badgeCount} />
     </PressableScale>
   );
@@ -42,4 +43,12 @@ const createStyles = ({ colors, radii, sizes }) =>
     },
     outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
     glass: { backgroundColor: colors.glass },
+    // Smaller than the touch target, so that it covers little of a card's image.
+    overlayDisc: {
+      position: 'absolute',
+      width: 32,
+      height: 32,
+      borderRadius: radii.round,
+      backgroundColor: colors.glass,
+    },
   });
