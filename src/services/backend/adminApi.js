@@ -1,14 +1,20 @@
 /** Writes of the catalog, the company settings and staff roles. */
-import { collection, doc } from 'firebase/firestore';
+import { collection, doc, getDocFromServer, orderBy, query } from 'firebase/firestore';
+
+import { convertDocument, watchQuery } from './documents';
 
 export function createAdminApi({ firestore, callFunction }) {
   return {
     createDocumentId: (collectionName) => doc(collection(firestore, collectionName)).id,
+    fetchProduct: async (productId) =>
+      convertDocument(await getDocFromServer(doc(firestore, 'products', productId))),
+    watchStaffProfiles: (onData, onError) =>
+      watchQuery(query(collection(firestore, 'staffProfiles'), orderBy('name')), onData, onError),
     saveProduct: (data) => callFunction('saveProduct', data),
     saveCategory: (data) => callFunction('saveCategory', data),
     saveCompanySettings: (data) => callFunction('saveCompanySettings', data),
     setUserRole: (data) => callFunction('setUserRole', data),
-    /** Applies `changes` to a product of the synchronized catalog and keeps its prices. */
+    /** Applies `changes` to a stored product and keeps its prices. */
     updateProduct: (product, changes) =>
       callFunction('saveProduct', {
         productId: product.id,

@@ -1,0 +1,87 @@
+/** The active categories in display order, with buttons that move them, and the archived ones. */
+import { useMemo } from 'react';
+
+import { useCatalog } from '../../../context/CatalogContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useCatalogWrite } from '../../../hooks/useCatalogWrite';
+import { useSearchIndex } from '../../../hooks/useSearchIndex';
+import { strings } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
+import { StoneImage } from '../../catalog/StoneImage';
+import { AppText, Column, RoundButton, SectionHeader } from '../../ui';
+import { ListRow } from '../editing/ListRow';
+
+function CategoryRow({ category, onEdit, children }) {
+  const productCount = useSearchIndex().facetPostings.categoryId.get(category.id)?.length;
+  return (
+    <ListRow
+      label={strings.productAdmin.editNamed(category.nameAr)}
+      image={<StoneImage imageKey={category.imageKey} size={56} />}
+      actions={children}
+      onPress={() => onEdit(category.id)}
+    >
+      <AppText variant="strong" isVerbatim numberOfLines={2}>
+        {category.nameAr}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {productCount
+          ? formatCount(productCount, strings.counts.product)
+          : strings.categoryAdmin.noProducts}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export function CategoryList({ onEdit }) {
+  const { adminApi } = useServices();
+  const categories = useCatalog((catalog) => catalog.categories);
+  const categoriesById = useCatalog((catalog) => catalog.categoriesById);
+  const archivedCategories = useMemo(
+    () => [...categoriesById.values()].filter((category) => !category.active),
+    [categoriesById],
+  );
+  const { isPending, runWrite } = useCatalogWrite(adminApi.updateCategory);
+
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <AppText color="muted">{strings.categoryAdmin.hint}</AppText>
+        {categories.map((category, index) => (
+          <CategoryRow key={category.id} category={category} onEdit={onEdit}>
+            <RoundButton
+              variant="plain"
+              icon="chevron-up"
+              label={strings.imageAdmin.moveEarlier(category.nameAr)}
+              isDisabled={isPending || index === 0}
+              onPress={() => runWrite(category, { sortIndex: index - 1 })}
+            />
+            <RoundButton
+              variant="plain"
+              icon="chevron-down"
+              label={strings.imageAdmin.moveLater(category.nameAr)}
+              isDisabled={isPending || index === categories.length - 1}
+              onPress={() => runWrite(category, { sortIndex: index + 1 })}
+            />
+          </CategoryRow>
+        ))}
+      </Column>
+      {archivedCategories.length > 0 && (
+        <Column gap="sm">
+          <SectionHeader title={strings.categoryAdmin.archivedTitle} />
+          {archivedCategories.map((category) => (
+            <CategoryRow key={category.id} category={category} onEdit={onEdit}>
+              <RoundButton
+                variant="plain"
+                icon="arrow-redo-outline"
+                color="primary"
+                label={strings.productAdmin.restoreNamed(category.nameAr)}
+                isDisabled={isPending}
+                onPress={() => runWrite(category, { active: true })}
+              />
+            </CategoryRow>
+          ))}
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,107 @@
+/** Creates, edits, archives or restores the category `categoryId`. */
+import { categorySchema } from '@marmar/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useCatalog } from '../../../context/CatalogContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import { useImageUploads } from '../../../hooks/useImageUploads';
+import { useRevisionedForm } from '../../../hooks/useRevisionedForm';
+import { strings } from '../../../i18n';
+import { StoneImage } from '../../catalog/StoneImage';
+import { FormTextField, useUnsavedChangesGuard } from '../../form';
+import { Sheet } from '../../sheet';
+import { AppButton, FieldFrame, RoundButton, Row } from '../../ui';
+import { FormCheckbox } from '../editing/FormCheckbox';
+import { SaveControls } from '../editing/SaveControls';
+import { UploadStatus } from '../editing/UploadStatus';
+
+const FIELD_LABELS = {
+  nameAr: strings.categoryAdmin.name,
+  imageKey: strings.categoryAdmin.image,
+  active: strings.categoryAdmin.active,
+};
+
+function createFormValues({ revision = 0, nameAr = '', imageKey = '', active = true } = {}) {
+  return { revision, nameAr, imageKey, active };
+}
+
+export function CategorySheet({ categoryId, onClose }) {
+  const { adminApi } = useServices();
+  const { showToast } = useToast();
+  const storedCategory = useCatalog((catalog) => catalog.categoriesById.get(categoryId));
+  const [isNew] = useState(!storedCategory);
+  const form = useRevisionedForm({
+    schema: categorySchema,
+    storedValues: createFormValues(storedCategory),
+    save: (category, expectedRevision) =>
+      adminApi.saveCategory({ categoryId, expectedRevision, category }),
+  });
+  const { control } = form;
+  const imageKey = useWatch({ control, name: 'imageKey' });
+  const setImageKey = (key) => form.setValue('imageKey', key, { shouldDirty: true });
+  const uploads = useImageUploads(setImageKey);
+  const isDirty = form.isDirty || !uploads.isSettled;
+  const { confirmationDialog } = useUnsavedChangesGuard(isDirty);
+
+  function replaceImage() {
+    uploads.failures.forEach(({ photo }) => uploads.dismissFailure(photo));
+    uploads.addPhotos(1);
+  }
+
+  function handleSaved() {
+    showToast(strings.categoryAdmin.saved);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={isNew ? strings.categoryAdmin.create : strings.categoryAdmin.editTitle}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <SaveControls
+          form={form}
+          fieldLabels={FIELD_LABELS}
+          uploads={uploads}
+          onSaved={handleSaved}
+        />
+      }
+    >
+      <FormTextField control={control} name="nameAr" label={FIELD_LABELS.nameAr} />
+      <FieldFrame label={FIELD_LABELS.imageKey} isOptional hasBorder={false}>
+        <Row gap="gutter">
+          <StoneImage imageKey={imageKey} size={88} />
+          <AppButton
+            variant="secondary"
+            isCompact
+            icon="image-outline"
+            label={strings.imageAdmin.addOne}
+            isLoading={uploads.progress !== null}
+            onPress={replaceImage}
+          />
+          {Boolean(imageKey) && (
+            <RoundButton
+              variant="plain"
+              icon="trash-outline"
+              color="muted"
+              label={strings.imageAdmin.remove(FIELD_LABELS.imageKey)}
+              onPress={() => setImageKey('')}
+            />
+          )}
+        </Row>
+      </FieldFrame>
+      <UploadStatus uploads={uploads} />
+      {!isNew && (
+        <FormCheckbox
+          control={control}
+          name="active"
+          label={FIELD_LABELS.active}
+          uncheckedHint={strings.categoryAdmin.archivedHint}
+        />
+      )}
+      {confirmationDialog}
+    </Sheet>
+  );
+}

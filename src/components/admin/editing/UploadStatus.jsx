@@ -1,0 +1,96 @@
+/** The progress and the failures of a `useImageUploads`. */
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { getErrorText, strings } from '../../../i18n';
+import { AppText, Column, ErrorNotice, ProgressBar, RoundButton } from '../../ui';
+
+/** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
+export function PhotoName({ photo, ...textProps }) {
+  return (
+    <AppText isVerbatim numberOfLines={1} {...textProps}>
+      {`\u2068${getPhotoName(photo)}\u2069`}
+    </AppText>
+  );
+}
+
+export function getPhotoName(photo) {
+  return photo.fileName ?? strings.imageAdmin.unnamed;
+}
+
+export function UploadProgress({ progress }) {
+  if (!progress) return null;
+  const { doneCount, totalCount } = progress;
+  return (
+    <Column gap="xs">
+      <AppText variant="caption" color="muted">
+        {strings.imageAdmin.progress(doneCount, totalCount)}
+      </AppText>
+      {/* The photo in transit counts as half, so that a single upload shows movement too. */}
+      <ProgressBar
+        label={strings.imageAdmin.uploading}
+        fraction={Math.min(1, (doneCount + 0.5) / totalCount)}
+      />
+    </Column>
+  );
+}
+
+function UploadFailure({ photo, error, uploads }) {
+  const styles = useThemedStyles(createStyles);
+  const isFileRefused = error.code?.startsWith('image-');
+  useAnnouncement(getErrorText(error));
+  return (
+    <View style={styles.failure}>
+      <Column isFlexible align="flex-start">
+        <Column role="alert" style={styles.message}>
+          <PhotoName photo={photo} variant="label" />
+          <AppText variant="caption" color="error">
+            {getErrorText(error)}
+          </AppText>
+        </Column>
+        {!isFileRefused && (
+          <AppButton
+            variant="text"
+            isCompact
+            icon="refresh"
+            label={strings.common.retry}
+            isDisabled={uploads.progress !== null}
+            onPress={() => uploads.retryUpload(photo)}
+          />
+        )}
+      </Column>
+      <RoundButton
+        variant="plain"
+        icon="close"
+        color="muted"
+        label={strings.imageAdmin.remove(getPhotoName(photo))}
+        onPress={() => uploads.dismissFailure(photo)}
+      />
+    </View>
+  );
+}
+
+export function UploadStatus({ uploads }) {
+  return (
+    <>
+      <UploadProgress progress={uploads.progress} />
+      <ErrorNotice error={uploads.selectionError} />
+      {uploads.failures.map((failure) => (
+        <UploadFailure key={failure.photo.uri} uploads={uploads} {...failure} />
+      ))}
+    </>
+  );
+}
+
+const createStyles = ({ radii, spacing, tones }) =>
+  StyleSheet.create({
+    failure: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      padding: spacing.xs,
+      borderRadius: radii.md,
+      backgroundColor: tones.error,
+    },
+    message: { alignSelf: 'stretch', paddingStart: spacing.sm, paddingVertical: spacing.xs },
+  });

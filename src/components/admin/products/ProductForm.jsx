@@ -1,0 +1,91 @@
+/** The form that creates or edits the product `productId`. */
+import { productFormSchema } from '@marmar/domain';
+
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useImageUploads } from '../../../hooks/useImageUploads';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useRevisionedForm } from '../../../hooks/useRevisionedForm';
+import { strings } from '../../../i18n';
+import { createProductFormValues } from '../../../utils/productFormValues';
+import { useUnsavedChangesGuard } from '../../form';
+import { ActionBar, Column, Screen } from '../../ui';
+import { FormCheckbox } from '../editing/FormCheckbox';
+import { FormSection } from '../editing/FormSection';
+import { SaveControls } from '../editing/SaveControls';
+import {
+  bindProductField,
+  PRODUCT_FIELD_LABELS,
+  ProductBasics,
+  ProductSpecs,
+} from './ProductFields';
+import { ProductImages } from './ProductImages';
+import { ThicknessPrices } from './ThicknessPrices';
+
+export function ProductForm({ title, productId, product, pricesPerM2 }) {
+  const { adminApi } = useServices();
+  const { showToast } = useToast();
+  const isWide = useIsWideLayout();
+  const goBack = useGoBack('/admin/products');
+  const form = useRevisionedForm({
+    schema: productFormSchema,
+    storedValues: createProductFormValues(product, pricesPerM2),
+    save: (data, expectedRevision) =>
+      adminApi.saveProduct({ ...data, productId, expectedRevision }),
+  });
+  const { control, getValues, setValue } = form;
+  const uploads = useImageUploads((imageKey) =>
+    setValue('imageKeys', [...new Set([...getValues('imageKeys'), imageKey])], {
+      shouldDirty: true,
+    }),
+  );
+  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(
+    form.isDirty || !uploads.isSettled,
+  );
+
+  function handleSaved() {
+    showToast(strings.productAdmin.saved);
+    allowExit();
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      backHref="/admin/products"
+      width={isWide ? 'wide' : 'form'}
+      footer={
+        <ActionBar>
+          <SaveControls
+            form={form}
+            fieldLabels={PRODUCT_FIELD_LABELS}
+            uploads={uploads}
+            onSaved={handleSaved}
+          />
+        </ActionBar>
+      }
+    >
+      <Column gap="gutter" style={isWide && { flexDirection: 'row' }}>
+        <Column gap="gutter" isFlexible={isWide}>
+          <ProductBasics control={control} />
+          <ProductSpecs control={control} />
+        </Column>
+        <Column gap="gutter" isFlexible={isWide}>
+          <ProductImages control={control} uploads={uploads} />
+          <ThicknessPrices control={control} />
+          <FormSection title={strings.productAdmin.state}>
+            <Column>
+              <FormCheckbox {...bindProductField(control, 'inStock')} />
+              <FormCheckbox
+                {...bindProductField(control, 'active')}
+                uncheckedHint={strings.productAdmin.archivedHint}
+              />
+            </Column>
+          </FormSection>
+        </Column>
+      </Column>
+      {confirmationDialog}
+    </Screen>
+  );
+}

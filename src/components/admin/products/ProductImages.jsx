@@ -1,0 +1,81 @@
+/** A product's images in display order: add, reorder and remove. The first is the main image. */
+import { MAX_PRODUCT_IMAGE_COUNT } from '@marmar/domain';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { StoneImage } from '../../catalog/StoneImage';
+import { AppButton, Card, RoundButton, Row, Tag } from '../../ui';
+import { FormSection } from '../editing/FormSection';
+import { UploadStatus } from '../editing/UploadStatus';
+
+function ImageTile({ imageKeys, index, onChange }) {
+  const styles = useThemedStyles(createStyles);
+  const imageKey = imageKeys[index];
+  const name = strings.imageAdmin.numbered(index + 1);
+  const otherKeys = imageKeys.filter((key) => key !== imageKey);
+  const moveTo = (targetIndex) =>
+    onChange([...otherKeys.slice(0, targetIndex), imageKey, ...otherKeys.slice(targetIndex)]);
+  return (
+    <Card isPadded={false} style={styles.tile}>
+      <StoneImage imageKey={imageKey} label={name} style={styles.image} />
+      {index === 0 && <Tag label={strings.imageAdmin.main} style={styles.mainTag} />}
+      <Row gap="none" justify="space-between">
+        <RoundButton
+          variant="plain"
+          icon="chevron-forward"
+          label={strings.imageAdmin.moveEarlier(name)}
+          isDisabled={index === 0}
+          onPress={() => moveTo(index - 1)}
+        />
+        <RoundButton
+          variant="plain"
+          icon="trash-outline"
+          color="muted"
+          label={strings.imageAdmin.remove(name)}
+          onPress={() => onChange(otherKeys)}
+        />
+        <RoundButton
+          variant="plain"
+          icon="chevron-back"
+          label={strings.imageAdmin.moveLater(name)}
+          isDisabled={index === otherKeys.length}
+          onPress={() => moveTo(index + 1)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function ProductImages({ control, uploads }) {
+  const { value: imageKeys, onChange } = useController({ control, name: 'imageKeys' }).field;
+  const freeSlotCount = MAX_PRODUCT_IMAGE_COUNT - imageKeys.length - uploads.failures.length;
+  return (
+    <FormSection title={strings.imageAdmin.title} hint={strings.imageAdmin.limits}>
+      {imageKeys.length > 0 && (
+        <Row gap="gutter" isWrapping>
+          {imageKeys.map((imageKey, index) => (
+            <ImageTile key={imageKey} imageKeys={imageKeys} index={index} onChange={onChange} />
+          ))}
+        </Row>
+      )}
+      <UploadStatus uploads={uploads} />
+      <AppButton
+        variant="secondary"
+        icon="images-outline"
+        label={strings.imageAdmin.add}
+        isLoading={uploads.progress !== null}
+        isDisabled={freeSlotCount <= 0}
+        onPress={() => uploads.addPhotos(freeSlotCount)}
+      />
+    </FormSection>
+  );
+}
+
+const createStyles = ({ radii, spacing }) =>
+  StyleSheet.create({
+    tile: { width: '47.5%', maxWidth: 168, borderRadius: radii.md },
+    image: { aspectRatio: 4 / 3 },
+    mainTag: { position: 'absolute', top: spacing.sm, start: spacing.sm },
+  });

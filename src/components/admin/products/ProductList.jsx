@@ -1,0 +1,38 @@
+/** The staff list of products: one column on a phone, two beside the side rail. */
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { RowList } from '../editing/RowList';
+import { ProductRow } from './ProductRow';
+
+const renderRow = ({ item }) => <ProductRow product={item} />;
+const renderCell = ({ item }) => <ProductRow product={item} style={styles.cell} />;
+
+/** It returns to the top when `selectionKey` changes, and stays in place when a product does. */
+export function ProductList({ products, selectionKey, emptyState }) {
+  const isWide = useIsWideLayout();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [selectionKey]);
+
+  return (
+    <RowList
+      key={isWide}
+      ref={listRef}
+      screenOptions={{ width: 'wide', isTab: !isWide }}
+      data={products}
+      renderItem={isWide ? renderCell : renderRow}
+      numColumns={isWide ? 2 : 1}
+      columnWrapperStyle={isWide && styles.columns}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { justifyContent: 'space-between' },
+  cell: { width: '49.6%' },
+});

@@ -1,0 +1,85 @@
+/** One product of the staff list, with its archive or restore button. */
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+
+import { useCatalog } from '../../../context/CatalogContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import { useCatalogWrite } from '../../../hooks/useCatalogWrite';
+import { strings } from '../../../i18n';
+import { joinDetails } from '../../../i18n/format';
+import { formatAvailability, formatProductSummary } from '../../../i18n/productText';
+import { StoneImage } from '../../catalog/StoneImage';
+import { AppText, RoundButton, useConfirmation } from '../../ui';
+import { ListRow } from '../editing/ListRow';
+
+function ArchiveButton({ product }) {
+  const { adminApi } = useServices();
+  const { showToast } = useToast();
+  const { confirmAction, confirmationDialog } = useConfirmation();
+  const { isPending, runWrite } = useCatalogWrite(adminApi.updateProduct);
+  const { active, nameAr } = product;
+
+  const confirmArchiving = () =>
+    confirmAction({
+      title: strings.productAdmin.archiveTitle(nameAr),
+      message: strings.productAdmin.archiveMessage,
+      confirmLabel: strings.productAdmin.archive,
+      isDestructive: true,
+    });
+
+  async function toggleArchived() {
+    if (active && !(await confirmArchiving())) return;
+    if (await runWrite(product, { active: !active })) {
+      showToast(active ? strings.productAdmin.archived : strings.productAdmin.restored);
+    }
+  }
+
+  return (
+    <>
+      <RoundButton
+        variant="plain"
+        icon={active ? 'archive-outline' : 'arrow-redo-outline'}
+        color={active ? 'muted' : 'primary'}
+        label={
+          active
+            ? strings.productAdmin.archiveNamed(nameAr)
+            : strings.productAdmin.restoreNamed(nameAr)
+        }
+        isDisabled={isPending}
+        onPress={toggleArchived}
+      />
+      {confirmationDialog}
+    </>
+  );
+}
+
+export const ProductRow = memo(function ProductRow({ product, style }) {
+  const router = useRouter();
+  const categoryName = useCatalog(
+    (catalog) => catalog.categoriesById.get(product.categoryId)?.nameAr,
+  );
+  const stateText = joinDetails([
+    !product.active && strings.productAdmin.archivedTag,
+    !product.inStock && formatAvailability(product),
+  ]);
+  return (
+    <ListRow
+      label={strings.productAdmin.editNamed(product.nameAr)}
+      image={<StoneImage imageKey={product.imageKeys[0]} size={72} />}
+      actions={<ArchiveButton product={product} />}
+      onPress={() => router.push(`/admin/products/${product.id}`)}
+      style={style}
+    >
+      <AppText variant="strong" isVerbatim numberOfLines={2}>
+        {product.nameAr}
+      </AppText>
+      <AppText variant="caption" color="muted" numberOfLines={1}>
+        {formatProductSummary(product)}
+      </AppText>
+      <AppText variant="caption" color={stateText ? 'warning' : 'muted'} numberOfLines={1}>
+        {joinDetails([stateText, categoryName])}
+      </AppText>
+    </ListRow>
+  );
+});

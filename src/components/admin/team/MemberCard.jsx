@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../../context/AccountContext';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { joinDetails } from '../../../i18n/format';
+import { isolateLtr } from '../../../i18n/numbers';
+import { AppIcon, AppText, Card, Column, Row, Tag } from '../../ui';
+
+export function MemberCard({ member, onPress }) {
+  const styles = useThemedStyles(createStyles);
+  const isSelf = useAccount().user?.uid === member.id;
+  const isAdmin = member.role === 'admin';
+  const roleName = strings.team.roles[member.role];
+  return (
+    <Card aria-label={`${member.name}، ${roleName}`} onPress={onPress}>
+      <Row gap="gutter">
+        <View style={styles.avatar}>
+          <AppIcon name={isAdmin ? 'shield-checkmark-outline' : 'person-outline'} color="primary" />
+        </View>
+        <Column isFlexible>
+          <AppText variant="strong" isVerbatim numberOfLines={2}>
+            {member.name}
+          </AppText>
+          <AppText variant="caption" color="muted" isVerbatim numberOfLines={1}>
+            {isolateLtr(member.email)}
+          </AppText>
+        </Column>
+        <Tag
+          tone={isAdmin ? 'primary' : 'muted'}
+          label={joinDetails([roleName, isSelf && strings.team.you])}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes }) =>
+  StyleSheet.create({
+    avatar: {
+      width: sizes.touchTarget,
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.round,
+      backgroundColor: colors.tint,
+    },
+  });

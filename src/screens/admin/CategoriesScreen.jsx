@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { CategoryList } from '../../components/admin/categories/CategoryList';
+import { CategorySheet } from '../../components/admin/categories/CategorySheet';
+import { NoCategories } from '../../components/admin/categories/NoCategories';
+import { SettingsScreen } from '../../components/admin/editing/SettingsScreen';
+import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { AppButton } from '../../components/ui';
+import { useCatalog } from '../../context/CatalogContext';
+import { useServices } from '../../context/ServicesContext';
+import { strings } from '../../i18n';
+
+export function CategoriesScreen() {
+  const { adminApi } = useServices();
+  const hasCategories = useCatalog((catalog) => catalog.categoriesById.size > 0);
+  const [editedId, setEditedId] = useState(null);
+  const createCategory = () => setEditedId(adminApi.createDocumentId('categories'));
+  return (
+    <SettingsScreen
+      title={strings.dashboard.categories}
+      headerEnd={
+        <AppButton
+          isCompact
+          icon="add"
+          label={strings.categoryAdmin.create}
+          onPress={createCategory}
+        />
+      }
+    >
+      <CatalogGate>
+        {hasCategories ? (
+          <CategoryList onEdit={setEditedId} />
+        ) : (
+          <NoCategories onCreate={createCategory} />
+        )}
+      </CatalogGate>
+      {editedId && <CategorySheet categoryId={editedId} onClose={() => setEditedId(null)} />}
+    </SettingsScreen>
+  );
+}

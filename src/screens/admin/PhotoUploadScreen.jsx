@@ -1,0 +1,102 @@
+/** Uploads many photos at once, matched to products by file name and reviewed first. */
+import { useEffect, useState } from 'react';
+
+import { RowList } from '../../components/admin/editing/RowList';
+import { PhotoBatchActions } from '../../components/admin/photos/PhotoBatchActions';
+import { PhotoRow } from '../../components/admin/photos/PhotoRow';
+import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
+import { useUnsavedChangesGuard } from '../../components/form';
+import { AppButton, AppText, EmptyState, Screen } from '../../components/ui';
+import { useCatalog } from '../../context/CatalogContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useStoreSelector } from '../../hooks/useStoreSelector';
+import { strings } from '../../i18n';
+import { createPhotoBatch } from '../../services/createPhotoBatch';
+
+/** Failed files come first, then those that matched no single product, assigned since or not. */
+const getReviewRank = ({ error, candidates }) => (error ? 0 : 1 + Number(candidates.length === 1));
+
+export function PhotoUploadScreen() {
+  const services = useServices();
+  const { showError } = useToast();
+  const products = useCatalog((catalog) => catalog.products);
+  const [batch] = useState(() => createPhotoBatch(services));
+  const { entries, progress } = useStoreSelector(batch);
+  const [chosenEntry, setChosenEntry] = useState(null);
+  const { confirmationDialog } = useUnsavedChangesGuard(entries.some((entry) => !entry.isAttached));
+  const hasEntries = entries.length > 0;
+
+  useEffect(() => batch.stopUpload, [batch]);
+
+  const pickPhotos = () =>
+    services.photoLibrary
+      .pickPhotos()
+      .then((photos) => batch.addPhotos(photos, products), showError);
+
+  return (
+    <Screen
+      title={strings.photoUpload.title}
+      backHref="/admin/products"
+      isScrollable={false}
+      headerEnd={
+        hasEntries && (
+          <AppButton
+            variant="text"
+            isCompact
+            icon="add"
+            label={strings.imageAdmin.add}
+            onPress={pickPhotos}
+          />
+        )
+      }
+      footer={
+        hasEntries && (
+          <PhotoBatchActions entries={entries} progress={progress} onStart={batch.startUpload} />
+        )
+      }
+    >
+      <RowList
+        screenOptions={{ hasFooter: hasEntries }}
+        data={[...entries].sort(
+          (first, second) => getReviewRank(first) - getReviewRank(second) || first.id - second.id,
+        )}
+        renderItem={({ item }) => (
+          <PhotoRow
+            entry={item}
+            isLocked={progress !== null}
+            onChoose={setChosenEntry}
+            onRemove={batch.removeEntry}
+          />
+        )}
+        ListEmptyComponent={
+          <CatalogGate>
+            <EmptyState
+              icon="images-outline"
+              title={strings.photoUpload.introTitle}
+              hint={strings.photoUpload.introHint}
+              action={{ label: strings.photoUpload.pick, onPress: pickPhotos }}
+            >
+              <AppText variant="caption" color="muted" align="center">
+                {strings.imageAdmin.limits}
+              </AppText>
+            </EmptyState>
+          </CatalogGate>
+        }
+      />
+      {chosenEntry && (
+        <ProductPickerSheet
+          title={strings.photoUpload.chooseProduct}
+          suggestedProducts={chosenEntry.candidates}
+          onSelect={(product) => {
+            batch.assignProduct(chosenEntry, product.id);
+            setChosenEntry(null);
+          }}
+          onClose={() => setChosenEntry(null)}
+        />
+      )}
+      {confirmationDialog}
+    </Screen>
+  );
+}

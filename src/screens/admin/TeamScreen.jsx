@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { SettingsScreen } from '../../components/admin/editing/SettingsScreen';
+import { AddMemberSheet } from '../../components/admin/team/AddMemberSheet';
+import { MemberCard } from '../../components/admin/team/MemberCard';
+import { MemberSheet } from '../../components/admin/team/MemberSheet';
+import { AppButton, AsyncContent } from '../../components/ui';
+import { useStaffProfiles } from '../../hooks/useStaffProfiles';
+import { strings } from '../../i18n';
+
+export function TeamScreen() {
+  const resource = useStaffProfiles();
+  const members = resource.data ?? [];
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedMember = members.find((member) => member.id === selectedId);
+  return (
+    <SettingsScreen
+      title={strings.dashboard.team}
+      headerEnd={
+        <AppButton
+          isCompact
+          icon="add"
+          label={strings.team.add}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <AsyncContent resource={resource}>
+        {() =>
+          members.map((member) => (
+            <MemberCard key={member.id} member={member} onPress={() => setSelectedId(member.id)} />
+          ))
+        }
+      </AsyncContent>
+      {isAdding && <AddMemberSheet members={members} onClose={() => setIsAdding(false)} />}
+      {selectedMember && (
+        <MemberSheet member={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
+    </SettingsScreen>
+  );
+}
