@@ -24,3 +24,4 @@ export * from './requestActionSchemas.js';
 export * from './requestStatus.js';
 export * from './adminSchemas.js';
 export * from './images.js';
+export * from './importSchemas.js';

@@ -100,7 +100,7 @@ export const catalogImportErrors = {
   'sheet-category-unknown': 'لا يوجد قسم بهذا الاسم. يضيفه المدير من شاشة الأقسام أولًا.',
   'sheet-category-ambiguous': 'أكثر من قسم يحمل هذا الاسم. غيّر اسم أحدها.',
   'sheet-category-archived': 'هذا القسم مؤرشف. اختر قسمًا آخر.',
-  'sheet-thickness-ambiguous': 'اكتب الوحدة بعد كل سُمك، مثل 2 سم أو 20 مم',
+  'sheet-thickness-ambiguous': 'اكتب الوحدة بعد كل سُمك والكسر بنقطة، مثل 1.8 سم أو 20 مم',
   'sheet-price-thickness-missing':
     'للخامة أكثر من سُمك. اكتب السُمك في عنوان العمود، مثل «سعر 20 مم».',
   'sheet-price-thickness-unavailable':

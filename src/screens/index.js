@@ -33,3 +33,4 @@ export { CompanyScreen } from './admin/CompanyScreen';
 export { PhotoUploadScreen } from './admin/PhotoUploadScreen';
 export { ProductEditScreen } from './admin/ProductEditScreen';
 export { TeamScreen } from './admin/TeamScreen';
+export { StaffRequestScreen } from './admin/StaffRequestScreen';

@@ -1,0 +1,59 @@
+/** The preview's action bar: confirm, progress, retry after a failure, and the way onward. */
+import { useRouter } from 'expo-router';
+
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { formatNumber } from '../../i18n/numbers';
+import { ActionBar, AppButton, AppText, ErrorNotice, ProgressBar } from '../ui';
+
+export function ImportActions({ preview, pickAction, importAction }) {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const { sentCount, editCount, isStarted, isComplete } = preview;
+  const importError = isStarted ? importAction.error : null;
+  return (
+    <ActionBar>
+      <ErrorNotice error={importError ?? pickAction.error} />
+      {isStarted && !isComplete && (
+        <>
+          <AppText variant="caption" align="center">
+            {strings.catalogImport.progress(formatNumber(sentCount), formatNumber(editCount))}
+          </AppText>
+          <ProgressBar
+            fraction={sentCount / editCount}
+            label={strings.catalogImport.progressLabel}
+          />
+        </>
+      )}
+      {sentCount < editCount && (
+        <AppButton
+          label={
+            importError
+              ? strings.common.retry
+              : strings.catalogImport.confirm(formatCount(editCount, strings.counts.product))
+          }
+          isLoading={importAction.isPending}
+          isDisabled={!isOnline || pickAction.isPending}
+          onPress={importAction.run}
+        />
+      )}
+      {isComplete && (
+        <AppButton
+          label={strings.catalogImport.viewProducts}
+          onPress={() => router.dismissTo('/admin/products')}
+        />
+      )}
+      {!importAction.isPending && (
+        <AppButton
+          variant={editCount === 0 ? 'primary' : 'text'}
+          isCompact={editCount > 0}
+          label={strings.catalogImport.pickAnotherFile}
+          isLoading={pickAction.isPending}
+          isDisabled={!isOnline}
+          onPress={pickAction.run}
+        />
+      )}
+    </ActionBar>
+  );
+}

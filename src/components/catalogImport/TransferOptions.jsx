@@ -1,0 +1,72 @@
+/** The first step of the import screen: pick a file, or export the catalog or its template. */
+import { MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
+
+import { useCatalog } from '../../context/CatalogContext';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { AppButton, AppIcon, AppText, Card, Column, ErrorNotice, Row } from '../ui';
+
+function OptionCard({ icon, title, hint, action, ...buttonProps }) {
+  const isOnline = useIsOnline();
+  return (
+    <Card>
+      <Column gap="gutter">
+        <Row>
+          <AppIcon name={icon} size={26} color="primary" />
+          <AppText role="heading" aria-level={2} variant="heading">
+            {title}
+          </AppText>
+        </Row>
+        <AppText color="muted">{hint}</AppText>
+        <ErrorNotice error={action.error} />
+        <AppButton
+          isLoading={action.isPending}
+          isDisabled={!isOnline}
+          onPress={action.run}
+          {...buttonProps}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+export function TransferOptions({ pickAction, exportAction }) {
+  const isEmpty = useCatalog((catalog) => catalog.productsById.size === 0);
+  return (
+    <>
+      <OptionCard
+        icon="cloud-upload-outline"
+        title={strings.catalogImport.importTitle}
+        hint={strings.catalogImport.importHint(
+          formatCount(MAX_IMPORT_ROW_COUNT, strings.counts.row),
+        )}
+        label={strings.catalogImport.pickFile}
+        action={pickAction}
+      />
+      <OptionCard
+        icon="download-outline"
+        variant="secondary"
+        title={isEmpty ? strings.catalogImport.templateTitle : strings.catalogImport.exportTitle}
+        hint={isEmpty ? strings.catalogImport.templateHint : strings.catalogImport.exportHint}
+        label={isEmpty ? strings.catalogImport.exportTemplate : strings.catalogImport.exportCatalog}
+        action={exportAction}
+      />
+      <AppText role="heading" aria-level={2} variant="heading">
+        {strings.catalogImport.rulesTitle}
+      </AppText>
+      <Column gap="sm" role="list">
+        {strings.catalogImport.rules.map((rule) => (
+          <Row key={rule} role="listitem" align="flex-start">
+            <AppIcon name="checkmark-circle-outline" size={20} color="primary" />
+            <Column isFlexible>
+              <AppText variant="caption" color="muted">
+                {rule}
+              </AppText>
+            </Column>
+          </Row>
+        ))}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+/** Import of the catalog from a spreadsheet, and its export to one. */
+import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { ImportActions } from '../../components/catalogImport/ImportActions';
+import { ImportPreview } from '../../components/catalogImport/ImportPreview';
+import { TransferOptions } from '../../components/catalogImport/TransferOptions';
+import { Screen } from '../../components/ui';
+import { useCatalogTransfer } from '../../hooks/useCatalogTransfer';
+import { strings } from '../../i18n';
+
+export function CatalogImportScreen() {
+  const { preview, exportAction, pickAction, importAction } = useCatalogTransfer();
+  return (
+    <Screen
+      title={strings.catalogImport.title}
+      backHref="/admin/products"
+      isScrollable={!preview}
+      footer={
+        preview && (
+          <ImportActions preview={preview} pickAction={pickAction} importAction={importAction} />
+        )
+      }
+    >
+      {preview ? (
+        <ImportPreview key={preview.planNumber} preview={preview} />
+      ) : (
+        <CatalogGate>
+          <TransferOptions pickAction={pickAction} exportAction={exportAction} />
+        </CatalogGate>
+      )}
+    </Screen>
+  );
+}
