@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
-import { AppText, Column, ErrorNotice, ProgressBar, RoundButton } from '../../ui';
+import { AppButton, AppText, Column, ErrorNotice, ProgressBar, RoundButton } from '../../ui';
 
 /** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
 export function PhotoName({ photo, ...textProps }) {

@@ -1,0 +1,53 @@
+import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
+import { createPhotoMatcher } from '../../../src/utils/matchPhotoFiles.js';
+
+const findIds = (fileName, products = sampleCatalog.products) =>
+  createPhotoMatcher(products)(fileName)
+    .candidates.map(({ id }) => id)
+    .sort();
+
+test.each([
+  ['galala.jpg', 'galala'],
+  ['GALALA-1.JPG', 'galala'],
+  ['galala_002.jpeg', 'galala'],
+  ['Galala (3).HEIC', 'galala'],
+  ['galala slab 2 - Copy.jpg.png', 'galala'],
+  ['الجلاله ٢.jpg', 'galala'],
+  ['galala-extra-1.jpg', 'galala-extra'],
+  ['Sinai Pearl Dark.jpg', 'triesta-grey'],
+  ['احمر_اسوان_لوح.webp', 'red-aswan'],
+  ['أحمر أسوان.jpg'.normalize('NFD'), 'red-aswan'],
+])('matches %s to %s', (fileName, expectedId) => {
+  expect(findIds(fileName)).toEqual([expectedId]);
+});
+
+test('matches every sample image to its own product', () => {
+  for (const { id, imageKeys } of sampleCatalog.products) {
+    for (const imageKey of imageKeys) expect(findIds(`${imageKey}.webp`)).toEqual([id]);
+  }
+});
+
+test.each([
+  'IMG_2041.jpg',
+  'carrara.jpg',
+  'galala cream.jpg',
+  'galala 603.jpg',
+  'galal.jpg',
+  'slab-1.jpg',
+  '.jpg',
+  '',
+])('matches no product to "%s"', (fileName) => {
+  expect(findIds(fileName)).toEqual([]);
+});
+
+test('lists every product that a name or its suffix can mean', () => {
+  const products = [
+    { id: 'a', nameAr: 'صني' },
+    { id: 'b', nameAr: 'صني 2' },
+    { id: 'c', nameAr: 'جلالة' },
+    { id: 'd', nameAr: 'جلالة مطفي', aliases: ['جلاله'] },
+  ];
+  expect(findIds('صني-2.jpg', products)).toEqual(['a', 'b']);
+  expect(findIds('صني-3.jpg', products)).toEqual(['a']);
+  expect(findIds('جلالة.jpg', products)).toEqual(['c', 'd']);
+});

@@ -1,0 +1,65 @@
+import { DomainError } from '@marmar/domain';
+
+import { createPhotoBatch } from '../../../src/services/createPhotoBatch.js';
+
+const NETWORK_ERROR = new DomainError('unreachable', 'connection lost');
+
+/** The key of each uploaded photo is its file name. */
+function createFixture(fileNames, imageKeys = []) {
+  const product = { id: 'galala', nameAr: 'جلالة', imageKeys };
+  const upload = jest.fn(async ({ fileName }) => fileName);
+  const updateProduct = jest.fn(async (_, changes) => Object.assign(product, changes));
+  const batch = createPhotoBatch({
+    adminApi: { fetchProduct: async () => product, updateProduct },
+    mediaStore: { upload },
+    photoLibrary: { preparePhoto: async (photo) => photo },
+  });
+  batch.addPhotos(
+    fileNames.map((fileName) => ({ fileName })),
+    [product],
+  );
+  const readOutcomes = () =>
+    batch.getState().entries.map((entry) => entry.error?.code ?? Boolean(entry.isAttached));
+  return { batch, product, upload, updateProduct, readOutcomes };
+}
+
+test('appends in view and number order with one write, and skips a file until it is assigned', async () => {
+  const { batch, product, updateProduct } = createFixture(
+    ['IMG_1', 'galala-floor', 'galala-10', 'galala-2', 'galala-slab'],
+    ['old'],
+  );
+  await batch.startUpload();
+  expect(product.imageKeys).toEqual([
+    'old',
+    'galala-slab',
+    'galala-2',
+    'galala-10',
+    'galala-floor',
+  ]);
+  expect(updateProduct).toHaveBeenCalledTimes(1);
+
+  batch.assignProduct(batch.getState().entries[0], 'galala');
+  await batch.startUpload();
+  expect(product.imageKeys.slice(5)).toEqual(['IMG_1']);
+});
+
+test('retries only the step that failed', async () => {
+  const { batch, upload, updateProduct, readOutcomes } = createFixture(['galala-1', 'galala-2']);
+  upload.mockRejectedValueOnce(NETWORK_ERROR);
+  updateProduct.mockRejectedValueOnce(NETWORK_ERROR);
+  await batch.startUpload();
+  expect(readOutcomes()).toEqual(['unreachable', 'unreachable']);
+  await batch.startUpload();
+  expect(readOutcomes()).toEqual([true, true]);
+  expect(upload).toHaveBeenCalledTimes(3);
+});
+
+test('adds no image twice and reports those past the limit', async () => {
+  const { batch, product, readOutcomes } = createFixture(
+    ['galala-1', 'galala-2', 'galala-3'],
+    [...'abcdefgh', 'galala-1'],
+  );
+  await batch.startUpload();
+  expect(product.imageKeys.slice(8)).toEqual(['galala-1', 'galala-2']);
+  expect(readOutcomes()).toEqual([true, true, 'image-count']);
+});
