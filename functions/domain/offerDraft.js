@@ -20,12 +20,12 @@ const createTypedTextSchema = (maxLength, errorCode) =>
     .optional();
 
 const typedTextSchema = createTypedTextSchema(MAX_LABEL_LENGTH, 'label-too-long');
-const sizeSchema = makeOptional(z.union([z.number(), z.string().max(MAX_LABEL_LENGTH)]));
+const sizeSchema = makeOptional(z.union([z.int().min(0), z.string().max(MAX_LABEL_LENGTH)]));
 
 const draftLineSchema = z
   .object({
     kind: z.enum(['item', 'unavailable', 'service']),
-    itemIndex: makeOptional(z.int()),
+    itemIndex: makeOptional(z.int().min(0)),
     productId: makeOptional(documentIdSchema),
     productName: typedTextSchema,
     unit: makeOptional(z.enum(UNITS)),

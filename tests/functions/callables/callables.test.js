@@ -1,0 +1,104 @@
+/** Checks that hold for every callable, run on the functions that an entry point deploys. */
+import * as fc from 'fast-check';
+import { deleteApp, getApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+
+import { createFunctions } from '../../../functions/src/createFunctions.js';
+import { getRefusalCode, setUpWorkflow } from '../requests/setUpWorkflow.js';
+import { CALLABLE_CASES, CALLER_NAMES } from './callableCases.js';
+import { generateMalformedArguments } from './generateMalformedArguments.js';
+
+const SUBCOLLECTION_IDS = ['internal', 'notifications', 'renditions'];
+
+const workflow = setUpWorkflow();
+const { backend, users } = workflow;
+
+process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: backend.projectId });
+process.env.GCLOUD_PROJECT = backend.projectId;
+const functions = createFunctions({ sendPush: backend.sendPush, pushSecrets: ['PUSH_SECRET'] });
+
+const listFunctionNames = (matchesEndpoint) =>
+  Object.keys(functions)
+    .filter((name) => matchesEndpoint(functions[name].__endpoint))
+    .sort();
+
+const callFunction = (name, user, data) => backend.callHandler(functions[name].run, user, data);
+
+/** Returns the update time of every document, and the claims of every account. */
+async function readBackendState() {
+  const { firestore, auth } = backend;
+  const collectionIds = [
+    ...(await firestore.listCollections()).map(({ id }) => id),
+    ...SUBCOLLECTION_IDS,
+  ];
+  const results = await Promise.all(
+    collectionIds.map((id) => firestore.collectionGroup(id).select().get()),
+  );
+  return Object.fromEntries([
+    ...results.flatMap(({ docs }) =>
+      docs.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()]),
+    ),
+    ...(await auth.listUsers()).users.map(({ uid, customClaims }) => [uid, customClaims ?? null]),
+  ]);
+}
+
+afterAll(async () => {
+  await getFirestore().terminate();
+  await deleteApp(getApp());
+});
+
+test('has a case for every deployed callable', () => {
+  expect(Object.keys(CALLABLE_CASES).sort()).toEqual(
+    listFunctionNames((endpoint) => endpoint.callableTrigger),
+  );
+});
+
+test('binds the push secret to exactly the functions that push', () => {
+  expect(listFunctionNames((endpoint) => endpoint.secretEnvironmentVariables?.length)).toEqual([
+    'changeRequestStatus',
+    'notifyNewRequest',
+    'respondToOffer',
+  ]);
+});
+
+describe.each(Object.entries(CALLABLE_CASES))(
+  '%s',
+  (name, { allowedCallers, refusalCodes, buildArguments }) => {
+    const expectedCodes = { guest: 'unauthenticated', ...refusalCodes };
+
+    test.each(
+      CALLER_NAMES.map((callerName) => [
+        callerName,
+        allowedCallers.includes(callerName)
+          ? null
+          : (expectedCodes[callerName] ?? 'permission-denied'),
+      ]),
+    )(
+      'as %s has the refusal code %s and writes only when allowed',
+      async (callerName, expectedCode) => {
+        const data = await buildArguments(workflow);
+        const initialState = await readBackendState();
+        expect(await getRefusalCode(callFunction(name, users[callerName], data))).toBe(
+          expectedCode,
+        );
+        if (expectedCode) expect(await readBackendState()).toEqual(initialState);
+        else expect(await readBackendState()).not.toEqual(initialState);
+      },
+    );
+
+    test('refuses malformed arguments with a stable code and writes nothing', async () => {
+      const malformedArguments = generateMalformedArguments(await buildArguments(workflow));
+      const initialState = await readBackendState();
+      await fc.assert(
+        fc.asyncProperty(malformedArguments, async (data) => {
+          const call = callFunction(name, users[allowedCallers.at(-1)], data);
+          await expect(call).rejects.toBeInstanceOf(HttpsError);
+          expect(await getRefusalCode(call)).toMatch(/^[a-z]+(-[a-z]+)*$/);
+        }),
+        { seed: 8001, numRuns: 60, endOnFailure: true },
+      );
+      expect(await readBackendState()).toEqual(initialState);
+    });
+  },
+);

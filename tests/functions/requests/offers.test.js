@@ -1,0 +1,164 @@
+import { respondToOffer } from '../../../functions/src/requests/respondToOffer.js';
+import { buildRequestItem } from '../../support/factories.js';
+import { getRefusalCode, PLAIN_OFFER, setUpWorkflow } from './setUpWorkflow.js';
+
+const workflow = setUpWorkflow();
+const { backend, users, createRequest, readRequest, readInternal, callAction, changeStatus } =
+  workflow;
+
+const createClock = (isoTime) => ({ getNow: () => new Date(isoTime) });
+const buildLine = ({ items }, itemIndex, fields) => ({
+  ...items[itemIndex],
+  kind: 'item',
+  itemIndex,
+  unitPrice: 100,
+  ...fields,
+});
+const sendOffer = (request, fields, dependencies) =>
+  changeStatus(request, 'offer_sent', { offer: { ...PLAIN_OFFER, ...fields }, dependencies });
+
+describe('sending an offer', () => {
+  test('needs a total, and a total alone is enough', async () => {
+    const request = await createRequest();
+    expect(await getRefusalCode(changeStatus(request, 'offer_sent', { offer: null }))).toBe(
+      'offer-total-required',
+    );
+    expect(await getRefusalCode(sendOffer(request, { total: '45.000' }))).toBe('number-ambiguous');
+    await sendOffer(request, { total: '45,000' });
+    expect((await readRequest(request)).offer).toEqual({
+      ...PLAIN_OFFER,
+      version: 1,
+      currency: 'EGP',
+      sentAt: expect.anything(),
+    });
+  });
+
+  test.each([
+    ['2027-01-07T21:59Z', null],
+    ['2027-01-07T22:30Z', 'valid-until-past'],
+  ])('valid until 2027-01-07 at %s has the refusal code %s', async (now, expectedCode) => {
+    const call = sendOffer(await createRequest(), { validUntil: '2027-01-07' }, createClock(now));
+    expect(await getRefusalCode(call)).toBe(expectedCode);
+  });
+
+  test('computes the amounts itself, whatever the client sent', async () => {
+    const request = await createRequest({
+      items: [30, 85, 12].map((quantity) => buildRequestItem(workflow.product, { quantity })),
+    });
+    const lines = [
+      ...['3,500', '٦٥٠', 1500].map((unitPrice, index) =>
+        buildLine(request, index, { unitPrice, amount: 1 }),
+      ),
+      { kind: 'service', label: 'نقل', unitPrice: '3,250' },
+    ];
+    await sendOffer(request, { lines, vatPercent: '14', subtotal: 1, total: 1 });
+    expect((await readRequest(request)).offer).toMatchObject({
+      lines: [105_000, 55_250, 18_000, 3250].map((amount) => ({ amount })),
+      subtotal: 181_500,
+      discountAmount: 0,
+      vatAmount: 25_410,
+      total: 206_910,
+    });
+  });
+
+  test('keeps the requested items through a substitute, a new quantity and an unavailable line', async () => {
+    const substitute = await backend.createProduct();
+    const request = await createRequest({
+      items: Array(3).fill(buildRequestItem(workflow.product)),
+    });
+    await sendOffer(request, {
+      lines: [
+        buildLine(request, 0, { productId: substitute.id }),
+        buildLine(request, 1, { quantity: 5 }),
+        buildLine(request, 2, { kind: 'unavailable' }),
+      ],
+    });
+    const { items, offer } = await readRequest(request);
+    expect(items).toEqual(request.items);
+    expect(offer.total).toBe(2500);
+    expect(offer.lines[0].productName).toBe(substitute.nameAr);
+    expect(offer.lines[2]).toEqual({ kind: 'unavailable', itemIndex: 2 });
+  });
+
+  test('allows an archived stone as requested but not as a substitute', async () => {
+    const product = await backend.createProduct();
+    const request = await createRequest({ items: [buildRequestItem(product)] });
+    await backend.updateProduct(product.id, { active: false });
+    const lines = [buildLine(request, 0)];
+    await expect(sendOffer(await createRequest(), { lines })).rejects.toMatchObject({
+      details: { code: 'substitute-unavailable', itemIndex: 0 },
+    });
+    expect(await getRefusalCode(sendOffer(request, { lines }))).toBeNull();
+  });
+
+  test.each([[[0]], [[0, 0]], [[0, 2]], [[0, 1, 1]]])(
+    'refuses the item indexes %j for two items',
+    async (itemIndexes) => {
+      const request = await createRequest({
+        items: Array(2).fill(buildRequestItem(workflow.product)),
+      });
+      const lines = itemIndexes.map((itemIndex) => buildLine(request, 0, { itemIndex }));
+      expect(await getRefusalCode(sendOffer(request, { lines }))).toBe('offer-lines-mismatch');
+    },
+  );
+
+  test('allows one revision, starting from the earlier prices, and keeps both offers', async () => {
+    const request = await createRequest();
+    await sendOffer(request, { lines: [buildLine(request, 0)] });
+    const { offer: firstOffer } = await readRequest(request);
+
+    await changeStatus(request, 'contacted');
+    expect(await readRequest(request)).toMatchObject({ offer: null, offerHistory: [firstOffer] });
+    const { offerDraft } = await readInternal(request);
+
+    await sendOffer(request, { ...offerDraft, discountAmount: '200' });
+    expect(await readRequest(request)).toMatchObject({
+      offer: { version: 2, total: 1800 },
+      offerHistory: [firstOffer],
+    });
+    expect((await readInternal(request)).offerDraft).toBeNull();
+    expect(await getRefusalCode(changeStatus(request, 'contacted'))).toBe('status-not-allowed');
+  });
+});
+
+describe('respondToOffer', () => {
+  const sendResponse = (request, options) =>
+    callAction(respondToOffer, request, {
+      caller: users.owner,
+      offerVersion: 1,
+      decision: 'accepted',
+      ...options,
+    });
+
+  test('records the latest decision of the owner alone and changes no status', async () => {
+    const request = await createRequest();
+    await sendOffer(request);
+    for (const caller of [users.otherCustomer, users.staff]) {
+      expect(await getRefusalCode(sendResponse(request, { caller }))).toBe('permission-denied');
+    }
+    await sendResponse(request, { decision: 'declined', comment: '<b>x</b>' });
+    expect((await readRequest(request)).offerResponse.comment).toBe('<b>x</b>');
+    expect(await sendResponse(request)).toEqual({ revision: 4 });
+    const { status, offerResponse } = await readRequest(request);
+    expect(status).toBe('offer_sent');
+    expect(offerResponse).toEqual({ offerVersion: 1, decision: 'accepted', at: expect.anything() });
+  });
+
+  test('refuses an expired, withdrawn or superseded offer and a closed request', async () => {
+    const request = await createRequest();
+    await sendOffer(request);
+    await sendResponse(request, { decision: 'change_requested' });
+    const dependencies = createClock('2099-01-02T00:00Z');
+    expect(await getRefusalCode(sendResponse(request, { dependencies }))).toBe('offer-expired');
+
+    await changeStatus(request, 'contacted');
+    expect(await getRefusalCode(sendResponse(request))).toBe('offer-withdrawn');
+
+    await sendOffer(request);
+    expect(await getRefusalCode(sendResponse(request))).toBe('offer-superseded');
+    expect((await readRequest(request)).offerResponse).toBeNull();
+
+    await changeStatus(request, 'closed');
+    expect(await getRefusalCode(sendResponse(request, { offerVersion: 2 }))).toBe('request-final');
+  });
+});
