@@ -9,6 +9,7 @@
 import {
   DomainError,
   getAllowedStatuses,
+  isFinalStatus,
   noteSchema,
   offerDraftSchema,
   omitUndefined,
@@ -129,6 +130,7 @@ export function createRequestSession({ requestId, storageKey, editStore, request
   async function callWithRevision(callAction, data) {
     const { revision } = await callAction({ requestId, ...data });
     if (offerBaseRevision === data.expectedRevision) offerBaseRevision = revision;
+    if (isFinalStatus(data.status)) discardEdit('offerDraft');
   }
 
   async function sendOffer(offer, displayedRevision) {

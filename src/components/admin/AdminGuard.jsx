@@ -14,13 +14,13 @@ function getRoutePath({ name, params }) {
 
 export function AdminGuard({ route, children }) {
   const router = useRouter();
-  const { user, role, isStaff, isProfileLoading } = useAccount();
+  const { user, role, isStaff, isProfileLoading, profileResource } = useAccount();
   const path = getRoutePath(route);
 
   if (isProfileLoading) {
     return (
       <Screen title={strings.common.dashboard} backHref="/">
-        <AsyncContent resource={{ isLoading: true, retry: () => router.replace(path) }} />
+        <AsyncContent resource={{ ...profileResource, isLoading: true }} />
       </Screen>
     );
   }

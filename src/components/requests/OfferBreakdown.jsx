@@ -4,9 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatMoney } from '../../i18n/format';
+import { formatAmount, isolateLtr } from '../../i18n/numbers';
 import { describeOfferLines, describeOfferTotals } from '../../utils/offer/describeOffer';
 import { AppText, Column, Row } from '../ui';
 import { RequestLine } from './RequestLine';
+
+/** `totals` is an offer, or the totals of a draft. */
+export function OfferTotals({ totals, style }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Column gap="xs" style={style}>
+      {describeOfferTotals(totals).map(({ label, amount }) => (
+        <Row key={label}>
+          <AppText color="muted" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText>{isolateLtr(formatAmount(amount))}</AppText>
+        </Row>
+      ))}
+      <Row justify="space-between" isWrapping>
+        <AppText variant="heading">{strings.offer.total}</AppText>
+        <AppText variant="heading" color="gold">
+          {formatMoney(totals.total)}
+        </AppText>
+      </Row>
+    </Column>
+  );
+}
 
 export function OfferBreakdown({ request, offer }) {
   const styles = useThemedStyles(createStyles);
@@ -19,22 +43,7 @@ export function OfferBreakdown({ request, offer }) {
           </View>
         ))}
       </View>
-      <Column gap="xs" style={styles.totals}>
-        {describeOfferTotals(offer).map(({ label, amountText }) => (
-          <Row key={label}>
-            <AppText color="muted" style={styles.label}>
-              {label}
-            </AppText>
-            <AppText>{amountText}</AppText>
-          </Row>
-        ))}
-        <Row justify="space-between" isWrapping>
-          <AppText variant="heading">{strings.offer.total}</AppText>
-          <AppText variant="heading" color="gold">
-            {formatMoney(offer.total)}
-          </AppText>
-        </Row>
-      </Column>
+      <OfferTotals totals={offer} style={styles.totals} />
     </View>
   );
 }

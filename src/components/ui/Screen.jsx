@@ -22,7 +22,7 @@ export function useScreenContentStyle({ width = 'form', isTab = false, hasFooter
 }
 
 /**
- * `width` is form, wide or full. `headerEnd` follows the title; `header` is fixed content below it.
+ * A width is form, wide or full. `headerEnd` follows the title; `header` is fixed content below it.
  * `isTab` keeps the content and the footer clear of the tab bar.
  */
 export function Screen({
@@ -32,6 +32,7 @@ export function Screen({
   header,
   footer,
   width = 'form',
+  footerWidth = 'form',
   isTab = false,
   isScrollable = true,
   scrollProps,
@@ -71,7 +72,14 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.column, styles.form, styles.footer, { paddingBottom: bottomInset }]}>
+        <View
+          style={[
+            styles.column,
+            styles[footerWidth],
+            styles.footer,
+            { paddingBottom: bottomInset },
+          ]}
+        >
           {footer}
         </View>
       )}

@@ -3,7 +3,7 @@ import { isOfferExpired } from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
-import { formatAmount, formatNumber, isolateLtr } from '../../i18n/numbers';
+import { formatNumber, isolateLtr } from '../../i18n/numbers';
 
 /** Returns valid, expired, withdrawn, superseded or cancelled. */
 export function getOfferState(request, offer, nowMs) {
@@ -18,7 +18,8 @@ export function getCurrentDecision({ offer, offerResponse }) {
   return offer && offerResponse?.offerVersion === offer.version ? offerResponse.decision : null;
 }
 
-function describeChange(line, item) {
+/** Returns `{ change, requestedText }` when `line` departs from the requested `item`, else `{}`. */
+export function describeChange(line, item) {
   const differences = [
     line.productId !== item.productId && ['substitute', item.productName],
     formatQuantity(line) !== formatQuantity(item) && ['quantity', formatQuantity(item)],
@@ -48,18 +49,15 @@ export function describeOfferLines({ items }, offer) {
   });
 }
 
-/** The `{ label, amountText }` rows that lead to the total; none without a discount or VAT. */
+/** The `{ label, amount }` rows that add up to the total; none without a discount or VAT. */
 export function describeOfferTotals({ subtotal, discountAmount, vatPercent, vatAmount }) {
   const adjustmentRows = [
-    discountAmount > 0 && {
-      label: strings.offer.discount,
-      amountText: isolateLtr(`−${formatAmount(discountAmount)}`),
-    },
+    discountAmount > 0 && { label: strings.offer.discount, amount: -discountAmount },
     vatPercent > 0 && {
       label: strings.offer.vat(isolateLtr(`${formatNumber(vatPercent)}%`)),
-      amountText: formatAmount(vatAmount),
+      amount: vatAmount,
     },
   ].filter(Boolean);
   if (adjustmentRows.length === 0) return [];
-  return [{ label: strings.offer.subtotal, amountText: formatAmount(subtotal) }, ...adjustmentRows];
+  return [{ label: strings.offer.subtotal, amount: subtotal }, ...adjustmentRows];
 }

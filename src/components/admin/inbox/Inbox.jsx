@@ -10,6 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
 import { AppButton, EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
+import { InboxExportButton } from '../InboxExportButton';
 import { InboxFilters } from './InboxFilters';
 import { InboxRow } from './InboxRow';
 
@@ -58,9 +59,10 @@ export function Inbox({ selectedId }) {
             label={strings.inbox.phoneRequest}
             onPress={() => openRequest('new')}
           />
+          <InboxExportButton fetchRequests={inbox.fetchRequests} />
           <RoundButton
             icon="notifications-outline"
-            label={strings.dashboard.notifications}
+            label={strings.notifications.title}
             badgeCount={unreadCount}
             onPress={() => router.push('/notifications')}
           />

@@ -1,0 +1,98 @@
+/** The columns of an offer line: one table row in a wide pane, and two rows on a phone. */
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { formatAmount } from '../../../i18n/numbers';
+import { previewLineAmount } from '../../../utils/offer/previewDraft';
+import { FormTextField } from '../../form';
+import { AppText, Column, Row } from '../../ui';
+
+function LineAmount({ control, index }) {
+  const amount = useWatch({ control, name: `lines.${index}`, compute: previewLineAmount });
+  return (
+    <AppText variant="strong" align="end" color={amount === null ? 'muted' : 'text'}>
+      {amount === null ? '—' : formatAmount(amount)}
+    </AppText>
+  );
+}
+
+export function LineFields({ control, index, lineName, unit }) {
+  const styles = useThemedStyles(createStyles);
+  const getFieldProps = (fieldName, label) => ({
+    control,
+    name: `lines.${index}.${fieldName}`,
+    label: strings.offerEditor.lineField(label, lineName),
+    kind: 'decimal',
+    isLabelHidden: true,
+    style: styles[fieldName],
+  });
+  return (
+    <Row align="flex-start">
+      <FormTextField
+        {...getFieldProps('quantity', strings.cart.quantity)}
+        suffix={unit === 'linear_m' ? strings.offerEditor.linearMetre : strings.units[unit]}
+      />
+      <FormTextField
+        {...getFieldProps('unitPrice', strings.offerDocument.unitPrice)}
+        placeholder={strings.offerDocument.unitPrice}
+      />
+      <View style={[styles.amount, styles.amountValue]}>
+        <LineAmount control={control} index={index} />
+      </View>
+    </Row>
+  );
+}
+
+export function LineLayout({ description, fields, button }) {
+  const styles = useThemedStyles(createStyles);
+  const isWidePane = useIsWideRequestPane();
+  return (
+    <Column gap="sm" style={styles.line}>
+      <Row align="flex-start">
+        <Column isFlexible>{description}</Column>
+        {isWidePane && <View style={styles.wideFields}>{fields}</View>}
+        {button}
+      </Row>
+      {!isWidePane && fields}
+    </Column>
+  );
+}
+
+export function LineHeader() {
+  const styles = useThemedStyles(createStyles);
+  const isWidePane = useIsWideRequestPane();
+  const renderTitle = (title, textProps) => (
+    <AppText variant="caption" color="muted" {...textProps}>
+      {title}
+    </AppText>
+  );
+  const fieldTitles = (
+    <Row>
+      {renderTitle(strings.cart.quantity, { style: styles.quantity })}
+      {renderTitle(strings.offerEditor.unitPriceColumn, { style: styles.unitPrice })}
+      {renderTitle(strings.offerDocument.amount, { style: styles.amount, align: 'end' })}
+    </Row>
+  );
+  if (!isWidePane) return <View style={styles.line}>{fieldTitles}</View>;
+  return (
+    <LineLayout
+      description={renderTitle(strings.offerDocument.description)}
+      fields={fieldTitles}
+      button={<View style={styles.buttonSpacer} />}
+    />
+  );
+}
+
+const createStyles = ({ sizes, spacing }) =>
+  StyleSheet.create({
+    line: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    wideFields: { width: 370 },
+    quantity: { flex: 7 },
+    unitPrice: { flex: 7 },
+    amount: { flex: 6 },
+    amountValue: { minHeight: sizes.control, justifyContent: 'center' },
+    buttonSpacer: { width: sizes.touchTarget },
+  });

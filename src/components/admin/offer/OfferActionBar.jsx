@@ -1,0 +1,59 @@
+/** Keeps the draft's total, its save state and the Send button in view while lines are priced. */
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../../context/ConnectivityContext';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { formatDate, formatMoney, joinDetails } from '../../../i18n/format';
+import { previewDraftTotals } from '../../../utils/offer/previewDraft';
+import { ActionBar, AppButton, AppText, Column, ErrorNotice, Row } from '../../ui';
+import { SaveIndicator, SaveProblem } from '../request/EditFeedback';
+
+const describeDraft = (draft) =>
+  joinDetails([
+    formatMoney(previewDraftTotals(draft).total),
+    strings.offer.validUntil(formatDate(draft.validUntil)),
+  ]);
+
+export function OfferActionBar({ control, session, submission }) {
+  const styles = useThemedStyles(createStyles);
+  const isOnline = useIsOnline();
+  const draft = useWatch({ control });
+  const { errors } = useFormState({ control });
+  const { total, isComplete } = previewDraftTotals(draft);
+  // An itemized offer has no total field under which this error could appear.
+  const totalErrorCode = draft.mode === 'itemized' && !isComplete && errors.total?.message;
+  return (
+    <ActionBar>
+      <SaveProblem session={session} field="offerDraft" describeValue={describeDraft} />
+      <ErrorNotice error={totalErrorCode || submission.error} />
+      <Row isWrapping>
+        <Column style={styles.summary}>
+          <Row>
+            <AppText variant="caption" color="muted">
+              {isComplete ? strings.offer.total : strings.offerEditor.incompleteTotal}
+            </AppText>
+            <SaveIndicator session={session} field="offerDraft" />
+          </Row>
+          <AppText variant="title" color={isComplete ? 'gold' : 'muted'}>
+            {formatMoney(total)}
+          </AppText>
+        </Column>
+        <AppButton
+          label={strings.staffRequest.statusActions.offer_sent}
+          isDisabled={!isOnline}
+          isLoading={submission.isPending}
+          onPress={submission.submitOffer}
+          style={styles.button}
+        />
+      </Row>
+    </ActionBar>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    summary: { flexGrow: 3, flexBasis: 170, paddingStart: spacing.sm },
+    button: { flexGrow: 1 },
+  });

@@ -1,0 +1,118 @@
+/** The offer form's fields: a total alone, or priced lines with a discount and VAT. */
+import { getCairoDate } from '@marmar/domain';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../../hooks/useNow';
+import { strings } from '../../../i18n';
+import { previewDraftTotals } from '../../../utils/offer/previewDraft';
+import { MeasureTotals } from '../../cart/MeasureTotals';
+import { createOptions, FieldRow, FormChoiceField, FormDateField, FormTextField } from '../../form';
+import { OfferTotals } from '../../requests/OfferBreakdown';
+import { AppText, Card, Row } from '../../ui';
+import { PaneColumns } from '../request/PaneColumns';
+import { RequestedItems } from '../request/RequestedItems';
+import { OfferLines } from './OfferLines';
+
+const MODE_OPTIONS = createOptions(['itemized', 'plain'], strings.offerEditor.modes);
+
+function DraftTotals({ control }) {
+  return <OfferTotals totals={previewDraftTotals(useWatch({ control }))} style={styles.totals} />;
+}
+
+function OfferTerms({ control, children }) {
+  const today = getCairoDate(new Date(useNow()));
+  return (
+    <Card style={styles.card}>
+      {children}
+      <FormDateField
+        control={control}
+        name="validUntil"
+        label={strings.offerDocument.validUntil}
+        minimumDate={today}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={strings.offerEditor.notes}
+        placeholder={strings.offerEditor.notesPlaceholder}
+        multiline
+        isOptional
+      />
+    </Card>
+  );
+}
+
+function PlainFields({ form: { control }, items }) {
+  return (
+    <>
+      <OfferTerms control={control}>
+        <FormTextField
+          control={control}
+          name="total"
+          kind="decimal"
+          label={strings.offerEditor.total}
+          suffix={strings.common.currency}
+        />
+      </OfferTerms>
+      <RequestedItems items={items} />
+    </>
+  );
+}
+
+function ItemizedFields({ form: { control, getValues }, items }) {
+  return (
+    <>
+      <OfferLines control={control} getValues={getValues} items={items} />
+      <MeasureTotals lines={items} />
+      <PaneColumns>
+        <Card style={styles.card}>
+          <FieldRow>
+            <FormTextField
+              control={control}
+              name="discountAmount"
+              kind="decimal"
+              label={strings.offer.discount}
+              placeholder="0"
+              suffix={strings.common.currency}
+            />
+            <FormTextField
+              control={control}
+              name="vatPercent"
+              kind="decimal"
+              label={strings.offerEditor.vat}
+              placeholder="0"
+              suffix="%"
+            />
+          </FieldRow>
+          <DraftTotals control={control} />
+        </Card>
+        <OfferTerms control={control} />
+      </PaneColumns>
+    </>
+  );
+}
+
+export function OfferEditor({ form, items }) {
+  const { control } = form;
+  const Fields = useWatch({ control, name: 'mode' }) === 'plain' ? PlainFields : ItemizedFields;
+  return (
+    <>
+      <Row justify="space-between" isWrapping>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {strings.offer.title}
+        </AppText>
+        <FormChoiceField
+          control={control}
+          name="mode"
+          label={strings.offerEditor.mode}
+          isLabelHidden
+          options={MODE_OPTIONS}
+        />
+      </Row>
+      <Fields form={form} items={items} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, totals: { marginTop: 'auto' } });

@@ -1,0 +1,82 @@
+/** The autosave state of a session's `field`, and the choice between two versions in a conflict. */
+import { useAppTheme } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useStoreSelector } from '../../../hooks/useStoreSelector';
+import { getErrorText, strings } from '../../../i18n';
+import { AppButton, AppIcon, AppText, Card, Column, Notice, Row } from '../../ui';
+
+export function SaveIndicator({ session, field }) {
+  const status = useStoreSelector(
+    session.store,
+    ({ statuses, errors }) => !errors[field] && statuses[field],
+  );
+  const statusText = strings.staffRequest.saveStates[status];
+  if (!statusText) return null;
+  return (
+    <Row gap="xs">
+      <AppIcon
+        name={status === 'saved' ? 'cloud-done-outline' : 'cloud-upload-outline'}
+        size={16}
+        color="muted"
+      />
+      <AppText variant="caption" color="muted">
+        {statusText}
+      </AppText>
+    </Row>
+  );
+}
+
+function ConflictNotice({ session, field, describeValue }) {
+  const { colors, tones } = useAppTheme();
+  const serverValue = useStoreSelector(session.store, ({ internal }) => internal[field]);
+  useAnnouncement(strings.staffRequest.conflictTitle);
+  const buttonProps = { variant: 'secondary', isCompact: true, style: { flexGrow: 1 } };
+  return (
+    <Card style={{ backgroundColor: tones.warning, borderColor: colors.warning }}>
+      <Column role="alert">
+        <AppText variant="strong" color="warning">
+          {strings.staffRequest.conflictTitle}
+        </AppText>
+        <AppText variant="caption">{strings.staffRequest.conflictHint}</AppText>
+        <AppText variant="label" isVerbatim selectable>
+          {serverValue ? describeValue(serverValue) : strings.staffRequest.emptyVersion}
+        </AppText>
+      </Column>
+      <Row isWrapping>
+        <AppButton
+          {...buttonProps}
+          label={strings.staffRequest.keepMine}
+          onPress={() => session.keepEdit(field)}
+        />
+        <AppButton
+          {...buttonProps}
+          label={strings.staffRequest.takeTheirs}
+          onPress={() => session.discardEdit(field)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** `describeValue` turns the colleague's version into text. */
+export function SaveProblem({ session, field, describeValue = String }) {
+  const isInConflict = useStoreSelector(
+    session.store,
+    ({ statuses }) => statuses[field] === 'conflict',
+  );
+  const error = useStoreSelector(
+    session.store,
+    ({ statuses, errors }) => statuses[field] === 'saving' && errors[field],
+  );
+  if (isInConflict)
+    return <ConflictNotice session={session} field={field} describeValue={describeValue} />;
+  if (!error) return null;
+  return (
+    <Notice
+      tone="warning"
+      isAlert
+      message={strings.staffRequest.savedOnDevice(getErrorText(error))}
+      action={{ label: strings.common.retry, onPress: session.saveEdits }}
+    />
+  );
+}

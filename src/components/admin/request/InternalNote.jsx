@@ -1,0 +1,36 @@
+/** The staff-only note of a request. It is saved while it is typed. */
+import { noteSchema } from '@marmar/domain';
+
+import { useStoreSelector } from '../../../hooks/useStoreSelector';
+import { getErrorText, strings } from '../../../i18n';
+import { AppIcon, AppText, Card, Row, TextField } from '../../ui';
+import { SaveIndicator, SaveProblem } from './EditFeedback';
+
+export function InternalNote({ session }) {
+  const note = useStoreSelector(
+    session.store,
+    ({ edits, internal }) => edits.internalNote?.value ?? internal.internalNote ?? '',
+  );
+  const errorCode = noteSchema.safeParse(note).error?.issues[0].message;
+  return (
+    <Card>
+      <Row gap="xs">
+        <AppIcon name="lock-closed-outline" size={16} color="muted" />
+        <AppText variant="caption" color="muted" style={{ flex: 1 }}>
+          {strings.staffRequest.internalNote}
+        </AppText>
+        <SaveIndicator session={session} field="internalNote" />
+      </Row>
+      <TextField
+        label={strings.staffRequest.internalNote}
+        isLabelHidden
+        multiline
+        rows={3}
+        value={note}
+        errorText={errorCode && getErrorText(errorCode)}
+        onChangeText={(text) => session.editField('internalNote', text)}
+      />
+      <SaveProblem session={session} field="internalNote" />
+    </Card>
+  );
+}

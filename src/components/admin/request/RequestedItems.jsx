@@ -1,0 +1,16 @@
+/** The items as the customer sent them, with their total area and weight. */
+import { LineMeasures } from '../../cart/LineMeasures';
+import { MeasureTotals } from '../../cart/MeasureTotals';
+import { strings } from '../../../i18n';
+import { RequestItemList } from '../../requests/RequestItemList';
+import { SectionHeader } from '../../ui';
+
+export function RequestedItems({ items }) {
+  return (
+    <>
+      <SectionHeader title={strings.staffRequest.requestedItems} />
+      <RequestItemList items={items} renderDetails={(item) => <LineMeasures line={item} />} />
+      <MeasureTotals lines={items} />
+    </>
+  );
+}

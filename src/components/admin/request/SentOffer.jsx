@@ -1,0 +1,44 @@
+/** The current offer, the customer's reply, and the way to a further round: a revision or a copy. */
+import { getAllowedStatuses } from '@marmar/domain';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../../context/ConnectivityContext';
+import { strings } from '../../../i18n';
+import { OfferCard } from '../../requests/OfferCard';
+import { OfferDocumentButton } from '../../requests/OfferDocumentButton';
+import { OfferResponseNotice } from '../../requests/OfferResponseNotice';
+import { AppButton, ErrorNotice, Row } from '../../ui';
+import { CopyRequestButton } from './CopyRequestButton';
+import { useStatusChange } from './useStatusChange';
+
+export function SentOffer({ request, session }) {
+  const isOnline = useIsOnline();
+  const statusChange = useStatusChange({ request, session });
+  return (
+    <OfferCard request={request} offer={request.offer}>
+      <OfferResponseNotice request={request} />
+      <ErrorNotice error={statusChange.error} />
+      <Row isWrapping>
+        <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
+        {getAllowedStatuses(request, 'staff').includes('contacted') ? (
+          <AppButton
+            variant="secondary"
+            icon="create-outline"
+            label={strings.staffRequest.revise}
+            isDisabled={!isOnline}
+            isLoading={statusChange.isPending}
+            onPress={() =>
+              statusChange.run({ status: 'contacted', expectedRevision: request.revision })
+            }
+            style={styles.button}
+          />
+        ) : (
+          <CopyRequestButton request={request} style={styles.button} />
+        )}
+      </Row>
+      {statusChange.confirmationDialog}
+    </OfferCard>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

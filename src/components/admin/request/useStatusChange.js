@@ -1,0 +1,36 @@
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { strings } from '../../../i18n';
+import { isolateLtr } from '../../../i18n/numbers';
+import { useConfirmation } from '../../ui';
+
+export const isRevisionStep = (request, status) =>
+  status === 'contacted' && request.status === 'offer_sent';
+
+function getConfirmation(request, status) {
+  if (status === 'cancelled') {
+    return {
+      title: strings.requests.cancelTitle(isolateLtr(request.number)),
+      message: strings.staffRequest.finalHint,
+      confirmLabel: strings.requests.cancel,
+      isDestructive: true,
+    };
+  }
+  if (!isRevisionStep(request, status)) return null;
+  return {
+    title: strings.staffRequest.reviseTitle,
+    message: strings.staffRequest.reviseMessage,
+    confirmLabel: strings.staffRequest.revise,
+  };
+}
+
+/** `run({ status, saleOutcome?, expectedRevision })` asks first when the change cannot be undone. */
+export function useStatusChange({ request, session, onChanged }) {
+  const { confirmAction, confirmationDialog } = useConfirmation();
+  const action = useAsyncAction(async (data) => {
+    const confirmation = getConfirmation(request, data.status);
+    if (confirmation && !(await confirmAction(confirmation))) return;
+    await session.changeStatus(data);
+    onChanged?.();
+  });
+  return { ...action, confirmationDialog };
+}
