@@ -10,3 +10,8 @@ export const textAlignments = {
 };
 
 export const inputStartAlignment = 'right';
+
+/** Gives each typed line its own direction, so that `=1+1` is not displayed as `1+1=`. */
+export const verbatimTextStyle = isWeb
+  ? { unicodeBidi: 'plaintext' }
+  : { writingDirection: 'auto' };

@@ -5,7 +5,7 @@ import { StyleSheet, Text } from 'react-native';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { convertToArabicDigits } from '../../i18n/numbers';
-import { textAlignments } from '../../theme/textDirection';
+import { textAlignments, verbatimTextStyle } from '../../theme/textDirection';
 
 const localizeChild = (child) =>
   typeof child === 'string' || typeof child === 'number'
@@ -28,7 +28,13 @@ export function AppText({
     <Text
       dir="rtl"
       maxFontSizeMultiplier={2}
-      style={[styles.variants[variant], styles.colors[color], styles.alignments[align], style]}
+      style={[
+        styles.variants[variant],
+        styles.colors[color],
+        styles.alignments[align],
+        isVerbatim && verbatimTextStyle,
+        style,
+      ]}
       {...textProps}
     >
       {hasArabicDigits && !isVerbatim ? Children.map(children, localizeChild) : children}
