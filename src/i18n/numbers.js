@@ -13,6 +13,11 @@ export function formatNumber(value) {
   return numberFormat.format(value);
 }
 
+/** Always shows both piastre digits, so that a column of amounts lines up. */
+export function formatFixedAmount(amount) {
+  return fixedFormat.format(amount);
+}
+
 /** Whole pounds have no fraction; any other amount shows both piastre digits. */
 export function formatAmount(amount) {
   return Number.isInteger(amount) ? numberFormat.format(amount) : fixedFormat.format(amount);

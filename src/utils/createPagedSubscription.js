@@ -40,7 +40,13 @@ export function createPagedSubscription(watchPage, pageSize, cursorField = 'sequ
 
   function handleError(error) {
     stop();
-    store.setState({ error, items: undefined, isLoadingMore: false, isRefreshing: false });
+    store.setState({
+      error,
+      items: undefined,
+      hasMore: false,
+      isLoadingMore: false,
+      isRefreshing: false,
+    });
   }
 
   function appendPage(afterCursor) {

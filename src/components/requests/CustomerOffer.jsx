@@ -1,9 +1,8 @@
 /** The current offer with the customer's actions, or a notice while it is being revised. */
-import { getOfferResponseErrorCode } from '@marmar/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../i18n';
 import { getCurrentDecision } from '../../utils/offer/describeOffer';
 import { AppButton, Column, Notice, Row } from '../ui';
@@ -13,6 +12,7 @@ import { OfferResponseNotice } from './OfferResponseNotice';
 import { OfferResponseSheet } from './OfferResponseSheet';
 
 function DecisionButtons({ request, onSelect }) {
+  const styles = useThemedStyles(createStyles);
   const getButtonProps = (decision) => ({
     label: strings.offer.decisionActions[decision],
     onPress: () => onSelect(decision),
@@ -40,9 +40,10 @@ function DecisionButtons({ request, onSelect }) {
   );
 }
 
-export function CustomerOffer({ request }) {
+/** `errorCode` is the reason that the offer takes no response, or null. */
+export function CustomerOffer({ request, errorCode }) {
+  const styles = useThemedStyles(createStyles);
   const { offer, offerHistory } = request;
-  const errorCode = getOfferResponseErrorCode(request, offer?.version, useNow());
   const decision = getCurrentDecision(request);
   // The sheet keeps the offer that it opened on, so a response never applies to an unseen revision.
   const [sheetProps, setSheetProps] = useState(null);
@@ -85,8 +86,9 @@ export function CustomerOffer({ request }) {
   );
 }
 
-const styles = StyleSheet.create({
-  flexibleButton: { flexGrow: 1 },
-  // The touch target extends into the card's padding.
-  declineButton: { marginBottom: -12 },
-});
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    flexibleButton: { flexGrow: 1 },
+    // The touch target extends into the card's padding.
+    declineButton: { marginBottom: -spacing.gutter },
+  });

@@ -1,5 +1,8 @@
 /** The sections of a request as its owner sees it. */
+import { getOfferResponseErrorCode } from '@marmar/domain';
+
 import { useMarkNotificationsRead } from '../../hooks/useMarkNotificationsRead';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
 import { AppText, Card, DetailTable, SectionHeader } from '../ui';
 import { CancelRequestButton } from './CancelRequestButton';
@@ -13,10 +16,14 @@ import { StatusTimeline } from './StatusTimeline';
 
 export function CustomerRequest({ request }) {
   const { offer, items, projectName, projectCity, contactMethod, notes } = request;
+  const responseErrorCode = getOfferResponseErrorCode(request, offer?.version, useNow());
+  const needsRenewal = responseErrorCode === 'offer-expired';
+  const contactCard = <RequestContactCard request={request} />;
   useMarkNotificationsRead(request.id);
   return (
     <>
-      <CustomerOffer request={request} />
+      <CustomerOffer request={request} errorCode={responseErrorCode} />
+      {needsRenewal && contactCard}
       <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
       <SectionHeader title={strings.requests.items} />
       {offer?.lines ? (
@@ -44,7 +51,7 @@ export function CustomerRequest({ request }) {
           <AppText isVerbatim>{notes}</AppText>
         </Card>
       )}
-      <RequestContactCard request={request} />
+      {!needsRenewal && contactCard}
       <RequestAgainButton request={request} />
       <CancelRequestButton request={request} />
     </>

@@ -24,7 +24,7 @@ export function OfferResponseNotice({ request }) {
     <Row align="flex-start" style={[styles.notice, { backgroundColor: tones[icon.color] }]}>
       <AppIcon {...icon} />
       <Column isFlexible>
-        <Row justify="space-between" isWrapping style={styles.titleRow}>
+        <Row gap="none" justify="space-between" isWrapping>
           <AppText variant="strong" color={icon.color}>
             {strings.offer.decisions[decision]}
           </AppText>
@@ -48,5 +48,4 @@ export function OfferResponseNotice({ request }) {
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     notice: { padding: spacing.gutter, borderRadius: radii.md },
-    titleRow: { rowGap: spacing.none },
   });

@@ -1,9 +1,9 @@
 /** A row of My Requests, with the offer's total once there is one. */
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useProduct } from '../../context/CatalogContext';
+import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../i18n/format';
@@ -11,6 +11,25 @@ import { getCurrentDecision, getOfferState } from '../../utils/offer/describeOff
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Card, Column, Row } from '../ui';
 import { StatusTag } from './StatusTag';
+
+const MAX_SWATCH_COUNT = 3;
+
+function StoneSwatches({ items }) {
+  const styles = useThemedStyles(createStyles);
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  const productIds = [...new Set(items.map((item) => item.productId))];
+  return (
+    <View style={styles.swatches}>
+      {productIds.slice(0, MAX_SWATCH_COUNT).map((productId) => (
+        <StoneImage
+          key={productId}
+          imageKey={productsById.get(productId)?.imageKeys[0]}
+          style={styles.swatch}
+        />
+      ))}
+    </View>
+  );
+}
 
 function OfferSummary({ request, nowMs }) {
   const styles = useThemedStyles(createStyles);
@@ -39,12 +58,11 @@ function OfferSummary({ request, nowMs }) {
 export const RequestCard = memo(function RequestCard({ request, nowMs }) {
   const router = useRouter();
   const { id, number, status, projectName, items, createdAt, offer } = request;
-  const firstProduct = useProduct(items[0].productId);
   const productNames = [...new Set(items.map((item) => item.productName))];
   return (
     <Card role="link" onPress={() => router.push(`/request/${id}`)}>
       <Row gap="gutter">
-        <StoneImage imageKey={firstProduct?.imageKeys[0]} size={64} />
+        <StoneSwatches items={items} />
         <Column isFlexible>
           <Row justify="space-between" isWrapping>
             <AppText variant="strong">{number}</AppText>
@@ -66,8 +84,17 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
   );
 });
 
-const createStyles = ({ colors, spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
+    swatches: {
+      width: 68,
+      height: 68,
+      flexDirection: 'row',
+      gap: 2,
+      overflow: 'hidden',
+      borderRadius: radii.sm,
+    },
+    swatch: { flex: 1 },
     offer: {
       marginTop: spacing.xs,
       marginBottom: -spacing.xs,

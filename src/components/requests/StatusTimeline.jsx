@@ -20,7 +20,7 @@ function TimelineStep({ step, caption, isCurrent }) {
         {!isCurrent && <View style={styles.connector} />}
       </Column>
       <Column isFlexible style={!isCurrent && styles.completedStep}>
-        <Row justify="space-between" isWrapping style={styles.titleRow}>
+        <Row gap="none" justify="space-between" isWrapping>
           <AppText variant={isCurrent ? 'strong' : 'body'}>{strings.status[step.status]}</AppText>
           <AppText variant="caption" color="muted">
             {formatDateTime(step.at)}
@@ -56,5 +56,4 @@ const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     connector: { flex: 1, width: 2, borderRadius: radii.round, backgroundColor: colors.border },
     completedStep: { paddingBottom: spacing.gutter },
-    titleRow: { rowGap: spacing.none },
   });

@@ -10,11 +10,11 @@ import {
   formatQuantity,
   formatSize,
 } from '../../i18n/format';
-import { formatAmount, formatNumber } from '../../i18n/numbers';
+import { formatFixedAmount, formatNumber } from '../../i18n/numbers';
 import { describeOfferLines, describeOfferTotals, getOfferState } from './describeOffer';
 import { OFFER_DOCUMENT_TEMPLATE } from './offerDocumentTemplate';
 
-const formatOptionalAmount = (amount) => (amount === undefined ? '—' : formatAmount(amount));
+const formatOptionalAmount = (amount) => (amount === undefined ? '—' : formatFixedAmount(amount));
 
 function createLineView(line, index) {
   return {
@@ -65,7 +65,10 @@ export function createOfferDocument({ request, offer, companySettings, nowMs }) 
     validUntil: formatDate(offer.validUntil),
     isItemized: Boolean(offer.lines),
     lines: (offer.lines ? describeOfferLines(request, offer) : request.items).map(createLineView),
-    totalRows: describeOfferTotals(offer),
+    totalRows: describeOfferTotals(offer).map(({ label, amount }) => ({
+      label,
+      amount: formatFixedAmount(amount),
+    })),
     total: formatMoney(offer.total),
     notes: offer.notes,
   });

@@ -42,11 +42,15 @@ table { width: 100%; border-spacing: 0; table-layout: fixed; }
 tr, footer section, .totals { break-inside: avoid; }
 th, td { padding: 5pt 6pt; text-align: start; vertical-align: baseline; }
 thead tr { font-size: 8.5pt; color: ${colors.onPrimary}; background: ${colors.primary}; }
+tbody tr:nth-of-type(even) { background: ${colors.background}; }
 td { border-bottom: 0.75pt solid ${colors.border}; }
 .index { width: 5%; }
-.size { width: 15%; }
+.size { width: 17%; }
 .quantity { width: 14%; }
-.money { width: 15%; text-align: end; }
+.price { width: 13%; white-space: nowrap; }
+.amount { width: 15%; white-space: nowrap; }
+dd.amount { width: 65pt; }
+.unpriced .size, .unpriced .quantity { width: 22%; }
 td.index, .unavailable { color: ${colors.muted}; }
 .unavailable .tag { color: ${colors.error}; background: ${tones.error}; }
 .totals { display: flex; gap: 24pt; justify-content: space-between; align-items: flex-end; padding-top: 10pt; }
@@ -95,7 +99,7 @@ const HEADER = `
 </div>`;
 
 const LINE_TABLE = `
-<table>
+<table class="{{^isItemized}}unpriced{{/isItemized}}">
   <thead>
     <tr>
       <th class="index">${strings.offerDocument.lineNumber}</th>
@@ -103,8 +107,8 @@ const LINE_TABLE = `
       <th class="size">${strings.offerDocument.size}</th>
       <th class="quantity">${strings.cart.quantity}</th>
       {{#isItemized}}
-      <th class="money">${strings.offerDocument.unitPrice}</th>
-      <th class="money">${strings.offerDocument.amount} (${strings.common.currency})</th>
+      <th class="price">${strings.offerDocument.unitPrice}</th>
+      <th class="amount">${strings.offerDocument.amount} (${strings.common.currency})</th>
       {{/isItemized}}
     </tr>
   </thead>
@@ -120,8 +124,8 @@ const LINE_TABLE = `
       <td class="size"><p>{{size}}</p><p class="caption">{{thickness}}</p></td>
       <td class="quantity">{{quantity}}</td>
       {{#isItemized}}
-      <td class="money">{{unitPrice}}</td>
-      <td class="money"><strong>{{amount}}</strong></td>
+      <td class="price">{{unitPrice}}</td>
+      <td class="amount"><strong>{{amount}}</strong></td>
       {{/isItemized}}
     </tr>
     {{/lines}}
@@ -132,7 +136,7 @@ const FOOTER = `
 <div class="totals">
   <p class="caption">${strings.offerDocument.validityNote('{{validUntil}}')}</p>
   <dl>
-    {{#totalRows}}<div><dt>{{label}}</dt><dd>{{amountText}}</dd></div>{{/totalRows}}
+    {{#totalRows}}<div><dt>{{label}}</dt><dd class="amount"><bdi dir="ltr">{{amount}}</bdi></dd></div>{{/totalRows}}
     <div class="total"><dt><strong>${strings.offer.total}</strong></dt><dd><strong>{{total}}</strong></dd></div>
   </dl>
 </div>

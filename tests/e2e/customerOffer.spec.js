@@ -1,0 +1,144 @@
+import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
+import { buildRequestItem } from '../support/factories.js';
+import { buildOffer, buildOfferLine } from '../support/offers.js';
+import { expect, signIn, test } from './support/index.js';
+
+const VALID_UNTIL = '2099-01-21';
+const ITEMS = [
+  buildRequestItem({ id: 'bianco-carrara', nameAr: 'كرارة إيطالي' }, { quantity: 30 }),
+  buildRequestItem({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85 }),
+  buildRequestItem({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { quantity: 12 }),
+];
+const REVISED_LINES = [
+  buildOfferLine(ITEMS[0], 0, { productId: 'mugla-white', unitPrice: 2000 }),
+  buildOfferLine(ITEMS[1], 1, { quantity: 90 }),
+  { kind: 'unavailable', itemIndex: 2 },
+  { kind: 'service', label: 'نقل', unitPrice: 1500 },
+];
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+test('a customer asks for a change, then declines and accepts the revised offer', async ({
+  page,
+  backend,
+  consoleMonitor,
+  createUser,
+  createRequest,
+}) => {
+  const [user, staff] = await Promise.all([createUser(), createUser({ role: 'staff' })]);
+  const { id: requestId } = await createRequest({ user, items: ITEMS });
+  const changeStatus = (status, offer) =>
+    backend.callHandler(changeRequestStatus, staff, { requestId, status, offer });
+  const commentField = page.getByRole('textbox', { name: 'تعليق' });
+
+  async function sendResponse(offerResponse) {
+    await clickButton(page, 'إرسال الرد');
+    await expect(commentField).toBeHidden();
+    expect(await backend.readDocument(`requests/${requestId}`)).toMatchObject({
+      status: 'offer_sent',
+      offerResponse,
+    });
+  }
+
+  await changeStatus('offer_sent', { total: 145000, validUntil: VALID_UNTIL });
+  await signIn(page, user, `/request/${requestId}`);
+  await clickButton(page, 'طلب تعديل');
+  await commentField.fill('أريد بديلًا أرخص');
+  await sendResponse({ offerVersion: 1, decision: 'change_requested', comment: 'أريد بديلًا أرخص' });
+  await expect(page.getByRole('group', { name: 'عرض السعر' })).toHaveText(
+    /145,000.*طُلب تعديل العرض.*أريد بديلًا أرخص/,
+  );
+
+  await test.step('a response typed for the first offer is not applied to the second', async () => {
+    consoleMonitor.allowNetworkFailures();
+    await clickButton(page, 'تغيير الرد');
+    await commentField.fill('تعليق متأخر');
+    await changeStatus('contacted');
+    await expect(page.getByText('مسحوب', { exact: true })).toBeAttached();
+    await changeStatus('offer_sent', {
+      lines: REVISED_LINES,
+      vatPercent: 14,
+      validUntil: VALID_UNTIL,
+    });
+    await expect(page.getByText('عرض السعر المعدّل')).toBeAttached();
+    await clickButton(page, 'إرسال الرد');
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('وصلك عرض أحدث');
+    await expect(commentField).toHaveValue('تعليق متأخر');
+    await clickButton(page, 'إغلاق');
+    await clickButton(page, 'تجاهل');
+  });
+
+  await expect(page.getByRole('group', { name: 'العروض السابقة' })).toHaveText(
+    /حلّ محله عرض أحدث.*145,000/,
+  );
+  const breakdown = page.getByRole('group', { name: 'تفاصيل العرض' });
+  await expect(breakdown.getByRole('listitem')).toHaveText([
+    /60,000.*خامة بديلة.*كرارة إيطالي/,
+    /58,500.*90 m².*كمية معدّلة.*85 m²/,
+    /أحمر أسوان.*غير متاح/,
+    /نقل.*1,500/,
+  ]);
+  await expect(breakdown).toHaveText(/120,000.*14%.*16,800.*136,800/);
+
+  await clickButton(page, 'رفض العرض');
+  await sendResponse({ offerVersion: 2, decision: 'declined' });
+  await clickButton(page, 'تغيير الرد');
+  await page.getByRole('radio', { name: 'قبول العرض' }).click();
+  await sendResponse({ offerVersion: 2, decision: 'accepted' });
+  await expect(page.getByText('تم قبول العرض')).toBeVisible();
+
+  const notifications = backend.firestore.collection(`users/${user.uid}/notifications`);
+  await expect
+    .poll(async () =>
+      (await notifications.get()).docs.map((snapshot) => Boolean(snapshot.get('readAt'))),
+    )
+    .toEqual([true, true, true]);
+});
+
+test('an expired offer takes no response, but can be asked about and printed', async ({
+  page,
+  consoleMonitor,
+  createUser,
+  createRequest,
+}) => {
+  const user = await createUser();
+  const request = await createRequest({
+    user,
+    overrides: { status: 'offer_sent', offer: buildOffer({ validUntil: '2020-01-01' }) },
+  });
+  // Playwright also injects its init scripts into the print frame, whose sandbox blocks them.
+  consoleMonitor.allowMessage(/Blocked script execution in 'about:srcdoc'/);
+  await page.addInitScript(() => {
+    window.open = (url) => (window.openedUrl = url);
+    const recordPrint = ({ target: { contentWindow, contentDocument } }) => {
+      if (!contentWindow) return;
+      contentWindow.print = () => {
+        window.printJob = {
+          title: document.title,
+          text: contentDocument.body.textContent,
+          fontStatuses: [...contentDocument.fonts].map((font) => font.status),
+        };
+      };
+    };
+    document.addEventListener('load', recordPrint, true);
+  });
+  await signIn(page, user, `/request/${request.id}`);
+  await expect(page.getByRole('group', { name: 'عرض السعر' })).toContainText('منتهي الصلاحية');
+  await expect(page.getByRole('button', { name: 'قبول العرض' })).toBeHidden();
+
+  const pageTitle = await page.title();
+  await clickButton(page, 'ملف PDF');
+  await expect
+    .poll(() => page.evaluate(() => window.printJob))
+    .toEqual({
+      title: request.number,
+      text: expect.stringMatching(/غير سارٍ.*جلالة.*45,000.*الشروط والأحكام/s),
+      fontStatuses: ['loaded', 'loaded'],
+    });
+
+  await clickButton(page, 'واتساب');
+  const openedUrl = new URL(await page.evaluate(() => window.openedUrl));
+  expect(openedUrl.searchParams.get('text')).toBe(`استفسار عن الطلب ${request.number}`);
+  await expect(page).toHaveTitle(pageTitle);
+  await expect(page.locator('iframe[srcdoc]')).toHaveCount(0);
+});

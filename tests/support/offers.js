@@ -1,0 +1,23 @@
+/** Stored offers, for tests that do not send them through `changeRequestStatus`. */
+import { calculateLineAmount, calculateOfferTotals } from '@marmar/domain';
+
+export function buildOfferLine({ note, ...item }, itemIndex, fields) {
+  return { ...item, kind: 'item', itemIndex, unitPrice: 650, ...fields };
+}
+
+/** The offer is itemized when `fields` has `lines`. */
+export function buildOffer(fields) {
+  const offer = {
+    version: 1,
+    total: 45000,
+    currency: 'EGP',
+    validUntil: '2099-01-21',
+    sentAt: Date.parse('2027-01-07T22:30Z'),
+    ...fields,
+  };
+  if (!offer.lines) return offer;
+  const lines = offer.lines.map((line) =>
+    line.kind === 'unavailable' ? line : { ...line, amount: calculateLineAmount(line) },
+  );
+  return { discountAmount: 0, vatPercent: 0, ...offer, ...calculateOfferTotals(offer), lines };
+}

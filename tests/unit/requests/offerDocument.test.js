@@ -1,0 +1,145 @@
+import { createOfferDocument } from '../../../src/utils/offer/createOfferDocument.js';
+import { buildOffer, buildOfferLine } from '../../support/offers.js';
+
+const COMPANY_SETTINGS = {
+  name: 'شركة رخام تجريبية',
+  address: 'عنوان تجريبي',
+  phone: '0220000000',
+  email: 'sales@marmar.test',
+  taxNumber: '111-222-333',
+  offerTerms: 'شروط تجريبية',
+};
+const ITEMS = [
+  { productId: 'a', productName: 'كرارة', unit: 'm2', quantity: 30, lengthCm: 120, widthCm: 60 },
+  { productId: 'b', productName: 'جلالة', unit: 'linear_m', quantity: 85, thicknessMm: 20 },
+  { productId: 'c', productName: 'أسوان', unit: 'slab', quantity: 12 },
+  { productId: 'd', productName: 'صني', unit: 'piece', quantity: 3 },
+];
+const LINES = [
+  buildOfferLine(ITEMS[0], 0, { unitPrice: 3500 }),
+  buildOfferLine(ITEMS[1], 1, { unitPrice: 650 }),
+  buildOfferLine(ITEMS[2], 2, { unitPrice: 1500 }),
+  { kind: 'unavailable', itemIndex: 3 },
+  { kind: 'service', label: 'نقل', quantity: 1, unitPrice: 3250 },
+];
+
+const extractText = (html) =>
+  html
+    .replace(/<head>.*<\/head>|[\u2066\u2069]/gs, '')
+    .replace(/(<[^>]+>|\s)+/g, ' ')
+    .trim();
+
+function renderDocument({
+  offer = buildOffer(),
+  request,
+  companySettings = COMPANY_SETTINGS,
+} = {}) {
+  const { html, baseName } = createOfferDocument({
+    request: {
+      number: 'Q-000123',
+      status: 'offer_sent',
+      guest: { name: 'عميل تجريبي', phone: '+201000000001', city: 'الجيزة' },
+      items: ITEMS,
+      offer,
+      ...request,
+    },
+    offer,
+    companySettings,
+    nowMs: Date.parse('2027-01-07T22:30Z'),
+  });
+  const rows = html.match(/<tr class.*?<\/tr>/gs).map(extractText);
+  return { html, baseName, rows, text: extractText(html) };
+}
+
+test('lists lines in all four units with their prices, and totals with VAT', () => {
+  const { rows, text } = renderDocument({ offer: buildOffer({ lines: LINES, vatPercent: 14 }) });
+  expect(rows).toEqual([
+    '1 كرارة 120 × 60 cm 30 m² 3,500.00 105,000.00',
+    '2 جلالة 20 mm 85 متر طولي 650.00 55,250.00',
+    '3 أسوان 12 لوحًا 1,500.00 18,000.00',
+    '4 صني غير متاح 3 قطع — —',
+    '5 نقل 1 3,250.00 3,250.00',
+  ]);
+  expect(text).toContain(
+    'المجموع 181,500.00 ضريبة القيمة المضافة 14% 25,410.00 الإجمالي 206,910 ج.م',
+  );
+});
+
+test('subtracts the discount and omits a VAT of zero', () => {
+  const { text } = renderDocument({ offer: buildOffer({ lines: LINES, discountAmount: 1500.5 }) });
+  expect(text).toContain('المجموع 181,500.00 الخصم -1,500.50 الإجمالي 179,999.50 ج.م');
+});
+
+test.each([
+  [{ quantity: 32 }, 'كرارة كمية معدّلة المطلوب: 30 m² 120 × 60 cm 32 m²'],
+  [{ widthCm: 40 }, 'كرارة مقاس معدّل المطلوب: 120 × 60 cm 120 × 40 cm'],
+  [
+    { productId: 'e', productName: 'فولاكس', quantity: 32 },
+    'فولاكس خامة بديلة المطلوب: كرارة · 30 m²',
+  ],
+  [{ thicknessMm: 20 }, 'كرارة 120 × 60 cm 20 mm 30 m²'],
+])('compares a line offered with %j to the requested item', (fields, expectedText) => {
+  const offer = buildOffer({ lines: [buildOfferLine(ITEMS[0], 0, fields)] });
+  expect(renderDocument({ offer }).rows[0]).toContain(expectedText);
+});
+
+test('lists the requested items without prices when the offer is only a total', () => {
+  const { rows, text } = renderDocument();
+  expect(rows[0]).toBe('1 كرارة 120 × 60 cm 30 m²');
+  expect(text).toContain('الإجمالي 45,000 ج.م');
+  expect(text).not.toMatch(/سعر الوحدة|المجموع/);
+});
+
+test('states the company, the customer, the dates in Cairo and the terms', () => {
+  const { html, text, baseName } = renderDocument();
+  Object.values(COMPANY_SETTINGS).forEach((value) => expect(text).toContain(value));
+  expect(text).toContain(
+    'عميل تجريبي +201000000001 المشروع الجيزة تاريخ العرض 8 يناير 2027 سارٍ حتى 21 يناير 2099',
+  );
+  expect(text).not.toContain('غير سارٍ');
+  expect(html).toContain('<bdi dir="ltr">+201000000001</bdi>');
+  expect(html).toContain('\u2066120 × 60 cm\u2069');
+  expect(baseName).toBe('Q-000123');
+});
+
+test('gives a revised offer its own title and file name', () => {
+  const { text, baseName } = renderDocument({ offer: buildOffer({ version: 2 }) });
+  expect(text).toContain('عرض سعر معدّل');
+  expect(baseName).toBe('Q-000123-v2');
+});
+
+test.each([
+  ['منتهي الصلاحية', { offer: buildOffer({ validUntil: '2027-01-07' }) }],
+  ['مسحوب', { request: { status: 'contacted', offer: null } }],
+  ['حلّ محله عرض أحدث', { request: { offer: buildOffer({ version: 2 }) } }],
+  ['أُلغي الطلب', { request: { status: 'cancelled' } }],
+])('marks an offer that is no longer valid: %s', (stateText, options) => {
+  expect(renderDocument(options).text).toContain(`هذا العرض غير سارٍ: ${stateText}`);
+});
+
+test('escapes every typed field and keeps its line breaks', () => {
+  const typedText = '<b>x</b>\n=1+1 a&b#c {{total}}';
+  const fillFields = (...names) => Object.fromEntries(names.map((name) => [name, typedText]));
+  const item = { ...ITEMS[0], ...fillFields('productName', 'note') };
+  const { html } = renderDocument({
+    offer: buildOffer({
+      notes: typedText,
+      lines: [buildOfferLine(item, 0, { productId: 'e' }), { ...LINES[4], label: typedText }],
+    }),
+    request: {
+      ...fillFields('projectName', 'projectCity'),
+      items: [item],
+      guest: fillFields('name', 'company', 'phone', 'email'),
+    },
+    companySettings: fillFields('whatsappPhone', ...Object.keys(COMPANY_SETTINGS)),
+  });
+  const escapedText = '&lt;b&gt;x&lt;&#x2F;b&gt;\n&#x3D;1+1 a&amp;b#c {{total}}';
+  expect(html).not.toContain('<b>');
+  expect(html.split(escapedText).length - 1).toBe(18);
+});
+
+test('renders without company settings and after the account was deleted', () => {
+  const { text } = renderDocument({ companySettings: null, request: { guest: null } });
+  expect(text).toMatch(/^مرمر عرض سعر Q-000123 تاريخ العرض/);
+  expect(text).not.toMatch(/undefined|null|NaN|الشروط/);
+});
