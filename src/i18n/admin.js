@@ -18,6 +18,7 @@ const MAX_IMAGE_MEGAPIXELS = MAX_IMAGE_PIXEL_COUNT / 1e6;
 
 export const editForm = {
   choose: 'اختر…',
+  archiveHint: 'ألغِ التحديد للأرشفة.',
   hasErrors: 'راجع الحقول المحددة بالأحمر.',
   outdated: 'عدّل شخص آخر هذه البيانات وأنت تكتب.',
   merge: 'دمج التعديلات',
@@ -56,7 +57,7 @@ export const productAdmin = {
   basics: 'البيانات الأساسية',
   name: 'اسم الخامة',
   aliases: 'أسماء أخرى',
-  aliasesHint: 'ما يبحث به العملاء، بالعربية أو الإنجليزية. افصل بين الأسماء بفاصلة.',
+  aliasesHint: 'للبحث، بالعربية أو الإنجليزية. اسم في كل سطر.',
   description: 'الوصف',
   specs: 'المواصفات',
   slabLength: 'طول اللوح',

@@ -25,7 +25,7 @@ export function createProductFormValues(product = NEW_PRODUCT, pricesPerM2 = {})
   const { revision, aliases = [], thicknessesMm, imageKeys, inStock, active } = product;
   return {
     ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, String(product[field] ?? '')])),
-    aliases: aliases.join('، '),
+    aliases: aliases.join('\n'),
     thicknessRows: thicknessesMm.map((thicknessMm) => ({
       thicknessMm: String(thicknessMm),
       price: String(pricesPerM2[thicknessMm] ?? ''),

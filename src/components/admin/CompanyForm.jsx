@@ -63,10 +63,8 @@ export function CompanyForm({ storedSettings }) {
     >
       <FormSection title={strings.companyAdmin.identity} hint={strings.companyAdmin.identityHint}>
         <FormTextField {...bindField('name')} />
-        <FieldRow>
-          <FormTextField {...bindField('phone')} kind="phone" isOptional />
-          <FormTextField {...bindField('whatsappPhone')} kind="phone" isOptional />
-        </FieldRow>
+        <FormTextField {...bindField('phone')} kind="phone" isOptional />
+        <FormTextField {...bindField('whatsappPhone')} kind="phone" isOptional />
         <FormTextField {...bindField('email')} kind="email" isOptional />
         <FormTextField {...bindField('address')} isOptional multiline />
         <FormTextField {...bindField('taxNumber')} isOptional />

@@ -98,7 +98,7 @@ export function CategorySheet({ categoryId, onClose }) {
           control={control}
           name="active"
           label={FIELD_LABELS.active}
-          uncheckedHint={strings.categoryAdmin.archivedHint}
+          archivedHint={strings.categoryAdmin.archivedHint}
         />
       )}
       {confirmationDialog}

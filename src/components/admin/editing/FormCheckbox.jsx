@@ -1,15 +1,20 @@
-/** A checkbox bound to a form, with a warning while it is cleared. */
+/** A checkbox bound to a form. With `archivedHint`, clearing it archives the document. */
 import { useController } from 'react-hook-form';
 
+import { strings } from '../../../i18n';
 import { Checkbox } from '../../form';
-import { Column, Notice } from '../../ui';
+import { AppText, Column } from '../../ui';
 
-export function FormCheckbox({ control, name, label, uncheckedHint }) {
+export function FormCheckbox({ control, name, label, archivedHint }) {
   const { value, onChange } = useController({ control, name }).field;
   return (
     <Column>
       <Checkbox label={label} isChecked={value} onChange={onChange} />
-      {!value && Boolean(uncheckedHint) && <Notice tone="warning" message={uncheckedHint} />}
+      {Boolean(archivedHint) && (
+        <AppText variant="caption" color={value ? 'muted' : 'warning'}>
+          {value ? strings.editForm.archiveHint : archivedHint}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -57,6 +57,7 @@ export function ProductBasics({ control }) {
       <FormTextField
         {...bindProductField(control, 'aliases')}
         hint={strings.productAdmin.aliasesHint}
+        rows={4}
         isOptional
         multiline
       />

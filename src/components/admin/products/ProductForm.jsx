@@ -79,7 +79,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
               <FormCheckbox {...bindProductField(control, 'inStock')} />
               <FormCheckbox
                 {...bindProductField(control, 'active')}
-                uncheckedHint={strings.productAdmin.archivedHint}
+                archivedHint={strings.productAdmin.archivedHint}
               />
             </Column>
           </FormSection>
