@@ -2,6 +2,17 @@ import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from '@marmar/doma
 
 import { formatNumber } from './numbers';
 
+export const phoneRequest = {
+  title: 'طلب هاتفي',
+  customer: 'بيانات العميل',
+  items: 'البنود',
+  addItem: 'إضافة خامة',
+  chooseProduct: 'اختر الخامة',
+  emptyHint: 'أضف الخامات والكميات التي يطلبها العميل.',
+  create: 'تسجيل الطلب',
+  created: (number) => `سُجّل الطلب ${number}`,
+};
+
 export const lossReasons = {
   price: 'السعر مرتفع',
   competitor: 'اختار موردًا آخر',

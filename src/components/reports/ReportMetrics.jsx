@@ -1,0 +1,107 @@
+/** The headline figures of a report. */
+import { isFinalStatus } from '@marmar/domain';
+import { useWindowDimensions } from 'react-native';
+
+import { useAppTheme } from '../../context/ThemeContext';
+import { strings } from '../../i18n';
+import { formatCount, formatDuration, formatMoney } from '../../i18n/format';
+import { formatNumber, isolateLtr } from '../../i18n/numbers';
+import { AppIcon, AppText, Card, Column, Row } from '../ui';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Formats a duration in its two largest units, since one alone can be off by nearly half. */
+function formatResponseTime(durationMs) {
+  const [unitMs, subunitMs] = durationMs < DAY_MS ? [HOUR_MS, MINUTE_MS] : [DAY_MS, HOUR_MS];
+  const remainderMs = durationMs % unitMs;
+  return durationMs < unitMs || remainderMs < subunitMs
+    ? formatDuration(durationMs)
+    : strings.reports.durationPair(formatDuration(durationMs), formatDuration(remainderMs));
+}
+
+const formatWholePounds = (amount) => formatMoney(Math.round(amount));
+
+function listMetrics(report) {
+  const { winRate, meanResponseTimeMs, offeredCount, offeredValue, wonCount } = report;
+  const openCount = Object.entries(report.statusCounts)
+    .filter(([status]) => !isFinalStatus(status))
+    .reduce((sum, [, count]) => sum + count, 0);
+  return [
+    {
+      icon: 'file-tray-full-outline',
+      label: strings.reports.requestCount,
+      value: formatNumber(report.requestCount),
+      detail: strings.reports.openRequests(formatNumber(openCount)),
+    },
+    {
+      icon: 'trophy-outline',
+      label: strings.reports.winRate,
+      value: winRate !== null && isolateLtr(`${Math.round(winRate * 100)}%`),
+      detail: strings.reports.winRateDetail(
+        formatNumber(wonCount),
+        formatNumber(report.decidedCount),
+      ),
+    },
+    {
+      icon: 'time-outline',
+      label: strings.reports.responseTime,
+      value: meanResponseTimeMs !== null && formatResponseTime(meanResponseTimeMs),
+      detail: strings.reports.responseTimeDetail,
+    },
+    {
+      icon: 'calculator-outline',
+      label: strings.reports.meanOfferValue,
+      value: offeredCount > 0 && formatWholePounds(offeredValue / offeredCount),
+      detail: strings.reports.meanOfferValueDetail,
+    },
+    {
+      icon: 'pricetags-outline',
+      color: 'gold',
+      label: strings.reports.offeredValue,
+      value: formatWholePounds(offeredValue),
+      detail: formatCount(offeredCount, strings.counts.request),
+    },
+    {
+      icon: 'checkmark-circle-outline',
+      color: 'success',
+      label: strings.reports.wonValue,
+      value: formatWholePounds(report.wonValue),
+      detail: formatCount(wonCount, strings.counts.request),
+    },
+  ];
+}
+
+export function ReportMetrics({ report }) {
+  const { maxWidths, spacing } = useAppTheme();
+  const isNarrow = useWindowDimensions().width < maxWidths.form;
+  const cardStyle = isNarrow ? { flexBasis: '40%', padding: spacing.gutter } : { flexBasis: '30%' };
+  return (
+    <Row gap="gutter" align="stretch" isWrapping>
+      {listMetrics(report).map(({ icon, color, label, value, detail }) => (
+        <Card
+          key={label}
+          role="group"
+          aria-label={label}
+          style={[cardStyle, { flexGrow: 1, gap: spacing.xs }]}
+        >
+          <Row>
+            <Column isFlexible>
+              <AppText variant="caption" color="muted">
+                {label}
+              </AppText>
+            </Column>
+            <AppIcon name={icon} size={18} color={color ?? 'primary'} />
+          </Row>
+          <AppText variant={isNarrow ? 'heading' : 'title'} color={color}>
+            {value || strings.reports.noValue}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {detail}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+/** Entry of a request that a customer gives staff by phone. */
+import { guestCheckoutSchema } from '@marmar/domain';
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { PhoneRequestItems } from '../../components/admin/PhoneRequestItems';
+import { EMPTY_GUEST, GuestFields } from '../../components/checkout/GuestFields';
+import { EMPTY_PROJECT, ProjectFields } from '../../components/checkout/ProjectFields';
+import { useUnsavedChangesGuard } from '../../components/form';
+import {
+  ActionBar,
+  AppButton,
+  Column,
+  ErrorNotice,
+  Notice,
+  Row,
+  Screen,
+  SectionHeader,
+} from '../../components/ui';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { useQuoteCart } from '../../context/QuoteCartContext';
+import { useToast } from '../../context/ToastContext';
+import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
+import { usePhoneRequestCreation } from '../../hooks/usePhoneRequestCreation';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { strings } from '../../i18n';
+import { isolateLtr } from '../../i18n/numbers';
+
+const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST };
+
+export function PhoneRequestScreen() {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const items = useQuoteCart();
+  const hasBlockedLines = useHasBlockedLines(items);
+  const { showToast } = useToast();
+  const { control, formState, handleSubmit } = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
+  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(formState.isDirty);
+  const creation = usePhoneRequestCreation(({ requestId, number }) => {
+    showToast(strings.phoneRequest.created(isolateLtr(number)));
+    allowExit();
+    router.replace(`/admin/requests/${requestId}`);
+  });
+  const isCartEmpty = items.length === 0;
+  const submitForm = handleSubmit((checkout) => !isCartEmpty && creation.run(checkout));
+
+  return (
+    <Screen
+      title={strings.phoneRequest.title}
+      backHref="/admin"
+      width="wide"
+      footer={
+        <ActionBar>
+          {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
+          {hasBlockedLines ? (
+            <Notice tone="error" message={strings.cart.blockedLines} />
+          ) : (
+            <ErrorNotice
+              error={formState.isSubmitted && isCartEmpty ? 'cart-empty' : creation.error}
+            />
+          )}
+          <AppButton
+            label={strings.phoneRequest.create}
+            isDisabled={!isOnline || hasBlockedLines}
+            isLoading={creation.isPending}
+            onPress={submitForm}
+          />
+        </ActionBar>
+      }
+    >
+      <Row gap="lg" align="flex-start" isWrapping>
+        <Column gap="gutter" style={styles.section}>
+          <SectionHeader title={strings.phoneRequest.items} />
+          <PhoneRequestItems items={items} />
+        </Column>
+        <Column gap="gutter" style={styles.section}>
+          <SectionHeader title={strings.phoneRequest.customer} />
+          <GuestFields control={control} />
+          <ProjectFields control={control} />
+        </Column>
+      </Row>
+      {confirmationDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { flexGrow: 1, flexShrink: 1, flexBasis: 328 } });

@@ -1,0 +1,64 @@
+/** The sales report of the requests received in a chosen period. */
+import { formatPeriod } from '../../components/reports/formatPeriod';
+import { PeriodPicker } from '../../components/reports/PeriodPicker';
+import { ReportCharts } from '../../components/reports/ReportCharts';
+import { ReportMetrics } from '../../components/reports/ReportMetrics';
+import { AppText, AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useReport } from '../../hooks/useReport';
+import { useReportPeriod } from '../../hooks/useReportPeriod';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { isPeriodTooLong, MAX_PERIOD_DAYS } from '../../utils/report/periods';
+
+function Report({ period }) {
+  const resource = useReport(period);
+  return (
+    <AsyncContent resource={resource} skeleton={<SkeletonList rowHeight={128} />}>
+      {(report) =>
+        report.requestCount === 0 ? (
+          <EmptyState
+            icon="bar-chart-outline"
+            title={strings.reports.emptyTitle}
+            hint={strings.reports.emptyHint}
+          />
+        ) : (
+          <>
+            <AppText variant="caption" color="muted">
+              {strings.reports.scope(formatPeriod(period))}
+            </AppText>
+            <ReportMetrics report={report} />
+            <ReportCharts report={report} />
+          </>
+        )
+      }
+    </AsyncContent>
+  );
+}
+
+export function ReportsScreen() {
+  const isWide = useIsWideLayout();
+  const periodSelection = useReportPeriod();
+  const { period } = periodSelection;
+  return (
+    <Screen
+      isTab={!isWide}
+      width="wide"
+      title={strings.dashboard.reports}
+      header={<PeriodPicker {...periodSelection} />}
+      // The content has no control, so the keyboard can scroll it only if it takes focus itself.
+      scrollProps={{ tabIndex: 0 }}
+    >
+      {isPeriodTooLong(period) ? (
+        <EmptyState
+          icon="calendar-outline"
+          tone="warning"
+          title={strings.reports.periodTooLong}
+          hint={strings.reports.periodTooLongHint(formatCount(MAX_PERIOD_DAYS, strings.counts.day))}
+        />
+      ) : (
+        <Report period={period} />
+      )}
+    </Screen>
+  );
+}

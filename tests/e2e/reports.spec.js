@@ -1,0 +1,58 @@
+import { randomInt } from 'node:crypto';
+
+import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
+import { expect, signIn, test } from './support/index.js';
+
+const MINUTE_MS = 60_000;
+
+test('staff read the live report of a chosen period', async ({
+  page,
+  backend,
+  createUser,
+  createRequest,
+}) => {
+  // The browser's clock is in a year of its own, so requests of other tests are out of the period.
+  const year = randomInt(2100, 9000);
+  const receivedAt = new Date(`${year}-03-10T10:00Z`);
+  const staff = await createUser({ role: 'staff' });
+  const changeStatus = (request, status, data) =>
+    backend.callHandler(
+      changeRequestStatus,
+      staff,
+      { requestId: request.id, status, ...data },
+      { getNow: () => new Date(receivedAt.getTime() + 90 * MINUTE_MS) },
+    );
+  const requests = [];
+  for (const total of [45000, 15000]) {
+    requests.push(await createRequest({ now: receivedAt }));
+    await changeStatus(requests.at(-1), 'offer_sent', {
+      offer: { total, validUntil: `${year}-04-01` },
+    });
+  }
+  await changeStatus(requests[0], 'closed', { saleOutcome: { result: 'won' } });
+  const getGroup = (name) => page.getByRole('group', { name, exact: true });
+
+  await page.clock.setSystemTime(new Date(`${year}-03-12T10:00Z`));
+  await signIn(page, staff);
+  await page.goto('/admin/reports');
+  await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');
+  await expect(getGroup('قيمة المبيعات')).toContainText('45,000 ج.م');
+  await expect(getGroup('متوسط زمن أول رد')).toContainText('ساعة و30 دقيقة');
+  await expect(getGroup('نسبة البيع')).toContainText('100%');
+  await expect(page.getByRole('img', { name: `10 مارس ${year}، طلبان` })).toBeVisible();
+  await expect(page.getByRole('listitem', { name: 'جلالة، طلبان' })).toBeVisible();
+
+  await changeStatus(requests[1], 'closed', { saleOutcome: { result: 'lost', reason: 'price' } });
+  await expect(getGroup('نسبة البيع')).toContainText('50%');
+  await expect(page.getByRole('listitem', { name: 'مغلق، طلبان' })).toBeVisible();
+  await expect(page.getByRole('listitem', { name: 'السعر مرتفع، طلب واحد' })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'الشهر الماضي' }).click();
+  await expect(page.getByRole('heading', { name: 'لا توجد طلبات في هذه الفترة' })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'فترة أخرى' }).click();
+  await page.getByRole('button', { name: /^إلى/ }).click();
+  await page.getByRole('button', { name: 'الشهر التالي' }).click();
+  await page.getByRole('button', { name: `10 مارس ${year}` }).click();
+  await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');
+});
