@@ -1,3 +1,11 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@sentry/react-native',
+  'standard-navigation',
+  'uuid',
+];
+
 const createNodeProject = (layer) => ({
   displayName: layer,
   testEnvironment: 'node',
@@ -10,6 +18,11 @@ const createComponentProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/components/**/*.test.jsx'],
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/@react-native/babel-preset/',
+    '/react-native-(reanimated|worklets)/plugin/',
+  ],
   setupFilesAfterEnv: ['<rootDir>/tests/components/support/setup.js'],
 });
 

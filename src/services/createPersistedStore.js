@@ -34,6 +34,7 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
       return format.schema.parse(value);
     } catch (error) {
       await storage.setItem(`${key}.unreadable`, text);
+      await storage.removeItem(key);
       onError(
         new DomainError('storage-read-failed', `storage key ${key} is unreadable: ${error.name}`),
       );

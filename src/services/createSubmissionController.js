@@ -47,6 +47,7 @@ export function createSubmissionController({
   const activity = createStore({ sendingId: null });
   const resultSubscriptions = new Map();
   let timeoutTimer;
+  let unstoredId = null;
 
   const getCart = () => cartStore.getState().value;
 
@@ -94,7 +95,9 @@ export function createSubmissionController({
 
   /** Sends the pending submission of `userId` under its stored id, and awaits every other's result. */
   function sendPending(userId) {
-    const pendingSubmissions = getCart().submissions.filter(isPending);
+    const pendingSubmissions = getCart().submissions.filter(
+      (record) => isPending(record) && record.id !== unstoredId,
+    );
     const submission = findSubmission(pendingSubmissions, userId);
     if (submission) {
       clearTimeout(timeoutTimer);
@@ -112,6 +115,7 @@ export function createSubmissionController({
     const id = submissionApi.createRequestId();
     const payload = { userId, guest: null, ...details, items: items.map(convertToRequestItem) };
     activity.setState({ sendingId: id });
+    unstoredId = id;
     const isStored = await cartStore.update((cart) => ({
       ...cart,
       submissions: [
@@ -119,6 +123,7 @@ export function createSubmissionController({
         { id, userId, phase: 'pending', payload },
       ],
     }));
+    unstoredId = null;
     // Without a stored id, a restart would offer the same cart again and duplicate the request.
     if (isStored) sendPending(userId);
     else settleSubmission(id, { errorCode: 'storage-write-failed' });

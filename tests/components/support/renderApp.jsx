@@ -1,0 +1,60 @@
+/** Renders the real routes and screens over in-memory services. */
+import path from 'node:path';
+
+import { renderRouter } from 'expo-router/testing-library';
+
+import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
+import { ServicesProvider } from '../../../src/context/ServicesContext';
+import * as screens from '../../../src/screens';
+import { createPageExit } from '../../../src/services/pageExit';
+import { storedFormats } from '../../../src/services/storedFormats';
+import { createEmitter } from '../../../src/utils/createEmitter';
+import { createMemoryStorage } from '../../support/createMemoryStorage';
+
+const createConstantWatcher = (value) => (onData) => {
+  onData(value);
+  return () => {};
+};
+
+function createGuestBackend() {
+  const resultEmitter = createEmitter();
+  return {
+    authApi: { watchUser: createConstantWatcher(null) },
+    catalogApi: {
+      watchRevision: createConstantWatcher({ revision: 1, isFromCache: false }),
+      fetchChanges: async () => sampleCatalog,
+    },
+    submissionApi: {
+      createRequestId: () => 'request-1',
+      createRequest: jest.fn(() =>
+        Promise.resolve({ number: 'Q-000123' }).then(resultEmitter.emit),
+      ),
+      watchResult: (id, onData) => resultEmitter.subscribe(onData),
+    },
+  };
+}
+
+/** Returns the services, whose methods a test can inspect. `overrides` replaces whole services. */
+export function renderApp(initialUrl, overrides) {
+  const services = {
+    settings: {},
+    pageExit: createPageExit(),
+    storage: createMemoryStorage(),
+    connectivity: { watchConnection: createConstantWatcher(true) },
+    mediaStore: { urlFor: (imageKey) => `https://images.test/${imageKey}` },
+    crashReporter: { loadClient() {}, captureError: jest.fn() },
+    pushService: {
+      getPermission: async () => 'undetermined',
+      onReceive: () => () => {},
+      onOpen: () => () => {},
+    },
+    loadDeferred: async () => ({ screens, services: { storedFormats } }),
+    ...createGuestBackend(),
+    ...overrides,
+  };
+  renderRouter(path.resolve(__dirname, '../../../app'), {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+  });
+  return services;
+}
