@@ -1,13 +1,10 @@
-import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../dev/emulatorSettings.js';
+import { fetchEmailLink } from './support/account.js';
 import { DESKTOP_VIEWPORT, getButton, getTextbox } from './support/admin.js';
 import { expect, generateEmail, generatePhone, signIn, test } from './support/index.js';
 
 /** Follows the link of the reset email, which the Auth emulator records instead of sending. */
 async function completePasswordReset({ email, password }) {
-  const response = await fetch(
-    `http://${getEmulatorAddress('auth')}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
-  );
-  const { oobLink } = (await response.json()).oobCodes.find((code) => code.email === email);
+  const oobLink = await fetchEmailLink(email, 'PASSWORD_RESET');
   expect((await fetch(`${oobLink}&newPassword=${password}`)).status).toBe(200);
 }
 

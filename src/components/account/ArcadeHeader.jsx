@@ -8,7 +8,7 @@ import { AppText, Column, Row } from '../ui';
 
 const ARCHES = [
   { colorFamily: 'beige', width: 56, height: 72 },
-  { colorFamily: 'black', width: 68, height: 96 },
+  { colorFamily: 'green', width: 68, height: 96 },
   { colorFamily: 'red', width: 56, height: 72 },
 ];
 

@@ -35,6 +35,18 @@ function Avatar({ name }) {
   );
 }
 
+function ContactDetail({ icon, text }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Row style={styles.shrinking}>
+      <AppIcon name={icon} size={16} color="muted" />
+      <AppText variant="caption" color="muted" numberOfLines={1} style={styles.shrinking}>
+        {isolateLtr(text)}
+      </AppText>
+    </Row>
+  );
+}
+
 function GuestCard() {
   const router = useRouter();
   const openRoute = (pathname) => router.push({ pathname, params: { returnTo: '/profile' } });
@@ -70,27 +82,21 @@ export function IdentityCard() {
   if (!user) return isUserLoading ? <SkeletonList rowCount={1} rowHeight={120} /> : <GuestCard />;
 
   const { name, phone, company, city } = profile ?? {};
-  const detailLines = [
-    { key: 'company', text: joinDetails([company, city]), isVerbatim: true },
-    { key: 'phone', text: phone && isolateLtr(phone) },
-    { key: 'email', text: isolateLtr(user.email), isVerbatim: true },
-  ].filter(({ text }) => text);
+  const affiliation = joinDetails([company, city]);
   return (
     <Card>
       <Row gap="gutter">
         <Avatar name={name} />
         <Column isFlexible>
           {isStaff && <Tag label={strings.profile.roles[role]} style={styles.role} />}
-          {Boolean(name) && (
-            <AppText variant="heading" isVerbatim>
-              {name}
+          <AppText variant="heading" isVerbatim>
+            {name ?? strings.account.signInHeadline}
+          </AppText>
+          {Boolean(affiliation) && (
+            <AppText variant="caption" color="muted" isVerbatim>
+              {affiliation}
             </AppText>
           )}
-          {detailLines.map(({ key, text, isVerbatim }) => (
-            <AppText key={key} variant="caption" color="muted" isVerbatim={isVerbatim}>
-              {text}
-            </AppText>
-          ))}
         </Column>
         <RoundButton
           icon="create-outline"
@@ -99,13 +105,17 @@ export function IdentityCard() {
           onPress={() => router.push('/account/edit')}
         />
       </Row>
+      <Row isWrapping style={styles.contacts}>
+        {Boolean(phone) && <ContactDetail icon="call-outline" text={phone} />}
+        <ContactDetail icon="mail-outline" text={user.email} />
+      </Row>
     </Card>
   );
 }
 
 const AVATAR_WIDTH = 56;
 
-const createStyles = ({ colors, radii }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     avatar: {
       width: AVATAR_WIDTH,
@@ -117,5 +127,13 @@ const createStyles = ({ colors, radii }) =>
       borderTopRightRadius: AVATAR_WIDTH / 2,
       backgroundColor: colors.tint,
     },
+    contacts: {
+      columnGap: spacing.md,
+      marginTop: spacing.xs,
+      paddingTop: spacing.gutter,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+    shrinking: { flexShrink: 1 },
     role: { alignSelf: 'flex-start' },
   });

@@ -1,0 +1,25 @@
+/** Steps shared by the account and notification tests. */
+import { expect } from '@playwright/test';
+
+import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../../dev/emulatorSettings.js';
+
+/** The link in the last PASSWORD_RESET or VERIFY_EMAIL message that the Auth emulator sent. */
+export async function fetchEmailLink(email, requestType) {
+  const response = await fetch(
+    `http://${getEmulatorAddress('auth')}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
+  );
+  const { oobCodes } = await response.json();
+  return oobCodes.findLast((code) => code.email === email && code.requestType === requestType)
+    .oobLink;
+}
+
+export async function signOut(page) {
+  await page.getByRole('tab', { name: 'حسابي' }).click();
+  await page.getByRole('button', { name: 'تسجيل الخروج' }).click();
+  await page.getByRole('button', { name: 'خروج', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'إنشاء حساب' })).toBeVisible();
+}
+
+export function readDeviceStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
