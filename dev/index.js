@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
@@ -12,8 +13,11 @@ import { createFakePushService } from './fakes/createFakePushService';
 
 const routeContext = require.context('../app', true, /\.jsx$/);
 
+const webBaseUrl =
+  Platform.OS === 'web' ? window.location.origin : `http://${Constants.expoConfig.hostUri}`;
+
 const services = createServices({
-  settings: Constants.expoConfig.extra,
+  settings: { ...Constants.expoConfig.extra, webBaseUrl },
   configureFirebase: connectEmulators,
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createFakePushService(),

@@ -5,6 +5,7 @@ export const catalog = {
   allCategories: 'الكل',
   filters: 'الفلاتر',
   clearFilters: 'مسح الفلاتر',
+  clearAllFilters: 'مسح الكل',
   removeFilter: (label) => `إزالة فلتر ${label}`,
   showResults: (countText) => `عرض النتائج: ${countText}`,
   inStockOnly: 'المتوفر فقط',

@@ -1,8 +1,10 @@
 /** Above the Product List: the categories, the result count, the active filters and the order. */
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
+import { useAppTheme } from '../../context/ThemeContext';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { formatFacetValue } from '../../i18n/productText';
@@ -50,10 +52,11 @@ function CategoryChips({ filters, onChange }) {
 
 function ActiveFilterChips({ filters, onChange }) {
   const categoriesById = useCatalog((catalog) => catalog.categoriesById);
+  const { spacing } = useAppTheme();
   const selectedFilters = listSelectedFilters(filters);
   if (selectedFilters.length === 0) return null;
   return (
-    <ChipRow>
+    <ChipRow style={styles.activeFilters} contentContainerStyle={{ gap: spacing.xs }}>
       {selectedFilters.map(({ facetName, value }) => {
         const label = formatFacetValue(facetName, value, categoriesById);
         return (
@@ -66,6 +69,14 @@ function ActiveFilterChips({ filters, onChange }) {
           />
         );
       })}
+      {selectedFilters.length > 1 && (
+        <AppButton
+          variant="text"
+          isCompact
+          label={strings.catalog.clearAllFilters}
+          onPress={() => onChange(EMPTY_FILTERS)}
+        />
+      )}
     </ChipRow>
   );
 }
@@ -113,11 +124,9 @@ function SortButton({ criteria: { query, sortOrder }, onChange }) {
 
 export function ResultCount({ productCount }) {
   return (
-    <Column isFlexible>
-      <AppText variant="caption" color="muted" aria-live="polite">
-        {formatCount(productCount, strings.counts.product)}
-      </AppText>
-    </Column>
+    <AppText variant="caption" color="muted" aria-live="polite">
+      {formatCount(productCount, strings.counts.product)}
+    </AppText>
   );
 }
 
@@ -127,21 +136,15 @@ export function CatalogToolbar({ criteria, productCount, onChange }) {
   return (
     <>
       <CategoryChips filters={filters} onChange={setFilters} />
-      <ActiveFilterChips filters={filters} onChange={setFilters} />
-      {productCount > 0 && (
-        <Row>
-          <ResultCount productCount={productCount} />
-          {listSelectedFilters(filters).length > 0 && (
-            <AppButton
-              variant="text"
-              isCompact
-              label={strings.catalog.clearFilters}
-              onPress={() => setFilters(EMPTY_FILTERS)}
-            />
-          )}
+      <Row justify="space-between">
+        {productCount > 0 && <ResultCount productCount={productCount} />}
+        <ActiveFilterChips filters={filters} onChange={setFilters} />
+        {productCount > 0 && (
           <SortButton criteria={criteria} onChange={(sortOrder) => onChange({ sortOrder })} />
-        </Row>
-      )}
+        )}
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ activeFilters: { flex: 1 } });

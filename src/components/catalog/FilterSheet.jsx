@@ -33,10 +33,13 @@ function listSections({ facetPostings }, categories) {
   }));
 }
 
-function findSwatchImageKey({ products, facetPostings }, colorFamily) {
-  const productIndex = facetPostings.colorFamily
-    .get(colorFamily)
-    .find((index) => products[index].imageKeys.length > 0);
+/** Prefers the filtered type, and otherwise marble, whose color is more even than granite's. */
+function findSwatchImageKey({ products, facetPostings }, colorFamily, type = 'marble') {
+  const productIndexes = facetPostings.colorFamily.get(colorFamily);
+  const hasImage = (index) => products[index].imageKeys.length > 0;
+  const productIndex =
+    productIndexes.find((index) => hasImage(index) && products[index].type === type) ??
+    productIndexes.find(hasImage);
   return products[productIndex]?.imageKeys[0];
 }
 
@@ -101,7 +104,7 @@ export function FilterSheet({ filters, selection, onChange, onClose }) {
               facetName === 'colorFamily' ? (
                 <ColorSwatch
                   key={value}
-                  imageKey={findSwatchImageKey(searchIndex, value)}
+                  imageKey={findSwatchImageKey(searchIndex, value, filters.type[0])}
                   {...getOptionProps(facetName, value)}
                 />
               ) : (

@@ -46,7 +46,7 @@ export const ProductCard = memo(function ProductCard({ product }) {
         </View>
       </PressableScale>
       <CompareCheckbox product={product} isCompact style={styles.checkbox} />
-      <FavoriteButton product={product} variant="glass" style={styles.favorite} />
+      <FavoriteButton product={product} variant="overlay" style={styles.favorite} />
     </Card>
   );
 });
@@ -57,6 +57,6 @@ const createStyles = ({ spacing }) =>
     link: { flex: 1, outlineOffset: -2 },
     caption: { paddingStart: spacing.gutter, paddingEnd: spacing.xs, paddingTop: spacing.sm },
     checkbox: { paddingHorizontal: spacing.gutter, outlineOffset: -2 },
-    favorite: { position: 'absolute', top: spacing.xs, end: spacing.xs },
+    favorite: { position: 'absolute', top: 2, end: 2 },
     stockTag: { position: 'absolute', bottom: spacing.sm, start: spacing.sm },
   });

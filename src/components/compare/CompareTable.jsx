@@ -20,7 +20,7 @@ function ProductHeader({ product, onRemove }) {
         </AppText>
       </PressableScale>
       <RoundButton
-        variant="glass"
+        variant="overlay"
         icon="close"
         label={strings.compare.remove(product.nameAr)}
         onPress={() => onRemove(product.id)}
@@ -72,5 +72,5 @@ const createStyles = ({ colors, radii, spacing }) =>
     // Without a minimum width, a cell would fit beside the full-width label.
     cell: { flex: 1, minWidth: spacing.xxl },
     image: { height: 148, marginBottom: spacing.xs, borderRadius: radii.sm },
-    removeButton: { position: 'absolute', top: spacing.xs, end: spacing.xs },
+    removeButton: { position: 'absolute', top: 0, end: 0 },
   });

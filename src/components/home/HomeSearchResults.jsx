@@ -25,7 +25,7 @@ export function HomeSearchResults({ query, onClear }) {
       resetKey={appliedCriteria}
       header={
         products.length > 0 ? (
-          <Row>
+          <Row justify="space-between">
             <ResultCount productCount={products.length} />
             <AppButton
               variant="text"

@@ -5,13 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useCompareToggle } from '../../hooks/useProductLists';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { animationDriver } from '../../theme/motion';
 import { FloatingFooter } from '../catalog/FloatingFooter';
 import { CompareBar } from '../compare/CompareBar';
 import { ProductGallery } from '../gallery/ProductGallery';
-import { OfflineBanner, RoundButton, Row } from '../ui';
+import { AppText, OfflineBanner, RoundButton, Row } from '../ui';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductButtons } from './ProductButtons';
 import { ProductSpecs } from './ProductSpecs';
@@ -25,6 +26,7 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const goBack = useGoBack('/catalog');
+  const { isCompared } = useCompareToggle(product.id);
   const [scrollY] = useState(() => new Animated.Value(0));
   const [footerHeight, setFooterHeight] = useState(0);
   const galleryHeight = Math.round(height * GALLERY_HEIGHT_SHARE);
@@ -36,14 +38,17 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      <Row justify="space-between" style={[styles.header, { top }]}>
+      <Row style={[styles.header, { top }]}>
         <Animated.View
           style={[StyleSheet.absoluteFill, styles.headerBackground, { opacity: headerOpacity }]}
         />
         <RoundButton icon="arrow-forward" label={strings.common.back} onPress={goBack} />
-        <Row>
-          <ProductButtons product={product} />
-        </Row>
+        <Animated.View aria-hidden style={[styles.headerTitle, { opacity: headerOpacity }]}>
+          <AppText variant="heading" numberOfLines={1}>
+            {product.nameAr}
+          </AppText>
+        </Animated.View>
+        <ProductButtons product={product} />
       </Row>
       <Animated.ScrollView
         scrollEventThrottle={16}
@@ -68,7 +73,7 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
       <FloatingFooter
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height || footerHeight)}
       >
-        <CompareBar />
+        {isCompared && <CompareBar />}
         <ProductActionBar product={product} onAddToQuote={onAddToQuote} />
       </FloatingFooter>
     </View>
@@ -87,6 +92,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       paddingBottom: spacing.sm,
       pointerEvents: 'box-none',
     },
+    headerTitle: { flex: 1, pointerEvents: 'none' },
     headerBackground: { backgroundColor: colors.background, pointerEvents: 'none' },
     panel: {
       gap: spacing.md,

@@ -88,8 +88,9 @@ export function createSearchIndex(unsortedProducts) {
   const analyses = unsortedProducts.map(getAnalysis).sort(compareByName);
   const products = analyses.map((analysis) => analysis.product);
   const nameOrder = [...products.keys()];
+  const creationTimes = products.map((product) => product.createdAt);
   const newestOrder = [...nameOrder].sort(
-    (first, second) => products[second].createdAt - products[first].createdAt || first - second,
+    (first, second) => creationTimes[second] - creationTimes[first] || first - second,
   );
   return {
     products,

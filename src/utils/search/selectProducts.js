@@ -46,10 +46,10 @@ export function findSimilarProducts({ products, orders, facetPostings }, product
       scores[index] += weight;
     }
   }
-  const candidates = orders.newest.filter(
-    (index) => scores[index] >= MIN_SIMILARITY && products[index].id !== product.id,
-  );
+  const candidates = orders.newest.filter((index) => scores[index] >= MIN_SIMILARITY);
   return sortByScore(candidates, scores)
-    .slice(0, maxCount)
-    .map((index) => products[index]);
+    .slice(0, maxCount + 1)
+    .map((index) => products[index])
+    .filter(({ id }) => id !== product.id)
+    .slice(0, maxCount);
 }

@@ -1,0 +1,76 @@
+/** An in-memory catalog server, and apps whose fetches and storage writes a test controls. */
+import { createCatalogStore } from '../../../../src/services/createCatalogStore.js';
+
+export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+
+export function createServer() {
+  const server = { revision: 0, products: new Map(), categories: new Map() };
+  server.writeDocuments = (collectionName, documents) => {
+    server.revision += 1;
+    for (const document of documents) {
+      server[collectionName].set(document.id, { ...document, revision: server.revision });
+    }
+  };
+  return server;
+}
+
+/** Starts an app over the device's `entries`. `beforeWrite(key, text)` may throw or never settle. */
+export async function startApp(server, entries) {
+  const app = { errors: [], pendingFetches: [], fetchedCount: 0, beforeWrite: () => {} };
+  app.storage = {
+    getItem: async (key) => entries.get(key) ?? null,
+    removeItem: async (key) => entries.delete(key),
+    async setItem(key, text) {
+      await app.beforeWrite(key, text);
+      entries.set(key, text);
+    },
+  };
+  const store = createCatalogStore({
+    storage: app.storage,
+    onError: (error) => app.errors.push(error),
+  });
+  app.getState = store.getState;
+
+  async function fetchCollection(collectionName, afterRevision) {
+    await new Promise((resolve, reject) => app.pendingFetches.push({ resolve, reject }));
+    const documents = [...server[collectionName].values()].filter(
+      ({ revision }) => revision > afterRevision,
+    );
+    app.fetchedCount += documents.length;
+    return documents;
+  }
+
+  store.startSync({
+    watchRevision(listener) {
+      app.deliverSnapshot = (snapshot) =>
+        listener({ revision: server.revision, isFromCache: false, ...snapshot });
+    },
+    fetchChanges: async (afterRevision) => ({
+      products: await fetchCollection('products', afterRevision),
+      categories: await fetchCollection('categories', afterRevision),
+    }),
+  });
+
+  app.completeSync = async () => {
+    app.deliverSnapshot();
+    do {
+      app.pendingFetches.shift()?.resolve();
+      await flushPromises();
+    } while (app.pendingFetches.length > 0);
+  };
+  await store.loadCache();
+  return app;
+}
+
+export function expectServerCatalog(app, { revision, products, categories }) {
+  const state = app.getState();
+  expect([state.revision, state.productsById, state.categoriesById]).toEqual([
+    revision,
+    products,
+    categories,
+  ]);
+  const listIds = (documents) => documents.map(({ id }) => id).sort();
+  expect(listIds(state.products)).toEqual(
+    listIds([...products.values()].filter(({ active }) => active)),
+  );
+}
