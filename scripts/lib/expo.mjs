@@ -1,7 +1,7 @@
 /** Runs the Expo CLI on the production project ('.') or the dev project ('dev'). */
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
+import { cpSync, mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -26,16 +26,9 @@ export const getAppPort = () => 8081 + getPortOffset();
  * A web bundle inlines the app config, but the key of Metro's cache in TMPDIR leaves it out, so a
  * changed setting would keep its old value. Each config therefore gets its own TMPDIR.
  */
-function createCacheDirectory(project, env) {
-  const { status, stdout, stderr } = spawnSync(
-    EXPO_PATH,
-    ['config', project, '--json', '--type=public'],
-    {
-      cwd: ROOT_DIRECTORY,
-      env,
-      encoding: 'utf8',
-    },
-  );
+function createCacheDirectory(cwd, env) {
+  const args = ['config', '--json', '--type=public'];
+  const { status, stdout, stderr } = spawnSync(EXPO_PATH, args, { cwd, env, encoding: 'utf8' });
   // The CLI prints the message and then repeats it with a stack trace.
   if (status !== 0) throw new ScriptError(stderr.trim().split('\nError: ')[0]);
   const hash = createHash('sha256').update(ROOT_DIRECTORY).update(stdout).digest('hex');
@@ -45,14 +38,20 @@ function createCacheDirectory(project, env) {
 }
 
 export function startExpo(command, project, args, options) {
+  const cwd = path.join(ROOT_DIRECTORY, project);
+  if (project === 'dev') {
+    // Expo reads public/ only inside the project, and an export would write through a symlink.
+    cpSync(path.join(ROOT_DIRECTORY, 'public'), path.join(cwd, 'public'), { recursive: true });
+  }
   const env = {
     ...EXPO_ENVIRONMENT,
     ...process.env,
     NODE_ENV: command === 'export' ? 'production' : 'development',
   };
-  return startProcess(EXPO_PATH, [command, ...args, project], {
+  return startProcess(EXPO_PATH, [command, ...args], {
     ...options,
-    env: { ...env, TMPDIR: createCacheDirectory(project, env) },
+    cwd,
+    env: { ...env, TMPDIR: createCacheDirectory(cwd, env) },
   });
 }
 
