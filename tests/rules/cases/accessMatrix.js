@@ -64,6 +64,7 @@ const ACCESS_BY_PATH = {
   'dailyStats/2026-01-01': { get: STAFF, list: STAFF },
   'deletedUsers/deletedUser': {},
   'images/stored': {},
+  'images/stored/renditions/zoom': {},
   'unlisted/stored': {},
 };
 

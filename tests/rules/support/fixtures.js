@@ -85,5 +85,6 @@ export const STORED_DOCUMENTS = {
   'staffProfiles/staff': { name: 'موظف تجريبي' },
   'dailyStats/2026-01-01': { requestCount: 1 },
   'images/stored': { width: 1 },
+  'images/stored/renditions/zoom': { width: 1 },
   'unlisted/stored': { value: 1 },
 };
