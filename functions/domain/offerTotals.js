@@ -1,5 +1,5 @@
 /** Offer amounts in EGP: exact decimal arithmetic, rounded half up to the piastre. */
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { getUnitAreaM2 } from './measures.js';
 

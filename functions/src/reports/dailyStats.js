@@ -15,11 +15,14 @@ function listResponseCounters([creation, firstChange]) {
   ];
 }
 
-function listSaleCounters(offer, saleOutcome) {
+/** The offer of a request that a copy supersedes is counted on that copy. */
+function listSaleCounters(offer, { saleOutcome, isSuperseded }) {
   const totalPiastres = Math.round((offer?.total ?? 0) * 100);
+  const isWon = saleOutcome?.result === 'won';
   const counters = [];
-  if (offer) counters.push(['offeredCount', 1], ['offeredPiastres', totalPiastres]);
-  if (saleOutcome?.result === 'won') counters.push(['wonCount', 1], ['wonPiastres', totalPiastres]);
+  if (offer && (isWon || !isSuperseded))
+    counters.push(['offeredCount', 1], ['offeredPiastres', totalPiastres]);
+  if (isWon) counters.push(['wonCount', 1], ['wonPiastres', totalPiastres]);
   if (saleOutcome?.result === 'lost') counters.push([`lossReasonCounts.${saleOutcome.reason}`, 1]);
   return counters;
 }
@@ -32,13 +35,14 @@ function listCounters(request) {
     [`statusCounts.${request.status}`, 1],
     ...[...productIds].map((productId) => [`productCounts.${productId}`, 1]),
     ...listResponseCounters(request.statusHistory),
-    ...listSaleCounters(getLatestOffer(request), request.saleOutcome),
+    ...listSaleCounters(getLatestOffer(request), request),
   ];
 }
 
 /**
- * Adds the difference between two states of a request, each with its `saleOutcome`. `before` is
- * null for a new request. It only writes, so it takes no read lock on the day's document.
+ * Adds the difference between two states of a request, each with the `saleOutcome` and
+ * `isSuperseded` of its internal document. `before` is null for a new request. It only writes, so
+ * it takes no read lock on the day's document.
  */
 export function updateDailyStats(transaction, { before, after }, { firestore }) {
   const deltas = new Map(listCounters(after));

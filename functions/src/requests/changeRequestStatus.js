@@ -75,9 +75,13 @@ async function applyTransition(transaction, { caller, data, byStaffId }, depende
     { ...requestChanges, status, statusHistory },
     dependencies,
   );
+  const { isSuperseded } = internal;
   updateDailyStats(
     transaction,
-    { before: request, after: { ...updatedRequest, saleOutcome } },
+    {
+      before: { ...request, isSuperseded },
+      after: { ...updatedRequest, isSuperseded, saleOutcome },
+    },
     dependencies,
   );
   const internalRevision = internalChanges

@@ -1,7 +1,14 @@
 /** Creates a request taken by phone, or a copy of an earlier request, assigned to the caller. */
-import { createStaffRequestSchema, DomainError, omitUndefined, STAFF_ROLES } from '@marmar/domain';
+import {
+  createStaffRequestSchema,
+  DomainError,
+  isFinalStatus,
+  omitUndefined,
+  STAFF_ROLES,
+} from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
+import { updateDailyStats } from '../reports/dailyStats.js';
 import { readCustomerSnapshot } from '../submissions/readCustomerSnapshot.js';
 import { resolveRequestItems } from '../submissions/resolveRequestItems.js';
 import { writeNumberedRequest } from '../submissions/writeNumberedRequest.js';
@@ -42,6 +49,7 @@ async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
     throw new DomainError('request-contact-missing', `request ${sourceRequestId} is anonymized`);
   }
   return {
+    source: { request, internal },
     fields: omitUndefined({
       userId,
       guest,
@@ -57,10 +65,23 @@ async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
   };
 }
 
+/** Copying an open request that has used its one revision starts a further round of the same sale. */
+function supersedeSource(transaction, { request, internal }, dependencies) {
+  if (isFinalStatus(request.status) || request.offer?.version !== 2 || internal.isSuperseded)
+    return;
+  const changes = { isSuperseded: true };
+  updateInternal(transaction, internal, changes, dependencies);
+  updateDailyStats(
+    transaction,
+    { before: request, after: { ...request, ...changes } },
+    dependencies,
+  );
+}
+
 async function createRequest(transaction, { caller, data }, dependencies) {
   const { requestId, sourceRequestId } = data;
   const prepareRequest = sourceRequestId ? prepareCopy : preparePhoneRequest;
-  const { fields, offerDraft } = await prepareRequest(transaction, data, dependencies);
+  const { fields, offerDraft, source } = await prepareRequest(transaction, data, dependencies);
   const request = await writeNumberedRequest(
     transaction,
     { requestId, fields: { ...fields, assigneeId: caller.uid }, byStaffId: caller.uid },
@@ -68,6 +89,7 @@ async function createRequest(transaction, { caller, data }, dependencies) {
   );
   if (offerDraft)
     updateInternal(transaction, { requestId, revision: 0 }, { offerDraft }, dependencies);
+  if (source) supersedeSource(transaction, source, dependencies);
   return request;
 }
 
