@@ -1,5 +1,5 @@
 /** What follows from a line's quantity and size: area, pieces and weight. Unknown values are null. */
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 const CM2_PER_M2 = 10_000;
 

@@ -1,4 +1,4 @@
-/** Shows the current toast below the header, where it covers no navigation or main action. */
+/** Shows the current toast at the top, clear of the content and the main action. */
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,7 +59,7 @@ const createStyles = ({ colors, maxWidths, shadows, sizes, spacing }) =>
       position: 'absolute',
       start: spacing.md,
       end: spacing.md,
-      marginTop: sizes.touchTarget + spacing.lg,
+      marginTop: spacing.md,
       alignItems: 'center',
     },
     interactive: { pointerEvents: 'box-none' },

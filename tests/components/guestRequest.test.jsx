@@ -1,5 +1,6 @@
+import { fireEventAsync } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { Modal, Platform } from 'react-native';
 
 import { renderApp } from './support/renderApp';
@@ -9,10 +10,13 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
-const pressControl = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+async function pressControl(name, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+async function typeText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
 
 test('a guest browses, adds a stone and sends the request', async () => {
   const { submissionApi } = renderApp('/');
@@ -21,7 +25,7 @@ test('a guest browses, adds a stone and sends the request', async () => {
   await pressControl('أضف إلى طلب السعر');
   await typeText('الكمية', '١٢');
   if (Platform.OS === 'ios') await pressControl('الوحدة');
-  fireEvent(screen.getAllByLabelText('الوحدة').at(-1), 'valueChange', 'slab');
+  await fireEventAsync(screen.getAllByLabelText('الوحدة').at(-1), 'valueChange', 'slab');
   await pressControl('أضف إلى السلة');
   await screen.findByText('أُضيفت ترافرتينو إلى السلة');
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
@@ -61,7 +65,7 @@ test('the system back action closes a sheet and stays on the screen', async () =
   renderApp('/product/galala');
   await pressControl('أضف إلى طلب السعر');
   await screen.findByLabelText('الكمية');
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
   await waitFor(() => expect(screen.queryByLabelText('الكمية')).toBeNull());
   expect(screen).toHavePathname('/product/galala');
 });

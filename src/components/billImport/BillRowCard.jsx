@@ -49,6 +49,8 @@ export const BillRowCard = memo(function BillRowCard({
 }) {
   const product = useProduct(row.productId);
   const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
+  // U+200F between cells keeps a Latin cell from reordering the numbers after it.
+  const cellsText = row.sourceText.replaceAll('\t', ' \u200F| ');
   const isValid = status === 'included' || status === 'postponed';
   const item = isValid ? resolveBillRow(row, product).item : null;
   const renderAction = (label, onPress) => (
@@ -77,7 +79,7 @@ export const BillRowCard = memo(function BillRowCard({
             numberOfLines={isValid ? 2 : undefined}
             isVerbatim
           >
-            {product ? `${rowLabel}: ${row.sourceText}` : row.sourceText}
+            {product ? `${rowLabel}: ${cellsText}` : cellsText}
           </AppText>
         </Column>
       </Row>

@@ -45,7 +45,7 @@ function describeSource(sheetName, { rowNumber, cells }) {
     rowNumber,
     sourceText: cells
       .filter((cell) => cell !== '')
-      .join(' | ')
+      .join('\t')
       .slice(0, MAX_SOURCE_TEXT_LENGTH),
   };
 }

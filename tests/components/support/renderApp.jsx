@@ -11,10 +11,13 @@ import { storedFormats } from '../../../src/services/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
 import { createMemoryStorage } from '../../support/createMemoryStorage';
 
-const createConstantWatcher = (value) => (onData) => {
-  onData(value);
-  return () => {};
-};
+/** A `watch…` method that reports `value` once, whichever parameter is its listener. */
+export const createConstantWatcher =
+  (value) =>
+  (...parameters) => {
+    parameters.find((parameter) => typeof parameter === 'function')(value);
+    return () => {};
+  };
 
 function createGuestBackend() {
   const resultEmitter = createEmitter();
@@ -22,6 +25,7 @@ function createGuestBackend() {
     authApi: { watchUser: createConstantWatcher(null) },
     catalogApi: {
       watchRevision: createConstantWatcher({ revision: 1, isFromCache: false }),
+      watchCompanySettings: createConstantWatcher(null),
       fetchChanges: async () => sampleCatalog,
     },
     submissionApi: {
@@ -31,6 +35,22 @@ function createGuestBackend() {
       ),
       watchResult: (id, onData) => resultEmitter.subscribe(onData),
     },
+  };
+}
+
+/** The overrides that sign a staff member in. */
+export function createStaffServices() {
+  const staff = {
+    uid: 'staff',
+    id: 'staff',
+    email: 'staff@marmar.test',
+    name: 'موظف',
+    role: 'staff',
+  };
+  return {
+    authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => 'staff' },
+    profileApi: { watchProfile: createConstantWatcher(staff) },
+    notificationApi: { watchUnread: createConstantWatcher([]) },
   };
 }
 
@@ -45,8 +65,10 @@ export function renderApp(initialUrl, overrides) {
     crashReporter: { loadClient() {}, captureError: jest.fn() },
     pushService: {
       getPermission: async () => 'undetermined',
+      requestPermission: async () => 'denied',
       onReceive: () => () => {},
       onOpen: () => () => {},
+      dismissAll: async () => {},
     },
     loadDeferred: async () => ({ screens, services: { storedFormats } }),
     ...createGuestBackend(),

@@ -7,3 +7,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  // The library's mock renders neither the handle nor the footer, which hold a sheet's buttons.
+  default: ({ handleComponent: Handle, footerComponent: Footer, children }) => (
+    <>
+      <Handle />
+      {children}
+      <Footer />
+    </>
+  ),
+  BottomSheetFooter: ({ children }) => children,
+}));
