@@ -15,10 +15,13 @@ import {
 } from './vocabulary';
 
 const MAX_CANDIDATE_COUNT = 6;
-const MIN_TYPO_LENGTH = 6;
+const MIN_TYPO_LENGTH = 5;
+// A longer word identifies a stone even when misspelled.
+const MIN_UNMISTAKABLE_LENGTH = 7;
 const CLAUSE_SEPARATOR = /[.,;:،؛/+\n]/;
-const PARTICLE_PATTERN = /^(?:ولل|لل|وب|[وبل])(?=..)/;
+const PARTICLE_PATTERN = /^(?:ولل|لل|وب|[وبل]|[ae]l)(?=..)/;
 
+const isContextToken = (token) => /^(\d+|.)$/.test(token) || CONTEXT_TOKENS.has(token);
 const stripParticle = (token) => stripArticle(token.replace(PARTICLE_PATTERN, ''));
 
 /** Transliterations of a name differ in their vowels and doubled letters: «كرارا», «كارارا». */
@@ -28,7 +31,7 @@ function groupTermsByConsonants(termPostings) {
   const termGroups = new Map();
   for (const term of termPostings.keys()) {
     const key = getConsonantKey(term);
-    if (key.length >= 3 && !GENERIC_TOKENS.has(term))
+    if ((key.length >= 3 || (key.length === 2 && /[a-z]/.test(key))) && !GENERIC_TOKENS.has(term))
       termGroups.set(key, [...(termGroups.get(key) ?? []), term]);
   }
   return termGroups;
@@ -41,9 +44,9 @@ export function createStoneMatcher(searchIndex) {
   const matchCache = new Map();
 
   function findTerms(token) {
-    const exactTerms = [token, ORIGIN_TERM_BY_TOKEN.get(token)].filter(
-      (term) => term && termPostings.has(term),
-    );
+    const exactTerms = (
+      GENERIC_TOKENS.get(token) ?? [token, ORIGIN_TERM_BY_TOKEN.get(token)]
+    ).filter((term) => term && termPostings.has(term));
     if (GENERIC_TOKENS.has(token) || ORIGIN_TERM_BY_TOKEN.has(token)) return exactTerms;
     const spellings = [...exactTerms, ...(termGroups.get(getConsonantKey(token)) ?? [])];
     if (spellings.length > 0) return spellings;
@@ -53,7 +56,7 @@ export function createStoneMatcher(searchIndex) {
 
   /** Returns null for a word that ends a name. */
   function readWord(token) {
-    if (/^\d/.test(token) || CONTEXT_TOKENS.has(token)) return null;
+    if (isContextToken(token)) return null;
     if (
       !termPostings.has(token) &&
       (CONTEXT_TOKENS.has(stripParticle(token)) || token.startsWith('لل'))
@@ -65,7 +68,12 @@ export function createStoneMatcher(searchIndex) {
       token,
       terms,
       isKnown: isGeneric || terms.length > 0,
-      isDistinctive: !isGeneric && termPostings.has(token),
+      isDistinctive:
+        !isGeneric &&
+        (termPostings.has(token) ||
+          (terms.length > 0 &&
+            token.length >= MIN_UNMISTAKABLE_LENGTH &&
+            !GENERIC_TOKENS.has(terms[0]))),
       productIndexes: new Set(terms.flatMap((term) => termPostings.get(term).productIndexes)),
     };
   }
@@ -76,6 +84,9 @@ export function createStoneMatcher(searchIndex) {
     for (const clause of text.split(CLAUSE_SEPARATOR)) {
       runs.push([]);
       for (const token of tokenizeText(clause)) {
+        // An English name ends at its type: "Light Emperador marble inserts".
+        if (TYPE_BY_TOKEN.get(token) === token && runs.at(-1).some((word) => word.isDistinctive))
+          runs.push([]);
         if (TYPE_BY_TOKEN.has(token) || FILLER_TOKENS.has(token)) continue;
         const word = readWord(token);
         if (word) runs.at(-1).push(word);
@@ -115,6 +126,11 @@ export function createStoneMatcher(searchIndex) {
     );
     const nameLengths = coveringIndexes.map((index) => measureFullName(index, nameWords));
     const maxNameLength = nameLengths.reduce((max, length) => Math.max(max, length), 0);
+    // Two consonants identify a word only within a longer name: "Meli Brown", but not "sun".
+    if (
+      knownWords.every(({ token }) => !termPostings.has(token) && getConsonantKey(token).length < 3)
+    )
+      return null;
     const distinctiveWords = run.filter((word) => word.isDistinctive);
     if (maxNameLength === 0 && distinctiveWords.length === 0) return null;
     const productIndexes = coveringIndexes.filter(
@@ -126,8 +142,10 @@ export function createStoneMatcher(searchIndex) {
         isExplained: false,
       };
     }
-    // Arabic qualifiers follow a name, so an unknown Arabic word before it describes the work.
-    const nameStart = run.findIndex((word) => word.isKnown || /[a-z]/.test(word.token));
+    // Arabic qualifiers follow a name, so an unknown Arabic word before a full name describes the work.
+    const nameStart = run.findIndex(
+      (word) => word.isKnown || maxNameLength === 0 || /[a-z]/.test(word.token),
+    );
     return {
       productIndexes,
       nameLength: maxNameLength,
@@ -159,9 +177,7 @@ export function createStoneMatcher(searchIndex) {
       return createFailure('stone-unknown', []);
     const runs = splitNameRuns(text);
     const words = runs.flat();
-    const contextWords = tokens
-      .filter((token) => /^\d/.test(token) || CONTEXT_TOKENS.has(token))
-      .map((token) => ({ terms: [token] }));
+    const contextWords = tokens.filter(isContextToken).map((token) => ({ terms: [token] }));
     const resolutions = runs
       .map((run) => resolveRun(run, [...run, ...contextWords]))
       .filter(Boolean);

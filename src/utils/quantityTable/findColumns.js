@@ -26,13 +26,13 @@ const COLUMN_ALIASES = {
     'الكمية|الكميات|الكمية المطلوبة|المطلوب|الأمتار|quantity|qty|qnty|quant|q ty',
   ),
   area: splitAliases('إجمالي المساحة|المساحة|المسطح|م2|متر مربع|total area|area|sqm|m2'),
-  count: splitAliases(
-    'العدد|عدد القطع|عدد الألواح|count|pcs|pieces|slabs|nos|no of pieces|no of pcs|no of slabs',
-  ),
+  count: splitAliases('العدد|عدد القطع|قطعة|count|pcs|pieces|nos|no of pieces|no of pcs'),
+  slabCount: splitAliases('عدد الألواح|الألواح|لوح|slabs|no of slabs'),
+  linearQuantity: splitAliases('م.ط|متر طولي|lm|linear metres|linear meters'),
   total: splitAliases('الإجمالي|المجموع|total'),
   unit: splitAliases('الوحدة|وحدة القياس|unit|units|uom|unit of measure'),
   length: splitAliases('الطول|length|len|l'),
-  width: splitAliases('العرض|الارتفاع|width|height|w'),
+  width: splitAliases('العرض|الارتفاع|العمق|width|height|depth|w|h'),
   size: splitAliases('المقاس|المقاسات|الأبعاد|القياس|size|sizes|dimensions|dimension|dims'),
   thickness: splitAliases('السمك|السماكة|التخانة|thickness|thick|thk|t'),
   finish: splitAliases('التشطيب|finish'),
@@ -44,14 +44,27 @@ const COLUMN_ALIASES = {
 
 export const NAME_COLUMNS = ['stone', 'type', 'color', 'origin'];
 export const SENTENCE_COLUMNS = ['item', 'description', 'specification'];
-const QUANTITY_COLUMNS = ['totalQuantity', 'quantity', 'area', 'count', 'total'];
+export const UNIT_BY_COLUMN = {
+  area: 'm2',
+  linearQuantity: 'linear_m',
+  slabCount: 'slab',
+  count: 'piece',
+};
+export const QUANTITY_COLUMNS = [
+  'totalQuantity',
+  'quantity',
+  'total',
+  ...Object.keys(UNIT_BY_COLUMN),
+];
 
 const QUANTITY_HEADER_PATTERN = /كميه|qty|quantity/;
-const PRICE_HEADER_PATTERN = /سعر|فيه|قيمه|جنيه|price|rate|amount|egp/;
+const PRICE_HEADER_PATTERN = /سعر|فيه|قيمه|تكلفه|مبلغ|جنيه|price|rate|cost|amount|egp/;
 
 const hasAnyColumn = (columnIndexes, keys) => keys.some((key) => key in columnIndexes);
+const hasStoneColumn = (columnIndexes) =>
+  hasAnyColumn(columnIndexes, [...NAME_COLUMNS, ...SENTENCE_COLUMNS]);
 const isSufficient = (columnIndexes) =>
-  hasAnyColumn(columnIndexes, [...NAME_COLUMNS, ...SENTENCE_COLUMNS]) &&
+  (hasStoneColumn(columnIndexes) || Object.keys(columnIndexes).length >= 3) &&
   hasAnyColumn(columnIndexes, QUANTITY_COLUMNS);
 
 function createColumns(cells) {
@@ -61,6 +74,12 @@ function createColumns(cells) {
   return {
     indexes: header.columnIndexes,
     headerRow: { cells },
+    otherIndexes: [...cells.keys()].filter(
+      (index) =>
+        !Object.values(header.columnIndexes).includes(index) &&
+        !PRICE_HEADER_PATTERN.test(headerTexts[index]),
+    ),
+    hasStoneColumn: hasStoneColumn(header.columnIndexes),
     hasPrices: headerTexts.some((text) => PRICE_HEADER_PATTERN.test(text)),
     hasSeveralQuantities:
       headerTexts.filter((text) => QUANTITY_HEADER_PATTERN.test(text)).length > 1,

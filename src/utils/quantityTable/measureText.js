@@ -5,11 +5,11 @@ export const NUMBER_SOURCE = '(?:\\d{1,9}(?:[.,٫٬]\\d{1,9}){0,3}|[.٫]\\d{1,9}
 export const LETTER_SOURCE = '[a-z\\u0621-\\u064A]';
 
 const QUANTITY_UNIT_SOURCES = {
-  m2: '(?:متر|امتار|م)[ .]?(?:ال)?(?:مربعه?|مسطحه?)|مسطح|(?:متر|م|m)[ ^]?2(?!\\d)|2م|sq\\.? ?m(?:t|trs?|eters?|etres?)?|square met(?:er|re)s?',
+  m2: '(?:متر|امتار|م)[ .]?(?:ال)?(?:مربعه?|مسطحه?)|مسطح|مربع|م\\. ?م|(?:متر|م|m)[ ^]?2(?!\\d)|2م|s\\.?m|sq\\.? ?m(?:t|trs?|eters?|etres?)?|square met(?:er|re)s?',
   linear_m:
-    '(?:متر|امتار|م)[ ./]{0,2}(?:ال)?(?:طوليه?|ط)|[lr]\\.? ?m|m\\.?l|rmt|lin\\.? ?m|(?:linear|running) m(?:eters?|etres?)?',
-  slab: 'الواح|لوحا?|طاوله|طاولات|slabs?',
-  piece: 'قطعه|قطع|عدد|حبه|pieces?|pcs?|nos?|nr|each|ea',
+    '(?:متر|امتار|م)[ ./]{0,2}(?:ال)?(?:طوليه?|ط)|طولي|[lr]\\.? ?m|m\\.?l|rmt|lin\\.? ?m|(?:linear|running) m(?:eters?|etres?)?',
+  slab: 'الواح|لوحا?|طاوله|طاولات|سلاب|slabs?|slb|sheets?',
+  piece: 'قطعه|قطع|عدد|حبه|حته|حتت|بلاطه|درجه|وحده|pieces?|pce|pcs?|nos?|nr|number|each|ea|units?',
 };
 
 const createUnitSource = (source) => `(?:بال|ال)?(?:${source})(?!${LETTER_SOURCE})`;

@@ -34,9 +34,9 @@ const BEDDING_PATTERN = new RegExp(
   'g',
 );
 const LABELLED_PATTERNS = [
-  ['thickness', 'سمك|سماكه|تخانه|thickness|thk', 'thick|thk'],
-  ['width', 'عرض|ارتفاع|width|height', 'wide|high'],
-  ['length', 'طول|length', 'long'],
+  ['thickness', 'سمك|سماكه|تخانه|thickness|thk|\\bt', 'thick|thk'],
+  ['width', 'عرض|ارتفاع|عمق|width|height|depth|\\b[hw]', 'wide|high|deep'],
+  ['length', 'طول|length|\\bl', 'long'],
 ].map(([name, prefix, suffix]) => [
   name,
   new RegExp(
@@ -118,9 +118,11 @@ function inferSideUnit(values, areaM2) {
 
 function convertThickness(thickness) {
   if (!thickness || thickness.text) return thickness?.text;
+  const { value } = thickness;
+  const smallUnit = value < 0.1 ? 'm' : 'cm';
   return convertToMm({
-    value: thickness.value,
-    unit: thickness.unit ?? (thickness.value < THICKNESS_RANGE_MM.min ? 'cm' : 'mm'),
+    value,
+    unit: thickness.unit ?? (value < THICKNESS_RANGE_MM.min ? smallUnit : 'mm'),
   });
 }
 

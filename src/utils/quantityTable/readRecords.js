@@ -3,12 +3,11 @@ import { parseDecimal, roundToHundredths } from '@marmar/domain/decimal';
 
 import { readNumberColumn } from '../table/readNumberColumn';
 import { getCell } from '../table/rows';
-import { NAME_COLUMNS, SENTENCE_COLUMNS } from './findColumns';
+import { NAME_COLUMNS, QUANTITY_COLUMNS, SENTENCE_COLUMNS, UNIT_BY_COLUMN } from './findColumns';
 import { extractQuantities, findUnitMention, normalizeMeasureText, readUnit } from './measureText';
 import { readDimensions } from './readDimensions';
 
 const DIMENSION_COLUMNS = ['length', 'width', 'thickness', 'size'];
-const NUMBER_COLUMNS = ['totalQuantity', 'quantity', 'area', 'count', 'total'];
 const LEADING_UNIT_PATTERN = /^(?:بالمتر \S+|بالعدد|بالقطعه|باللوح)/;
 
 const hasWord = (cell) => /[a-z\u0621-\u064A]{2}|^["'〃”“/]+$/i.test(cell);
@@ -31,8 +30,11 @@ function selectQuantityColumn(
     return 'total';
   if (numbers.area !== null && !unit) return 'area';
   if (isFilled('quantity')) return 'quantity';
-  if (numbers.area !== null && unit === 'm2') return 'area';
-  if (isFilled('count') && unit !== 'm2' && unit !== 'linear_m') return 'count';
+  const unitColumn = Object.keys(UNIT_BY_COLUMN).find(
+    (key) => numbers[key] !== null && (!unit || unit === UNIT_BY_COLUMN[key]),
+  );
+  if (unitColumn) return unitColumn;
+  if (isFilled('count') && unit === 'slab') return 'count';
   return isTotalAQuantity && !('quantity' in indexes) ? 'total' : null;
 }
 
@@ -55,9 +57,7 @@ function readQuantity(columns, getField, numbers, sentence) {
   );
   if (!key) return { unit: statedUnit ?? '', quantity: '' };
   const { cell, header } = getField(key);
-  const impliedUnit =
-    { area: 'm2', count: /لواح|slab/i.test(header) ? 'slab' : 'piece' }[key] ??
-    findUnitMention(header);
+  const impliedUnit = UNIT_BY_COLUMN[key] ?? findUnitMention(header);
   return {
     unit: statedUnit ?? (unitCell === '' ? impliedUnit : null) ?? '',
     // A workbook stores a formula's result unrounded, while its cell shows two decimals.
@@ -70,7 +70,7 @@ function readQuantity(columns, getField, numbers, sentence) {
 
 /** A record is `{ row, nameText, sentence, line, isSizeAmbiguous, hasAmount }`. */
 export function readColumnRecords(rows, columns) {
-  const numberColumns = NUMBER_COLUMNS.map((key) => [
+  const numberColumns = QUANTITY_COLUMNS.map((key) => [
     key,
     readNumberColumn(rows.map((row) => getCell(row, columns.indexes[key]))),
   ]);
@@ -84,17 +84,26 @@ export function readColumnRecords(rows, columns) {
       numberColumns.map(([key, values]) => [key, values[rowIndex]]),
     );
     const nameText = joinTexts(getCells(NAME_COLUMNS), ' ');
-    const sentence = joinTexts(getCells(SENTENCE_COLUMNS), '\n');
+    const otherCells = columns.otherIndexes.map((index) => getCell(row, index));
+    const sentence = joinTexts(
+      columns.hasStoneColumn ? getCells(SENTENCE_COLUMNS) : otherCells,
+      '\n',
+    );
     const { unit, quantity } = readQuantity(columns, getField, numbers, sentence);
     const pieceAreaM2 = unit === 'm2' ? quantity / (numbers.count || 1) : null;
     const { dimensions, isAmbiguous } = readDimensions(
       createDimensionFields(getField),
-      `${nameText};${sentence}`,
+      [nameText, sentence, ...otherCells].join(';'),
       pieceAreaM2,
     );
     // In an English bill, "Area" can also head the location.
     const locationCells = getCells(numbers.area === null ? ['area', 'location'] : ['location']);
-    const note = joinTexts([sentence, ...locationCells, ...getCells(['finish'])], '\n');
+    // Words under another header, such as an edge profile, are kept. Its numbers may be prices.
+    const otherTexts = otherCells.filter((cell) => !/\d/.test(normalizeMeasureText(cell)));
+    const note = joinTexts(
+      [sentence, ...locationCells, ...getCells(['finish']), ...otherTexts],
+      '، ',
+    );
     return {
       row,
       nameText,

@@ -1,5 +1,5 @@
 /** The words of a bill of quantities, as sets of search tokens. */
-import { colorFamilies, finishes, origins } from '../../i18n/vocabulary';
+import { finishes, origins } from '../../i18n/vocabulary';
 import { tokenizeText } from '../search/tokenize';
 
 const createTokenSet = (text) => new Set(tokenizeText(text));
@@ -37,10 +37,17 @@ export const ORIGIN_TERM_BY_TOKEN = createTokenMap(
   ),
 );
 
-/** Part of many names, and never enough to identify a stone. */
-export const GENERIC_TOKENS = createTokenSet(`${Object.entries(colorFamilies).flat().join(' ')}
-  فاتح غامق داكن لايت دارك جولد ذهبي كريمي كريم كريما كريمة كلاسيك إكسترا رويال نيو جديد بلاك وايت جراي براون بيانكو نيرو دبل دابل
-  light dark gold golden cream crema classic extra royal new gray bianco nero verde double absolute`);
+const GENERIC_SYNONYMS = `أبيض بيضاء وايت بيانكو white bianco|أسود سوداء بلاك نيرو black nero|رمادي رصاصي جراي grey gray|بني براون brown
+  |أحمر حمراء ريد red|أخضر خضراء جرين green verde|وردي بينك pink|بيج beige|أصفر yellow|أزرق بلو blue|ملون multicolor
+  |فاتح فاتحة لايت light|غامق غامقة داكن دارك dark|ذهبي دهبي جولد gold golden|كريمي cream|كريم كريما كريمة crema
+  |كلاسيك كلاسيكو classic classico|إكسترا extra|رويال royal|نيو جديد جديدة new|دبل دابل دوبل double|أبسولوت absolute`;
+
+/** Words that are part of many names and never identify a stone, each mapped to its synonyms. */
+export const GENERIC_TOKENS = new Map(
+  GENERIC_SYNONYMS.split('|')
+    .map(tokenizeText)
+    .flatMap((synonyms) => synonyms.map((token) => [token, synonyms])),
+);
 
 /** A row that names one of these is another trade's, even when it imitates a stone. */
 export const OTHER_MATERIAL_TOKENS =
@@ -49,7 +56,7 @@ export const OTHER_MATERIAL_TOKENS =
 
 /** May stand inside a name without belonging to it. */
 export const FILLER_TOKENS = createTokenSet(
-  'لون بلون باللون نوع منشأ طبيعي مستورد حجر color colour type origin natural imported stone',
+  'لون بلون باللون نوع منشأ طبيعي مستورد حجر color colour type origin natural imported stone limestone جيري',
 );
 
 /** Words around a name: work, places, parts, finishes, grades, units and particles. */
@@ -63,9 +70,10 @@ export const CONTEXT_TOKENS = createTokenSet(`
   تراس بلكونة شرفة رووف حديقة سباحة مسبح جراج رصيف رامب منحدر مصعد مصاعد أسانسير مكتب مكاتب قاعة محل محلات فيلا شقة شقق عمارة مبنى دور أدوار
   داخلي داخلية خارجي خارجية رئيسي رئيسية أرضي ميكانيكي ميكانيكية
   لامع لامعة لميع ملمع مصقول مصقولة مجلي مطفي مطفية مط محروق معتق مصنفر مجلخ بوشاردة مبوشرد خشن ناعم مشطوف
+  بوك ماتش مفتوح مقصوص معالج مملوء محشو ملفوف حرف حواف ووتر جيت مضيء مقاوم
   فرز نخب أول أولى ثاني ثانية ممتاز فاخر أصلي نمرة عالي جودة معتمد
-  سمك سماكة تخانة مقاس مقاسات قياس أبعاد طول عرض ارتفاع مساحة كمية عدد متر أمتار مربع طولي سم مم ملم ملي م ط حوالي تقريبا
-  من في على إلى مع عن أو و أ ب ج د ما حسب طبقا وفقا شامل شاملا يشمل كامل حول عند أمام زوم لزوم خاص بند خامة صنف يماثله يعادله
+  سمك سماكة تخانة مقاس مقاسات قياس أبعاد طول عرض عمق ارتفاع مساحة كمية عدد متر أمتار مربع طولي سم مم ملم ملي حوالي تقريبا
+  من في على إلى مع عن أو ما حسب طبقا وفقا شامل شاملا يشمل كامل حول عند أمام زوم لزوم خاص بند خامة صنف يماثله يعادله
   مطلوب محتاج عايز أريد نحتاج مثله شرحه كالسابق سابق نفس ولكن لكن
   supply supplying install installing installation fix fixing lay laying provide furnish deliver cut cutting work works
   floor floors flooring wall walls cladding facade facades paving skirting skirtings stair stairs staircase step steps tread treads riser risers
@@ -74,9 +82,10 @@ export const CONTEXT_TOKENS = createTokenSet(`
   tile tiles tiling slab slabs panel panels piece pieces pcs
   kitchen kitchens bath bathroom bathrooms toilet toilets entrance lobby lobbies reception hall corridor corridors room rooms bedroom bedrooms
   living dining terrace balcony roof garden pool ramp lift elevator office offices villa ground internal external interior exterior main
+  book bookmatch bookmatched match matched filled unfilled leathered antique bush hammered backlit bullnose edge edges insert inserts inlay
   polished honed flamed brushed matt matte tumbled sandblasted finish finished first grade choice quality premium approved equal equivalent similar
-  thick thickness thk size sizes length width height high wide long area qty quantity mm cm m sqm lm x
-  a an the and or of to in on for with at as per by from all incl including complete ditto same above but`);
+  thick thickness thk size sizes length width height high wide long area qty quantity depth deep mm cm sqm lm
+  an the and or of to in on for with at as per by from all incl including complete ditto same above but`);
 
 export const DITTO_PATTERN =
   /^\s*(?:["'〃”“]+\s*$|\/\/|مثله|شرحه|كالسابق|(?:مثل|نفس) (?:البند|السابق|الخامة)|ditto\b|(?:same )?as above\b)/i;
