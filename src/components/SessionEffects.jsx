@@ -5,15 +5,14 @@ import { useServices } from '../context/ServicesContext';
 import { usePushMessages } from '../hooks/usePushMessages';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useReadMarks } from '../hooks/useReadMarks';
-import { useSearchIndex } from '../hooks/useSearchIndex';
+import { useSearchIndexPreload } from '../hooks/useSearchIndex';
 
 export function SessionEffects() {
-  // Builds the index when a catalog arrives, so that no keystroke waits for it.
-  useSearchIndex();
   const { crashReporter } = useServices();
   usePushRegistration();
   usePushMessages();
   useReadMarks();
+  useSearchIndexPreload();
 
   useEffect(() => {
     crashReporter.loadClient();

@@ -3,10 +3,14 @@ import { useDeferredValue, useMemo } from 'react';
 import { selectProducts } from '../utils/search';
 import { useSearchIndex } from './useSearchIndex';
 
-/** `selectProducts` for memoized `criteria`, in a render that a further keystroke can interrupt. */
-export function useProductSelection(criteria) {
+/** `selectProducts`. The results of a query render at a priority that a keystroke can interrupt. */
+export function useProductSelection({ query, filters, sortOrder }) {
   const searchIndex = useSearchIndex();
-  const appliedCriteria = useDeferredValue(criteria);
+  const deferredQuery = useDeferredValue(query);
+  const appliedCriteria = useMemo(
+    () => ({ query: deferredQuery, filters, sortOrder }),
+    [deferredQuery, filters, sortOrder],
+  );
   return useMemo(
     () => ({ ...selectProducts(searchIndex, appliedCriteria), appliedCriteria }),
     [appliedCriteria, searchIndex],

@@ -70,12 +70,7 @@ function ActiveFilterChips({ filters, onChange }) {
         );
       })}
       {selectedFilters.length > 1 && (
-        <AppButton
-          variant="text"
-          isCompact
-          label={strings.catalog.clearAllFilters}
-          onPress={() => onChange(EMPTY_FILTERS)}
-        />
+        <Chip label={strings.catalog.clearAllFilters} onPress={() => onChange(EMPTY_FILTERS)} />
       )}
     </ChipRow>
   );

@@ -1,5 +1,5 @@
 /** Products side by side. Each label sits above its values, so three columns fit on a phone. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -8,13 +8,19 @@ import { createComparisonRows } from '../../utils/createComparisonRows';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Card, PressableScale, RoundButton, Row } from '../ui';
 
+const MAX_IMAGE_HEIGHT = 230;
+
 function ProductHeader({ product, onRemove }) {
   const styles = useThemedStyles(createStyles);
   const openProduct = useOpenProduct();
+  const imageHeight = Math.min(useWindowDimensions().width * 0.4, MAX_IMAGE_HEIGHT);
   return (
     <View role="columnheader" style={styles.cell}>
       <PressableScale aria-label={product.nameAr} onPress={() => openProduct(product)}>
-        <StoneImage imageKey={product.imageKeys[0]} style={styles.image} />
+        <StoneImage
+          imageKey={product.imageKeys[0]}
+          style={[styles.image, { height: imageHeight }]}
+        />
         <AppText variant="strong" align="center">
           {product.nameAr}
         </AppText>
@@ -67,10 +73,10 @@ export function CompareTable({ products, onRemove }) {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, padding: spacing.sm },
-    differentRow: { backgroundColor: colors.tint },
+    differentRow: { backgroundColor: colors.tint, borderBottomWidth: 1, borderColor: colors.card },
     label: { width: '100%', paddingHorizontal: spacing.xs },
     // Without a minimum width, a cell would fit beside the full-width label.
     cell: { flex: 1, minWidth: spacing.xxl },
-    image: { height: 148, marginBottom: spacing.xs, borderRadius: radii.sm },
+    image: { marginBottom: spacing.xs, borderRadius: radii.sm },
     removeButton: { position: 'absolute', top: 0, end: 0 },
   });

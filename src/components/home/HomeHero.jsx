@@ -1,6 +1,6 @@
 /** The invitation to browse, over a black marble from the catalog when it has one. */
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { useAppTheme } from '../../context/ThemeContext';
@@ -9,16 +9,19 @@ import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppButton, AppText } from '../ui';
 
+const MAX_ASPECT_RATIO = 3.5;
+
 const selectHeroImageKey = ({ products, categories }) =>
   products.find(({ type, colorFamily }) => type === 'marble' && colorFamily === 'black')
     ?.imageKeys[0] ?? categories[0]?.imageKey;
 
 export function HomeHero({ onBrowse }) {
-  const { colors } = useAppTheme();
+  const { colors, maxWidths } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const imageKey = useCatalog(selectHeroImageKey);
+  const minHeight = Math.min(useWindowDimensions().width, maxWidths.wide) / MAX_ASPECT_RATIO;
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { minHeight }]}>
       {Boolean(imageKey) && (
         <StoneImage
           imageKey={imageKey}
@@ -52,6 +55,7 @@ export function HomeHero({ onBrowse }) {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     hero: {
+      justifyContent: 'center',
       padding: spacing.md + spacing.xs,
       borderRadius: radii.xl,
       borderWidth: 1,

@@ -1,6 +1,5 @@
 /** The results that replace Home's content while its search field has text. Loaded deferred. */
 import { useRouter } from 'expo-router';
-import { useMemo } from 'react';
 
 import { useProductSelection } from '../../hooks/useProductSelection';
 import { strings } from '../../i18n';
@@ -11,7 +10,7 @@ import { AppButton, Row } from '../ui';
 
 export function HomeSearchResults({ query, onClear }) {
   const router = useRouter();
-  const { products, appliedCriteria } = useProductSelection(useMemo(() => ({ query }), [query]));
+  const { products, appliedCriteria } = useProductSelection({ query });
 
   function continueInCatalog() {
     router.navigate({ pathname: '/catalog', params: { query } });

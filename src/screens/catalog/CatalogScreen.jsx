@@ -25,21 +25,18 @@ export function CatalogScreen() {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
   const header = (
-    <>
-      <Row>
-        <Column isFlexible>
-          <SearchField {...searchField.inputProps} />
-        </Column>
-        <RoundButton
-          icon="options-outline"
-          label={strings.catalog.filters}
-          badgeCount={listSelectedFilters(criteria.filters).length}
-          isDisabled={!isCatalogKnown}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
-      </Row>
-      <RecentSearches searchField={searchField} />
-    </>
+    <Row>
+      <Column isFlexible>
+        <SearchField {...searchField.inputProps} />
+      </Column>
+      <RoundButton
+        icon="options-outline"
+        label={strings.catalog.filters}
+        badgeCount={listSelectedFilters(criteria.filters).length}
+        isDisabled={!isCatalogKnown}
+        onPress={() => setIsFilterSheetOpen(true)}
+      />
+    </Row>
   );
 
   return (
@@ -50,11 +47,14 @@ export function CatalogScreen() {
           products={products}
           resetKey={appliedCriteria}
           header={
-            <CatalogToolbar
-              criteria={criteria}
-              productCount={products.length}
-              onChange={updateCriteria}
-            />
+            <>
+              <RecentSearches searchField={searchField} />
+              <CatalogToolbar
+                criteria={criteria}
+                productCount={products.length}
+                onChange={updateCriteria}
+              />
+            </>
           }
           emptyState={<NoResults criteria={appliedCriteria} onChange={updateCriteria} />}
         />

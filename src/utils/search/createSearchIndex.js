@@ -65,6 +65,11 @@ function getAnalysis(product) {
   return productAnalyses.get(product);
 }
 
+/** Does the per-product part of `createSearchIndex` ahead of time. */
+export function prepareProducts(products) {
+  products.forEach(getAnalysis);
+}
+
 function compareByName(first, second) {
   if (first.sortKey !== second.sortKey) return first.sortKey < second.sortKey ? -1 : 1;
   return first.product.id < second.product.id ? -1 : 1;

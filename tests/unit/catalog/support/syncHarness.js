@@ -1,5 +1,6 @@
 /** An in-memory catalog server, and apps whose fetches and storage writes a test controls. */
 import { createCatalogStore } from '../../../../src/services/createCatalogStore.js';
+import { createMemoryStorage } from '../../../support/createMemoryStorage.js';
 
 export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -17,16 +18,15 @@ export function createServer() {
 /** Starts an app over the device's `entries`. `beforeWrite(key, text)` may throw or never settle. */
 export async function startApp(server, entries) {
   const app = { errors: [], pendingFetches: [], fetchedCount: 0, beforeWrite: () => {} };
-  app.storage = {
-    getItem: async (key) => entries.get(key) ?? null,
-    removeItem: async (key) => entries.delete(key),
+  const storage = {
+    ...createMemoryStorage(entries),
     async setItem(key, text) {
       await app.beforeWrite(key, text);
       entries.set(key, text);
     },
   };
   const store = createCatalogStore({
-    storage: app.storage,
+    storage,
     onError: (error) => app.errors.push(error),
   });
   app.getState = store.getState;
