@@ -6,7 +6,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { animationDriver, PRESSED_SCALE } from '../../theme/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const SPACE_PRESSED_ROLES = ['checkbox', 'radio', 'tab'];
+const KEY_HANDLED_ROLES = ['link', 'checkbox', 'radio', 'tab'];
 const DISABLED_STYLE = { opacity: 0.5 };
 
 function createPressAnimation() {
@@ -27,9 +27,9 @@ export function PressableScale({ role = 'button', isDisabled = false, style, ...
   const isMotionReduced = useReducedMotion();
   const [animation] = useState(createPressAnimation);
 
-  // react-native-web presses on Space only for the button role.
-  function pressOnSpace(event) {
-    if (event.key !== ' ' || isDisabled) return;
+  // react-native-web presses on Space only for the button role, and never on Enter for a link.
+  function pressOnKey(event) {
+    if (event.key !== (role === 'link' ? 'Enter' : ' ') || isDisabled) return;
     event.preventDefault();
     if (!event.repeat) pressableProps.onPress?.(event);
   }
@@ -38,7 +38,7 @@ export function PressableScale({ role = 'button', isDisabled = false, style, ...
     <AnimatedPressable
       role={role}
       disabled={isDisabled}
-      onKeyDown={SPACE_PRESSED_ROLES.includes(role) ? pressOnSpace : undefined}
+      onKeyDown={KEY_HANDLED_ROLES.includes(role) ? pressOnKey : undefined}
       onPressIn={animation.handlePressIn}
       onPressOut={animation.handlePressOut}
       style={[

@@ -18,6 +18,8 @@ import { createRequestQuery } from './requestApi';
 // Firestore bills a count as one read per 1,000 index entries.
 const MAX_STATUS_COUNT = 1000;
 const EXPORT_PAGE_SIZE = 500;
+// More than one, because concurrent writes can commit out of `updatedAt` order.
+const WATCHED_CHANGE_COUNT = 10;
 const RECOUNT_DELAY_MS = 1000;
 
 export function createInboxApi({ firestore }) {
@@ -53,11 +55,11 @@ export function createInboxApi({ firestore }) {
         );
       }
 
-      // An aggregation cannot be listened to, so the most recently updated request is the signal.
+      // An aggregation cannot be listened to, so the last updated requests are the signal.
       const latestChange = query(
         collection(firestore, 'requests'),
         orderBy('updatedAt', 'desc'),
-        limit(1),
+        limit(WATCHED_CHANGE_COUNT),
       );
       const unsubscribe = watchQuery(latestChange, scheduleCount, onError);
       return () => {

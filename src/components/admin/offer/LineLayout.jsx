@@ -10,11 +10,19 @@ import { previewLineAmount } from '../../../utils/offer/previewDraft';
 import { FormTextField } from '../../form';
 import { AppText, Column, Row } from '../../ui';
 
+const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
+
 function LineAmount({ control, index }) {
   const amount = useWatch({ control, name: `lines.${index}`, compute: previewLineAmount });
+  const amountText = amount === null ? '—' : formatAmount(amount);
+  const isCompact = !useIsWideRequestPane() && amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
   return (
-    <AppText variant="strong" align="end" color={amount === null ? 'muted' : 'text'}>
-      {amount === null ? '—' : formatAmount(amount)}
+    <AppText
+      variant={isCompact ? 'micro' : 'strong'}
+      align="end"
+      color={amount === null ? 'muted' : 'text'}
+    >
+      {amountText}
     </AppText>
   );
 }
@@ -37,7 +45,7 @@ export function LineFields({ control, index, lineName, unit }) {
       />
       <FormTextField
         {...getFieldProps('unitPrice', strings.offerDocument.unitPrice)}
-        placeholder={strings.offerDocument.unitPrice}
+        placeholder={strings.offerEditor.pricePlaceholder}
       />
       <View style={[styles.amount, styles.amountValue]}>
         <LineAmount control={control} index={index} />
@@ -72,8 +80,8 @@ export function LineHeader() {
   const fieldTitles = (
     <Row>
       {renderTitle(strings.cart.quantity, { style: styles.quantity })}
-      {renderTitle(strings.offerEditor.unitPriceColumn, { style: styles.unitPrice })}
-      {renderTitle(strings.offerDocument.amount, { style: styles.amount, align: 'end' })}
+      {renderTitle(strings.offerDocument.unitPrice, { style: styles.unitPrice })}
+      {renderTitle(strings.offerEditor.amountColumn, { style: styles.amount, align: 'end' })}
     </Row>
   );
   if (!isWidePane) return <View style={styles.line}>{fieldTitles}</View>;
@@ -89,10 +97,10 @@ export function LineHeader() {
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     line: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-    wideFields: { width: 370 },
-    quantity: { flex: 7 },
-    unitPrice: { flex: 7 },
-    amount: { flex: 6 },
+    wideFields: { width: 390 },
+    quantity: { flex: 11 },
+    unitPrice: { flex: 8.5 },
+    amount: { flex: 8 },
     amountValue: { minHeight: sizes.control, justifyContent: 'center' },
     buttonSpacer: { width: sizes.touchTarget },
   });

@@ -23,11 +23,12 @@ export function OfferActionBar({ control, session, submission }) {
   const { errors } = useFormState({ control });
   const { total, isComplete } = previewDraftTotals(draft);
   // An itemized offer has no total field under which this error could appear.
-  const totalErrorCode = draft.mode === 'itemized' && !isComplete && errors.total?.message;
+  const isTotalOutOfRange =
+    draft.mode === 'itemized' && !isComplete && errors.total?.message === 'offer-total-range';
   return (
     <ActionBar>
       <SaveProblem session={session} field="offerDraft" describeValue={describeDraft} />
-      <ErrorNotice error={totalErrorCode || submission.error} />
+      <ErrorNotice error={isTotalOutOfRange ? errors.total.message : submission.error} />
       <Row isWrapping>
         <Column style={styles.summary}>
           <Row>

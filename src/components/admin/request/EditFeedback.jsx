@@ -38,7 +38,7 @@ function ConflictNotice({ session, field, describeValue }) {
           {strings.staffRequest.conflictTitle}
         </AppText>
         <AppText variant="caption">{strings.staffRequest.conflictHint}</AppText>
-        <AppText variant="label" isVerbatim selectable>
+        <AppText variant="label" isVerbatim={typeof serverValue === 'string'} selectable>
           {serverValue ? describeValue(serverValue) : strings.staffRequest.emptyVersion}
         </AppText>
       </Column>

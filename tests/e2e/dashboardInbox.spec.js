@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+
+import { assignRole } from '../../functions/src/staff/assignRole.js';
+import { createClient } from '../support/client.js';
+import { buildSubmission } from '../support/factories.js';
+import { DESKTOP_VIEWPORT, getButton, getField, getInboxRow } from './support/dashboard.js';
+import { buildRequestItem, expect, generatePhone, signIn, test } from './support/index.js';
+
+const convertToArabicDigits = (number) =>
+  String(number).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+
+test("shows a guest's request without a reload, and finds it by number, phone and assignee", async ({
+  page,
+  createUser,
+  createRequest,
+}) => {
+  const phone = generatePhone();
+  const customerRequest = await createRequest({
+    user: await createUser({ phone }),
+    overrides: { status: 'closed' },
+  });
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signIn(page, await createUser({ role: 'staff' }));
+  const rows = page.getByRole('link', { name: /Q-\d{6}/ });
+  await expect(rows.first()).toBeVisible();
+
+  const guest = { name: `زائر ${phone}`, phone: `+2${phone}`, city: 'الجيزة' };
+  const client = await createClient();
+  await client.sendRequest(
+    randomUUID(),
+    buildSubmission({ guest, items: [buildRequestItem({ id: 'galala', nameAr: 'جلالة' })] }),
+  );
+  await client.close();
+  const guestRow = rows.filter({ hasText: guest.name });
+  await expect(guestRow).toContainText('جديد');
+  await expect(page.getByRole('radio', { name: /^جديد \d/ })).toBeVisible();
+  await expect(page).toHaveTitle(/^\(\d+\) مرمر/);
+  await expect(page.getByRole('button', { name: /^الطلبات، \d+/ })).toBeVisible();
+  const [number, digits] = /Q-0*(\d+)/.exec(await guestRow.innerText());
+
+  await guestRow.press('Enter');
+  await expect
+    .poll(async () => {
+      await rows.last().scrollIntoViewIfNeeded();
+      return rows.count();
+    })
+    .toBeGreaterThan(20);
+  await getButton(page, 'المسؤول: لا أحد').click();
+  await page.getByRole('radio', { name: 'أنا', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'طلباتي' }).click();
+  await expect(rows).toHaveText([new RegExp(number)]);
+  await expect(page.getByRole('radio', { name: 'جديد 1', exact: true })).toBeVisible();
+  await page.getByRole('radio', { name: 'ملغي' }).click();
+
+  // Each search starts from a filter without matches, and ignores that filter.
+  async function expectSearchResults(text, expectedNumbers) {
+    await page.getByRole('searchbox').clear();
+    await expect(page.getByText('لا توجد طلبات مطابقة')).toBeVisible();
+    await page.getByRole('searchbox').fill(text);
+    await expect(rows).toHaveText(expectedNumbers.map((expected) => new RegExp(expected)));
+  }
+  for (const text of [phone, `+2${phone}`, `002${phone}`])
+    await expectSearchResults(text, [number, customerRequest.number]);
+  for (const text of [digits, `q-${digits}`, number, convertToArabicDigits(digits)])
+    await expectSearchResults(text, [number]);
+  await page.getByRole('searchbox').fill('abc');
+  await expect(page.getByText('أو رقم الهاتف كاملًا')).toBeVisible();
+});
+
+test('returns a guest to the request after sign-in, and applies role changes while it is open', async ({
+  page,
+  backend,
+  createUser,
+  createRequest,
+  consoleMonitor,
+}) => {
+  // A count that is in flight during the demotion is refused.
+  consoleMonitor.allowNetworkFailures();
+  const user = await createUser({ emailVerified: true });
+  const request = await createRequest();
+  const setRole = (role) => assignRole({ email: user.email, role }, backend);
+  const deniedHeading = page.getByRole('heading', { name: 'غير مصرّح لك بالدخول' });
+  const requestHeading = page.getByRole('heading', { name: request.number });
+
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await page.goto(`/admin/requests/${request.id}`);
+  await getField(page, 'البريد الإلكتروني').fill(user.email);
+  await getField(page, 'كلمة المرور').fill(user.password);
+  await getButton(page, 'تسجيل الدخول').click();
+  await expect(deniedHeading).toBeVisible();
+  await expect(page).toHaveURL(`/admin/requests/${request.id}`);
+
+  await setRole('staff');
+  await expect(requestHeading).toBeVisible();
+  await expect(getButton(page, 'فريق العمل')).toBeHidden();
+
+  await setRole('admin');
+  await getButton(page, 'فريق العمل').click();
+  await expect(page).toHaveURL('/admin/team');
+
+  await setRole('staff');
+  await expect(page.getByText('هذه الصفحة للمدير فقط.')).toBeVisible();
+  await getButton(page, 'العودة إلى الطلبات').click();
+  await page.getByRole('searchbox').fill(request.number);
+  await getInboxRow(page, request).click();
+  await expect(requestHeading).toBeVisible();
+
+  await setRole('customer');
+  await expect(deniedHeading).toBeVisible();
+  await expect(page.getByText(request.number)).toHaveCount(0);
+});
