@@ -1,7 +1,7 @@
 /** Finds a bill's header, which may span two rows, and the role of each column. */
 import { findHeaderRow } from '../table/findHeaderRow';
 import { getCell } from '../table/rows';
-import { normalizeMeasureText } from './measureText';
+import { normalizeMeasureText, readUnit } from './measureText';
 
 const splitAliases = (text) => text.split('|');
 
@@ -86,6 +86,11 @@ function createColumns(cells) {
   };
 }
 
+function isUnitLabel(cell) {
+  const text = normalizeMeasureText(cell).replace(/[()[\]-]/g, '');
+  return /^(?:[cm]?m|[سم]?م|متر|جنيه|egp)?$/.test(text) || readUnit(text) !== null;
+}
+
 const hasNumberCell = (row) => row.cells.some((cell) => /^\d/.test(normalizeMeasureText(cell)));
 
 /** Returns `{ columns, rowCount }` when `row` begins a header, else null. */
@@ -93,6 +98,12 @@ export function readHeader(row, nextRow) {
   const columns = row.cells.length > 1 && !hasNumberCell(row) && createColumns(row.cells);
   if (!columns) return null;
   if (!nextRow || hasNumberCell(nextRow)) return { columns, rowCount: 1 };
+  if (nextRow.cells.every(isUnitLabel)) {
+    const unitColumns = createColumns(
+      row.cells.map((cell, index) => `${cell} (${getCell(nextRow, index)})`),
+    );
+    return { columns: unitColumns ?? columns, rowCount: 2 };
+  }
   // A merged cell such as «المقاس» stands above «طول», «عرض» and «سمك».
   const mergedColumns = createColumns(
     Array.from(
