@@ -10,6 +10,7 @@ import { formatCount } from '../../../i18n/format';
 import { StoneImage } from '../../catalog/StoneImage';
 import { AppText, Column, RoundButton, SectionHeader } from '../../ui';
 import { ListRow } from '../editing/ListRow';
+import { RestoreButton } from '../editing/RestoreButton';
 
 function CategoryRow({ category, onEdit, children }) {
   const productCount = useSearchIndex().facetPostings.categoryId.get(category.id)?.length;
@@ -20,7 +21,7 @@ function CategoryRow({ category, onEdit, children }) {
       actions={children}
       onPress={() => onEdit(category.id)}
     >
-      <AppText variant="strong" isVerbatim numberOfLines={2}>
+      <AppText variant="strong" numberOfLines={2}>
         {category.nameAr}
       </AppText>
       <AppText variant="caption" color="muted">
@@ -70,11 +71,8 @@ export function CategoryList({ onEdit }) {
           <SectionHeader title={strings.categoryAdmin.archivedTitle} />
           {archivedCategories.map((category) => (
             <CategoryRow key={category.id} category={category} onEdit={onEdit}>
-              <RoundButton
-                variant="plain"
-                icon="arrow-redo-outline"
-                color="primary"
-                label={strings.productAdmin.restoreNamed(category.nameAr)}
+              <RestoreButton
+                name={category.nameAr}
                 isDisabled={isPending}
                 onPress={() => runWrite(category, { active: true })}
               />

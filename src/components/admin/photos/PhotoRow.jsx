@@ -46,7 +46,7 @@ export const PhotoRow = memo(function PhotoRow({ entry, isLocked, onChoose, onRe
         )
       }
     >
-      <AppText variant="strong" color={product ? 'text' : 'primary'} isVerbatim numberOfLines={2}>
+      <AppText variant="strong" color={product ? 'text' : 'primary'} numberOfLines={2}>
         {title}
       </AppText>
       <PhotoName photo={photo} variant="caption" color="muted" />

@@ -12,6 +12,7 @@ import { formatAvailability, formatProductSummary } from '../../../i18n/productT
 import { StoneImage } from '../../catalog/StoneImage';
 import { AppText, RoundButton, useConfirmation } from '../../ui';
 import { ListRow } from '../editing/ListRow';
+import { RestoreButton } from '../editing/RestoreButton';
 
 function ArchiveButton({ product }) {
   const { adminApi } = useServices();
@@ -37,18 +38,18 @@ function ArchiveButton({ product }) {
 
   return (
     <>
-      <RoundButton
-        variant="plain"
-        icon={active ? 'archive-outline' : 'arrow-redo-outline'}
-        color={active ? 'muted' : 'primary'}
-        label={
-          active
-            ? strings.productAdmin.archiveNamed(nameAr)
-            : strings.productAdmin.restoreNamed(nameAr)
-        }
-        isDisabled={isPending}
-        onPress={toggleArchived}
-      />
+      {active ? (
+        <RoundButton
+          variant="plain"
+          icon="archive-outline"
+          color="muted"
+          label={strings.productAdmin.archiveNamed(nameAr)}
+          isDisabled={isPending}
+          onPress={toggleArchived}
+        />
+      ) : (
+        <RestoreButton name={nameAr} isLoading={isPending} onPress={toggleArchived} />
+      )}
       {confirmationDialog}
     </>
   );
@@ -71,7 +72,7 @@ export const ProductRow = memo(function ProductRow({ product, style }) {
       onPress={() => router.push(`/admin/products/${product.id}`)}
       style={style}
     >
-      <AppText variant="strong" isVerbatim numberOfLines={2}>
+      <AppText variant="strong" numberOfLines={2}>
         {product.nameAr}
       </AppText>
       <AppText variant="caption" color="muted" numberOfLines={1}>

@@ -1,0 +1,14 @@
+import { strings } from '../../../i18n';
+import { AppButton } from '../../ui';
+
+export function RestoreButton({ name, ...buttonProps }) {
+  return (
+    <AppButton
+      variant="text"
+      isCompact
+      label={strings.productAdmin.restore}
+      aria-label={strings.productAdmin.restoreNamed(name)}
+      {...buttonProps}
+    />
+  );
+}
