@@ -6,7 +6,7 @@ import path from 'node:path';
 import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings.js';
 import sampleCatalog from '../dev/sample-catalog/catalog.json' with { type: 'json' };
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/seed/testLogins.js';
-import { exportProductionApp } from './lib/expo.mjs';
+import { exportProductionApp, PLACEHOLDER_SETTINGS } from './lib/expo.mjs';
 import {
   CACHE_DIRECTORY,
   createTemporaryDirectory,
@@ -15,13 +15,6 @@ import {
   ScriptError,
   startProcess,
 } from './lib/processes.mjs';
-
-const PLACEHOLDER_SETTINGS = {
-  FIREBASE_API_KEY: 'release-check-key',
-  FIREBASE_AUTH_DOMAIN: 'release-check.invalid',
-  FIREBASE_PROJECT_ID: 'release-check-project',
-  FIREBASE_APP_ID: '1:0:web:0',
-};
 
 const DEV_STRINGS = [
   EMULATOR_PROJECT_ID,

@@ -20,6 +20,14 @@ const EXPO_PATH = getPackageBinaryPath('expo');
 // Defaults that stop Expo's account and version requests, its telemetry and its DevTools download.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
+/** Settings for a production export that is inspected and never deployed. */
+export const PLACEHOLDER_SETTINGS = {
+  FIREBASE_API_KEY: 'placeholder-key',
+  FIREBASE_AUTH_DOMAIN: 'placeholder.invalid',
+  FIREBASE_PROJECT_ID: 'placeholder-project',
+  FIREBASE_APP_ID: '1:0:web:0',
+};
+
 export const getAppPort = () => 8081 + getPortOffset();
 
 /**
@@ -55,12 +63,12 @@ export function startExpo(command, project, args, options) {
   });
 }
 
-/** Exports the production app for web, Android and iOS. */
-export async function exportProductionApp(outputDirectory, extraArgs = []) {
+/** Exports the production app. `platform` is web, android, ios or all. */
+export async function exportProductionApp(outputDirectory, extraArgs = [], platform = 'all') {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   const exitCode = await startExpo('export', '.', [
-    '--platform=all',
+    `--platform=${platform}`,
     `--output-dir=${outputDirectory}`,
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ...extraArgs,
