@@ -11,7 +11,7 @@ import { formatFacetValue } from '../../i18n/productText';
 import { EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
 import { ChoiceField } from '../form';
 import { Sheet } from '../sheet';
-import { AppButton, AppText, Chip, ChipRow, Column, Row } from '../ui';
+import { AppButton, AppText, Chip, ChipRow, Row } from '../ui';
 
 function CategoryChips({ filters, onChange }) {
   const router = useRouter();
