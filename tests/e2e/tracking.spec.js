@@ -101,9 +101,10 @@ test('Request again fills the cart and names the lines that it leaves out', asyn
   await expect(getButton(page, 'متابعة الطلب')).toBeEnabled();
 });
 
-test('My Requests loads older pages on scroll and keeps every page live', async ({
+test('My Requests loads older pages on scroll, keeps them live and opens one offline', async ({
   page,
   backend,
+  consoleMonitor,
   createUser,
   createRequest,
 }) => {
@@ -120,4 +121,10 @@ test('My Requests loads older pages on scroll and keeps every page live', async 
   requests.unshift(await createRequest({ user }));
   await expect(cards).toHaveText(requests.map(({ number }) => new RegExp(number)));
   await expect(cards.last()).toContainText('قيد المراجعة');
+
+  consoleMonitor.allowNetworkFailures();
+  await page.context().setOffline(true);
+  await expect(page.getByText('لا يوجد اتصال').filter({ visible: true })).toBeVisible();
+  await cards.last().press('Enter');
+  await expect(page.getByRole('heading', { name: requests.at(-1).number })).toBeVisible();
 });

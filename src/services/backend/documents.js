@@ -15,14 +15,18 @@ export function convertDocument(snapshot) {
   return { ...convertValue(snapshot.data({ serverTimestamps: 'estimate' })), id: snapshot.id };
 }
 
-/** Reports the document, or null once the server confirms that it does not exist. */
-export function watchDocument(reference, onData, onError) {
+/**
+ * Reports the document, or null once the server confirms that it does not exist. A cached copy is
+ * reported only if `canReadCached(snapshot)` returns true.
+ */
+export function watchDocument(reference, onData, onError, canReadCached) {
   return onSnapshot(
     reference,
     { includeMetadataChanges: true },
     (snapshot) => {
       // The session cache is shared by successive users and bypasses the rules.
-      if (!snapshot.metadata.fromCache) onData(convertDocument(snapshot));
+      if (!snapshot.metadata.fromCache || canReadCached?.(snapshot))
+        onData(convertDocument(snapshot));
     },
     onError,
   );

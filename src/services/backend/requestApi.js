@@ -16,7 +16,7 @@ export function createRequestQuery(firestore, filter, ...constraints) {
   );
 }
 
-export function createRequestApi({ firestore }) {
+export function createRequestApi({ auth, firestore }) {
   return {
     /** Reports null for a malformed `id`, and for a request that is missing or not yet numbered. */
     watchRequest(id, onData, onError) {
@@ -28,6 +28,7 @@ export function createRequestApi({ firestore }) {
         doc(firestore, 'requests', id),
         (request) => onData(request?.number ? request : null),
         onError,
+        (snapshot) => auth.currentUser !== null && snapshot.get('userId') === auth.currentUser.uid,
       );
     },
     watchRequestPage(filter, range, onData, onError) {

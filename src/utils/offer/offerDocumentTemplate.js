@@ -47,9 +47,9 @@ td { border-bottom: 0.75pt solid ${colors.border}; }
 .index { width: 5%; }
 .size { width: 17%; }
 .quantity { width: 14%; }
-.price { width: 13%; white-space: nowrap; }
-.amount { width: 15%; white-space: nowrap; }
-dd.amount { width: 65pt; }
+.price { width: 68pt; white-space: nowrap; }
+.amount { width: 86pt; white-space: nowrap; }
+dd.amount { width: 74pt; }
 .unpriced .size, .unpriced .quantity { width: 22%; }
 td.index, .unavailable { color: ${colors.muted}; }
 .unavailable .tag { color: ${colors.error}; background: ${tones.error}; }
