@@ -2,7 +2,18 @@
 import * as Sentry from '@sentry/react-native';
 
 import { createCrashReporter } from '../../../src/services/crashReporting/createCrashReporter';
-import { createCrashReporter as createWebCrashReporter } from '../../../src/services/crashReporting/createCrashReporter.web';
+
+// The real module. Loading it starts a cleanup interval that would keep the Jest process alive.
+jest.mock('@sentry/react-native', () => {
+  const setIntervalSpy = jest.spyOn(global, 'setInterval').mockImplementation(() => 0);
+  const sentryModule = jest.requireActual('@sentry/react-native');
+  setIntervalSpy.mockRestore();
+  return sentryModule;
+});
+
+const { createCrashReporter: createWebCrashReporter } = jest.requireActual(
+  '../../../src/services/crashReporting/createCrashReporter.web',
+);
 
 const DSN = 'https://key@sentry.marmar.test/1';
 const PERSONAL_VALUES = ['عميل تجريبي', 'Test Customer', '+20 100 000 0001', 'user@marmar.test'];
