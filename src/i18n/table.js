@@ -12,6 +12,7 @@ export const tableErrors = {
   'table-workbook-too-large': ({ maxByteCount }) =>
     `محتوى الملف بعد فك ضغطه أكبر من ${formatMegabytes(maxByteCount)}. انسخ الجدول وحده إلى ملف جديد.`,
   'table-range-too-large': 'في الملف خلايا بعيدة جدًا عن الجدول. انسخ الجدول وحده إلى ملف جديد.',
+  'table-cell-too-long': 'في الجدول خلية نصها طويل جدًا. اختصرها وحاول مرة أخرى.',
   'table-file-legacy':
     'الملف بصيغة XLS القديمة أو محمي بكلمة مرور. افتحه في Excel واحفظه بصيغة XLSX بلا كلمة مرور.',
   'table-file-unsupported':

@@ -69,7 +69,7 @@ const FIELD_PARSERS = {
 /** `number` is null also for "2,500" in a column that mixes decimal commas and points. */
 function selectNumber(cell, number) {
   if (number !== null) return number;
-  const isAmbiguous = /^[\d٠-٩]{1,3}[.,][\d٠-٩]{3}(?![\d٠-٩.,])/.test(cell);
+  const isAmbiguous = /^[\d٠-٩]{1,3}[.,][\d٠-٩]{3}(?![\d٠-٩.,]|E[+-]?\d)/i.test(cell);
   throw new DomainError(
     isAmbiguous ? 'number-ambiguous' : 'number-invalid',
     `cell "${cell}" is not an unambiguous number`,

@@ -2,6 +2,8 @@
  * Spreadsheets copy a cell such as `"جلالة" فاتح` or a ditto mark without quoting it, and a CSV
  * parser then merges the following rows into that cell.
  */
+import { assertEncodedCellLength } from './rows';
+
 function findClosingQuote(text, openingIndex) {
   let index = text.indexOf('"', openingIndex + 1);
   while (index !== -1 && text[index + 1] === '"') index = text.indexOf('"', index + 2);
@@ -45,6 +47,7 @@ export function escapeStrayQuotes(text, dialect) {
     let endIndex = findTerminator(text, quoteIndex, terminators);
     if (startIndex === 0 || terminators.includes(text[startIndex - 1])) {
       const quotedEndIndex = findQuotedCellEnd(text, quoteIndex, dialect);
+      assertEncodedCellLength(Math.max(endIndex, quotedEndIndex) - quoteIndex);
       if (quotedEndIndex === -1) {
         const escapedCell = text.slice(quoteIndex, endIndex).replace(/"/g, '""');
         parts.push(text.slice(copiedLength, startIndex), `"${escapedCell}"`);

@@ -3,18 +3,16 @@ import { DomainError } from '@marmar/domain/errors';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
-import { appendRow, assertColumnCount, assertRowCount } from './rows';
+import { appendRow, assertColumnCount, assertEncodedCellLength, assertRowCount } from './rows';
 
 const MAX_UNPACKED_BYTE_COUNT = 32 * 1024 * 1024;
 const MAX_GRID_CELL_COUNT = 2_000_000;
 // An empty row's array costs about as much memory as this many cells.
 const MIN_ROW_CELL_COUNT = 20;
-// The address of a cell with content. A cell that has only a style is a self-closing element.
-const FILLED_CELL_PATTERN = /<(?:\w+:)?c(?=\s)[^<>]*[^/<>]>(?!<\/)/g;
-const CELL_ADDRESS_PATTERN = /\sr=["']([A-Z]+)(\d+)["']/;
-const ROW_NUMBER_PATTERN = /<(?:\w+:)?row(?=\s)[^<>]*?\sr=["']([^"'<>]*)/g;
+const ADDRESS_PATTERN = /<(?:\w+:)?(?:c|row)(?=\s)[^<>]*?\sr=["']([A-Za-z]*)([^"'<>]*)/g;
+const EMPTY_CELL_PATTERN = /<((?:\w+:)?c)(?=[\s/>])[^<>]*(?:\/>|><\/\1>)/g;
+const EMPTY_ROW_PATTERN = /<((?:\w+:)?row)(?=[\s/>])[^<>]*(?:\/>|>\s*<\/\1>)/g;
 const ERROR_TYPE_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)"e"/g;
-const MAX_EXCEL_ROW_NUMBER = 1_048_576;
 
 function unpackXmlParts(bytes) {
   let unpackedByteCount = 0;
@@ -35,26 +33,39 @@ function unpackXmlParts(bytes) {
 const getColumnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
+/**
+ * Removes the cells and rows that have only a style, which can reach Excel's last row. Formula
+ * errors become text: read-excel-file reads them as empty cells, so #REF! would erase a value.
+ */
+function normalizeSheetXml(sheetXml) {
+  const xml = sheetXml.replace(EMPTY_CELL_PATTERN, '').replace(EMPTY_ROW_PATTERN, '');
+  return xml.includes('t="e"') ? xml.replace(ERROR_TYPE_PATTERN, '$1"str"') : xml;
+}
+
+/** read-excel-file takes quadratic time on a text node that spans many of its chunks. */
+function assertTextNodeLengths(sheetXml) {
+  for (let startIndex = 0; startIndex < sheetXml.length;) {
+    const endIndex = sheetXml.indexOf('<', startIndex) + 1 || sheetXml.length;
+    assertEncodedCellLength(endIndex - startIndex);
+    startIndex = endIndex;
+  }
+}
+
 /** Returns the size of the dense grid that the sheet becomes. Throws past a row or column limit. */
 function countGridCells(sheetXml, limits) {
   let rowCount = 0;
-  let lastFilledRowNumber = 0;
+  let lastRowNumber = 0;
   let columnCount = MIN_ROW_CELL_COUNT;
-  for (const [cellTag] of sheetXml.matchAll(FILLED_CELL_PATTERN)) {
-    const [, letters, digits] = CELL_ADDRESS_PATTERN.exec(cellTag);
+  for (const [, letters, digits] of sheetXml.matchAll(ADDRESS_PATTERN)) {
     columnCount = Math.max(columnCount, getColumnNumber(letters));
-    if (Number(digits) <= lastFilledRowNumber) continue;
-    lastFilledRowNumber = Number(digits);
-    rowCount += 1;
-    assertRowCount(rowCount, limits);
+    if (Number(digits) > lastRowNumber) {
+      lastRowNumber = Number(digits);
+      rowCount += 1;
+      assertRowCount(rowCount, limits);
+    }
   }
   assertColumnCount(columnCount);
-  let lastRowNumber = 0;
-  for (const [, rowNumber] of sheetXml.matchAll(ROW_NUMBER_PATTERN)) {
-    lastRowNumber = Math.max(lastRowNumber, Number(rowNumber));
-  }
-  if (!(lastRowNumber <= MAX_EXCEL_ROW_NUMBER)) return Infinity;
-  return lastFilledRowNumber * columnCount + lastRowNumber;
+  return lastRowNumber * columnCount;
 }
 
 /**
@@ -70,15 +81,16 @@ function repackWorkbook(bytes, limits) {
   for (const [name, partBytes] of Object.entries(parts)) {
     const xml = strFromU8(partBytes);
     if (!/<(\w+:)?sheetData[\s>]/.test(xml)) continue;
-    gridCellCount += countGridCells(xml, limits);
+    assertTextNodeLengths(xml);
+    const sheetXml = normalizeSheetXml(xml);
+    gridCellCount += countGridCells(sheetXml, limits);
     if (gridCellCount > MAX_GRID_CELL_COUNT) {
       throw new DomainError(
         'table-range-too-large',
         `used range must be at most ${MAX_GRID_CELL_COUNT} cells, got ${gridCellCount}`,
       );
     }
-    // read-excel-file reads a formula error as an empty cell, so #REF! would erase a value.
-    if (xml.includes('t="e"')) parts[name] = strToU8(xml.replace(ERROR_TYPE_PATTERN, '$1"str"'));
+    if (sheetXml !== xml) parts[name] = strToU8(sheetXml);
   }
   return zipSync(parts, { level: 0 });
 }

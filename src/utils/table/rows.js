@@ -6,6 +6,8 @@ import { DomainError } from '@marmar/domain/errors';
 import { stripInvisibleControls } from '@marmar/domain/text';
 
 const MAX_COLUMN_COUNT = 256;
+// Excel's limit of 32,767 characters, with room for CSV or XML escapes.
+const MAX_ENCODED_CELL_LENGTH = 100_000;
 // Excel displays 15 significant digits; the rest of a computed value is floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
@@ -15,6 +17,14 @@ export function normalizeCell(value) {
   return stripInvisibleControls(String(value ?? ''))
     .replace(/\r\n?/g, '\n')
     .trim();
+}
+
+export function assertEncodedCellLength(length) {
+  if (length <= MAX_ENCODED_CELL_LENGTH) return;
+  throw new DomainError(
+    'table-cell-too-long',
+    `cell length must be at most ${MAX_ENCODED_CELL_LENGTH}, got ${length}`,
+  );
 }
 
 export function assertColumnCount(columnCount) {

@@ -67,7 +67,7 @@ describe('readTableBytes', () => {
     const bytes = await createWorkbook(
       '<row r="7"><c r="B7"><f>650*1.1</f><v>715.0000000000001</v></c>' +
         '<c r="C7" t="e"><v>#REF!</v></c><c r="D7" t="b"><v>1</v></c></row>' +
-        '<row r="90000"><c r="XFD90000" s="0"/></row>',
+        '<row r="1048576"><c r="XFD1048576" s="0"/></row>',
     );
     expect(await readTableBytes(bytes, LIMITS)).toEqual([
       { name: 'ورقة', rows: [{ rowNumber: 7, cells: ['', 715, '#REF!', 'true'] }] },
@@ -81,7 +81,9 @@ describe('readTableBytes', () => {
     ['a 33 MB sheet', () => createWorkbook(' '.repeat(33 * 2 ** 20)), 'table-workbook-too-large'],
     ['a far column', () => createWorkbook(createRowXml('XFD', 1)), 'table-too-many-columns'],
     ['a far row', () => createWorkbook(createRowXml('A', 1_048_576)), 'table-range-too-large'],
-    ['an impossible row', () => createWorkbook('<row r="4e9"></row>'), 'table-range-too-large'],
+    ['an impossible row', () => createWorkbook(createRowXml('A', 4e9)), 'table-range-too-large'],
+    ['a 1 MB text node', () => createWorkbook(' '.repeat(2 ** 20)), 'table-cell-too-long'],
+    ['a 200 KB quoted cell', () => Buffer.from('"'.repeat(200_001)), 'table-cell-too-long'],
     ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'table-file-legacy'],
     ['a PDF', () => Buffer.from('%PDF-1.7'), 'table-file-unsupported'],
     ['a PNG', () => Buffer.from('89504e470d0a1a0a', 'hex'), 'table-file-unsupported'],
