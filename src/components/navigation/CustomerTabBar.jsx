@@ -3,12 +3,12 @@ import { useQuoteCart } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
 import { FloatingTabBar } from './FloatingTabBar';
 
-const TAB_ICONS = {
-  index: 'home',
-  catalog: 'grid',
-  cart: 'cart',
-  requests: 'receipt',
-  profile: 'person',
+const TAB_OPTIONS = {
+  index: { icon: 'home' },
+  catalog: { icon: 'grid' },
+  cart: { icon: 'cart' },
+  requests: { icon: 'receipt' },
+  profile: { icon: 'person' },
 };
 
 export function CustomerTabBar({ state, navigation }) {
@@ -17,7 +17,7 @@ export function CustomerTabBar({ state, navigation }) {
   const tabs = state.routes.map(({ name }) => ({
     name,
     label: strings.tabs[name],
-    icon: TAB_ICONS[name],
+    ...TAB_OPTIONS[name],
     badgeCount: name === 'cart' ? lineCount : 0,
   }));
 

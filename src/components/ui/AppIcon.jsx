@@ -1,9 +1,8 @@
 /** A decorative Ionicons glyph in a theme color. */
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import { useAppTheme } from '../../context/ThemeContext';
+import { IconSet } from '../../theme/iconSet';
 
 export function AppIcon({ name, size = 22, color = 'text' }) {
   const { colors } = useAppTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <IconSet name={name} size={size} color={colors[color]} aria-hidden />;
 }
