@@ -14,7 +14,8 @@ export function ImportActions({ preview, pickAction, importAction }) {
   const importError = isStarted ? importAction.error : null;
   return (
     <ActionBar>
-      <ErrorNotice error={importError ?? pickAction.error} />
+      <ErrorNotice error={pickAction.error} />
+      <ErrorNotice error={importError} />
       {isStarted && !isComplete && (
         <>
           <AppText variant="caption" align="center">

@@ -66,10 +66,10 @@ const FIELD_PARSERS = {
   active: parseBoolean,
 };
 
-/** `number` is null also for "2,500" in a column that mixes decimal commas and points. */
+/** No price or density has 3 decimals, so "1.250" is accepted only as a grouped 1250. */
 function selectNumber(cell, number) {
-  if (number !== null) return number;
   const isAmbiguous = /^[\d٠-٩]{1,3}[.,][\d٠-٩]{3}(?![\d٠-٩.,]|E[+-]?\d)/i.test(cell);
+  if (number !== null && !(isAmbiguous && number < 1000)) return number;
   throw new DomainError(
     isAmbiguous ? 'number-ambiguous' : 'number-invalid',
     `cell "${cell}" is not an unambiguous number`,

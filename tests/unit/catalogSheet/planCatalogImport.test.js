@@ -196,6 +196,11 @@ describe('faulty input', () => {
     expect(listPlannedEdits(plan.rows)).toEqual([]);
   });
 
+  test('asks about the price 1.250 although its column has decimal points', async () => {
+    const text = formatCsv(TABLE).replace('1250', '1.250').replace('900', '900.5');
+    expect(listErrorCodes(await planFile(text))).toEqual(['number-ambiguous', undefined]);
+  });
+
   test('refuses a name that two products share', async () => {
     const plan = await planFile('name\nجلالة', [STORED_GALALA, { ...STORED_GALALA, id: 'other' }]);
     expect(listErrorCodes(plan)).toEqual(['sheet-name-ambiguous']);
