@@ -1,0 +1,49 @@
+import { createCartItem } from '@marmar/domain';
+import { fireEventAsync } from '@testing-library/react-native';
+import { act, screen } from 'expo-router/testing-library';
+
+import sampleCatalog from '../../dev/sample-catalog/catalog.json';
+import { createMemoryStorage } from '../support/createMemoryStorage';
+import { renderApp } from './support/renderApp';
+
+const mockRenderedNames = new Set();
+
+// A line's root is a Card, so the Profiler reports a render of the line or of any part of it.
+jest.mock('../../src/components/ui/Card', () => {
+  const { Profiler } = jest.requireActual('react');
+  const actual = jest.requireActual('../../src/components/ui/Card');
+  const recordRender = (name) => name && mockRenderedNames.add(name);
+  return {
+    Card: (props) => (
+      <Profiler id={props.role === 'listitem' ? props['aria-label'] : ''} onRender={recordRender}>
+        <actual.Card {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+async function listRenderedLines(buttonName) {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  mockRenderedNames.clear();
+  await fireEventAsync.press(screen.getByRole('button', { name: buttonName }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return [...mockRenderedNames];
+}
+
+test('stepping, editing or removing a cart line renders no other line', async () => {
+  const items = sampleCatalog.products
+    .slice(0, 3)
+    .map((product) => createCartItem(product, { unit: 'm2', quantity: 20 }));
+  const name = items[1].snapshotName;
+  const storedCart = JSON.stringify({ version: 1, value: { items, submissions: [] } });
+  renderApp('/cart', { storage: createMemoryStorage(new Map([['marmar.quoteCart', storedCart]])) });
+  await screen.findByRole('button', { name: `تعديل ${name}` });
+
+  expect(await listRenderedLines(`زيادة كمية ${name}`)).toEqual([name]);
+  expect(await listRenderedLines(`تعديل ${name}`)).toEqual([name]);
+  await fireEventAsync.changeText(screen.getByLabelText('الكمية'), '35');
+  expect(await listRenderedLines('حفظ التعديل')).toEqual([name]);
+  expect(screen.getByText(/35/)).toBeOnTheScreen();
+  expect(await listRenderedLines(`حذف ${name}`)).toEqual([]);
+  expect(screen.queryByText(name)).toBeNull();
+});
