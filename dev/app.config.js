@@ -9,6 +9,9 @@ module.exports = {
   ...JSON.parse(JSON.stringify(productionConfig).replaceAll('"./assets/', '"../assets/')),
   platforms: ['android', 'ios', 'web'],
   extra: {
+    // Expo Go runs no config plugin, and reads the layout direction from here.
+    supportsRTL: true,
+    forcesRTL: true,
     firebase: { apiKey: 'demo-api-key', projectId: 'demo-marmar' },
     emulatorPorts: {
       auth: getPort('auth'),
