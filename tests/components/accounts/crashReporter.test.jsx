@@ -3,12 +3,10 @@ import * as Sentry from '@sentry/react-native';
 
 import { createCrashReporter } from '../../../src/services/crashReporting/createCrashReporter';
 
-// The real module. Loading it starts a cleanup interval that would keep the Jest process alive.
+// The real module. Loading and `init` start cleanup intervals that would keep Jest from exiting.
 jest.mock('@sentry/react-native', () => {
-  const setIntervalSpy = jest.spyOn(global, 'setInterval').mockImplementation(() => 0);
-  const sentryModule = jest.requireActual('@sentry/react-native');
-  setIntervalSpy.mockRestore();
-  return sentryModule;
+  jest.spyOn(global, 'setInterval').mockImplementation(() => 0);
+  return jest.requireActual('@sentry/react-native');
 });
 
 const { createCrashReporter: createWebCrashReporter } = jest.requireActual(
