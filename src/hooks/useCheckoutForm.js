@@ -6,6 +6,7 @@ import { useCheckoutDraftStore } from '../context/CheckoutDraftContext';
 import { useServices } from '../context/ServicesContext';
 import { useSchemaForm } from './useSchemaForm';
 import { useSubmission } from './useSubmission';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** The Checkout form. It starts from what was last typed, or from a rejected submission. */
 export function useCheckoutForm(emptyValues) {
@@ -13,11 +14,14 @@ export function useCheckoutForm(emptyValues) {
   const { user, profile } = useAccount();
   const { submission, submitCart } = useSubmission();
   const draftStore = useCheckoutDraftStore();
-  const { control, getValues, handleSubmit, setValue, subscribe } = useSchemaForm(
-    user ? customerCheckoutSchema : guestCheckoutSchema,
-    { ...emptyValues, ...submission?.payload, ...draftStore.getState().values },
-  );
+  const form = useSchemaForm(user ? customerCheckoutSchema : guestCheckoutSchema, {
+    ...emptyValues,
+    ...submission?.payload,
+    ...draftStore.getState().values,
+  });
+  const { formState, getValues, handleSubmit, setValue, subscribe } = form;
   const profileCity = profile?.city;
+  useUnloadGuard(formState.isDirty);
 
   useEffect(
     () =>
@@ -39,5 +43,5 @@ export function useCheckoutForm(emptyValues) {
     return submitCart(details);
   });
 
-  return { control, submitForm };
+  return { form, submitForm };
 }

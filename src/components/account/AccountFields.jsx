@@ -2,17 +2,8 @@
 import { useState } from 'react';
 
 import { strings } from '../../i18n';
-import { FormTextField } from '../form';
+import { createNextFieldProps, FormTextField } from '../form';
 import { RoundButton } from '../ui';
-
-/** Props that make a field's return key move to the field `name` of `form`. */
-export function createNextFieldProps(form, name) {
-  return {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(name),
-  };
-}
 
 export function EmailField(fieldProps) {
   return (
@@ -44,8 +35,8 @@ export function PasswordField(fieldProps) {
   );
 }
 
-/** The name and the phone. `nextName` is the field that follows them. */
-export function ContactFields({ form, nextName }) {
+/** The name and the phone. `phoneProps` sets what the phone's return key does. */
+export function ContactFields({ form, phoneProps }) {
   return (
     <>
       <FormTextField
@@ -60,7 +51,7 @@ export function ContactFields({ form, nextName }) {
         name="phone"
         kind="phone"
         label={strings.common.fields.phone}
-        {...(nextName && createNextFieldProps(form, nextName))}
+        {...phoneProps}
       />
     </>
   );

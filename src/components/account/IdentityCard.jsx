@@ -49,7 +49,7 @@ function ContactDetail({ icon, text }) {
 
 function GuestCard() {
   const router = useRouter();
-  const openRoute = (pathname) => router.push({ pathname, params: { returnTo: '/profile' } });
+  const openRoute = (pathname) => router.navigate({ pathname, params: { returnTo: '/profile' } });
   return (
     <Card>
       <Column gap="md">
@@ -102,7 +102,7 @@ export function IdentityCard() {
           icon="create-outline"
           color="primary"
           label={strings.account.editTitle}
-          onPress={() => router.push('/account/edit')}
+          onPress={() => router.navigate('/account/edit')}
         />
       </Row>
       <Row isWrapping style={styles.contacts}>

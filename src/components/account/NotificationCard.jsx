@@ -32,7 +32,7 @@ export function NotificationCard({ notification, nowMs }) {
   return (
     <Card
       aria-label={joinDetails([text, ageText, isUnread && strings.notifications.unread])}
-      onPress={() => router.push(getNotificationPath(notification))}
+      onPress={() => router.navigate(getNotificationPath(notification))}
       style={styles.card}
     >
       <Row gap="gutter">

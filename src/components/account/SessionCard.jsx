@@ -33,7 +33,7 @@ export function SessionCard() {
             isDestructive
             icon="trash-outline"
             label={strings.account.deleteTitle}
-            onPress={() => router.push('/account/delete')}
+            onPress={() => router.navigate('/account/delete')}
           />
         )}
       </Card>

@@ -10,7 +10,7 @@ import { AppButton, Notice } from '../ui';
 export function BillImportLink() {
   const router = useRouter();
   const savedRowCount = useStoreSelector(useBillStore(), (state) => state.value.rows.length);
-  const openImport = () => router.push('/import');
+  const openImport = () => router.navigate('/import');
   if (savedRowCount === 0) {
     return (
       <AppButton

@@ -66,7 +66,7 @@ export const CartLine = memo(function CartLine({ item }) {
         <PressableScale
           role="link"
           aria-label={name}
-          onPress={() => router.push(`/product/${item.productId}`)}
+          onPress={() => router.navigate(`/product/${item.productId}`)}
         >
           <StoneImage imageKey={product?.imageKeys[0] ?? item.snapshotImageKey} size={72} />
         </PressableScale>

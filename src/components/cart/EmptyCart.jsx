@@ -1,19 +1,16 @@
-import { useRouter } from 'expo-router';
-
 import { strings } from '../../i18n';
 import { BillImportLink } from '../billImport/BillImportLink';
-import { EmptyState } from '../ui';
+import { BrowsePrompt } from '../catalog/BrowsePrompt';
 
-export function EmptyCart() {
-  const router = useRouter();
+export function EmptyCart({ isTab }) {
   return (
-    <EmptyState
+    <BrowsePrompt
+      isTab={isTab}
       icon="cart-outline"
       title={strings.cart.emptyTitle}
       hint={strings.cart.emptyHint}
-      action={{ label: strings.common.browseCatalog, onPress: () => router.navigate('/catalog') }}
     >
       <BillImportLink />
-    </EmptyState>
+    </BrowsePrompt>
   );
 }

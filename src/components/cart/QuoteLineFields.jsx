@@ -6,7 +6,14 @@ import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatMeasure } from '../../i18n/format';
-import { createOptions, FieldRow, FormChoiceField, FormSelectField, FormTextField } from '../form';
+import {
+  createNextFieldProps,
+  createOptions,
+  FieldRow,
+  FormChoiceField,
+  FormSelectField,
+  FormTextField,
+} from '../form';
 import { AppButton, Column, Row } from '../ui';
 import { LineMeasures } from './LineMeasures';
 
@@ -19,7 +26,8 @@ function TypedLineMeasures({ control, productId }) {
   return line ? <LineMeasures line={{ ...line, productId }} /> : null;
 }
 
-export function QuoteLineFields({ control, product, onOpenCalculator, onSubmit }) {
+export function QuoteLineFields({ form, product, onOpenCalculator, onSubmit }) {
+  const { control } = form;
   const styles = useThemedStyles(createStyles);
   const unit = useWatch({ control, name: 'unit' });
   const thicknessOptions = [
@@ -50,6 +58,7 @@ export function QuoteLineFields({ control, product, onOpenCalculator, onSubmit }
         <FormTextField
           control={control}
           name="lengthCm"
+          {...createNextFieldProps(form, 'widthCm')}
           kind="integer"
           label={strings.cart.length}
           suffix="cm"
@@ -58,6 +67,7 @@ export function QuoteLineFields({ control, product, onOpenCalculator, onSubmit }
         <FormTextField
           control={control}
           name="widthCm"
+          onSubmitEditing={onSubmit}
           kind="integer"
           label={strings.cart.width}
           suffix="cm"

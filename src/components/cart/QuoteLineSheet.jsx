@@ -25,10 +25,11 @@ const convertToFormValues = (line) =>
 /** `onSubmit` receives a cart item; an error that it throws is shown and the form is kept. */
 export function QuoteLineSheet({ product, initialLine, submitLabel, onSubmit, onClose }) {
   const schema = useMemo(() => createProductLineSchema(product), [product]);
-  const { control, handleSubmit, formState, setValue, trigger } = useSchemaForm(
+  const lineForm = useSchemaForm(
     schema,
     convertToFormValues(initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] }),
   );
+  const { handleSubmit, formState, setValue, trigger } = lineForm;
   const roomsForm = useSchemaForm(roomsSchema, DEFAULT_ROOM_VALUES);
   const [isCalculating, setIsCalculating] = useState(false);
   const saveAction = useAsyncAction((lineValues) => onSubmit(createCartItem(product, lineValues)));
@@ -75,10 +76,10 @@ export function QuoteLineSheet({ product, initialLine, submitLabel, onSubmit, on
       footer={isCalculating ? calculatorFooter : lineFooter}
     >
       {isCalculating ? (
-        <RoomFields control={roomsForm.control} />
+        <RoomFields form={roomsForm} onSubmit={applyArea} />
       ) : (
         <QuoteLineFields
-          control={control}
+          form={lineForm}
           product={product}
           onOpenCalculator={() => setIsCalculating(true)}
           onSubmit={submitLine}

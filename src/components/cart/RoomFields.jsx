@@ -5,7 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useAppTheme } from '../../context/ThemeContext';
 import { strings } from '../../i18n';
 import { formatMeasure } from '../../i18n/format';
-import { FieldRow, FormTextField } from '../form';
+import { createNextFieldProps, FieldRow, FormTextField } from '../form';
 import { AppButton, Column, DetailTable, RoundButton, Row } from '../ui';
 
 const EMPTY_ROOM = { lengthM: '', widthM: '' };
@@ -18,7 +18,8 @@ function RoomsArea({ control }) {
   return <DetailTable rows={[{ label: strings.cart.areaWithWaste, value }]} />;
 }
 
-export function RoomFields({ control }) {
+export function RoomFields({ form, onSubmit }) {
+  const { control } = form;
   const { spacing } = useAppTheme();
   const { fields: rooms, append, remove } = useFieldArray({ control, name: 'rooms' });
   return (
@@ -33,6 +34,7 @@ export function RoomFields({ control }) {
                 kind="decimal"
                 suffix="m"
                 label={strings.cart.roomLength(index + 1)}
+                {...createNextFieldProps(form, `rooms.${index}.widthM`)}
               />
               <FormTextField
                 control={control}
@@ -40,6 +42,10 @@ export function RoomFields({ control }) {
                 kind="decimal"
                 suffix="m"
                 label={strings.cart.roomWidth(index + 1)}
+                {...createNextFieldProps(
+                  form,
+                  index + 1 < rooms.length ? `rooms.${index + 1}.lengthM` : 'wastePercent',
+                )}
               />
             </FieldRow>
           </Column>
@@ -68,6 +74,7 @@ export function RoomFields({ control }) {
         suffix="%"
         label={strings.cart.waste}
         hint={strings.cart.wasteHint}
+        onSubmitEditing={onSubmit}
       />
       <RoomsArea control={control} />
     </>

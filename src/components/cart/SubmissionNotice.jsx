@@ -11,7 +11,7 @@ export function SubmissionNotice({ isCartEmpty }) {
   const { submission } = useSubmission();
   const createAction = (href) => ({
     label: strings.cart.showSubmission,
-    onPress: () => router.push(href),
+    onPress: () => router.navigate(href),
   });
 
   if (!submission) return null;

@@ -4,11 +4,13 @@ import { useRouter } from 'expo-router';
 import { strings } from '../../i18n';
 import { EmptyState } from '../ui';
 
-export function BrowsePrompt(emptyStateProps) {
+export function BrowsePrompt({ isTab = false, ...emptyStateProps }) {
   const router = useRouter();
+  // `dismissTo` needs a screen above the tabs, and from there `navigate` would stack a second set.
+  const openCatalog = () => (isTab ? router.navigate : router.dismissTo)('/catalog');
   return (
     <EmptyState
-      action={{ label: strings.common.browseCatalog, onPress: () => router.dismissTo('/catalog') }}
+      action={{ label: strings.common.browseCatalog, onPress: openCatalog }}
       {...emptyStateProps}
     />
   );

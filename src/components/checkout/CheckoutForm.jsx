@@ -6,7 +6,7 @@ import { useIsOnline } from '../../context/ConnectivityContext';
 import { useCheckoutForm } from '../../hooks/useCheckoutForm';
 import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
 import { strings } from '../../i18n';
-import { FormTextField } from '../form';
+import { createNextFieldProps, FormTextField } from '../form';
 import { ActionBar, AppButton, ErrorNotice, Notice, Screen } from '../ui';
 import { EMPTY_GUEST, GuestFields } from './GuestFields';
 import { ItemsSummary } from './ItemsSummary';
@@ -20,7 +20,7 @@ export function CheckoutForm({ items, errorCode }) {
   const { user, profile } = useAccount();
   const isOnline = useIsOnline();
   const hasBlockedLines = useHasBlockedLines(items);
-  const { control, submitForm } = useCheckoutForm(EMPTY_VALUES);
+  const { form, submitForm } = useCheckoutForm(EMPTY_VALUES);
   const canSend = isOnline && !hasBlockedLines && (!user || Boolean(profile?.phone));
 
   return (
@@ -49,7 +49,12 @@ export function CheckoutForm({ items, errorCode }) {
       {user ? (
         <>
           <ProfileSummary />
-          <FormTextField control={control} name="projectCity" label={strings.common.fields.city} />
+          <FormTextField
+            control={form.control}
+            name="projectCity"
+            {...createNextFieldProps(form, 'projectName')}
+            label={strings.common.fields.city}
+          />
         </>
       ) : (
         <>
@@ -57,13 +62,13 @@ export function CheckoutForm({ items, errorCode }) {
             message={strings.checkout.signInPrompt}
             action={{
               label: strings.common.signIn,
-              onPress: () => router.push('/account/sign-in?returnTo=/checkout'),
+              onPress: () => router.navigate('/account/sign-in?returnTo=/checkout'),
             }}
           />
-          <GuestFields control={control} />
+          <GuestFields form={form} />
         </>
       )}
-      <ProjectFields control={control} />
+      <ProjectFields form={form} />
       <ItemsSummary items={items} />
     </Screen>
   );

@@ -1,29 +1,39 @@
 /** The contact details of a customer without an account, under the form's `guest` key. */
 import { strings } from '../../i18n';
-import { FieldRow, FormTextField } from '../form';
+import { createNextFieldProps, FieldRow, FormTextField } from '../form';
 
 export const EMPTY_GUEST = { name: '', phone: '', city: '', company: '', email: '' };
 
-export function GuestFields({ control }) {
+/** ProjectFields must follow, because the last field's return key moves there. */
+export function GuestFields({ form }) {
+  const { control } = form;
   return (
     <>
       <FormTextField
         control={control}
         name="guest.name"
+        {...createNextFieldProps(form, 'guest.phone')}
         label={strings.common.fields.name}
         autoComplete="name"
       />
       <FormTextField
         control={control}
         name="guest.phone"
+        {...createNextFieldProps(form, 'guest.city')}
         kind="phone"
         label={strings.common.fields.phone}
       />
       <FieldRow>
-        <FormTextField control={control} name="guest.city" label={strings.common.fields.city} />
+        <FormTextField
+          control={control}
+          name="guest.city"
+          {...createNextFieldProps(form, 'guest.company')}
+          label={strings.common.fields.city}
+        />
         <FormTextField
           control={control}
           name="guest.company"
+          {...createNextFieldProps(form, 'guest.email')}
           label={strings.common.fields.company}
           isOptional
         />
@@ -31,6 +41,7 @@ export function GuestFields({ control }) {
       <FormTextField
         control={control}
         name="guest.email"
+        {...createNextFieldProps(form, 'projectName')}
         kind="email"
         label={strings.common.fields.email}
         isOptional

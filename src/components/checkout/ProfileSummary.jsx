@@ -10,7 +10,7 @@ import { AppButton, AppText, Card, Column, ErrorNotice, Row, SkeletonList } from
 export function ProfileSummary() {
   const router = useRouter();
   const { profile, isProfileLoading } = useAccount();
-  const openProfileForm = () => router.push('/account/edit');
+  const openProfileForm = () => router.navigate('/account/edit');
 
   if (!profile?.phone) {
     if (isProfileLoading) return <SkeletonList rowCount={1} />;

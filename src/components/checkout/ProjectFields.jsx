@@ -2,19 +2,27 @@
 import { CONTACT_METHODS } from '@marmar/domain';
 
 import { strings } from '../../i18n';
-import { createOptions, FieldRow, FormSelectField, FormTextField } from '../form';
+import {
+  createNextFieldProps,
+  createOptions,
+  FieldRow,
+  FormSelectField,
+  FormTextField,
+} from '../form';
 
 const CONTACT_METHOD_OPTIONS = createOptions(CONTACT_METHODS, strings.contactMethods);
 
 export const EMPTY_PROJECT = { projectName: '', contactMethod: 'whatsapp', notes: '' };
 
-export function ProjectFields({ control }) {
+export function ProjectFields({ form }) {
+  const { control } = form;
   return (
     <>
       <FieldRow>
         <FormTextField
           control={control}
           name="projectName"
+          {...createNextFieldProps(form, 'notes')}
           label={strings.common.fields.projectName}
           isOptional
         />

@@ -23,7 +23,7 @@ export function HomeHeader() {
         <RoundButton
           icon="briefcase-outline"
           label={strings.common.dashboard}
-          onPress={() => router.push('/admin')}
+          onPress={() => router.navigate('/admin')}
         />
       )}
       {user && (
@@ -31,7 +31,7 @@ export function HomeHeader() {
           icon="notifications-outline"
           label={strings.notifications.title}
           badgeCount={unreadCount}
-          onPress={() => router.push('/notifications')}
+          onPress={() => router.navigate('/notifications')}
         />
       )}
       <RoundButton

@@ -60,7 +60,7 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
   const { id, number, status, projectName, items, createdAt, offer } = request;
   const productNames = [...new Set(items.map((item) => item.productName))];
   return (
-    <Card role="link" onPress={() => router.push(`/request/${id}`)}>
+    <Card role="link" onPress={() => router.navigate(`/request/${id}`)}>
       <Row gap="gutter">
         <StoneSwatches items={items} />
         <Column isFlexible>

@@ -6,7 +6,7 @@ import { AppButton, EmptyState } from '../ui';
 
 export function SignInInvitation({ returnTo, ...emptyStateProps }) {
   const router = useRouter();
-  const openRoute = (pathname) => router.push({ pathname, params: { returnTo } });
+  const openRoute = (pathname) => router.navigate({ pathname, params: { returnTo } });
   return (
     <EmptyState
       action={{ label: strings.common.signIn, onPress: () => openRoute('/account/sign-in') }}

@@ -1,9 +1,9 @@
 /** Edits the profile, or writes the one that an interrupted registration left missing. */
 import { profileSchema } from '@marmar/domain';
 
-import { ContactFields, createNextFieldProps } from '../../components/account/AccountFields';
+import { ContactFields } from '../../components/account/AccountFields';
 import { AccountGate } from '../../components/account/AccountGate';
-import { FormTextField, useUnsavedChangesGuard } from '../../components/form';
+import { createNextFieldProps, FormTextField, useUnsavedChangesGuard } from '../../components/form';
 import {
   ActionBar,
   AppButton,
@@ -40,6 +40,7 @@ function ProfileForm() {
     allowExit();
     goBack();
   });
+  const submitForm = form.handleSubmit(run);
 
   return (
     <Screen
@@ -53,13 +54,13 @@ function ProfileForm() {
             label={strings.common.save}
             isLoading={isPending}
             isDisabled={!isOnline}
-            onPress={form.handleSubmit(run)}
+            onPress={submitForm}
           />
         </ActionBar>
       }
     >
       {!profile && <Notice tone="info" message={strings.account.profileMissing} />}
-      <ContactFields form={form} nextName="company" />
+      <ContactFields form={form} phoneProps={createNextFieldProps(form, 'company')} />
       <FormTextField
         control={form.control}
         name="company"
@@ -71,6 +72,8 @@ function ProfileForm() {
         control={form.control}
         name="city"
         label={strings.common.fields.city}
+        enterKeyHint="done"
+        onSubmitEditing={isOnline ? submitForm : undefined}
         isOptional
       />
       <FieldFrame

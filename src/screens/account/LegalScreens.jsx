@@ -24,7 +24,7 @@ function LegalDocument({ content: { title, summary, sections }, children }) {
       <AppButton
         variant="secondary"
         label={strings.contact.title}
-        onPress={() => router.push('/contact')}
+        onPress={() => router.navigate('/contact')}
       />
       {children}
     </Screen>
@@ -38,7 +38,7 @@ export function PrivacyScreen() {
       <AppButton
         variant="text"
         label={strings.account.deleteTitle}
-        onPress={() => router.push('/account/delete')}
+        onPress={() => router.navigate('/account/delete')}
       />
     </LegalDocument>
   );

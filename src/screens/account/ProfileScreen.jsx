@@ -26,7 +26,7 @@ export function ProfileScreen() {
   const { user, profile, isStaff, isProfileLoading } = useAccount();
   const { unreadCount } = useNotifications();
   const isAccountLoaded = Boolean(user) && !isProfileLoading;
-  const linkTo = (path) => () => router.push(path);
+  const linkTo = (path) => () => router.navigate(path);
 
   return (
     <Screen isTab title={strings.tabs.profile}>

@@ -3,23 +3,18 @@ import { profileSchema, registrationSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
-import {
-  ContactFields,
-  createNextFieldProps,
-  EmailField,
-  PasswordField,
-} from '../../components/account/AccountFields';
+import { ContactFields, EmailField, PasswordField } from '../../components/account/AccountFields';
 import { AuthLayout } from '../../components/account/AuthLayout';
 import { AuthSwitchRow } from '../../components/account/AuthSwitchRow';
+import { createNextFieldProps } from '../../components/form';
 import { AppButton, AppText, Column, ErrorNotice, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
+import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAuthNavigation } from '../../hooks/useAuthNavigation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
-
-const EMPTY_VALUES = { name: '', phone: '', email: '', password: '' };
 
 function ConsentLinks() {
   const router = useRouter();
@@ -33,13 +28,13 @@ function ConsentLinks() {
           variant="text"
           isCompact
           label={strings.legal.terms.title}
-          onPress={() => router.push('/terms')}
+          onPress={() => router.navigate('/terms')}
         />
         <AppButton
           variant="text"
           isCompact
           label={strings.legal.privacy.title}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </Row>
     </Column>
@@ -51,7 +46,17 @@ export function RegisterScreen() {
   const { authApi, profileApi } = useServices();
   const { user, profile, isProfileLoading } = useAccount();
   const { exitPath, switchScreen } = useAuthNavigation();
-  const form = useSchemaForm(user ? profileSchema : registrationSchema, EMPTY_VALUES);
+  const {
+    name = '',
+    phone = '',
+    email = '',
+  } = useCheckoutDraftStore().getState().values?.guest ?? {};
+  const form = useSchemaForm(user ? profileSchema : registrationSchema, {
+    name,
+    phone,
+    email,
+    password: '',
+  });
   const { run, isPending, error } = useAsyncAction(async ({ email, password, ...details }) =>
     profileApi.createProfile(user ?? (await authApi.registerUser({ email, password })), details),
   );
@@ -71,7 +76,12 @@ export function RegisterScreen() {
       headline={strings.account.registerHeadline}
       hint={isCompleting ? strings.account.profileMissing : strings.account.registerHint}
     >
-      <ContactFields form={form} nextName={isCompleting ? null : 'email'} />
+      <ContactFields
+        form={form}
+        phoneProps={
+          isCompleting ? { onSubmitEditing: submitForm } : createNextFieldProps(form, 'email')
+        }
+      />
       {!isCompleting && (
         <>
           <EmailField control={form.control} {...createNextFieldProps(form, 'password')} />

@@ -3,13 +3,10 @@ import { signInSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import {
-  createNextFieldProps,
-  EmailField,
-  PasswordField,
-} from '../../components/account/AccountFields';
+import { EmailField, PasswordField } from '../../components/account/AccountFields';
 import { AuthLayout } from '../../components/account/AuthLayout';
 import { AuthSwitchRow } from '../../components/account/AuthSwitchRow';
+import { createNextFieldProps } from '../../components/form';
 import { AppButton, Column, ErrorNotice, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
@@ -45,7 +42,7 @@ export function SignInScreen() {
 
   function openPasswordReset() {
     signInDraftStore.setState({ email: form.getValues('email') });
-    router.push('/account/reset-password');
+    router.navigate('/account/reset-password');
   }
 
   return (

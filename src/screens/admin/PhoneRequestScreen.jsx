@@ -34,7 +34,8 @@ export function PhoneRequestScreen() {
   const items = useQuoteCart();
   const hasBlockedLines = useHasBlockedLines(items);
   const { showToast } = useToast();
-  const { control, formState, handleSubmit } = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
+  const form = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
+  const { formState, handleSubmit } = form;
   const { confirmationDialog, allowExit } = useUnsavedChangesGuard(formState.isDirty);
   const creation = usePhoneRequestCreation(({ requestId, number }) => {
     showToast(strings.phoneRequest.created(isolateLtr(number)));
@@ -75,8 +76,8 @@ export function PhoneRequestScreen() {
         </Column>
         <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.phoneRequest.customer} />
-          <GuestFields control={control} />
-          <ProjectFields control={control} />
+          <GuestFields form={form} />
+          <ProjectFields form={form} />
         </Column>
       </Row>
       {confirmationDialog}

@@ -31,7 +31,7 @@ export function CartScreen() {
     return (
       <Screen isTab title={strings.cart.title}>
         <SubmissionNotice isCartEmpty />
-        {isLoaded ? <EmptyCart /> : <SkeletonList rowCount={3} rowHeight={148} />}
+        {isLoaded ? <EmptyCart isTab /> : <SkeletonList rowCount={3} rowHeight={148} />}
       </Screen>
     );
   }
@@ -54,7 +54,7 @@ export function CartScreen() {
           <AppButton
             label={strings.cart.goToCheckout}
             isDisabled={hasBlockedLines}
-            onPress={() => router.push('/checkout')}
+            onPress={() => router.navigate('/checkout')}
           />
         </ActionBar>
       }

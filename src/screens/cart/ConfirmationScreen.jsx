@@ -34,7 +34,9 @@ export function ConfirmationScreen() {
   useEffect(() => {
     if (submission?.phase !== 'numbered') return;
     playSuccessHaptic();
-    draftStore.setState({ values: null });
+    // A guest's details stay in memory, to prefill registration or the next request.
+    const guest = submission.userId === null && draftStore.getState().values?.guest;
+    draftStore.setState({ values: guest ? { guest } : null });
     acknowledgeSubmission(submission.id);
   }, [acknowledgeSubmission, draftStore, submission]);
 
@@ -102,7 +104,7 @@ export function ConfirmationScreen() {
               <AppButton
                 variant="secondary"
                 label={strings.common.register}
-                onPress={() => router.push('/account/register')}
+                onPress={() => router.navigate('/account/register')}
               />
             </Card>
           )}
