@@ -19,6 +19,7 @@ export { MyRequestsScreen } from './requests/MyRequestsScreen';
 export { RequestDetailScreen } from './requests/RequestDetailScreen';
 export { RecentSearches } from '../components/catalog/RecentSearches';
 export { HomeSearchResults } from '../components/home/HomeSearchResults';
+export { HomeSections } from '../components/home/HomeSections';
 export { CatalogScreen } from './catalog/CatalogScreen';
 export { CompareScreen } from './catalog/CompareScreen';
 export { FavoritesScreen } from './catalog/FavoritesScreen';

@@ -62,6 +62,7 @@ const createTextStyle = (fontSize, fontFamily) => ({
 const sharedTokens = {
   fonts,
   typography: {
+    hero: createTextStyle(44, fonts.semibold),
     display: createTextStyle(28, fonts.semibold),
     title: createTextStyle(22, fonts.semibold),
     heading: createTextStyle(17, fonts.semibold),

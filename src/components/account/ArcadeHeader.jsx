@@ -3,24 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { StoneImage } from '../catalog/StoneImage';
+import { findColorImageKey } from '../../utils/findColorImageKey';
+import { StoneArch } from '../catalog/StoneArch';
 import { AppText, Column, Row } from '../ui';
 
 const ARCHES = [
-  { colorFamily: 'beige', width: 56, height: 72 },
-  { colorFamily: 'green', width: 68, height: 96 },
-  { colorFamily: 'red', width: 56, height: 72 },
+  { colorFamily: 'beige', width: 56 },
+  { colorFamily: 'green', width: 72 },
+  { colorFamily: 'red', type: 'granite', width: 56 },
 ];
 
-function StoneArch({ colorFamily, width, height }) {
-  const styles = useThemedStyles(createStyles);
+function ColorArch({ colorFamily, type, width }) {
   const imageKey = useCatalog(
-    ({ products }) =>
-      (products.find((product) => product.colorFamily === colorFamily) ?? products[0])
-        ?.imageKeys[0],
+    ({ products }) => findColorImageKey(products, colorFamily, type) ?? products[0]?.imageKeys[0],
   );
-  const shape = { width, height, borderTopLeftRadius: width / 2, borderTopRightRadius: width / 2 };
-  return imageKey ? <StoneImage imageKey={imageKey} style={[styles.arch, shape]} /> : null;
+  return imageKey ? <StoneArch imageKey={imageKey} width={width} /> : null;
 }
 
 export function ArcadeHeader({ headline, hint }) {
@@ -29,7 +26,7 @@ export function ArcadeHeader({ headline, hint }) {
     <Column style={styles.header}>
       <Row align="flex-end" justify="center" aria-hidden style={styles.arcade}>
         {ARCHES.map((arch) => (
-          <StoneArch key={arch.colorFamily} {...arch} />
+          <ColorArch key={arch.colorFamily} {...arch} />
         ))}
       </Row>
       <AppText variant="heading" color="primary" align="center" isVerbatim>
@@ -42,14 +39,8 @@ export function ArcadeHeader({ headline, hint }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ spacing }) =>
   StyleSheet.create({
     header: { paddingVertical: spacing.sm },
     arcade: { marginBottom: spacing.gutter },
-    arch: {
-      borderRadius: radii.xs,
-      borderWidth: 1,
-      borderColor: colors.border,
-      overflow: 'hidden',
-    },
   });

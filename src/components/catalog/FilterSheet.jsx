@@ -8,6 +8,7 @@ import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numbers';
 import { formatFacetValue } from '../../i18n/productText';
+import { findColorImageKey } from '../../utils/findColorImageKey';
 import { countFacets, EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
 import { Checkbox } from '../form';
 import { Sheet } from '../sheet';
@@ -31,16 +32,6 @@ function listSections({ facetPostings }, categories) {
     title,
     values: values.filter((value) => facetPostings[facetName].has(value)),
   }));
-}
-
-/** Prefers the filtered type, and otherwise marble, whose color is more even than granite's. */
-function findSwatchImageKey({ products, facetPostings }, colorFamily, type = 'marble') {
-  const productIndexes = facetPostings.colorFamily.get(colorFamily);
-  const hasImage = (index) => products[index].imageKeys.length > 0;
-  const productIndex =
-    productIndexes.find((index) => hasImage(index) && products[index].type === type) ??
-    productIndexes.find(hasImage);
-  return products[productIndex]?.imageKeys[0];
 }
 
 /** `selection` is the result of `useProductSelection`. */
@@ -104,7 +95,7 @@ export function FilterSheet({ filters, selection, onChange, onClose }) {
               facetName === 'colorFamily' ? (
                 <ColorSwatch
                   key={value}
-                  imageKey={findSwatchImageKey(searchIndex, value, filters.type[0])}
+                  imageKey={findColorImageKey(searchIndex.products, value, filters.type[0])}
                   {...getOptionProps(facetName, value)}
                 />
               ) : (

@@ -16,7 +16,7 @@ const createStyles = ({ maxWidths, spacing }) =>
       position: 'absolute',
       bottom: 0,
       width: '100%',
-      maxWidth: maxWidths.dialog + 2 * spacing.md,
+      maxWidth: maxWidths.form,
       alignSelf: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,

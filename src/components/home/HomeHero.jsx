@@ -1,27 +1,29 @@
-/** The invitation to browse, over a black marble from the catalog when it has one. */
+/** The invitation to browse, over a black stone from the catalog when it has one. */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { useAppTheme } from '../../context/ThemeContext';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
+import { findColorImageKey } from '../../utils/findColorImageKey';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppButton, AppText } from '../ui';
 
 const MAX_ASPECT_RATIO = 3.5;
 
 const selectHeroImageKey = ({ products, categories }) =>
-  products.find(({ type, colorFamily }) => type === 'marble' && colorFamily === 'black')
-    ?.imageKeys[0] ?? categories[0]?.imageKey;
+  findColorImageKey(products, 'black') ?? categories[0]?.imageKey;
 
 export function HomeHero({ onBrowse }) {
   const { colors, maxWidths } = useAppTheme();
   const styles = useThemedStyles(createStyles);
+  const isWide = useIsWideLayout();
   const imageKey = useCatalog(selectHeroImageKey);
   const minHeight = Math.min(useWindowDimensions().width, maxWidths.wide) / MAX_ASPECT_RATIO;
   return (
-    <View style={[styles.hero, { minHeight }]}>
+    <View style={[styles.hero, isWide && styles.wideHero, { minHeight }]}>
       {Boolean(imageKey) && (
         <StoneImage
           imageKey={imageKey}
@@ -35,15 +37,16 @@ export function HomeHero({ onBrowse }) {
         end={[0.8, 0]}
         style={StyleSheet.absoluteFill}
       />
-      <AppText variant="caption" color="onImageAccent">
+      <AppText variant={isWide ? 'body' : 'caption'} color="onImageAccent">
         {strings.home.heroEyebrow}
       </AppText>
-      <AppText variant="title" color="onImage">
+      <AppText variant={isWide ? 'hero' : 'title'} color="onImage">
         {strings.home.heroTitle}
       </AppText>
+      {isWide && <AppText color="onImage">{strings.home.heroHint}</AppText>}
       <AppButton
         variant="onImage"
-        isCompact
+        isCompact={!isWide}
         label={strings.common.browseCatalog}
         onPress={onBrowse}
         style={styles.button}
@@ -63,6 +66,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       overflow: 'hidden',
       backgroundColor: colors.imageBackdrop,
     },
+    wideHero: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xl },
     image: { backgroundColor: colors.imageBackdrop },
     button: { alignSelf: 'flex-start', marginTop: spacing.sm },
   });

@@ -1,6 +1,7 @@
-/** The floating glass tab bar. The active tab is a pill with its label. */
-import { StyleSheet, View } from 'react-native';
+/** The floating glass tab bar. The active tab is a pill, and on a phone only it has a label. */
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAppTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
@@ -10,6 +11,8 @@ import { AppIcon, AppText, CountBadge, GlassPanel, PressableScale } from '../ui'
 export function FloatingTabBar({ tabs, activeName, onSelect }) {
   const styles = useThemedStyles(createStyles);
   const bottomInset = useBottomInset();
+  const { maxWidths } = useAppTheme();
+  const hasAllLabels = useWindowDimensions().width >= maxWidths.form;
   return (
     <View style={[styles.anchor, { bottom: bottomInset }]}>
       <GlassPanel role="tablist" radius="xxl" style={styles.bar}>
@@ -32,10 +35,10 @@ export function FloatingTabBar({ tabs, activeName, onSelect }) {
                 />
                 {!isActive && <CountBadge count={badgeCount} />}
               </View>
-              {isActive && (
+              {(isActive || hasAllLabels) && (
                 <AppText
                   variant="label"
-                  color="onPrimary"
+                  color={isActive ? 'onPrimary' : 'muted'}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.2}
                 >
@@ -61,7 +64,7 @@ const createStyles = ({ colors, maxWidths, radii, sizes, spacing }) =>
     },
     bar: {
       width: '100%',
-      maxWidth: maxWidths.dialog,
+      maxWidth: maxWidths.form - 2 * spacing.md,
       height: sizes.tabBar,
       flexDirection: 'row',
       alignItems: 'center',
@@ -74,9 +77,8 @@ const createStyles = ({ colors, maxWidths, radii, sizes, spacing }) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.sm,
       borderRadius: radii.round,
     },
-    activeTab: { paddingHorizontal: spacing.sm, backgroundColor: colors.primary },
+    activeTab: { gap: spacing.sm, paddingHorizontal: spacing.sm, backgroundColor: colors.primary },
     iconFrame: { padding: spacing.sm },
   });

@@ -7,7 +7,7 @@ import { CatalogGate, CatalogPlaceholder } from '../../components/catalog/Catalo
 import { CategoryGrid } from '../../components/home/CategoryGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeHero } from '../../components/home/HomeHero';
-import { Column, RoundButton, Row, Screen, SearchField, SectionHeader } from '../../components/ui';
+import { Screen, SearchField, SectionHeader } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
 import { useDeferredChunk } from '../../context/ServicesContext';
 import { useCatalogSearchField } from '../../hooks/useCatalogSearchField';
@@ -15,6 +15,7 @@ import { strings } from '../../i18n';
 
 function HomeContent() {
   const router = useRouter();
+  const { screens } = useDeferredChunk();
   const openCategory = (categoryId = 'all') =>
     router.navigate({ pathname: '/catalog', params: { categoryId } });
   return (
@@ -26,13 +27,13 @@ function HomeContent() {
           action={{ label: strings.home.showAll, onPress: openCategory }}
         />
         <CategoryGrid onSelect={openCategory} />
+        {screens && <screens.HomeSections />}
       </CatalogGate>
     </>
   );
 }
 
 export function HomeScreen() {
-  const router = useRouter();
   const navigation = useNavigation();
   const { screens } = useDeferredChunk();
   const canSearch = useIsCatalogKnown() && Boolean(screens);
@@ -45,17 +46,9 @@ export function HomeScreen() {
   // The field stays mounted while the results replace the content, so it loses no keystroke.
   const header = (
     <>
-      <HomeHeader />
-      <Row>
-        <Column isFlexible>
-          <SearchField {...searchField.inputProps} />
-        </Column>
-        <RoundButton
-          icon="heart-outline"
-          label={strings.favorites.title}
-          onPress={() => router.navigate('/favorites')}
-        />
-      </Row>
+      <HomeHeader>
+        <SearchField {...searchField.inputProps} />
+      </HomeHeader>
       {screens && <screens.RecentSearches searchField={searchField} />}
     </>
   );
