@@ -1,5 +1,5 @@
 /** The state of the catalog's export, and of its import: pick a file, preview, write in batches. */
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useCatalog } from '../context/CatalogContext';
 import { useServices } from '../context/ServicesContext';
@@ -11,6 +11,7 @@ import {
   planCatalogImport,
 } from '../utils/catalogSheet';
 import { useAsyncAction } from './useAsyncAction';
+import { useUnloadGuard } from './useUnloadGuard';
 
 const INITIAL_PROGRESS = { isStarted: false, sentCount: 0, rejections: [] };
 
@@ -18,7 +19,7 @@ const mergeChanges = (documentsById, changedDocuments) =>
   new Map([...documentsById, ...changedDocuments.map((document) => [document.id, document])]);
 
 export function useCatalogTransfer() {
-  const { catalogApi, catalogImportApi, pageExit, priceApi, spreadsheets } = useServices();
+  const { catalogApi, catalogImportApi, priceApi, spreadsheets } = useServices();
   const localCatalog = useCatalog((catalog) => catalog);
   const [plan, setPlan] = useState(null);
   const [{ isStarted, sentCount, rejections }, setProgress] = useState(INITIAL_PROGRESS);
@@ -62,10 +63,7 @@ export function useCatalogTransfer() {
   });
 
   // Batches continue when the user leaves the screen, and stop when the browser tab closes.
-  useEffect(
-    () => (importAction.isPending ? pageExit.guardUnload() : undefined),
-    [importAction.isPending, pageExit],
-  );
+  useUnloadGuard(importAction.isPending);
 
   return {
     exportAction,

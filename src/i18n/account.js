@@ -12,7 +12,7 @@ export const account = {
   hasAccount: 'لديك حساب بالفعل؟',
   registerHeadline: 'تابع طلبك خطوة بخطوة',
   registerHint: 'إشعار مع كل تحديث، وسجل بعروض أسعارك.',
-  consent: 'بإنشاء الحساب فإنك توافق على:',
+  consent: 'إنشاء الحساب يعني موافقتك على:',
   finishRegistration: 'إكمال التسجيل',
   profileMissing: 'حسابك جاهز، وبقي حفظ اسمك ورقم هاتفك لنتواصل معك.',
   resetTitle: 'استعادة كلمة المرور',
@@ -37,7 +37,7 @@ export const account = {
   openRequestsHint: 'لن تتمكن من متابعتها، ولن نستطيع التواصل معك بشأنها.',
   guestRequests: 'طلبات أرسلتها دون حساب',
   guestRequestsHint: 'نمحو بياناتك منها إن حملت بريدك وكان مؤكَّدًا. لغير ذلك تواصل معنا.',
-  deletePasswordHint: 'اكتبها لنتأكد أنك صاحب الحساب.',
+  deletePasswordHint: 'اكتبها لنتأكد من أنك صاحب الحساب.',
   deleteConfirm: 'حذف حسابي نهائيًا',
   deleted: 'تم حذف حسابك',
   staffDeleteTitle: 'حسابات الفريق لا تُحذف من هنا',
@@ -91,8 +91,8 @@ export const contact = {
 
 export const accountErrors = {
   'password-required': 'أدخل كلمة المرور',
-  'password-too-short': `كلمة المرور ${MIN_PASSWORD_LENGTH} أحرف على الأقل`,
-  'password-too-long': `كلمة المرور ${MAX_PASSWORD_LENGTH} حرفًا على الأكثر`,
+  'password-too-short': `اجعل كلمة المرور ${MIN_PASSWORD_LENGTH} أحرف على الأقل`,
+  'password-too-long': `اجعل كلمة المرور ${MAX_PASSWORD_LENGTH} حرفًا على الأكثر`,
   'password-weak': 'كلمة المرور ضعيفة. اجعلها أطول، وأضف إليها أرقامًا ورموزًا.',
   'password-incorrect': 'كلمة المرور غير صحيحة.',
   'invalid-credential': 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',

@@ -69,7 +69,7 @@ export const compare = {
   addToQuote: (name) => `أضف ${name} إلى طلب السعر`,
   differs: 'مختلف',
   emptyTitle: 'اختر خامتين أو ثلاثًا للمقارنة',
-  emptyHint: 'علّم «قارن» على الخامات في الكتالوج لتراها جنبًا إلى جنب.',
+  emptyHint: 'حدّد «قارن» تحت الخامات في الكتالوج لتراها جنبًا إلى جنب.',
 };
 
 export const favorites = {

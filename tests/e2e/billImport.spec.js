@@ -68,7 +68,7 @@ test('faulty rows are fixed or skipped in the review', async ({ page }) => {
     /أكثر من خامة/,
     /لم نجد هذه الخامة/,
     /السُمك غير متاح/,
-    /الكمية أكبر من 0/,
+    /كمية أكبر من 0/,
   ]);
 
   await getRow(page, 3).getByRole('button', { name: 'كشمير جولد' }).click();

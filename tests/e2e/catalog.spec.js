@@ -75,7 +75,7 @@ test('the filters, order and scroll position survive adding a stone to the quote
   await page.getByRole('textbox', { name: 'الكمية' }).fill('20');
   await getButton(page, 'أضف إلى السلة').click();
 
-  await expect(page.getByRole('alert')).toContainText('أُضيفت روزا النصر إلى السلة');
+  await expect(page.getByRole('alert')).toContainText('أُضيفت خامة «روزا النصر» إلى السلة');
   await expect(getCheckbox(page, 'جرانيت مصري')).toBeChecked();
   await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
 
@@ -105,7 +105,7 @@ test('compares three stones, refuses a fourth and adds to the quote from a colum
   await getButton(page, 'أضف كلاكتا إلى طلب السعر').click();
   await page.getByRole('textbox', { name: 'الكمية' }).fill('12');
   await getButton(page, 'أضف إلى السلة').click();
-  await expect(page.getByRole('alert')).toContainText('أُضيفت كلاكتا إلى السلة');
+  await expect(page.getByRole('alert')).toContainText('أُضيفت خامة «كلاكتا» إلى السلة');
 
   await getButton(page, 'إزالة كلاكتا من المقارنة').click();
   await getButton(page, 'أضف خامة').click();

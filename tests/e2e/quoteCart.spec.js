@@ -29,7 +29,7 @@ test('adding the same stone and size twice gives one line with the sum, across r
     await openLineForm(page, 'bianco-carrara');
     await page.getByRole('radio', { name: /20 mm/ }).click();
     await submitLineForm(page, { الكمية: quantity, الطول: '60', العرض: '60' });
-    await expect(page.getByRole('alert')).toContainText('أُضيفت كرارة إيطالي إلى السلة');
+    await expect(page.getByRole('alert')).toContainText('أُضيفت خامة «كرارة إيطالي» إلى السلة');
   }
   await page.goto('/cart');
   await expect(page.getByRole('listitem')).toHaveText([

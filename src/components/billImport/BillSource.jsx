@@ -11,8 +11,9 @@ import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { BILL_LIMITS, readBill, readBillText } from '../../utils/quantityTable';
 import { CatalogGate } from '../catalog/CatalogGate';
-import { FieldRow } from '../form';
+import { FieldRow, useUnsavedChangesGuard } from '../form';
 import { ActionBar, AppButton, AppText, Card, ErrorNotice, Screen, TextField } from '../ui';
+import { BillExample } from './BillExample';
 
 const LIMITS_TEXT = strings.billImport.limits(
   formatCount(BILL_LIMITS.maxRowCount, strings.counts.row),
@@ -25,6 +26,8 @@ export function BillSource() {
   const billStore = useBillStore();
   const [text, setText] = useState('');
 
+  const hasText = text.trim() !== '';
+  const { confirmationDialog } = useUnsavedChangesGuard(hasText);
   const readAction = useAsyncAction(async (readSource) => {
     const bill = await readSource();
     if (bill?.rows.length === 0) throw new DomainError('bill-empty', 'bill has no item rows');
@@ -48,7 +51,7 @@ export function BillSource() {
       title={strings.billImport.title}
       backHref="/cart"
       footer={
-        text.trim() !== '' && (
+        hasText && (
           <ActionBar>
             <AppButton
               label={strings.billImport.review}
@@ -61,6 +64,7 @@ export function BillSource() {
       <CatalogGate>
         <Card>
           <AppText>{strings.billImport.introduction}</AppText>
+          <BillExample />
           <FieldRow>
             <AppButton
               icon="clipboard-outline"
@@ -90,6 +94,7 @@ export function BillSource() {
           onChangeText={setText}
         />
       </CatalogGate>
+      {confirmationDialog}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 /** One line of the quote cart. It renders again only when its own item or product changes. */
-import { addCartItem, getLineErrorCode, getLineKey } from '@marmar/domain';
+import { getLineErrorCode, getLineKey } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { memo, useState } from 'react';
 
 import { useCatalog, useProduct } from '../../context/CatalogContext';
 import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
+import { useLineRemoval } from '../../hooks/useLineRemoval';
 import { strings } from '../../i18n';
 import { formatLineSize } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
@@ -27,31 +28,13 @@ export const CartLine = memo(function CartLine({ item }) {
   const router = useRouter();
   const product = useProduct(item.productId);
   const isCatalogKnown = useCatalog((catalog) => catalog.revision !== null);
-  const { getItems, replaceItem, removeItem, updateItems } = useQuoteCartActions();
-  const { showToast, showError } = useToast();
+  const { getItems, replaceItem } = useQuoteCartActions();
+  const { showToast } = useToast();
+  const removeLine = useLineRemoval();
   const [isEditing, setIsEditing] = useState(false);
   const lineKey = getLineKey(item);
   const name = product?.nameAr ?? item.snapshotName;
   const sizeText = formatLineSize(item);
-
-  function restoreLine(index) {
-    try {
-      updateItems((items) =>
-        [...items.slice(0, index), item, ...items.slice(index)].reduce(addCartItem, []),
-      );
-    } catch (error) {
-      showError(error);
-    }
-  }
-
-  function removeLine() {
-    const index = getItems().indexOf(item);
-    removeItem(lineKey);
-    showToast(strings.cart.removed(name), {
-      tone: 'info',
-      action: { label: strings.common.undo, onPress: () => restoreLine(index) },
-    });
-  }
 
   function saveLine(editedItem) {
     const previousLineCount = getItems().length;
@@ -89,7 +72,7 @@ export const CartLine = memo(function CartLine({ item }) {
           icon="trash-outline"
           color="muted"
           label={strings.cart.removeLine(name)}
-          onPress={removeLine}
+          onPress={() => removeLine(item, name)}
         />
       </Row>
       <ErrorNotice error={isCatalogKnown && getLineErrorCode(item, product)} />

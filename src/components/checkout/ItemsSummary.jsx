@@ -1,9 +1,9 @@
-/** Thumbnails and the line count of the request being sent. */
-import { getLineKey } from '@marmar/domain';
+/** The thumbnails, line count and area of the request being sent. */
+import { getLineKey, sumLineMeasures } from '@marmar/domain';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatCount, formatMeasure, joinDetails } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Card, Column, Row } from '../ui';
 
@@ -11,6 +11,7 @@ const MAX_THUMBNAIL_COUNT = 4;
 
 export function ItemsSummary({ items }) {
   const productsById = useCatalog((catalog) => catalog.productsById);
+  const { areaM2 } = sumLineMeasures(items, productsById);
   return (
     <Card>
       <Row>
@@ -23,7 +24,10 @@ export function ItemsSummary({ items }) {
         ))}
         <Column isFlexible>
           <AppText variant="caption" color="muted" align="end">
-            {formatCount(items.length, strings.counts.line)}
+            {joinDetails([
+              formatCount(items.length, strings.counts.line),
+              areaM2.omittedLineCount === 0 && formatMeasure(areaM2.total, strings.units.m2),
+            ])}
           </AppText>
         </Column>
       </Row>

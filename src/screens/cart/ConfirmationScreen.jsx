@@ -1,22 +1,13 @@
 /** The number of the request that was last sent from this device. */
-import * as Clipboard from 'expo-clipboard';
 import { Redirect, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
-import {
-  ActionBar,
-  AppButton,
-  AppText,
-  Card,
-  Column,
-  EmptyState,
-  Screen,
-  SkeletonList,
-} from '../../components/ui';
+import { RequestReceipt } from '../../components/checkout/RequestReceipt';
+import { RequestContactCard } from '../../components/requests/RequestContactCard';
+import { ActionBar, AppButton, AppText, Card, Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
 import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
-import { useToast } from '../../context/ToastContext';
 import { usePushPermissionPrompt } from '../../hooks/usePushPermissionPrompt';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n';
@@ -24,7 +15,6 @@ import { playSuccessHaptic } from '../../services/haptics';
 
 export function ConfirmationScreen() {
   const router = useRouter();
-  const { showToast } = useToast();
   const { user, isUserLoading } = useAccount();
   const isReady = useIsQuoteCartLoaded() && !isUserLoading;
   const { submission, acknowledgeSubmission } = useSubmission();
@@ -39,10 +29,6 @@ export function ConfirmationScreen() {
     draftStore.setState({ values: guest ? { guest } : null });
     acknowledgeSubmission(submission.id);
   }, [acknowledgeSubmission, draftStore, submission]);
-
-  async function copyNumber() {
-    if (await Clipboard.setStringAsync(submission.number)) showToast(strings.checkout.numberCopied);
-  }
 
   if (!isReady)
     return (
@@ -69,47 +55,22 @@ export function ConfirmationScreen() {
         </ActionBar>
       }
     >
-      <EmptyState
-        icon="checkmark"
-        tone="success"
-        title={strings.checkout.successTitle}
-        hint={strings.checkout.successHint}
-      >
-        <Column gap="gutter">
-          <Card>
-            <Column>
-              <AppText variant="caption" color="muted" align="center">
-                {strings.checkout.requestNumber}
-              </AppText>
-              <AppText variant="display" color="primary" align="center" selectable>
-                {submission.number}
-              </AppText>
-              <AppButton
-                variant="text"
-                isCompact
-                icon="copy-outline"
-                label={strings.checkout.copyNumber}
-                onPress={copyNumber}
-              />
-            </Column>
-          </Card>
-          {!user && (
-            <Card>
-              <AppText variant="strong" align="center">
-                {strings.checkout.trackingNeedsAccount}
-              </AppText>
-              <AppText variant="caption" color="muted" align="center">
-                {strings.checkout.trackingHint}
-              </AppText>
-              <AppButton
-                variant="secondary"
-                label={strings.common.register}
-                onPress={() => router.navigate('/account/register')}
-              />
-            </Card>
-          )}
-        </Column>
-      </EmptyState>
+      <RequestReceipt number={submission.number} />
+      {!user && (
+        <Card>
+          <AppText variant="strong">{strings.checkout.trackingNeedsAccount}</AppText>
+          <AppText variant="caption" color="muted">
+            {strings.checkout.trackingHint}
+          </AppText>
+          <AppButton
+            variant="secondary"
+            isCompact
+            label={strings.common.register}
+            onPress={() => router.navigate('/account/register')}
+          />
+        </Card>
+      )}
+      <RequestContactCard request={submission} />
     </Screen>
   );
 }

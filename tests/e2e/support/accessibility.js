@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
-/** Opens `path` as a history traversal does, without loading the app again. */
+/** Opens `path` as a history traversal does, without loading the app again. Close any sheet first. */
 export async function navigateInPage(page, path) {
   await page.evaluate((url) => {
     history.pushState(null, '', url);
