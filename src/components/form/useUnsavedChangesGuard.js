@@ -1,8 +1,9 @@
-import { useIsFocused, useNavigation, usePathname } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
+import { useBrowserBackHandler } from '../../hooks/useBrowserBackHandler';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import { useConfirmation } from '../ui';
 
 /**
@@ -10,27 +11,27 @@ import { useConfirmation } from '../ui';
  * The caller renders `confirmationDialog`, and calls `allowExit()` before leaving after a save.
  */
 export function useUnsavedChangesGuard(isDirty) {
-  const { pageExit } = useServices();
   const navigation = useNavigation();
-  const pathname = usePathname();
   const isFocused = useIsFocused();
   const { confirmDiscard, confirmationDialog } = useConfirmation();
   const isExitAllowedRef = useRef(false);
 
   const confirmExit = async () => isExitAllowedRef.current || confirmDiscard();
-  const confirmTraversal = useEffectEvent(confirmExit);
+  // The navigator may see a confirmed traversal as a removal, and must not ask a second time.
+  useBrowserBackHandler(isDirty, async () => {
+    isExitAllowedRef.current = await confirmExit();
+    return isExitAllowedRef.current;
+  });
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (await confirmExit()) navigation.dispatch(data.action);
   });
 
-  useEffect(() => (isDirty ? pageExit.guardUnload() : undefined), [isDirty, pageExit]);
+  useUnloadGuard(isDirty);
 
-  useEffect(
-    () =>
-      isDirty && isFocused ? pageExit.guardHistory(pathname, () => confirmTraversal()) : undefined,
-    [isDirty, isFocused, pageExit, pathname],
-  );
+  useEffect(() => {
+    if (isDirty && isFocused) isExitAllowedRef.current = false;
+  }, [isDirty, isFocused]);
 
   function allowExit() {
     isExitAllowedRef.current = true;

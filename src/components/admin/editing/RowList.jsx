@@ -13,7 +13,7 @@ export function RowList({ screenOptions, ...listProps }) {
   return (
     <FlatList
       ItemSeparatorComponent={RowSeparator}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       // FlatList leaves a container's gap out of its offsets.
       contentContainerStyle={[contentStyle, { gap: 0 }]}
