@@ -1,5 +1,10 @@
 /** Converts one cell to a product field's value. A faulty cell throws a DomainError. */
-import { DomainError, listPriceSchema, productFieldSchemas } from '@marmar/domain';
+import {
+  DomainError,
+  listPriceSchema,
+  normalizeNumberText,
+  productFieldSchemas,
+} from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { FIELD_LABELS } from './formatFieldCell';
@@ -8,6 +13,7 @@ import { getNameKey } from './names';
 import { VALUE_ALIASES } from './vocabulary';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;
+const THREE_DECIMALS_PATTERN = /^\D*\d{1,3}[.,]\d{3}(?![\d.,]|E[+-]?\d)/i;
 
 /** A dash is how price lists mark a missing value. */
 export const isBlankCell = (cell) => /^[-–—]*$/.test(cell);
@@ -68,7 +74,7 @@ const FIELD_PARSERS = {
 
 /** No price or density has 3 decimals, so "1.250" is accepted only as a grouped 1250. */
 function selectNumber(cell, number) {
-  const isAmbiguous = /^[\d٠-٩]{1,3}[.,][\d٠-٩]{3}(?![\d٠-٩.,]|E[+-]?\d)/i.test(cell);
+  const isAmbiguous = THREE_DECIMALS_PATTERN.test(normalizeNumberText(String(cell)));
   if (number !== null && !(isAmbiguous && number < 1000)) return number;
   throw new DomainError(
     isAmbiguous ? 'number-ambiguous' : 'number-invalid',

@@ -8,6 +8,8 @@ import { extractQuantities, findUnitMention, normalizeMeasureText, readUnit } fr
 import { readDimensions } from './readDimensions';
 
 const DIMENSION_COLUMNS = ['length', 'width', 'thickness', 'size'];
+const ROW_NUMBER_CELL_PATTERN = /^[\d٠-٩۰-۹.\-/]+$/;
+const ROW_NUMBER_PREFIX_PATTERN = /^[\d٠-٩۰-۹]{1,3}[-.)] /;
 const LEADING_UNIT_PATTERN = /^(?:بالمتر \S+|بالعدد|بالقطعه|باللوح)/;
 
 const hasWord = (cell) => /[a-z\u0621-\u064A]{2}|^["'〃”“/]+$/i.test(cell);
@@ -121,13 +123,14 @@ export function readColumnRecords(rows, columns) {
 export function readSentenceRecord(row) {
   const cells = row.cells.filter(
     (cell, index) =>
-      cell !== '' && !(index === 0 && /^[\d٠-٩.\-/]+$/.test(cell) && !readUnit(getCell(row, 1))),
+      cell !== '' &&
+      !(index === 0 && ROW_NUMBER_CELL_PATTERN.test(cell) && !readUnit(getCell(row, 1))),
   );
   const unitIndex = cells.findIndex(readUnit);
   const numberCells = cells.filter(
     (cell) => typeof cell === 'number' || parseDecimal(cell) !== null,
   );
-  const sentence = cells.join(' ، ').replace(/^[\d٠-٩]{1,3}[-.)] /, '');
+  const sentence = cells.join(' ، ').replace(ROW_NUMBER_PREFIX_PATTERN, '');
   const quantities =
     unitIndex >= 0
       ? numberCells.map((quantityText) => ({ quantityText, unit: readUnit(cells[unitIndex]) }))

@@ -196,10 +196,13 @@ describe('faulty input', () => {
     expect(listPlannedEdits(plan.rows)).toEqual([]);
   });
 
-  test('asks about the price 1.250 although its column has decimal points', async () => {
-    const text = formatCsv(TABLE).replace('1250', '1.250').replace('900', '900.5');
-    expect(listErrorCodes(await planFile(text))).toEqual(['number-ambiguous', undefined]);
-  });
+  test.each(['1.250', 'EGP 1.250', '۱.۲۵۰'])(
+    'reports the price %s as ambiguous although its column has decimal points',
+    async (cell) => {
+      const text = formatCsv(TABLE).replace('1250', cell).replace('900', '900.5');
+      expect(listErrorCodes(await planFile(text))).toEqual(['number-ambiguous', undefined]);
+    },
+  );
 
   test('refuses a name that two products share', async () => {
     const plan = await planFile('name\nجلالة', [STORED_GALALA, { ...STORED_GALALA, id: 'other' }]);

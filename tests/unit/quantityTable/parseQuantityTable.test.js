@@ -190,6 +190,7 @@ describe('layouts', () => {
       ['الخامة|الكمية|الطول|العرض', '|(م.ط)|مم|مم', 'جلالة|9|400|100'],
       ['galala,9,linear_m,40,10,'],
     ],
+    ['a row number in Persian digits', ['۱|جلالة|م2|۴۰'], ['galala,40,m2,,,']],
     ['cells without a header', ['1|جلالة|60×60|م2|40'], ['galala,40,m2,60,60,']],
     [
       'a typed list',
