@@ -1,5 +1,6 @@
 /** The words of a bill of quantities, as sets of search tokens. */
 import { finishes, origins } from '../../i18n/vocabulary';
+import { ORIGIN_ALIASES } from '../search/originAliases';
 import { tokenizeText } from '../search/tokenize';
 
 const createTokenSet = (text) => new Set(tokenizeText(text));
@@ -19,21 +20,29 @@ export const FINISH_BY_TOKEN = createTokenMap(
   Object.fromEntries(Object.entries(finishes).map(([code, label]) => [code, `${code} ${label}`])),
 );
 
-/** Forms of an origin that the search index lacks, mapped to the country's indexed name. */
+// Other countries' adjectives also describe the work, as in «مطبخ أمريكي».
+const STONE_EXPORTER_CODES = [
+  'EG',
+  'IT',
+  'ES',
+  'TR',
+  'GR',
+  'IN',
+  'IR',
+  'CN',
+  'BR',
+  'PT',
+  'FI',
+  'NO',
+];
+
+/** Maps each spelling of an origin to the country's term in the search index. */
 export const ORIGIN_TERM_BY_TOKEN = createTokenMap(
   Object.fromEntries(
-    Object.entries({
-      EG: 'مصري مصرية محلي egypt egyptian local',
-      IT: 'إيطالي إيطالية إيطاليا italy italian',
-      ES: 'إسباني إسبانية إسبانيا spain spanish',
-      TR: 'تركي تركية تركيا turkey turkish',
-      GR: 'يوناني يونانية greece greek',
-      IN: 'هندي هندية india indian',
-      IR: 'إيراني إيرانية iran iranian',
-      CN: 'صيني صينية china chinese',
-      BR: 'برازيلي برازيلية brazil brazilian',
-      FI: 'فنلندي finland finnish',
-    }).map(([code, text]) => [tokenizeText(origins[code])[0], text]),
+    STONE_EXPORTER_CODES.map((code) => [
+      tokenizeText(origins[code])[0],
+      `${origins[code]}|${ORIGIN_ALIASES[code]}`,
+    ]),
   ),
 );
 

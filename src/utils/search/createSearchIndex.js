@@ -3,6 +3,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { colorFamilies, finishes, origins, stoneTypes } from '../../i18n/vocabulary';
 import { createFacetPostings } from './facets';
+import { ORIGIN_ALIASES } from './originAliases';
 import { splitWords, stripArticle } from './tokenize';
 
 const FIELD_WEIGHTS = { name: 16, alias: 12, attribute: 6 };
@@ -13,16 +14,13 @@ const SORTED_DIGIT_COUNT = 12;
 const productAnalyses = new WeakMap();
 const attributeTerms = new Map();
 
-/** «مصر» gives «مصري», and «إيطاليا» gives «إيطالي». */
-const createOriginAdjective = (countryName) => countryName.replace(/(?:يا|ية|ا)?$/, 'ي');
-
 /** A word keeps its article as a second term, which matches while the article is being typed. */
 const listTerms = (words) => [...words, ...words.map(stripArticle)];
 
 function getAttributeTerms(code, label = '') {
   if (!attributeTerms.has(code)) {
-    const synonym = code in origins ? createOriginAdjective(label) : code;
-    attributeTerms.set(code, [...new Set(listTerms(splitWords(`${label} ${synonym}`)))]);
+    const synonyms = ORIGIN_ALIASES[code] ?? code;
+    attributeTerms.set(code, [...new Set(listTerms(splitWords(`${label} ${synonyms}`)))]);
   }
   return attributeTerms.get(code);
 }

@@ -47,6 +47,8 @@ describe('queryCatalog', () => {
     ['الغرانيت الأسود', BLACK_GRANITE_IDS],
     ['black granite', BLACK_GRANITE_IDS],
     ['ايطاليا', ITALIAN_IDS],
+    ['italian marble', ITALIAN_IDS],
+    ['finland', ['baltic-brown']],
     ['رخام ايطالى', ITALIAN_IDS],
     ['جرانيت فنلندي', ['baltic-brown']],
     ['معتق', ['samaha', 'triesta-beige']],

@@ -191,6 +191,16 @@ describe('layouts', () => {
       ['galala,9,linear_m,40,10,'],
     ],
     ['a row number in Persian digits', ['۱|جلالة|م2|۴۰'], ['galala,40,m2,,,']],
+    [
+      'an origin is checked, and another adjective is not',
+      [
+        'البيان|الوحدة|الكمية',
+        'جلالة، منشأ مصر|م2|5',
+        'جلالة، مطبخ أمريكي|م2|6',
+        'جلالة، برتغالي|م2|7',
+      ],
+      ['galala,5,m2,,,', 'galala,6,m2,,,', 'stone-unconfirmed'],
+    ],
     ['cells without a header', ['1|جلالة|60×60|م2|40'], ['galala,40,m2,60,60,']],
     [
       'a typed list',

@@ -1,0 +1,56 @@
+/** The spellings of each country beside its Arabic label, for search and for both imports. */
+const BASE_ALIASES = {
+  EG: 'egypt|egyptian|مصري|محلي',
+  IT: 'italy|italian|إيطالي',
+  ES: 'spain|spanish|إسباني',
+  TR: 'turkey|turkiye|turkish|تركي',
+  GR: 'greece|greek|يوناني',
+  IN: 'india|indian|هندي',
+  IR: 'iran|iranian|إيراني',
+  CN: 'china|chinese|صيني',
+  BR: 'brazil|brazilian|برازيلي',
+  PT: 'portugal|portuguese|برتغالي',
+  FI: 'finland|finnish|فنلندي',
+  NO: 'norway|norwegian|نرويجي',
+  SE: 'sweden|سويدي',
+  FR: 'france|فرنسي',
+  BE: 'belgium|بلجيكي',
+  DE: 'germany|ألماني',
+  HR: 'croatia|كرواتي',
+  MK: 'north macedonia|macedonia|مقدونيا|مقدوني',
+  UA: 'ukraine|أوكراني',
+  SA: 'saudi arabia|ksa|سعودي',
+  OM: 'oman|عماني',
+  AE: 'united arab emirates|uae|إماراتي',
+  JO: 'jordan|أردني',
+  PS: 'palestine|فلسطيني',
+  LB: 'lebanon|لبناني',
+  SY: 'syria|سوري',
+  YE: 'yemen|يمني',
+  SD: 'sudan|سوداني',
+  TN: 'tunisia|تونسي',
+  MA: 'morocco|مغربي',
+  PK: 'pakistan|باكستاني',
+  AF: 'afghanistan|أفغاني',
+  VN: 'vietnam|فيتنامي',
+  ID: 'indonesia|إندونيسي',
+  ZA: 'south africa|أفريقي',
+  ZW: 'zimbabwe',
+  AO: 'angola|أنجولا|أنغولي',
+  NA: 'namibia|ناميبي',
+  MG: 'madagascar',
+  US: 'united states|usa|أمريكا|أمريكي',
+  CA: 'canada|كندي',
+  MX: 'mexico|مكسيكي',
+  GT: 'guatemala|جواتيمالا|غواتيمالي',
+};
+
+const ADJECTIVE_PATTERN = /[^|]+ي(?=\||$)/g;
+
+/** Maps a country code to its spellings, separated by `|`, with each adjective in both genders. */
+export const ORIGIN_ALIASES = Object.fromEntries(
+  Object.entries(BASE_ALIASES).map(([code, text]) => [
+    code,
+    text.replace(ADJECTIVE_PATTERN, '$&|$&ة'),
+  ]),
+);
