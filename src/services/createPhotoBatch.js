@@ -5,20 +5,18 @@
 import { DomainError, MAX_PRODUCT_IMAGE_COUNT } from '@marmar/domain';
 
 import { createStore } from '../utils/createStore';
-import { createPhotoMatcher } from '../utils/matchPhotoFiles';
+import { groupByKey } from '../utils/groupByKey';
+import { createPhotoMatcher } from '../utils/createPhotoMatcher';
 
 const WORKER_COUNT = 3;
 
 export const isUploadable = (entry) => entry.productId !== null && !entry.isAttached;
 
 function groupByProduct(entries) {
-  const groups = new Map();
-  for (const entry of [...entries].sort(
+  const sortedEntries = [...entries].sort(
     (first, second) => first.sortRank - second.sortRank || first.id - second.id,
-  )) {
-    groups.set(entry.productId, [...(groups.get(entry.productId) ?? []), entry]);
-  }
-  return [...groups.values()];
+  );
+  return [...groupByKey(sortedEntries, (entry) => entry.productId).values()];
 }
 
 export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {

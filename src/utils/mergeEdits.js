@@ -1,4 +1,4 @@
-const isSameValue = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+import isEqual from 'fast-deep-equal';
 
 /**
  * A three-way merge by field: edited fields keep their value, and the others take the stored one.
@@ -8,11 +8,9 @@ export function mergeEdits(baseValues, editedValues, storedValues) {
   const values = { ...storedValues };
   const conflictingFields = [];
   for (const [field, storedValue] of Object.entries(storedValues)) {
-    if (isSameValue(editedValues[field], baseValues[field])) continue;
+    if (isEqual(editedValues[field], baseValues[field])) continue;
     values[field] = editedValues[field];
-    if (
-      ![baseValues[field], editedValues[field]].some((value) => isSameValue(value, storedValue))
-    ) {
+    if (![baseValues[field], editedValues[field]].some((value) => isEqual(value, storedValue))) {
       conflictingFields.push(field);
     }
   }

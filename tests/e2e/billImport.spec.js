@@ -60,7 +60,7 @@ test('each sample file gives the same three lines, offline', async ({
   }
 });
 
-test('faulty rows are fixed or skipped in the review', async ({ page }) => {
+test('invalid rows are fixed or skipped in the review', async ({ page }) => {
   await page.goto('/import');
   await pickFixture(page, 'boq-errors.csv');
   await expect(page.getByRole('group')).toHaveText([

@@ -8,7 +8,7 @@ import { AppIcon, AppText, Column, EmptyState, Notice, Row, useScreenContentStyl
 import { PreviewRow } from './PreviewRow';
 import { StatusFilter } from './StatusFilter';
 
-const STATUS_PRIORITY = ['faulty', 'changed', 'new', 'unchanged'];
+const STATUS_PRIORITY = ['invalid', 'changed', 'new', 'unchanged'];
 const MAX_LISTED_NAME_COUNT = 12;
 
 const renderRow = ({ item }) => <PreviewRow row={item} />;
@@ -22,7 +22,7 @@ function IgnoredNotice({ names, formatMessage }) {
 }
 
 function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus }) {
-  const hasFaultyRows = rowsByStatus.faulty.length > 0;
+  const hasInvalidRows = rowsByStatus.invalid.length > 0;
   return (
     <Column gap="gutter">
       <Row>
@@ -42,10 +42,10 @@ function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus }) {
         names={preview.ignoredSheetNames}
         formatMessage={strings.catalogImport.ignoredSheets}
       />
-      {hasFaultyRows && status === 'faulty' && (
-        <Notice tone="info" message={strings.catalogImport.faultyRowsSkipped} />
+      {hasInvalidRows && status === 'invalid' && (
+        <Notice tone="info" message={strings.catalogImport.invalidRowsSkipped} />
       )}
-      {!hasFaultyRows && preview.editCount === 0 && (
+      {!hasInvalidRows && preview.editCount === 0 && (
         <Notice isAlert tone="success" message={strings.catalogImport.nothingToImport} />
       )}
     </Column>
@@ -64,7 +64,7 @@ export function ImportPreview({ preview }) {
     [rows],
   );
   const defaultStatus = STATUS_PRIORITY.find((status) => rowsByStatus[status].length > 0);
-  const status = isComplete ? 'faulty' : (selectedStatus ?? defaultStatus);
+  const status = isComplete ? 'invalid' : (selectedStatus ?? defaultStatus);
   const summary = strings.catalogImport.doneSummary(
     formatNumber(rowsByStatus.new.length),
     formatNumber(rowsByStatus.changed.length),
@@ -89,7 +89,7 @@ export function ImportPreview({ preview }) {
               title={strings.catalogImport.doneTitle}
               hint={summary}
             />
-            {rowsByStatus.faulty.length > 0 && (
+            {rowsByStatus.invalid.length > 0 && (
               <Notice isAlert tone="warning" message={strings.catalogImport.remainingRows} />
             )}
           </Column>

@@ -9,7 +9,7 @@ import { AppText, Card, Row } from '../ui';
 export const STATUS_TONES = {
   new: 'success',
   changed: 'info',
-  faulty: 'error',
+  invalid: 'error',
   unchanged: 'muted',
 };
 

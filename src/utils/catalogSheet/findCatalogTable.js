@@ -2,10 +2,9 @@
 import { DomainError, MAX_THICKNESS_MM, normalizeDigits } from '@marmar/domain';
 
 import { strings } from '../../i18n';
-import { tokenizeText } from '../search/tokenize';
+import { getNameKey, tokenizeText } from '../search/tokenize';
 import { findHeaderRow, getCell, readNumberColumn } from '../table';
 import { findUnitMm, parseThicknesses } from './lengths';
-import { getNameKey } from './names';
 import { HEADER_ALIASES, PRICE_HEADER_WORDS, PRICE_WORDS } from './vocabulary';
 
 const COLUMN_ALIASES = Object.fromEntries(

@@ -2,14 +2,8 @@
 import { DomainError, normalizeDigits, parseDecimal, roundToHundredths } from '@marmar/domain';
 
 import { tokenizeText } from '../search/tokenize';
+import { UNIT_MM_BY_TOKEN } from '../table';
 
-const MM_PER_UNIT = new Map(
-  [
-    ['mm مم ملم مللي ملي مليمتر بالمم بالملم', 1],
-    ['cm سم سنتي سنتيمتر بالسم', 10],
-    ['m م متر بالمتر', 1000],
-  ].flatMap(([words, unitMm]) => tokenizeText(words).map((token) => [token, unitMm])),
-);
 // Without a unit, a smaller thickness probably means centimetres.
 const MIN_UNITLESS_THICKNESS_MM = 6;
 const LENGTH_PATTERN = /(\d+(?:[.٫]\d+)?)\s*([a-z\u0621-\u0647\u0649\u064A]*)/gi;
@@ -17,7 +11,7 @@ const LIST_SEPARATOR_PATTERN = /^[\s,،;؛/\\|&+\-–و]*$/;
 
 /** Returns the millimetres in the last unit that `text` names, or undefined. */
 export function findUnitMm(text) {
-  return MM_PER_UNIT.get(tokenizeText(text).findLast((token) => MM_PER_UNIT.has(token)));
+  return UNIT_MM_BY_TOKEN.get(tokenizeText(text).findLast((token) => UNIT_MM_BY_TOKEN.has(token)));
 }
 
 function createAmbiguityError(text) {

@@ -1,4 +1,4 @@
-/** Converts one cell to a product field's value. A faulty cell throws a DomainError. */
+/** Converts one cell to a product field's value. An invalid cell throws a DomainError. */
 import {
   DomainError,
   listPriceSchema,
@@ -7,9 +7,9 @@ import {
 } from '@marmar/domain';
 
 import { strings } from '../../i18n';
+import { getNameKey } from '../search/tokenize';
 import { FIELD_LABELS } from './formatFieldCell';
 import { parseDimensionCm, parseThicknesses } from './lengths';
-import { getNameKey } from './names';
 import { VALUE_ALIASES } from './vocabulary';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;

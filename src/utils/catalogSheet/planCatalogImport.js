@@ -2,9 +2,10 @@
 import { DomainError, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
 
 import { strings } from '../../i18n';
+import { groupByKey } from '../groupByKey';
 import { assertRowCount, MAX_HEADER_ROW_COUNT } from '../table';
 import { findCatalogTable } from './findCatalogTable';
-import { createNameLookup, groupByKey } from './names';
+import { createNameLookup } from './createNameLookup';
 import { planProductRow } from './planProductRow';
 
 export const CATALOG_FILE_LIMITS = {
@@ -14,7 +15,7 @@ export const CATALOG_FILE_LIMITS = {
 };
 
 function addRowError({ edit, changes, errors = [], ...row }, error) {
-  return { ...row, status: 'faulty', errors: [error, ...errors] };
+  return { ...row, status: 'invalid', errors: [error, ...errors] };
 }
 
 function planTableRows({ sheet, table }, catalog, hasSeveralTables) {
@@ -47,7 +48,7 @@ function markDuplicateRows(rows) {
 /**
  * Returns `{ rows, ignoredHeaders, ignoredSheetNames }` for the `sheets` of `readTableBytes`.
  * `catalog` is `{ productsById, categoriesById, pricesById }`. A row's `status` is new, changed,
- * unchanged or faulty. Throws a DomainError when the file as a whole is unusable.
+ * unchanged or invalid. Throws a DomainError when the file as a whole is unusable.
  */
 export function planCatalogImport(sheets, catalog) {
   const sheetTables = sheets
@@ -82,7 +83,7 @@ export function listPlannedEdits(rows) {
     .map(({ edit }) => edit);
 }
 
-/** Marks the rows that `importProducts` rejected as faulty. */
+/** Marks the rows that `importProducts` rejected as invalid. */
 export function applyRejections(rows, rejections) {
   const codesByProductId = new Map(rejections.map(({ productId, code }) => [productId, code]));
   return rows.map((row) => {

@@ -8,9 +8,9 @@ import {
 import { v5 as createNameUuid } from 'uuid';
 
 import { strings } from '../../i18n';
+import { getNameKey } from '../search/tokenize';
 import { getCell, normalizeCell } from '../table';
 import { formatFieldCell } from './formatFieldCell';
-import { getNameKey } from './names';
 import { isBlankCell, parseFieldCell, parsePriceCell } from './parseFieldCell';
 
 const PRODUCT_ID_NAMESPACE = '6f1c7a52-3b0e-4d8a-9c41-5e2b7d90a6f3';
@@ -57,7 +57,7 @@ function readFields({ table, row, rowIndex, catalog }, storedProduct, isMatchedB
     if (field === 'id' || (field === 'nameAr' && isMatchedByName)) return;
     if (isBlankCell(cell) && !CLEARABLE_FIELDS.includes(field)) return;
     if (cell === normalizeCell(formatFieldCell(field, baseProduct, catalog.categoriesById))) return;
-    // A faulty cell leaves null, so that it is not reported as missing too.
+    // An invalid cell leaves null, so that it is not reported as missing too.
     product[field] = null;
     product[field] = parseFieldCell(field, cell, { catalog, unitMm, number: numbers[rowIndex] });
   });
@@ -143,12 +143,12 @@ function matchProduct({ table, row, catalog }) {
 
 /**
  * `context` is `{ table, row, rowIndex, catalog }`. Returns `{ status, name, productId }` with
- * `errors` for a faulty row, and otherwise with `edit` (see `saveProductSchema`) and `changes`.
+ * `errors` for an invalid row, and otherwise with `edit` (see `saveProductSchema`) and `changes`.
  */
 export function planProductRow(context) {
   const { productsById, categoriesById, pricesById } = context.catalog;
   const { storedProduct, isMatchedByName, errorCode, ...match } = matchProduct(context);
-  if (errorCode) return { status: 'faulty', name: match.name, errors: [{ code: errorCode }] };
+  if (errorCode) return { status: 'invalid', name: match.name, errors: [{ code: errorCode }] };
 
   const productId = storedProduct?.id ?? (match.name && createProductId(match.name, productsById));
   const storedPrices = selectOfferedPrices(
@@ -163,7 +163,7 @@ export function planProductRow(context) {
   );
   const errors = [...fieldErrors, ...priceErrors, ...listProductErrors(product, categoriesById)];
   const name = product.nameAr ?? match.name;
-  if (errors.length > 0) return { status: 'faulty', name, productId, errors };
+  if (errors.length > 0) return { status: 'invalid', name, productId, errors };
 
   const edit = { productId, expectedRevision: storedProduct?.revision ?? 0, product, pricesPerM2 };
   if (!storedProduct) return { status: 'new', name, productId, edit, changes: [] };

@@ -1,6 +1,6 @@
 /**
  * Finds the one stone that a cell or a sentence names, using the search index's terms. Search ranks
- * anything plausible; this accepts a product only when it explains every word of the name.
+ * anything plausible; this accepts a product only when it matches every word of the name.
  */
 import { queryCatalog } from '../search';
 import { stripArticle, tokenizeText } from '../search/tokenize';
@@ -17,7 +17,7 @@ import {
 const MAX_CANDIDATE_COUNT = 6;
 const MIN_TYPO_LENGTH = 5;
 // A longer word identifies a stone even when misspelled.
-const MIN_UNMISTAKABLE_LENGTH = 7;
+const MIN_DISTINCTIVE_TYPO_LENGTH = 7;
 const CLAUSE_SEPARATOR = /[.,;:،؛/+\n]/;
 const PARTICLE_PATTERN = /^(?:ولل|لل|وب|[وبل]|[ae]l)(?=..)/;
 
@@ -28,13 +28,11 @@ const stripParticle = (token) => stripArticle(token.replace(PARTICLE_PATTERN, ''
 const getConsonantKey = (term) => term.replace(/([a-z])\1/g, '$1').replace(/[اويaeiouy]|ه$/g, '');
 
 function groupTermsByConsonants(termPostings) {
-  const termGroups = new Map();
-  for (const term of termPostings.keys()) {
+  const terms = [...termPostings.keys()].filter((term) => {
     const key = getConsonantKey(term);
-    if ((key.length >= 3 || (key.length === 2 && /[a-z]/.test(key))) && !GENERIC_TOKENS.has(term))
-      termGroups.set(key, [...(termGroups.get(key) ?? []), term]);
-  }
-  return termGroups;
+    return key.length >= (/[a-z]/.test(key) ? 2 : 3) && !GENERIC_TOKENS.has(term);
+  });
+  return groupByKey(terms, getConsonantKey);
 }
 
 export function createStoneMatcher(searchIndex) {
@@ -72,7 +70,7 @@ export function createStoneMatcher(searchIndex) {
         !isGeneric &&
         (termPostings.has(token) ||
           (terms.length > 0 &&
-            token.length >= MIN_UNMISTAKABLE_LENGTH &&
+            token.length >= MIN_DISTINCTIVE_TYPO_LENGTH &&
             !GENERIC_TOKENS.has(terms[0]))),
       productIndexes: new Set(terms.flatMap((term) => termPostings.get(term).productIndexes)),
     };
@@ -134,22 +132,22 @@ export function createStoneMatcher(searchIndex) {
     const distinctiveWords = run.filter((word) => word.isDistinctive);
     if (maxNameLength === 0 && distinctiveWords.length === 0) return null;
     const productIndexes = coveringIndexes.filter(
-      (_, position) => nameLengths[position] === maxNameLength,
+      (_, index) => nameLengths[index] === maxNameLength,
     );
     if (productIndexes.length === 0) {
       return {
         productIndexes: distinctiveWords.flatMap((word) => [...word.productIndexes]),
-        isExplained: false,
+        isFullyMatched: false,
       };
     }
     // Arabic qualifiers follow a name, so an unknown Arabic word before a full name describes the work.
-    const nameStart = run.findIndex(
+    const nameStartIndex = run.findIndex(
       (word) => word.isKnown || maxNameLength === 0 || /[a-z]/.test(word.token),
     );
     return {
       productIndexes,
       nameLength: maxNameLength,
-      isExplained: run.slice(nameStart).every((word) => word.isKnown),
+      isFullyMatched: run.slice(nameStartIndex).every((word) => word.isKnown),
     };
   }
 
@@ -221,7 +219,7 @@ export function createStoneMatcher(searchIndex) {
     if (
       isContradicted ||
       longerNameIndexes.length > 0 ||
-      !resolutions.every((resolution) => resolution.isExplained)
+      !resolutions.every((resolution) => resolution.isFullyMatched)
     ) {
       return createFailure('stone-unconfirmed', getProducts([...longerNameIndexes, productIndex]));
     }

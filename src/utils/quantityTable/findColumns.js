@@ -111,8 +111,8 @@ export function readHeader(row, nextRow) {
       (_, index) => getCell(nextRow, index) || getCell(row, index),
     ),
   );
-  const isFuller =
+  const hasMoreColumns =
     mergedColumns &&
     Object.keys(mergedColumns.indexes).length > Object.keys(columns.indexes).length;
-  return isFuller ? { columns: mergedColumns, rowCount: 2 } : { columns, rowCount: 1 };
+  return hasMoreColumns ? { columns: mergedColumns, rowCount: 2 } : { columns, rowCount: 1 };
 }

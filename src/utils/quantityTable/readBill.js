@@ -59,8 +59,8 @@ function isTotalRow({ row, nameText, sentence }) {
 function matchRecord({ nameText, sentence }, matchStone) {
   if (!nameText || !sentence) return matchStone(nameText || sentence);
   const [nameMatch, sentenceMatch] = [matchStone(nameText), matchStone(sentence)];
-  const isDisputed = sentenceMatch.product && sentenceMatch.product !== nameMatch.product;
-  return nameMatch.product && !isDisputed ? nameMatch : matchStone(`${nameText};${sentence}`);
+  const hasConflict = sentenceMatch.product && sentenceMatch.product !== nameMatch.product;
+  return nameMatch.product && !hasConflict ? nameMatch : matchStone(`${nameText};${sentence}`);
 }
 
 /** A row without a name takes its heading's stone, or after a ditto mark the previous row's. */

@@ -1,6 +1,7 @@
 /** Reads a row's length, width and thickness from their own columns, a size column or a sentence. */
 import { parseDecimal } from '@marmar/domain/decimal';
 
+import { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT } from '../table';
 import {
   extractQuantities,
   LETTER_SOURCE,
@@ -8,16 +9,10 @@ import {
   NUMBER_SOURCE,
 } from './measureText';
 
-const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000 };
-const LENGTH_UNIT_SOURCES = {
-  mm: 'مل{1,2}يمتر|مل{1,2}ي|ملم|مم|mm',
-  cm: 'سنتيمتر|سنتي|سم|cm',
-  m: 'متر|م|m',
-};
-const UNIT_SOURCE = `(?:${Object.values(LENGTH_UNIT_SOURCES).join('|')})(?!(?!x ?\\d)${LETTER_SOURCE})`;
-const UNIT_PATTERNS = Object.entries(LENGTH_UNIT_SOURCES).map(([unit, source]) => [
+const UNIT_SOURCE = `(?:${Object.values(LENGTH_UNIT_SPELLINGS).flat().join('|')})(?!(?!x ?\\d)${LETTER_SOURCE})`;
+const UNIT_PATTERNS = Object.entries(LENGTH_UNIT_SPELLINGS).map(([unit, spellings]) => [
   unit,
-  new RegExp(`(?<!${LETTER_SOURCE})(?:بال)?(?:${source})(?!${LETTER_SOURCE})`),
+  new RegExp(`(?<!${LETTER_SOURCE})(?:بال)?(?:${spellings.join('|')})(?!${LETTER_SOURCE})`),
 ]);
 const LENGTH_SOURCE = `(?<![\\d.٫])${NUMBER_SOURCE}(?: ?${UNIT_SOURCE})?`;
 const TIMES_SOURCE = ' ?(?:[×x*✕]|في|by) ?';
@@ -144,10 +139,10 @@ export function readDimensions(fields, sentence, areaM2) {
     ) ?? [];
   const [lengths, widths, thicknesses] = ['length', 'width', 'thickness'].map(selectMentions);
 
-  const bareValues = [lengths[0], widths[0]]
+  const unitlessValues = [lengths[0], widths[0]]
     .filter((side) => side && !side.text && !side.unit)
     .map((side) => side.value);
-  const inferredUnit = bareValues.length > 0 ? inferSideUnit(bareValues, areaM2) : 'cm';
+  const inferredUnit = unitlessValues.length > 0 ? inferSideUnit(unitlessValues, areaM2) : 'cm';
   const convertSide = (side) =>
     side &&
     (side.text ?? convertToMm({ value: side.value, unit: side.unit ?? inferredUnit ?? 'cm' }) / 10);

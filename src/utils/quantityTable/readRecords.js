@@ -1,6 +1,7 @@
 /** Turns the rows under one header, or rows without a header, into records with named fields. */
-import { parseDecimal, roundToHundredths } from '@marmar/domain/decimal';
+import { roundToHundredths } from '@marmar/domain/decimal';
 
+import { isNumericCell } from '../table';
 import { readNumberColumn } from '../table/readNumberColumn';
 import { getCell } from '../table/rows';
 import { NAME_COLUMNS, QUANTITY_COLUMNS, SENTENCE_COLUMNS, UNIT_BY_COLUMN } from './findColumns';
@@ -127,9 +128,7 @@ export function readSentenceRecord(row) {
       !(index === 0 && ROW_NUMBER_CELL_PATTERN.test(cell) && !readUnit(getCell(row, 1))),
   );
   const unitIndex = cells.findIndex(readUnit);
-  const numberCells = cells.filter(
-    (cell) => typeof cell === 'number' || parseDecimal(cell) !== null,
-  );
+  const numberCells = cells.filter(isNumericCell);
   const sentence = cells.join(' ، ').replace(ROW_NUMBER_PREFIX_PATTERN, '');
   const quantities =
     unitIndex >= 0

@@ -25,3 +25,8 @@ export function stripArticle(word) {
 export function tokenizeText(text) {
   return splitWords(text).map(stripArticle);
 }
+
+/** Equal for all spellings of `name`. A name without words, such as a symbol, is its own key. */
+export function getNameKey(name) {
+  return tokenizeText(String(name)).join(' ') || String(name);
+}

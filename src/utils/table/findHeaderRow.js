@@ -1,15 +1,14 @@
 /** Locates a table's header below any titles, and maps its cells to column keys. */
-import { parseDecimal } from '@marmar/domain/decimal';
 
 import { tokenizeText } from '../search/tokenize';
+import { UNIT_MM_BY_TOKEN } from './lengthUnits';
+import { isNumericCell } from './rows';
 
 export const MAX_HEADER_ROW_COUNT = 50;
 const MAX_HEADER_LENGTH = 80;
 const MAX_EXTRA_TOKEN_COUNT = 3;
 const BRACKETED_TEXT_PATTERN = /[([].*?[)\]]/g;
-const UNIT_TOKENS = new Set(
-  tokenizeText('mm cm m2 m3 kg in مم ملم سم م2 م3 كجم بالمم بالسم بالمتر'),
-);
+const UNIT_TOKENS = new Set([...UNIT_MM_BY_TOKEN.keys(), '2', '3', 'in', 'kg', 'كجم']);
 // These words name another column: «رقم البند» is not «البند», and "Unit price" is not "Unit".
 const QUALIFIER_TOKENS = new Set(
   tokenizeText(
@@ -64,8 +63,6 @@ function matchColumns(cells, aliases, maxRank) {
   return columnIndexes;
 }
 
-const isNumericCell = (cell) => typeof cell === 'number' || parseDecimal(cell) !== null;
-
 /**
  * Returns `{ rowIndex, columnIndexes }` for the first header for which `isSufficient(columnIndexes)`
  * holds, or null. `columnAliases` maps each column key to its header texts, the preferred one first.
@@ -85,7 +82,7 @@ export function findHeaderRow(
   let header = null;
   let headerColumnCount = 0;
   for (const [rowIndex, { cells }] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
-    // A title can resemble a header, so a fuller match replaces it until the data begins.
+    // A title can resemble a header, so a match with more columns replaces it until the data begins.
     if (header && cells.some(isNumericCell)) break;
     const columnIndexes = matchColumns(cells, aliases, maxRank);
     const columnCount = Object.keys(columnIndexes).length;

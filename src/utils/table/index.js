@@ -1,6 +1,7 @@
 export { findHeaderRow, MAX_HEADER_ROW_COUNT } from './findHeaderRow';
+export { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT, UNIT_MM_BY_TOKEN } from './lengthUnits';
 export { parseTableText } from './parseTableText';
 export { readNumberColumn } from './readNumberColumn';
 export { assertByteCount, readTableBytes } from './readTableBytes';
-export { assertRowCount, getCell, normalizeCell } from './rows';
+export { assertRowCount, getCell, isNumericCell, normalizeCell } from './rows';
 export { writeWorkbook } from './writeWorkbook';

@@ -2,6 +2,7 @@
  * The row format of every table reader: `{ rowNumber, cells }`. A cell is trimmed text, or a number
  * where a workbook stored one. Empty rows and trailing empty cells are omitted.
  */
+import { parseDecimal } from '@marmar/domain/decimal';
 import { DomainError } from '@marmar/domain/errors';
 import { stripInvisibleControls } from '@marmar/domain/text';
 
@@ -57,4 +58,8 @@ export function appendRow(rows, rowNumber, values, limits) {
 /** Returns '' for an undefined `columnIndex` or one past the row's last cell. */
 export function getCell(row, columnIndex) {
   return row.cells[columnIndex] ?? '';
+}
+
+export function isNumericCell(cell) {
+  return typeof cell === 'number' || parseDecimal(cell) !== null;
 }

@@ -107,7 +107,7 @@ describe('a refused request is deleted and takes no number', () => {
     ['request-invalid', { note: 'م'.repeat(1001) }],
     ['product-unavailable', { productId: 'unknown' }],
     ['thickness-unavailable', { thicknessMm: 40 }],
-  ])('%s for a faulty second line (%#)', async (errorCode, fields) => {
+  ])('%s for an invalid second line (%#)', async (errorCode, fields) => {
     const items = [buildRequestItem(product), buildRequestItem(product, fields)];
     expect(await submitRequest({ items })).toEqual(buildRefusal(errorCode));
   });

@@ -158,7 +158,7 @@ describe('an existing product', () => {
   });
 });
 
-describe('faulty input', () => {
+describe('invalid input', () => {
   test.each([
     ['النوع', 'سيراميك', 'sheet-value-unknown'],
     ['متوفر', 'ربما', 'sheet-value-unknown'],
@@ -181,7 +181,11 @@ describe('faulty input', () => {
     ['السعر', '900', 'sheet-price-thickness-missing'],
   ])('refuses %s = %p and names the cell', async (header, cell, code) => {
     const row = await planCell(header, cell);
-    expect(row).toMatchObject({ status: 'faulty', rowNumber: 2, errors: [{ code, header, cell }] });
+    expect(row).toMatchObject({
+      status: 'invalid',
+      rowNumber: 2,
+      errors: [{ code, header, cell }],
+    });
     expect(getErrorText(row.errors[0])).not.toBe(strings.errors.unknown);
   });
 

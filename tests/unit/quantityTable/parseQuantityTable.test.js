@@ -50,7 +50,7 @@ describe('sample files', () => {
     expect(items[2].note).toBe('توريد جرانيت أحمر أسوان سمك 3 سم لدرج المدخل');
   });
 
-  test('each faulty row is reported with its number and cause', () => {
+  test('each invalid row is reported with its number and cause', () => {
     const { items, errors } = parseQuantityTable(
       readFixture('boq-errors.csv').toString(),
       products,

@@ -1,5 +1,5 @@
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
-import { createPhotoMatcher } from '../../../src/utils/matchPhotoFiles.js';
+import { createPhotoMatcher } from '../../../src/utils/createPhotoMatcher.js';
 
 const findIds = (fileName, products = sampleCatalog.products) =>
   createPhotoMatcher(products)(fileName)

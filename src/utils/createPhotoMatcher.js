@@ -1,5 +1,6 @@
 /** Matches photo file names to products by id, name or alias. Only whole names match. */
-import { tokenizeText } from './search/tokenize';
+import { groupByKey } from './groupByKey';
+import { getNameKey, tokenizeText } from './search/tokenize';
 
 const EXTENSION_PATTERN = /(?:\.(?:jpe?g|jfif|png|webp|hei[cf]|avif|gif|bmp|tiff?))+$/i;
 // A longer number is more likely part of a trade name, such as G603.
@@ -29,22 +30,20 @@ function getSortRank(suffixWords) {
  * that has both "Galala" and "Galala 2".
  */
 export function createPhotoMatcher(products) {
-  const productsByName = new Map();
-  for (const product of products) {
-    for (const name of [product.id, product.nameAr, ...(product.aliases ?? [])]) {
-      const nameKey = tokenizeText(name).join(' ');
-      if (!productsByName.has(nameKey)) productsByName.set(nameKey, []);
-      productsByName.get(nameKey).push(product);
-    }
-  }
+  const entriesByNameKey = groupByKey(
+    products.flatMap((product) =>
+      [product.id, product.nameAr, ...(product.aliases ?? [])].map((name) => ({ name, product })),
+    ),
+    ({ name }) => getNameKey(name),
+  );
 
   return function matchFileName(fileName) {
     const words = tokenizeText(fileName.replace(EXTENSION_PATTERN, ''));
     const candidates = new Set();
     let sortRank = 0;
     for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
-      const matches = productsByName.get(words.slice(0, wordCount).join(' '));
-      matches?.forEach((product) => candidates.add(product));
+      const matches = entriesByNameKey.get(words.slice(0, wordCount).join(' '));
+      matches?.forEach(({ product }) => candidates.add(product));
       if (matches) sortRank = getSortRank(words.slice(wordCount));
       if (!isSuffixWord(words[wordCount - 1])) break;
     }
