@@ -1,9 +1,9 @@
 /** dev/ is its own Expo project root; the app's source and dependencies are in its parent. */
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/lib/createMetroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = ['app', 'assets', 'functions/domain', 'node_modules', 'src'].map(
   (directory) => path.resolve(__dirname, '..', directory),
 );

@@ -9,15 +9,19 @@ import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storedFormats';
 
-export function createDeferred(backendOptions) {
-  return {
-    screens,
-    services: {
-      ...createBackend(backendOptions),
-      exportPdf,
-      photoLibrary,
-      spreadsheets,
-      storedFormats,
-    },
-  };
+const runInNewTask = (callback) => new Promise((resolve) => setTimeout(resolve)).then(callback);
+
+/**
+ * An import is evaluated on first use (`inlineRequires`). zod and Firebase are first used in
+ * separate tasks, so that input is handled between them.
+ */
+export async function createDeferred(backendOptions) {
+  const deviceServices = await runInNewTask(() => ({
+    exportPdf,
+    photoLibrary,
+    spreadsheets,
+    storedFormats,
+  }));
+  const backend = await runInNewTask(() => createBackend(backendOptions));
+  return { screens, services: { ...backend, ...deviceServices } };
 }

@@ -1,0 +1,28 @@
+/** The Metro settings that the production project and the dev project share. */
+const { getDefaultConfig } = require('expo/metro-config');
+
+const NON_INLINED_REQUIRES = [
+  // Used by nearly every module, so Metro's default list has them too.
+  'react',
+  'react/jsx-dev-runtime',
+  'react/jsx-runtime',
+  'react-native',
+  // Metro resolves an inlined top-level alias of an import (`const WINDOW = GLOBAL_OBJ`) as a
+  // require(), which would bundle this package's CommonJS build beside its ES module build.
+  '@sentry/core',
+];
+
+function createMetroConfig(projectDirectory) {
+  const config = getDefaultConfig(projectDirectory);
+  config.transformer.getTransformOptions = async () => ({
+    transform: {
+      experimentalImportSupport: true,
+      // A module is evaluated on first use, so a start runs no admin or spreadsheet code.
+      inlineRequires: true,
+      nonInlinedRequires: NON_INLINED_REQUIRES,
+    },
+  });
+  return config;
+}
+
+module.exports = { createMetroConfig };
