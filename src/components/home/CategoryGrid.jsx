@@ -19,6 +19,10 @@ function countProductsByCategory(products) {
   return productCounts;
 }
 
+const findProductImageKey = (products, categoryId) =>
+  products.find((product) => product.categoryId === categoryId && product.imageKeys.length > 0)
+    ?.imageKeys[0];
+
 export function CategoryGrid({ onSelect }) {
   const styles = useThemedStyles(createStyles);
   const columnCount = useGridColumnCount();
@@ -39,7 +43,10 @@ export function CategoryGrid({ onSelect }) {
               onPress={() => onSelect(id)}
               style={styles.card}
             >
-              <StoneImage imageKey={imageKey} style={styles.image} />
+              <StoneImage
+                imageKey={imageKey || findProductImageKey(products, id)}
+                style={styles.image}
+              />
               <View style={styles.caption}>
                 <AppText variant="strong" numberOfLines={2}>
                   {nameAr}
