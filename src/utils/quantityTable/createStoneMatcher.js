@@ -2,6 +2,7 @@
  * Finds the one stone that a cell or a sentence names, using the search index's terms. Search ranks
  * anything plausible; this accepts a product only when it matches every word of the name.
  */
+import { groupByKey } from '../groupByKey';
 import { queryCatalog } from '../search';
 import { stripArticle, tokenizeText } from '../search/tokenize';
 import {
@@ -22,6 +23,8 @@ const CLAUSE_SEPARATOR = /[.,;:،؛/+\n]/;
 const PARTICLE_PATTERN = /^(?:ولل|لل|وب|[وبل]|[ae]l)(?=..)/;
 
 const isContextToken = (token) => /^(\d+|.)$/.test(token) || CONTEXT_TOKENS.has(token);
+const isNameToken = (token) => !TYPE_BY_TOKEN.has(token) && !FILLER_TOKENS.has(token);
+const collectTerms = (words) => new Set(words.flatMap((word) => word.terms));
 const stripParticle = (token) => stripArticle(token.replace(PARTICLE_PATTERN, ''));
 
 /** Transliterations of a name differ in their vowels and doubled letters: «كرارا», «كارارا». */
@@ -35,11 +38,22 @@ function groupTermsByConsonants(termPostings) {
   return groupByKey(terms, getConsonantKey);
 }
 
+function memoizeByArgument(computeValue) {
+  const cache = new Map();
+  return (argument) => {
+    if (!cache.has(argument)) cache.set(argument, computeValue(argument));
+    return cache.get(argument);
+  };
+}
+
 export function createStoneMatcher(searchIndex) {
   const { products, termPostings } = searchIndex;
   const termGroups = groupTermsByConsonants(termPostings);
-  const productNames = new Map();
-  const matchCache = new Map();
+  const getWord = memoizeByArgument(readWord);
+  const getProductNames = memoizeByArgument((productIndex) => {
+    const { nameAr, aliases = [] } = products[productIndex];
+    return [nameAr, ...aliases].map((name) => tokenizeText(name).filter(isNameToken));
+  });
 
   function findTerms(token) {
     const exactTerms = (
@@ -86,7 +100,7 @@ export function createStoneMatcher(searchIndex) {
         if (TYPE_BY_TOKEN.get(token) === token && runs.at(-1).some((word) => word.isDistinctive))
           runs.push([]);
         if (TYPE_BY_TOKEN.has(token) || FILLER_TOKENS.has(token)) continue;
-        const word = readWord(token);
+        const word = getWord(token);
         if (word) runs.at(-1).push(word);
         else runs.push([]);
       }
@@ -94,24 +108,12 @@ export function createStoneMatcher(searchIndex) {
     return runs.filter((run) => run.length > 0);
   }
 
-  /** Returns the word count of the product's longest name or alias that `words` spell in full. */
-  function measureFullName(productIndex, words) {
-    const { nameAr, aliases = [] } = products[productIndex];
-    if (!productNames.has(productIndex)) {
-      const isNameToken = (token) => !TYPE_BY_TOKEN.has(token) && !FILLER_TOKENS.has(token);
-      productNames.set(
-        productIndex,
-        [nameAr, ...aliases].map((name) => tokenizeText(name).filter(isNameToken)),
-      );
-    }
-    const isSpelled = (name) =>
-      name.every((term) => words.some((word) => word.terms.includes(term)));
-    return Math.max(
+  /** Returns the word count of the product's longest name or alias that `terms` spell in full. */
+  function measureFullName(productIndex, terms) {
+    return getProductNames(productIndex).reduce(
+      (maxLength, name) =>
+        name.length > maxLength && name.every((term) => terms.has(term)) ? name.length : maxLength,
       0,
-      ...productNames
-        .get(productIndex)
-        .filter(isSpelled)
-        .map((name) => name.length),
     );
   }
 
@@ -122,7 +124,8 @@ export function createStoneMatcher(searchIndex) {
     const coveringIndexes = [...knownWords[0].productIndexes].filter((index) =>
       knownWords.every((word) => word.productIndexes.has(index)),
     );
-    const nameLengths = coveringIndexes.map((index) => measureFullName(index, nameWords));
+    const nameTerms = collectTerms(nameWords);
+    const nameLengths = coveringIndexes.map((index) => measureFullName(index, nameTerms));
     const maxNameLength = nameLengths.reduce((max, length) => Math.max(max, length), 0);
     // Two consonants identify a word only within a longer name: "Meli Brown", but not "sun".
     if (
@@ -156,9 +159,10 @@ export function createStoneMatcher(searchIndex) {
     const sharedWords = words.filter(
       (word) => word.isDistinctive && word.productIndexes.has(productIndex),
     );
+    const terms = collectTerms(words);
     return sharedWords
       .flatMap((word) => [...word.productIndexes])
-      .filter((index) => index !== productIndex && measureFullName(index, words) > nameLength);
+      .filter((index) => index !== productIndex && measureFullName(index, terms) > nameLength);
   }
 
   function createFailure(errorCode, candidates, hasName = true) {
@@ -227,8 +231,5 @@ export function createStoneMatcher(searchIndex) {
   }
 
   /** Returns `{ product }` or `{ errorCode, candidates }`; `hasName` is false for context alone. */
-  return function matchStone(text) {
-    if (!matchCache.has(text)) matchCache.set(text, matchText(text));
-    return matchCache.get(text);
-  };
+  return memoizeByArgument(matchText);
 }
