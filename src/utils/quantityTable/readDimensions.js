@@ -35,7 +35,7 @@ const LABELLED_PATTERNS = [
 ].map(([name, prefix, suffix]) => [
   name,
   new RegExp(
-    `(${LENGTH_SOURCE}) ?(?:${suffix})\\b|(?:${prefix})[ :.=]{0,3}(${LENGTH_SOURCE})`,
+    `(${LENGTH_SOURCE}) ?(?:${suffix})\\b(?<!thk(?=[ :.=]{0,3}\\d))|(?:${prefix})[ :.=]{0,3}(${LENGTH_SOURCE})`,
     'g',
   ),
 ]);
@@ -127,7 +127,8 @@ function convertThickness(thickness) {
  */
 export function readDimensions(fields, sentence, areaM2) {
   const sizeMentions = findMentions(
-    fields.size.cell,
+    // Only in a size column is «60/40» a size; elsewhere it is a date or an item number.
+    normalizeMeasureText(fields.size.cell).replace(/(?<=\d\d) ?\/ ?(?=\d)/g, '×'),
     findLengthUnit(normalizeMeasureText(fields.size.header)),
   );
   if (Object.values(sizeMentions).flat().length === 0)

@@ -37,7 +37,13 @@ function selectQuantityColumn(
     (key) => numbers[key] !== null && (!unit || unit === UNIT_BY_COLUMN[key]),
   );
   if (unitColumn) return unitColumn;
-  if (isFilled('count') && unit === 'slab') return 'count';
+  const isOnlyAmount = QUANTITY_COLUMNS.every((key) => key === 'count' || !(key in indexes));
+  // Beside a length, a count in a row of metres could also be the number of pieces.
+  if (
+    isFilled('count') &&
+    (unit === 'slab' || (isOnlyAmount && !isFilled('length') && !isFilled('size')))
+  )
+    return 'count';
   return isTotalAQuantity && !('quantity' in indexes) ? 'total' : null;
 }
 
