@@ -12,10 +12,19 @@ export async function navigateInPage(page, path) {
   }, path);
 }
 
+/** Chromium drops a media query's change event if a render reads the query first, so this retries. */
+async function setColorScheme(page, colorScheme) {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme, { timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+}
+
 async function findViolations(page, colorScheme, ruleIds) {
-  // A control that is still fading in would be measured at partial opacity.
-  await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await setColorScheme(page, colorScheme);
   // The default mode opens a second page for each run, to merge the results of frames.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze();
