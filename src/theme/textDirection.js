@@ -11,6 +11,10 @@ export const textAlignments = {
 
 export const inputStartAlignment = 'right';
 
+/** Android ignores `writingDirection`, and would display a typed `12.` as `.12`. */
+export const ltrInputStyle =
+  Platform.OS === 'android' ? { direction: 'ltr' } : { writingDirection: 'ltr' };
+
 /** Gives each typed line its own direction, so that `=1+1` is not displayed as `1+1=`. */
 export const verbatimTextStyle = isWeb
   ? { unicodeBidi: 'plaintext' }

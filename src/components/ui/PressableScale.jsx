@@ -7,16 +7,18 @@ import { animationDriver, PRESSED_SCALE } from '../../theme/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const KEY_HANDLED_ROLES = ['link', 'checkbox', 'radio', 'tab'];
-const DISABLED_STYLE = { opacity: 0.5 };
+const DISABLED_OPACITY = 0.5;
 
 function createPressAnimation() {
   const progress = new Animated.Value(0);
-  const interpolateTo = (pressedValue) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  const interpolateTo = (pressedValue, restValue = 1) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [restValue, pressedValue] });
   const springTo = (toValue) => () =>
     Animated.spring(progress, { toValue, speed: 40, bounciness: 4, ...animationDriver }).start();
   return {
     opacityStyle: { opacity: interpolateTo(0.8) },
+    // Once the native driver has set a view's opacity, a static opacity no longer reaches the view.
+    disabledStyle: { opacity: interpolateTo(DISABLED_OPACITY, DISABLED_OPACITY) },
     scaleStyle: { transform: [{ scale: interpolateTo(PRESSED_SCALE) }] },
     handlePressIn: springTo(1),
     handlePressOut: springTo(0),
@@ -43,7 +45,7 @@ export function PressableScale({ role = 'button', isDisabled = false, style, ...
       onPressOut={animation.handlePressOut}
       style={[
         style,
-        isDisabled ? DISABLED_STYLE : animation.opacityStyle,
+        isDisabled ? animation.disabledStyle : animation.opacityStyle,
         !isMotionReduced && animation.scaleStyle,
       ]}
       {...pressableProps}

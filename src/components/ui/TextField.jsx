@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { inputStartAlignment } from '../../theme/textDirection';
+import { inputStartAlignment, ltrInputStyle } from '../../theme/textDirection';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
@@ -104,7 +104,7 @@ const createStyles = ({ colors, fonts, radii, spacing, typography }) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    leftToRight: { writingDirection: 'ltr' },
+    leftToRight: ltrInputStyle,
     multiline: { minHeight: 72, textAlignVertical: 'top' },
     icon: { paddingStart: spacing.gutter },
     suffix: { paddingEnd: spacing.gutter },
