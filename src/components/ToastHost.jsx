@@ -1,5 +1,5 @@
 /** Shows the current toast at the top, clear of the content and the main action. */
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,22 @@ import { useToast } from '../context/ToastContext';
 import { useStoreSelector } from '../hooks/useStoreSelector';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { animationDriver } from '../theme/motion';
-import { Notice } from './ui';
+import { Notice } from './ui/Notice';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-export function ToastHost() {
+/** The topmost Modal that has been open since the toast was raised, or undefined for the root. */
+const findHostModalId = ({ toast, modalIds }) =>
+  toast?.modalIds.findLast((id) => modalIds.includes(id));
+
+export function ToastHost({ modalId }) {
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const { store, hideToast } = useToast();
-  const toast = useStoreSelector(store, (state) => state.toast);
+  const toast = useStoreSelector(store, (state) =>
+    findHostModalId(state) === modalId ? state.toast : null,
+  );
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -51,6 +57,14 @@ export function ToastHost() {
       />
     </Animated.View>
   );
+}
+
+/** A Modal covers the root's toast, so it shows those that are raised while it is open. */
+export function ModalToastHost() {
+  const modalId = useId();
+  const { registerModal } = useToast();
+  useEffect(() => registerModal(modalId), [modalId, registerModal]);
+  return <ToastHost modalId={modalId} />;
 }
 
 const createStyles = ({ colors, maxWidths, shadows, sizes, spacing }) =>

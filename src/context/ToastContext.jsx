@@ -7,15 +7,23 @@ import { createStore } from '../utils/createStore';
 const ToastContext = createContext(null);
 
 function createToastController() {
-  const store = createStore({ toast: null });
+  const store = createStore({ toast: null, modalIds: [] });
   /** `options` is `{ tone: 'success' | 'error' | 'info', action: { label, onPress } }`. */
   const showToast = (message, options) =>
-    store.setState({ toast: { message, tone: 'success', ...options } });
+    store.setState({
+      toast: { message, tone: 'success', modalIds: store.getState().modalIds, ...options },
+    });
   return {
     store,
     showToast,
     showError: (error) => showToast(getErrorText(error), { tone: 'error' }),
     hideToast: () => store.setState({ toast: null }),
+    /** Records an open Modal until the returned function is called. */
+    registerModal(modalId) {
+      store.setState({ modalIds: [...store.getState().modalIds, modalId] });
+      return () =>
+        store.setState({ modalIds: store.getState().modalIds.filter((id) => id !== modalId) });
+    },
   };
 }
 

@@ -1,7 +1,8 @@
 import { fireEventAsync } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { screen, waitFor } from 'expo-router/testing-library';
-import { Modal, Platform } from 'react-native';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { Keyboard, Modal, Platform, ScrollView, TextInput } from 'react-native';
 
 import { renderApp } from './support/renderApp';
 
@@ -27,7 +28,7 @@ test('a guest browses, adds a stone and sends the request', async () => {
   if (Platform.OS === 'ios') await pressControl('الوحدة');
   await fireEventAsync(screen.getAllByLabelText('الوحدة').at(-1), 'valueChange', 'slab');
   await pressControl('أضف إلى السلة');
-  await screen.findByText('أُضيفت ترافرتينو إلى السلة');
+  await screen.findByText('أُضيفت خامة «ترافرتينو» إلى السلة');
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
 
   await pressControl('السلة، 1', 'tab');
@@ -68,6 +69,58 @@ test('the system back action closes a sheet and stays on the screen', async () =
   await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
   await waitFor(() => expect(screen.queryByLabelText('الكمية')).toBeNull());
   expect(screen).toHavePathname('/product/galala');
+});
+
+describe('the quote sheet', () => {
+  beforeEach(async () => {
+    renderApp('/product/galala');
+    await pressControl('أضف إلى طلب السعر');
+    await screen.findByLabelText('الكمية');
+  });
+
+  test('lays out a number from left to right with the style that the platform reads', () => {
+    expect(screen.getByLabelText('الكمية')).toHaveStyle({
+      [Platform.OS === 'android' ? 'direction' : 'writingDirection']: 'ltr',
+    });
+  });
+
+  test.each([
+    ['under the footer', { top: 380, bottom: 450 }, [[{ y: 158, animated: false }]]],
+    ['that is visible', { top: 120, bottom: 170 }, []],
+    ['taller than the viewport', { top: 150, bottom: 900 }, [[{ y: 80, animated: false }]]],
+  ])('keeps a focused input %s in view', async (_, inputRect, expectedCalls) => {
+    const scrollView = within(screen.UNSAFE_getByType(Modal)).UNSAFE_getByType(ScrollView);
+    const { scrollTo } = Object.assign(scrollView.instance, {
+      scrollTo: jest.fn(),
+      contains: () => true,
+      getBoundingClientRect: () => ({ top: 100, bottom: 400 }),
+      getInnerViewRef: () => ({ getBoundingClientRect: () => ({ top: 70 }) }),
+    });
+    jest
+      .spyOn(TextInput.State, 'currentlyFocusedInput')
+      .mockReturnValueOnce({ getBoundingClientRect: () => inputRect });
+    await fireEventAsync(screen.getByLabelText('أضف إلى السلة'), 'layout', {
+      nativeEvent: { layout: { height: 70 } },
+    });
+    await fireEventAsync(scrollView, 'layout');
+    expect(scrollTo.mock.calls).toEqual(expectedCalls);
+  });
+
+  test('closes the keyboard before it asks about unsaved input', async () => {
+    await typeText('الكمية', '12');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    fireEvent.press(screen.getByLabelText('إغلاق'));
+    await screen.findByText('تجاهل التغييرات؟');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  test('returns with its input after a link has covered its screen', async () => {
+    await typeText('الكمية', '12');
+    await act(async () => router.push('/terms'));
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(Platform.OS === 'ios');
+    await act(async () => router.back());
+    expect(await screen.findByLabelText('الكمية')).toHaveDisplayValue('12');
+  });
 });
 
 test('a render error is reported, and Retry restores the screen', async () => {

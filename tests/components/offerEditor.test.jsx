@@ -1,14 +1,21 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { fireEventAsync } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal, Platform } from 'react-native';
 
 import { TextField } from '../../src/components/ui/TextField';
+import { createEmitter } from '../../src/utils/createEmitter';
 import { createStaffServices, createConstantWatcher, renderApp } from './support/renderApp';
 
 jest.mock('../../src/components/ui/TextField', () => {
   const actual = jest.requireActual('../../src/components/ui/TextField');
   return { ...actual, TextField: jest.fn(actual.TextField) };
 });
+
+const SENT_OFFER = { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 0 };
+
+const pressButton = async (name) =>
+  fireEventAsync.press((await screen.findAllByRole('button', { name })).at(0));
 
 async function openRequest(lineCount) {
   const items = Array.from({ length: lineCount }, (_, index) => ({
@@ -24,15 +31,28 @@ async function openRequest(lineCount) {
     status: 'submitted',
     revision: 1,
     statusHistory: [],
+    guest: { name: 'عميل تجريبي', phone: '01000000001' },
     items,
   };
+  const requestEmitter = createEmitter();
+  const changeRequestStatus = async ({ status, offer: { validUntil } }) =>
+    requestEmitter.emit({ ...request, status, offer: { ...SENT_OFFER, validUntil } });
   renderApp('/admin/requests/r1', {
     ...createStaffServices(),
-    requestApi: { watchRequest: createConstantWatcher(request) },
+    requestApi: {
+      watchRequest(id, onData) {
+        onData(request);
+        return requestEmitter.subscribe(onData);
+      },
+    },
+    exportPdf: () => Promise.reject(new Error('printToFileAsync failed')),
     inboxApi: { watchInternalDocument: createConstantWatcher({ revision: 0 }) },
     adminApi: { watchStaffProfiles: createConstantWatcher([]) },
     priceApi: { fetchPrices: async () => new Map([['galala', { 20: 100 }]]) },
-    requestActionsApi: { saveOfferDraft: async () => ({ internalRevision: 1 }) },
+    requestActionsApi: {
+      changeRequestStatus,
+      saveOfferDraft: async () => ({ internalRevision: 1 }),
+    },
   });
   await screen.findByLabelText('سعر الوحدة: خامة 0');
 }
@@ -61,4 +81,49 @@ test("sets the validity date with the system's picker", async () => {
   if (Platform.OS === 'ios') fireEvent.press(screen.getByLabelText('اختيار'));
 
   expect(await screen.findByText('15 مارس 2099')).toBeOnTheScreen();
+});
+
+test('staff send an offer through three successive modals, and see a toast above the last', async () => {
+  await openRequest(1);
+  await pressButton('تغيير الحالة');
+  await pressButton('إرسال العرض');
+  // iOS waits for the status sheet's dismissal before it presents the confirmation.
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(Platform.OS !== 'ios');
+  await pressButton('تأكيد الإرسال');
+
+  await screen.findByText('أرسل العرض إلى العميل');
+  const deliverySheet = within(screen.UNSAFE_getByType(Modal));
+  await fireEventAsync.press(deliverySheet.getByRole('button', { name: 'ملف PDF' }));
+  expect(await deliverySheet.findByText(/^تعذّر تجهيز ملف العرض/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^تعذّر تجهيز ملف العرض/)).toHaveLength(1);
+});
+
+test('a signed-in customer accepts an offer, and the toast remains after the sheet closes', async () => {
+  const customer = { uid: 'customer', email: 'customer@marmar.test', name: 'عميل تجريبي' };
+  const respondToOffer = jest.fn(async () => ({ revision: 2 }));
+  renderApp('/request/r1', {
+    authApi: { watchUser: createConstantWatcher(customer) },
+    profileApi: { watchProfile: createConstantWatcher(customer) },
+    notificationApi: { watchUnread: createConstantWatcher([]) },
+    requestActionsApi: { respondToOffer },
+    requestApi: {
+      watchRequest: createConstantWatcher({
+        id: 'r1',
+        number: 'Q-000001',
+        userId: customer.uid,
+        status: 'offer_sent',
+        statusHistory: [],
+        items: [],
+        offer: SENT_OFFER,
+      }),
+    },
+  });
+  await pressButton('قبول العرض');
+  await pressButton('إرسال الرد');
+
+  expect(await screen.findByText('وصل ردّك إلى فريق المبيعات')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(respondToOffer.mock.calls).toEqual([
+    [{ requestId: 'r1', offerVersion: 1, decision: 'accepted' }],
+  ]);
 });

@@ -5,7 +5,7 @@
  */
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppIcon, AppText, FieldFrame, PressableScale } from '../ui';
@@ -19,6 +19,12 @@ export function SelectField({ label, options, value, onChange, ...frameProps }) 
   const [isActive, setIsActive] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+
+  function toggleWheel() {
+    // The keyboard would cover the wheel, and a decimal pad has no key that closes it.
+    Keyboard.dismiss();
+    setIsActive(!isActive);
+  }
 
   const valueRow = (
     <View aria-hidden style={styles.valueRow}>
@@ -54,7 +60,7 @@ export function SelectField({ label, options, value, onChange, ...frameProps }) 
             aria-label={label}
             aria-valuetext={selectedLabel}
             aria-expanded={isActive}
-            onPress={() => setIsActive(!isActive)}
+            onPress={toggleWheel}
           >
             {valueRow}
           </PressableScale>

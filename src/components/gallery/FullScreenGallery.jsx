@@ -1,7 +1,7 @@
 /** The full-screen viewer: swipe, pinch and double tap, and at a desk the wheel and arrow keys. */
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { watchDesktopInput } from '../../services/desktopInput';
-import { AppText, RoundButton } from '../ui';
+import { AppModal, AppText, RoundButton } from '../ui';
 import { GalleryControls } from './GalleryControls';
 import { Pager, usePager } from './Pager';
 import { ZoomableImage } from './ZoomableImage';
@@ -42,12 +42,8 @@ export function FullScreenGallery({ name, imageKeys, index, onIndexChange, onClo
   });
 
   return (
-    <Modal
-      transparent
+    <AppModal
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={strings.gallery.title(name)}
       onRequestClose={onClose}
     >
@@ -97,7 +93,7 @@ export function FullScreenGallery({ name, imageKeys, index, onIndexChange, onClo
           </GalleryControls>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -4,15 +4,17 @@
  */
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useRef, useState } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import { strings } from '../../i18n';
-import { AppText, Column, RoundButton, Row, useConfirmation } from '../ui';
+import { AppModal, AppText, Column, RoundButton, Row, useConfirmation } from '../ui';
 import { TextInputContext } from '../ui/TextField';
 import { sheetInput } from './sheetInput';
 
@@ -54,7 +56,9 @@ export function Sheet({
   const sheetRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const inputScrollProps = useFocusedInputScroll(footerHeight + spacing.sm);
   const { confirmDiscard, confirmationDialog } = useConfirmation();
+  useUnloadGuard(isDirty);
 
   async function requestClose() {
     if (isDirty && !(await confirmDiscard())) return;
@@ -101,19 +105,13 @@ export function Sheet({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
+    <AppModal aria-label={title} onRequestClose={requestClose}>
       <GestureHandlerRootView style={styles.root}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={requestClose}
+          // The second tap of a double tap lands here while the sheet is still opening.
+          onPress={() => isOpen && requestClose()}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <View dir="rtl" style={styles.frame}>
@@ -137,7 +135,7 @@ export function Sheet({
               onChange={(index) => setIsOpen(index >= 0)}
               onClose={onClose}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...inputScrollProps}>
                 <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
                   <TextInputContext value={sheetInput}>{children}</TextInputContext>
                 </View>
@@ -147,7 +145,7 @@ export function Sheet({
         </View>
       </GestureHandlerRootView>
       {confirmationDialog}
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
@@ -42,6 +43,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset({ isTab });
   const contentStyle = useScreenContentStyle({ width, isTab, hasFooter: Boolean(footer) });
+  const inputScrollProps = useFocusedInputScroll(useAppTheme().spacing.xxl);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -64,6 +66,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={contentStyle}
+          {...inputScrollProps}
           {...scrollProps}
         >
           {children}

@@ -2,6 +2,7 @@
 export { ActionBar } from './ActionBar';
 export { AppButton } from './AppButton';
 export { AppIcon } from './AppIcon';
+export { AppModal } from './AppModal';
 export { AppText } from './AppText';
 export { AsyncContent } from './AsyncContent';
 export { Card } from './Card';

@@ -1,10 +1,11 @@
 /** A confirmation dialog that works on the web too, where `Alert.alert` does nothing. */
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppButton } from './AppButton';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Layout';
@@ -19,14 +20,7 @@ function ConfirmationDialog({
 }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <AppModal aria-label={title} onRequestClose={() => onAnswer(false)}>
       <View dir="rtl" style={styles.backdrop}>
         <Card style={styles.dialog}>
           <AppText role="heading" aria-level={2} variant="heading">
@@ -49,7 +43,7 @@ function ConfirmationDialog({
           </Row>
         </Card>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 
