@@ -65,13 +65,20 @@ export const time = {
   ago: (durationText) => `منذ ${durationText}`,
 };
 
+const UNREACHABLE_TEXT = 'تعذّر الاتصال بالخادم. تحقق من الإنترنت وحاول مرة أخرى.';
+const INVALID_ARGUMENT_TEXT = 'بعض البيانات غير صحيحة. راجعها وحاول مرة أخرى.';
+
 export const commonErrors = {
   unknown: 'حدث خطأ غير متوقع. حاول مرة أخرى.',
-  unreachable: 'تعذّر الاتصال بالخادم. تحقق من الإنترنت وحاول مرة أخرى.',
+  unreachable: UNREACHABLE_TEXT,
+  // Firestore's code for a server read without a connection.
+  unavailable: UNREACHABLE_TEXT,
   unauthenticated: 'انتهت الجلسة. سجّل الدخول مرة أخرى.',
   'permission-denied': 'ليست لديك صلاحية لهذا الإجراء.',
   'not-found': 'لم نجد ما تبحث عنه.',
-  'invalid-argument': 'بعض البيانات غير صحيحة. راجعها وحاول مرة أخرى.',
+  'invalid-argument': INVALID_ARGUMENT_TEXT,
+  'id-invalid': INVALID_ARGUMENT_TEXT,
+  'sender-invalid': INVALID_ARGUMENT_TEXT,
   'stale-revision': 'عدّل شخص آخر هذه البيانات قبلك. ما كتبته باقٍ؛ راجع التغيير ثم أعد المحاولة.',
   'storage-write-failed': 'تعذّر الحفظ على الجهاز. أفرغ بعض المساحة وحاول مرة أخرى.',
   'storage-read-failed': 'تعذّرت قراءة البيانات المحفوظة على هذا الجهاز.',

@@ -1,6 +1,6 @@
 import { traverse } from '@babel/core';
 
-import { strings } from '../../../src/i18n/index.js';
+import { getErrorText, strings } from '../../../src/i18n/index.js';
 import { listSourceFiles, parseSource, readSource } from './sourceFiles.js';
 
 const CLIENT_FILES = ['app', 'src'].flatMap(listSourceFiles);
@@ -68,6 +68,16 @@ describe('error texts', () => {
       ([, code]) => code,
     );
     expect(codes.filter((code) => !(code in strings.errors))).toEqual([]);
+  });
+
+  test('every code in the domain package has one', () => {
+    const domainSource = listSourceFiles('functions/domain').map(readSource).join('\n');
+    const codes = domainSource.match(/(?<=(?<!from )')[a-z]+(?:-[a-z]+)+(?=')/g);
+    expect(codes.filter((code) => !(code in strings.errors))).toEqual([]);
+  });
+
+  test('a Firestore read without a connection is reported as a connection failure', () => {
+    expect(getErrorText({ code: 'unavailable' })).toBe(strings.errors.unreachable);
   });
 
   test('every one belongs to a code in use', () => {

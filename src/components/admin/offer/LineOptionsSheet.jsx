@@ -64,7 +64,7 @@ export function LineOptionsSheet({ line, item, onChange, onClose }) {
       headerStart={<StoneImage imageKey={product?.imageKeys[0]} size={48} />}
       onClose={onClose}
     >
-      <ErrorNotice error={repriceAction.error && 'unreachable'} />
+      <ErrorNotice error={repriceAction.error} />
       {isAvailable && product?.active && (
         <ChoiceField
           label={strings.cart.thickness}
