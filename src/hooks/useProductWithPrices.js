@@ -16,14 +16,9 @@ export function useProductWithPrices(product) {
   const readPrices = useMemo(() => {
     if (!product || !isOnline) return null;
     return (onData, onError) => {
-      let isCurrent = true;
-      priceApi.fetchPrices([product.id]).then(
-        (prices) => isCurrent && onData({ product, pricesPerM2: prices.get(product.id) ?? {} }),
-        (error) => isCurrent && onError(error),
-      );
-      return () => {
-        isCurrent = false;
-      };
+      priceApi
+        .fetchPrices([product.id])
+        .then((prices) => onData({ product, pricesPerM2: prices.get(product.id) ?? {} }), onError);
     };
   }, [isOnline, priceApi, product]);
 

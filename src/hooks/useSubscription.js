@@ -1,21 +1,25 @@
 import { useCallback, useEffect, useState } from 'react';
 
 /**
- * Follows `subscribe(onData, onError)`, a memoized function that returns its unsubscribe function,
- * or null to wait. Data of a previous `subscribe` is never returned.
+ * Follows `subscribe(onData, onError)`, a memoized function that may return an unsubscribe
+ * function, or null to wait. Data of a previous `subscribe` is never returned.
  */
 export function useSubscription(subscribe) {
   const [result, setResult] = useState(null);
   const [attemptCount, setAttemptCount] = useState(0);
 
-  useEffect(
-    () =>
-      subscribe?.(
-        (data) => setResult({ subscribe, data }),
-        (error) => setResult({ subscribe, error }),
-      ),
-    [subscribe, attemptCount],
-  );
+  useEffect(() => {
+    // A promise cannot be cancelled, and its late result would replace that of a newer `subscribe`.
+    let isActive = true;
+    const unsubscribe = subscribe?.(
+      (data) => isActive && setResult({ subscribe, data }),
+      (error) => isActive && setResult({ subscribe, error }),
+    );
+    return () => {
+      isActive = false;
+      unsubscribe?.();
+    };
+  }, [subscribe, attemptCount]);
 
   const retry = useCallback(() => {
     setResult(null);
