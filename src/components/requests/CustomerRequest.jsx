@@ -1,7 +1,6 @@
 /** The sections of a request as its owner sees it. */
 import { getOfferResponseErrorCode } from '@marmar/domain';
 
-import { useMarkNotificationsRead } from '../../hooks/useMarkNotificationsRead';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
 import { AppText, Card, DetailTable, SectionHeader } from '../ui';
@@ -19,7 +18,7 @@ export function CustomerRequest({ request }) {
   const responseErrorCode = getOfferResponseErrorCode(request, offer?.version, useNow());
   const needsRenewal = responseErrorCode === 'offer-expired';
   const contactCard = <RequestContactCard request={request} />;
-  useMarkNotificationsRead(request.id);
+
   return (
     <>
       <CustomerOffer request={request} errorCode={responseErrorCode} />

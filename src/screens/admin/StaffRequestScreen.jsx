@@ -7,7 +7,6 @@ import { AsyncContent, EmptyState, Screen } from '../../components/ui';
 import { useRequestSession } from '../../context/RequestSessionContext';
 import { useDefaultOfferDraft } from '../../hooks/useDefaultOfferDraft';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useMarkNotificationsRead } from '../../hooks/useMarkNotificationsRead';
 import { useRequest } from '../../hooks/useRequest';
 import { strings } from '../../i18n';
 
@@ -36,7 +35,7 @@ function RequestFallback({ title = strings.requests.detailTitle, resource }) {
 function LoadedRequest({ request }) {
   const session = useRequestSession(request);
   const defaultDraft = useDefaultOfferDraft(request);
-  useMarkNotificationsRead(request.id);
+
   const pendingResource = [session, defaultDraft].find(({ data }) => !data);
   if (pendingResource) return <RequestFallback title={request.number} resource={pendingResource} />;
   return <StaffRequest request={request} session={session.data} defaultDraft={defaultDraft.data} />;
