@@ -28,7 +28,7 @@ test('the web start path imports no deferred library', () => {
       if (DEFERRED_LIBRARY_PATTERN.test(specifier))
         violations.push(`${importChain} > ${specifier}`);
       const importedPath = resolveImport(filePath, specifier);
-      if (importedPath && !importChains.has(importedPath))
+      if (/\.jsx?$/.test(importedPath) && !importChains.has(importedPath))
         importChains.set(importedPath, `${importChain} > ${importedPath}`);
     }
   }
