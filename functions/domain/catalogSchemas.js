@@ -58,7 +58,7 @@ export const listPriceSchema = createNumberSchema(
 );
 
 /** EGP per m² before VAT, keyed by thickness in mm. */
-export const pricesSchema = z.record(z.string().regex(/^[1-9]\d{0,2}$/), listPriceSchema);
+const pricesSchema = z.record(z.string().regex(/^[1-9]\d{0,2}$/), listPriceSchema);
 
 /** The schema of each editable product field. */
 export const productFieldSchemas = {

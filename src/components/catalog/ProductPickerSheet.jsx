@@ -50,19 +50,19 @@ function ProductOptions({ title, products, onSelect }) {
   );
 }
 
-/** `suggestedProducts` are listed first until the user changes the query. */
+/** `suggestedProducts` are listed first while the query is empty. */
 export function ProductPickerSheet({
   title,
-  initialQuery = '',
+
   suggestedProducts = [],
   onSelect,
   onClose,
 }) {
   const searchIndex = useSearchIndex();
   const { height } = useWindowDimensions();
-  const [query, setQuery] = useState(initialQuery);
+  const [query, setQuery] = useState('');
   const matches = useMemo(() => queryCatalog(searchIndex, query), [query, searchIndex]);
-  const suggestions = query === initialQuery ? suggestedProducts : [];
+  const suggestions = query === '' ? suggestedProducts : [];
   const suggestedIds = new Set(suggestions.map((product) => product.id));
   const otherMatches = matches.filter((product) => !suggestedIds.has(product.id));
   return (

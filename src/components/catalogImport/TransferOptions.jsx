@@ -5,7 +5,7 @@ import { useCatalog } from '../../context/CatalogContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
-import { AppButton, AppIcon, AppText, Card, Column, ErrorNotice, Row } from '../ui';
+import { AppButton, AppIcon, AppText, Card, Column, ErrorNotice, Row, SectionHeader } from '../ui';
 
 function OptionCard({ icon, title, hint, action, ...buttonProps }) {
   const isOnline = useIsOnline();
@@ -52,9 +52,7 @@ export function TransferOptions({ pickAction, exportAction }) {
         label={isEmpty ? strings.catalogImport.exportTemplate : strings.catalogImport.exportCatalog}
         action={exportAction}
       />
-      <AppText role="heading" aria-level={2} variant="heading">
-        {strings.catalogImport.rulesTitle}
-      </AppText>
+      <SectionHeader title={strings.catalogImport.rulesTitle} />
       <Column gap="sm" role="list">
         {strings.catalogImport.rules.map((rule) => (
           <Row key={rule} role="listitem" align="flex-start">

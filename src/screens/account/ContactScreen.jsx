@@ -3,7 +3,8 @@ import * as Clipboard from 'expo-clipboard';
 import { useRouter } from 'expo-router';
 
 import { ArcadeHeader } from '../../components/account/ArcadeHeader';
-import { AsyncContent, Card, EmptyState, MenuRow, RoundButton, Screen } from '../../components/ui';
+import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
+import { AsyncContent, Card, MenuRow, RoundButton, Screen } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useCompanySettings } from '../../hooks/useCompanySettings';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -34,14 +35,10 @@ function CompanyContacts({ company }) {
 
   if (channels.length === 0 && !company?.address) {
     return (
-      <EmptyState
+      <BrowsePrompt
         icon="chatbubbles-outline"
         title={strings.contact.emptyTitle}
         hint={strings.contact.emptyHint}
-        action={{
-          label: strings.common.browseCatalog,
-          onPress: () => router.dismissTo('/catalog'),
-        }}
       />
     );
   }

@@ -5,8 +5,9 @@ import { useCallback } from 'react';
 import { AccountGate } from '../../components/account/AccountGate';
 import { NotificationCard } from '../../components/account/NotificationCard';
 import { PushPermissionNotice } from '../../components/account/PushPermissionNotice';
+import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
-import { AppButton, EmptyState, Screen, useScreenContentStyle } from '../../components/ui';
+import { AppButton, Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useNotifications } from '../../context/NotificationsContext';
 import { useServices } from '../../context/ServicesContext';
@@ -55,14 +56,10 @@ function NotificationList() {
         contentContainerStyle={contentStyle}
         renderItem={({ item }) => <NotificationCard notification={item} nowMs={nowMs} />}
         emptyState={
-          <EmptyState
+          <BrowsePrompt
             icon="notifications-outline"
             title={strings.notifications.emptyTitle}
             hint={strings.notifications.emptyHint}
-            action={{
-              label: strings.common.browseCatalog,
-              onPress: () => router.dismissTo('/catalog'),
-            }}
           />
         }
       />

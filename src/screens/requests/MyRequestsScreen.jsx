@@ -2,10 +2,11 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 
+import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { SignInInvitation } from '../../components/requests/SignInInvitation';
-import { EmptyState, Screen, useScreenContentStyle } from '../../components/ui';
+import { Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
@@ -45,14 +46,11 @@ export function MyRequestsScreen() {
         contentContainerStyle={contentStyle}
         renderItem={({ item }) => <RequestCard request={item} nowMs={nowMs} />}
         emptyState={
-          <EmptyState
+          <BrowsePrompt
+            isTab
             icon="receipt-outline"
             title={strings.requests.emptyTitle}
             hint={strings.requests.emptyHint}
-            action={{
-              label: strings.common.browseCatalog,
-              onPress: () => router.navigate('/catalog'),
-            }}
           />
         }
       />
