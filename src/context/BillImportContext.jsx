@@ -1,4 +1,4 @@
-/** The bill of quantities under review. Rows that did not enter the cart wait here, across restarts. */
+/** The bill of quantities under review. Rows that did not enter the cart persist across restarts. */
 import { createContext, useContext } from 'react';
 
 import { usePersistedStore } from '../hooks/usePersistedStore';

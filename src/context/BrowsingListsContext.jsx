@@ -1,4 +1,4 @@
-/** The lists that browsing leaves on this device: favorites, compared products and searches. */
+/** The browsing lists persisted on this device: favorites, compared products and searches. */
 import { createContext, useContext, useMemo } from 'react';
 
 import { usePersistedStore } from '../hooks/usePersistedStore';

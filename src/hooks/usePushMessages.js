@@ -8,7 +8,7 @@ import { useToast } from '../context/ToastContext';
 import { strings } from '../i18n';
 import { getNotificationPath } from '../utils/appPaths';
 
-/** Hands each notification that arrives while the app is open to a PushService without a token. */
+/** Forwards each notification that arrives while the app is open to a PushService without a token. */
 function useNotificationRelay() {
   const { pushService } = useServices();
   const { user, profile } = useAccount();

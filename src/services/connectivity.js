@@ -1,4 +1,4 @@
-/** The device's network state. Firestore's listener, not a probe, tells whether it leads anywhere. */
+/** The device's network state. Firestore's listener, not a probe, determines reachability. */
 import NetInfo from '@react-native-community/netinfo';
 
 NetInfo.configure({ reachabilityShouldRun: () => false });

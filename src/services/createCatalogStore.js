@@ -50,7 +50,7 @@ export function createCatalogStore({ storage, onError }) {
     try {
       await cache.writeCatalog(catalog, changes);
     } catch (error) {
-      // The catalog can be fetched again and the cart cannot, so the catalog gives up its space.
+      // The catalog can be fetched again and the cart cannot, so the catalog is evicted.
       await cache.clearCatalog();
       onError(
         new DomainError(

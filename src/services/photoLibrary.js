@@ -1,4 +1,4 @@
-/** Picks photos and turns them into files for `MediaStore.upload`. */
+/** Picks photos and converts them to files for `MediaStore.upload`. */
 import { assertImageSize, DomainError, RENDITION_EDGES } from '@marmar/domain';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 

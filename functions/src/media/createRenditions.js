@@ -1,4 +1,4 @@
-/** Turns an uploaded file into upright sRGB WebP renditions that carry no metadata. */
+/** Converts an uploaded file to upright sRGB WebP renditions that carry no metadata. */
 import { assertImageSize, DomainError, RENDITION_EDGES } from '@marmar/domain';
 import sharp from 'sharp';
 

@@ -3,7 +3,7 @@ export const PUSH_TIMEOUT_MS = 3000;
 
 const PUSH_TITLE = 'مرمر';
 const IOS_BUNDLE_ID = 'com.marmar.app';
-// APNs and FCM reasons that condemn the token itself. An outage or a bad credential does not.
+// APNs and FCM reasons for an invalid token, as opposed to an outage or a bad credential.
 const INVALID_TOKEN_PATTERN =
   /BadDeviceToken|ExpiredToken|Unregistered|not.?registered|InvalidRegistration|not a valid FCM registration token|entity was not found/i;
 

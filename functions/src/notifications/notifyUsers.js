@@ -56,7 +56,7 @@ function notifyProfiles(profileSnapshots, { request, type, status, label }, depe
   );
 }
 
-/** Tells the owner of `request` its new `status`. A guest or a deleted account gets nothing. */
+/** Notifies the owner of `request` of its new `status`. A guest or a deleted account gets nothing. */
 export async function notifyCustomer({ request, status }, dependencies) {
   if (!request.userId) return;
   try {
@@ -68,7 +68,7 @@ export async function notifyCustomer({ request, status }, dependencies) {
   }
 }
 
-/** Tells all staff and admins. `type` is new_request, offer_response or customer_cancelled. */
+/** Notifies all staff and admins. `type` is new_request, offer_response or customer_cancelled. */
 export async function notifyStaff({ request, type }, dependencies) {
   try {
     const { docs } = await dependencies.firestore

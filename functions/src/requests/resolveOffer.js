@@ -1,4 +1,4 @@
-/** Turns the output of `offerSchema` into the stored offer. Names and amounts never come from the client. */
+/** Converts the output of `offerSchema` to the stored offer. Names and amounts never come from the client. */
 import {
   calculateLineAmount,
   calculateOfferTotals,

@@ -1,4 +1,4 @@
-/** The cart's way into the import, or back to the rows that an earlier import left. */
+/** The cart's link to the import, or to the rows that an earlier import left. */
 import { useRouter } from 'expo-router';
 
 import { useBillStore } from '../../context/BillImportContext';

@@ -1,4 +1,4 @@
-/** Tells the cart's visitor about a submission whose outcome arrived, or is due, off Checkout. */
+/** Shows in the cart a submission that is pending, or that settled outside Checkout. */
 import { useRouter } from 'expo-router';
 
 import { useSubmission } from '../../hooks/useSubmission';

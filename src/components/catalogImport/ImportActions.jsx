@@ -1,4 +1,4 @@
-/** The preview's action bar: confirm, progress, retry after a failure, and the way onward. */
+/** The preview's action bar: confirm, progress, retry after a failure, and the link to the products. */
 import { useRouter } from 'expo-router';
 
 import { useIsOnline } from '../../context/ConnectivityContext';

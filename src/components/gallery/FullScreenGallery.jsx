@@ -1,4 +1,4 @@
-/** The full-screen viewer: swipe, pinch and double tap, and at a desk the wheel and arrow keys. */
+/** The full-screen viewer: swipe, pinch and double tap, and on a desktop the wheel and arrow keys. */
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

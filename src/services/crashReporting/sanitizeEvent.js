@@ -18,7 +18,7 @@ const CONTEXT_KEYS = {
 };
 const FRAME_KEYS = ['function', 'lineno', 'colno', 'in_app', 'platform'];
 
-// The engine words these messages. Any other message may interpolate what a user typed.
+// The engine generates these messages. Any other message may interpolate what a user typed.
 const ENGINE_ERROR_TYPES = ['TypeError', 'ReferenceError'];
 // Quoted text other than a property name, emails, URLs, long numbers and non-ASCII text.
 const VALUE_PATTERN =

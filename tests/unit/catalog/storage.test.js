@@ -75,7 +75,7 @@ test.each([
   expect(entries.get(CART_KEY)).toBe(STORED_CART);
 });
 
-test('on a full disk the user is told, browsing goes on, and the cart gets the space', async () => {
+test('a failed write is reported, keeps the catalog in memory and evicts its stored copy', async () => {
   const { server, entries } = await createSyncedDevice();
   const app = await startApp(server, entries);
   app.beforeWrite = () => Promise.reject(new Error('disk full'));

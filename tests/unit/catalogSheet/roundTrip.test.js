@@ -13,7 +13,7 @@ const CATEGORIES = [
 ];
 
 const text = fc.string({ unit: fc.constantFrom(...'جأة aZ07٣=+-,;"\'<&\n\t😀', '_x0041_') });
-const optionalInteger = (min, max) => fc.option(fc.integer({ min, max }));
+const generateOptionalInteger = (min, max) => fc.option(fc.integer({ min, max }));
 const productFields = fc.record({
   nameAr: text,
   aliases: fc.array(
@@ -28,9 +28,9 @@ const productFields = fc.record({
   origin: fc.constantFrom(...Object.keys(strings.origins)),
   thicknessesMm: fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1, maxLength: 4 }),
   piastres: fc.array(fc.integer({ min: 1, max: 100_000_000 }), { maxLength: 4 }),
-  slabLengthCm: optionalInteger(1, 1000),
-  slabWidthCm: optionalInteger(1, 1000),
-  densityKgM3: optionalInteger(1000, 4000),
+  slabLengthCm: generateOptionalInteger(1, 1000),
+  slabWidthCm: generateOptionalInteger(1, 1000),
+  densityKgM3: generateOptionalInteger(1000, 4000),
   inStock: fc.boolean(),
   active: fc.boolean(),
 });

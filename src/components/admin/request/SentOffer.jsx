@@ -1,4 +1,4 @@
-/** The current offer, the customer's reply, and the way to a further round: a revision or a copy. */
+/** The current offer, the customer's reply, and the action for a further offer: a revision or a copy. */
 import { getAllowedStatuses } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
