@@ -81,6 +81,8 @@ export const commonErrors = {
   'sender-invalid': INVALID_ARGUMENT_TEXT,
   'stale-revision': 'عدّل شخص آخر هذه البيانات قبلك. ما كتبته باقٍ؛ راجع التغيير ثم أعد المحاولة.',
   'storage-write-failed': 'تعذّر الحفظ على الجهاز. أفرغ بعض المساحة وحاول مرة أخرى.',
+  'storage-entry-too-large':
+    'هذه البيانات أكبر من أن تُحفظ على الجهاز. أكمل عملك قبل إغلاق التطبيق.',
   'storage-read-failed': 'تعذّرت قراءة البيانات المحفوظة على هذا الجهاز.',
   required: 'هذا الحقل مطلوب',
   'name-required': 'أدخل الاسم',

@@ -3,6 +3,9 @@ import { DomainError } from '@marmar/domain/errors';
 
 import { createStore } from '../utils/createStore';
 
+// Android writes a larger entry, and then fails every read of it.
+const MAX_ENTRY_BYTE_COUNT = 2_000_000;
+
 export function createPersistedStore({ storage, name, initialValue, onError }) {
   const key = `marmar.${name}`;
   const store = createStore({ value: initialValue, isLoaded: false });
@@ -11,16 +14,14 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
   let earlyUpdaters = [];
   let operationQueue = Promise.resolve();
   let queuedWriteCount = 0;
+  let isOversized = false;
 
-  /** Serializes storage access. Resolves to whether `operation` succeeded. */
+  /** Serializes storage access. Resolves to the result of `operation`, or to false if it throws. */
   function enqueueOperation(operation, errorCode) {
-    operationQueue = operationQueue.then(operation).then(
-      () => true,
-      (error) => {
-        onError(new DomainError(errorCode, `storage key ${key}: ${error.message}`));
-        return false;
-      },
-    );
+    operationQueue = operationQueue.then(operation).catch((error) => {
+      onError(new DomainError(errorCode, `storage key ${key}: ${error.message}`));
+      return false;
+    });
     return operationQueue;
   }
 
@@ -60,16 +61,32 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
     if (updaters?.length > 0) writeValue();
   }
 
+  /** An oversized value stays in memory only, which is reported once. */
+  async function writeEntry(text) {
+    const byteCount = new TextEncoder().encode(text).length;
+    if (byteCount <= MAX_ENTRY_BYTE_COUNT) {
+      isOversized = false;
+      await storage.setItem(key, text);
+    } else if (!isOversized) {
+      await storage.removeItem(key);
+      isOversized = true;
+      onError(
+        new DomainError(
+          'storage-entry-too-large',
+          `storage key ${key}: byteCount must be at most ${MAX_ENTRY_BYTE_COUNT}, got ${byteCount}`,
+        ),
+      );
+    }
+    return !isOversized;
+  }
+
   function writeValue() {
     queuedWriteCount += 1;
     return enqueueOperation(async () => {
       queuedWriteCount -= 1;
       // After a failed read, writing without reading again would overwrite the stored value.
       if (earlyUpdaters) await hydrateValue();
-      await storage.setItem(
-        key,
-        JSON.stringify({ version: format.version, value: store.getState().value }),
-      );
+      return writeEntry(JSON.stringify({ version: format.version, value: store.getState().value }));
     }, 'storage-write-failed');
   }
 

@@ -52,6 +52,19 @@ test('reports a failed write and stores its change with the next one', async () 
   expect(readStoredValue()).toEqual(['stored', 'first', 'second']);
 });
 
+test('keeps a value past the entry limit of Android in memory, and reports that once', async () => {
+  const { store, entries, errorCodes, appendValue, readStoredValue } = createFixture();
+  await store.load(FORMAT);
+  expect([await appendValue('ر'.repeat(1_000_000)), await appendValue('last')]).toEqual([
+    false,
+    false,
+  ]);
+  expect(entries.size).toBe(0);
+  expect(errorCodes).toEqual(['storage-entry-too-large']);
+  await store.update((list) => list.slice(-1));
+  expect(readStoredValue()).toEqual(['last']);
+});
+
 test.each(['{"version":1,"val', '{"version":1,"value":[1]}', '{"version":2,"value":[]}'])(
   'reports the unreadable entry %s and keeps a copy',
   async (storedText) => {
