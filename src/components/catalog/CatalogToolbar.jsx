@@ -1,6 +1,6 @@
 /** Above the Product List: the categories, the result count, the active filters and the order. */
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
@@ -13,7 +13,7 @@ import { ChoiceField } from '../form';
 import { Sheet } from '../sheet';
 import { AppButton, AppText, Chip, ChipRow, Row } from '../ui';
 
-function CategoryChips({ filters, onChange }) {
+const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
   const router = useRouter();
   const categories = useCatalog((catalog) => catalog.categories);
   const selectCategories = (categoryId) => onChange({ ...filters, categoryId });
@@ -48,7 +48,7 @@ function CategoryChips({ filters, onChange }) {
       />
     </ChipRow>
   );
-}
+});
 
 function ActiveFilterChips({ filters, onChange }) {
   const categoriesById = useCatalog((catalog) => catalog.categoriesById);
@@ -125,9 +125,9 @@ export function ResultCount({ productCount }) {
   );
 }
 
-export function CatalogToolbar({ criteria, productCount, onChange }) {
+export const CatalogToolbar = memo(function CatalogToolbar({ criteria, productCount, onChange }) {
   const { filters } = criteria;
-  const setFilters = (nextFilters) => onChange({ filters: nextFilters });
+  const setFilters = useCallback((nextFilters) => onChange({ filters: nextFilters }), [onChange]);
   return (
     <>
       <CategoryChips filters={filters} onChange={setFilters} />
@@ -140,6 +140,6 @@ export function CatalogToolbar({ criteria, productCount, onChange }) {
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ activeFilters: { flex: 1 } });

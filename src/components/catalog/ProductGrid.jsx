@@ -1,6 +1,6 @@
 /** The virtualized grid of product cards, with the compare bar floating over it. */
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
@@ -15,6 +15,8 @@ import { ProductCard, useProductCardHeight } from './ProductCard';
 const getCardKey = (product, index) => String(index);
 // react-native-web treats every scroll as a drag, which would blur the search field on a reset.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+// In viewport heights. Results that are replaced unscrolled, as during typing, render fewer cards.
+const WINDOW_SIZES = { unscrolled: 1.5, scrolled: 4 };
 
 /** The grid returns to its top whenever `resetKey` changes. */
 export function ProductGrid({ products, header, emptyState, resetKey, isTab = false }) {
@@ -25,6 +27,7 @@ export function ProductGrid({ products, header, emptyState, resetKey, isTab = fa
   const gridWidth = Math.min(useWindowDimensions().width, maxWidths.wide) - 2 * spacing.md;
   const rowHeight = useProductCardHeight(gridWidth / columnCount - spacing.gutter) + spacing.gutter;
   const listRef = useRef(null);
+  const [scrolledKey, setScrolledKey] = useState(null);
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -52,7 +55,8 @@ export function ProductGrid({ products, header, emptyState, resetKey, isTab = fa
         getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
-        windowSize={4}
+        windowSize={scrolledKey === resetKey ? WINDOW_SIZES.scrolled : WINDOW_SIZES.unscrolled}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(resetKey)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         ListHeaderComponent={header}

@@ -50,7 +50,7 @@ export function CatalogScreen() {
             <>
               <RecentSearches searchField={searchField} />
               <CatalogToolbar
-                criteria={criteria}
+                criteria={appliedCriteria}
                 productCount={products.length}
                 onChange={updateCriteria}
               />
