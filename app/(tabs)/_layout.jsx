@@ -2,12 +2,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { CustomerTabBar } from '../../src/components/navigation/CustomerTabBar';
+import { TabScene } from '../../src/components/navigation/TabScene';
 
 export default function CustomerTabsLayout() {
   return (
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <CustomerTabBar {...props} />}
     >
       <Tabs.Screen name="index" />

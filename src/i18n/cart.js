@@ -44,6 +44,7 @@ export const cart = {
   totalWeight: 'إجمالي الوزن',
   atLeast: (totalText) => `${totalText} على الأقل`,
   omittedLines: (lineCountText) => `غير محسوب: ${lineCountText}`,
+  calculatorPrompt: 'لا تعرف الكمية؟',
   calculateArea: 'احسب المساحة',
   calculatorTitle: 'حاسبة المساحة',
   calculatorHint: 'أدخل أبعاد كل غرفة بالمتر',

@@ -3,16 +3,42 @@ import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { THEME_MODES, usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { ChoiceField, createOptions } from '../form';
-import { Card, MenuRow } from '../ui';
+import { Card, Column, MenuRow } from '../ui';
 import { SwitchRow } from './SwitchRow';
+
+function ThemeRow() {
+  const { spacing } = useAppTheme();
+  const { themeMode, updatePreferences } = usePreferences();
+  const isSingleColumn = useIsSingleColumn();
+  const choices = (
+    <ChoiceField
+      isLabelHidden
+      label={strings.profile.theme}
+      options={createOptions(THEME_MODES, strings.profile.themeModes)}
+      value={themeMode}
+      onChange={(mode) => updatePreferences({ themeMode: mode })}
+      style={isSingleColumn ? { padding: spacing.md, paddingTop: 0 } : { maxWidth: '68%' }}
+    />
+  );
+  return (
+    <Column>
+      <MenuRow icon="contrast-outline" label={strings.profile.theme}>
+        {!isSingleColumn && choices}
+      </MenuRow>
+      {isSingleColumn && choices}
+    </Column>
+  );
+}
 
 export function SettingsCard() {
   const { profileApi } = useServices();
   const { user, profile, isProfileLoading } = useAccount();
-  const { themeMode, hasArabicDigits, updatePreferences } = usePreferences();
+  const { hasArabicDigits, updatePreferences } = usePreferences();
   const { showError } = useToast();
   const isOnline = useIsOnline();
   return (
@@ -36,16 +62,7 @@ export function SettingsCard() {
         isOn={hasArabicDigits}
         onChange={(isOn) => updatePreferences({ hasArabicDigits: isOn })}
       />
-      <MenuRow icon="contrast-outline" label={strings.profile.theme}>
-        <ChoiceField
-          isLabelHidden
-          label={strings.profile.theme}
-          options={createOptions(THEME_MODES, strings.profile.themeModes)}
-          value={themeMode}
-          onChange={(mode) => updatePreferences({ themeMode: mode })}
-          style={{ maxWidth: '72%' }}
-        />
-      </MenuRow>
+      <ThemeRow />
     </Card>
   );
 }

@@ -1,7 +1,9 @@
 /** One row of a bill beside the stone that it matched, with the actions that fix or skip it. */
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCatalog, useProduct } from '../../context/CatalogContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
 import { resolveBillRow } from '../../utils/quantityTable';
@@ -18,17 +20,23 @@ const STATUS_TONES = {
 };
 
 function StoneCandidates({ candidateIds, onSelect }) {
+  const styles = useThemedStyles(createStyles);
   const productsById = useCatalog((catalog) => catalog.productsById);
   return (
-    <Row gap="gutter" isWrapping>
+    <Row isWrapping>
       {candidateIds
         .map((productId) => productsById.get(productId))
         .filter((product) => product?.active)
         .map(({ id, nameAr, imageKeys }) => (
-          <PressableScale key={id} aria-label={nameAr} onPress={() => onSelect(id)}>
+          <PressableScale
+            key={id}
+            aria-label={nameAr}
+            onPress={() => onSelect(id)}
+            style={styles.candidate}
+          >
             <Row>
-              <StoneImage imageKey={imageKeys[0]} size={44} />
-              <AppText variant="label" color="primary">
+              <StoneImage imageKey={imageKeys[0]} size={40} />
+              <AppText variant="label" color="primary" style={styles.candidateName}>
                 {nameAr}
               </AppText>
             </Row>
@@ -47,6 +55,7 @@ export const BillRowCard = memo(function BillRowCard({
   onSetIncluded,
   onOpenSheet,
 }) {
+  const styles = useThemedStyles(createStyles);
   const product = useProduct(row.productId);
   const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
   // U+200F between cells keeps a Latin cell from reordering the numbers after it.
@@ -91,7 +100,7 @@ export const BillRowCard = memo(function BillRowCard({
         />
       )}
       {status !== 'ignored' && (
-        <Row gap="none" justify="flex-end" isWrapping>
+        <Row gap="none" justify="flex-end" isWrapping style={styles.actions}>
           {isValid && isSelectable && (
             <Checkbox
               isCompact
@@ -121,3 +130,26 @@ export const BillRowCard = memo(function BillRowCard({
     </Card>
   );
 });
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    candidate: {
+      maxWidth: '100%',
+      padding: spacing.xs,
+      paddingEnd: spacing.gutter,
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.primary,
+    },
+    candidateName: { flexShrink: 1 },
+    // The strip extends through the card's padding to its edges.
+    actions: {
+      marginTop: spacing.xs,
+      marginHorizontal: -spacing.md,
+      marginBottom: -spacing.md,
+      paddingStart: spacing.md,
+      paddingEnd: spacing.sm,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+  });

@@ -14,7 +14,7 @@ import {
   FormSelectField,
   FormTextField,
 } from '../form';
-import { AppButton, Column, Row } from '../ui';
+import { AppButton, AppText, Column, Row } from '../ui';
 import { LineMeasures } from './LineMeasures';
 
 const UNIT_OPTIONS = createOptions(UNITS, strings.units);
@@ -23,7 +23,12 @@ const UNSET_UNIT_OPTIONS = [{ value: '', label: '—' }, ...UNIT_OPTIONS];
 
 function TypedLineMeasures({ control, productId }) {
   const { data: line } = lineFormSchema.safeParse(useWatch({ control }));
-  return line ? <LineMeasures line={{ ...line, productId }} /> : null;
+  if (line) return <LineMeasures line={{ ...line, productId }} />;
+  return (
+    <AppText variant="caption" color="muted">
+      {strings.cart.calculatorPrompt}
+    </AppText>
+  );
 }
 
 export function QuoteLineFields({ form, product, onOpenCalculator, onSubmit }) {

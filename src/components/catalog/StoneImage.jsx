@@ -42,6 +42,7 @@ export function StoneImage({
   size,
   label,
   contentFit = 'cover',
+  hasFallbackIcon = true,
   onLoad,
   style,
 }) {
@@ -55,7 +56,7 @@ export function StoneImage({
         label={label}
         contentFit={contentFit}
         onLoad={onLoad}
-        fallback={<AppIcon name="image-outline" color="fieldBorder" />}
+        fallback={hasFallbackIcon && <AppIcon name="image-outline" color="fieldBorder" />}
       />
       {rendition === 'zoom' && (
         <ImageLayer uri={getUri('zoom')} contentFit={contentFit} allowDownscaling={false} />

@@ -23,11 +23,12 @@ export function RequestReceipt({ number }) {
 
   return (
     <Card isPadded={false}>
-      <View style={styles.banner}>
-        {Boolean(imageKey) && (
-          <StoneImage imageKey={imageKey} rendition="zoom" style={StyleSheet.absoluteFill} />
-        )}
-      </View>
+      <StoneImage
+        imageKey={imageKey}
+        rendition="zoom"
+        hasFallbackIcon={false}
+        style={styles.banner}
+      />
       <View style={styles.badge}>
         <AppIcon name="checkmark" size={36} color="onPrimary" />
       </View>

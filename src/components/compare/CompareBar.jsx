@@ -1,6 +1,7 @@
 /** The ticked products and the way to their comparison. It is hidden while none is ticked. */
 import { useRouter } from 'expo-router';
 
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
@@ -9,6 +10,7 @@ import { ActionBar, AppButton, AppText, Column, RoundButton, Row } from '../ui';
 export function CompareBar() {
   const router = useRouter();
   const { products, clearProducts } = useCompareSelection();
+  const isSingleColumn = useIsSingleColumn();
   if (products.length === 0) return null;
   return (
     <ActionBar>
@@ -17,9 +19,11 @@ export function CompareBar() {
           <StoneImage key={id} imageKey={imageKeys[0]} size={36} />
         ))}
         <Column isFlexible>
-          <AppText variant="caption" color="muted" align="center">
-            {strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
-          </AppText>
+          {!isSingleColumn && (
+            <AppText variant="caption" color="muted" align="center">
+              {strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
+            </AppText>
+          )}
         </Column>
         <AppButton
           isCompact

@@ -28,6 +28,7 @@ export function HomeHero({ onBrowse }) {
         <StoneImage
           imageKey={imageKey}
           rendition="zoom"
+          hasFallbackIcon={false}
           style={[StyleSheet.absoluteFill, styles.image]}
         />
       )}

@@ -8,6 +8,7 @@ import { ProductCard, useProductCardHeight } from '../catalog/ProductCard';
 import { ChipRow, Column, SectionHeader } from '../ui';
 
 const CARD_WIDTH = 156;
+const MAX_CARD_WIDTH = 192;
 const NO_PRODUCTS = [];
 
 export function SimilarProducts({ product }) {
@@ -19,7 +20,10 @@ export function SimilarProducts({ product }) {
       <SectionHeader title={strings.product.similar} />
       <ChipRow>
         {products.map((similarProduct) => (
-          <View key={similarProduct.id} style={{ width: CARD_WIDTH, height: cardHeight }}>
+          <View
+            key={similarProduct.id}
+            style={{ flexGrow: 1, width: CARD_WIDTH, maxWidth: MAX_CARD_WIDTH, height: cardHeight }}
+          >
             <ProductCard product={similarProduct} />
           </View>
         ))}

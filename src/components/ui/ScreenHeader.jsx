@@ -1,27 +1,41 @@
 /** A screen's title row. It has a back button when `backHref`, its fallback route, is set. */
+import { StyleSheet } from 'react-native';
+
 import { useAppTheme } from '../../context/ThemeContext';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { AppText } from './AppText';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
 
 export function ScreenHeader({ title, backHref, children }) {
   const { sizes } = useAppTheme();
   const goBack = useGoBack(backHref);
   return (
-    <Row style={{ minHeight: sizes.touchTarget }}>
-      {backHref && (
-        <RoundButton icon="arrow-forward" label={strings.common.back} onPress={goBack} />
-      )}
-      <Column isFlexible>
+    <Row isWrapping={useIsSingleColumn()} style={{ minHeight: sizes.touchTarget, rowGap: 0 }}>
+      <Row style={styles.start}>
+        {backHref && (
+          <RoundButton icon="arrow-forward" label={strings.common.back} onPress={goBack} />
+        )}
         {Boolean(title) && (
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </AppText>
         )}
-      </Column>
+      </Row>
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  start: { flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1 },
+});

@@ -18,6 +18,7 @@ import {
 } from '../../components/ui';
 import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
 import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 
@@ -26,6 +27,8 @@ export function CartScreen() {
   const items = useQuoteCart();
   const isLoaded = useIsQuoteCartLoaded();
   const hasBlockedLines = useHasBlockedLines(items);
+  // Under large text the totals scroll with the lines, because in the footer they would hide them.
+  const isSingleColumn = useIsSingleColumn();
 
   if (items.length === 0) {
     return (
@@ -49,7 +52,7 @@ export function CartScreen() {
           {hasBlockedLines ? (
             <Notice tone="error" message={strings.cart.blockedLines} />
           ) : (
-            <MeasureTotals lines={items} />
+            !isSingleColumn && <MeasureTotals lines={items} />
           )}
           <AppButton
             label={strings.cart.goToCheckout}
@@ -65,6 +68,7 @@ export function CartScreen() {
           <CartLine key={getLineKey(item)} item={item} />
         ))}
       </Column>
+      {isSingleColumn && <MeasureTotals lines={items} />}
       <BillImportLink />
     </Screen>
   );
