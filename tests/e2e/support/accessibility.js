@@ -2,6 +2,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { getButton } from './catalog.js';
+
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 /** Opens `path` as a history traversal does, without loading the app again. Close any sheet first. */
@@ -23,8 +25,22 @@ async function setColorScheme(page, colorScheme) {
 }
 
 async function findViolations(page, colorScheme, ruleIds) {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await setColorScheme(page, colorScheme);
+  // A toast that is fading in, or a control that was just pressed, has a transient contrast.
+  await expect
+    .poll(() =>
+      page.evaluate(async () => {
+        const readOpacities = () =>
+          [...document.querySelectorAll('[style*="opacity"]')]
+            .filter((element) => element.textContent)
+            .map((element) => element.style.opacity)
+            .join();
+        const opacities = readOpacities();
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+        return opacities === readOpacities();
+      }),
+    )
+    .toBe(true);
   // The default mode opens a second page for each run, to merge the results of frames.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze();
@@ -42,9 +58,35 @@ async function findViolations(page, colorScheme, ruleIds) {
 export async function expectAccessible(readyLocator) {
   const page = readyLocator.page();
   await expect(readyLocator.filter({ visible: true }).first()).toBeVisible();
-  const violations = [
-    ...(await findViolations(page, 'dark', ['color-contrast'])),
-    ...(await findViolations(page, 'light')),
-  ];
+  // Starting from the current theme halves the number of theme changes.
+  const isDark = await page.evaluate(() => document.documentElement.style.colorScheme === 'dark');
+  const [currentScheme, otherScheme] = isDark ? ['dark', 'light'] : ['light', 'dark'];
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const violations = await findViolations(page, currentScheme);
+  await setColorScheme(page, otherScheme);
+  violations.push(...(await findViolations(page, otherScheme, ['color-contrast'])));
   expect.soft(violations, `axe at ${page.url()} with ${readyLocator}`).toEqual([]);
+}
+
+export async function auditRoute(path, readyLocator) {
+  await navigateInPage(readyLocator.page(), path);
+  await expectAccessible(readyLocator);
+}
+
+export async function auditAfterPress(buttonName, readyLocator) {
+  await getButton(readyLocator.page(), buttonName).click();
+  await expectAccessible(readyLocator);
+}
+
+/** `auditSteps` runs while the dialog is open. */
+export async function auditDialog(page, buttonName, auditSteps) {
+  const dialog = page.getByRole('dialog');
+  const closeButton = dialog.getByRole('button', { name: /^(إغلاق|تراجع)$/ });
+  await getButton(page, buttonName).click();
+  // A trial click waits until a sheet has stopped moving.
+  await closeButton.click({ trial: true });
+  await expectAccessible(dialog);
+  await auditSteps?.();
+  await closeButton.click();
+  await expect(dialog).toBeHidden();
 }
