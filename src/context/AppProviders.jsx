@@ -9,6 +9,7 @@ import { NotificationsProvider } from './NotificationsContext';
 import { PreferencesProvider } from './PreferencesContext';
 import { PushProvider } from './PushContext';
 import { QuoteCartProvider } from './QuoteCartContext';
+import { RequestEditsProvider } from './RequestEditsContext';
 import { AppThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
 
@@ -25,6 +26,7 @@ const PROVIDERS = [
   QuoteCartProvider,
   CheckoutDraftProvider,
   BillImportProvider,
+  RequestEditsProvider,
 ];
 
 export function AppProviders({ children }) {

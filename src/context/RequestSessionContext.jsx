@@ -1,12 +1,12 @@
 /** The editing sessions of the dashboard. A session outlives its screen, so its last save completes. */
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
 import { useStoreSelector } from '../hooks/useStoreSelector';
 import { useSubscription } from '../hooks/useSubscription';
 import { createRequestSession } from '../services/createRequestSession';
 import { useAccount } from './AccountContext';
 import { useIsOnline } from './ConnectivityContext';
+import { createEditKey, useRequestEditStore } from './RequestEditsContext';
 import { useServices } from './ServicesContext';
 
 const RequestSessionContext = createContext(null);
@@ -16,7 +16,7 @@ function createSessionRegistry(dependencies) {
   return {
     editStore: dependencies.editStore,
     getSession(userId, requestId) {
-      const storageKey = `${userId}/${requestId}`;
+      const storageKey = createEditKey(userId, requestId);
       sessions[storageKey] ??= createRequestSession({ ...dependencies, requestId, storageKey });
       return sessions[storageKey];
     },
@@ -25,7 +25,7 @@ function createSessionRegistry(dependencies) {
 
 export function RequestSessionProvider({ children }) {
   const { requestActionsApi } = useServices();
-  const editStore = usePersistedStore('requestEdits', {});
+  const editStore = useRequestEditStore();
   const [registry] = useState(() => createSessionRegistry({ editStore, requestActionsApi }));
   return <RequestSessionContext value={registry}>{children}</RequestSessionContext>;
 }

@@ -11,7 +11,7 @@ export const account = {
   noAccount: 'ليس لديك حساب؟',
   hasAccount: 'لديك حساب بالفعل؟',
   registerHeadline: 'تابع طلبك خطوة بخطوة',
-  registerHint: 'إشعار مع كل تحديث، وسجل بعروض أسعارك.',
+  registerHint: 'إشعار مع كل تحديث، وسجلّ لعروض أسعارك.',
   consent: 'إنشاء الحساب يعني موافقتك على:',
   finishRegistration: 'إكمال التسجيل',
   profileMissing: 'حسابك جاهز، وبقي حفظ اسمك ورقم هاتفك لنتواصل معك.',
@@ -61,6 +61,10 @@ export const profile = {
   signOutTitle: 'تسجيل الخروج؟',
   signOutMessage: 'تبقى سلتك على هذا الجهاز، وتتوقف إشعارات طلباتك عليه.',
   signOutConfirm: 'خروج',
+  unsavedEditsTitle: 'لديك تعديلات لم تُحفظ',
+  unsavedEditsMessage: (numbers) =>
+    `ما كتبته في ${numbers.join('، ')} موجود على هذا الجهاز فقط، والخروج يحذفه. لحفظه، افتح الطلب وأنت متصل بالإنترنت.`,
+  unsavedEditsConfirm: 'حذف وخروج',
 };
 
 export const notifications = {

@@ -57,7 +57,10 @@ export function createRequestSession({ requestId, storageKey, editStore, request
     const unsavedEdits = mapFields((field) =>
       statuses[field] === 'saved' ? undefined : state.edits[field],
     );
-    const entry = Object.keys(unsavedEdits).length > 0 ? unsavedEdits : undefined;
+    const entry =
+      Object.keys(unsavedEdits).length > 0
+        ? { requestNumber: request.number, ...unsavedEdits }
+        : undefined;
     if (!isEqual(entry, editStore.getState().value[storageKey]))
       editStore.update((entries) => omitUndefined({ ...entries, [storageKey]: entry }));
   }

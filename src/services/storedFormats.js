@@ -21,6 +21,7 @@ const createEditSchema = (valueSchema) =>
   z.looseObject({ value: valueSchema, baseValue: valueSchema.nullable() }).optional();
 
 const requestEditsSchema = z.object({
+  requestNumber: z.string(),
   internalNote: createEditSchema(z.string()),
   offerDraft: createEditSchema(
     z.looseObject({ lines: z.array(z.looseObject({ kind: z.string() })), validUntil: z.string() }),

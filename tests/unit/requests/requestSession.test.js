@@ -15,7 +15,10 @@ const runAutosave = () => jest.runAllTimersAsync();
 
 /** The callables' revision checks, in memory. A test delivers the listener's documents itself. */
 function createServer() {
-  const server = { internal: { revision: 0 }, request: { status: 'submitted', revision: 1 } };
+  const server = {
+    internal: { revision: 0 },
+    request: { number: 'Q-000001', guest: {}, status: 'submitted', revision: 1 },
+  };
   function writeDocument(name, { requestId, expectedRevision, ...changes }) {
     const { revision } = server[name];
     if (expectedRevision !== revision)
