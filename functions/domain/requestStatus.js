@@ -21,13 +21,16 @@ export function isFinalStatus(status) {
 
 /**
  * Returns the statuses that `role` may move `request` to, in timeline order. For a customer it
- * assumes the owner. From offer_sent, `contacted` is the request's one step back.
+ * assumes the owner. From offer_sent, `contacted` is the request's one step back. A request
+ * whose sender has deleted the account can only be ended.
  */
-export function getAllowedStatuses({ status, offerHistory }, role) {
+export function getAllowedStatuses(request, role) {
+  const { status, offerHistory } = request;
   if (isFinalStatus(status)) return [];
   if (!STAFF_ROLES.includes(role)) {
     return role === 'customer' && status === 'submitted' ? ['cancelled'] : [];
   }
+  if (!getRequestContact(request)) return ['closed', 'cancelled'];
   const canRevise = status === 'offer_sent' && !offerHistory?.length;
   return [
     ...(canRevise ? ['contacted'] : []),

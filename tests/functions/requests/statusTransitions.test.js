@@ -1,5 +1,6 @@
 import { REQUEST_STATUSES } from '@marmar/domain';
 
+import { anonymizeRequest } from '../../../functions/src/accounts/anonymizeRequest.js';
 import { getRefusalCode, setUpWorkflow } from './setUpWorkflow.js';
 
 const { backend, users, createRequest, readRequest, readInternal, changeStatus } = setUpWorkflow();
@@ -100,6 +101,14 @@ test('treats an unnumbered request as missing', async () => {
   await backend.firestore.doc('requests/unnumbered').set({ status: 'submitted' });
   expect(await getRefusalCode(changeStatus({ id: 'unnumbered' }, 'closed'))).toBe('not-found');
   expect(await getRefusalCode(changeStatus({ id: 'missing' }, 'closed'))).toBe('not-found');
+});
+
+test("refuses an offer for a deleted account's request, which can still be closed", async () => {
+  const request = await createRequest();
+  await anonymizeRequest(request.id, [users.owner], backend);
+  expect(await getRefusalCode(changeStatus(request, 'offer_sent'))).toBe('status-not-allowed');
+  await changeStatus(request, 'closed');
+  expect((await readRequest(request)).status).toBe('closed');
 });
 
 test('stores a loss with its reason outside the document that the customer reads', async () => {
