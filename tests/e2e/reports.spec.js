@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
 import { expect, signIn, test } from './support/index.js';
 
@@ -12,8 +10,10 @@ test('staff read the live report of a chosen period', async ({
   createRequest,
 }) => {
   // The browser's clock is in a year of its own, so requests of other tests are out of the period.
-  const year = randomInt(2100, 9000);
-  const receivedAt = new Date(`${year}-03-10T10:00Z`);
+  // The year is past, because the inbox recounts when the last updated requests change.
+  const receivedAt = new Date('2021-03-10T10:00Z');
+  // An earlier run on the same database has added to this day's counters.
+  await backend.firestore.doc('dailyStats/2021-03-10').delete();
   const staff = await createUser({ role: 'staff' });
   const changeStatus = (request, status, data) =>
     backend.callHandler(
@@ -26,20 +26,20 @@ test('staff read the live report of a chosen period', async ({
   for (const total of [45000, 15000]) {
     requests.push(await createRequest({ now: receivedAt }));
     await changeStatus(requests.at(-1), 'offer_sent', {
-      offer: { total, validUntil: `${year}-04-01` },
+      offer: { total, validUntil: '2021-04-01' },
     });
   }
   await changeStatus(requests[0], 'closed', { saleOutcome: { result: 'won' } });
   const getGroup = (name) => page.getByRole('group', { name, exact: true });
 
-  await page.clock.setSystemTime(new Date(`${year}-03-12T10:00Z`));
+  await page.clock.setSystemTime(new Date('2021-03-12T10:00Z'));
   await signIn(page, staff);
   await page.goto('/admin/reports');
   await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');
   await expect(getGroup('قيمة المبيعات')).toContainText('45,000 ج.م');
   await expect(getGroup('متوسط زمن أول رد')).toContainText('ساعة و30 دقيقة');
   await expect(getGroup('نسبة البيع')).toContainText('100%');
-  await expect(page.getByRole('img', { name: `10 مارس ${year}، طلبان` })).toBeVisible();
+  await expect(page.getByRole('img', { name: '10 مارس 2021، طلبان' })).toBeVisible();
   await expect(page.getByRole('listitem', { name: 'جلالة، طلبان' })).toBeVisible();
 
   await changeStatus(requests[1], 'closed', { saleOutcome: { result: 'lost', reason: 'price' } });
@@ -53,6 +53,6 @@ test('staff read the live report of a chosen period', async ({
   await page.getByRole('radio', { name: 'فترة أخرى' }).click();
   await page.getByRole('button', { name: /^إلى/ }).click();
   await page.getByRole('button', { name: 'الشهر التالي' }).click();
-  await page.getByRole('button', { name: `10 مارس ${year}` }).click();
+  await page.getByRole('button', { name: '10 مارس 2021' }).click();
   await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');
 });
