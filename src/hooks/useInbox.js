@@ -3,7 +3,9 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
+import { createStore } from '../utils/createStore';
 import { usePagedSubscription } from './usePagedSubscription';
+import { useStoreSelector } from './useStoreSelector';
 import { useSubscription } from './useSubscription';
 
 const SEARCH_DELAY_MS = 250;
@@ -18,13 +20,18 @@ function createInboxQuery({ searchText, status, assigneeId }) {
   return { filter: {}, range: { afterCursor: sequenceNumber + 1, endCursor: sequenceNumber } };
 }
 
+/** The search text and the filters last as long as the caller, which can outlive the inbox. */
+export function useInboxCriteriaStore() {
+  return useState(() => createStore(DEFAULT_CRITERIA))[0];
+}
+
 /** The inbox's criteria, its live pages and its counts by status. */
-export function useInbox() {
+export function useInbox(criteriaStore) {
   const { inboxApi, requestApi } = useServices();
   const { user } = useAccount();
-  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
-  const [debouncedText, setDebouncedText] = useState('');
+  const criteria = useStoreSelector(criteriaStore);
   const typedText = criteria.searchText.trim();
+  const [debouncedText, setDebouncedText] = useState(typedText);
   const searchText = typedText && debouncedText;
   const { status } = criteria;
   const assigneeId = criteria.isMine ? user.uid : undefined;
@@ -57,8 +64,8 @@ export function useInbox() {
     isSearching: Boolean(searchText),
     requests,
     statusCounts,
-    updateCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
-    resetCriteria: () => setCriteria(DEFAULT_CRITERIA),
+    updateCriteria: criteriaStore.setState,
+    resetCriteria: () => criteriaStore.setState(DEFAULT_CRITERIA),
     fetchRequests: async () => (range ? (requests.data ?? []) : inboxApi.fetchRequests(filter)),
   };
 }

@@ -13,7 +13,7 @@ export function useIsWideLayout() {
 /** True when the request's own pane has room for a table. */
 export function useIsWideRequestPane() {
   const { sizes } = useAppTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const navigationWidth = useIsWideLayout() ? sizes.sideRail + sizes.inboxPane : 0;
-  return width - navigationWidth >= MIN_WIDE_PANE_WIDTH;
+  return width - navigationWidth >= MIN_WIDE_PANE_WIDTH * fontScale;
 }

@@ -40,7 +40,7 @@ export const workflowErrors = {
   'service-line-limit': `الحد الأقصى ${MAX_SERVICE_LINES} خدمات في العرض.`,
   'valid-until-invalid': 'اختر تاريخ انتهاء العرض',
   'valid-until-past': 'اختر تاريخ اليوم أو تاريخًا بعده',
-  'offer-lines-mismatch': 'سعّر كل بند في الطلب أو حدّده كغير متوفر.',
+  'offer-lines-mismatch': 'سعّر كل بند في الطلب، أو اختر له «البند غير متاح».',
   'substitute-unavailable': ({ itemIndex }) =>
     `الخامة أو السُمك المختار للبند ${itemIndex + 1} لم يعد متاحًا. اختر بديلًا آخر.`,
   'offer-already-sent': 'أُرسل عرض لهذا الطلب بالفعل.',

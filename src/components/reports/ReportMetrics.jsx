@@ -3,6 +3,7 @@ import { isFinalStatus } from '@marmar/domain';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount, formatDuration, formatMoney } from '../../i18n/format';
 import { formatNumber, isolateLtr } from '../../i18n/numbers';
@@ -76,7 +77,10 @@ function listMetrics(report) {
 export function ReportMetrics({ report }) {
   const { maxWidths, spacing } = useAppTheme();
   const isNarrow = useWindowDimensions().width < maxWidths.form;
-  const cardStyle = isNarrow ? { flexBasis: '40%', padding: spacing.gutter } : { flexBasis: '30%' };
+  const narrowBasis = useIsSingleColumn() ? '100%' : '40%';
+  const cardStyle = isNarrow
+    ? { flexBasis: narrowBasis, padding: spacing.gutter }
+    : { flexBasis: '30%' };
   return (
     <Row gap="gutter" align="stretch" isWrapping>
       {listMetrics(report).map(({ icon, color, label, value, detail }) => (

@@ -5,12 +5,13 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
 import { AppIcon, AppText, Card, Column, Row } from '../ui';
+import { getStatusLabel } from './StatusTag';
 
 const COMPLETED_ICON = { name: 'checkmark-circle', color: 'success' };
 const CURRENT_ICON = { name: 'radio-button-on', color: 'primary' };
 const FINAL_ICONS = { closed: COMPLETED_ICON, cancelled: { name: 'close-circle', color: 'error' } };
 
-function TimelineStep({ step, caption, isCurrent }) {
+function TimelineStep({ step, caption, isCurrent, getStaffName }) {
   const styles = useThemedStyles(createStyles);
   const icon = isCurrent ? (FINAL_ICONS[step.status] ?? CURRENT_ICON) : COMPLETED_ICON;
   return (
@@ -21,7 +22,9 @@ function TimelineStep({ step, caption, isCurrent }) {
       </Column>
       <Column isFlexible style={!isCurrent && styles.completedStep}>
         <Row gap="none" justify="space-between" isWrapping>
-          <AppText variant={isCurrent ? 'strong' : 'body'}>{strings.status[step.status]}</AppText>
+          <AppText variant={isCurrent ? 'strong' : 'body'}>
+            {getStatusLabel(step.status, Boolean(getStaffName))}
+          </AppText>
           <AppText variant="caption" color="muted">
             {formatDateTime(step.at)}
           </AppText>
@@ -31,12 +34,18 @@ function TimelineStep({ step, caption, isCurrent }) {
             {caption}
           </AppText>
         )}
+        {getStaffName && step.byStaffId && (
+          <AppText variant="caption" color="muted" isVerbatim>
+            {strings.staffRequest.changedBy(getStaffName(step.byStaffId))}
+          </AppText>
+        )}
       </Column>
     </Row>
   );
 }
 
-export function StatusTimeline({ request: { statusHistory }, hint }) {
+/** The staff view passes `getStaffName`, and shows who took each step. */
+export function StatusTimeline({ request: { statusHistory }, hint, getStaffName }) {
   return (
     <Card>
       <Column role="list" aria-label={strings.requests.timeline}>
@@ -45,7 +54,7 @@ export function StatusTimeline({ request: { statusHistory }, hint }) {
           const isRevision =
             step.status === 'contacted' && statusHistory[index - 1]?.status === 'offer_sent';
           const caption = isRevision ? strings.requests.revisionStep : isCurrent && hint;
-          return <TimelineStep key={index} step={step} caption={caption} isCurrent={isCurrent} />;
+          return <TimelineStep key={index} {...{ step, caption, isCurrent, getStaffName }} />;
         })}
       </Column>
     </Card>

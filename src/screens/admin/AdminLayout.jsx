@@ -6,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { AdminGuard } from '../../components/admin/AdminGuard';
 import { findSection, INBOX_HREF } from '../../components/admin/adminSections';
 import { AdminTabBar } from '../../components/admin/AdminTabBar';
+import { FocusAnchor } from '../../components/admin/FocusAnchor';
 import { Inbox } from '../../components/admin/inbox/Inbox';
 import { SideRail } from '../../components/admin/SideRail';
 import { Column, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useNotifications } from '../../context/NotificationsContext';
 import { RequestSessionProvider } from '../../context/RequestSessionContext';
+import { useInboxCriteriaStore } from '../../hooks/useInbox';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { usePushPermissionPrompt } from '../../hooks/usePushPermissionPrompt';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -32,6 +34,7 @@ export function AdminLayout() {
   const { isStaff } = useAccount();
   const { unreadCount } = useNotifications();
   const styles = useThemedStyles(createStyles);
+  const criteriaStore = useInboxCriteriaStore();
   const inboxMatch = INBOX_PATH_PATTERN.exec(pathname);
 
   usePushPermissionPrompt(isStaff);
@@ -52,22 +55,27 @@ export function AdminLayout() {
   return (
     <Row gap="none" align="stretch" isFlexible>
       {isStaff && isWide && <SideRail {...navigationProps} />}
-      {isStaff && isWide && inboxMatch && (
-        <View role="region" aria-label={strings.dashboard.inbox} style={styles.inboxPane}>
-          <Inbox selectedId={inboxMatch[1]} />
-        </View>
-      )}
-      <Column role="main" isFlexible>
-        <RequestSessionProvider>
-          <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
-        </RequestSessionProvider>
-        {isStaff && !isWide && <AdminTabBar {...navigationProps} />}
-      </Column>
+      <View style={styles.panes}>
+        <Column role="main" isFlexible>
+          <FocusAnchor key={pathname} />
+          <RequestSessionProvider>
+            <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
+          </RequestSessionProvider>
+          {isStaff && !isWide && <AdminTabBar {...navigationProps} />}
+        </Column>
+        {isStaff && isWide && inboxMatch && (
+          <View role="region" aria-label={strings.dashboard.inbox} style={styles.inboxPane}>
+            <Inbox criteriaStore={criteriaStore} selectedId={inboxMatch[1]} />
+          </View>
+        )}
+      </View>
     </Row>
   );
 }
 
 const createStyles = ({ colors, sizes }) =>
   StyleSheet.create({
+    // The inbox loads more rows as Tab moves through it, so it is last in the focus order.
+    panes: { flex: 1, flexDirection: 'row-reverse' },
     inboxPane: { width: sizes.inboxPane, borderEndWidth: 1, borderColor: colors.border },
   });

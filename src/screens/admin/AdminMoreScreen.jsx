@@ -1,6 +1,7 @@
 /** The destinations that do not fit in the phone's tab bar. */
 import { useRouter } from 'expo-router';
 
+import { IdentityCard } from '../../components/account/IdentityCard';
 import { CUSTOMER_LINKS, getSections } from '../../components/admin/adminSections';
 import { Card, MenuRow, Screen } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
@@ -24,6 +25,7 @@ export function AdminMoreScreen() {
   const isWide = useIsWideLayout();
   return (
     <Screen title={strings.dashboard.more} isTab={!isWide}>
+      <IdentityCard />
       <LinkList
         links={getSections(role).filter((section) => section.isAdminOnly)}
         onSelect={router.push}

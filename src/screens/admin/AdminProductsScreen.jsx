@@ -2,6 +2,7 @@
 import { useRouter } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
+import { CreateButton } from '../../components/admin/editing/CreateButton';
 import { ProductList } from '../../components/admin/products/ProductList';
 import { SetupGuide } from '../../components/admin/products/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
@@ -63,9 +64,7 @@ export function AdminProductsScreen() {
       headerEnd={
         <>
           {hasProducts && isWide && bulkButtons}
-          <AppButton
-            isCompact
-            icon="add"
+          <CreateButton
             label={strings.productAdmin.create}
             onPress={() => router.push('/admin/products/new')}
           />
@@ -74,7 +73,7 @@ export function AdminProductsScreen() {
       header={
         hasProducts && (
           <>
-            {!isWide && <Row>{bulkButtons}</Row>}
+            {!isWide && <Row align="stretch">{bulkButtons}</Row>}
             <SearchField
               label={strings.productAdmin.search}
               value={query}

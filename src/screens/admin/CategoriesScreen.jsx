@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { CategoryList } from '../../components/admin/categories/CategoryList';
 import { CategorySheet } from '../../components/admin/categories/CategorySheet';
 import { NoCategories } from '../../components/admin/categories/NoCategories';
+import { CreateButton } from '../../components/admin/editing/CreateButton';
 import { SettingsScreen } from '../../components/admin/editing/SettingsScreen';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import { AppButton } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n';
@@ -18,14 +18,7 @@ export function CategoriesScreen() {
   return (
     <SettingsScreen
       title={strings.dashboard.categories}
-      headerEnd={
-        <AppButton
-          isCompact
-          icon="add"
-          label={strings.categoryAdmin.create}
-          onPress={createCategory}
-        />
-      }
+      headerEnd={<CreateButton label={strings.categoryAdmin.create} onPress={createCategory} />}
     >
       <CatalogGate>
         {hasCategories ? (

@@ -1,11 +1,13 @@
 /** The dashboard's first screen. On a wide screen the layout shows the inbox beside it. */
 import { Inbox } from '../../components/admin/inbox/Inbox';
 import { EmptyState, Screen } from '../../components/ui';
+import { useInboxCriteriaStore } from '../../hooks/useInbox';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { strings } from '../../i18n';
 
 export function InboxScreen() {
-  if (!useIsWideLayout()) return <Inbox />;
+  const criteriaStore = useInboxCriteriaStore();
+  if (!useIsWideLayout()) return <Inbox criteriaStore={criteriaStore} />;
   return (
     <Screen>
       <EmptyState

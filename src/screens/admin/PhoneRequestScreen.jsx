@@ -50,6 +50,7 @@ export function PhoneRequestScreen() {
       title={strings.phoneRequest.title}
       backHref="/admin"
       width="wide"
+      footerWidth="wide"
       footer={
         <ActionBar>
           {!isOnline && <Notice tone="warning" message={strings.common.offline} />}

@@ -1,13 +1,14 @@
 /** Uploads many photos at once, matched to products by file name and reviewed first. */
 import { useEffect, useState } from 'react';
 
+import { CreateButton } from '../../components/admin/editing/CreateButton';
 import { RowList } from '../../components/admin/editing/RowList';
 import { PhotoBatchActions } from '../../components/admin/photos/PhotoBatchActions';
 import { PhotoRow } from '../../components/admin/photos/PhotoRow';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
 import { useUnsavedChangesGuard } from '../../components/form';
-import { AppButton, AppText, EmptyState, Screen } from '../../components/ui';
+import { AppText, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -42,13 +43,7 @@ export function PhotoUploadScreen() {
       isScrollable={false}
       headerEnd={
         hasEntries && (
-          <AppButton
-            variant="text"
-            isCompact
-            icon="add"
-            label={strings.imageAdmin.add}
-            onPress={pickPhotos}
-          />
+          <CreateButton variant="text" label={strings.imageAdmin.add} onPress={pickPhotos} />
         )
       }
       footer={

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
+import { CreateButton } from '../../components/admin/editing/CreateButton';
 import { SettingsScreen } from '../../components/admin/editing/SettingsScreen';
 import { AddMemberSheet } from '../../components/admin/team/AddMemberSheet';
 import { MemberCard } from '../../components/admin/team/MemberCard';
 import { MemberSheet } from '../../components/admin/team/MemberSheet';
-import { AppButton, AsyncContent } from '../../components/ui';
+import { AsyncContent } from '../../components/ui';
 import { useStaffProfiles } from '../../hooks/useStaffProfiles';
 import { strings } from '../../i18n';
 
@@ -17,14 +18,7 @@ export function TeamScreen() {
   return (
     <SettingsScreen
       title={strings.dashboard.team}
-      headerEnd={
-        <AppButton
-          isCompact
-          icon="add"
-          label={strings.team.add}
-          onPress={() => setIsAdding(true)}
-        />
-      }
+      headerEnd={<CreateButton label={strings.team.add} onPress={() => setIsAdding(true)} />}
     >
       <AsyncContent resource={resource}>
         {() =>

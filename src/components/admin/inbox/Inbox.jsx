@@ -7,9 +7,11 @@ import { useAppTheme } from '../../../context/ThemeContext';
 import { useInbox } from '../../../hooks/useInbox';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useNow } from '../../../hooks/useNow';
+import { useStaffNames } from '../../../hooks/useStaffProfiles';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
-import { AppButton, EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
+import { EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
+import { CreateButton } from '../editing/CreateButton';
 import { InboxExportButton } from '../InboxExportButton';
 import { InboxFilters } from './InboxFilters';
 import { InboxRow } from './InboxRow';
@@ -34,13 +36,15 @@ function EmptyInbox({ inbox: { criteria, isSearching, resetCriteria } }) {
   );
 }
 
-export function Inbox({ selectedId }) {
+export function Inbox({ criteriaStore, selectedId }) {
   const router = useRouter();
   const { spacing } = useAppTheme();
   const isTab = !useIsWideLayout();
   const contentStyle = useScreenContentStyle({ isTab });
-  const { unreadCount } = useNotifications();
-  const inbox = useInbox();
+  const { unreadCount, unreadNotifications } = useNotifications();
+  const unreadRequestIds = new Set(unreadNotifications?.map(({ requestId }) => requestId));
+  const getStaffName = useStaffNames(strings.staffRequest.me);
+  const inbox = useInbox(criteriaStore);
   const nowMs = useNow();
   const navigate = selectedId ? router.replace : router.push;
   const openRequest = useCallback((id) => navigate(`/admin/requests/${id}`), [navigate]);
@@ -52,10 +56,8 @@ export function Inbox({ selectedId }) {
       isScrollable={false}
       headerEnd={
         <>
-          <AppButton
+          <CreateButton
             variant="text"
-            isCompact
-            icon="add"
             label={strings.inbox.phoneRequest}
             onPress={() => openRequest('new')}
           />
@@ -78,6 +80,8 @@ export function Inbox({ selectedId }) {
           <InboxRow
             request={item}
             nowMs={nowMs}
+            assigneeName={item.assigneeId && getStaffName(item.assigneeId)}
+            isUnread={unreadRequestIds.has(item.id)}
             isSelected={item.id === selectedId}
             onOpen={openRequest}
           />

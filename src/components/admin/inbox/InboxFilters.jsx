@@ -1,18 +1,21 @@
 /** The inbox's search field, "mine" toggle and status chips. */
 import { REQUEST_STATUSES } from '@marmar/domain';
 
+import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { strings } from '../../../i18n';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
+import { getStatusLabel } from '../../requests/StatusTag';
 import { AppText, Chip, ChipRow, Column, Row, SearchField } from '../../ui';
 
 function formatStatusLabel(status, { count, isCapped } = {}) {
-  const label = status === 'submitted' ? strings.requests.newStatus : strings.status[status];
+  const label = getStatusLabel(status, true);
   if (!count) return label;
   return `${label} ${isCapped ? isolateLtr(`${formatNumber(count)}+`) : count}`;
 }
 
 function StatusChips({ selectedStatus, statusCounts, onSelect }) {
+  const { spacing } = useAppTheme();
   const groupProps = { role: 'radiogroup', 'aria-label': strings.inbox.statusFilter };
   const chips = [undefined, ...REQUEST_STATUSES].map((status) => (
     <Chip
@@ -25,7 +28,7 @@ function StatusChips({ selectedStatus, statusCounts, onSelect }) {
   ));
   // A mouse cannot swipe a row, so the chips wrap at a desk.
   return useIsWideLayout() ? (
-    <Row gap="xs" isWrapping style={{ rowGap: 0 }} {...groupProps}>
+    <Row gap="xs" isWrapping style={{ rowGap: 0, marginEnd: -spacing.gutter }} {...groupProps}>
       {chips}
     </Row>
   ) : (

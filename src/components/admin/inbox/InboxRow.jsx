@@ -1,7 +1,7 @@
 /** One request in the inbox. */
-import { getRequestContact } from '@marmar/domain';
+import { getRequestContact, isFinalStatus } from '@marmar/domain';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
@@ -30,7 +30,14 @@ function OfferSummary({ request, nowMs }) {
   );
 }
 
-export const InboxRow = memo(function InboxRow({ request, nowMs, isSelected, onOpen }) {
+export const InboxRow = memo(function InboxRow({
+  request,
+  nowMs,
+  assigneeName,
+  isUnread,
+  isSelected,
+  onOpen,
+}) {
   const styles = useThemedStyles(createStyles);
   const { id, number, status, projectName, items, createdAt, offer } = request;
   const customerName = getRequestContact(request)?.name ?? strings.staffRequest.deletedCustomer;
@@ -43,8 +50,11 @@ export const InboxRow = memo(function InboxRow({ request, nowMs, isSelected, onO
       style={styles.card}
     >
       <Row isWrapping>
+        {isUnread && (
+          <View role="img" aria-label={strings.notifications.unread} style={styles.unreadMark} />
+        )}
         <AppText variant="strong">{number}</AppText>
-        <AppText variant="caption" color="muted" style={styles.flexibleText}>
+        <AppText variant="caption" color="muted" style={styles.lineCount}>
           {formatCount(items.length, strings.counts.line)}
         </AppText>
         <StatusTag status={status} isStaffView />
@@ -63,13 +73,34 @@ export const InboxRow = memo(function InboxRow({ request, nowMs, isSelected, onO
           {formatAge(createdAt, nowMs)}
         </AppText>
       </Row>
+      {Boolean(assigneeName) && !isFinalStatus(status) && (
+        <Row gap="xs">
+          <AppIcon name="person-outline" size={14} color="muted" />
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            isVerbatim
+            style={styles.flexibleText}
+          >
+            {strings.staffRequest.assignee(assigneeName)}
+          </AppText>
+        </Row>
+      )}
       {offer && status === 'offer_sent' && <OfferSummary request={request} nowMs={nowMs} />}
     </Card>
   );
 });
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.xs, paddingVertical: spacing.gutter },
     flexibleText: { flex: 1 },
+    lineCount: { flexGrow: 1 },
+    unreadMark: {
+      width: spacing.sm,
+      aspectRatio: 1,
+      borderRadius: radii.round,
+      backgroundColor: colors.primary,
+    },
   });

@@ -7,26 +7,37 @@ import { useProduct } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
 import { formatLineSize, formatQuantity, joinDetails } from '../../../i18n/format';
 import { describeChange } from '../../../utils/offer/describeOffer';
+import { LineMeasures } from '../../cart/LineMeasures';
 import { StockTag } from '../../catalog/StockTag';
 import { StoneImage } from '../../catalog/StoneImage';
-import { AppText, Column, RoundButton, Row, Tag } from '../../ui';
+import { AppText, Chip, Column, RoundButton, Row, Tag } from '../../ui';
 import { LineFields, LineLayout } from './LineLayout';
 
-function RequestedText({ control, index, line, item }) {
+/** The measures of the typed quantity, and what the customer requested if the line differs. */
+function QuantityDetails({ control, index, line, item }) {
   const quantityText = useWatch({ control, name: `lines.${index}.quantity` });
-  const { requestedText } = describeChange(
-    { ...line, quantity: parseDecimal(quantityText) ?? 0 },
-    item,
-  );
-  if (!requestedText) return null;
+  const typedLine = { ...line, quantity: Math.max(0, parseDecimal(quantityText) ?? 0) };
+  const { requestedText } = describeChange(typedLine, item);
   return (
-    <AppText variant="caption" color="warning">
-      {requestedText}
-    </AppText>
+    <>
+      <LineMeasures line={typedLine} />
+      {Boolean(requestedText) && (
+        <AppText variant="caption" color="warning">
+          {requestedText}
+        </AppText>
+      )}
+    </>
   );
 }
 
-export const ItemLine = memo(function ItemLine({ control, index, line, item, onOpenOptions }) {
+export const ItemLine = memo(function ItemLine({
+  control,
+  index,
+  line,
+  item,
+  onOpenOptions,
+  onSubmitPrice,
+}) {
   const product = useProduct(line.productId);
   const isAvailable = line.kind === 'item';
   const name = line.productName;
@@ -41,7 +52,12 @@ export const ItemLine = memo(function ItemLine({ control, index, line, item, onO
           />
           <Column isFlexible>
             <Row isWrapping style={{ rowGap: 0 }}>
-              <AppText variant="strong" color={isAvailable ? 'text' : 'muted'} isVerbatim>
+              <AppText
+                variant="strong"
+                color={isAvailable ? 'text' : 'muted'}
+                isVerbatim
+                style={{ flexShrink: 1 }}
+              >
                 {name}
               </AppText>
               {!isAvailable && <Tag tone="error" label={strings.offer.changes.unavailable} />}
@@ -58,13 +74,26 @@ export const ItemLine = memo(function ItemLine({ control, index, line, item, onO
                 {item.note}
               </AppText>
             )}
-            {isAvailable && <RequestedText {...{ control, index, line, item }} />}
+            {isAvailable && <QuantityDetails {...{ control, index, line, item }} />}
+            {isAvailable && !line.thicknessMm && product?.active && (
+              <Row>
+                <Chip
+                  label={strings.offerEditor.chooseThickness}
+                  aria-label={strings.offerEditor.lineField(
+                    strings.offerEditor.chooseThickness,
+                    name,
+                  )}
+                  endIcon="chevron-down"
+                  onPress={() => onOpenOptions(index)}
+                />
+              </Row>
+            )}
           </Column>
         </Row>
       }
       fields={
         isAvailable && (
-          <LineFields control={control} index={index} lineName={name} unit={line.unit} />
+          <LineFields {...{ control, index, onSubmitPrice }} lineName={name} unit={line.unit} />
         )
       }
       button={

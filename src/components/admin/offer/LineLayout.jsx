@@ -1,7 +1,8 @@
-/** The columns of an offer line: one table row in a wide pane, and two rows on a phone. */
+/** The columns of an offer line: one table row in a wide pane, two rows on a phone, and a stack with large text. */
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
 import { useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
@@ -11,11 +12,12 @@ import { FormTextField } from '../../form';
 import { AppText, Column, Row } from '../../ui';
 
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
+const WIDE_FIELDS_WIDTH = 390;
 
-function LineAmount({ control, index }) {
+function LineAmount({ control, index, isNarrow }) {
   const amount = useWatch({ control, name: `lines.${index}`, compute: previewLineAmount });
   const amountText = amount === null ? '—' : formatAmount(amount);
-  const isCompact = !useIsWideRequestPane() && amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
+  const isCompact = isNarrow && amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
   return (
     <AppText
       variant={isCompact ? 'micro' : 'strong'}
@@ -27,18 +29,20 @@ function LineAmount({ control, index }) {
   );
 }
 
-export function LineFields({ control, index, lineName, unit }) {
+export function LineFields({ control, index, lineName, unit, onSubmitPrice }) {
+  const isStacked = useIsSingleColumn();
+  const isWidePane = useIsWideRequestPane();
   const styles = useThemedStyles(createStyles);
   const getFieldProps = (fieldName, label) => ({
     control,
     name: `lines.${index}.${fieldName}`,
     label: strings.offerEditor.lineField(label, lineName),
     kind: 'decimal',
-    isLabelHidden: true,
-    style: styles[fieldName],
+    isLabelHidden: !isStacked,
+    style: isStacked ? styles.fullWidth : styles[fieldName],
   });
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" isWrapping={isStacked}>
       <FormTextField
         {...getFieldProps('quantity', strings.cart.quantity)}
         suffix={unit === 'linear_m' ? strings.offerEditor.linearMetre : strings.units[unit]}
@@ -46,9 +50,13 @@ export function LineFields({ control, index, lineName, unit }) {
       <FormTextField
         {...getFieldProps('unitPrice', strings.offerDocument.unitPrice)}
         placeholder={strings.offerEditor.pricePlaceholder}
+        enterKeyHint="next"
+        inputAccessoryViewButtonLabel={strings.offerEditor.nextPrice}
+        submitBehavior="submit"
+        onSubmitEditing={() => onSubmitPrice(index)}
       />
-      <View style={[styles.amount, styles.amountValue]}>
-        <LineAmount control={control} index={index} />
+      <View style={[isStacked ? styles.fullWidth : styles.amount, styles.amountValue]}>
+        <LineAmount control={control} index={index} isNarrow={!isStacked && !isWidePane} />
       </View>
     </Row>
   );
@@ -57,11 +65,12 @@ export function LineFields({ control, index, lineName, unit }) {
 export function LineLayout({ description, fields, button }) {
   const styles = useThemedStyles(createStyles);
   const isWidePane = useIsWideRequestPane();
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm" style={styles.line}>
       <Row align="flex-start">
         <Column isFlexible>{description}</Column>
-        {isWidePane && <View style={styles.wideFields}>{fields}</View>}
+        {isWidePane && <View style={{ width: WIDE_FIELDS_WIDTH * fontScale }}>{fields}</View>}
         {button}
       </Row>
       {!isWidePane && fields}
@@ -97,7 +106,7 @@ export function LineHeader() {
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     line: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-    wideFields: { width: 390 },
+    fullWidth: { width: '100%' },
     quantity: { flex: 11 },
     unitPrice: { flex: 8.5 },
     amount: { flex: 8 },

@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatDate, formatMoney, joinDetails } from '../../../i18n/format';
+import { formatCount, formatDate, formatMoney, joinDetails } from '../../../i18n/format';
 import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { ActionBar, AppButton, AppText, Column, ErrorNotice, Row } from '../../ui';
 import { SaveIndicator, SaveProblem } from '../request/EditFeedback';
+
+const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
 
 const describeDraft = (draft) =>
   joinDetails([
@@ -16,12 +18,22 @@ const describeDraft = (draft) =>
     strings.offer.validUntil(formatDate(draft.validUntil)),
   ]);
 
+function describeIncompleteDraft({ mode, lines }) {
+  const unpricedLines = lines.filter(
+    (line) => line.kind !== 'unavailable' && line.unitPrice === '',
+  );
+  return mode === 'itemized' && unpricedLines.length > 0
+    ? strings.offerEditor.unpricedLines(formatCount(unpricedLines.length, strings.counts.line))
+    : strings.offerEditor.incompleteTotal;
+}
+
 export function OfferActionBar({ control, session, submission }) {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const draft = useWatch({ control });
   const { errors } = useFormState({ control });
   const { total, isComplete } = previewDraftTotals(draft);
+  const totalText = formatMoney(total);
   // An itemized offer has no total field under which this error could appear.
   const isTotalOutOfRange =
     draft.mode === 'itemized' && !isComplete && errors.total?.message === 'offer-total-range';
@@ -31,14 +43,17 @@ export function OfferActionBar({ control, session, submission }) {
       <ErrorNotice error={isTotalOutOfRange ? errors.total.message : submission.error} />
       <Row isWrapping>
         <Column style={styles.summary}>
-          <Row>
+          <Row isWrapping style={{ rowGap: 0 }}>
             <AppText variant="caption" color="muted">
-              {isComplete ? strings.offer.total : strings.offerEditor.incompleteTotal}
+              {isComplete ? strings.offer.total : describeIncompleteDraft(draft)}
             </AppText>
             <SaveIndicator session={session} field="offerDraft" />
           </Row>
-          <AppText variant="title" color={isComplete ? 'gold' : 'muted'}>
-            {formatMoney(total)}
+          <AppText
+            variant={totalText.length > MAX_FULL_SIZE_TOTAL_LENGTH ? 'heading' : 'title'}
+            color={isComplete ? 'gold' : 'muted'}
+          >
+            {totalText}
           </AppText>
         </Column>
         <AppButton

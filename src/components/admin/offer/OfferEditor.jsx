@@ -60,10 +60,10 @@ function PlainFields({ form: { control }, items }) {
   );
 }
 
-function ItemizedFields({ form: { control, getValues }, items }) {
+function ItemizedFields({ form: { control, getValues, setFocus }, items }) {
   return (
     <>
-      <OfferLines control={control} getValues={getValues} items={items} />
+      <OfferLines {...{ control, getValues, setFocus, items }} />
       <MeasureTotals lines={items} />
       <PaneColumns>
         <Card style={styles.card}>

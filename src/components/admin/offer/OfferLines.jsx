@@ -1,9 +1,10 @@
 /** The lines of an itemized offer. Typing in one line renders no other. */
 import { MAX_SERVICE_LINES } from '@marmar/domain';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { useAppTheme } from '../../../context/ThemeContext';
+import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
 import { getErrorText, strings } from '../../../i18n';
 import { FormTextField } from '../../form';
 import { AppText, Card, Chip, RoundButton, Row } from '../../ui';
@@ -11,7 +12,7 @@ import { ItemLine } from './ItemLine';
 import { LineFields, LineHeader, LineLayout } from './LineLayout';
 import { LineOptionsSheet } from './LineOptionsSheet';
 
-function ServiceLine({ control, index, onRemove }) {
+function ServiceLine({ control, index, onRemove, onSubmitPrice }) {
   const fieldName = `lines.${index}.label`;
   const lineName = useWatch({ control, name: fieldName }) || strings.offerEditor.otherService;
   return (
@@ -26,7 +27,7 @@ function ServiceLine({ control, index, onRemove }) {
           isLabelHidden
         />
       }
-      fields={<LineFields control={control} index={index} lineName={lineName} />}
+      fields={<LineFields {...{ control, index, lineName, onSubmitPrice }} />}
       button={
         <RoundButton
           variant="plain"
@@ -74,10 +75,21 @@ function ServiceChips({ isAtLimit, onAdd }) {
   );
 }
 
-export const OfferLines = memo(function OfferLines({ control, getValues, items }) {
+export const OfferLines = memo(function OfferLines({ control, getValues, setFocus, items }) {
   const { fields, append, remove, update } = useFieldArray({ control, name: 'lines' });
   const [optionsIndex, setOptionsIndex] = useState(null);
   const optionsLine = optionsIndex !== null && getValues(`lines.${optionsIndex}`);
+  const hasHeader = !useIsSingleColumn();
+
+  const focusNextPrice = useCallback(
+    (currentIndex) => {
+      const nextIndex = getValues('lines').findIndex(
+        (line, index) => index > currentIndex && line.kind !== 'unavailable',
+      );
+      setFocus(nextIndex === -1 ? 'discountAmount' : `lines.${nextIndex}.unitPrice`);
+    },
+    [getValues, setFocus],
+  );
 
   function addService(label) {
     append(
@@ -94,16 +106,23 @@ export const OfferLines = memo(function OfferLines({ control, getValues, items }
   return (
     <>
       <Card isDivided>
-        <LineHeader />
+        {hasHeader && <LineHeader />}
         {fields.map((line, index) =>
           line.kind === 'service' ? (
-            <ServiceLine key={line.id} control={control} index={index} onRemove={remove} />
+            <ServiceLine
+              key={line.id}
+              control={control}
+              index={index}
+              onRemove={remove}
+              onSubmitPrice={focusNextPrice}
+            />
           ) : (
             <ItemLine
               key={line.id}
               {...{ control, index, line }}
               item={items[line.itemIndex]}
               onOpenOptions={setOptionsIndex}
+              onSubmitPrice={focusNextPrice}
             />
           ),
         )}

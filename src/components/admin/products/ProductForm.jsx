@@ -27,6 +27,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
   const { adminApi } = useServices();
   const { showToast } = useToast();
   const isWide = useIsWideLayout();
+  const width = isWide ? 'wide' : 'form';
   const goBack = useGoBack('/admin/products');
   const form = useRevisionedForm({
     schema: productFormSchema,
@@ -54,7 +55,8 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
     <Screen
       title={title}
       backHref="/admin/products"
-      width={isWide ? 'wide' : 'form'}
+      width={width}
+      footerWidth={width}
       footer={
         <ActionBar>
           <SaveControls

@@ -3,6 +3,7 @@ import { MAX_THICKNESS_COUNT } from '@marmar/domain';
 import { useFieldArray } from 'react-hook-form';
 
 import { useAppTheme } from '../../../context/ThemeContext';
+import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { FieldRow, FormTextField } from '../../form';
 import { AppButton, AppText, Column, RoundButton, Row } from '../../ui';
@@ -11,19 +12,22 @@ import { FormSection } from '../editing/FormSection';
 export function ThicknessPrices({ control }) {
   const { sizes } = useAppTheme();
   const { fields, append, remove } = useFieldArray({ control, name: 'thicknessRows' });
+  const isStacked = useIsSingleColumn();
   return (
     <FormSection title={strings.productAdmin.prices} hint={strings.productAdmin.pricesHint}>
       <Column gap="sm">
-        <Column aria-hidden style={{ paddingEnd: sizes.touchTarget }}>
-          <FieldRow>
-            <AppText variant="caption" color="muted">
-              {strings.productAdmin.thickness}
-            </AppText>
-            <AppText variant="caption" color="muted">
-              {strings.common.optional(strings.productAdmin.price)}
-            </AppText>
-          </FieldRow>
-        </Column>
+        {!isStacked && (
+          <Column aria-hidden style={{ paddingEnd: sizes.touchTarget }}>
+            <FieldRow>
+              <AppText variant="caption" color="muted">
+                {strings.productAdmin.thickness}
+              </AppText>
+              <AppText variant="caption" color="muted">
+                {strings.common.optional(strings.productAdmin.price)}
+              </AppText>
+            </FieldRow>
+          </Column>
+        )}
         {fields.map(({ id }, index) => (
           <Row key={id} gap="none" align="flex-start">
             <Column isFlexible>
@@ -33,7 +37,7 @@ export function ThicknessPrices({ control }) {
                   name={`thicknessRows.${index}.thicknessMm`}
                   kind="integer"
                   label={strings.productAdmin.numbered(strings.productAdmin.thickness, index + 1)}
-                  isLabelHidden
+                  isLabelHidden={!isStacked}
                   suffix="mm"
                 />
                 <FormTextField
@@ -41,7 +45,7 @@ export function ThicknessPrices({ control }) {
                   name={`thicknessRows.${index}.price`}
                   kind="decimal"
                   label={strings.productAdmin.numbered(strings.productAdmin.price, index + 1)}
-                  isLabelHidden
+                  isLabelHidden={!isStacked}
                   suffix={strings.common.currency}
                 />
               </FieldRow>

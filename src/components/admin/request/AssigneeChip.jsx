@@ -6,7 +6,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useStaffProfiles } from '../../../hooks/useStaffProfiles';
+import { useStaffNames, useStaffProfiles } from '../../../hooks/useStaffProfiles';
 import { strings } from '../../../i18n';
 import { ChoiceField } from '../../form';
 import { Sheet } from '../../sheet';
@@ -17,6 +17,7 @@ export function AssigneeChip({ request, session }) {
   const { showError } = useToast();
   const isOnline = useIsOnline();
   const staff = useStaffProfiles();
+  const getStaffName = useStaffNames(strings.staffRequest.me);
   // The request's revision when the sheet opened; null while it is closed.
   const [expectedRevision, setExpectedRevision] = useState(null);
   const assignAction = useAsyncAction((assigneeId) => {
@@ -33,9 +34,7 @@ export function AssigneeChip({ request, session }) {
       .filter(({ id }) => id !== user.uid)
       .map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const assigneeName =
-    options.find(({ value }) => value === selectedId)?.label ??
-    (staff.data ? strings.staffRequest.formerStaff : '…');
+  const assigneeName = selectedId ? getStaffName(selectedId) : strings.staffRequest.unassigned;
 
   return (
     <>

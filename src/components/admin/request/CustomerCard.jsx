@@ -25,14 +25,11 @@ export function CustomerCard({ request }) {
     phone,
     email,
   } = contact ?? {};
-  const detailLines = [
-    [
-      company,
-      projectCity ?? city,
-      contact && strings.staffRequest.prefers(strings.contactMethods[contactMethod]),
-    ],
-    [phone, email].filter(Boolean).map(isolateLtr),
-  ].map(joinDetails);
+  const details = joinDetails([
+    company,
+    projectCity ?? city,
+    contact && strings.staffRequest.prefers(strings.contactMethods[contactMethod]),
+  ]);
 
   return (
     <Card>
@@ -40,15 +37,27 @@ export function CustomerCard({ request }) {
         <Column isFlexible={isWidePane}>
           <Row>
             <AppText variant="strong" isVerbatim style={styles.name}>
-              {joinDetails([name, projectName])}
+              {name}
             </AppText>
             {guest && <Tag tone="muted" label={strings.staffRequest.guest} />}
           </Row>
-          {detailLines.filter(Boolean).map((text) => (
-            <AppText key={text} variant="caption" color="muted" isVerbatim>
-              {text}
-            </AppText>
-          ))}
+          {Boolean(projectName) && <AppText isVerbatim>{projectName}</AppText>}
+          <AppText variant="caption" color="muted" isVerbatim>
+            {contact ? details : strings.staffRequest.deletedCustomerHint}
+          </AppText>
+          <Row gap="md" isWrapping style={{ rowGap: 0 }}>
+            {[phone, email].filter(Boolean).map((address) => (
+              <AppText
+                key={address}
+                variant="caption"
+                color="muted"
+                isVerbatim
+                style={styles.address}
+              >
+                {isolateLtr(address)}
+              </AppText>
+            ))}
+          </Row>
         </Column>
         {contact && (
           <ContactButtons
@@ -78,6 +87,7 @@ const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     wideSummary: { flexDirection: 'row', alignItems: 'center' },
     name: { flexShrink: 1 },
+    address: { maxWidth: '100%' },
     notes: {
       marginTop: spacing.xs,
       paddingHorizontal: spacing.gutter,

@@ -10,7 +10,7 @@ import { AppButton, Notice } from '../../ui';
 
 const RESULT_OPTIONS = createOptions(['won', 'lost'], strings.staffRequest.outcomes);
 const REASON_OPTIONS = createOptions(LOSS_REASONS, strings.lossReasons);
-const RESULTS_BY_DECISION = { accepted: 'won', declined: 'lost' };
+export const RESULTS_BY_DECISION = { accepted: 'won', declined: 'lost' };
 
 export function SaleOutcomeForm({ request, isPending, onSubmit }) {
   const { control, handleSubmit } = useSchemaForm(saleOutcomeSchema, {

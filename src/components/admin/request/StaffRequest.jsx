@@ -1,18 +1,20 @@
 /** A request as staff work on it: the customer, the offer or its editor, the note and the timeline. */
-import { isFinalStatus } from '@marmar/domain';
+import { getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useState } from 'react';
 
 import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
 import { useOfferForm } from '../../../hooks/useOfferForm';
+import { useStaffNames } from '../../../hooks/useStaffProfiles';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { canSendOffer } from '../../../services/createRequestSession';
+import { getCurrentDecision } from '../../../utils/offer/describeOffer';
 import { OfferHistory } from '../../requests/OfferHistory';
 import { OfferResponseNotice } from '../../requests/OfferResponseNotice';
 import { StatusTag } from '../../requests/StatusTag';
 import { StatusTimeline } from '../../requests/StatusTimeline';
-import { Chip, Notice, Row, Screen } from '../../ui';
+import { ActionBar, AppButton, Chip, Notice, Row, Screen } from '../../ui';
 import { INBOX_HREF } from '../adminSections';
 import { OfferActionBar } from '../offer/OfferActionBar';
 import { OfferEditor } from '../offer/OfferEditor';
@@ -25,6 +27,7 @@ import { GuestDeliverySheet } from './GuestDeliverySheet';
 import { InternalNote } from './InternalNote';
 import { PaneColumns } from './PaneColumns';
 import { RequestedItems } from './RequestedItems';
+import { RESULTS_BY_DECISION } from './SaleOutcomeForm';
 import { SentOffer } from './SentOffer';
 import { StatusSheet } from './StatusSheet';
 
@@ -38,6 +41,16 @@ function SaleOutcomeNotice({ session }) {
       message={joinDetails([strings.staffRequest.outcomes[result], strings.lossReasons[reason]])}
     />
   );
+}
+
+function StaffTimeline({ request }) {
+  return <StatusTimeline request={request} getStaffName={useStaffNames()} />;
+}
+
+/** True when the customer has accepted, declined or deleted the account. */
+function isAwaitingClosure(request) {
+  if (isFinalStatus(request.status)) return false;
+  return getCurrentDecision(request) in RESULTS_BY_DECISION || !getRequestContact(request);
 }
 
 export function StaffRequest({ request, session, defaultDraft }) {
@@ -70,6 +83,15 @@ export function StaffRequest({ request, session, defaultDraft }) {
     </Row>
   );
 
+  const closureBar = isAwaitingClosure(request) && (
+    <ActionBar>
+      <AppButton
+        label={strings.staffRequest.statusActions.closed}
+        onPress={() => setSheetName('closure')}
+      />
+    </ActionBar>
+  );
+
   return (
     <Screen
       title={request.number}
@@ -83,8 +105,10 @@ export function StaffRequest({ request, session, defaultDraft }) {
         </>
       }
       footer={
-        isEditable && (
+        isEditable ? (
           <OfferActionBar control={form.control} session={session} submission={submission} />
+        ) : (
+          closureBar
         )
       }
     >
@@ -104,19 +128,20 @@ export function StaffRequest({ request, session, defaultDraft }) {
       )}
       <PaneColumns>
         <InternalNote session={session} />
-        <StatusTimeline request={request} />
+        <StaffTimeline request={request} />
       </PaneColumns>
       <OfferHistory request={request} />
       {isFinal && !request.offer && <CopyRequestButton request={request} />}
-      {sheetName === 'status' && (
+      {['status', 'closure'].includes(sheetName) && (
         <StatusSheet
           request={request}
           session={session}
+          isInitiallyClosing={sheetName === 'closure'}
           onSendOffer={submission.submitOffer}
           onClose={closeSheet}
         />
       )}
-      {sheetName === 'delivery' && request.offer && (
+      {sheetName === 'delivery' && request.offer && request.guest && (
         <GuestDeliverySheet request={request} onClose={closeSheet} />
       )}
       {submission.confirmationDialog}

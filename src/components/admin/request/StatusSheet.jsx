@@ -19,12 +19,12 @@ const STATUS_ICONS = {
   cancelled: 'close-circle-outline',
 };
 
-export function StatusSheet({ request, session, onSendOffer, onClose }) {
+export function StatusSheet({ request, session, isInitiallyClosing, onSendOffer, onClose }) {
   const { colors } = useAppTheme();
   // The choice applies to the request as it was on opening, until the member is told of a change.
   const [initialRequest] = useState(request);
   const [hasFailed, setHasFailed] = useState(false);
-  const [isClosing, setIsClosing] = useState(false);
+  const [isClosing, setIsClosing] = useState(isInitiallyClosing);
   const baseRequest = hasFailed ? request : initialRequest;
   const statusChange = useStatusChange({ request: baseRequest, session, onChanged: onClose });
   const statuses = getAllowedStatuses(baseRequest, 'staff');

@@ -7,7 +7,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { strings } from '../../../i18n';
-import { FormTextField, useUnsavedChangesGuard } from '../../form';
+import { createNextFieldProps, FormTextField, useUnsavedChangesGuard } from '../../form';
 import { Sheet } from '../../sheet';
 import { AppButton, ErrorNotice } from '../../ui';
 import { RoleField } from './RoleField';
@@ -17,7 +17,7 @@ const EMPTY_INVITATION = { name: '', email: '', role: 'staff' };
 export function AddMemberSheet({ members, onClose }) {
   const { adminApi, authApi } = useServices();
   const { showToast } = useToast();
-  const { control, formState, handleSubmit, setError } = useSchemaForm(
+  const { control, formState, handleSubmit, setError, setFocus } = useSchemaForm(
     staffInvitationSchema,
     EMPTY_INVITATION,
   );
@@ -62,6 +62,7 @@ export function AddMemberSheet({ members, onClose }) {
         name="name"
         label={strings.common.fields.name}
         autoComplete="off"
+        {...createNextFieldProps({ setFocus }, 'email')}
       />
       <FormTextField
         control={control}

@@ -19,10 +19,10 @@ export function MemberCard({ member, onPress }) {
           <AppIcon name={isAdmin ? 'shield-checkmark-outline' : 'person-outline'} color="primary" />
         </View>
         <Column isFlexible>
-          <AppText variant="strong" isVerbatim numberOfLines={2}>
+          <AppText variant="strong" isVerbatim>
             {member.name}
           </AppText>
-          <AppText variant="caption" color="muted" isVerbatim numberOfLines={1}>
+          <AppText variant="caption" color="muted" isVerbatim>
             {isolateLtr(member.email)}
           </AppText>
         </Column>
