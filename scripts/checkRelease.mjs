@@ -50,10 +50,22 @@ function findDevContent(filePath, sampleImageHashes) {
   return DEV_STRINGS.filter((text) => content.includes(text));
 }
 
+/** Lists the directories of CommonJS builds that are bundled beside their ES module builds. */
+function findDuplicateBuilds(filePath) {
+  if (!filePath.endsWith('.map')) return [];
+  const sources = new Set(JSON.parse(readFileSync(filePath)).sources);
+  const directories = [...sources]
+    .filter((source) => source.includes('/cjs/') && sources.has(source.replace('/cjs/', '/esm/')))
+    .map((source) => source.split('/cjs/')[0]);
+  return [...new Set(directories)].map(
+    (directory) => `two builds of ${directory}; see NON_INLINED_REQUIRES`,
+  );
+}
+
 async function checkAppExport() {
   Object.assign(process.env, PLACEHOLDER_SETTINGS);
   const outputDirectory = path.join(CACHE_DIRECTORY, 'release-check');
-  await exportProductionApp(outputDirectory, ['--source-maps']);
+  await exportProductionApp(outputDirectory);
 
   const filePaths = listFiles(outputDirectory);
   for (const platform of ['web', 'android', 'ios']) {
@@ -67,7 +79,7 @@ async function checkAppExport() {
     ),
   );
   const findings = filePaths.flatMap((filePath) =>
-    findDevContent(filePath, sampleImageHashes).map(
+    [...findDevContent(filePath, sampleImageHashes), ...findDuplicateBuilds(filePath)].map(
       (finding) => `${path.relative(outputDirectory, filePath)} contains ${finding}`,
     ),
   );

@@ -70,6 +70,8 @@ export async function exportProductionApp(outputDirectory, extraArgs = [], platf
   const exitCode = await startExpo('export', '.', [
     `--platform=${platform}`,
     `--output-dir=${outputDirectory}`,
+    // Hermes then leaves debug information out of the bytecode, as in a Gradle release build.
+    '--source-maps',
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ...extraArgs,
   ]).exitCode;
