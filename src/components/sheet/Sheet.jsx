@@ -6,6 +6,7 @@ import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/b
 import { createContext, useContext, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
@@ -18,7 +19,7 @@ import { AppModal, AppText, Column, RoundButton, Row, useConfirmation } from '..
 import { TextInputContext } from '../ui/TextField';
 import { sheetInput } from './sheetInput';
 
-const ANIMATION_CONFIG = { duration: 220 };
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 // The library remounts a handle or footer whose component changes, so their content is context.
 const SheetPartsContext = createContext(null);
@@ -49,13 +50,16 @@ export function Sheet({
   onClose,
   children,
 }) {
-  const { spacing } = useAppTheme();
+  const { sizes, spacing } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const topInset = useSafeAreaInsets().top + spacing.lg;
   const bottomInset = useBottomInset();
   const sheetRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
-  const [footerHeight, setFooterHeight] = useState(0);
+  // Starts at the height for one button, because a change restarts the opening animation.
+  const [footerHeight, setFooterHeight] = useState(
+    spacing.sm + (footer ? sizes.control : 0) + bottomInset,
+  );
   const inputScrollProps = useFocusedInputScroll(footerHeight + spacing.sm);
   const { confirmDiscard, confirmationDialog } = useConfirmation();
   useUnloadGuard(isDirty);
@@ -162,6 +166,9 @@ const createStyles = ({ colors, maxWidths, radii, spacing }) =>
     },
     background: {
       backgroundColor: colors.background,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
       borderTopStartRadius: radii.xl,
       borderTopEndRadius: radii.xl,
     },
@@ -175,6 +182,8 @@ const createStyles = ({ colors, maxWidths, radii, spacing }) =>
     },
     content: { gap: spacing.gutter, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
     footer: {
+      // The margin leaves the background's border visible.
+      marginHorizontal: 1,
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
       paddingTop: spacing.sm,
