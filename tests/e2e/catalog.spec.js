@@ -63,6 +63,9 @@ test('the filters, order and scroll position survive adding a stone to the quote
   await getButton(page, /^الترتيب/).click();
   await page.getByRole('radio', { name: 'الاسم' }).click();
   await expect(getCards(page).nth(1)).toContainText('أحمر غردقة');
+  await getCards(page)
+    .nth(5)
+    .evaluate((element) => element.scrollIntoView());
   const card = getButton(page, 'روزا النصر');
   await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const expectedBox = await card.boundingBox();
