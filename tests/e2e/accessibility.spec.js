@@ -7,8 +7,8 @@ import {
   expectAccessible,
 } from './support/accessibility.js';
 import { buildCartItem, fillGuestDetails, seedCart } from './support/cart.js';
-import { getButton, getCheckbox } from './support/catalog.js';
 import { expect, signIn, test } from './support/index.js';
+import { getButton, getCheckbox } from './support/locators.js';
 
 const BILL_TEXT = 'الخامة,الكمية,الوحدة\nجلالة,10,م2\nإمبرادور,5,م2\nجلالة,7,';
 

@@ -1,6 +1,6 @@
 import { fillGuestDetails, readConfirmedNumber, seedCart } from './support/cart.js';
-import { getButton } from './support/catalog.js';
 import { expect, test } from './support/index.js';
+import { getButton } from './support/locators.js';
 
 const isUnloadGuarded = (page) =>
   page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));

@@ -1,5 +1,5 @@
-import { getButton, getCards, getCheckbox } from './support/catalog.js';
 import { expect, test } from './support/index.js';
+import { getButton, getCards, getCheckbox } from './support/locators.js';
 
 async function editFilters(page, editSheet) {
   await getButton(page, /^الفلاتر/).click();

@@ -1,5 +1,5 @@
-import { getButton, getCards } from './support/catalog.js';
 import { expect, test } from './support/index.js';
+import { getButton, getCards } from './support/locators.js';
 
 const FIRESTORE_URL_PATTERN = /google\.firestore/;
 

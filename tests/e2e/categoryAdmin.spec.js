@@ -1,11 +1,7 @@
-import {
-  buildPngFile,
-  DESKTOP_VIEWPORT,
-  getButton,
-  getTextbox,
-  pickFiles,
-} from './support/admin.js';
+import { buildPngFile, pickFiles } from './support/admin.js';
+import { DESKTOP_VIEWPORT } from './support/dashboard.js';
 import { expect, generatePhone, signIn, test } from './support/index.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 test('an admin creates, moves and archives a category, which its active products prevent', async ({
   page,

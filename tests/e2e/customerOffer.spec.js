@@ -2,6 +2,7 @@ import { changeRequestStatus } from '../../functions/src/requests/changeRequestS
 import { buildRequestItem } from '../support/factories.js';
 import { buildOffer, buildOfferLine } from '../support/offers.js';
 import { expect, signIn, test } from './support/index.js';
+import { clickButton } from './support/locators.js';
 
 const VALID_UNTIL = '2099-01-21';
 const ITEMS = [
@@ -15,8 +16,6 @@ const REVISED_LINES = [
   { kind: 'unavailable', itemIndex: 2 },
   { kind: 'service', label: 'نقل', unitPrice: 1500 },
 ];
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a customer asks for a change, then declines and accepts the revised offer', async ({
   page,

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { assignRole } from '../../functions/src/staff/assignRole.js';
 import { createClient } from '../support/client.js';
 import { buildSubmission } from '../support/factories.js';
-import { DESKTOP_VIEWPORT, getButton, getField, getInboxRow } from './support/dashboard.js';
+import { DESKTOP_VIEWPORT, getInboxRow } from './support/dashboard.js';
 import { buildRequestItem, expect, generatePhone, signIn, test } from './support/index.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 const convertToArabicDigits = (number) =>
   String(number).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
@@ -84,8 +85,8 @@ test('returns a guest to the request after sign-in, and applies role changes whi
 
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await page.goto(`/admin/requests/${request.id}`);
-  await getField(page, 'البريد الإلكتروني').fill(user.email);
-  await getField(page, 'كلمة المرور').fill(user.password);
+  await getTextbox(page, 'البريد الإلكتروني').fill(user.email);
+  await getTextbox(page, 'كلمة المرور').fill(user.password);
   await getButton(page, 'تسجيل الدخول').click();
   await expect(deniedHeading).toBeVisible();
   await expect(page).toHaveURL(`/admin/requests/${request.id}`);

@@ -5,8 +5,6 @@ import {
   DESKTOP_VIEWPORT,
   fillPlainTotal,
   getAlert,
-  getButton,
-  getField,
   getInboxRow,
   getNoteField,
   openRequest,
@@ -15,6 +13,7 @@ import {
 } from './support/dashboard.js';
 import { buildRequestItem, expect, signIn, test } from './support/index.js';
 import { respondToOffer } from '../../functions/src/requests/respondToOffer.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 const buildItem = (id, fields) => buildRequestItem({ id, nameAr: id }, fields);
 const getOfferCard = (page, name = 'عرض السعر') => page.getByRole('group', { name, exact: true });
@@ -42,7 +41,7 @@ test('blocks an offer with no total; with 45000 it saves, pushes and adds the ti
   await fillPlainTotal(page, '');
   await selectStatus(page, 'إرسال العرض');
   await expect(getAlert(page, 'أدخل إجمالي العرض')).toBeVisible();
-  await expect(getField(page, 'إجمالي العرض')).toBeFocused();
+  await expect(getTextbox(page, 'إجمالي العرض')).toBeFocused();
   expect((await readRequest()).status).toBe('submitted');
   await fillPlainTotal(page, '45.000');
   await expect(getAlert(page, 'هل النقطة للآلاف أم للكسر؟')).toBeVisible();
@@ -119,13 +118,13 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   await signIn(page, await createUser({ role: 'staff' }));
   await openRequest(page, request);
 
-  await expect(getField(page, 'سعر الوحدة: جلالة')).toHaveValue('650');
-  await expect(getField(page, 'سعر الوحدة: أحمر أسوان')).toHaveValue('');
-  await getField(page, 'سعر الوحدة: كرارة إيطالي').fill('3,500');
-  await getField(page, 'سعر الوحدة: أحمر أسوان').fill('١٥٠٠');
+  await expect(getTextbox(page, 'سعر الوحدة: جلالة')).toHaveValue('650');
+  await expect(getTextbox(page, 'سعر الوحدة: أحمر أسوان')).toHaveValue('');
+  await getTextbox(page, 'سعر الوحدة: كرارة إيطالي').fill('3,500');
+  await getTextbox(page, 'سعر الوحدة: أحمر أسوان').fill('١٥٠٠');
   await getButton(page, 'إضافة خدمة: تركيب').click();
   await getButton(page, 'إضافة خدمة: نقل').click();
-  await getField(page, 'سعر الوحدة: نقل').fill('3250');
+  await getTextbox(page, 'سعر الوحدة: نقل').fill('3250');
   await getButton(page, 'حذف الخدمة: تركيب').click();
   await getNoteField(page).fill('يريد معاينة الألواح');
   await page.getByRole('navigation').getByRole('button', { name: 'الطلبات' }).click();
@@ -151,16 +150,16 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   await expect(getInboxRow(page, request)).toContainText('ردّ العميل: طُلب تعديل العرض');
   await getButton(page, 'تعديل العرض').click();
   await getButton(page.getByRole('dialog'), 'تعديل العرض').click();
-  await expect(getField(page, 'سعر الوحدة: نقل')).toHaveValue('3250');
+  await expect(getTextbox(page, 'سعر الوحدة: نقل')).toHaveValue('3250');
   await getButton(page, 'خيارات البند: أحمر أسوان').click();
   await getButton(page, 'البند غير متاح').click();
-  await getField(page, 'الكمية: جلالة').fill('80');
+  await getTextbox(page, 'الكمية: جلالة').fill('80');
   await getButton(page, 'خيارات البند: كرارة إيطالي').click();
   await getButton(page, 'استبدال الخامة').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('جلالة');
   await getButton(page, 'جلالة').click();
   await expect(page.getByText('المطلوب: كرارة إيطالي')).toBeVisible();
-  await getField(page, 'الخصم').fill('750');
+  await getTextbox(page, 'الخصم').fill('750');
   // (30 × 650 + 80 × 650 + 3,250 − 750) × 1.14
   await sendOffer(page, '84,360');
   await expect(getOfferCard(page, 'عرض السعر المعدّل')).toContainText('84,360 ج.م');
@@ -171,7 +170,7 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   await getButton(page, 'نسخ إلى طلب جديد').click();
   await getButton(page, 'نسخ').click();
   await expect(page).not.toHaveURL(new RegExp(request.id));
-  await expect(getField(page, 'الخصم')).toHaveValue('750');
+  await expect(getTextbox(page, 'الخصم')).toHaveValue('750');
   await expect(page.getByRole('main')).toContainText(new RegExp(`${customer.name}.*84,360`));
 
   await selectStatus(page, 'إغلاق الطلب');
@@ -213,12 +212,12 @@ test('tells the second of two people about a conflict and keeps what they typed'
   await page.reload();
 
   await expect(getAlert(page, 'حفظ زميل نسخة أخرى')).toContainText('45,000 ج.م');
-  await expect(getField(page, 'إجمالي العرض')).toHaveValue('50000');
+  await expect(getTextbox(page, 'إجمالي العرض')).toHaveValue('50000');
   await expect(getNoteField(colleaguePage)).toHaveValue('ملاحظتي');
   expect((await readInternal()).offerDraft.total).toBe('45000');
   await getButton(page, 'اعتماد نسختي').click();
   await getButton(colleaguePage, 'اعتماد نسخة الزميل').click();
-  await expect(getField(colleaguePage, 'إجمالي العرض')).toHaveValue('50000');
+  await expect(getTextbox(colleaguePage, 'إجمالي العرض')).toHaveValue('50000');
 
   await fillPlainTotal(page, '52000');
   await selectStatus(colleaguePage, 'تم التواصل');
@@ -226,10 +225,10 @@ test('tells the second of two people about a conflict and keeps what they typed'
   await sendOffer(page, '52,000');
   await expect(getAlert(page, 'عدّل شخص آخر')).toBeVisible();
 
-  await expect(getField(colleaguePage, 'إجمالي العرض')).toHaveValue('52000');
+  await expect(getTextbox(colleaguePage, 'إجمالي العرض')).toHaveValue('52000');
   await fillPlainTotal(colleaguePage, '48000');
   await sendOffer(colleaguePage, '48,000');
   await expect(getAlert(page, 'مسودتك أدناه لم تُرسل')).toBeVisible();
   await expect(getOfferCard(page)).toContainText('48,000 ج.م');
-  await expect(getField(page, 'إجمالي العرض')).toHaveValue('52000');
+  await expect(getTextbox(page, 'إجمالي العرض')).toHaveValue('52000');
 });

@@ -1,12 +1,7 @@
-import {
-  buildPngFile,
-  DESKTOP_VIEWPORT,
-  failNextUpload,
-  getButton,
-  getTextbox,
-  pickFiles,
-} from './support/admin.js';
+import { buildPngFile, failNextUpload, pickFiles } from './support/admin.js';
+import { DESKTOP_VIEWPORT } from './support/dashboard.js';
 import { expect, signIn, test } from './support/index.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 const CATALOG_CSV = `الاسم,أسماء أخرى,القسم,النوع,اللون,التشطيب,المنشأ,السُمك
 جلالة,Galala,رخام مصري,رخام,بيج,لامع,مصر,20

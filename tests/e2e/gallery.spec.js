@@ -1,5 +1,5 @@
-import { getButton } from './support/catalog.js';
 import { expect, test } from './support/index.js';
+import { getButton } from './support/locators.js';
 
 const TOUCH_STEP_COUNT = 8;
 

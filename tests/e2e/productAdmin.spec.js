@@ -1,16 +1,11 @@
 import sharp from 'sharp';
 
 import { createRotatedPhoto, readHalfColors } from '../support/images.js';
-import {
-  buildPngFile,
-  DESKTOP_VIEWPORT,
-  failNextUpload,
-  getButton,
-  getTextbox,
-  pickFiles,
-} from './support/admin.js';
+import { buildPngFile, failNextUpload, pickFiles } from './support/admin.js';
 import { buildCartItem, seedCart } from './support/cart.js';
+import { DESKTOP_VIEWPORT } from './support/dashboard.js';
 import { expect, generatePhone, signIn, test } from './support/index.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 async function openProductList(page, createUser, query = '') {
   await signIn(page, await createUser({ role: 'staff' }));

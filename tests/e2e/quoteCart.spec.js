@@ -1,11 +1,9 @@
 import { buildCartItem, seedCart } from './support/cart.js';
 import { expect, test } from './support/index.js';
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, getTextbox } from './support/locators.js';
 
 async function submitLineForm(page, fields) {
-  for (const [name, text] of Object.entries(fields)) await getField(page, name).fill(text);
+  for (const [name, text] of Object.entries(fields)) await getTextbox(page, name).fill(text);
   await page.getByRole('button', { name: /^(أضف إلى السلة|حفظ التعديل)$/ }).click();
 }
 
@@ -42,13 +40,13 @@ test('the line form names each broken limit and keeps what was typed', async ({ 
   await openLineForm(page, 'galala');
   await submitLineForm(page, { الكمية: '10000.01', العرض: '7.5' });
   await expect(page.getByRole('alert')).toHaveText([/حتى 10,000/, /سنتيمترات صحيحة/]);
-  await expect(getField(page, 'الكمية')).toBeFocused();
+  await expect(getTextbox(page, 'الكمية')).toBeFocused();
 
   await submitLineForm(page, { الكمية: '2,000', العرض: '' });
   await expect(page.getByRole('alert')).toHaveText([/مجموع كمية هذا البند/]);
   await page.keyboard.press('Escape');
   await getButton(page, 'متابعة التعديل').click();
-  await expect(getField(page, 'الكمية')).toHaveValue('2,000');
+  await expect(getTextbox(page, 'الكمية')).toHaveValue('2,000');
 
   await getButton(page, 'احسب المساحة').click();
   await getButton(page, 'إضافة غرفة').click();
@@ -58,9 +56,9 @@ test('the line form names each broken limit and keeps what was typed', async ({ 
     'طول الغرفة 2': '٣٫٥',
     'عرض الغرفة 2': '3',
   };
-  for (const [name, text] of Object.entries(roomSides)) await getField(page, name).fill(text);
+  for (const [name, text] of Object.entries(roomSides)) await getTextbox(page, name).fill(text);
   await getButton(page, 'اعتمد المساحة').click();
-  await expect(getField(page, 'الكمية')).toHaveValue('33.55');
+  await expect(getTextbox(page, 'الكمية')).toHaveValue('33.55');
 });
 
 test('lines can be stepped, merged by an edit, removed and restored, in step with another tab', async ({

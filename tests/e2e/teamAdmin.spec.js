@@ -1,6 +1,7 @@
 import { fetchEmailLink } from './support/account.js';
-import { DESKTOP_VIEWPORT, getButton, getTextbox } from './support/admin.js';
+import { DESKTOP_VIEWPORT } from './support/dashboard.js';
 import { expect, generateEmail, generatePhone, signIn, test } from './support/index.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 /** Follows the link of the reset email, which the Auth emulator records instead of sending. */
 async function completePasswordReset({ email, password }) {

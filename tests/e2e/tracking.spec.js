@@ -2,9 +2,9 @@ import { createClient } from '../support/client.js';
 import { buildRequestItem } from '../support/factories.js';
 import { readConfirmedNumber, seedCart } from './support/cart.js';
 import { expect, signIn, test } from './support/index.js';
+import { getButton } from './support/locators.js';
 import { submitSignInForm } from './support/signIn.js';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getTimelineSteps = (page) =>
   page.getByRole('list', { name: 'مراحل الطلب' }).getByRole('listitem');
 

@@ -2,7 +2,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { getButton } from './catalog.js';
+import { getButton } from './locators.js';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 

@@ -1,10 +1,6 @@
 /** Locators and steps of the administration screens. */
 import { createPng } from '../../support/images.js';
-
-export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+import { getButton } from './locators.js';
 
 export const failNextUpload = (page) =>
   page.evaluate(() => globalThis.fakeMediaStore.failNextUpload());

@@ -1,10 +1,10 @@
 /** Locators and steps of the staff dashboard. */
 import { expect } from '@playwright/test';
 
+import { getButton, getTextbox } from './locators.js';
+
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getField = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const getInboxRow = (page, { number }) => page.getByRole('link', { name: number });
 export const getNoteField = (page) => page.getByRole('textbox', { name: 'ملاحظة داخلية' });
 export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
@@ -19,7 +19,7 @@ export async function openRequest(page, request) {
 
 export async function fillPlainTotal(page, totalText) {
   await page.getByRole('radio', { name: 'إجمالي فقط' }).click();
-  await getField(page, 'إجمالي العرض').fill(totalText);
+  await getTextbox(page, 'إجمالي العرض').fill(totalText);
 }
 
 /** Presses Send, checks that the confirmation shows `expectedTotalText`, and confirms. */

@@ -1,10 +1,6 @@
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
-import {
-  createServer,
-  expectServerCatalog,
-  flushPromises,
-  startApp,
-} from './support/syncHarness.js';
+import { flushPromises } from '../../support/flushPromises.js';
+import { createServer, expectServerCatalog, startApp } from './support/syncHarness.js';
 
 const MEGABYTE = 1024 * 1024;
 const CART_KEY = 'marmar.quoteCart';

@@ -1,11 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  createServer,
-  expectServerCatalog,
-  flushPromises,
-  startApp,
-} from './support/syncHarness.js';
+import { flushPromises } from '../../support/flushPromises.js';
+import { createServer, expectServerCatalog, startApp } from './support/syncHarness.js';
 
 const editDocument =
   (collectionName) =>

@@ -8,6 +8,7 @@ import {
   findSubmission,
 } from '../../../src/services/createSubmissionController.js';
 import { storedFormats } from '../../../src/services/storedFormats.js';
+import { flushPromises } from '../../support/flushPromises.js';
 
 const DETAILS = {
   guest: { name: 'عميل تجريبي', phone: '01000000001', city: 'القاهرة' },
@@ -21,7 +22,6 @@ const createItem = (productId) => ({
   unit: 'm2',
   quantity: 5,
 });
-const flushPromises = () => new Promise(setImmediate);
 
 /** A device and a server whose every asynchronous step waits in a queue until the test runs it. */
 function createSimulation() {

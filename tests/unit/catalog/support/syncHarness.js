@@ -1,8 +1,7 @@
 /** An in-memory catalog server, and apps whose fetches and storage writes a test controls. */
 import { createCatalogStore } from '../../../../src/services/createCatalogStore.js';
 import { createMemoryStorage } from '../../../support/createMemoryStorage.js';
-
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+import { flushPromises } from '../../../support/flushPromises.js';
 
 export function createServer() {
   const server = { revision: 0, products: new Map(), categories: new Map() };
