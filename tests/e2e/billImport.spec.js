@@ -95,7 +95,7 @@ test('a clean 30-row bill goes from the empty cart to Checkout in four taps', as
   await confirmImport(page);
   await page.getByRole('button', { name: 'متابعة الطلب' }).click();
   await expect(page).toHaveURL('/checkout');
-  await expect(page.getByText('30 بندًا', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^30 بندًا.*300 m²/)).toBeVisible();
 });
 
 test('past 30 lines the user chooses the rows, and the rest survive a restart', async ({
