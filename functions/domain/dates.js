@@ -26,3 +26,7 @@ export function addCalendarDays(isoDate, dayCount) {
   date.setUTCDate(date.getUTCDate() + dayCount);
   return date.toISOString().slice(0, 10);
 }
+
+export function getMonthStart(isoDate) {
+  return `${isoDate.slice(0, 7)}-01`;
+}

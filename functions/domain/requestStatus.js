@@ -39,6 +39,15 @@ export function getAllowedStatuses(request, role) {
   ];
 }
 
+export function canSendOffer(request) {
+  return getAllowedStatuses(request, 'staff').includes('offer_sent');
+}
+
+/** True for the transition that withdraws an offer in order to revise it. */
+export function isRevisionStep(previousStatus, status) {
+  return previousStatus === 'offer_sent' && status === 'contacted';
+}
+
 /** Returns the sender's contact details, or null once their account has been deleted. */
 export function getRequestContact({ guest, customerSnapshot }) {
   return guest ?? customerSnapshot ?? null;

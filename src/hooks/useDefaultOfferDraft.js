@@ -1,9 +1,8 @@
-import { createOfferDraft, getListUnitPrice } from '@marmar/domain';
+import { canSendOffer, createOfferDraft, getListUnitPrice } from '@marmar/domain';
 import { useCallback, useState } from 'react';
 
 import { useCatalog, useCatalogRetry } from '../context/CatalogContext';
 import { useServices } from '../context/ServicesContext';
-import { canSendOffer } from '../services/createRequestSession';
 import { useCompanySettings } from './useCompanySettings';
 import { useSubscription } from './useSubscription';
 

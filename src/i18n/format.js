@@ -85,3 +85,16 @@ export function formatAge(timeMs, nowMs) {
     ? strings.time.now
     : strings.time.ago(formatDuration(nowMs - timeMs));
 }
+
+export function formatPeriod({ startDate, endDate }) {
+  return startDate === endDate
+    ? formatDate(startDate)
+    : strings.reports.dateRange(formatDate(startDate), formatDate(endDate));
+}
+
+/** Staff see a submitted request as new. */
+export function formatStatus(status, isStaffView) {
+  return isStaffView && status === 'submitted'
+    ? strings.requests.newStatus
+    : strings.status[status];
+}

@@ -7,8 +7,8 @@
  * not saved until the member chooses a version. Unsaved edits are kept in `editStore`.
  */
 import {
+  canSendOffer,
   DomainError,
-  getAllowedStatuses,
   isFinalStatus,
   noteSchema,
   offerDraftSchema,
@@ -38,9 +38,6 @@ function getEditStatus(field, { edits, internal }) {
 
 const mapFields = (getValue) =>
   omitUndefined(Object.fromEntries(FIELDS.map((field) => [field, getValue(field)])));
-
-export const canSendOffer = (request) =>
-  getAllowedStatuses(request, 'staff').includes('offer_sent');
 
 export function createRequestSession({ requestId, storageKey, editStore, requestActionsApi }) {
   const store = createStore({ internal: null, edits: {}, statuses: {}, errors: {} });

@@ -2,6 +2,8 @@
 import { getCairoDateParts, getRequestContact } from '@marmar/domain';
 
 import { strings } from '../i18n';
+import { formatStatus } from '../i18n/format';
+import { getCurrentDecision } from './offer/describeOffer';
 
 const createColumn = (header, width, getValue) => ({ header, width, getValue });
 
@@ -9,15 +11,6 @@ const createColumn = (header, width, getValue) => ({ header, width, getValue });
 function convertToCairoClock(timeMs) {
   const { year, month, day, hour, minute } = getCairoDateParts(new Date(timeMs));
   return new Date(`${year}-${month}-${day}T${hour}:${minute}:00Z`);
-}
-
-function getStatusLabel({ status }) {
-  return status === 'submitted' ? strings.requests.newStatus : strings.status[status];
-}
-
-function getResponseLabel({ offer, offerResponse }) {
-  const isCurrent = offer && offerResponse?.offerVersion === offer.version;
-  return isCurrent ? strings.offer.decisions[offerResponse.decision] : '';
 }
 
 function getOfferedName({ offerLine }) {
@@ -29,7 +22,7 @@ function getOfferedName({ offerLine }) {
 const IDENTITY_COLUMNS = [
   createColumn(strings.inboxExport.number, 12, ({ number }) => number),
   createColumn(strings.inboxExport.date, 18, ({ createdAt }) => convertToCairoClock(createdAt)),
-  createColumn(strings.inboxExport.status, 16, getStatusLabel),
+  createColumn(strings.inboxExport.status, 16, ({ status }) => formatStatus(status, true)),
   createColumn(strings.common.fields.name, 24, ({ contact }) => contact?.name),
 ];
 
@@ -52,7 +45,11 @@ const REQUEST_COLUMNS = [
   createColumn(strings.inboxExport.lineCount, 11, ({ items }) => items.length),
   createColumn(strings.inboxExport.offerTotal, 19, ({ offer }) => offer?.total),
   createColumn(strings.offerDocument.validUntil, 13, ({ offer }) => offer?.validUntil),
-  createColumn(strings.inboxExport.offerResponse, 18, getResponseLabel),
+  createColumn(
+    strings.inboxExport.offerResponse,
+    18,
+    (request) => strings.offer.decisions[getCurrentDecision(request)],
+  ),
   createColumn(strings.common.fields.notes, 50, ({ notes }) => notes),
 ];
 

@@ -1,5 +1,5 @@
 /** An Arabic month calendar, open while mounted. A browser's own follows the browser's language. */
-import { addCalendarDays } from '@marmar/domain';
+import { addCalendarDays, getMonthStart } from '@marmar/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,6 @@ import { AppText, PressableScale, RoundButton, Row } from '../ui';
 
 const WEEKDAY_COUNT = 7;
 const CELL_COUNT = 6 * WEEKDAY_COUNT;
-
-const getMonthStart = (isoDate) => `${isoDate.slice(0, 8)}01`;
 
 /** Returns six weeks of dates, from the Saturday on or before `monthStart`. */
 function listGridDates(monthStart) {

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
+import { formatStatus } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
-import { getStatusLabel, STATUS_TONES } from '../requests/StatusTag';
+import { STATUS_TONES } from '../requests/StatusTag';
 import { AppText, Column, Row } from '../ui';
 import { BarChart } from './BarChart';
 import { ChartCard } from './ChartCard';
@@ -15,7 +16,7 @@ export function ReportCharts({ report }) {
   const productsById = useCatalog((catalog) => catalog.productsById);
   const statusRows = REQUEST_STATUSES.map((status) => ({
     key: status,
-    label: getStatusLabel(status, true),
+    label: formatStatus(status, true),
     count: report.statusCounts[status] ?? 0,
     color: STATUS_TONES[status],
   }));

@@ -1,11 +1,11 @@
 /** The steps that a request has been through. `hint` appears under the current step. */
+import { isRevisionStep } from '@marmar/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatDateTime } from '../../i18n/format';
+import { formatDateTime, formatStatus } from '../../i18n/format';
 import { AppIcon, AppText, Card, Column, Row } from '../ui';
-import { getStatusLabel } from './StatusTag';
 
 const COMPLETED_ICON = { name: 'checkmark-circle', color: 'success' };
 const CURRENT_ICON = { name: 'radio-button-on', color: 'primary' };
@@ -23,7 +23,7 @@ function TimelineStep({ step, caption, isCurrent, getStaffName }) {
       <Column isFlexible style={!isCurrent && styles.completedStep}>
         <Row gap="none" justify="space-between" isWrapping>
           <AppText variant={isCurrent ? 'strong' : 'body'}>
-            {getStatusLabel(step.status, Boolean(getStaffName))}
+            {formatStatus(step.status, Boolean(getStaffName))}
           </AppText>
           <AppText variant="caption" color="muted">
             {formatDateTime(step.at)}
@@ -51,8 +51,7 @@ export function StatusTimeline({ request: { statusHistory }, hint, getStaffName 
       <Column role="list" aria-label={strings.requests.timeline}>
         {statusHistory.map((step, index) => {
           const isCurrent = index === statusHistory.length - 1;
-          const isRevision =
-            step.status === 'contacted' && statusHistory[index - 1]?.status === 'offer_sent';
+          const isRevision = isRevisionStep(statusHistory[index - 1]?.status, step.status);
           const caption = isRevision ? strings.requests.revisionStep : isCurrent && hint;
           return <TimelineStep key={index} {...{ step, caption, isCurrent, getStaffName }} />;
         })}

@@ -1,5 +1,4 @@
 /** The sales report of the requests received in a chosen period. */
-import { formatPeriod } from '../../components/reports/formatPeriod';
 import { PeriodPicker } from '../../components/reports/PeriodPicker';
 import { ReportCharts } from '../../components/reports/ReportCharts';
 import { ReportMetrics } from '../../components/reports/ReportMetrics';
@@ -8,7 +7,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useReport } from '../../hooks/useReport';
 import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatCount, formatPeriod } from '../../i18n/format';
 import { isPeriodTooLong, MAX_PERIOD_DAYS } from '../../utils/report/periods';
 
 function Report({ period }) {

@@ -1,9 +1,8 @@
 /** A report period is `{ startDate, endDate }`: inclusive Cairo dates as YYYY-MM-DD. */
-import { addCalendarDays } from '@marmar/domain/dates';
+import { addCalendarDays, getMonthStart } from '@marmar/domain/dates';
 
 export const MAX_PERIOD_DAYS = 366;
 
-const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 const createTrailingPeriod = (dayCount) => (today) => ({
   startDate: addCalendarDays(today, 1 - dayCount),
   endDate: today,

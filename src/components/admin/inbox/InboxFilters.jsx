@@ -4,12 +4,12 @@ import { REQUEST_STATUSES } from '@marmar/domain';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { strings } from '../../../i18n';
+import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
-import { getStatusLabel } from '../../requests/StatusTag';
 import { AppText, Chip, ChipRow, Column, Row, SearchField } from '../../ui';
 
 function formatStatusLabel(status, { count, isCapped } = {}) {
-  const label = getStatusLabel(status, true);
+  const label = formatStatus(status, true);
   if (!count) return label;
   return `${label} ${isCapped ? isolateLtr(`${formatNumber(count)}+`) : count}`;
 }

@@ -1,5 +1,5 @@
 /** A request as staff work on it: the customer, the offer or its editor, the note and the timeline. */
-import { getRequestContact, isFinalStatus } from '@marmar/domain';
+import { canSendOffer, getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useState } from 'react';
 
 import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
@@ -8,7 +8,6 @@ import { useStaffNames } from '../../../hooks/useStaffProfiles';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
-import { canSendOffer } from '../../../services/createRequestSession';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
 import { OfferHistory } from '../../requests/OfferHistory';
 import { OfferResponseNotice } from '../../requests/OfferResponseNotice';

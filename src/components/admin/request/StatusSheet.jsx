@@ -1,5 +1,5 @@
 /** Offers the statuses that a request may move to. Choosing offer_sent submits the offer form. */
-import { getAllowedStatuses } from '@marmar/domain';
+import { getAllowedStatuses, isRevisionStep } from '@marmar/domain';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,7 +9,7 @@ import { StatusTag } from '../../requests/StatusTag';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow } from '../../ui';
 import { SaleOutcomeForm } from './SaleOutcomeForm';
-import { isRevisionStep, useStatusChange } from './useStatusChange';
+import { useStatusChange } from './useStatusChange';
 
 const STATUS_ICONS = {
   under_review: 'eye-outline',
@@ -48,7 +48,7 @@ export function StatusSheet({ request, session, isInitiallyClosing, onSendOffer,
       key={status}
       icon={STATUS_ICONS[status]}
       label={strings.staffRequest.statusActions[status]}
-      {...(isRevisionStep(baseRequest, status) && {
+      {...(isRevisionStep(baseRequest.status, status) && {
         icon: 'create-outline',
         label: strings.staffRequest.revise,
       })}

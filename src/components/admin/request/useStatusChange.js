@@ -1,10 +1,9 @@
+import { isRevisionStep } from '@marmar/domain';
+
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
 import { useConfirmation } from '../../ui';
-
-export const isRevisionStep = (request, status) =>
-  status === 'contacted' && request.status === 'offer_sent';
 
 function getConfirmation(request, status) {
   if (status === 'cancelled') {
@@ -15,7 +14,7 @@ function getConfirmation(request, status) {
       isDestructive: true,
     };
   }
-  if (!isRevisionStep(request, status)) return null;
+  if (!isRevisionStep(request.status, status)) return null;
   return {
     title: strings.staffRequest.reviseTitle,
     message: strings.staffRequest.reviseMessage,
