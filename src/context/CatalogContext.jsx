@@ -53,6 +53,15 @@ export function useProduct(productId) {
   return useCatalog((catalog) => catalog.productsById.get(productId));
 }
 
+/** Returns the active products among `productIds`, in that order. */
+export function useActiveProducts(productIds) {
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  return useMemo(
+    () => productIds.map((id) => productsById.get(id)).filter((product) => product?.active),
+    [productIds, productsById],
+  );
+}
+
 export function useIsCatalogKnown() {
   return useCatalog((catalog) => catalog.revision !== null);
 }

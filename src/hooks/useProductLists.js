@@ -1,8 +1,7 @@
 /** Favorites and the compare selection. A card subscribes to its own membership only. */
-import { useMemo } from 'react';
 
 import { useBrowsingLists } from '../context/BrowsingListsContext';
-import { useCatalog, useCatalogStore, useIsCatalogKnown } from '../context/CatalogContext';
+import { useActiveProducts, useCatalogStore, useIsCatalogKnown } from '../context/CatalogContext';
 import { useToast } from '../context/ToastContext';
 import { strings } from '../i18n';
 import { useStoreSelector } from './useStoreSelector';
@@ -13,11 +12,7 @@ const omitId = (ids, omittedId) => ids.filter((id) => id !== omittedId);
 
 function useListedProducts(store) {
   const { value: ids, isLoaded } = useStoreSelector(store);
-  const productsById = useCatalog((catalog) => catalog.productsById);
-  const products = useMemo(
-    () => ids.map((id) => productsById.get(id)).filter((product) => product?.active),
-    [ids, productsById],
-  );
+  const products = useActiveProducts(ids);
   return { products, isLoaded: useIsCatalogKnown() && isLoaded };
 }
 

@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useRevisionedForm } from '../../hooks/useRevisionedForm';
 import { strings } from '../../i18n';
+import { convertToTextFields } from '../../utils/convertToTextFields';
 import { FieldRow, FormTextField, useUnsavedChangesGuard } from '../form';
 import { ActionBar } from '../ui';
 import { FormSection } from './editing/FormSection';
@@ -30,9 +31,7 @@ const FIELD_LABELS = {
 };
 
 const createFormValues = (settings) => ({
-  ...Object.fromEntries(
-    Object.keys(FIELD_LABELS).map((name) => [name, String(settings[name] ?? '')]),
-  ),
+  ...convertToTextFields(settings, Object.keys(FIELD_LABELS)),
   revision: settings.revision,
 });
 

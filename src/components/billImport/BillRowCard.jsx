@@ -2,7 +2,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCatalog, useProduct } from '../../context/CatalogContext';
+import { useActiveProducts, useProduct } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
@@ -21,27 +21,24 @@ const STATUS_TONES = {
 
 function StoneCandidates({ candidateIds, onSelect }) {
   const styles = useThemedStyles(createStyles);
-  const productsById = useCatalog((catalog) => catalog.productsById);
+  const candidates = useActiveProducts(candidateIds);
   return (
     <Row isWrapping>
-      {candidateIds
-        .map((productId) => productsById.get(productId))
-        .filter((product) => product?.active)
-        .map(({ id, nameAr, imageKeys }) => (
-          <PressableScale
-            key={id}
-            aria-label={nameAr}
-            onPress={() => onSelect(id)}
-            style={styles.candidate}
-          >
-            <Row>
-              <StoneImage imageKey={imageKeys[0]} size={40} />
-              <AppText variant="label" color="primary" style={styles.candidateName}>
-                {nameAr}
-              </AppText>
-            </Row>
-          </PressableScale>
-        ))}
+      {candidates.map(({ id, nameAr, imageKeys }) => (
+        <PressableScale
+          key={id}
+          aria-label={nameAr}
+          onPress={() => onSelect(id)}
+          style={styles.candidate}
+        >
+          <Row>
+            <StoneImage imageKey={imageKeys[0]} size={40} />
+            <AppText variant="label" color="primary" style={styles.candidateName}>
+              {nameAr}
+            </AppText>
+          </Row>
+        </PressableScale>
+      ))}
     </Row>
   );
 }

@@ -1,11 +1,11 @@
 /** Edits a bill's row: its line when `product` is given, else its stone. */
-import { useCatalog } from '../../context/CatalogContext';
+import { useActiveProducts } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
 import { QuoteLineSheet } from '../cart/QuoteLineSheet';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 
 export function BillRowSheet({ row, product, onUpdate, onClose }) {
-  const productsById = useCatalog((catalog) => catalog.productsById);
+  const candidates = useActiveProducts(row.candidateIds);
 
   function saveChanges(changes) {
     onUpdate(row.id, changes);
@@ -26,9 +26,7 @@ export function BillRowSheet({ row, product, onUpdate, onClose }) {
   return (
     <ProductPickerSheet
       title={strings.billImport.chooseStone}
-      suggestedProducts={row.candidateIds
-        .map((id) => productsById.get(id))
-        .filter((candidate) => candidate?.active)}
+      suggestedProducts={candidates}
       onSelect={({ id }) => saveChanges({ productId: id })}
       onClose={onClose}
     />

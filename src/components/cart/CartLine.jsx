@@ -3,7 +3,7 @@ import { getLineErrorCode, getLineKey } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { memo, useState } from 'react';
 
-import { useCatalog, useProduct } from '../../context/CatalogContext';
+import { useIsCatalogKnown, useProduct } from '../../context/CatalogContext';
 import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { useLineRemoval } from '../../hooks/useLineRemoval';
@@ -27,7 +27,7 @@ import { QuoteLineSheet } from './QuoteLineSheet';
 export const CartLine = memo(function CartLine({ item }) {
   const router = useRouter();
   const product = useProduct(item.productId);
-  const isCatalogKnown = useCatalog((catalog) => catalog.revision !== null);
+  const isCatalogKnown = useIsCatalogKnown();
   const { getItems, replaceItem } = useQuoteCartActions();
   const { showToast } = useToast();
   const removeLine = useLineRemoval();

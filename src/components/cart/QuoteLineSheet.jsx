@@ -10,6 +10,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
+import { convertToTextFields } from '../../utils/convertToTextFields';
 import { StoneImage } from '../catalog/StoneImage';
 import { FieldRow } from '../form';
 import { Sheet } from '../sheet';
@@ -19,15 +20,15 @@ import { DEFAULT_ROOM_VALUES, RoomFields } from './RoomFields';
 
 const FIELD_NAMES = ['unit', 'quantity', 'lengthCm', 'widthCm', 'thicknessMm', 'note'];
 
-const convertToFormValues = (line) =>
-  Object.fromEntries(FIELD_NAMES.map((name) => [name, String(line[name] ?? '')]));
-
 /** `onSubmit` receives a cart item; an error that it throws is shown and the form is kept. */
 export function QuoteLineSheet({ product, initialLine, submitLabel, onSubmit, onClose }) {
   const schema = useMemo(() => createProductLineSchema(product), [product]);
   const lineForm = useSchemaForm(
     schema,
-    convertToFormValues(initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] }),
+    convertToTextFields(
+      initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] },
+      FIELD_NAMES,
+    ),
   );
   const { handleSubmit, formState, setValue, trigger } = lineForm;
   const roomsForm = useSchemaForm(roomsSchema, DEFAULT_ROOM_VALUES);

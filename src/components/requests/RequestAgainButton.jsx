@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { useCatalog } from '../../context/CatalogContext';
+import { useCatalog, useIsCatalogKnown } from '../../context/CatalogContext';
 import { useIsQuoteCartLoaded, useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { getErrorText, strings } from '../../i18n';
@@ -56,7 +56,7 @@ function PreviewSheet({ preview, onConfirm, onBrowse, onClose }) {
 export function RequestAgainButton({ request }) {
   const router = useRouter();
   const productsById = useCatalog((catalog) => catalog.productsById);
-  const isCatalogKnown = useCatalog((catalog) => catalog.revision !== null);
+  const isCatalogKnown = useIsCatalogKnown();
   const isCartLoaded = useIsQuoteCartLoaded();
   const { getItems, updateItems } = useQuoteCartActions();
   const { showToast } = useToast();

@@ -2,7 +2,7 @@ import { productFormSchema, productSchema } from '@marmar/domain';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { mergeEdits } from '../../../src/utils/mergeEdits.js';
-import { createProductFormValues } from '../../../src/utils/productFormValues.js';
+import { createProductFormValues } from '../../../src/utils/createProductFormValues.js';
 
 const listIssues = (values) =>
   productFormSchema

@@ -8,7 +8,7 @@ import { useImageUploads } from '../../../hooks/useImageUploads';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRevisionedForm } from '../../../hooks/useRevisionedForm';
 import { strings } from '../../../i18n';
-import { createProductFormValues } from '../../../utils/productFormValues';
+import { createProductFormValues } from '../../../utils/createProductFormValues';
 import { useUnsavedChangesGuard } from '../../form';
 import { ActionBar, Column, Screen } from '../../ui';
 import { FormCheckbox } from '../editing/FormCheckbox';

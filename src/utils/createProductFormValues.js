@@ -1,3 +1,5 @@
+import { convertToTextFields } from './convertToTextFields';
+
 const NEW_PRODUCT = {
   revision: 0,
   aliases: [],
@@ -24,7 +26,7 @@ const TEXT_FIELDS = [
 export function createProductFormValues(product = NEW_PRODUCT, pricesPerM2 = {}) {
   const { revision, aliases = [], thicknessesMm, imageKeys, inStock, active } = product;
   return {
-    ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, String(product[field] ?? '')])),
+    ...convertToTextFields(product, TEXT_FIELDS),
     aliases: aliases.join('\n'),
     thicknessRows: thicknessesMm.map((thicknessMm) => ({
       thicknessMm: String(thicknessMm),
