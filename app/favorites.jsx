@@ -1,3 +1,3 @@
 import { createDeferredRoute } from '../src/components/navigation/createDeferredRoute';
 
-export default createDeferredRoute('FavoritesScreen');
+export default createDeferredRoute('FavoriteProductsScreen');

@@ -1,3 +1,3 @@
 import { createDeferredRoute } from '../src/components/navigation/createDeferredRoute';
 
-export default createDeferredRoute('PrivacyScreen');
+export default createDeferredRoute('PrivacyPolicyScreen');

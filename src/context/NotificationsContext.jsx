@@ -23,6 +23,6 @@ export function NotificationsProvider({ children }) {
 }
 
 /** `unreadNotifications` is newest first, and undefined for a guest and until it has loaded. */
-export function useNotifications() {
+export function useUnreadNotifications() {
   return useContext(NotificationsContext);
 }

@@ -2,18 +2,22 @@
 import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { darkTheme, lightTheme } from '../theme/tokens';
+import { DARK_THEME, LIGHT_THEME } from '../theme/tokens';
 import { usePreferences } from './PreferencesContext';
 
-const ThemeContext = createContext(lightTheme);
+const AppThemeContext = createContext(LIGHT_THEME);
 
 export function AppThemeProvider({ children }) {
   const systemScheme = useColorScheme();
   const { themeMode } = usePreferences();
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
-  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+  return (
+    <AppThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      {children}
+    </AppThemeContext>
+  );
 }
 
 export function useAppTheme() {
-  return useContext(ThemeContext);
+  return useContext(AppThemeContext);
 }

@@ -21,7 +21,7 @@ function useIsListed(store, productId) {
 }
 
 /** The active favorites, latest first. An archived one returns when it is restored. */
-export function useFavorites() {
+export function useFavoriteProducts() {
   return useListedProducts(useBrowsingLists().favorites);
 }
 

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useAccount } from '../context/AccountContext';
-import { useNotifications } from '../context/NotificationsContext';
+import { useUnreadNotifications } from '../context/NotificationsContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import { strings } from '../i18n';
@@ -12,7 +12,7 @@ import { getNotificationPath } from '../utils/appPaths';
 function useNotificationRelay() {
   const { pushService } = useServices();
   const { user, profile } = useAccount();
-  const { unreadNotifications } = useNotifications();
+  const { unreadNotifications } = useUnreadNotifications();
   const latestTimeRef = useRef(null);
   const relayNotification = useEffectEvent(({ text, type, requestId }) => {
     if (profile?.notifyEnabled === false) return;

@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { useAccount } from '../context/AccountContext';
-import { useNotifications } from '../context/NotificationsContext';
+import { useUnreadNotifications } from '../context/NotificationsContext';
 import { useServices } from '../context/ServicesContext';
 import { getNotificationPath } from '../utils/appPaths';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -11,7 +11,7 @@ import { useForegroundEffect } from './useForegroundEffect';
 /** Marks the notifications of the request on screen as read, however it was opened. */
 export function useReadMarks() {
   const { notificationApi } = useServices();
-  const { unreadNotifications } = useNotifications();
+  const { unreadNotifications } = useUnreadNotifications();
   const userId = useAccount().user?.uid;
   const pathname = usePathname();
   // A refused write is rolled back to unread, and must not be sent again in a loop.

@@ -78,7 +78,7 @@ const sharedTokens = {
   maxWidths: { dialog: 420, sheet: 560, form: 680, wide: 1200 },
 };
 
-export const lightTheme = {
+export const LIGHT_THEME = {
   ...sharedTokens,
   scheme: 'light',
   colors: lightColors,
@@ -98,7 +98,7 @@ export const lightTheme = {
   },
 };
 
-export const darkTheme = {
+export const DARK_THEME = {
   ...sharedTokens,
   scheme: 'dark',
   colors: darkColors,

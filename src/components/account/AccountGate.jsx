@@ -3,7 +3,7 @@ import { usePathname } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { strings } from '../../i18n';
-import { SignInInvitation } from '../requests/SignInInvitation';
+import { SignInInvitation } from './SignInInvitation';
 import { AsyncContent, Screen } from '../ui';
 
 export function AccountGate({ title, children }) {

@@ -1,7 +1,7 @@
 /** The frame of the sign-in screens: a headline over a narrow form. */
 import { useAppTheme } from '../../context/ThemeContext';
 import { Column, Screen } from '../ui';
-import { ArcadeHeader } from './ArcadeHeader';
+import { IllustratedHeader } from './IllustratedHeader';
 
 export function AuthLayout({ title, headline, hint, children }) {
   const { maxWidths } = useAppTheme();
@@ -11,7 +11,7 @@ export function AuthLayout({ title, headline, hint, children }) {
         gap="gutter"
         style={{ width: '100%', maxWidth: maxWidths.dialog, alignSelf: 'center' }}
       >
-        <ArcadeHeader headline={headline} hint={hint} />
+        <IllustratedHeader headline={headline} hint={hint} />
         {children}
       </Column>
     </Screen>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { Card, Column, MenuRow, Row } from '../ui';
-import { ColorArcade } from './ColorArcade';
+import { ColorFamilyLinks } from './ColorFamilyLinks';
 import { QuoteSteps } from './QuoteSteps';
 
 export function HomeSections() {
@@ -13,7 +13,7 @@ export function HomeSections() {
   const styles = useThemedStyles(createStyles);
   return (
     <Column gap="lg" style={styles.sections}>
-      <ColorArcade />
+      <ColorFamilyLinks />
       <Column gap="gutter">
         <QuoteSteps />
         <Row gap="gutter" align="stretch" isWrapping>

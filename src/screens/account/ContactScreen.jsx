@@ -2,7 +2,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useRouter } from 'expo-router';
 
-import { ArcadeHeader } from '../../components/account/ArcadeHeader';
+import { IllustratedHeader } from '../../components/account/IllustratedHeader';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { AsyncContent, Card, MenuRow, RoundButton, Screen } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
@@ -44,7 +44,7 @@ function CompanyContacts({ company }) {
   }
   return (
     <>
-      <ArcadeHeader headline={company.name} hint={strings.contact.hint} />
+      <IllustratedHeader headline={company.name} hint={strings.contact.hint} />
       <Card isDivided>
         {channels.map(({ method, field, icon, createUrl }) => (
           <MenuRow

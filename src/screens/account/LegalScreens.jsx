@@ -31,7 +31,7 @@ function LegalDocument({ content: { title, summary, sections }, children }) {
   );
 }
 
-export function PrivacyScreen() {
+export function PrivacyPolicyScreen() {
   const router = useRouter();
   return (
     <LegalDocument content={strings.legal.privacy}>
@@ -44,6 +44,6 @@ export function PrivacyScreen() {
   );
 }
 
-export function TermsScreen() {
+export function TermsOfUseScreen() {
   return <LegalDocument content={strings.legal.terms} />;
 }

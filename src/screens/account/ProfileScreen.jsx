@@ -16,7 +16,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useNotifications } from '../../context/NotificationsContext';
+import { useUnreadNotifications } from '../../context/NotificationsContext';
 import { strings } from '../../i18n';
 
 const INLINE_BADGE_STYLE = { position: 'relative', top: 0 };
@@ -24,9 +24,9 @@ const INLINE_BADGE_STYLE = { position: 'relative', top: 0 };
 export function ProfileScreen() {
   const router = useRouter();
   const { user, profile, isStaff, isProfileLoading } = useAccount();
-  const { unreadCount } = useNotifications();
+  const { unreadCount } = useUnreadNotifications();
   const isAccountLoaded = Boolean(user) && !isProfileLoading;
-  const linkTo = (path) => () => router.navigate(path);
+  const createNavigationHandler = (path) => () => router.navigate(path);
 
   return (
     <Screen isTab title={strings.tabs.profile}>
@@ -35,7 +35,10 @@ export function ProfileScreen() {
         <Notice
           tone="warning"
           message={strings.account.profileMissing}
-          action={{ label: strings.account.finishRegistration, onPress: linkTo('/account/edit') }}
+          action={{
+            label: strings.account.finishRegistration,
+            onPress: createNavigationHandler('/account/edit'),
+          }}
         />
       )}
       {isAccountLoaded && !user.emailVerified && <EmailVerificationNotice />}
@@ -43,7 +46,7 @@ export function ProfileScreen() {
         <AppButton
           icon="briefcase-outline"
           label={strings.common.dashboard}
-          onPress={linkTo('/admin')}
+          onPress={createNavigationHandler('/admin')}
         />
       )}
       <Card isDivided>
@@ -51,7 +54,7 @@ export function ProfileScreen() {
           <MenuRow
             icon="file-tray-outline"
             label={strings.notifications.title}
-            onPress={linkTo('/notifications')}
+            onPress={createNavigationHandler('/notifications')}
           >
             <CountBadge count={unreadCount} style={INLINE_BADGE_STYLE} />
           </MenuRow>
@@ -59,7 +62,7 @@ export function ProfileScreen() {
         <MenuRow
           icon="heart-outline"
           label={strings.profile.favorites}
-          onPress={linkTo('/favorites')}
+          onPress={createNavigationHandler('/favorites')}
         />
       </Card>
       <SectionHeader title={strings.profile.settings} />
@@ -70,17 +73,17 @@ export function ProfileScreen() {
         <MenuRow
           icon="chatbubbles-outline"
           label={strings.contact.title}
-          onPress={linkTo('/contact')}
+          onPress={createNavigationHandler('/contact')}
         />
         <MenuRow
           icon="shield-checkmark-outline"
           label={strings.legal.privacy.title}
-          onPress={linkTo('/privacy')}
+          onPress={createNavigationHandler('/privacy')}
         />
         <MenuRow
           icon="document-text-outline"
           label={strings.legal.terms.title}
-          onPress={linkTo('/terms')}
+          onPress={createNavigationHandler('/terms')}
         />
       </Card>
       {user && <SessionCard />}

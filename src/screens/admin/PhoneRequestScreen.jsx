@@ -37,13 +37,13 @@ export function PhoneRequestScreen() {
   const form = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
   const { formState, handleSubmit } = form;
   const { confirmationDialog, allowExit } = useUnsavedChangesGuard(formState.isDirty);
-  const creation = usePhoneRequestCreation(({ requestId, number }) => {
+  const createAction = usePhoneRequestCreation(({ requestId, number }) => {
     showToast(strings.phoneRequest.created(isolateLtr(number)));
     allowExit();
     router.replace(`/admin/requests/${requestId}`);
   });
   const isCartEmpty = items.length === 0;
-  const submitForm = handleSubmit((checkout) => !isCartEmpty && creation.run(checkout));
+  const submitForm = handleSubmit((checkout) => !isCartEmpty && createAction.run(checkout));
 
   return (
     <Screen
@@ -58,13 +58,13 @@ export function PhoneRequestScreen() {
             <Notice tone="error" message={strings.cart.blockedLines} />
           ) : (
             <ErrorNotice
-              error={formState.isSubmitted && isCartEmpty ? 'cart-empty' : creation.error}
+              error={formState.isSubmitted && isCartEmpty ? 'cart-empty' : createAction.error}
             />
           )}
           <AppButton
             label={strings.phoneRequest.create}
             isDisabled={!isOnline || hasBlockedLines}
-            isLoading={creation.isPending}
+            isLoading={createAction.isPending}
             onPress={submitForm}
           />
         </ActionBar>

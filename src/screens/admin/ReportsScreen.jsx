@@ -1,7 +1,7 @@
 /** The sales report of the requests received in a chosen period. */
-import { PeriodPicker } from '../../components/reports/PeriodPicker';
-import { ReportCharts } from '../../components/reports/ReportCharts';
-import { ReportMetrics } from '../../components/reports/ReportMetrics';
+import { PeriodPicker } from '../../components/admin/reports/PeriodPicker';
+import { ReportCharts } from '../../components/admin/reports/ReportCharts';
+import { ReportMetrics } from '../../components/admin/reports/ReportMetrics';
 import { AppText, AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useReport } from '../../hooks/useReport';

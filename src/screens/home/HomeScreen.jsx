@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogGate, CatalogPlaceholder } from '../../components/catalog/CatalogGate';
-import { CategoryGrid } from '../../components/home/CategoryGrid';
+import { CategoryCardGrid } from '../../components/home/CategoryCardGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeHero } from '../../components/home/HomeHero';
 import { Screen, SearchField, SectionHeader } from '../../components/ui';
@@ -26,7 +26,7 @@ function HomeContent() {
           title={strings.home.categories}
           action={{ label: strings.home.showAll, onPress: openCategory }}
         />
-        <CategoryGrid onSelect={openCategory} />
+        <CategoryCardGrid onSelect={openCategory} />
         {screens && <screens.HomeSections />}
       </CatalogGate>
     </>

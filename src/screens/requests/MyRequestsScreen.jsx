@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
 import { RequestCard } from '../../components/requests/RequestCard';
-import { SignInInvitation } from '../../components/requests/SignInInvitation';
+import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';

@@ -2,7 +2,7 @@
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 
 import { CustomerRequest } from '../../components/requests/CustomerRequest';
-import { SignInInvitation } from '../../components/requests/SignInInvitation';
+import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { StatusTag } from '../../components/requests/StatusTag';
 import { AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';

@@ -21,14 +21,14 @@ export function createBackend(options) {
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
     catalogImportApi: createCatalogImportApi(client),
-    mediaApi: createMediaApi(client),
     inboxApi: createInboxApi(client),
-    priceApi: createPriceApi(client),
+    mediaApi: createMediaApi(client),
     notificationApi: createNotificationApi(client),
+    priceApi: createPriceApi(client),
     profileApi: createProfileApi(client),
-    requestApi: createRequestApi(client),
     reportApi: createReportApi(client),
     requestActionsApi: createRequestActionsApi(client),
+    requestApi: createRequestApi(client),
     submissionApi: createSubmissionApi(client),
   };
 }

@@ -1,9 +1,9 @@
 /** The Mustache template of the offer document. Double braces escape every value. */
 import { strings } from '../../i18n';
 import { PRINT_PAGE } from '../../theme/printPage';
-import { lightTheme } from '../../theme/tokens';
+import { LIGHT_THEME } from '../../theme/tokens';
 
-const { colors, fonts, tones } = lightTheme;
+const { colors, fonts, tones } = LIGHT_THEME;
 const { top, right, bottom, left } = PRINT_PAGE.margins;
 
 // A margin box, even an empty one, replaces the browser's own header or footer on that edge.

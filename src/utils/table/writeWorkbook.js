@@ -1,15 +1,15 @@
 /** Writes right-to-left XLSX workbooks. This entry needs no Worker or Blob, so it runs on Hermes. */
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 
-import { lightTheme } from '../../theme/tokens';
+import { LIGHT_THEME } from '../../theme/tokens';
 
 const HEADER_STYLE = {
   fontWeight: 'bold',
   align: 'center',
   alignVertical: 'center',
   height: 26,
-  backgroundColor: lightTheme.colors.tint,
-  textColor: lightTheme.colors.primary,
+  backgroundColor: LIGHT_THEME.colors.tint,
+  textColor: LIGHT_THEME.colors.primary,
 };
 
 function createCell(value) {

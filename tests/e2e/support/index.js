@@ -1,6 +1,5 @@
 export { expect } from '@playwright/test';
 
-export { TEST_LOGINS } from '../../../dev/seed/testLogins.js';
 export { buildRequestItem, generateEmail, generatePhone } from '../../support/factories.js';
 export { test } from './fixtures.js';
 export { signIn } from './signIn.js';

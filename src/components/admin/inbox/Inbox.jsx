@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useNotifications } from '../../../context/NotificationsContext';
+import { useUnreadNotifications } from '../../../context/NotificationsContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useInbox } from '../../../hooks/useInbox';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -12,7 +12,7 @@ import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
 import { EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
 import { CreateButton } from '../editing/CreateButton';
-import { InboxExportButton } from '../InboxExportButton';
+import { InboxExportButton } from './InboxExportButton';
 import { InboxFilters } from './InboxFilters';
 import { InboxRow } from './InboxRow';
 
@@ -41,7 +41,7 @@ export function Inbox({ criteriaStore, selectedId }) {
   const { spacing } = useAppTheme();
   const isTab = !useIsWideLayout();
   const contentStyle = useScreenContentStyle({ isTab });
-  const { unreadCount, unreadNotifications } = useNotifications();
+  const { unreadCount, unreadNotifications } = useUnreadNotifications();
   const unreadRequestIds = new Set(unreadNotifications?.map(({ requestId }) => requestId));
   const getStaffName = useStaffNames(strings.staffRequest.me);
   const inbox = useInbox(criteriaStore);

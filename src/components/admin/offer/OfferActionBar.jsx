@@ -8,7 +8,7 @@ import { strings } from '../../../i18n';
 import { formatCount, formatDate, formatMoney, joinDetails } from '../../../i18n/format';
 import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { ActionBar, AppButton, AppText, Column, ErrorNotice, Row } from '../../ui';
-import { SaveIndicator, SaveProblem } from '../request/EditFeedback';
+import { SaveIndicator, AutosaveErrorNotice } from '../request/EditFeedback';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
 
@@ -39,7 +39,7 @@ export function OfferActionBar({ control, session, submission }) {
     draft.mode === 'itemized' && !isComplete && errors.total?.message === 'offer-total-range';
   return (
     <ActionBar>
-      <SaveProblem session={session} field="offerDraft" describeValue={describeDraft} />
+      <AutosaveErrorNotice session={session} field="offerDraft" describeValue={describeDraft} />
       <ErrorNotice error={isTotalOutOfRange ? errors.total.message : submission.error} />
       <Row isWrapping>
         <Column style={styles.summary}>

@@ -18,10 +18,10 @@ export const PhotoRow = memo(function PhotoRow({ entry, isLocked, onChoose, onRe
   const title = product?.nameAr ?? strings.photoUpload.chooseProduct;
   const matchText =
     candidates.length > 1 ? strings.photoUpload.ambiguous : strings.photoUpload.unmatched;
-  const problemText = product ? error && getErrorText(error) : matchText;
+  const errorText = product ? error && getErrorText(error) : matchText;
   return (
     <ListRow
-      label={[photoName, title, problemText].filter(Boolean).join('، ')}
+      label={[photoName, title, errorText].filter(Boolean).join('، ')}
       image={
         <Image
           source={photo.width > 0 ? photo.uri : null}
@@ -50,9 +50,9 @@ export const PhotoRow = memo(function PhotoRow({ entry, isLocked, onChoose, onRe
         {title}
       </AppText>
       <PhotoName photo={photo} variant="caption" color="muted" />
-      {Boolean(problemText) && (
+      {Boolean(errorText) && (
         <AppText variant="caption" color={product ? 'error' : 'warning'}>
-          {problemText}
+          {errorText}
         </AppText>
       )}
     </ListRow>

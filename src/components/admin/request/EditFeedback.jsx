@@ -59,7 +59,7 @@ function ConflictNotice({ session, field, describeValue }) {
 }
 
 /** `describeValue` turns the colleague's version into text. */
-export function SaveProblem({ session, field, describeValue = String }) {
+export function AutosaveErrorNotice({ session, field, describeValue = String }) {
   const isInConflict = useStoreSelector(
     session.store,
     ({ statuses }) => statuses[field] === 'conflict',

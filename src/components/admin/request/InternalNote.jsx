@@ -4,7 +4,7 @@ import { noteSchema } from '@marmar/domain';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { getErrorText, strings } from '../../../i18n';
 import { AppIcon, AppText, Card, Row, TextField } from '../../ui';
-import { SaveIndicator, SaveProblem } from './EditFeedback';
+import { SaveIndicator, AutosaveErrorNotice } from './EditFeedback';
 
 export function InternalNote({ session }) {
   const note = useStoreSelector(
@@ -30,7 +30,7 @@ export function InternalNote({ session }) {
         errorText={errorCode && getErrorText(errorCode)}
         onChangeText={(text) => session.editField('internalNote', text)}
       />
-      <SaveProblem session={session} field="internalNote" />
+      <AutosaveErrorNotice session={session} field="internalNote" />
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function AddMemberSheet({ members, onClose }) {
   const { value: role, onChange: setRole } = useController({ control, name: 'role' }).field;
   const { confirmationDialog } = useUnsavedChangesGuard(formState.isDirty);
 
-  const addition = useAsyncAction(async (invitation) => {
+  const addAction = useAsyncAction(async (invitation) => {
     // The same call changes a member's role, which this form must not do by accident.
     if (members.some((member) => member.email === invitation.email)) {
       setError('email', { message: 'member-exists' }, { shouldFocus: true });
@@ -48,11 +48,11 @@ export function AddMemberSheet({ members, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={addition.error} />
+          <ErrorNotice error={addAction.error} />
           <AppButton
             label={strings.team.submit}
-            isLoading={addition.isPending}
-            onPress={handleSubmit(addition.run)}
+            isLoading={addAction.isPending}
+            onPress={handleSubmit(addAction.run)}
           />
         </>
       }

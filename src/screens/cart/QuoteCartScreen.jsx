@@ -22,7 +22,7 @@ import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 
-export function CartScreen() {
+export function QuoteCartScreen() {
   const router = useRouter();
   const items = useQuoteCart();
   const isLoaded = useIsQuoteCartLoaded();

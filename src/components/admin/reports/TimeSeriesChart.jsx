@@ -2,11 +2,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { strings } from '../../i18n';
-import { formatCount, formatPeriod } from '../../i18n/format';
-import { formatNumber } from '../../i18n/numbers';
-import { AppText, Column, Row } from '../ui';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { formatCount, formatPeriod } from '../../../i18n/format';
+import { formatNumber } from '../../../i18n/numbers';
+import { AppText, Column, Row } from '../../ui';
 
 const PLOT_HEIGHT = 140;
 const AXIS_LABEL_WIDTH = 48;

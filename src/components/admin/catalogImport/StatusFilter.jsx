@@ -1,10 +1,10 @@
 /** The preview's row count per status. Pressing a count lists those rows. */
 import { StyleSheet } from 'react-native';
 
-import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { strings } from '../../i18n';
-import { formatNumber } from '../../i18n/numbers';
-import { AppText, Card, Row } from '../ui';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { formatNumber } from '../../../i18n/numbers';
+import { AppText, Card, Row } from '../../ui';
 
 export const STATUS_TONES = {
   new: 'success',

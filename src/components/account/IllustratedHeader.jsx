@@ -20,11 +20,11 @@ function ColorArch({ colorFamily, type, width }) {
   return imageKey ? <StoneArch imageKey={imageKey} width={width} /> : null;
 }
 
-export function ArcadeHeader({ headline, hint }) {
+export function IllustratedHeader({ headline, hint }) {
   const styles = useThemedStyles(createStyles);
   return (
     <Column style={styles.header}>
-      <Row align="flex-end" justify="center" aria-hidden style={styles.arcade}>
+      <Row align="flex-end" justify="center" aria-hidden style={styles.images}>
         {ARCHES.map((arch) => (
           <ColorArch key={arch.colorFamily} {...arch} />
         ))}
@@ -42,5 +42,5 @@ export function ArcadeHeader({ headline, hint }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     header: { paddingVertical: spacing.sm },
-    arcade: { marginBottom: spacing.gutter },
+    images: { marginBottom: spacing.gutter },
   });

@@ -11,7 +11,7 @@ import { Inbox } from '../../components/admin/inbox/Inbox';
 import { SideRail } from '../../components/admin/SideRail';
 import { Column, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useNotifications } from '../../context/NotificationsContext';
+import { useUnreadNotifications } from '../../context/NotificationsContext';
 import { RequestSessionProvider } from '../../context/RequestSessionContext';
 import { useInboxCriteriaStore } from '../../hooks/useInbox';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -27,12 +27,12 @@ const renderGuardedScreen = ({ route, children }) => (
   <AdminGuard route={route}>{children}</AdminGuard>
 );
 
-export function AdminLayout() {
+export function DashboardLayout() {
   const router = useRouter();
   const pathname = usePathname();
   const isWide = useIsWideLayout();
   const { isStaff } = useAccount();
-  const { unreadCount } = useNotifications();
+  const { unreadCount } = useUnreadNotifications();
   const styles = useThemedStyles(createStyles);
   const criteriaStore = useInboxCriteriaStore();
   const inboxMatch = INBOX_PATH_PATTERN.exec(pathname);

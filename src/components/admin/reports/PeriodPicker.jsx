@@ -1,9 +1,9 @@
 /** Chips for the preset periods, and two dates for any other. Takes the result of `useReportPeriod`. */
-import { strings } from '../../i18n';
-import { PERIOD_PRESETS } from '../../utils/report/periods';
-import { FieldRow } from '../form';
-import { DateField } from '../form/DateField';
-import { Chip, ChipRow } from '../ui';
+import { strings } from '../../../i18n';
+import { PERIOD_PRESETS } from '../../../utils/report/periods';
+import { FieldRow } from '../../form';
+import { DateField } from '../../form/DateField';
+import { Chip, ChipRow } from '../../ui';
 
 const EARLIEST_DATE = '2020-01-01';
 

@@ -1,11 +1,11 @@
 /** The preview's action bar: confirm, progress, retry after a failure, and the link to the products. */
 import { useRouter } from 'expo-router';
 
-import { useIsOnline } from '../../context/ConnectivityContext';
-import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
-import { formatNumber } from '../../i18n/numbers';
-import { ActionBar, AppButton, AppText, ErrorNotice, ProgressBar } from '../ui';
+import { useIsOnline } from '../../../context/ConnectivityContext';
+import { strings } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
+import { formatNumber } from '../../../i18n/numbers';
+import { ActionBar, AppButton, AppText, ErrorNotice, ProgressBar } from '../../ui';
 
 export function ImportActions({ preview, pickAction, importAction }) {
   const router = useRouter();

@@ -1,12 +1,12 @@
 /** Horizontal bars. A row is `{ key, label, count, color?, image? }`; `color` names a theme color. */
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '../../context/ThemeContext';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
-import { formatNumber } from '../../i18n/numbers';
-import { AppText, Column, Row } from '../ui';
+import { useAppTheme } from '../../../context/ThemeContext';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { strings } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
+import { formatNumber } from '../../../i18n/numbers';
+import { AppText, Column, Row } from '../../ui';
 
 export function BarChart({ rows }) {
   const { colors } = useAppTheme();

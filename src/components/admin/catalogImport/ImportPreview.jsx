@@ -2,9 +2,9 @@
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { strings } from '../../i18n';
-import { formatNumber } from '../../i18n/numbers';
-import { AppIcon, AppText, Column, EmptyState, Notice, Row, useScreenContentStyle } from '../ui';
+import { strings } from '../../../i18n';
+import { formatNumber } from '../../../i18n/numbers';
+import { AppIcon, AppText, Column, EmptyState, Notice, Row, useScreenContentStyle } from '../../ui';
 import { PreviewRow } from './PreviewRow';
 import { StatusFilter } from './StatusFilter';
 

@@ -1,12 +1,12 @@
 /** One row of the import preview: the new product, its changed fields, or its errors. */
 import { memo } from 'react';
 
-import { useCatalog } from '../../context/CatalogContext';
-import { getErrorText, strings } from '../../i18n';
-import { formatMeasure, formatMoney, joinDetails } from '../../i18n/format';
-import { formatNumber } from '../../i18n/numbers';
-import { formatProductSummary } from '../../i18n/productText';
-import { AppText, Card, Column, Row, Tag } from '../ui';
+import { useCatalog } from '../../../context/CatalogContext';
+import { getErrorText, strings } from '../../../i18n';
+import { formatMeasure, formatMoney, joinDetails } from '../../../i18n/format';
+import { formatNumber } from '../../../i18n/numbers';
+import { formatProductSummary } from '../../../i18n/productText';
+import { AppText, Card, Column, Row, Tag } from '../../ui';
 import { STATUS_TONES } from './StatusFilter';
 
 const MAX_CELL_LENGTH = 120;

@@ -18,7 +18,7 @@ const listColors = (products) =>
     imageKey: findColorImageKey(products, colorFamily),
   })).filter(({ imageKey }) => imageKey);
 
-export function ColorArcade() {
+export function ColorFamilyLinks() {
   const router = useRouter();
   const styles = useThemedStyles(createStyles);
   const products = useCatalog((catalog) => catalog.products);

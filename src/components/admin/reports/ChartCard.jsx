@@ -1,4 +1,4 @@
-import { Card, SectionHeader } from '../ui';
+import { Card, SectionHeader } from '../../ui';
 
 export function ChartCard({ title, children }) {
   return (

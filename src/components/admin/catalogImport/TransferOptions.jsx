@@ -1,11 +1,20 @@
 /** The first step of the import screen: pick a file, or export the catalog or its template. */
 import { MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
 
-import { useCatalog } from '../../context/CatalogContext';
-import { useIsOnline } from '../../context/ConnectivityContext';
-import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
-import { AppButton, AppIcon, AppText, Card, Column, ErrorNotice, Row, SectionHeader } from '../ui';
+import { useCatalog } from '../../../context/CatalogContext';
+import { useIsOnline } from '../../../context/ConnectivityContext';
+import { strings } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
+import {
+  AppButton,
+  AppIcon,
+  AppText,
+  Card,
+  Column,
+  ErrorNotice,
+  Row,
+  SectionHeader,
+} from '../../ui';
 
 function OptionCard({ icon, title, hint, action, ...buttonProps }) {
   const isOnline = useIsOnline();

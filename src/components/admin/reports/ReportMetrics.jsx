@@ -2,12 +2,12 @@
 import { isFinalStatus } from '@marmar/domain';
 import { useWindowDimensions } from 'react-native';
 
-import { useAppTheme } from '../../context/ThemeContext';
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
-import { strings } from '../../i18n';
-import { formatCount, formatDuration, formatMoney } from '../../i18n/format';
-import { formatNumber, isolateLtr } from '../../i18n/numbers';
-import { AppIcon, AppText, Card, Column, Row } from '../ui';
+import { useAppTheme } from '../../../context/ThemeContext';
+import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
+import { strings } from '../../../i18n';
+import { formatCount, formatDuration, formatMoney } from '../../../i18n/format';
+import { formatNumber, isolateLtr } from '../../../i18n/numbers';
+import { AppIcon, AppText, Card, Column, Row } from '../../ui';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

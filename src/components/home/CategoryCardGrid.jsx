@@ -23,7 +23,7 @@ const findProductImageKey = (products, categoryId) =>
   products.find((product) => product.categoryId === categoryId && product.imageKeys.length > 0)
     ?.imageKeys[0];
 
-export function CategoryGrid({ onSelect }) {
+export function CategoryCardGrid({ onSelect }) {
   const styles = useThemedStyles(createStyles);
   const columnCount = useGridColumnCount();
   const categories = useCatalog((catalog) => catalog.categories);

@@ -4,11 +4,11 @@ import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { Screen } from '../../components/ui';
-import { useFavorites } from '../../hooks/useProductLists';
+import { useFavoriteProducts } from '../../hooks/useProductLists';
 import { strings } from '../../i18n';
 
-export function FavoritesScreen() {
-  const { products, isLoaded } = useFavorites();
+export function FavoriteProductsScreen() {
+  const { products, isLoaded } = useFavoriteProducts();
   return (
     <Screen title={strings.favorites.title} backHref="/" width="wide" isScrollable={!isLoaded}>
       {isLoaded ? (

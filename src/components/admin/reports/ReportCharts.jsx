@@ -2,12 +2,12 @@
 import { REQUEST_STATUSES } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
-import { useCatalog } from '../../context/CatalogContext';
-import { strings } from '../../i18n';
-import { formatStatus } from '../../i18n/format';
-import { StoneImage } from '../catalog/StoneImage';
-import { STATUS_TONES } from '../requests/StatusTag';
-import { AppText, Column, Row } from '../ui';
+import { useCatalog } from '../../../context/CatalogContext';
+import { strings } from '../../../i18n';
+import { formatStatus } from '../../../i18n/format';
+import { StoneImage } from '../../catalog/StoneImage';
+import { STATUS_TONES } from '../../requests/StatusTag';
+import { AppText, Column, Row } from '../../ui';
 import { BarChart } from './BarChart';
 import { ChartCard } from './ChartCard';
 import { TimeSeriesChart } from './TimeSeriesChart';

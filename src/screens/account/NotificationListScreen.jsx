@@ -9,7 +9,7 @@ import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
 import { AppButton, Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useNotifications } from '../../context/NotificationsContext';
+import { useUnreadNotifications } from '../../context/NotificationsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -21,7 +21,7 @@ function NotificationList() {
   const router = useRouter();
   const { notificationApi } = useServices();
   const { uid } = useAccount().user;
-  const { unreadCount } = useNotifications();
+  const { unreadCount } = useUnreadNotifications();
   const { showError } = useToast();
   const watchPage = useCallback(
     (...parameters) => notificationApi.watchNotificationPage(uid, ...parameters),
@@ -67,7 +67,7 @@ function NotificationList() {
   );
 }
 
-export function NotificationsScreen() {
+export function NotificationListScreen() {
   return (
     <AccountGate title={strings.notifications.title}>
       <NotificationList />

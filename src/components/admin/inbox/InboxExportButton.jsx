@@ -1,11 +1,11 @@
 /** Exports the requests that `fetchRequests()` resolves to as an XLSX workbook. */
-import { useIsOnline } from '../../context/ConnectivityContext';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { strings } from '../../i18n';
-import { createInboxSheets } from '../../utils/createInboxSheets';
-import { RoundButton } from '../ui';
+import { useIsOnline } from '../../../context/ConnectivityContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { strings } from '../../../i18n';
+import { createInboxSheets } from '../../../utils/createInboxSheets';
+import { RoundButton } from '../../ui';
 
 export function InboxExportButton({ fetchRequests }) {
   const { spreadsheets } = useServices();
