@@ -6,8 +6,8 @@ import { ctx } from 'expo-router/_ctx';
 
 import { App } from './src/App';
 import { createServices } from './src/createServices';
-import { createMediaStore, getImageEndpoint } from './src/services/createMediaStore';
 import { createCrashReporter } from './src/services/crashReporting/createCrashReporter';
+import { createMediaStore, getImageEndpoint } from './src/services/createMediaStore';
 import { createPushService } from './src/services/createPushService';
 
 const services = createServices({

@@ -1,7 +1,7 @@
 /** Nests the app's providers. Each may use those listed before it. */
 import { AccountProvider } from './AccountContext';
-import { BrowsingListsProvider } from './BrowsingListsContext';
 import { BillImportProvider } from './BillImportContext';
+import { BrowsingListsProvider } from './BrowsingListsContext';
 import { CatalogProvider } from './CatalogContext';
 import { CheckoutDraftProvider } from './CheckoutDraftContext';
 import { ConnectivityProvider } from './ConnectivityContext';

@@ -18,6 +18,7 @@ import { common, commonErrors, tabs, time } from './common';
 import { calendar, dashboard, inbox, offerEditor, staffRequest } from './dashboard';
 import { home } from './home';
 import { legal } from './legal';
+import { reports } from './reports';
 import { offer, offerDocument, requestErrors, requests } from './requests';
 import { catalogImport, catalogImportErrors, catalogSheet, inboxExport } from './spreadsheets';
 import { tableErrors } from './table';
@@ -31,7 +32,6 @@ import {
   stoneTypes,
   units,
 } from './vocabulary';
-import { reports } from './reports';
 import { lossReasons, phoneRequest, workflowErrors } from './workflow';
 
 export const strings = {

@@ -4,9 +4,9 @@
  */
 import { DomainError, MAX_PRODUCT_IMAGE_COUNT } from '@marmar/domain';
 
+import { createPhotoMatcher } from '../utils/createPhotoMatcher';
 import { createStore } from '../utils/createStore';
 import { groupByKey } from '../utils/groupByKey';
-import { createPhotoMatcher } from '../utils/createPhotoMatcher';
 
 const WORKER_COUNT = 3;
 

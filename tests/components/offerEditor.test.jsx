@@ -5,7 +5,7 @@ import { Modal, Platform } from 'react-native';
 
 import { TextField } from '../../src/components/ui/TextField';
 import { createEmitter } from '../../src/utils/createEmitter';
-import { createStaffServices, createConstantWatcher, renderApp } from './support/renderApp';
+import { createConstantWatcher, createStaffServices, renderApp } from './support/renderApp';
 
 jest.mock('../../src/components/ui/TextField', () => {
   const actual = jest.requireActual('../../src/components/ui/TextField');

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { addCalendarDays, getCairoDate } from '@marmar/domain';
 
+import { respondToOffer } from '../../functions/src/requests/respondToOffer.js';
 import {
   DESKTOP_VIEWPORT,
   fillPlainTotal,
@@ -12,7 +13,6 @@ import {
   sendOffer,
 } from './support/dashboard.js';
 import { buildRequestItem, expect, signIn, test } from './support/index.js';
-import { respondToOffer } from '../../functions/src/requests/respondToOffer.js';
 import { getButton, getTextbox } from './support/locators.js';
 
 const buildItem = (id, fields) => buildRequestItem({ id, nameAr: id }, fields);

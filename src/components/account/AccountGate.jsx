@@ -3,8 +3,8 @@ import { usePathname } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { strings } from '../../i18n';
-import { SignInInvitation } from './SignInInvitation';
 import { AsyncContent, Screen } from '../ui';
+import { SignInInvitation } from './SignInInvitation';
 
 export function AccountGate({ title, children }) {
   const pathname = usePathname();

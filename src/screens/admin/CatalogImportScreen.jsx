@@ -1,8 +1,8 @@
 /** Import of the catalog from a spreadsheet, and its export to one. */
-import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { ImportActions } from '../../components/admin/catalogImport/ImportActions';
 import { ImportPreview } from '../../components/admin/catalogImport/ImportPreview';
 import { TransferOptions } from '../../components/admin/catalogImport/TransferOptions';
+import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { Screen } from '../../components/ui';
 import { useCatalogTransfer } from '../../hooks/useCatalogTransfer';
 import { strings } from '../../i18n';

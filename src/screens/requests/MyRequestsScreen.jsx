@@ -2,10 +2,10 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 
+import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
 import { RequestCard } from '../../components/requests/RequestCard';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';

@@ -1,8 +1,8 @@
 /** One of the customer's own requests. */
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 
-import { CustomerRequest } from '../../components/requests/CustomerRequest';
 import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { CustomerRequest } from '../../components/requests/CustomerRequest';
 import { StatusTag } from '../../components/requests/StatusTag';
 import { AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';

@@ -4,14 +4,14 @@ import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createCatalogImportApi } from './catalogImportApi';
 import { createFirebaseClient } from './firebaseClient';
-import { createMediaApi } from './mediaApi';
 import { createInboxApi } from './inboxApi';
-import { createPriceApi } from './priceApi';
+import { createMediaApi } from './mediaApi';
 import { createNotificationApi } from './notificationApi';
+import { createPriceApi } from './priceApi';
 import { createProfileApi } from './profileApi';
-import { createRequestApi } from './requestApi';
 import { createReportApi } from './reportApi';
 import { createRequestActionsApi } from './requestActionsApi';
+import { createRequestApi } from './requestApi';
 import { createSubmissionApi } from './submissionApi';
 
 export function createBackend(options) {

@@ -4,8 +4,8 @@ import { DomainError, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@marma
 import { strings } from '../../i18n';
 import { groupByKey } from '../groupByKey';
 import { assertRowCount, MAX_HEADER_ROW_COUNT } from '../table';
-import { findCatalogTable } from './findCatalogTable';
 import { createNameLookup } from './createNameLookup';
+import { findCatalogTable } from './findCatalogTable';
 import { planProductRow } from './planProductRow';
 
 export const CATALOG_FILE_LIMITS = {

@@ -1,6 +1,6 @@
 /** Reads an XLSX or CSV file. The content decides the format, since file names are unreliable. */
-import { DomainError } from '@marmar/domain/errors';
 import { Buffer } from 'buffer';
+import { DomainError } from '@marmar/domain/errors';
 import * as chardet from 'chardet';
 import iconv from 'iconv-lite';
 

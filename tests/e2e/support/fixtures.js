@@ -1,6 +1,6 @@
 /* eslint no-empty-pattern: ['warn', { allowObjectPatternsAsParameters: true }]
    -- Playwright reads a fixture's dependencies from its destructuring pattern. */
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../../dev/emulatorSettings.js';
 import { seedDatabase } from '../../../dev/seed/index.js';

@@ -8,7 +8,7 @@ import { strings } from '../../../i18n';
 import { formatCount, formatDate, formatMoney, joinDetails } from '../../../i18n/format';
 import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { ActionBar, AppButton, AppText, Column, ErrorNotice, Row } from '../../ui';
-import { SaveIndicator, AutosaveErrorNotice } from '../request/EditFeedback';
+import { AutosaveErrorNotice, SaveIndicator } from '../request/EditFeedback';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
 

@@ -4,7 +4,7 @@ import { noteSchema } from '@marmar/domain';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { getErrorText, strings } from '../../../i18n';
 import { AppIcon, AppText, Card, Row, TextField } from '../../ui';
-import { SaveIndicator, AutosaveErrorNotice } from './EditFeedback';
+import { AutosaveErrorNotice, SaveIndicator } from './EditFeedback';
 
 export function InternalNote({ session }) {
   const note = useStoreSelector(
