@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 
 import sampleCatalog from '../../dev/sample-catalog/catalog.json';
 import { createEmitter } from '../../src/utils/createEmitter';
+import { advanceTime } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 const mockRenderedIds = new Set();
@@ -21,8 +22,6 @@ jest.mock('../../src/components/catalog/ProductCard', () => {
     ),
   };
 });
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function createCatalogApi(catalog) {
   const snapshots = createEmitter();

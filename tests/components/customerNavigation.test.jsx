@@ -5,6 +5,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import sampleCatalog from '../../dev/sample-catalog/catalog.json';
 import { createMemoryStorage } from '../support/createMemoryStorage';
+import { typeText } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 const ITEMS = sampleCatalog.products
@@ -62,9 +63,9 @@ test('Browse on an empty Checkout returns to the existing tabs', async () => {
 test('registration after a guest request starts from the details that were sent', async () => {
   renderCart();
   await pressLabel('متابعة الطلب');
-  await fireEventAsync.changeText(await screen.findByLabelText('الاسم'), 'عميل تجريبي');
-  await fireEventAsync.changeText(screen.getByLabelText('رقم الهاتف'), '01000000001');
-  await fireEventAsync.changeText(screen.getByLabelText('المدينة'), 'القاهرة');
+  await typeText('الاسم', 'عميل تجريبي');
+  await typeText('رقم الهاتف', '01000000001');
+  await typeText('المدينة', 'القاهرة');
   await pressLabel('إرسال الطلب');
   await pressLabel('إنشاء حساب');
   expect(screen).toHavePathname('/account/register');
@@ -74,7 +75,7 @@ test('registration after a guest request starts from the details that were sent'
 test('leaving the import asks before it discards a typed bill', async () => {
   renderApp('/');
   await pressLabel('لديك جدول كميات؟');
-  await fireEventAsync.changeText(await screen.findByLabelText(/الصق الجدول/), 'جلالة 20 م2');
+  await typeText(/الصق الجدول/, 'جلالة 20 م2');
   await pressLabel('رجوع');
   await pressLabel('تجاهل');
   expect(screen).toHavePathname('/');

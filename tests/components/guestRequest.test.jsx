@@ -4,20 +4,13 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { Keyboard, Modal, Platform, ScrollView, TextInput } from 'react-native';
 
+import { pressControl, typeText } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success' },
   notificationAsync: jest.fn(async () => {}),
 }));
-
-async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
 
 test('a guest browses, adds a stone and sends the request', async () => {
   const { submissionApi } = renderApp('/');

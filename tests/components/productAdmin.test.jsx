@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { photoLibrary } from '../../src/services/photoLibrary';
+import { pressControl } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -33,11 +34,6 @@ const createWatcher =
     return () => {};
   };
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 const pressSystemBack = () =>
   act(async () =>
     Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back(),
@@ -56,7 +52,7 @@ async function openProductForm() {
     },
     photoLibrary,
   });
-  await pressButton('تعديل أحمر أسوان');
+  await pressControl('تعديل أحمر أسوان');
   await screen.findByLabelText('اسم الخامة');
   return services;
 }
@@ -65,11 +61,11 @@ test('the system back action asks before discarding an edit', async () => {
   await openProductForm();
   fireEvent.changeText(screen.getByLabelText('اسم الخامة'), 'أحمر');
   await pressSystemBack();
-  await pressButton('متابعة التعديل');
+  await pressControl('متابعة التعديل');
   expect(screen.getByLabelText('اسم الخامة')).toHaveDisplayValue('أحمر');
 
   await pressSystemBack();
-  await pressButton('تجاهل');
+  await pressControl('تجاهل');
   await screen.findByRole('button', { name: 'تعديل أحمر أسوان' });
   expect(screen).toHavePathname('/admin/products');
 });
@@ -91,7 +87,7 @@ test('a HEIC photo is uploaded as a reduced JPEG, and photos over a limit are ne
     ],
   });
   const { mediaStore } = await openProductForm();
-  await pressButton('إضافة صور');
+  await pressControl('إضافة صور');
 
   await screen.findByLabelText('إزالة الصورة 3');
   expect(screen.getByText('حجم الصورة أكبر من 20 ميجابايت.')).toBeOnTheScreen();

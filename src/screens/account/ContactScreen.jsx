@@ -1,6 +1,5 @@
 /** The company's WhatsApp, phone, email and address, from `settings/company`. */
 import * as Clipboard from 'expo-clipboard';
-import { useRouter } from 'expo-router';
 
 import { IllustratedHeader } from '../../components/account/IllustratedHeader';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
@@ -24,7 +23,6 @@ const CHANNELS = [
 ];
 
 function CompanyContacts({ company }) {
-  const router = useRouter();
   const openUrl = useOpenUrl();
   const { showToast } = useToast();
   const channels = CHANNELS.filter(({ field }) => company?.[field]);

@@ -1,5 +1,4 @@
 /** The in-app notification list, which needs no push permission. */
-import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 import { AccountGate } from '../../components/account/AccountGate';
@@ -18,7 +17,6 @@ import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { strings } from '../../i18n';
 
 function NotificationList() {
-  const router = useRouter();
   const { notificationApi } = useServices();
   const { uid } = useAccount().user;
   const { unreadCount } = useUnreadNotifications();

@@ -1,5 +1,4 @@
 /** The signed-in customer's requests, newest first. */
-import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 
 import { SignInInvitation } from '../../components/account/SignInInvitation';
@@ -14,7 +13,6 @@ import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { strings } from '../../i18n';
 
 export function MyRequestsScreen() {
-  const router = useRouter();
   const { requestApi } = useServices();
   const { user, isUserLoading } = useAccount();
   const userId = user?.uid;

@@ -8,6 +8,7 @@ import { usePushPermissionPrompt } from '../../../src/hooks/usePushPermissionPro
 import { usePushRegistration } from '../../../src/hooks/usePushRegistration';
 import { storedFormats } from '../../../src/services/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
+import { advanceTime } from '../support/interactions';
 
 const USER = { uid: 'user-1', email: 'user@marmar.test', emailVerified: true };
 const PROFILE = { id: USER.uid, name: 'عميل تجريبي', phone: '01000000001', pushTokens: [] };
@@ -42,8 +43,6 @@ beforeEach(() => {
   };
 });
 afterEach(() => jest.useRealTimers());
-
-const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function emitValue(emitter, value) {
   act(() => emitter.emit(value));
