@@ -39,7 +39,7 @@ test('the line form names each broken limit and keeps what was typed', async ({ 
   await seedCart(page, [buildCartItem(undefined, { quantity: 9000 })]);
   await openLineForm(page, 'galala');
   await submitLineForm(page, { الكمية: '10000.01', العرض: '7.5' });
-  await expect(page.getByRole('alert')).toHaveText([/حتى 10,000/, /سنتيمترات صحيحة/]);
+  await expect(page.getByRole('alert')).toHaveText([/لا تزيد على 10,000/, /سنتيمترات صحيحة/]);
   await expect(getTextbox(page, 'الكمية')).toBeFocused();
 
   await submitLineForm(page, { الكمية: '2,000', العرض: '' });
