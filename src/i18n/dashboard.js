@@ -66,6 +66,7 @@ export const staffRequest = {
   internalNote: 'ملاحظة داخلية (لا يراها العميل)',
   saveStates: { saving: 'جارٍ الحفظ…', saved: 'تم الحفظ' },
   savedOnDevice: (reasonText) => `ما كتبته محفوظ على هذا الجهاز فقط. ${reasonText}`,
+  awaitingConnection: 'أبقِ الطلب مفتوحًا حتى يعود الاتصال.',
   conflictTitle: 'حفظ زميل نسخة أخرى أثناء عملك',
   conflictHint: 'ما كتبته باقٍ كما هو. نسخة الزميل:',
   emptyVersion: '(فارغة)',

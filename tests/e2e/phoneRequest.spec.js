@@ -25,6 +25,7 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await clickButton(page, 'متابعة التعديل');
 
   await clickButton(page, 'إضافة خامة');
+  await page.getByRole('dialog').getByRole('searchbox').fill('جلالة');
   await clickButton(page, 'جلالة');
   await getTextbox(page, 'الكمية').fill('٣٠');
   await clickButton(page, 'أضف إلى السلة');

@@ -1,4 +1,5 @@
 /** The autosave state of a session's `field`, and the choice between two versions in a conflict. */
+import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
@@ -60,6 +61,7 @@ function ConflictNotice({ session, field, describeValue }) {
 
 /** `describeValue` turns the colleague's version into text. */
 export function AutosaveErrorNotice({ session, field, describeValue = String }) {
+  const isOnline = useIsOnline();
   const isInConflict = useStoreSelector(
     session.store,
     ({ statuses }) => statuses[field] === 'conflict',
@@ -75,8 +77,10 @@ export function AutosaveErrorNotice({ session, field, describeValue = String }) 
     <Notice
       tone="warning"
       isAlert
-      message={strings.staffRequest.savedOnDevice(getErrorText(error))}
-      action={{ label: strings.common.retry, onPress: session.saveEdits }}
+      message={strings.staffRequest.savedOnDevice(
+        isOnline ? getErrorText(error) : strings.staffRequest.awaitingConnection,
+      )}
+      action={isOnline && { label: strings.common.retry, onPress: session.saveEdits }}
     />
   );
 }
