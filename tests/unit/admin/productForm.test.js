@@ -1,8 +1,8 @@
 import { productFormSchema, productSchema } from '@marmar/domain';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
-import { mergeEdits } from '../../../src/utils/mergeEdits.js';
 import { createProductFormValues } from '../../../src/utils/createProductFormValues.js';
+import { mergeEdits } from '../../../src/utils/mergeEdits.js';
 
 const listIssues = (values) =>
   productFormSchema
