@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../emulatorSettings.js';
+import { retryClosedTransactions } from '../functions/retryClosedTransactions.js';
 
 /** Returns the `dependencies` of a function handler, bound to the emulators, plus `close()`. */
 export function connectToEmulators(projectId = EMULATOR_PROJECT_ID) {
@@ -12,7 +13,7 @@ export function connectToEmulators(projectId = EMULATOR_PROJECT_ID) {
   process.env.FIRESTORE_EMULATOR_HOST = getEmulatorAddress('firestore');
   process.env.FIREBASE_AUTH_EMULATOR_HOST = getEmulatorAddress('auth');
   const app = initializeApp({ projectId }, randomUUID());
-  const firestore = getFirestore(app);
+  const firestore = retryClosedTransactions(getFirestore(app));
   return {
     projectId,
     firestore,

@@ -33,3 +33,30 @@ test('a first start offline recovers, and later starts open the stored catalog',
   await expect(page.getByRole('heading', { name: 'كشمير جولد' })).toBeVisible();
   await expect(banner).toBeVisible();
 });
+
+test('a cold start with no network shows the stored catalog and the images already seen', async ({
+  page,
+  context,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowNetworkFailures();
+  async function expectCategoryImage(currentPage) {
+    const image = getButton(currentPage, /^رخام مصري/).locator('img');
+    await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
+  }
+
+  const response = await page.goto('/');
+  test.skip(
+    !response.headers()['cache-control']?.includes('immutable'),
+    'Metro serves no cacheable page',
+  );
+  await expectCategoryImage(page);
+  await page.evaluate(() => document.fonts.ready);
+  await page.close();
+
+  await context.setOffline(true);
+  const restartedPage = await context.newPage();
+  await restartedPage.goto('/');
+  await expect(restartedPage.getByRole('alert')).toContainText('لا يوجد اتصال');
+  await expectCategoryImage(restartedPage);
+});
