@@ -10,9 +10,10 @@ const HAS_BLUR = Platform.OS !== 'android';
 export function GlassPanel({ radius = 'xl', style, children, ...viewProps }) {
   const { radii, scheme } = useAppTheme();
   const styles = useThemedStyles(createStyles);
-  const cornerStyle = { borderRadius: radii[radius] };
+  // The backdrop lies inside the 1-point border.
+  const cornerStyle = { borderRadius: radii[radius] - 1 };
   return (
-    <View style={[styles.panel, cornerStyle, style]} {...viewProps}>
+    <View style={[styles.panel, { borderRadius: radii[radius] }, style]} {...viewProps}>
       <View style={[StyleSheet.absoluteFill, styles.backdrop, cornerStyle]}>
         {HAS_BLUR && (
           <BlurView intensity={60} tint={scheme} style={[StyleSheet.absoluteFill, cornerStyle]} />
