@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useAccount } from '../context/AccountContext';
-import { useUnreadNotifications } from '../context/NotificationsContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import { strings } from '../i18n';
@@ -11,24 +10,17 @@ import { getNotificationPath } from '../utils/appPaths';
 /** Forwards each notification that arrives while the app is open to a PushService without a token. */
 function useNotificationRelay() {
   const { pushService } = useServices();
-  const { user, profile } = useAccount();
-  const { unreadNotifications } = useUnreadNotifications();
-  const latestTimeRef = useRef(null);
-  const relayNotification = useEffectEvent(({ text, type, requestId }) => {
-    if (profile?.notifyEnabled === false) return;
-    pushService.relayMessage?.({ text, data: { type, requestId, recipientId: user.uid } });
-  });
+  const profile = useAccount().profileResource.data;
+  const previousProfileRef = useRef(null);
 
   useEffect(() => {
-    const latestTime = latestTimeRef.current;
-    latestTimeRef.current = unreadNotifications
-      ? Math.max(latestTime ?? 0, unreadNotifications[0]?.createdAt ?? 0)
-      : null;
-    if (latestTime === null) return;
-    for (const notification of unreadNotifications ?? []) {
-      if (notification.createdAt > latestTime) relayNotification(notification);
-    }
-  }, [unreadNotifications]);
+    const previousProfile = previousProfileRef.current;
+    previousProfileRef.current = profile;
+    if (!profile?.latestNotification || previousProfile?.id !== profile.id) return;
+    const { id, text, type, requestId } = profile.latestNotification;
+    if (id === previousProfile.latestNotification?.id || profile.notifyEnabled === false) return;
+    pushService.relayMessage?.({ text, data: { type, requestId, recipientId: profile.id } });
+  }, [profile, pushService]);
 }
 
 /** Toasts a foreground push and opens the request of a tapped one. Another user's is ignored. */

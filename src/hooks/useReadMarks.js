@@ -5,15 +5,15 @@ import { AppState } from 'react-native';
 import { useAccount } from '../context/AccountContext';
 import { useUnreadNotifications } from '../context/NotificationsContext';
 import { useServices } from '../context/ServicesContext';
-import { getNotificationPath } from '../utils/appPaths';
+import { getNotificationPath, isNotificationPath } from '../utils/appPaths';
 import { useForegroundEffect } from './useForegroundEffect';
 
 /** Marks the notifications of the request on screen as read, however it was opened. */
 export function useReadMarks() {
   const { notificationApi } = useServices();
-  const { unreadNotifications } = useUnreadNotifications();
   const userId = useAccount().user?.uid;
   const pathname = usePathname();
+  const unreadNotifications = useUnreadNotifications(isNotificationPath(pathname));
   // A refused write is rolled back to unread, and must not be sent again in a loop.
   const markedIdsRef = useRef(new Set());
 

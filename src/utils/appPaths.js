@@ -1,5 +1,7 @@
 /** In-app paths built from values that arrive in a link or a push. */
 const APP_PATH_PATTERN = /^\/(?!\/)[\w/-]*(?:\?[\w%=&+.-]*)?$/;
+const CUSTOMER_REQUEST_PATH = '/request/';
+const STAFF_REQUEST_PATH = '/admin/requests/';
 
 /** Returns `returnTo` when it is a path inside the app other than a sign-in screen, else undefined. */
 export function parseReturnPath(returnTo) {
@@ -12,6 +14,10 @@ export function parseReturnPath(returnTo) {
 
 /** The screen that a notification opens: the customer's view of the request, or the staff's. */
 export function getNotificationPath({ type, requestId }) {
-  const basePath = type === 'status_changed' ? '/request' : '/admin/requests';
-  return `${basePath}/${encodeURIComponent(requestId)}`;
+  const basePath = type === 'status_changed' ? CUSTOMER_REQUEST_PATH : STAFF_REQUEST_PATH;
+  return `${basePath}${encodeURIComponent(requestId)}`;
+}
+
+export function isNotificationPath(pathname) {
+  return pathname.startsWith(CUSTOMER_REQUEST_PATH) || pathname.startsWith(STAFF_REQUEST_PATH);
 }

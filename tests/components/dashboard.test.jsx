@@ -3,7 +3,12 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import { Dimensions, Modal } from 'react-native';
 
 import { createEmitter } from '../../src/utils/createEmitter';
-import { createConstantWatcher, createStaffServices, renderApp } from './support/renderApp';
+import {
+  createConstantWatcher,
+  createNotificationApi,
+  createStaffServices,
+  renderApp,
+} from './support/renderApp';
 
 const buildItem = (productName, fields) => ({
   productId: 'galala',
@@ -108,7 +113,7 @@ test('marks an unread request with its assignee, and keeps the filter across sec
   renderDashboard('/admin', {
     width: 1440,
     request: { ...REQUEST, assigneeId: 'colleague' },
-    notificationApi: { watchUnread: createConstantWatcher([{ id: 'n1', requestId: 'r1' }]) },
+    notificationApi: createNotificationApi([{ id: 'n1', requestId: 'r1' }]),
   });
   await screen.findByText('المسؤول: زميل');
   expect(screen.getByLabelText('غير مقروء')).toBeOnTheScreen();

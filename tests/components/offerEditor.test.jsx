@@ -5,7 +5,12 @@ import { Modal, Platform } from 'react-native';
 
 import { TextField } from '../../src/components/ui/TextField';
 import { createEmitter } from '../../src/utils/createEmitter';
-import { createConstantWatcher, createStaffServices, renderApp } from './support/renderApp';
+import {
+  createConstantWatcher,
+  createNotificationApi,
+  createStaffServices,
+  renderApp,
+} from './support/renderApp';
 
 jest.mock('../../src/components/ui/TextField', () => {
   const actual = jest.requireActual('../../src/components/ui/TextField');
@@ -104,7 +109,7 @@ test('a signed-in customer accepts an offer, and the toast remains after the she
   renderApp('/request/r1', {
     authApi: { watchUser: createConstantWatcher(customer) },
     profileApi: { watchProfile: createConstantWatcher(customer) },
-    notificationApi: { watchUnread: createConstantWatcher([]) },
+    notificationApi: createNotificationApi(),
     requestActionsApi: { respondToOffer },
     requestApi: {
       watchRequest: createConstantWatcher({

@@ -6,18 +6,11 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { photoLibrary } from '../../src/services/photoLibrary';
 import { pressControl } from './support/interactions';
-import { renderApp } from './support/renderApp';
+import { createStaffServices, renderApp } from './support/renderApp';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 
-const STAFF = {
-  uid: 'staff',
-  id: 'staff',
-  email: 'staff@marmar.test',
-  name: 'موظف',
-  role: 'staff',
-};
 const HEIC_PHOTO = {
   uri: 'file:///1.heic',
   fileName: '1.HEIC',
@@ -27,13 +20,6 @@ const HEIC_PHOTO = {
   fileSize: 2_000_000,
 };
 
-const createWatcher =
-  (value) =>
-  (...parameters) => {
-    parameters.find((parameter) => typeof parameter === 'function')(value);
-    return () => {};
-  };
-
 const pressSystemBack = () =>
   act(async () =>
     Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back(),
@@ -41,9 +27,7 @@ const pressSystemBack = () =>
 
 async function openProductForm() {
   const services = renderApp('/admin/products', {
-    authApi: { watchUser: createWatcher(STAFF), fetchRoleClaim: async () => 'staff' },
-    profileApi: { watchProfile: createWatcher(STAFF) },
-    notificationApi: { watchUnread: createWatcher([]) },
+    ...createStaffServices(),
     priceApi: { fetchPrices: async () => new Map() },
     adminApi: {},
     mediaStore: {

@@ -22,6 +22,17 @@ const DECISION_LABELS = {
 
 const logFailure = (error) => logger.warn(`notification delivery failed: ${error.message}`);
 
+/** An open app learns of it from `latestNotification`, as it already listens to the profile. */
+function storeNotification(profileReference, notification, { firestore }) {
+  const reference = profileReference.collection('notifications').doc();
+  const { text, type, requestId } = notification;
+  return firestore
+    .batch()
+    .set(reference, notification)
+    .update(profileReference, { latestNotification: { id: reference.id, text, type, requestId } })
+    .commit();
+}
+
 async function pushToUser(profileSnapshot, { text, type, requestId }, { sendPush }) {
   const { pushTokens = [], notifyEnabled = true } = profileSnapshot.data();
   if (!notifyEnabled || pushTokens.length === 0) return;
@@ -50,7 +61,7 @@ function notifyProfiles(profileSnapshots, { request, type, status, label }, depe
   };
   return Promise.all(
     profileSnapshots.flatMap((snapshot) => [
-      snapshot.ref.collection('notifications').add(notification).catch(logFailure),
+      storeNotification(snapshot.ref, notification, dependencies).catch(logFailure),
       pushToUser(snapshot, notification, dependencies).catch(logFailure),
     ]),
   );

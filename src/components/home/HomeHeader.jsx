@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
-import { useUnreadNotifications } from '../../context/NotificationsContext';
+import { useUnreadCount } from '../../context/NotificationsContext';
 import { useQuoteCart } from '../../context/QuoteCartContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -14,7 +14,7 @@ export function HomeHeader({ children }) {
   const { maxWidths } = useAppTheme();
   const isWide = useIsWideLayout();
   const { user, isStaff } = useAccount();
-  const { unreadCount } = useUnreadNotifications();
+  const unreadCount = useUnreadCount();
   const lineCount = useQuoteCart((cart) => cart.items.length);
   const favoritesButton = (
     <RoundButton

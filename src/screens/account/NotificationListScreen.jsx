@@ -19,7 +19,7 @@ import { strings } from '../../i18n';
 function NotificationList() {
   const { notificationApi } = useServices();
   const { uid } = useAccount().user;
-  const { unreadCount } = useUnreadNotifications();
+  const hasUnread = useUnreadNotifications()?.length > 0;
   const { showError } = useToast();
   const watchPage = useCallback(
     (...parameters) => notificationApi.watchNotificationPage(uid, ...parameters),
@@ -37,7 +37,7 @@ function NotificationList() {
       isScrollable={false}
       header={<PushPermissionNotice />}
       headerEnd={
-        unreadCount > 0 && (
+        hasUnread && (
           <AppButton
             variant="text"
             isCompact

@@ -16,7 +16,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useUnreadNotifications } from '../../context/NotificationsContext';
+import { useUnreadCount } from '../../context/NotificationsContext';
 import { strings } from '../../i18n';
 
 const INLINE_BADGE_STYLE = { position: 'relative', top: 0 };
@@ -24,7 +24,7 @@ const INLINE_BADGE_STYLE = { position: 'relative', top: 0 };
 export function ProfileScreen() {
   const router = useRouter();
   const { user, profile, isStaff, isProfileLoading } = useAccount();
-  const { unreadCount } = useUnreadNotifications();
+  const unreadCount = useUnreadCount();
   const isAccountLoaded = Boolean(user) && !isProfileLoading;
   const createNavigationHandler = (path) => () => router.navigate(path);
 

@@ -11,7 +11,7 @@ import { Inbox } from '../../components/admin/inbox/Inbox';
 import { SideRail } from '../../components/admin/SideRail';
 import { Column, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useUnreadNotifications } from '../../context/NotificationsContext';
+import { useUnreadCount } from '../../context/NotificationsContext';
 import { RequestSessionProvider } from '../../context/RequestSessionContext';
 import { useInboxCriteriaStore } from '../../hooks/useInbox';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -32,7 +32,7 @@ export function DashboardLayout() {
   const pathname = usePathname();
   const isWide = useIsWideLayout();
   const { isStaff } = useAccount();
-  const { unreadCount } = useUnreadNotifications();
+  const unreadCount = useUnreadCount();
   const styles = useThemedStyles(createStyles);
   const criteriaStore = useInboxCriteriaStore();
   const inboxMatch = INBOX_PATH_PATTERN.exec(pathname);

@@ -2,6 +2,7 @@
 import {
   collection,
   doc,
+  getCountFromServer,
   getDocsFromServer,
   limit,
   orderBy,
@@ -15,7 +16,7 @@ import { runWithTimeout } from '../../utils/runWithTimeout';
 import { createPageConstraints, watchQuery } from './documents';
 
 // A badge shows "99+" from this count on.
-const MAX_WATCHED_UNREAD_COUNT = 100;
+const MAX_UNREAD_COUNT = 100;
 
 export function createNotificationApi({ firestore }) {
   const getCollection = (uid) => collection(firestore, 'users', uid, 'notifications');
@@ -36,8 +37,12 @@ export function createNotificationApi({ firestore }) {
       const constraints = createPageConstraints(range, (timeMs) => new Date(timeMs));
       return watchQuery(queryNewest(uid, ...constraints), onData, onError);
     },
+    async countUnread(uid) {
+      const countPromise = getCountFromServer(queryUnread(uid, limit(MAX_UNREAD_COUNT)));
+      return (await runWithTimeout(countPromise)).data().count;
+    },
     watchUnread: (uid, onData, onError) =>
-      watchQuery(queryUnread(uid, limit(MAX_WATCHED_UNREAD_COUNT)), onData, onError),
+      watchQuery(queryUnread(uid, limit(MAX_UNREAD_COUNT)), onData, onError),
     markRead,
     async markAllRead(uid) {
       const { docs } = await runWithTimeout(getDocsFromServer(queryUnread(uid)));

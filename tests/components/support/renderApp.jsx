@@ -38,6 +38,11 @@ function createGuestBackend() {
   };
 }
 
+export const createNotificationApi = (unreadNotifications = []) => ({
+  countUnread: async () => unreadNotifications.length,
+  watchUnread: createConstantWatcher(unreadNotifications),
+});
+
 /** The overrides that sign a staff member in. */
 export function createStaffServices() {
   const staff = {
@@ -50,7 +55,7 @@ export function createStaffServices() {
   return {
     authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => 'staff' },
     profileApi: { watchProfile: createConstantWatcher(staff) },
-    notificationApi: { watchUnread: createConstantWatcher([]) },
+    notificationApi: createNotificationApi(),
   };
 }
 

@@ -41,6 +41,19 @@ describe('notifyCustomer', () => {
     ]);
   });
 
+  test('names the latest notification in the profile and keeps its other fields', async () => {
+    const user = await backend.createUser();
+    const profile = await backend.readDocument(`users/${user.uid}`);
+    await notifyOwner(user);
+    const [{ id }] = await backend.firestore
+      .collection(`users/${user.uid}/notifications`)
+      .listDocuments();
+    expect(await backend.readDocument(`users/${user.uid}`)).toEqual({
+      ...profile,
+      latestNotification: { id, text: OFFER_TEXT, type: 'status_changed', requestId: REQUEST.id },
+    });
+  });
+
   test.each([
     ['notifications are off', { pushTokens: ['ios:a'], notifyEnabled: false }],
     ['no device is registered', { pushTokens: [] }],

@@ -30,6 +30,7 @@ const PROFILE_FIELD_ROWS = [
   ["another account's email", {}, { email: getEmail('admin') }],
   ['role admin', {}, { role: 'admin' }],
   ['role customer', {}, { role: 'customer' }],
+  ['latestNotification', {}, { latestNotification: { id: 'forged' } }],
   ['an unknown field', {}, { isVerified: true }],
 ];
 

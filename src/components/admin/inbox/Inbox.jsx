@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useUnreadNotifications } from '../../../context/NotificationsContext';
+import { useUnreadCount, useUnreadNotifications } from '../../../context/NotificationsContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useInbox } from '../../../hooks/useInbox';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -41,8 +41,8 @@ export function Inbox({ criteriaStore, selectedId }) {
   const { spacing } = useAppTheme();
   const isTab = !useIsWideLayout();
   const contentStyle = useScreenContentStyle({ isTab });
-  const { unreadCount, unreadNotifications } = useUnreadNotifications();
-  const unreadRequestIds = new Set(unreadNotifications?.map(({ requestId }) => requestId));
+  const unreadCount = useUnreadCount();
+  const unreadRequestIds = new Set(useUnreadNotifications()?.map(({ requestId }) => requestId));
   const getStaffName = useStaffNames(strings.staffRequest.me);
   const inbox = useInbox(criteriaStore);
   const nowMs = useNow();
