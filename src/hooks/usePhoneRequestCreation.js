@@ -5,20 +5,24 @@ import { useQuoteCartActions } from '../context/QuoteCartContext';
 import { useServices } from '../context/ServicesContext';
 import { useAsyncAction } from './useAsyncAction';
 
-/** `run(checkout)` creates a request from the cart. Retrying the same content reuses its id. */
+/**
+ * `run(checkout)` creates a request from the cart. Every retry reuses the id, edited or not, until
+ * the server reports that an earlier version was stored under it.
+ */
 export function usePhoneRequestCreation(onCreated) {
   const { requestActionsApi, submissionApi } = useServices();
   const { getItems, updateItems } = useQuoteCartActions();
-  const attemptRef = useRef(null);
+  const requestIdRef = useRef(null);
 
   return useAsyncAction(async (checkout) => {
     const items = getItems().map(convertToRequestItem);
-    const contentKey = JSON.stringify([checkout, items]);
-    if (attemptRef.current?.contentKey !== contentKey) {
-      attemptRef.current = { contentKey, requestId: submissionApi.createRequestId() };
-    }
-    const { requestId } = attemptRef.current;
-    const result = await requestActionsApi.createStaffRequest({ requestId, checkout, items });
+    requestIdRef.current ??= submissionApi.createRequestId();
+    const result = await requestActionsApi
+      .createStaffRequest({ requestId: requestIdRef.current, checkout, items })
+      .catch((error) => {
+        if (error.code === 'request-already-created') requestIdRef.current = null;
+        throw error;
+      });
     updateItems((cartItems) => subtractCartItems(cartItems, items));
     onCreated(result);
   });

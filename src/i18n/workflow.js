@@ -1,6 +1,6 @@
 import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from '@marmar/domain/offerLimits';
 
-import { formatNumber } from './numbers';
+import { formatNumber, isolateLtr } from './numbers';
 
 export const phoneRequest = {
   title: 'طلب هاتفي',
@@ -26,6 +26,8 @@ export const lossReasons = {
 export const workflowErrors = {
   'status-not-allowed': 'تغيّرت حالة الطلب، ولم يعد هذا الإجراء متاحًا.',
   'request-final': 'هذا الطلب مغلق أو ملغي، ولا يمكن تغييره.',
+  'request-already-created': ({ number }) =>
+    `سُجّل الطلب برقم ${isolateLtr(number)} قبل تعديلك الأخير. لاعتماد التعديل اضغط «${phoneRequest.create}» مرة أخرى، ثم ألغِ الطلب السابق.`,
   'request-id-taken': 'تعذّر إنشاء الطلب. أعد فتح الصفحة وحاول مرة أخرى.',
   'request-contact-missing': 'حذف العميل حسابه، فلا يمكن نسخ طلبه.',
   'assignee-not-staff': 'هذا الشخص لم يعد ضمن فريق العمل.',

@@ -1,4 +1,6 @@
 /** Creates a request taken by phone, or a copy of an earlier request, assigned to the caller. */
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   createStaffRequestSchema,
   DomainError,
@@ -15,8 +17,29 @@ import { writeNumberedRequest } from '../submissions/writeNumberedRequest.js';
 import { createRevisionDraft } from './createRevisionDraft.js';
 import { readRequest, updateInternal } from './requestDocuments.js';
 
-/** Returns the request that an earlier call by `caller` created under `requestId`, or null. */
-async function findCreatedRequest(transaction, requestId, caller, { firestore }) {
+const pickEnteredFields = ({ guest, contactMethod, projectName, projectCity, notes, items }) => ({
+  guest,
+  contactMethod,
+  projectName,
+  projectCity,
+  notes,
+  items: items.map((item) => ({ ...item, productName: undefined })),
+});
+
+/** A reply with the stored number would hide that the edits made since the first call are not saved. */
+function assertSameContent(request, { requestId, checkout, items }) {
+  if (isDeepStrictEqual(pickEnteredFields(request), pickEnteredFields({ ...checkout, items })))
+    return;
+  throw new DomainError(
+    'request-already-created',
+    `requestId ${requestId} is ${request.number}, with a different checkout or items`,
+    { number: request.number },
+  );
+}
+
+/** Returns the request that an earlier call by `caller` created under `data.requestId`, or null. */
+async function findCreatedRequest(transaction, { caller, data }, { firestore }) {
+  const { requestId } = data;
   const [requestSnapshot, resultSnapshot] = await transaction.getAll(
     firestore.doc(`requests/${requestId}`),
     firestore.doc(`submissionResults/${requestId}`),
@@ -25,7 +48,9 @@ async function findCreatedRequest(transaction, requestId, caller, { firestore })
   if (requestSnapshot.get('statusHistory')?.[0].byStaffId !== caller.uid) {
     throw new DomainError('request-id-taken', `requestId ${requestId} belongs to another request`);
   }
-  return requestSnapshot.data();
+  const request = requestSnapshot.data();
+  if (data.checkout) assertSameContent(request, data);
+  return request;
 }
 
 async function preparePhoneRequest(transaction, { checkout, items }, dependencies) {
@@ -100,7 +125,7 @@ export const createStaffRequest = defineCallable({
     const { requestId } = data;
     const { number, revision } = await dependencies.firestore.runTransaction(
       async (transaction) =>
-        (await findCreatedRequest(transaction, requestId, caller, dependencies)) ??
+        (await findCreatedRequest(transaction, { caller, data }, dependencies)) ??
         createRequest(transaction, { caller, data }, dependencies),
     );
     return { requestId, number, revision };

@@ -113,6 +113,36 @@ describe('createStaffRequest', () => {
     });
   });
 
+  test.each([
+    ['the phone', ({ checkout }) => Object.assign(checkout.guest, { phone: '01000000002' })],
+    ['a removed note', ({ checkout }) => Object.assign(checkout, { notes: null })],
+    ['a quantity', ({ items }) => Object.assign(items[0], { quantity: 77 })],
+    ['an added line', ({ items }) => items.push({ ...items[0], lengthCm: 31, widthCm: 31 })],
+  ])('names the stored request when a resend differs in %s', async (field, editArguments) => {
+    const request = { id: randomUUID() };
+    const data = buildPhoneRequest();
+    data.checkout.notes = 'عاجل';
+    const { number } = await callAction(createStaffRequest, request, data);
+    const expectedDocument = await readRequest(request);
+    editArguments(data);
+    await expect(callAction(createStaffRequest, request, data)).rejects.toMatchObject({
+      details: { code: 'request-already-created', number },
+    });
+    expect(await readRequest(request)).toEqual(expectedDocument);
+  });
+
+  test('treats a resend with empty optional fields or a renamed stone as the same request', async () => {
+    const request = { id: randomUUID() };
+    const { checkout, items } = buildPhoneRequest();
+    const expectedResult = await callAction(createStaffRequest, request, { checkout, items });
+    expect(
+      await callAction(createStaffRequest, request, {
+        checkout: { ...checkout, guest: { ...checkout.guest, email: null }, notes: '' },
+        items: [{ ...items[0], productName: 'اسم جديد', note: null }],
+      }),
+    ).toEqual(expectedResult);
+  });
+
   test('refuses the id of another request and an archived stone', async () => {
     const archivedProduct = await backend.createProduct({ active: false });
     expect(
