@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@exodus/bytes',
   '@sentry/react-native',
   'standard-navigation',
   'uuid',
@@ -10,6 +11,7 @@ const createNodeProject = (layer) => ({
   displayName: layer,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/tests/${layer}/**/*.test.js`],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
 });
 

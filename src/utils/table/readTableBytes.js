@@ -1,8 +1,7 @@
 /** Reads an XLSX or CSV file. The content decides the format, since file names are unreliable. */
-import { Buffer } from 'buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { DomainError } from '@marmar/domain/errors';
-import * as chardet from 'chardet';
-import iconv from 'iconv-lite';
+import isUtf8 from 'isutf8';
 
 import { parseTableText } from './parseTableText';
 import { readWorkbook } from './readWorkbook';
@@ -24,12 +23,11 @@ export function assertByteCount(byteCount, { maxByteCount = Infinity }) {
 }
 
 /**
- * Resolves to the sheets of `fileBytes` (a Uint8Array) as `[{ name, rows }]`; a CSV file is one sheet
+ * Resolves to the sheets of `bytes` (a Uint8Array) as `[{ name, rows }]`; a CSV file is one sheet
  * with an empty name. `limits` is `{ maxRowCount, maxByteCount }`, with rows counted per sheet.
  */
-export async function readTableBytes(fileBytes, limits = {}) {
-  assertByteCount(fileBytes.length, limits);
-  const bytes = Buffer.from(fileBytes.buffer, fileBytes.byteOffset, fileBytes.length);
+export async function readTableBytes(bytes, limits = {}) {
+  assertByteCount(bytes.length, limits);
   const signature = String.fromCharCode(...bytes.subarray(0, 8));
   if (signature.startsWith(ZIP_SIGNATURE)) return readWorkbook(bytes, limits);
   if (signature.startsWith(COMPOUND_FILE_SIGNATURE)) {
@@ -38,6 +36,7 @@ export async function readTableBytes(fileBytes, limits = {}) {
   if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature)) {
     throw new DomainError('table-file-unsupported', 'file is a document or an image');
   }
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  // A byte order mark takes precedence. Windows-1256 is what Excel's CSV uses on Arabic Windows.
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1256');
   return [{ name: '', rows: parseTableText(text, limits) }];
 }

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import * as fflate from 'fflate';
 import iconv from 'iconv-lite';
 
@@ -35,10 +38,24 @@ describe('readTableBytes', () => {
     ['utf-8', false],
     ['utf-8', true],
     ['utf-16le', true],
+    ['utf-16be', true],
     ['windows-1256', false],
   ])('decodes %s (byte order mark: %p)', async (encoding, addBOM) => {
     const bytes = new Uint8Array(iconv.encode(CSV_TEXT, encoding, { addBOM }));
     expect(await readValues(bytes)).toEqual(CSV_TEXT.split(/[;\n]/));
+  });
+
+  test('reads each line of the sample bills from Windows-1256 as it does from UTF-8', async () => {
+    const directory = path.join(__dirname, '../../fixtures/bills/layouts');
+    const lines = readdirSync(directory)
+      .filter((fileName) => fileName.endsWith('.csv'))
+      .flatMap((fileName) => readFileSync(path.join(directory, fileName), 'utf8').split('\n'));
+    expect(lines.length).toBeGreaterThan(300);
+    for (const line of lines) {
+      const bytes = iconv.encode(line, 'windows-1256');
+      const utf8Bytes = fflate.strToU8(iconv.decode(bytes, 'windows-1256'));
+      expect(await readValues(new Uint8Array(bytes))).toEqual(await readValues(utf8Bytes));
+    }
   });
 
   test('reads an empty file as a sheet without rows', async () => {
