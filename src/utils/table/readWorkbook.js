@@ -1,9 +1,10 @@
 /** Reads an XLSX workbook, checking its size before read-excel-file allocates its cell grids. */
 import { DomainError } from '@marmar/domain/errors';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
 import { appendRow, assertColumnCount, assertEncodedCellLength, assertRowCount } from './rows';
+import { getSegmentRowOffset, writeSheetSegments } from './sheetSegments';
 
 const MAX_UNPACKED_BYTE_COUNT = 32 * 1024 * 1024;
 const MAX_GRID_CELL_COUNT = 2_000_000;
@@ -90,19 +91,23 @@ function repackWorkbook(bytes, limits) {
         `used range must be at most ${MAX_GRID_CELL_COUNT} cells, got ${gridCellCount}`,
       );
     }
-    if (sheetXml !== xml) parts[name] = strToU8(sheetXml);
+    writeSheetSegments(parts, name, sheetXml);
   }
   return zipSync(parts, { level: 0 });
 }
 
 export async function readWorkbook(bytes, limits) {
   try {
-    const sheets = await readExcelFile(repackWorkbook(bytes, limits));
-    return sheets.map(({ sheet, data }) => {
-      const rows = [];
-      data.forEach((values, index) => appendRow(rows, index + 1, values, limits));
-      return { name: sheet, rows };
-    });
+    const sheets = [];
+    for (const { sheet: name, data } of await readExcelFile(repackWorkbook(bytes, limits))) {
+      const rowOffset = getSegmentRowOffset(name);
+      if (rowOffset === null) sheets.push({ name, rows: [] });
+      const { rows } = sheets.at(-1);
+      data.forEach((values, index) =>
+        appendRow(rows, (rowOffset ?? 0) + index + 1, values, limits),
+      );
+    }
+    return sheets;
   } catch (error) {
     if (error instanceof DomainError) throw error;
     throw new DomainError('table-file-corrupt', `workbook is malformed: ${error.message}`);
