@@ -8,8 +8,7 @@ import { exportPdf } from './services/documents/exportPdf';
 import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storedFormats';
-
-const runInNewTask = (callback) => new Promise((resolve) => setTimeout(resolve)).then(callback);
+import { runInNewTask } from './utils/runInNewTask';
 
 /**
  * An import is evaluated on first use (`inlineRequires`). zod and Firebase are first used in

@@ -4,9 +4,11 @@
  * are newer than the revision, which the next sync fetches again harmlessly.
  */
 import { hashText } from '../utils/hashText';
+import { runInNewTask } from '../utils/runInNewTask';
 
 const FORMAT_VERSION = 1;
 const CHUNK_COUNT = 32;
+const CHECKSUM_BATCH_LENGTH = 150_000;
 const MANIFEST_KEY = 'marmar.catalog';
 const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) => `${MANIFEST_KEY}.${index}`);
 
@@ -19,31 +21,42 @@ function encodeEntry(value) {
 
 const encodeManifest = (revision) => encodeEntry({ version: FORMAT_VERSION, revision });
 
-function decodeEntry(text) {
-  const separatorIndex = text.indexOf(':');
-  const json = text.slice(separatorIndex + 1);
-  if (String(hashText(json)) !== text.slice(0, separatorIndex))
-    throw new Error('catalog entry checksum mismatch');
-  return JSON.parse(json);
+const getEntryJson = (entry) => entry.slice(entry.indexOf(':') + 1);
+
+/** On Hermes a checksum takes several times longer than parsing, so input is handled in between. */
+async function verifyChecksums(entries) {
+  const pendingEntries = [...entries];
+  function verifyBatch() {
+    for (let length = 0; length < CHECKSUM_BATCH_LENGTH && pendingEntries.length > 0;) {
+      const entry = pendingEntries.pop();
+      if (!entry.startsWith(`${hashText(getEntryJson(entry))}:`))
+        throw new Error(`catalog entry ${pendingEntries.length} has a wrong checksum`);
+      length += entry.length;
+    }
+  }
+  while (pendingEntries.length > 0) await runInNewTask(verifyBatch);
 }
 
 export function createCatalogCache(storage) {
-  /** Returns `{ revision, products, categories }`, or null when the copy is absent or corrupt. */
-  async function readCatalog() {
-    try {
-      const entries = await Promise.all(
-        [MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.getItem(key)),
-      );
-      const [{ version, revision }, ...chunks] = entries.map(decodeEntry);
-      if (version !== FORMAT_VERSION) return null;
-      return {
-        revision,
-        products: chunks.flatMap((chunk) => chunk.products),
-        categories: chunks.flatMap((chunk) => chunk.categories),
-      };
-    } catch {
-      return null;
-    }
+  /**
+   * Calls `onParsed({ revision, products, categories })`, and then verifies the checksums. Rejects,
+   * before or after that call, when the copy is absent or corrupt.
+   */
+  async function readCatalog(onParsed) {
+    const entries = await Promise.all(
+      [MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.getItem(key)),
+    );
+    const [{ version, revision }, ...chunks] = entries.map((entry) =>
+      JSON.parse(getEntryJson(entry)),
+    );
+    if (version !== FORMAT_VERSION)
+      throw new RangeError(`catalog version must be ${FORMAT_VERSION}, got ${version}`);
+    onParsed({
+      revision,
+      products: chunks.flatMap((chunk) => chunk.products),
+      categories: chunks.flatMap((chunk) => chunk.categories),
+    });
+    await verifyChecksums(entries);
   }
 
   /**

@@ -38,11 +38,16 @@ export function createCatalogStore({ storage, onError }) {
   let catalog = EMPTY_CATALOG;
   let syncQueue = null;
 
+  function showStoredCatalog(storedCatalog) {
+    catalog = storedCatalog;
+    store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
+  }
+
+  /** A sync waits for the checksums, so it never extends or rewrites a corrupt copy. */
   function loadCache() {
-    syncQueue ??= cache.readCatalog().then((storedCatalog) => {
-      catalog = storedCatalog ?? EMPTY_CATALOG;
-      store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
-    });
+    syncQueue ??= cache
+      .readCatalog(showStoredCatalog)
+      .catch(() => showStoredCatalog(EMPTY_CATALOG));
     return syncQueue;
   }
 

@@ -1,4 +1,6 @@
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
+import { createCatalogStore } from '../../../src/services/createCatalogStore.js';
+import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 import { flushPromises } from '../../support/flushPromises.js';
 import { createServer, expectServerCatalog, startApp } from './support/syncHarness.js';
 
@@ -60,6 +62,7 @@ test('a catalog of 5,000 products loads and fits the storage limits of Android',
 test.each([
   ['invalid JSON', (text) => text.slice(0, 40)],
   ['valid JSON with altered content', (text) => text.replace('"active":true', '"active":false')],
+  ['valid JSON of another shape', () => '{}'],
   ['nothing', () => null],
 ])('a chunk that holds %s is fetched again, and the cart is unaffected', async (_, corruptText) => {
   const { server, entries } = await createSyncedDevice(200);
@@ -69,6 +72,26 @@ test.each([
   await app.completeSync();
   expectServerCatalog(await startApp(server, entries), server);
   expect(entries.get(CART_KEY)).toBe(STORED_CART);
+});
+
+test('shows a large copy before its checksums are verified, and never extends a corrupt one', async () => {
+  const { server, entries } = await createSyncedDevice(2000);
+  const chunkKey = 'marmar.catalog.0';
+  entries.set(chunkKey, entries.get(chunkKey).replace('"inStock":true', '"inStock":false'));
+  const store = createCatalogStore({ storage: createMemoryStorage(entries) });
+  const productCounts = new Set();
+  store.subscribe(() => {
+    const { isCacheLoaded, products } = store.getState();
+    if (isCacheLoaded) productCounts.add(products.length);
+  });
+  const fetchChanges = jest.fn(async () => ({ products: [], categories: [] }));
+  store.startSync({
+    watchRevision: (listener) => listener({ revision: server.revision + 1, isFromCache: false }),
+    fetchChanges,
+  });
+  await store.loadCache();
+  expect([...productCounts]).toEqual([2000, 0]);
+  expect(fetchChanges.mock.calls).toEqual([[null]]);
 });
 
 test('a failed write is reported, keeps the catalog in memory and evicts its stored copy', async () => {
