@@ -1,37 +1,31 @@
 import { useEffect } from 'react';
 
 import { useCatalog } from '../context/CatalogContext';
-import { createSearchIndex, prepareProducts } from '../utils/search';
+import { createIndexBuilder } from '../utils/search';
 
-const PRELOAD_BATCH_SIZE = 250;
+const indexBuilders = new WeakMap();
 
-const searchIndexes = new WeakMap();
-
-function getSearchIndex(products) {
-  if (!searchIndexes.has(products)) searchIndexes.set(products, createSearchIndex(products));
-  return searchIndexes.get(products);
+function useIndexBuilder() {
+  const products = useCatalog((catalog) => catalog.products);
+  if (!indexBuilders.has(products)) indexBuilders.set(products, createIndexBuilder(products));
+  return indexBuilders.get(products);
 }
 
 /** The index of the active products, built once per catalog revision for all its users. */
 export function useSearchIndex() {
-  return getSearchIndex(useCatalog((catalog) => catalog.products));
+  return useIndexBuilder().getIndex();
 }
 
-/** Builds the index before the first keystroke needs it, in batches that let input through. */
+/** Builds the index before the first keystroke needs it, in steps that let input through. */
 export function useSearchIndexPreload() {
-  const products = useCatalog((catalog) => catalog.products);
+  const builder = useIndexBuilder();
 
   useEffect(() => {
     let timer;
-    function scheduleBatch(startIndex) {
-      timer = setTimeout(() => {
-        const endIndex = startIndex + PRELOAD_BATCH_SIZE;
-        prepareProducts(products.slice(startIndex, endIndex));
-        if (endIndex < products.length) scheduleBatch(endIndex);
-        else getSearchIndex(products);
-      });
+    function scheduleStep() {
+      timer = setTimeout(() => builder.runStep() && scheduleStep());
     }
-    scheduleBatch(0);
+    scheduleStep();
     return () => clearTimeout(timer);
-  }, [products]);
+  }, [builder]);
 }

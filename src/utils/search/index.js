@@ -1,4 +1,4 @@
 export { addRecentSearch } from './addRecentSearch';
-export { createSearchIndex, prepareProducts } from './createSearchIndex';
+export { createIndexBuilder, createSearchIndex } from './createSearchIndex';
 export { countFacets, EMPTY_FILTERS, listSelectedFilters, toggleFilter } from './facets';
 export { findSimilarProducts, queryCatalog, selectProducts } from './selectProducts';
