@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { useLibraryPreload } from '../hooks/useLibraryPreload';
 import { usePushMessages } from '../hooks/usePushMessages';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useReadMarks } from '../hooks/useReadMarks';
@@ -13,6 +14,7 @@ export function SessionEffects() {
   usePushMessages();
   useReadMarks();
   useSearchIndexPreload();
+  useLibraryPreload();
 
   useEffect(() => {
     crashReporter.loadClient();
