@@ -1,4 +1,6 @@
 /** Composes the services that every entry point shares with those that it supplies. */
+import { DomainError } from '@marmar/domain/errors';
+
 import { connectivity } from './services/connectivity';
 import { createPageExit } from './services/pageExit';
 import { storage } from './services/storage';
@@ -13,7 +15,10 @@ export function createServices({ settings, configureFirebase, ...entryServices }
         createDeferred({ firebaseOptions: settings.firebase, configureFirebase }),
       (error) => {
         deferredPromise = null;
-        throw error;
+        // Any other failure is an exception thrown by the chunk's code.
+        throw error.name === 'AsyncRequireError'
+          ? new DomainError('unreachable', error.message)
+          : error;
       },
     );
     return deferredPromise;

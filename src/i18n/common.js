@@ -26,6 +26,7 @@ export const common = {
   register: 'إنشاء حساب',
   offline: 'أنت غير متصل بالإنترنت',
   offlineBanner: 'لا يوجد اتصال. نعرض آخر بيانات محفوظة.',
+  firstStartOfflineBanner: 'لا يوجد اتصال.',
   offlineHint: 'ستظهر البيانات تلقائيًا عند عودة الاتصال.',
   loadFailed: 'تعذّر تحميل البيانات',
   crashTitle: 'حدث خطأ غير متوقع',

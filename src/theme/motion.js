@@ -4,3 +4,5 @@ import { Platform } from 'react-native';
 export const animationDriver = { useNativeDriver: Platform.OS !== 'web' };
 
 export const PRESSED_SCALE = 0.98;
+export const PRESSED_OPACITY = 0.8;
+export const DISABLED_OPACITY = 0.5;

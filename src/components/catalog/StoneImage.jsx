@@ -1,6 +1,6 @@
 /** A catalog image that fades in over a placeholder. Without `label` it is decorative. */
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
@@ -36,7 +36,7 @@ function ImageLayer({ uri, label = '', fallback = null, ...imageProps }) {
  * `rendition` is thumbnail or zoom. The zoom rendition is drawn over the thumbnail, which stands in
  * for it while it loads and offline. `size` makes the image a rounded square.
  */
-export function StoneImage({
+export const StoneImage = memo(function StoneImage({
   imageKey,
   rendition = 'thumbnail',
   size,
@@ -63,7 +63,7 @@ export function StoneImage({
       )}
     </View>
   );
-}
+});
 
 const createStyles = ({ colors, radii }) =>
   StyleSheet.create({

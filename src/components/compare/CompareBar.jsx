@@ -1,4 +1,5 @@
 /** The ticked products and the way to their comparison. It is hidden while none is ticked. */
+import { memo } from 'react';
 import { useRouter } from 'expo-router';
 
 import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
@@ -7,7 +8,7 @@ import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { ActionBar, AppButton, AppText, Column, RoundButton, Row } from '../ui';
 
-export function CompareBar() {
+export const CompareBar = memo(function CompareBar() {
   const router = useRouter();
   const { products, clearProducts } = useCompareSelection();
   const isSingleColumn = useIsSingleColumn();
@@ -40,4 +41,4 @@ export function CompareBar() {
       </Row>
     </ActionBar>
   );
-}
+});

@@ -1,5 +1,5 @@
 /** Product Detail's images. A swipe pages; a tap or a pinch continues in the full-screen viewer. */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,7 +15,13 @@ import { Pager, usePager } from './Pager';
 
 const PAN_ACTIVATION_RANGE = [-10, 10];
 
-export function ProductGallery({ product, width, height, bottomInset, style }) {
+export const ProductGallery = memo(function ProductGallery({
+  product,
+  width,
+  height,
+  bottomInset,
+  style,
+}) {
   const { imageKeys } = product;
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -87,6 +93,6 @@ export function ProductGallery({ product, width, height, bottomInset, style }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

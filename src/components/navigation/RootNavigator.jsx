@@ -16,6 +16,9 @@ import { ToastHost } from '../ToastHost';
 
 SplashScreen.preventAutoHideAsync();
 
+// One element, so that the screens do not render again when the fonts or the connection change.
+const ROOT_STACK = <Stack screenOptions={{ headerShown: false }} />;
+
 function createNavigationTheme({ scheme, colors }) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -45,9 +48,7 @@ export function RootNavigator() {
     <View dir="rtl" style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <LocaleProvider direction="rtl">
-        <ThemeProvider value={navigationTheme}>
-          <Stack screenOptions={{ headerShown: false }} />
-        </ThemeProvider>
+        <ThemeProvider value={navigationTheme}>{ROOT_STACK}</ThemeProvider>
       </LocaleProvider>
       {screens && <screens.SessionEffects />}
       <ToastHost />

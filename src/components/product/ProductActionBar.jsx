@@ -1,9 +1,11 @@
+import { memo } from 'react';
+
 import { useAppTheme } from '../../context/ThemeContext';
 import { strings } from '../../i18n';
 import { CompareCheckbox } from '../compare/CompareCheckbox';
 import { ActionBar, AppButton, Column, Row } from '../ui';
 
-export function ProductActionBar({ product, onAddToQuote }) {
+export const ProductActionBar = memo(function ProductActionBar({ product, onAddToQuote }) {
   const { spacing } = useAppTheme();
   return (
     <ActionBar>
@@ -15,4 +17,4 @@ export function ProductActionBar({ product, onAddToQuote }) {
       </Row>
     </ActionBar>
   );
-}
+});

@@ -1,4 +1,6 @@
 /** Share and favorite, for Product Detail's header. */
+import { memo } from 'react';
+
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
@@ -7,7 +9,7 @@ import { shareText } from '../../services/shareText';
 import { FavoriteButton } from '../catalog/FavoriteButton';
 import { RoundButton } from '../ui';
 
-export function ProductButtons({ product }) {
+export const ProductButtons = memo(function ProductButtons({ product }) {
   const { webBaseUrl } = useServices().settings;
   const { showError, showToast } = useToast();
 
@@ -27,4 +29,4 @@ export function ProductButtons({ product }) {
       <FavoriteButton product={product} />
     </>
   );
-}
+});

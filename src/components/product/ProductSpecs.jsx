@@ -1,9 +1,11 @@
 /** A product's name, stock, description and spec table. */
+import { memo } from 'react';
+
 import { listProductSpecs } from '../../i18n/productText';
 import { StockTag } from '../catalog/StockTag';
 import { AppText, Column, DetailTable, Row } from '../ui';
 
-export function ProductSpecs({ product }) {
+export const ProductSpecs = memo(function ProductSpecs({ product }) {
   return (
     <Column gap="gutter">
       <Row>
@@ -18,4 +20,4 @@ export function ProductSpecs({ product }) {
       <DetailTable rows={listProductSpecs(product)} />
     </Column>
   );
-}
+});

@@ -1,5 +1,5 @@
 /** A row of similar products. Its cards render after the rest of the screen has been shown. */
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useSimilarProducts } from '../../hooks/useSimilarProducts';
@@ -11,7 +11,7 @@ const CARD_WIDTH = 156;
 const MAX_CARD_WIDTH = 192;
 const NO_PRODUCTS = [];
 
-export function SimilarProducts({ product }) {
+export const SimilarProducts = memo(function SimilarProducts({ product }) {
   const products = useDeferredValue(useSimilarProducts(product), NO_PRODUCTS);
   const cardHeight = useProductCardHeight(CARD_WIDTH);
   if (products.length === 0) return null;
@@ -30,4 +30,4 @@ export function SimilarProducts({ product }) {
       </ChipRow>
     </Column>
   );
-}
+});

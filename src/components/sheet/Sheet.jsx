@@ -55,7 +55,7 @@ export function Sheet({
   const topInset = useSafeAreaInsets().top + spacing.lg;
   const bottomInset = useBottomInset();
   const sheetRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const isOpenRef = useRef(false);
   // Starts at the height for one button, because a change restarts the opening animation.
   const [footerHeight, setFooterHeight] = useState(
     spacing.sm + (footer ? sizes.control : 0) + bottomInset,
@@ -67,7 +67,7 @@ export function Sheet({
   async function requestClose() {
     if (isDirty && !(await confirmDiscard())) return;
     // The library ignores close() until it has measured and opened the sheet.
-    if (isOpen) sheetRef.current?.close();
+    if (isOpenRef.current) sheetRef.current?.close();
     else onClose();
   }
 
@@ -115,7 +115,7 @@ export function Sheet({
           accessible={false}
           tabIndex={-1}
           // The second tap of a double tap lands here while the sheet is still opening.
-          onPress={() => isOpen && requestClose()}
+          onPress={() => isOpenRef.current && requestClose()}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <View dir="rtl" style={styles.frame}>
@@ -136,7 +136,9 @@ export function Sheet({
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
               footerComponent={SheetFooter}
-              onChange={(index) => setIsOpen(index >= 0)}
+              onChange={(index) => {
+                isOpenRef.current = index >= 0;
+              }}
               onClose={onClose}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...inputScrollProps}>

@@ -1,5 +1,5 @@
 /** All text in the app: typography, start alignment and the digit preference. */
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { usePreferences } from '../../context/PreferencesContext';
@@ -13,7 +13,7 @@ const localizeChild = (child) =>
     : child;
 
 /** `color` names a theme color. `isVerbatim` marks text that a user typed, which is never altered. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align = 'start',
@@ -40,7 +40,7 @@ export function AppText({
       {hasArabicDigits && !isVerbatim ? Children.map(children, localizeChild) : children}
     </Text>
   );
-}
+});
 
 const mapToStyles = (tokens, createStyle) =>
   StyleSheet.create(
