@@ -1,12 +1,17 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import { BottomSheetFooter } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 const PRELOAD_INTERVAL_MS = 200;
-// Reading an import evaluates its module (`inlineRequires`). Dependencies come first.
-const LIBRARY_LOADERS = [() => Animated, () => GestureDetector, () => BottomSheet, () => useForm];
+// Reading a named import evaluates its module (`inlineRequires`). Dependencies come first.
+const LIBRARY_LOADERS = [
+  () => useSharedValue,
+  () => GestureDetector,
+  () => BottomSheetFooter,
+  () => useForm,
+];
 
 /** Evaluates the libraries of the gallery and the sheets, one per task, before a tap needs them. */
 export function useLibraryPreload() {

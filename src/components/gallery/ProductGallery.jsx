@@ -1,6 +1,6 @@
 /** Product Detail's images. A swipe pages; a tap or a pinch continues in the full-screen viewer. */
-import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,13 +15,7 @@ import { Pager, usePager } from './Pager';
 
 const PAN_ACTIVATION_RANGE = [-10, 10];
 
-export const ProductGallery = memo(function ProductGallery({
-  product,
-  width,
-  height,
-  bottomInset,
-  style,
-}) {
+function InteractiveGallery({ product, width, bottomInset }) {
   const { imageKeys } = product;
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -36,8 +30,6 @@ export const ProductGallery = memo(function ProductGallery({
   const { dragPages, releasePages } = pager;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const frameStyle = [styles.frame, { width, height }, style];
-  if (imageKeys.length === 0) return <StoneImage style={frameStyle} />;
 
   const gesture = Gesture.Race(
     Gesture.Pan()
@@ -59,7 +51,7 @@ export const ProductGallery = memo(function ProductGallery({
 
   return (
     <>
-      <GestureHandlerRootView style={frameStyle}>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <Animated.View style={[StyleSheet.absoluteFill, scaleStyle]}>
             <Pager
@@ -69,7 +61,7 @@ export const ProductGallery = memo(function ProductGallery({
                   imageKeys={imageKeys}
                   imageIndex={imageIndex}
                   isCurrent={imageIndex === index}
-                  style={StyleSheet.absoluteFill}
+                  style={[StyleSheet.absoluteFill, imageIndex === 0 && styles.firstPage]}
                 />
               )}
             />
@@ -93,6 +85,21 @@ export const ProductGallery = memo(function ProductGallery({
       )}
     </>
   );
+}
+
+/** The first frame has only the first image's thumbnail. Gestures and pages then mount over it. */
+export const ProductGallery = memo(function ProductGallery({ height, style, ...galleryProps }) {
+  const { product, width } = galleryProps;
+  const isInteractive = useDeferredValue(true, false) && product.imageKeys.length > 0;
+  return (
+    <View style={[styles.frame, { width, height }, style]}>
+      <StoneImage imageKey={product.imageKeys[0]} style={StyleSheet.absoluteFill} />
+      {isInteractive && <InteractiveGallery {...galleryProps} />}
+    </View>
+  );
 });
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  firstPage: { backgroundColor: 'transparent' },
+});

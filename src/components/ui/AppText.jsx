@@ -1,10 +1,11 @@
 /** All text in the app: typography, start alignment and the digit preference. */
 import { Children, memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { usePreferences } from '../../context/PreferencesContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { convertToArabicDigits } from '../../i18n/numbers';
+import { mapToStyles } from '../../theme/mapToStyles';
 import { textAlignments, verbatimTextStyle } from '../../theme/textDirection';
 
 const localizeChild = (child) =>
@@ -41,11 +42,6 @@ export const AppText = memo(function AppText({
     </Text>
   );
 });
-
-const mapToStyles = (tokens, createStyle) =>
-  StyleSheet.create(
-    Object.fromEntries(Object.entries(tokens).map(([name, token]) => [name, createStyle(token)])),
-  );
 
 const createStyles = (theme) => ({
   variants: mapToStyles(theme.typography, (typography) => ({

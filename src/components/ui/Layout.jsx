@@ -1,14 +1,19 @@
 /** Flex containers whose `gap` names a spacing token. `isFlexible` fills the parent's main axis. */
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '../../context/ThemeContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { mapToStyles } from '../../theme/mapToStyles';
+
+const ALIGNMENTS = ['flex-start', 'center', 'flex-end', 'stretch', 'space-between'];
 
 export function Column({ gap = 'none', align, justify, isFlexible = false, style, ...viewProps }) {
-  const { spacing } = useAppTheme();
+  const gapStyles = useThemedStyles(createGapStyles);
   return (
     <View
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        gapStyles[gap],
+        alignStyles[align],
+        justifyStyles[justify],
         isFlexible && styles.flexible,
         style,
       ]}
@@ -27,6 +32,12 @@ export function Row({ gap = 'sm', align = 'center', isWrapping = false, style, .
     />
   );
 }
+
+// Registered styles are CSS classes in a browser, where an inline style is converted on each render.
+const createGapStyles = ({ spacing }) => mapToStyles(spacing, (gap) => ({ gap }));
+const alignments = Object.fromEntries(ALIGNMENTS.map((value) => [value, value]));
+const alignStyles = mapToStyles(alignments, (alignItems) => ({ alignItems }));
+const justifyStyles = mapToStyles(alignments, (justifyContent) => ({ justifyContent }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
