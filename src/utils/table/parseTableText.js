@@ -5,6 +5,13 @@ import { detectDelimiter } from './detectDelimiter';
 import { escapeStrayQuotes } from './escapeStrayQuotes';
 import { appendRow } from './rows';
 
+/** Excel writes a row of delimiters for each styled row, up to a million of them. */
+function trimEmptyRows(text, { delimiter }) {
+  let endIndex = text.length;
+  while (text[endIndex - 1] === delimiter || text[endIndex - 1] === '\n') endIndex -= 1;
+  return text.slice(0, endIndex);
+}
+
 /**
  * Returns the non-empty rows, numbered as a spreadsheet numbers them. Throws a DomainError at the
  * first row past `limits.maxRowCount`.
@@ -14,7 +21,7 @@ export function parseTableText(text, limits = {}) {
   const dialect = detectDelimiter(normalizedText);
   const rows = [];
   let rowNumber = 0;
-  Papa.parse(escapeStrayQuotes(normalizedText, dialect), {
+  Papa.parse(trimEmptyRows(escapeStrayQuotes(normalizedText, dialect), dialect), {
     delimiter: dialect.delimiter,
     newline: '\n',
     // Fast mode splits the whole text before the first row reaches the limit check.

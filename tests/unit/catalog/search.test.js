@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import {
   addRecentSearch,
+  createIndexBuilder,
   createSearchIndex,
   findSimilarProducts,
   queryCatalog,
@@ -119,4 +120,17 @@ describe('addRecentSearch', () => {
     const queries = ['10', '11', '12', '13', '14', '15', '16', '17', '18', 'ج'];
     expect(queries.reduce(addRecentSearch, [])).toEqual(queries.slice(1, 9).reverse());
   });
+});
+
+test('an index that is needed after any number of steps is complete, and is built once', () => {
+  const products = Array.from({ length: 20 }, (_, copyIndex) =>
+    sampleCatalog.products.map((product) => ({ ...product, id: `${product.id}-${copyIndex}` })),
+  ).flat();
+  for (const stepCount of [0, 1, 3, 50]) {
+    const { runStep, getIndex } = createIndexBuilder(products);
+    const stepResults = Array.from({ length: stepCount }, runStep);
+    expect(stepResults.every(Boolean)).toBe(stepCount < 50);
+    expect(queryCatalog(getIndex(), 'ايطاليا')).toHaveLength(20 * ITALIAN_IDS.length);
+    expect(getIndex()).toBe(getIndex());
+  }
 });
