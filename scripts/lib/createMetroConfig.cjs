@@ -14,9 +14,10 @@ const NON_INLINED_REQUIRES = [
 
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
-  config.transformer.getTransformOptions = async () => ({
+  config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
     transform: {
-      experimentalImportSupport: true,
+      // Babel's transform, React Native's default, defines fewer getters: less Hermes bytecode.
+      experimentalImportSupport: platform === 'web',
       // A module is evaluated on first use, so a start runs no admin or spreadsheet code.
       inlineRequires: true,
       nonInlinedRequires: NON_INLINED_REQUIRES,

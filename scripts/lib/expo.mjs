@@ -63,11 +63,16 @@ export function startExpo(command, project, args, options) {
   });
 }
 
-/** Exports the production app. `platform` is web, android, ios or all. */
-export async function exportProductionApp(outputDirectory, extraArgs = [], platform = 'all') {
+/** Exports the production app, or another `project`. `platform` is web, android, ios or all. */
+export async function exportProductionApp(
+  outputDirectory,
+  extraArgs = [],
+  platform = 'all',
+  project = '.',
+) {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
-  const exitCode = await startExpo('export', '.', [
+  const exitCode = await startExpo('export', project, [
     `--platform=${platform}`,
     `--output-dir=${outputDirectory}`,
     // Hermes then leaves debug information out of the bytecode, as in a Gradle release build.
