@@ -16,6 +16,7 @@ test('a first start offline recovers, and later starts open the stored catalog',
   await blockFirestore();
   await page.goto('/');
   await expect(page.getByText('يحتاج الكتالوج إلى اتصال في المرة الأولى فقط')).toBeVisible();
+  await expect(banner).not.toContainText('بيانات محفوظة');
   await context.setOffline(true);
   await context.unroute(FIRESTORE_URL_PATTERN);
   await context.setOffline(false);
@@ -25,7 +26,7 @@ test('a first start offline recovers, and later starts open the stored catalog',
   await blockFirestore();
   await page.reload();
   await expect(categoryCard).toBeVisible();
-  await expect(banner).toBeVisible();
+  await expect(banner).toContainText('نعرض آخر بيانات محفوظة');
   await categoryCard.click();
   await page.getByRole('searchbox').fill('كشمير');
   await expect(getCards(page)).toHaveCount(2);
@@ -59,4 +60,17 @@ test('a cold start with no network shows the stored catalog and the images alrea
   await restartedPage.goto('/');
   await expect(restartedPage.getByRole('alert')).toContainText('لا يوجد اتصال');
   await expectCategoryImage(restartedPage);
+});
+
+test('a failed download of the deferred chunk names the connection, and Retry recovers', async ({
+  page,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowNetworkFailures();
+  await page.route(/deferred/, (route) => route.abort());
+  await page.goto('/cart');
+  await expect(page.getByText('تعذّر الاتصال بالخادم')).toBeVisible();
+  await page.unroute(/deferred/);
+  await getButton(page, 'إعادة المحاولة').click();
+  await expect(page.getByRole('heading', { name: 'سلة عرض السعر', exact: true })).toBeVisible();
 });
