@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { notifyCustomer } from '../../functions/src/notifications/notifyUsers.js';
 import { createClient } from '../support/client.js';
 import { readDeviceStorage, signOut } from './support/account.js';
@@ -79,9 +81,17 @@ test('the list and the badge work without push permission, and a tap opens the r
 }) => {
   const user = await createUser();
   const request = await createRequest({ user });
-  for (const status of ['under_review', ...Array(21).fill('contacted')])
-    await notifyCustomer({ request: { ...request, id: 'earlier-request' }, status }, backend);
+  const notifyOfEarlierRequest = (status) =>
+    notifyCustomer({ request: { ...request, id: 'earlier-request' }, status }, backend);
+  for (const status of ['under_review', ...Array(20).fill('contacted')])
+    await notifyOfEarlierRequest(status);
+  // Version 1.0.0 stored notifications without this field.
+  await backend.firestore
+    .doc(`users/${user.uid}`)
+    .update({ latestNotification: FieldValue.delete() });
   await signIn(page, user);
+  await expect(page.getByRole('button', { name: 'الإشعارات، 21' })).toBeVisible();
+  await notifyOfEarlierRequest('contacted');
   await page.getByRole('button', { name: 'الإشعارات، 22' }).click();
   await page.getByRole('button', { name: 'تفعيل' }).click();
   await expect(page.getByText('التنبيهات محظورة')).toBeVisible();
