@@ -146,6 +146,10 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /productPages/{pageIndex} {
+      allow read: if true;
+    }
+
     match /counters/catalog {
       allow get: if true;
     }

@@ -10,13 +10,14 @@ import {
   listPlannedEdits,
   planCatalogImport,
 } from '../utils/catalogSheet';
+import { indexById } from '../utils/mergeById';
 import { useAsyncAction } from './useAsyncAction';
 import { useUnloadGuard } from './useUnloadGuard';
 
 const INITIAL_PROGRESS = { isStarted: false, sentCount: 0, rejections: [] };
 
 const mergeChanges = (documentsById, changedDocuments) =>
-  new Map([...documentsById, ...changedDocuments.map((document) => [document.id, document])]);
+  new Map([...documentsById, ...indexById(changedDocuments)]);
 
 export function useCatalogTransfer() {
   const { catalogApi, catalogImportApi, priceApi, spreadsheets } = useServices();

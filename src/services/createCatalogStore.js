@@ -2,14 +2,10 @@
 import { DomainError } from '@marmar/domain/errors';
 
 import { createStore } from '../utils/createStore';
+import { indexById, mergeById } from '../utils/mergeById';
 import { createCatalogCache } from './catalogCache';
 
 const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
-
-const indexById = (documents) => new Map(documents.map((document) => [document.id, document]));
-const mergeDocuments = (documents, changedDocuments) => [
-  ...indexById([...documents, ...changedDocuments]).values(),
-];
 
 /** `products` and `categories` hold what customers browse; the maps include archived documents. */
 function deriveCatalogState({ revision, products, categories }) {
@@ -70,11 +66,11 @@ export function createCatalogStore({ storage, onError }) {
     if (revision === catalog.revision) return;
     const isFullRead = catalog.revision === null || revision < catalog.revision;
     const baseCatalog = isFullRead ? EMPTY_CATALOG : catalog;
-    const changes = await catalogApi.fetchChanges(baseCatalog.revision);
+    const changes = await catalogApi.fetchChanges(baseCatalog.revision, revision);
     catalog = {
       revision,
-      products: mergeDocuments(baseCatalog.products, changes.products),
-      categories: mergeDocuments(baseCatalog.categories, changes.categories),
+      products: mergeById(baseCatalog.products, changes.products),
+      categories: mergeById(baseCatalog.categories, changes.categories),
     };
     store.setState(deriveCatalogState(catalog));
     await persistCatalog({

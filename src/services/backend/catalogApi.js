@@ -4,12 +4,14 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getCountFromServer,
   getDocsFromServer,
   onSnapshot,
   query,
   where,
 } from 'firebase/firestore';
 
+import { mergeById } from '../../utils/mergeById';
 import { convertDocument, watchDocument } from './documents';
 
 export function createCatalogApi({ firestore }) {
@@ -19,6 +21,25 @@ export function createCatalogApi({ firestore }) {
       query(collection(firestore, collectionName), ...constraints),
     );
     return snapshot.docs.map(convertDocument);
+  }
+
+  /** Returns null unless the pages, with the products written since, are the whole catalog. */
+  async function fetchPagedProducts(serverRevision) {
+    const pages = await fetchDocuments('productPages', null);
+    const revisions = pages.map((page) => page.revision);
+    if (pages.length === 0 || Math.max(...revisions) > serverRevision) return null;
+    const [changedProducts, countSnapshot] = await Promise.all([
+      fetchDocuments('products', Math.min(...revisions)),
+      getCountFromServer(collection(firestore, 'products')),
+    ]);
+    const pagedProducts = pages.flatMap((page) => JSON.parse(page.json));
+    const products = mergeById(pagedProducts, changedProducts);
+    return products.length === countSnapshot.data().count ? products : null;
+  }
+
+  async function fetchProducts(afterRevision, serverRevision) {
+    const pagedProducts = afterRevision === null ? await fetchPagedProducts(serverRevision) : null;
+    return pagedProducts ?? fetchDocuments('products', afterRevision);
   }
 
   return {
@@ -34,9 +55,9 @@ export function createCatalogApi({ firestore }) {
         onError,
       ),
     /** Fetches the documents written after `afterRevision`, or all of them when it is null. */
-    async fetchChanges(afterRevision) {
+    async fetchChanges(afterRevision, serverRevision = 0) {
       const [products, categories] = await Promise.all([
-        fetchDocuments('products', afterRevision),
+        fetchProducts(afterRevision, serverRevision),
         fetchDocuments('categories', afterRevision),
       ]);
       return { products, categories };

@@ -55,6 +55,7 @@ const ACCESS_BY_PATH = {
   'submissionResults/numbered': { get: ANYONE },
   'categories/stored': { get: ANYONE, list: ANYONE },
   'products/stored': { get: ANYONE, list: ANYONE },
+  'productPages/stored': { get: ANYONE, list: ANYONE },
   'counters/catalog': { get: ANYONE },
   'counters/requests': {},
   'settings/company': { get: ANYONE },

@@ -77,6 +77,7 @@ export const STORED_DOCUMENTS = {
   'submissionResults/refused': { errorCode: 'request-invalid' },
   'categories/stored': { active: false, revision: 1 },
   'products/stored': { active: false, revision: 1 },
+  'productPages/stored': { revision: 1, json: '[]' },
   'counters/catalog': { revision: 1 },
   'counters/requests': { lastNumber: 1 },
   'settings/company': { vatPercent: 14 },
