@@ -1,4 +1,5 @@
 /** The state of the catalog's export, and of its import: pick a file, preview, write in batches. */
+import { indexById } from '@marmar/domain/mergeById';
 import { useMemo, useState } from 'react';
 
 import { useCatalog } from '../context/CatalogContext';
@@ -10,7 +11,6 @@ import {
   listPlannedEdits,
   planCatalogImport,
 } from '../utils/catalogSheet';
-import { indexById } from '../utils/mergeById';
 import { useAsyncAction } from './useAsyncAction';
 import { useUnloadGuard } from './useUnloadGuard';
 

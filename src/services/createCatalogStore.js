@@ -1,8 +1,8 @@
 /** The catalog in memory: the stored copy at once, then the documents newer than its revision. */
 import { DomainError } from '@marmar/domain/errors';
+import { indexById, mergeById } from '@marmar/domain/mergeById';
 
 import { createStore } from '../utils/createStore';
-import { indexById, mergeById } from '../utils/mergeById';
 import { createCatalogCache } from './catalogCache';
 
 const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
@@ -34,16 +34,14 @@ export function createCatalogStore({ storage, onError }) {
   let catalog = EMPTY_CATALOG;
   let syncQueue = null;
 
-  function showStoredCatalog(storedCatalog) {
-    catalog = storedCatalog;
+  function setLoadedCatalog(loadedCatalog) {
+    catalog = loadedCatalog;
     store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
   }
 
   /** A sync waits for the checksums, so it never extends or rewrites a corrupt copy. */
   function loadCache() {
-    syncQueue ??= cache
-      .readCatalog(showStoredCatalog)
-      .catch(() => showStoredCatalog(EMPTY_CATALOG));
+    syncQueue ??= cache.readCatalog(setLoadedCatalog).catch(() => setLoadedCatalog(EMPTY_CATALOG));
     return syncQueue;
   }
 

@@ -1,29 +1,27 @@
-/**
- * Handler of the write trigger of `counters/catalog`. It packs all products into a few documents,
- * which a new device reads in place of one document per product. The pages may be outdated or
- * absent: the device adds the products that are newer than their `revision`.
- */
+/** Handler of the write trigger of `counters/catalog`. It packs the products into `productPages`. */
+import { fetchAllProducts } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
-// Packing reads every product, so it waits for this many changed ones.
+// A new device reads fewer than this many product documents beside the pages.
 export const MIN_CHANGED_PRODUCT_COUNT = 100;
 // Half of Firestore's limit for a document.
 const MAX_PAGE_BYTE_COUNT = 512 * 1024;
 
-/** The JSON of a product as a device holds it, with timestamps in epoch milliseconds. */
-const serializeProduct = (snapshot) =>
-  JSON.stringify({ ...snapshot.data(), id: snapshot.id }, (key, value) =>
-    value instanceof Timestamp ? value.toMillis() : value,
-  );
+/** A device holds timestamps as epoch milliseconds. */
+const convertTimestamp = (key, value) => (value instanceof Timestamp ? value.toMillis() : value);
+const countDocuments = async (query) => (await query.count().get()).data().count;
+const fetchDocuments = async (query) =>
+  (await query.get()).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
 
-function packPages(productJsons) {
+function packPages(products) {
   const pages = [];
   let byteCount = Infinity;
-  for (const json of productJsons) {
+  for (const product of products) {
     if (byteCount > MAX_PAGE_BYTE_COUNT) {
       pages.push([]);
       byteCount = 0;
     }
+    const json = JSON.stringify(product, convertTimestamp);
     pages.at(-1).push(json);
     byteCount += Buffer.byteLength(json);
   }
@@ -31,21 +29,32 @@ function packPages(productJsons) {
 }
 
 export async function refreshProductPages({ firestore }) {
-  const pages = firestore.collection('productPages');
-  const products = firestore.collection('products');
+  const pageCollection = firestore.collection('productPages');
+  const productCollection = firestore.collection('products');
+  const queryProducts = (afterRevision) =>
+    afterRevision === null
+      ? productCollection
+      : productCollection.where('revision', '>', afterRevision);
+
   // Read before the products, so that the pages hold every write up to this revision.
   const revision = (await firestore.doc('counters/catalog').get()).get('revision') ?? 0;
-  const { docs: storedPages } = await pages.select('revision').get();
-  const storedRevision = storedPages[0]?.get('revision') ?? 0;
-  const changes = await products.where('revision', '>', storedRevision).count().get();
-  const isRestored = storedRevision > revision;
-  if (changes.data().count < MIN_CHANGED_PRODUCT_COUNT && !isRestored) return;
+  const storedPages = await fetchDocuments(pageCollection.select('revision'));
+  const storedRevision = storedPages[0]?.revision ?? 0;
+  const changedCount = await countDocuments(queryProducts(storedRevision));
+  if (changedCount < MIN_CHANGED_PRODUCT_COUNT && storedRevision <= revision) return;
 
-  const pageJsons = packPages((await products.get()).docs.map(serializeProduct));
+  const source = {
+    fetchPages: () => fetchDocuments(pageCollection),
+    fetchProducts: (afterRevision) => fetchDocuments(queryProducts(afterRevision)),
+    countProducts: () => countDocuments(productCollection),
+  };
+  const pageJsons = packPages(await fetchAllProducts(source, revision));
   const batch = firestore.batch();
-  pageJsons.forEach((json, index) => batch.set(pages.doc(String(index)), { revision, json }));
-  for (const { id, ref } of storedPages) {
-    if (Number(id) >= pageJsons.length) batch.delete(ref);
+  pageJsons.forEach((json, index) =>
+    batch.set(pageCollection.doc(String(index)), { revision, json }),
+  );
+  for (const { id } of storedPages) {
+    if (Number(id) >= pageJsons.length) batch.delete(pageCollection.doc(id));
   }
   await batch.commit();
 }

@@ -1,4 +1,5 @@
 /** Public catalog reads. */
+import { fetchAllProducts } from '@marmar/domain';
 import {
   collection,
   disableNetwork,
@@ -11,7 +12,6 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { mergeById } from '../../utils/mergeById';
 import { convertDocument, watchDocument } from './documents';
 
 export function createCatalogApi({ firestore }) {
@@ -23,24 +23,12 @@ export function createCatalogApi({ firestore }) {
     return snapshot.docs.map(convertDocument);
   }
 
-  /** Returns null unless the pages, with the products written since, are the whole catalog. */
-  async function fetchPagedProducts(serverRevision) {
-    const pages = await fetchDocuments('productPages', null);
-    const revisions = pages.map((page) => page.revision);
-    if (pages.length === 0 || Math.max(...revisions) > serverRevision) return null;
-    const [changedProducts, countSnapshot] = await Promise.all([
-      fetchDocuments('products', Math.min(...revisions)),
-      getCountFromServer(collection(firestore, 'products')),
-    ]);
-    const pagedProducts = pages.flatMap((page) => JSON.parse(page.json));
-    const products = mergeById(pagedProducts, changedProducts);
-    return products.length === countSnapshot.data().count ? products : null;
-  }
-
-  async function fetchProducts(afterRevision, serverRevision) {
-    const pagedProducts = afterRevision === null ? await fetchPagedProducts(serverRevision) : null;
-    return pagedProducts ?? fetchDocuments('products', afterRevision);
-  }
+  const productSource = {
+    fetchPages: () => fetchDocuments('productPages', null),
+    fetchProducts: (afterRevision) => fetchDocuments('products', afterRevision),
+    countProducts: async () =>
+      (await getCountFromServer(collection(firestore, 'products'))).data().count,
+  };
 
   return {
     watchRevision: (onData, onError) =>
@@ -57,7 +45,9 @@ export function createCatalogApi({ firestore }) {
     /** Fetches the documents written after `afterRevision`, or all of them when it is null. */
     async fetchChanges(afterRevision, serverRevision = 0) {
       const [products, categories] = await Promise.all([
-        fetchProducts(afterRevision, serverRevision),
+        afterRevision === null
+          ? fetchAllProducts(productSource, serverRevision)
+          : productSource.fetchProducts(afterRevision),
         fetchDocuments('categories', afterRevision),
       ]);
       return { products, categories };

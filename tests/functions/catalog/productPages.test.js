@@ -1,3 +1,4 @@
+import { indexById } from '@marmar/domain/mergeById';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
@@ -7,7 +8,6 @@ import {
   refreshProductPages,
 } from '../../../functions/src/catalog/refreshProductPages.js';
 import { createCatalogApi } from '../../../src/services/backend/catalogApi.js';
-import { indexById } from '../../../src/utils/mergeById.js';
 import { createIsolatedBackend } from '../../support/backend.js';
 import { createClient } from '../../support/client.js';
 
@@ -87,6 +87,7 @@ test('pages are rewritten only after enough changes, and a device gets the rest 
 
 test.each([
   ['a deleted product', (firestore) => firestore.doc('products/product-1').delete()],
+  ['a malformed page', (firestore) => firestore.doc('productPages/0').update({ json: '[{' })],
   ['a deleted page', (firestore) => firestore.doc('productPages/1').delete()],
 ])('a new device gets the right catalog after %s', async (_, editDatabase) => {
   await writePackedProducts({ description: LONG_DESCRIPTION });
@@ -102,4 +103,5 @@ test('pages that are newer than a restored catalog are ignored, and then replace
   await expectServerCatalog();
   await refreshProductPages(backend);
   expect(await readPageRevisions()).toEqual([restoredRevision]);
+  await expectServerCatalog();
 });
