@@ -56,7 +56,10 @@ export function createCatalogCache(storage) {
       products: chunks.flatMap((chunk) => chunk.products),
       categories: chunks.flatMap((chunk) => chunk.categories),
     });
-    await verifyChecksums(entries);
+    await verifyChecksums(entries).catch(async (error) => {
+      await clearCatalog();
+      throw error;
+    });
   }
 
   /**

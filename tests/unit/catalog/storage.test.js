@@ -91,7 +91,17 @@ test('shows a large copy before its checksums are verified, and never extends a 
   });
   await store.loadCache();
   expect([...productCounts]).toEqual([2000, 0]);
-  expect(fetchChanges.mock.calls).toEqual([[null]]);
+  expect(fetchChanges.mock.calls).toEqual([[null, server.revision + 1]]);
+});
+
+test('a copy with a wrong checksum is removed, so that an offline start does not show it again', async () => {
+  const { server, entries } = await createSyncedDevice(200);
+  entries.set(
+    'marmar.catalog.5',
+    entries.get('marmar.catalog.5').replace('imageKeys', 'imageKeyr'),
+  );
+  await startApp(server, entries);
+  expect([...entries]).toEqual([[CART_KEY, STORED_CART]]);
 });
 
 test('a failed write is reported, keeps the catalog in memory and evicts its stored copy', async () => {
