@@ -9,7 +9,8 @@ import { appendRow } from './rows';
 function trimEmptyRows(text, { delimiter }) {
   let endIndex = text.length;
   while (text[endIndex - 1] === delimiter || text[endIndex - 1] === '\n') endIndex -= 1;
-  return text.slice(0, endIndex);
+  // Papa Parse accepts spaces after a closing quote only before a terminator, so one is kept.
+  return text.slice(0, endIndex + 1);
 }
 
 /**

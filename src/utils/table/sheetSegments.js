@@ -10,6 +10,7 @@ const WORKBOOK_PART = 'xl/workbook.xml';
 const RELATIONSHIPS_PART = 'xl/_rels/workbook.xml.rels';
 const SHEET_DATA_TAG_PATTERN = /<\/?(?:\w+:)?sheetData(?:\s[^<>]*)?>/;
 const ROW_NUMBER_PATTERN = /(<(?:\w+:)?(?:c|row)(?=\s)[^<>]*?\sr=["'][A-Za-z]*)(\d+)/g;
+const ATTRIBUTE_PATTERN = /[\s:](\w+)=(["'])(.*?)\2/g;
 // Excel allows no slash in a sheet's name.
 const SEGMENT_NAME_PATTERN = /^\/(\d+)$/;
 
@@ -30,7 +31,8 @@ function createSegments(rowsXml) {
   return segments;
 }
 
-const getAttribute = (tag, name) => new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1];
+const getAttribute = (tag, name) =>
+  [...tag.matchAll(ATTRIBUTE_PATTERN)].find((match) => match[1] === name)?.[3];
 
 function findStartTag(partBytes, tagName, attributeName, values) {
   const tagPattern = new RegExp(`<(?:\\w+:)?${tagName}\\s(?:[^<>"']|"[^<"]*"|'[^<']*')*>`, 'g');
@@ -68,9 +70,11 @@ export function writeSheetSegments(parts, partName, sheetXml) {
   }));
   for (const { path, xml } of segments) parts[path] = strToU8(xml);
 
-  function declareSegments(name, precedingTag, createTag) {
+  function declareSegments(targetPartName, precedingTag, createTag) {
     const tags = precedingTag + segments.slice(1).map(createTag).join('');
-    parts[name] = strToU8(strFromU8(parts[name]).replace(precedingTag, () => tags));
+    parts[targetPartName] = strToU8(
+      strFromU8(parts[targetPartName]).replace(precedingTag, () => tags),
+    );
   }
   const type = getAttribute(declaration.relationshipTag, 'Type');
   declareSegments(

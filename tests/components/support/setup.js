@@ -20,3 +20,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ),
   BottomSheetFooter: ({ children }) => children,
 }));
+// A phone has no Buffer. With Node's, the library mistakes Expo's UTF-8 TextDecoder for a full one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});

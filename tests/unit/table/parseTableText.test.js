@@ -21,6 +21,7 @@ describe('parseTableText', () => {
     ['an unclosed quote above an inch mark', 'a\tb\n"x\t1\n3/4"\t2', ['a¦b', '"x¦1', '3/4"¦2']],
     ['ditto marks', 'a\tb\nx\t1\n"\t2\n"\t3', ['a¦b', 'x¦1', '"¦2', '"¦3']],
     ['trailing empty rows', `a,b\nx,"y,"\n${',\n'.repeat(1e6)}`, ['a¦b', 'x¦y,']],
+    ['a space after the last quoted cell', 'a,b\n"x", "85" \r\n', ['a¦b', 'x¦85']],
     ['empty text', ' \n\n', []],
   ])('reads %s', (_, text, expectedRows) => {
     expect(parseCells(text)).toEqual(expectedRows);

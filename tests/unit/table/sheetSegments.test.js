@@ -4,7 +4,7 @@ import { readTableBytes, writeWorkbook } from '../../../src/utils/table/index.js
 import { writeSheetSegments } from '../../../src/utils/table/sheetSegments.js';
 
 const SHEET_PART = 'xl/worksheets/sheet1.xml';
-const ROW_COUNTS = { 'رخام > $& جرانيت': 3000, قصيرة: 3, أخيرة: 2000 };
+const ROW_COUNTS = { 'رخام > $& جرانيت': 3000, "ورقة id='rId3' قصيرة": 3, أخيرة: 2000 };
 const HEADERS = ['الاسم', 'الكمية', 'التاريخ'];
 
 // Every seventh row is empty.
