@@ -1,6 +1,6 @@
 /**
  * The signed-in user's unread notifications. Listing them costs a read each, so they are only
- * counted, for one read, until a screen needs the list. The list then stays live until sign-out.
+ * counted, for one read, until a screen needs the list. That user's list then stays live.
  */
 import { createContext, useContext, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
@@ -29,7 +29,7 @@ function useServerCount(isEnabled) {
     });
   }, [isEnabled, latestId, notificationApi, refreshCount, uid]);
 
-  // Another device may have read them meanwhile.
+  // Another device may have marked notifications as read meanwhile.
   const handleAppStateChange = useEffectEvent((state) => {
     if (state === 'active' && unreadCount > 0) setRefreshCount((count) => count + 1);
   });

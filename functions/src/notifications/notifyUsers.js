@@ -22,7 +22,7 @@ const DECISION_LABELS = {
 
 const logFailure = (error) => logger.warn(`notification delivery failed: ${error.message}`);
 
-/** An open app learns of it from `latestNotification`, as it already listens to the profile. */
+/** The profile's `latestNotification` signals a new notification without a second listener. */
 function storeNotification(profileReference, notification, { firestore }) {
   const reference = profileReference.collection('notifications').doc();
   const { text, type, requestId } = notification;

@@ -1,6 +1,6 @@
 /** The ticked products and the way to their comparison. It is hidden while none is ticked. */
-import { memo } from 'react';
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 
 import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';

@@ -9,7 +9,7 @@ export function FeedbackPressable({ style, ...pressableProps }) {
   return (
     <Pressable
       style={({ pressed }) => [
-        styles.spring,
+        styles.transition,
         style,
         pressed && styles.dimmed,
         pressed && !isMotionReduced && styles.scaled,
@@ -21,7 +21,7 @@ export function FeedbackPressable({ style, ...pressableProps }) {
 }
 
 const styles = StyleSheet.create({
-  spring: {
+  transition: {
     transitionProperty: 'transform',
     transitionDuration: '150ms',
     transitionTimingFunction: 'cubic-bezier(0.3, 1.4, 0.6, 1)',
