@@ -1,7 +1,31 @@
 import { getPhoneKey } from '@marmar/domain';
 
+import { seedCart } from './support/cart.js';
 import { expect, generatePhone, signIn, test } from './support/index.js';
 import { clickButton, getTextbox } from './support/locators.js';
+
+async function fillCaller(page, phone) {
+  await getTextbox(page, 'الاسم').fill('متصل تجريبي');
+  await getTextbox(page, 'رقم الهاتف').fill(phone);
+  await getTextbox(page, 'المدينة').fill('طنطا');
+}
+
+async function submitAndDropReply(page, consoleMonitor) {
+  consoleMonitor.allowNetworkFailures();
+  await page.route('**/createStaffRequest', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await clickButton(page, 'تسجيل الطلب');
+  await expect(page.getByText('تعذّر الاتصال بالخادم')).toBeVisible();
+}
+
+async function findRequests(backend, phone) {
+  const { docs } = await backend.firestore
+    .collection('requests')
+    .where('phoneKey', '==', getPhoneKey(phone))
+    .get();
+  return docs;
+}
 
 test('staff enter a phone request, and a retry after a lost reply creates it once', async ({
   page,
@@ -17,9 +41,7 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await clickButton(page, 'تسجيل الطلب');
   await expect(page.getByText('أضف بندًا واحدًا على الأقل.')).toBeVisible();
   await expect(getTextbox(page, 'الاسم')).toBeFocused();
-  await getTextbox(page, 'الاسم').fill('متصل تجريبي');
-  await getTextbox(page, 'رقم الهاتف').fill(phone);
-  await getTextbox(page, 'المدينة').fill('طنطا');
+  await fillCaller(page, phone);
 
   await clickButton(page, 'رجوع');
   await clickButton(page, 'متابعة التعديل');
@@ -31,19 +53,11 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await clickButton(page, 'أضف إلى السلة');
   await expect(page.getByRole('listitem', { name: 'جلالة' })).toBeVisible();
 
-  consoleMonitor.allowNetworkFailures();
-  await page.route('**/createStaffRequest', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await clickButton(page, 'تسجيل الطلب');
-  await expect(page.getByText('تعذّر الاتصال بالخادم')).toBeVisible();
+  await submitAndDropReply(page, consoleMonitor);
   await clickButton(page, 'تسجيل الطلب');
   await expect(page).toHaveURL(/\/admin\/requests\/[\da-f-]{36}$/);
 
-  const { docs } = await backend.firestore
-    .collection('requests')
-    .where('phoneKey', '==', getPhoneKey(phone))
-    .get();
+  const docs = await findRequests(backend, phone);
   expect(docs.map((snapshot) => snapshot.data())).toMatchObject([
     { assigneeId: staff.uid, userId: null, items: [{ productId: 'galala', quantity: 30 }] },
   ]);
@@ -52,4 +66,30 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await clickButton(page, 'رجوع');
   await clickButton(page, 'طلب هاتفي');
   await expect(page.getByText('أضف الخامات والكميات التي يطلبها العميل.')).toBeVisible();
+});
+
+test('an edit after a lost reply names the stored request, and is sent only when repeated', async ({
+  page,
+  backend,
+  createUser,
+  consoleMonitor,
+}) => {
+  const phone = generatePhone();
+  const readRequests = async () => (await findRequests(backend, phone)).map((doc) => doc.data());
+  await seedCart(page);
+  await signIn(page, await createUser({ role: 'staff' }));
+  await clickButton(page, 'طلب هاتفي');
+  await fillCaller(page, phone);
+  await submitAndDropReply(page, consoleMonitor);
+
+  await getTextbox(page, 'المدينة').fill('أسوان');
+  await clickButton(page, 'تسجيل الطلب');
+  const [{ number }] = await readRequests();
+  await expect(page.getByText('قبل تعديلك الأخير')).toContainText(number);
+  await expect(getTextbox(page, 'المدينة')).toHaveValue('أسوان');
+  expect(await readRequests()).toHaveLength(1);
+
+  await clickButton(page, 'تسجيل الطلب');
+  await expect(page).toHaveURL(/\/admin\/requests\/[\da-f-]{36}$/);
+  expect((await readRequests()).map(({ guest }) => guest.city).sort()).toEqual(['أسوان', 'طنطا']);
 });
