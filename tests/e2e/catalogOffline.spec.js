@@ -3,6 +3,8 @@ import { getButton, getCards } from './support/locators.js';
 
 const FIRESTORE_URL_PATTERN = /google\.firestore/;
 
+const isServedByMetro = (response) => !response.headers()['cache-control']?.includes('immutable');
+
 test('a first start offline recovers, and later starts open the stored catalog', async ({
   page,
   context,
@@ -47,10 +49,7 @@ test('a cold start with no network shows the stored catalog and the images alrea
   }
 
   const response = await page.goto('/');
-  test.skip(
-    !response.headers()['cache-control']?.includes('immutable'),
-    'Metro serves no cacheable page',
-  );
+  test.skip(isServedByMetro(response), 'Metro serves no cacheable page');
   await expectCategoryImage(page);
   await page.evaluate(() => document.fonts.ready);
   await page.close();
@@ -68,7 +67,8 @@ test('a failed download of the deferred chunk names the connection, and Retry re
 }) => {
   consoleMonitor.allowNetworkFailures();
   await page.route(/deferred/, (route) => route.abort());
-  await page.goto('/cart');
+  const response = await page.goto('/cart');
+  test.skip(isServedByMetro(response), 'A development bundle throws no AsyncRequireError');
   await expect(page.getByText('تعذّر الاتصال بالخادم')).toBeVisible();
   await page.unroute(/deferred/);
   await getButton(page, 'إعادة المحاولة').click();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { mapToStyles } from '../../theme/mapToStyles';
 
+// The values that `align` and `justify` accept.
 const ALIGNMENTS = ['flex-start', 'center', 'flex-end', 'stretch', 'space-between'];
 
 export function Column({ gap = 'none', align, justify, isFlexible = false, style, ...viewProps }) {
