@@ -7,8 +7,9 @@ const CLIENT_LAYERS = [
   ['./app'],
   ['./src/screens'],
   ['./src/components'],
-  ['./src/context', './src/hooks'],
-  ['./src/services'],
+  ['./src/hooks'],
+  ['./src/context'],
+  ['./src/services', './src/state'],
   ['./src/utils', './src/i18n', './src/theme'],
 ];
 

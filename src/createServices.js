@@ -3,7 +3,7 @@ import { DomainError } from '@marmar/domain/errors';
 
 import { connectivity } from './services/connectivity';
 import { createPageExit } from './services/pageExit';
-import { storage } from './services/storage';
+import { storage } from './services/storage/deviceStorage';
 
 /** `configureFirebase` receives the Firebase clients before their first use. */
 export function createServices({ settings, configureFirebase, ...entryServices }) {

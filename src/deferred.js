@@ -7,7 +7,7 @@ import { createBackend } from './services/backend';
 import { exportPdf } from './services/documents/exportPdf';
 import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
-import { storedFormats } from './services/storedFormats';
+import { storedFormats } from './services/storage/storedFormats';
 import { runInNewTask } from './utils/runInNewTask';
 
 /**

@@ -3,7 +3,7 @@
  * set `globalThis.fakePushOptions = { permissionAnswer, launchMessage }`. Afterwards it may call
  * `globalThis.fakePush.receiveMessage(message)` and `.openMessage(message)`.
  */
-import { storage } from '../../src/services/storage';
+import { storage } from '../../src/services/storage/deviceStorage';
 import { createEmitter } from '../../src/utils/createEmitter';
 import { functionsBaseUrl } from '../emulators';
 

@@ -13,14 +13,14 @@ import {
 import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from './constants.js';
 import { roundToHundredths } from './decimal.js';
 import {
-  createLineSchema,
   createNumberSchema,
+  createRequiredTextSchema,
   documentIdSchema,
   labelSchema,
   makeOptional,
   noteSchema,
 } from './fieldSchemas.js';
-import { dimensionSchema } from './lineSchemas.js';
+import { dimensionSchema } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
 import { stripInvisibleControls } from './text.js';
 
@@ -67,7 +67,7 @@ export const productFieldSchemas = {
     .preprocess(splitAliases, z.array(labelSchema).max(MAX_ALIAS_COUNT, 'alias-count'))
     .transform(removeDuplicates)
     .default([]),
-  categoryId: createLineSchema('choice-required').pipe(documentIdSchema),
+  categoryId: createRequiredTextSchema('choice-required').pipe(documentIdSchema),
   type: z.enum(STONE_TYPES, 'choice-required'),
   colorFamily: z.enum(COLOR_FAMILIES, 'choice-required'),
   finish: z.enum(FINISHES, 'choice-required'),

@@ -31,7 +31,7 @@ export function makeOptional(schema) {
 }
 
 /** Non-empty single-line text, trimmed, with runs of whitespace collapsed. */
-export function createLineSchema(requiredCode = 'required') {
+export function createRequiredTextSchema(requiredCode = 'required') {
   return z
     .string(requiredCode)
     .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
@@ -58,15 +58,15 @@ export function createNumberSchema(numberSchema, requiredCode = 'required') {
 // Firestore reserves ids that match __.*__.
 export const documentIdSchema = z.string('id-invalid').regex(/^(?!__)[\w-]{1,128}$/, 'id-invalid');
 
-export const nameSchema = createLineSchema('name-required')
+export const nameSchema = createRequiredTextSchema('name-required')
   .refine((name) => name.length >= MIN_NAME_LENGTH, 'name-length')
   .check(createLengthCheck(MAX_NAME_LENGTH, 'name-length'));
 
-export const labelSchema = createLineSchema().check(
+export const labelSchema = createRequiredTextSchema().check(
   createLengthCheck(MAX_LABEL_LENGTH, 'label-too-long'),
 );
 
-export const citySchema = createLineSchema('city-required').check(
+export const citySchema = createRequiredTextSchema('city-required').check(
   createLengthCheck(MAX_LABEL_LENGTH, 'label-too-long'),
 );
 
@@ -75,11 +75,11 @@ export const noteSchema = z
   .overwrite(cleanText)
   .check(createLengthCheck(MAX_NOTE_LENGTH, 'note-too-long'));
 
-export const phoneSchema = createLineSchema('phone-required')
+export const phoneSchema = createRequiredTextSchema('phone-required')
   .refine((text) => normalizePhone(text) !== null, 'phone-invalid')
   .transform(normalizePhone);
 
-export const emailSchema = createLineSchema('email-required')
+export const emailSchema = createRequiredTextSchema('email-required')
   .overwrite((text) => normalizeDigits(text).toLowerCase())
   .max(MAX_EMAIL_LENGTH, 'email-invalid')
   .pipe(z.email('email-invalid'));

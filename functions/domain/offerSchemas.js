@@ -10,7 +10,7 @@ import {
   makeOptional,
   noteSchema,
 } from './fieldSchemas.js';
-import { createQuotedLineSchema, quantitySchema } from './lineSchemas.js';
+import { createQuotedLineSchema, quantitySchema } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
 import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from './offerLimits.js';
 import { calculateOfferTotals } from './offerTotals.js';

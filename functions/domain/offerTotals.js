@@ -1,7 +1,7 @@
 /** Offer amounts in EGP: exact decimal arithmetic, rounded half up to the piastre. */
 import { Big } from 'big.js';
 
-import { getUnitAreaM2 } from './measures.js';
+import { getUnitAreaM2 } from './lines/measures.js';
 
 const roundToPiastre = (amount) => amount.round(2, Big.roundHalfUp);
 

@@ -12,7 +12,7 @@ import {
   noteSchema,
   phoneSchema,
 } from './fieldSchemas.js';
-import { requestItemSchema } from './lineSchemas.js';
+import { requestItemSchema } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
 
 const guestSchema = z

@@ -2,11 +2,11 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { useSearchIndexPreload } from '../hooks/catalog/useSearchIndex';
+import { usePushMessages } from '../hooks/notifications/usePushMessages';
+import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
+import { useReadMarks } from '../hooks/notifications/useReadMarks';
 import { useLibraryPreload } from '../hooks/useLibraryPreload';
-import { usePushMessages } from '../hooks/usePushMessages';
-import { usePushRegistration } from '../hooks/usePushRegistration';
-import { useReadMarks } from '../hooks/useReadMarks';
-import { useSearchIndexPreload } from '../hooks/useSearchIndex';
 
 export function SessionEffects() {
   const { crashReporter } = useServices();

@@ -4,8 +4,8 @@ import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '../context/ToastContext';
-import { useStoreSelector } from '../hooks/useStoreSelector';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { useStoreSelector } from '../state/useStoreSelector';
 import { animationDriver } from '../theme/motion';
 import { Notice } from './ui/Notice';
 

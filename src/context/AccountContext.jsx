@@ -2,11 +2,11 @@
 import { STAFF_ROLES } from '@marmar/domain/constants';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 
-import { useConfirmedRole } from '../hooks/useConfirmedRole';
-import { usePersistedStore } from '../hooks/usePersistedStore';
-import { useStoreSelector } from '../hooks/useStoreSelector';
-import { useSubscription } from '../hooks/useSubscription';
+import { useStoreSelector } from '../state/useStoreSelector';
+import { useSubscription } from '../state/useSubscription';
 import { useServices } from './ServicesContext';
+import { useConfirmedRole } from './useConfirmedRole';
+import { usePersistedStore } from './usePersistedStore';
 
 const PROFILE_RETRY_DELAY_MS = 10_000;
 const STORED_PROFILE_KEYS = ['name', 'phone', 'email', 'company', 'city', 'role', 'notifyEnabled'];

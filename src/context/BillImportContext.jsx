@@ -1,7 +1,7 @@
 /** The bill of quantities under review. Rows that did not enter the cart persist across restarts. */
 import { createContext, useContext } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
+import { usePersistedStore } from './usePersistedStore';
 
 export const EMPTY_BILL = { rows: [], ignoredRows: [] };
 

@@ -1,7 +1,7 @@
 /** The browsing lists persisted on this device: favorites, compared products and searches. */
 import { createContext, useContext, useMemo } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
+import { usePersistedStore } from './usePersistedStore';
 
 const BrowsingListsContext = createContext(null);
 

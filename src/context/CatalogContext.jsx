@@ -1,8 +1,8 @@
 /** The synchronized catalog. */
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 
-import { useStoreSelector } from '../hooks/useStoreSelector';
 import { createCatalogStore } from '../services/createCatalogStore';
+import { useStoreSelector } from '../state/useStoreSelector';
 import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 

@@ -1,9 +1,9 @@
 /** Online means that the device has a network and Firestore has not reported losing the server. */
 import { createContext, useContext, useEffect, useState } from 'react';
 
-import { usePromptReconnection } from '../hooks/usePromptReconnection';
 import { useCatalog } from './CatalogContext';
 import { useServices } from './ServicesContext';
+import { useImmediateReconnection } from './useImmediateReconnection';
 
 const ConnectivityContext = createContext(true);
 
@@ -13,7 +13,7 @@ export function ConnectivityProvider({ children }) {
   const isServerReachable = useCatalog((catalog) => catalog.isServerReachable);
 
   useEffect(() => connectivity.watchConnection(setHasNetwork), [connectivity]);
-  usePromptReconnection({ hasNetwork, isServerReachable });
+  useImmediateReconnection({ hasNetwork, isServerReachable });
 
   return (
     <ConnectivityContext value={hasNetwork && isServerReachable}>{children}</ConnectivityContext>

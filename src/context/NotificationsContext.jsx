@@ -5,7 +5,7 @@
 import { createContext, useContext, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useSubscription } from '../hooks/useSubscription';
+import { useSubscription } from '../state/useSubscription';
 import { retryWithBackoff } from '../utils/retryWithBackoff';
 import { useAccount } from './AccountContext';
 import { useServices } from './ServicesContext';

@@ -1,8 +1,8 @@
 /** Display preferences of this device. */
 import { createContext, useContext, useMemo } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
-import { useStoreSelector } from '../hooks/useStoreSelector';
+import { useStoreSelector } from '../state/useStoreSelector';
+import { usePersistedStore } from './usePersistedStore';
 
 export const THEME_MODES = ['system', 'light', 'dark'];
 

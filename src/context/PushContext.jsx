@@ -1,9 +1,9 @@
 /** This device's push permission, and its record of the prompt and of the registered token. */
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 
-import { useForegroundEffect } from '../hooks/useForegroundEffect';
-import { usePersistedStore } from '../hooks/usePersistedStore';
+import { useForegroundEffect } from '../state/useForegroundEffect';
 import { useServices } from './ServicesContext';
+import { usePersistedStore } from './usePersistedStore';
 
 const INITIAL_PUSH_RECORD = { hasPrompted: false, registration: null };
 

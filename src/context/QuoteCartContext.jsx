@@ -1,15 +1,15 @@
 /** The quote cart of this device, kept across restarts and sign-ins, and its submission. */
-import { addCartItem, removeCartItem, replaceCartItem } from '@marmar/domain/cart';
+import { addCartItem, removeCartItem, replaceCartItem } from '@marmar/domain/lines/lineList';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
-import { useStoreSelector } from '../hooks/useStoreSelector';
 import {
   createSubmissionController,
   EMPTY_QUOTE_CART,
 } from '../services/createSubmissionController';
+import { useStoreSelector } from '../state/useStoreSelector';
 import { useAccount } from './AccountContext';
 import { useServices } from './ServicesContext';
+import { usePersistedStore } from './usePersistedStore';
 
 const QuoteCartContext = createContext(null);
 

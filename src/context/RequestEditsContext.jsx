@@ -1,9 +1,9 @@
 /** Staff's unsaved notes and offer drafts. The device keeps only those of the signed-in user. */
 import { createContext, useContext, useEffect } from 'react';
 
-import { usePersistedStore } from '../hooks/usePersistedStore';
-import { useStoreSelector } from '../hooks/useStoreSelector';
+import { useStoreSelector } from '../state/useStoreSelector';
 import { useAccount } from './AccountContext';
+import { usePersistedStore } from './usePersistedStore';
 
 const RequestEditsContext = createContext(null);
 

@@ -1,9 +1,9 @@
 /** The editing sessions of the dashboard. A session outlives its screen, so its last save completes. */
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 
-import { useStoreSelector } from '../hooks/useStoreSelector';
-import { useSubscription } from '../hooks/useSubscription';
 import { createRequestSession } from '../services/createRequestSession';
+import { useStoreSelector } from '../state/useStoreSelector';
+import { useSubscription } from '../state/useSubscription';
 import { useAccount } from './AccountContext';
 import { useIsOnline } from './ConnectivityContext';
 import { createEditKey, useRequestEditStore } from './RequestEditsContext';

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { useStoreSelector } from '../state/useStoreSelector';
 import { createStore } from '../utils/createStore';
-import { useStoreSelector } from './useStoreSelector';
 
 const motionStore = createStore({ isReduced: false });
 const setReduced = (isReduced) => motionStore.setState({ isReduced });

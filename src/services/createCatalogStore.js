@@ -3,7 +3,7 @@ import { DomainError } from '@marmar/domain/errors';
 import { indexById, mergeById } from '@marmar/domain/mergeById';
 
 import { createStore } from '../utils/createStore';
-import { createCatalogCache } from './catalogCache';
+import { createCatalogCache } from './storage/catalogCache';
 
 const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
 

@@ -2,7 +2,7 @@
  * Sends the cart as a request exactly once. A submission is stored in the same entry as the cart
  * before it is sent, so settling it and subtracting its lines is one atomic write.
  */
-import { convertToRequestItem, subtractCartItems } from '@marmar/domain/cart';
+import { convertToRequestItem, subtractCartItems } from '@marmar/domain/lines/lineList';
 
 import { createStore } from '../utils/createStore';
 import { NETWORK_TIMEOUT_MS } from '../utils/runWithTimeout';

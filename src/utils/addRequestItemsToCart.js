@@ -1,4 +1,4 @@
-import { addCartItem, createCartItem, getLineErrorCode } from '@marmar/domain/cart';
+import { addCartItem, createCartItem, getLineErrorCode } from '@marmar/domain/lines/lineList';
 
 /**
  * Adds the items of a past request that the catalog still offers and the cart's limits allow.

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useSubscription } from '../../src/hooks/useSubscription';
+import { useSubscription } from '../../src/state/useSubscription';
 
 test('a late result of a replaced subscription does not discard the current data', () => {
   const previousSubscribe = jest.fn();

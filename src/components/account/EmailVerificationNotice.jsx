@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { strings } from '../../i18n';
+import { useForegroundEffect } from '../../state/useForegroundEffect';
 import { ErrorNotice, Notice } from '../ui';
 
 export function EmailVerificationNotice() {

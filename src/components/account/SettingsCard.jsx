@@ -5,7 +5,7 @@ import { THEME_MODES, usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, MenuRow } from '../ui';

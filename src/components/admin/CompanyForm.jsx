@@ -3,7 +3,7 @@ import { companySettingsSchema, DEFAULT_OFFER_VALIDITY_DAYS } from '@marmar/doma
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useRevisionedForm } from '../../hooks/useRevisionedForm';
+import { useRevisionedForm } from '../../hooks/catalogAdmin/useRevisionedForm';
 import { strings } from '../../i18n';
 import { convertToTextFields } from '../../utils/convertToTextFields';
 import { FieldRow, FormTextField, useUnsavedChangesGuard } from '../form';

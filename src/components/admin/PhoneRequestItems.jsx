@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { strings } from '../../i18n';
 import { AddToQuoteSheet } from '../cart/AddToQuoteSheet';
 import { CartLine } from '../cart/CartLine';
-import { MeasureTotals } from '../cart/MeasureTotals';
 import { CatalogGate } from '../catalog/CatalogGate';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
+import { MeasureTotals } from '../lines/MeasureTotals';
 import { AppButton, AppText, Column, SkeletonList } from '../ui';
 
 export function PhoneRequestItems({ items }) {

@@ -2,9 +2,9 @@
 import { useRouter } from 'expo-router';
 
 import { useBillStore } from '../../context/BillImportContext';
-import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { useStoreSelector } from '../../state/useStoreSelector';
 import { AppButton, Notice } from '../ui';
 
 export function BillImportLink() {

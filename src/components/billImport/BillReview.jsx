@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 
 import { EMPTY_BILL, useBillStore } from '../../context/BillImportContext';
 import { useToast } from '../../context/ToastContext';
-import { useBillReview } from '../../hooks/useBillReview';
+import { useBillReview } from '../../hooks/billImport/useBillReview';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';

@@ -1,8 +1,8 @@
 /** Edits a bill's row: its line when `product` is given, else its stone. */
 import { useActiveProducts } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
-import { QuoteLineSheet } from '../cart/QuoteLineSheet';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
+import { LineSheet } from '../lines/LineSheet';
 
 export function BillRowSheet({ row, product, onUpdate, onClose }) {
   const candidates = useActiveProducts(row.candidateIds);
@@ -14,7 +14,7 @@ export function BillRowSheet({ row, product, onUpdate, onClose }) {
 
   if (product) {
     return (
-      <QuoteLineSheet
+      <LineSheet
         product={product}
         initialLine={row.line}
         submitLabel={strings.cart.saveLine}

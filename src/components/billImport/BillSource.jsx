@@ -5,8 +5,8 @@ import { useState } from 'react';
 
 import { useBillStore } from '../../context/BillImportContext';
 import { useServices } from '../../context/ServicesContext';
+import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { BILL_LIMITS, readBill, readBillText } from '../../utils/quantityTable';

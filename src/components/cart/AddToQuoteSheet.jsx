@@ -3,7 +3,7 @@ import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { playSuccessHaptic } from '../../services/haptics';
-import { QuoteLineSheet } from './QuoteLineSheet';
+import { LineSheet } from '../lines/LineSheet';
 
 export function AddToQuoteSheet({ product, onAdded, onClose }) {
   const { addItem } = useQuoteCartActions();
@@ -18,7 +18,7 @@ export function AddToQuoteSheet({ product, onAdded, onClose }) {
   }
 
   return (
-    <QuoteLineSheet
+    <LineSheet
       product={product}
       submitLabel={strings.cart.addToCart}
       onSubmit={addLine}

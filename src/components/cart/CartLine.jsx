@@ -6,10 +6,12 @@ import { memo, useState } from 'react';
 import { useIsCatalogKnown, useProduct } from '../../context/CatalogContext';
 import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
-import { useLineRemoval } from '../../hooks/useLineRemoval';
+import { useLineRemoval } from '../../hooks/cart/useLineRemoval';
 import { strings } from '../../i18n';
 import { formatLineSize } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
+import { LineMeasures } from '../lines/LineMeasures';
+import { LineSheet } from '../lines/LineSheet';
 import {
   AppButton,
   AppText,
@@ -20,9 +22,7 @@ import {
   RoundButton,
   Row,
 } from '../ui';
-import { LineMeasures } from './LineMeasures';
 import { QuantityStepper } from './QuantityStepper';
-import { QuoteLineSheet } from './QuoteLineSheet';
 
 export const CartLine = memo(function CartLine({ item }) {
   const router = useRouter();
@@ -95,7 +95,7 @@ export const CartLine = memo(function CartLine({ item }) {
         </Row>
       )}
       {isEditing && product && (
-        <QuoteLineSheet
+        <LineSheet
           product={product}
           initialLine={item}
           submitLabel={strings.cart.saveLine}

@@ -1,7 +1,7 @@
 /** Shows in the cart a submission that is pending, or that settled outside Checkout. */
 import { useRouter } from 'expo-router';
 
-import { useSubmission } from '../../hooks/useSubmission';
+import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
 import { isolateLtr } from '../../i18n/numbers';
 import { ErrorNotice, Notice } from '../ui';

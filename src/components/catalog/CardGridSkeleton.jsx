@@ -1,4 +1,4 @@
-import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
 import { strings } from '../../i18n';
 import { Column, Row, SkeletonBlock } from '../ui';
 

@@ -1,4 +1,4 @@
-import { useFavoriteToggle } from '../../hooks/useProductLists';
+import { useFavoriteToggle } from '../../hooks/catalog/useProductLists';
 import { strings } from '../../i18n';
 import { RoundButton } from '../ui';
 

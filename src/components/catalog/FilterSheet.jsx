@@ -3,7 +3,7 @@ import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from '@marmar/domain';
 import { useMemo } from 'react';
 
 import { useCatalog } from '../../context/CatalogContext';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numbers';

@@ -1,7 +1,7 @@
 /** Floats bars over the bottom of content that scrolls beneath them. */
 import { StyleSheet, View } from 'react-native';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/layout/useBottomInset';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 export function FloatingFooter({ isTab = false, ...viewProps }) {

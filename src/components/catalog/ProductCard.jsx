@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { joinDetails } from '../../i18n/format';
 import { formatAvailability, formatProductSummary } from '../../i18n/productText';

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { CompareBar } from '../compare/CompareBar';
 import { useScreenContentStyle } from '../ui';

@@ -2,7 +2,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatProductSummary } from '../../i18n/productText';

@@ -2,7 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useRecentSearches } from '../../hooks/useRecentSearches';
+import { useRecentSearches } from '../../hooks/catalog/useRecentSearches';
 import { strings } from '../../i18n';
 import { AppButton, Chip, ChipRow } from '../ui';
 

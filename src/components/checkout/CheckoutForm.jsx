@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useCheckoutForm } from '../../hooks/useCheckoutForm';
-import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
+import { useHasBlockedLines } from '../../hooks/cart/useHasBlockedLines';
+import { useCheckoutForm } from '../../hooks/checkout/useCheckoutForm';
 import { strings } from '../../i18n';
 import { createNextFieldProps, FormTextField } from '../form';
 import { ActionBar, AppButton, ErrorNotice, Notice, Screen } from '../ui';

@@ -1,6 +1,6 @@
 /** Replaces the Checkout form while a submission's outcome is unknown. */
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useSubmission } from '../../hooks/useSubmission';
+import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
 import { ActionBar, AppButton, EmptyState, ErrorNotice, Screen } from '../ui';
 import { ItemsSummary } from './ItemsSummary';

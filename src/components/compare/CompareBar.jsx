@@ -2,8 +2,8 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
-import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';
+import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/catalog/useProductLists';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { ActionBar, AppButton, AppText, Column, RoundButton, Row } from '../ui';

@@ -1,4 +1,4 @@
-import { useCompareToggle } from '../../hooks/useProductLists';
+import { useCompareToggle } from '../../hooks/catalog/useProductLists';
 import { strings } from '../../i18n';
 import { Checkbox } from '../form';
 

@@ -1,7 +1,7 @@
 /** Products side by side. Each label sits above its values, so three columns fit on a phone. */
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { createComparisonRows } from '../../utils/createComparisonRows';

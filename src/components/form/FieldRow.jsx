@@ -1,7 +1,7 @@
 /** Lays fields side by side in equal columns, or stacks them when the text is large. */
 import { Children } from 'react';
 
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { Column, Row } from '../ui';
 
 export function FieldRow({ children }) {

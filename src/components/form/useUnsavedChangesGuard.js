@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
-import { useBrowserBackHandler } from '../../hooks/useBrowserBackHandler';
-import { useUnloadGuard } from '../../hooks/useUnloadGuard';
+import { useBrowserBackHandler } from '../../hooks/navigation/useBrowserBackHandler';
+import { useUnloadGuard } from '../../hooks/navigation/useUnloadGuard';
 import { useConfirmation } from '../ui';
 
 /**

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
-import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';

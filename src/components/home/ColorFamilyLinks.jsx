@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { findColorImageKey } from '../../utils/findColorImageKey';

@@ -5,7 +5,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useUnreadCount } from '../../context/NotificationsContext';
 import { useQuoteCart } from '../../context/QuoteCartContext';
 import { useAppTheme } from '../../context/ThemeContext';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
 import { AppText, Column, RoundButton, Row } from '../ui';
 

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { useAppTheme } from '../../context/ThemeContext';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { findColorImageKey } from '../../utils/findColorImageKey';

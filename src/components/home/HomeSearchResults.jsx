@@ -1,7 +1,7 @@
 /** The results that replace Home's content while its search field has text. Loaded deferred. */
 import { useRouter } from 'expo-router';
 
-import { useProductSelection } from '../../hooks/useProductSelection';
+import { useProductSelection } from '../../hooks/catalog/useProductSelection';
 import { strings } from '../../i18n';
 import { ResultCount } from '../catalog/CatalogToolbar';
 import { NoResults } from '../catalog/NoResults';

@@ -4,8 +4,8 @@ import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useCompareToggle } from '../../hooks/useProductLists';
+import { useCompareToggle } from '../../hooks/catalog/useProductLists';
+import { useGoBack } from '../../hooks/navigation/useGoBack';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { animationDriver } from '../../theme/motion';

@@ -2,7 +2,7 @@
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import { useSimilarProducts } from '../../hooks/useSimilarProducts';
+import { useSimilarProducts } from '../../hooks/catalog/useSimilarProducts';
 import { strings } from '../../i18n';
 import { ProductCard, useProductCardHeight } from '../catalog/ProductCard';
 import { ChipRow, Column, SectionHeader } from '../ui';

@@ -1,7 +1,7 @@
 /** WhatsApp, call and email buttons for the channels that are given, with the texts filled in. */
 import { StyleSheet } from 'react-native';
 
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useOpenUrl } from '../../hooks/navigation/useOpenUrl';
 import { strings } from '../../i18n';
 import { createCallUrl, createEmailUrl, createWhatsAppUrl } from '../../utils/contactLinks';
 import { AppButton, Row } from '../ui';

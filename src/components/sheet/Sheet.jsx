@@ -10,10 +10,10 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { useBottomInset } from '../../hooks/layout/useBottomInset';
+import { useFocusedInputScroll } from '../../hooks/layout/useFocusedInputScroll';
+import { useUnloadGuard } from '../../hooks/navigation/useUnloadGuard';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import { strings } from '../../i18n';
 import { AppModal, AppText, Column, RoundButton, Row, useConfirmation } from '../ui';
 import { TextInputContext } from '../ui/TextField';

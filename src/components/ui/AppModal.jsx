@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 
-import { useBrowserBackHandler } from '../../hooks/useBrowserBackHandler';
+import { useBrowserBackHandler } from '../../hooks/navigation/useBrowserBackHandler';
 import { useCanPresentModal } from '../../hooks/useCanPresentModal';
 import { ModalToastHost } from '../ToastHost';
 

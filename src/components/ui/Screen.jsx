@@ -3,8 +3,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { useBottomInset } from '../../hooks/layout/useBottomInset';
+import { useFocusedInputScroll } from '../../hooks/layout/useFocusedInputScroll';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';

@@ -2,8 +2,8 @@
 import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
+import { useGoBack } from '../../hooks/navigation/useGoBack';
 import { strings } from '../../i18n';
 import { AppText } from './AppText';
 import { Row } from './Layout';

@@ -14,7 +14,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useAccountDeletion } from '../../hooks/useAccountDeletion';
+import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
 

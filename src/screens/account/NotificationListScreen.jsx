@@ -13,8 +13,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
-import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { strings } from '../../i18n';
+import { usePagedSubscription } from '../../state/usePagedSubscription';
 
 function NotificationList() {
   const { notificationApi } = useServices();

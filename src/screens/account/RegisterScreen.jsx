@@ -11,8 +11,8 @@ import { AppButton, AppText, Column, ErrorNotice, Row } from '../../components/u
 import { useAccount } from '../../context/AccountContext';
 import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAuthNavigation } from '../../hooks/account/useAuthNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAuthNavigation } from '../../hooks/useAuthNavigation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
 

@@ -5,7 +5,7 @@ import { IdentityCard } from '../../components/account/IdentityCard';
 import { CUSTOMER_LINKS, getSections } from '../../components/admin/adminSections';
 import { Card, MenuRow, Screen } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
 
 function LinkList({ links, onSelect }) {

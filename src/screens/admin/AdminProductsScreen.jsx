@@ -16,8 +16,8 @@ import {
   SearchField,
 } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
-import { useAdminProducts } from '../../hooks/useAdminProducts';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useAdminProducts } from '../../hooks/catalogAdmin/useAdminProducts';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
 import { formatNumber } from '../../i18n/numbers';
 

@@ -4,7 +4,7 @@ import { ImportPreview } from '../../components/admin/catalogImport/ImportPrevie
 import { TransferOptions } from '../../components/admin/catalogImport/TransferOptions';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { Screen } from '../../components/ui';
-import { useCatalogTransfer } from '../../hooks/useCatalogTransfer';
+import { useCatalogTransfer } from '../../hooks/catalogAdmin/useCatalogTransfer';
 import { strings } from '../../i18n';
 
 export function CatalogImportScreen() {

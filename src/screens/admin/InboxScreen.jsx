@@ -1,8 +1,8 @@
 /** The dashboard's first screen. On a wide screen the layout shows the inbox beside it. */
 import { Inbox } from '../../components/admin/inbox/Inbox';
 import { EmptyState, Screen } from '../../components/ui';
-import { useInboxCriteriaStore } from '../../hooks/useInbox';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useInboxCriteriaStore } from '../../hooks/dashboard/useInbox';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
 
 export function InboxScreen() {

@@ -12,9 +12,9 @@ import { AppText, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { strings } from '../../i18n';
 import { createPhotoBatch } from '../../services/createPhotoBatch';
+import { useStoreSelector } from '../../state/useStoreSelector';
 
 /** Failed files come first, then those that matched no single product, assigned since or not. */
 const getReviewRank = ({ error, candidates }) => (error ? 0 : 1 + Number(candidates.length === 1));

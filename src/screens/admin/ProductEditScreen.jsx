@@ -8,7 +8,7 @@ import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { AsyncContent, EmptyState, Screen } from '../../components/ui';
 import { useCatalog, useProduct } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
-import { useProductWithPrices } from '../../hooks/useProductWithPrices';
+import { useProductWithPrices } from '../../hooks/catalogAdmin/useProductWithPrices';
 import { strings } from '../../i18n';
 
 function ProductEditor({ routeId }) {

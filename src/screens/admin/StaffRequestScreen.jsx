@@ -5,9 +5,9 @@ import { INBOX_HREF } from '../../components/admin/adminSections';
 import { StaffRequest } from '../../components/admin/request/StaffRequest';
 import { AsyncContent, EmptyState, Screen } from '../../components/ui';
 import { useRequestSession } from '../../context/RequestSessionContext';
-import { useDefaultOfferDraft } from '../../hooks/useDefaultOfferDraft';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useRequest } from '../../hooks/useRequest';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
+import { useDefaultOfferDraft } from '../../hooks/offers/useDefaultOfferDraft';
+import { useRequest } from '../../hooks/requests/useRequest';
 import { strings } from '../../i18n';
 
 /** The loading, offline or error state of `resource`, or not found when it loaded without data. */

@@ -6,7 +6,7 @@ import { AddMemberSheet } from '../../components/admin/team/AddMemberSheet';
 import { MemberCard } from '../../components/admin/team/MemberCard';
 import { MemberSheet } from '../../components/admin/team/MemberSheet';
 import { AsyncContent } from '../../components/ui';
-import { useStaffProfiles } from '../../hooks/useStaffProfiles';
+import { useStaffProfiles } from '../../hooks/dashboard/useStaffProfiles';
 import { strings } from '../../i18n';
 
 export function TeamScreen() {

@@ -2,7 +2,7 @@
 import { BillReview } from '../../components/billImport/BillReview';
 import { BillSource } from '../../components/billImport/BillSource';
 import { useBillStore } from '../../context/BillImportContext';
-import { useStoreSelector } from '../../hooks/useStoreSelector';
+import { useStoreSelector } from '../../state/useStoreSelector';
 
 export function BillImportScreen() {
   const hasRows = useStoreSelector(useBillStore(), (state) => state.value.rows.length > 0);

@@ -7,7 +7,7 @@ import { PendingSubmission } from '../../components/checkout/PendingSubmission';
 import { Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
-import { useSubmission } from '../../hooks/useSubmission';
+import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
 
 export function CheckoutScreen() {

@@ -8,8 +8,8 @@ import { ActionBar, AppButton, AppText, Card, Screen, SkeletonList } from '../..
 import { useAccount } from '../../context/AccountContext';
 import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
 import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
-import { usePushPermissionPrompt } from '../../hooks/usePushPermissionPrompt';
-import { useSubmission } from '../../hooks/useSubmission';
+import { useSubmission } from '../../hooks/checkout/useSubmission';
+import { usePushPermissionPrompt } from '../../hooks/notifications/usePushPermissionPrompt';
 import { strings } from '../../i18n';
 import { playSuccessHaptic } from '../../services/haptics';
 

@@ -5,8 +5,8 @@ import { useRouter } from 'expo-router';
 import { BillImportLink } from '../../components/billImport/BillImportLink';
 import { CartLine } from '../../components/cart/CartLine';
 import { EmptyCart } from '../../components/cart/EmptyCart';
-import { MeasureTotals } from '../../components/cart/MeasureTotals';
 import { SubmissionNotice } from '../../components/cart/SubmissionNotice';
+import { MeasureTotals } from '../../components/lines/MeasureTotals';
 import {
   ActionBar,
   AppButton,
@@ -17,8 +17,8 @@ import {
   SkeletonList,
 } from '../../components/ui';
 import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
-import { useHasBlockedLines } from '../../hooks/useHasBlockedLines';
-import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
+import { useHasBlockedLines } from '../../hooks/cart/useHasBlockedLines';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 

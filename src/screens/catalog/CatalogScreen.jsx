@@ -10,9 +10,9 @@ import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { RecentSearches } from '../../components/catalog/RecentSearches';
 import { Column, RoundButton, Row, Screen, SearchField } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
-import { useCatalogCriteria } from '../../hooks/useCatalogCriteria';
-import { useCatalogSearchField } from '../../hooks/useCatalogSearchField';
-import { useProductSelection } from '../../hooks/useProductSelection';
+import { useCatalogCriteria } from '../../hooks/catalog/useCatalogCriteria';
+import { useCatalogSearchField } from '../../hooks/catalog/useCatalogSearchField';
+import { useProductSelection } from '../../hooks/catalog/useProductSelection';
 import { strings } from '../../i18n';
 import { listSelectedFilters } from '../../utils/search';
 

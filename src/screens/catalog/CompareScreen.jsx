@@ -7,8 +7,8 @@ import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
 import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
 import { CompareTable } from '../../components/compare/CompareTable';
 import { ActionBar, AppButton, Column, Notice, Row, Screen } from '../../components/ui';
-import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/useProductLists';
-import { useSimilarProducts } from '../../hooks/useSimilarProducts';
+import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/catalog/useProductLists';
+import { useSimilarProducts } from '../../hooks/catalog/useSimilarProducts';
 import { strings } from '../../i18n';
 
 function ComparePickerSheet({ products, ...sheetProps }) {

@@ -4,7 +4,7 @@ import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { Screen } from '../../components/ui';
-import { useFavoriteProducts } from '../../hooks/useProductLists';
+import { useFavoriteProducts } from '../../hooks/catalog/useProductLists';
 import { strings } from '../../i18n';
 
 export function FavoriteProductsScreen() {

@@ -8,7 +8,7 @@ import { MissingProduct } from '../../components/product/MissingProduct';
 import { NarrowProductLayout } from '../../components/product/NarrowProductLayout';
 import { WideProductLayout } from '../../components/product/WideProductLayout';
 import { useProduct } from '../../context/CatalogContext';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useGoBack } from '../../hooks/navigation/useGoBack';
 
 const MIN_TWO_COLUMN_WIDTH = 660;
 

@@ -10,7 +10,7 @@ import { HomeHero } from '../../components/home/HomeHero';
 import { Screen, SearchField, SectionHeader } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
 import { useDeferredChunk } from '../../context/ServicesContext';
-import { useCatalogSearchField } from '../../hooks/useCatalogSearchField';
+import { useCatalogSearchField } from '../../hooks/catalog/useCatalogSearchField';
 import { strings } from '../../i18n';
 
 function HomeContent() {

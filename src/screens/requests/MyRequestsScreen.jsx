@@ -9,8 +9,8 @@ import { Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
-import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { strings } from '../../i18n';
+import { usePagedSubscription } from '../../state/usePagedSubscription';
 
 export function MyRequestsScreen() {
   const { requestApi } = useServices();

@@ -6,7 +6,7 @@ import { CustomerRequest } from '../../components/requests/CustomerRequest';
 import { StatusTag } from '../../components/requests/StatusTag';
 import { AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useRequest } from '../../hooks/useRequest';
+import { useRequest } from '../../hooks/requests/useRequest';
 import { strings } from '../../i18n';
 
 export function RequestDetailScreen() {

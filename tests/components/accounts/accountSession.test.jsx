@@ -4,9 +4,9 @@ import { AccountProvider, useAccount } from '../../../src/context/AccountContext
 import { PushProvider } from '../../../src/context/PushContext';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import { ToastProvider } from '../../../src/context/ToastContext';
-import { usePushPermissionPrompt } from '../../../src/hooks/usePushPermissionPrompt';
-import { usePushRegistration } from '../../../src/hooks/usePushRegistration';
-import { storedFormats } from '../../../src/services/storedFormats';
+import { usePushPermissionPrompt } from '../../../src/hooks/notifications/usePushPermissionPrompt';
+import { usePushRegistration } from '../../../src/hooks/notifications/usePushRegistration';
+import { storedFormats } from '../../../src/services/storage/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
 import { advanceTime } from '../support/interactions';
 

@@ -7,7 +7,7 @@ import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import * as screens from '../../../src/screens';
 import { createPageExit } from '../../../src/services/pageExit';
-import { storedFormats } from '../../../src/services/storedFormats';
+import { storedFormats } from '../../../src/services/storage/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
 import { createMemoryStorage } from '../../support/createMemoryStorage';
 

@@ -5,7 +5,7 @@ import { cartItemSchema } from '@marmar/domain';
 import * as fc from 'fast-check';
 
 import catalog from '../../../dev/sample-catalog/catalog.json';
-import { storedFormats } from '../../../src/services/storedFormats.js';
+import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import {
   BILL_LIMITS,
   parseQuantityTable,

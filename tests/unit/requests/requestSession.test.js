@@ -5,9 +5,9 @@ import {
   saveOfferDraftSchema,
 } from '@marmar/domain';
 
-import { createPersistedStore } from '../../../src/services/createPersistedStore.js';
 import { createRequestSession } from '../../../src/services/createRequestSession.js';
-import { storedFormats } from '../../../src/services/storedFormats.js';
+import { createPersistedStore } from '../../../src/services/storage/createPersistedStore.js';
+import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 
 const buildDraft = (total) => createOfferDraft({ items: [], offer: { total }, now: 0 });

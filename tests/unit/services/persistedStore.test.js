@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createPersistedStore } from '../../../src/services/createPersistedStore.js';
+import { createPersistedStore } from '../../../src/services/storage/createPersistedStore.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 
 const FORMAT = { version: 1, schema: z.array(z.string()) };

@@ -1,13 +1,13 @@
 import { addCartItem } from '@marmar/domain';
 import * as fc from 'fast-check';
 
-import { createPersistedStore } from '../../../src/services/createPersistedStore.js';
 import {
   createSubmissionController,
   EMPTY_QUOTE_CART,
   findSubmission,
 } from '../../../src/services/createSubmissionController.js';
-import { storedFormats } from '../../../src/services/storedFormats.js';
+import { createPersistedStore } from '../../../src/services/storage/createPersistedStore.js';
+import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import { flushPromises } from '../../support/flushPromises.js';
 
 const DETAILS = {

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { useCatalog } from '../../../context/CatalogContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useCatalogWrite } from '../../../hooks/useCatalogWrite';
-import { useSearchIndex } from '../../../hooks/useSearchIndex';
+import { useSearchIndex } from '../../../hooks/catalog/useSearchIndex';
+import { useCatalogWrite } from '../../../hooks/catalogAdmin/useCatalogWrite';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { StoneImage } from '../../catalog/StoneImage';

@@ -1,5 +1,5 @@
 /** A header's "add" button. It drops its label when large text needs the room for the title. */
-import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { AppButton, RoundButton } from '../../ui';
 
 export function CreateButton({ variant, ...buttonProps }) {

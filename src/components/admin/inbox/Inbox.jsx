@@ -4,10 +4,10 @@ import { useCallback } from 'react';
 
 import { useUnreadCount, useUnreadNotifications } from '../../../context/NotificationsContext';
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useInbox } from '../../../hooks/useInbox';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useInbox } from '../../../hooks/dashboard/useInbox';
+import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
+import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { useNow } from '../../../hooks/useNow';
-import { useStaffNames } from '../../../hooks/useStaffProfiles';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
 import { EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';

@@ -2,7 +2,7 @@
 import { REQUEST_STATUSES } from '@marmar/domain';
 
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { strings } from '../../../i18n';
 import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';

@@ -7,9 +7,9 @@ import { useProduct } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
 import { formatLineSize, formatQuantity, joinDetails } from '../../../i18n/format';
 import { describeChange } from '../../../utils/offer/describeOffer';
-import { LineMeasures } from '../../cart/LineMeasures';
 import { StockTag } from '../../catalog/StockTag';
 import { StoneImage } from '../../catalog/StoneImage';
+import { LineMeasures } from '../../lines/LineMeasures';
 import { AppText, Chip, Column, RoundButton, Row, Tag } from '../../ui';
 import { LineFields, LineLayout } from './LineLayout';
 

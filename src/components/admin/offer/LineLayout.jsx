@@ -2,8 +2,8 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
-import { useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
+import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatAmount } from '../../../i18n/numbers';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { useProduct } from '../../../context/CatalogContext';
 import { useServices } from '../../../context/ServicesContext';
+import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSimilarProducts } from '../../../hooks/useSimilarProducts';
 import { strings } from '../../../i18n';
 import { formatLineSize, formatMeasure } from '../../../i18n/format';
 import { ProductPickerSheet } from '../../catalog/ProductPickerSheet';

@@ -4,7 +4,7 @@ import { memo, useCallback, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { getErrorText, strings } from '../../../i18n';
 import { FormTextField } from '../../form';
 import { AppText, Card, Chip, RoundButton, Row } from '../../ui';

@@ -1,7 +1,7 @@
 /** The outcome of a bulk upload so far, and its next step. */
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useGoBack } from '../../../hooks/useGoBack';
+import { useGoBack } from '../../../hooks/navigation/useGoBack';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { isUploadable } from '../../../services/createPhotoBatch';

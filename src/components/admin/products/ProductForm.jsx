@@ -3,10 +3,10 @@ import { productFormSchema } from '@marmar/domain';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
-import { useGoBack } from '../../../hooks/useGoBack';
-import { useImageUploads } from '../../../hooks/useImageUploads';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { useRevisionedForm } from '../../../hooks/useRevisionedForm';
+import { useImageUploads } from '../../../hooks/catalogAdmin/useImageUploads';
+import { useRevisionedForm } from '../../../hooks/catalogAdmin/useRevisionedForm';
+import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
+import { useGoBack } from '../../../hooks/navigation/useGoBack';
 import { strings } from '../../../i18n';
 import { createProductFormValues } from '../../../utils/createProductFormValues';
 import { useUnsavedChangesGuard } from '../../form';

@@ -2,7 +2,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { RowList } from '../editing/RowList';
 import { ProductRow } from './ProductRow';
 

@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useCatalog } from '../../../context/CatalogContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
-import { useCatalogWrite } from '../../../hooks/useCatalogWrite';
+import { useCatalogWrite } from '../../../hooks/catalogAdmin/useCatalogWrite';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { formatAvailability, formatProductSummary } from '../../../i18n/productText';

@@ -3,7 +3,7 @@ import { MAX_THICKNESS_COUNT } from '@marmar/domain';
 import { useFieldArray } from 'react-hook-form';
 
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { FieldRow, FormTextField } from '../../form';
 import { AppButton, AppText, Column, RoundButton, Row } from '../../ui';

@@ -3,7 +3,7 @@ import { isFinalStatus } from '@marmar/domain';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppTheme } from '../../../context/ThemeContext';
-import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { formatCount, formatDuration, formatMoney } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';

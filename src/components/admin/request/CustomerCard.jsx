@@ -2,7 +2,7 @@
 import { getRequestContact } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
-import { useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
+import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
 import { useNow } from '../../../hooks/useNow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';

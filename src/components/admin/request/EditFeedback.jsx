@@ -2,8 +2,8 @@
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { getErrorText, strings } from '../../../i18n';
+import { useStoreSelector } from '../../../state/useStoreSelector';
 import { AppButton, AppIcon, AppText, Card, Column, Notice, Row } from '../../ui';
 
 export function SaveIndicator({ session, field }) {

@@ -1,6 +1,6 @@
 /** Follows an offer to a guest, whom only WhatsApp and the document reach. */
+import { useOpenUrl } from '../../../hooks/navigation/useOpenUrl';
 import { useNow } from '../../../hooks/useNow';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { strings } from '../../../i18n';
 import { createWhatsAppUrl } from '../../../utils/contactLinks';
 import { createCustomerMessage } from '../../../utils/offer/createCustomerMessage';

@@ -1,8 +1,8 @@
 /** The staff-only note of a request. It is saved while it is typed. */
 import { noteSchema } from '@marmar/domain';
 
-import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { getErrorText, strings } from '../../../i18n';
+import { useStoreSelector } from '../../../state/useStoreSelector';
 import { AppIcon, AppText, Card, Row, TextField } from '../../ui';
 import { AutosaveErrorNotice, SaveIndicator } from './EditFeedback';
 

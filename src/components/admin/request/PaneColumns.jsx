@@ -1,7 +1,7 @@
 /** Lays its children side by side in a wide request pane, and in one column otherwise. */
 import { Children } from 'react';
 
-import { useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
+import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
 import { Column } from '../../ui';
 
 export function PaneColumns({ children }) {

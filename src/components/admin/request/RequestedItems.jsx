@@ -1,7 +1,7 @@
 /** The items as the customer sent them, with their total area and weight. */
 import { strings } from '../../../i18n';
-import { LineMeasures } from '../../cart/LineMeasures';
-import { MeasureTotals } from '../../cart/MeasureTotals';
+import { LineMeasures } from '../../lines/LineMeasures';
+import { MeasureTotals } from '../../lines/MeasureTotals';
 import { RequestItemList } from '../../requests/RequestItemList';
 import { SectionHeader } from '../../ui';
 

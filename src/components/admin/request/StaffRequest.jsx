@@ -2,12 +2,12 @@
 import { canSendOffer, getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useState } from 'react';
 
-import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/useIsWideLayout';
-import { useOfferForm } from '../../../hooks/useOfferForm';
-import { useStaffNames } from '../../../hooks/useStaffProfiles';
-import { useStoreSelector } from '../../../hooks/useStoreSelector';
+import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
+import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
+import { useOfferForm } from '../../../hooks/offers/useOfferForm';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
+import { useStoreSelector } from '../../../state/useStoreSelector';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
 import { OfferHistory } from '../../requests/OfferHistory';
 import { OfferResponseNotice } from '../../requests/OfferResponseNotice';

@@ -1,0 +1,71 @@
+import { useCallback, useMemo } from 'react';
+
+import { useBillStore } from '../../context/BillImportContext';
+import { useCatalog } from '../../context/CatalogContext';
+import { useQuoteCart, useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useToast } from '../../context/ToastContext';
+import { useStoreSelector } from '../../state/useStoreSelector';
+import { planImport, selectRows } from '../../utils/quantityTable';
+
+const changeRow = (rows, rowId, changes) =>
+  rows.map((row) => (row.id === rowId ? { ...row, ...changes } : row));
+
+/** The stored bill's import plan, and the edits that the review screen makes to it. */
+export function useBillReview() {
+  const billStore = useBillStore();
+  const { rows, ignoredRows } = useStoreSelector(billStore, (state) => state.value);
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  const cartItems = useQuoteCart();
+  const { getItems, updateItems } = useQuoteCartActions();
+  const { showError } = useToast();
+  const plan = useMemo(
+    () => planImport(cartItems, rows, productsById),
+    [cartItems, productsById, rows],
+  );
+
+  const updateRow = useCallback(
+    (rowId, changes) =>
+      billStore.update((bill) => ({ ...bill, rows: changeRow(bill.rows, rowId, changes) })),
+    [billStore],
+  );
+
+  // Rows that did not fit are postponed explicitly, so a freed line waits for the user's choice.
+  const setRowIncluded = useCallback(
+    (rowId, isIncluded) => {
+      const pinnedRows = planImport(
+        getItems(),
+        billStore.getState().value.rows,
+        productsById,
+      ).entries.map(({ row, status }) =>
+        status === 'postponed' && row.decision !== 'postpone'
+          ? { ...row, decision: 'postpone' }
+          : row,
+      );
+      const nextRows = changeRow(pinnedRows, rowId, {
+        decision: isIncluded ? 'include' : 'postpone',
+      });
+      const postponedRows = selectRows(planImport(getItems(), nextRows, productsById), 'postponed');
+      if (postponedRows.some((row) => row.decision === 'include')) showError('cart-full');
+      else billStore.update((bill) => ({ ...bill, rows: nextRows }));
+    },
+    [billStore, getItems, productsById, showError],
+  );
+
+  function fillMissingUnits(unit) {
+    billStore.update((bill) => ({
+      ...bill,
+      rows: bill.rows.map((row) => (row.line.unit ? row : { ...row, line: { ...row.line, unit } })),
+    }));
+  }
+
+  function confirmImport() {
+    const remainingRows = selectRows(plan, 'invalid', 'postponed').map((row) => ({
+      ...row,
+      decision: 'include',
+    }));
+    updateItems(() => plan.items);
+    billStore.update(() => ({ rows: remainingRows, ignoredRows: [] }));
+  }
+
+  return { plan, ignoredRows, updateRow, setRowIncluded, fillMissingUnits, confirmImport };
+}

@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { mergeEdits } from '../../utils/mergeEdits';
+import { useAsyncAction } from '../useAsyncAction';
+import { useSchemaForm } from '../useSchemaForm';
+
+/**
+ * A form over a document that colleagues may change meanwhile. `storedValues` are the form values
+ * of its latest known state, with its `revision` (0 if it does not exist). `save(data,
+ * expectedRevision)` resolves to `{ revision }`. An untouched form follows the document; an edited
+ * one stays on its revision, which the server refuses, until `mergeStoredValues` is called.
+ */
+export function useRevisionedForm({ schema, storedValues, save }) {
+  const { control, formState, getValues, handleSubmit, reset, setValue } = useSchemaForm(
+    schema,
+    storedValues,
+  );
+  const { defaultValues: baseValues, errors, isDirty } = formState;
+  const [conflictingFields, setConflictingFields] = useState(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function rebaseEdits(previousBaseValues, nextBaseValues) {
+    const merge = mergeEdits(previousBaseValues, getValues(), nextBaseValues);
+    reset(nextBaseValues);
+    reset(merge.values, { keepDefaultValues: true });
+    return merge.conflictingFields;
+  }
+
+  const saveAction = useAsyncAction(async (data, onSaved) => {
+    // react-hook-form mutates nested values in place, and typing may continue during the call.
+    const submittedValues = structuredClone(getValues());
+    const { revision } = await save(data, submittedValues.revision);
+    rebaseEdits(submittedValues, { ...submittedValues, revision });
+    setConflictingFields(null);
+    // `onSaved` may navigate, which must not happen to a screen that the user has opened since.
+    if (isMountedRef.current) onSaved();
+  });
+
+  const isOutdated = storedValues.revision > baseValues.revision && !saveAction.isPending;
+  const isRefusalResolved = saveAction.error?.details?.currentRevision <= baseValues.revision;
+
+  useEffect(() => {
+    if (isOutdated && !isDirty) reset(storedValues);
+  }, [isDirty, isOutdated, reset, storedValues]);
+
+  return {
+    control,
+    getValues,
+    setValue,
+    isDirty,
+    isOutdated: isOutdated && isDirty,
+    hasFieldErrors: Object.keys(errors).length > 0,
+    conflictingFields,
+    isSaving: saveAction.isPending,
+    saveError: isRefusalResolved ? null : saveAction.error,
+    submitForm: (onSaved) => handleSubmit((data) => saveAction.run(data, onSaved))(),
+    mergeStoredValues: () => setConflictingFields(rebaseEdits(baseValues, storedValues)),
+  };
+}
