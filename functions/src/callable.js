@@ -1,5 +1,6 @@
 /** The guard sequence of every callable: the caller first, then the arguments, then the work. */
 import { DomainError, STAFF_ROLES } from '@marmar/domain';
+import * as logger from 'firebase-functions/logger';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 
 const HTTPS_STATUS_BY_CODE = {
@@ -70,7 +71,14 @@ export function defineCallable({ roles, schema, execute }) {
 
 /** Binds a `defineCallable` handler to its dependencies as a deployable function. */
 export function bindCallable(handler, dependencies, options = {}) {
-  return onCall(options, (request) => handler(request, dependencies));
+  return onCall(options, (request) =>
+    handler(request, dependencies).catch((error) => {
+      // `onCall` logs every other error. A refusal's message may quote what the caller typed.
+      if (error instanceof HttpsError)
+        logger.warn('call refused', { errorCode: error.details.code });
+      throw error;
+    }),
+  );
 }
 
 /** Refuses an edit based on an outdated read. An absent `expectedRevision` skips the check. */

@@ -1,4 +1,4 @@
-import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
 import { notifyNewRequest } from './notifyNewRequest.js';
 import { numberRequest } from './numberRequest.js';
@@ -14,6 +14,13 @@ const TRIGGER_OPTIONS = {
 export const createSubmissionFunctions = (dependencies) => ({
   numberRequest: onDocumentCreated(TRIGGER_OPTIONS, (event) =>
     numberRequest(event.params.requestId, dependencies),
+  ),
+  // A resend is an update, and the only event of a request whose create event was missed. A
+  // separate function, so that staff's updates stay out of the serial queue above.
+  numberResentRequest: onDocumentUpdated(
+    { document: TRIGGER_OPTIONS.document, retry: true },
+    ({ data, params }) =>
+      data.after.get('number') ? null : numberRequest(params.requestId, dependencies),
   ),
   // A separate function, so that a slow push does not delay the numbering of later requests.
   notifyNewRequest: onDocumentCreated(

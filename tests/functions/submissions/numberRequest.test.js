@@ -9,6 +9,8 @@ import { createIsolatedBackend } from '../../support/backend.js';
 import { buildRequestItem, buildSubmission } from '../../support/factories.js';
 import { deliverEvent } from '../../support/runSubmissionLoad.js';
 
+jest.mock('firebase-functions/logger');
+
 const NOW = new Date('2027-01-07T10:00:00Z');
 const HOUR_MS = 3_600_000;
 const GUEST = { name: 'زائر تجريبي', phone: '01000000001', city: 'القاهرة' };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { doc, getDoc, setLogLevel } from 'firebase/firestore';
 
+import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { connectToAppBackend } from '../../support/backend.js';
 import { createClient } from '../../support/client.js';
 import { buildRequestItem, buildSubmission } from '../../support/factories.js';
@@ -32,6 +33,30 @@ test('gives a guest a number, and keeps it when the request is sent again', asyn
     ...submission,
     ...result,
   });
+});
+
+test('numbers a request whose create event was missed once, when it is resent', async () => {
+  client = await createClient();
+  const requestId = randomUUID();
+  const submission = buildSubmission({ items });
+  // Consumes the create event, then restores the state that preceded it.
+  await client.sendRequest(requestId, submission);
+  const revertedResult = await waitForSubmissionResult(client, requestId);
+  await client.close();
+  await backend.firestore
+    .doc(`requests/${requestId}`)
+    .set({ ...submission, status: 'submitted', createdAt: new Date(), updatedAt: new Date() });
+  await backend.firestore.doc(`submissionResults/${requestId}`).delete();
+
+  client = await createClient();
+  // The rules deny any resend that arrives after the numbering.
+  await Promise.allSettled([1, 2, 3].map(() => client.sendRequest(requestId, submission)));
+  const { number } = await waitForSubmissionResult(client, requestId);
+
+  expect(number).toMatch(/^Q-\d{6}$/);
+  expect(number).not.toBe(revertedResult.number);
+  expect(await numberRequest(requestId, backend)).toBeNull();
+  expect(await backend.readDocument(`requests/${requestId}`)).toMatchObject({ number });
 });
 
 test('lets a customer read the numbered request with their contact details', async () => {
