@@ -1,4 +1,5 @@
 /** Nests the app's providers. Each may use those listed before it. */
+import { ErrorReporterProvider } from '../state/errorReporting';
 import { AccountProvider } from './AccountContext';
 import { BillImportProvider } from './BillImportContext';
 import { BrowsingListsProvider } from './BrowsingListsContext';
@@ -10,6 +11,7 @@ import { PreferencesProvider } from './PreferencesContext';
 import { PushProvider } from './PushContext';
 import { QuoteCartProvider } from './QuoteCartContext';
 import { RequestEditsProvider } from './RequestEditsContext';
+import { useServices } from './ServicesContext';
 import { AppThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
 
@@ -30,5 +32,15 @@ const PROVIDERS = [
 ];
 
 export function AppProviders({ children }) {
-  return PROVIDERS.reduceRight((content, Provider) => <Provider>{content}</Provider>, children);
+  const { crashReporter } = useServices();
+  return (
+    <ErrorReporterProvider crashReporter={crashReporter}>
+      {PROVIDERS.reduceRight(
+        (content, Provider) => (
+          <Provider>{content}</Provider>
+        ),
+        children,
+      )}
+    </ErrorReporterProvider>
+  );
 }

@@ -2,11 +2,12 @@
 import { createContext, useContext, useState } from 'react';
 
 import { getErrorText } from '../i18n';
+import { useErrorReporter } from '../state/errorReporting';
 import { createStore } from '../utils/createStore';
 
 const ToastContext = createContext(null);
 
-function createToastController() {
+function createToastController(reportError) {
   const store = createStore({ toast: null, modalIds: [] });
   /** `options` is `{ tone: 'success' | 'error' | 'info', action: { label, onPress } }`. */
   const showToast = (message, options) =>
@@ -16,7 +17,10 @@ function createToastController() {
   return {
     store,
     showToast,
-    showError: (error) => showToast(getErrorText(error), { tone: 'error' }),
+    showError(error) {
+      reportError(error);
+      showToast(getErrorText(error), { tone: 'error' });
+    },
     hideToast: () => store.setState({ toast: null }),
     /** Records an open Modal until the returned function is called. */
     registerModal(modalId) {
@@ -28,7 +32,8 @@ function createToastController() {
 }
 
 export function ToastProvider({ children }) {
-  const [controller] = useState(createToastController);
+  const reportError = useErrorReporter();
+  const [controller] = useState(() => createToastController(reportError));
   return <ToastContext value={controller}>{children}</ToastContext>;
 }
 

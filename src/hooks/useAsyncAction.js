@@ -1,7 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { useErrorReporter } from '../state/errorReporting';
+
 /** Runs `action` one call at a time. `run` resolves to whether it succeeded and never rejects. */
 export function useAsyncAction(action) {
+  const reportError = useErrorReporter();
   const [state, setState] = useState({ isPending: false, error: null });
   const isRunningRef = useRef(false);
 
@@ -14,6 +17,7 @@ export function useAsyncAction(action) {
       await action(...parameters);
     } catch (actionError) {
       error = actionError;
+      reportError(error);
     }
     isRunningRef.current = false;
     setState({ isPending: false, error });

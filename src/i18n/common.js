@@ -71,6 +71,7 @@ const INVALID_ARGUMENT_TEXT = 'بعض البيانات غير صحيحة. راج
 
 export const commonErrors = {
   unknown: 'حدث خطأ غير متوقع. حاول مرة أخرى.',
+  'server-error': 'حدث خطأ في الخادم. حاول مرة أخرى بعد قليل.',
   unreachable: UNREACHABLE_TEXT,
   // Firestore's code for a server read without a connection.
   unavailable: UNREACHABLE_TEXT,

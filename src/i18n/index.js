@@ -95,9 +95,14 @@ export const strings = {
   },
 };
 
+/** Returns the code of `error` (an error or a code), or 'unknown' when it has no Arabic text. */
+export function getErrorCode(error) {
+  const code = typeof error === 'string' ? error : error.code;
+  return Object.hasOwn(strings.errors, code) ? code : 'unknown';
+}
+
 /** Returns the Arabic text for an error code, or for an error with `code` and `details`. */
 export function getErrorText(error) {
-  const code = typeof error === 'string' ? error : error.code;
-  const text = Object.hasOwn(strings.errors, code) ? strings.errors[code] : strings.errors.unknown;
+  const text = strings.errors[getErrorCode(error)];
   return typeof text === 'function' ? text(error.details ?? {}) : text;
 }

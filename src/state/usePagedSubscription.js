@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { createPagedSubscription } from '../utils/createPagedSubscription';
+import { useErrorReport } from './errorReporting';
 import { useStoreSelector } from './useStoreSelector';
 
 const PAGE_SIZE = 20;
@@ -15,6 +16,7 @@ export function usePagedSubscription(watchPage, cursorField) {
     [cursorField, watchPage],
   );
   const { items, ...state } = useStoreSelector(subscription.store);
+  useErrorReport(state.error);
 
   useEffect(() => {
     if (watchPage) subscription.start();

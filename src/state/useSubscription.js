@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useErrorReport } from './errorReporting';
+
 /**
  * Follows `subscribe(onData, onError)`, a memoized function that may return an unsubscribe
  * function, or null to wait. Data of a previous `subscribe` is never returned.
@@ -9,7 +11,7 @@ export function useSubscription(subscribe) {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    // A promise cannot be cancelled, and its late result would replace that of a newer `subscribe`.
+    // A late result would replace that of a newer `subscribe`.
     let isActive = true;
     const unsubscribe = subscribe?.(
       (data) => isActive && setResult({ subscribe, data }),
@@ -27,6 +29,7 @@ export function useSubscription(subscribe) {
   }, []);
 
   const currentResult = result?.subscribe === subscribe ? result : null;
+  useErrorReport(currentResult?.error);
   return {
     data: currentResult?.data,
     error: currentResult?.error ?? null,

@@ -1,6 +1,7 @@
 /** The loading, offline and error states of remote data. */
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { getErrorText, strings } from '../../i18n';
+import { useErrorReport } from '../../state/errorReporting';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
@@ -13,6 +14,7 @@ export function AsyncContent({
 }) {
   const isOnline = useIsOnline();
   const { data, error, isLoading, retry } = resource;
+  useErrorReport(error);
   if (!isLoading && !error) return children(data);
   const retryAction = { label: strings.common.retry, onPress: retry };
   if (!isOnline) {

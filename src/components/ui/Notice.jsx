@@ -5,6 +5,7 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getErrorText } from '../../i18n';
+import { useErrorReport } from '../../state/errorReporting';
 import { AppButton } from './AppButton';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -43,6 +44,7 @@ export function Notice({
 
 /** Shows `error` (an error or a code) in Arabic, and nothing when there is none. */
 export function ErrorNotice({ error, ...noticeProps }) {
+  useErrorReport(error);
   return error ? <Notice tone="error" message={getErrorText(error)} {...noticeProps} /> : null;
 }
 

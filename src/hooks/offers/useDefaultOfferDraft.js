@@ -1,9 +1,8 @@
 import { canSendOffer, createOfferDraft, getListUnitPrice } from '@marmar/domain';
-import { useCallback, useState } from 'react';
 
 import { useCatalog, useCatalogRetry } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSubscription } from '../../state/useSubscription';
+import { useFetch } from '../../state/useFetch';
 import { useCompanySettings } from '../useCompanySettings';
 
 /**
@@ -15,27 +14,22 @@ export function useDefaultOfferDraft(request) {
   const settings = useCompanySettings();
   const { productsById, revision, syncError } = useCatalog();
   const retrySync = useCatalogRetry();
-  const [productIds] = useState(() =>
-    canSendOffer(request) ? request.items.map((item) => item.productId) : [],
-  );
-  const [now] = useState(Date.now);
-  const [draft, setDraft] = useState(null);
-  const prices = useSubscription(
-    useCallback(
-      (onData, onError) => void priceApi.fetchPrices(productIds).then(onData, onError),
-      [priceApi, productIds],
-    ),
-  );
+  const areInputsLoaded = revision !== null && settings.data !== undefined;
 
-  if (draft) return { data: draft };
-  if (revision === null) return { isLoading: true, error: syncError, retry: retrySync };
-  const pendingResource = [settings, prices].find(({ isLoading, error }) => isLoading || error);
-  if (pendingResource) return pendingResource;
+  const draft = useFetch(areInputsLoaded && request.id, async () => {
+    const { items } = request;
+    const productIds = canSendOffer(request) ? items.map((item) => item.productId) : [];
+    const prices = await priceApi.fetchPrices(productIds);
+    const getUnitPrice = (item) =>
+      getListUnitPrice(item, productsById.get(item.productId), prices.get(item.productId));
+    return createOfferDraft({
+      items,
+      getUnitPrice,
+      companySettings: settings.data,
+      now: Date.now(),
+    });
+  });
 
-  const getUnitPrice = (item) =>
-    getListUnitPrice(item, productsById.get(item.productId), prices.data.get(item.productId));
-  setDraft(
-    createOfferDraft({ items: request.items, getUnitPrice, companySettings: settings.data, now }),
-  );
-  return { isLoading: true };
+  if (areInputsLoaded || draft.data) return draft;
+  return revision === null ? { isLoading: true, error: syncError, retry: retrySync } : settings;
 }

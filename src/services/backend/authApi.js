@@ -1,4 +1,4 @@
-/** Firebase Authentication. Every failure is a DomainError. */
+/** Firebase Authentication. Every expected failure is a DomainError. */
 import { DomainError } from '@marmar/domain';
 import {
   createUserWithEmailAndPassword,
@@ -21,6 +21,7 @@ const ERROR_CODES = {
   'auth/user-not-found': 'invalid-credential',
   'auth/wrong-password': 'invalid-credential',
   'auth/email-already-in-use': 'email-in-use',
+  'auth/internal-error': 'server-error',
   'auth/invalid-email': 'email-invalid',
   'auth/network-request-failed': 'unreachable',
   'auth/password-does-not-meet-requirements': 'password-weak',
@@ -33,7 +34,8 @@ const ERROR_CODES = {
 function awaitAuthCall(promise) {
   return runWithTimeout(
     promise.catch((error) => {
-      throw new DomainError(ERROR_CODES[error.code] ?? 'unknown', error.message);
+      const code = ERROR_CODES[error.code];
+      throw code ? new DomainError(code, error.message) : error;
     }),
   );
 }

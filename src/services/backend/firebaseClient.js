@@ -3,17 +3,20 @@ import { DomainError } from '@marmar/domain';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
-import { getFunctions, httpsCallable } from 'firebase/functions';
+import { FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
 
 import { authPersistence } from './authPersistence';
 
 const CALLABLE_TIMEOUT_MS = 30_000;
-// The Functions client reports a failed fetch as `internal`.
-const NETWORK_ERROR_CODES = [
-  'functions/internal',
-  'functions/unavailable',
-  'functions/deadline-exceeded',
-];
+// The client's code is `internal` for both a failed fetch and a server crash. Only its message
+// differs: it ends in the HTTP status, which is 0 for a failed fetch and absent for a timeout.
+const HTTP_ERROR_STATUS_PATTERN = /\[[45]\d\d\]$/;
+
+function getCallErrorCode({ code, details, message }) {
+  if (details?.code) return details.code;
+  if (code === 'functions/unauthenticated') return 'unauthenticated';
+  return HTTP_ERROR_STATUS_PATTERN.test(message) ? 'server-error' : 'unreachable';
+}
 
 export function createFirebaseClient({ firebaseOptions, configureFirebase }) {
   const app = initializeApp(firebaseOptions);
@@ -23,14 +26,14 @@ export function createFirebaseClient({ firebaseOptions, configureFirebase }) {
   const functions = getFunctions(app);
   configureFirebase?.({ auth, firestore, functions });
 
-  /** Calls a callable. A failure is a DomainError whose `code` is the server's `details.code`. */
+  /** Calls a callable. A refusal is a DomainError whose `code` is the server's `details.code`. */
   async function callFunction(name, data, { timeoutMs = CALLABLE_TIMEOUT_MS } = {}) {
     try {
       return (await httpsCallable(functions, name, { timeout: timeoutMs })(data)).data;
     } catch (error) {
-      const fallbackCode = NETWORK_ERROR_CODES.includes(error.code) ? 'unreachable' : 'unknown';
+      if (!(error instanceof FunctionsError)) throw error;
       throw new DomainError(
-        error.details?.code ?? fallbackCode,
+        getCallErrorCode(error),
         `${name} failed: ${error.message}`,
         error.details,
       );

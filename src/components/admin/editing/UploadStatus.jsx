@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
+import { useErrorReport } from '../../../state/errorReporting';
 import { AppButton, AppText, Column, ErrorNotice, ProgressBar, RoundButton } from '../../ui';
 
 /** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
@@ -39,6 +40,7 @@ export function UploadProgress({ progress }) {
 function UploadFailure({ photo, error, uploads }) {
   const styles = useThemedStyles(createStyles);
   const isFileRefused = error.code?.startsWith('image-');
+  useErrorReport(error);
   useAnnouncement(getErrorText(error));
   return (
     <View style={styles.failure}>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useProduct } from '../../../context/CatalogContext';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
+import { useErrorReport } from '../../../state/errorReporting';
 import { AppText, RoundButton, Tag } from '../../ui';
 import { ListRow } from '../editing/ListRow';
 import { getPhotoName, PhotoName } from '../editing/UploadStatus';
@@ -14,6 +15,7 @@ export const PhotoRow = memo(function PhotoRow({ entry, isLocked, onChoose, onRe
   const styles = useThemedStyles(createStyles);
   const { photo, candidates, error, isAttached } = entry;
   const product = useProduct(entry.productId);
+  useErrorReport(error);
   const photoName = getPhotoName(photo);
   const title = product?.nameAr ?? strings.photoUpload.chooseProduct;
   const matchText =

@@ -3,6 +3,7 @@ import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getErrorText, strings } from '../../../i18n';
+import { useErrorReport } from '../../../state/errorReporting';
 import { useStoreSelector } from '../../../state/useStoreSelector';
 import { AppButton, AppIcon, AppText, Card, Column, Notice, Row } from '../../ui';
 
@@ -70,6 +71,7 @@ export function AutosaveErrorNotice({ session, field, describeValue = String }) 
     session.store,
     ({ statuses, errors }) => statuses[field] === 'saving' && errors[field],
   );
+  useErrorReport(error);
   if (isInConflict)
     return <ConflictNotice session={session} field={field} describeValue={describeValue} />;
   if (!error) return null;
