@@ -1,5 +1,5 @@
 /** Parsing of numbers as people type them in Arabic, English and continental notation. */
-import { normalizeDigits, stripInvisibleControls } from './text.js';
+import { normalizeCharacters } from './text.js';
 
 const MAX_NUMBER_LENGTH = 32;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
@@ -14,7 +14,7 @@ const NUMBER_PATTERNS = [
 ];
 
 export function normalizeNumberText(text) {
-  return normalizeDigits(stripInvisibleControls(text)).replace(/،/g, ',').trim();
+  return normalizeCharacters(text).replace(/،/g, ',').trim();
 }
 
 /** True for text such as "45.000", which means 45 to some writers and 45000 to others. */

@@ -13,11 +13,13 @@ import {
 } from './constants.js';
 import { isAmbiguousDecimal, parseDecimal } from './decimal.js';
 import { normalizePhone } from './phone.js';
-import { normalizeDigits, stripInvisibleControls } from './text.js';
+import { normalizeCharacters, stripInvisibleControls } from './text.js';
 
 const cleanText = (text) => stripInvisibleControls(text).trim();
 const isBlank = (value) =>
-  value === null || value === undefined || (typeof value === 'string' && cleanText(value) === '');
+  value === null ||
+  value === undefined ||
+  (typeof value === 'string' && normalizeCharacters(value).trim() === '');
 
 /** Counts UTF-16 code units, as firestore.rules does. zod's max() counts an emoji once, not twice. */
 const createLengthCheck = (maxLength, errorCode) =>
@@ -37,7 +39,7 @@ export function createRequiredTextSchema(requiredCode = 'required') {
     .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
     .check(({ value, issues }) => {
       // Skips this field's later refinements. `abort: true` would skip cross-field checks too.
-      if (value === '') issues.push({ code: 'custom', message: requiredCode, input: value });
+      if (isBlank(value)) issues.push({ code: 'custom', message: requiredCode, input: value });
     });
 }
 
@@ -80,6 +82,6 @@ export const phoneSchema = createRequiredTextSchema('phone-required')
   .transform(normalizePhone);
 
 export const emailSchema = createRequiredTextSchema('email-required')
-  .overwrite((text) => normalizeDigits(text).toLowerCase())
+  .overwrite((text) => normalizeCharacters(text).trim().toLowerCase())
   .max(MAX_EMAIL_LENGTH, 'email-invalid')
   .pipe(z.email('email-invalid'));

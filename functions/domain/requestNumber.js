@@ -1,5 +1,5 @@
 /** The public request number, such as Q-000123. */
-import { normalizeDigits, stripInvisibleControls } from './text.js';
+import { normalizeCharacters } from './text.js';
 
 export function formatRequestNumber(sequenceNumber) {
   return `Q-${String(sequenceNumber).padStart(6, '0')}`;
@@ -7,8 +7,6 @@ export function formatRequestNumber(sequenceNumber) {
 
 /** Returns the sequence number in "123", "q-123" or "Q-000123", or null. 8 digits are a phone. */
 export function parseRequestNumber(text) {
-  const match = /^#?q?[\s\u2010-\u2015-]{0,3}(\d{1,7})$/i.exec(
-    normalizeDigits(stripInvisibleControls(text)).trim(),
-  );
+  const match = /^#?q?[\s\u2010-\u2015-]{0,3}(\d{1,7})$/i.exec(normalizeCharacters(text).trim());
   return match ? Number(match[1]) : null;
 }

@@ -1,13 +1,13 @@
 /** URLs that open the phone, WhatsApp and mail apps. */
-import { getPhoneKey } from '@marmar/domain/phone';
+import { getDialNumber } from '@marmar/domain/phone';
 
 export function createCallUrl(phone) {
-  return `tel:${phone}`;
+  return `tel:${getDialNumber(phone)}`;
 }
 
 /** wa.me takes the international number without its plus sign. */
 export function createWhatsAppUrl(phone, text) {
-  const url = `https://wa.me/${getPhoneKey(phone).replace('+', '')}`;
+  const url = `https://wa.me/${getDialNumber(phone).replace('+', '')}`;
   return text ? `${url}?text=${encodeURIComponent(text)}` : url;
 }
 

@@ -1,5 +1,5 @@
 /** Reads numbers with their units from cells, headers and sentences. */
-import { normalizeDigits } from '@marmar/domain/text';
+import { normalizeCharacters } from '@marmar/domain/text';
 
 export const NUMBER_SOURCE = '(?:\\d{1,9}(?:[.,٫٬]\\d{1,9}){0,3}|[.٫]\\d{1,9})';
 export const LETTER_SOURCE = '[a-z\\u0621-\\u064A]';
@@ -27,7 +27,7 @@ const QUANTITY_PATTERNS = createUnitPatterns(
 );
 
 export function normalizeMeasureText(cell) {
-  return normalizeDigits(String(cell).normalize('NFKD'))
+  return normalizeCharacters(String(cell).normalize('NFKD'))
     .toLowerCase()
     .replace(/[\u064B-\u065F]|\u0640/g, '')
     .replace(/ة/g, 'ه')

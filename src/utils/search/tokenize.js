@@ -1,8 +1,8 @@
 /** Splits text into words that compare equal however they were spelled. */
-import { normalizeDigits, stripInvisibleControls } from '@marmar/domain/text';
+import { normalizeCharacters } from '@marmar/domain/text';
 
 // NFKD turns accents, and the hamza or madda on alef, waw and ya, into combining marks.
-const IGNORED_CHARACTERS = /[\u0300-\u036F\u064B-\u065F\u0670]|\u0640|\u200C|\u200D/g;
+const IGNORED_CHARACTERS = /[\u0300-\u036F\u064B-\u065F\u0670]|\u0640/g;
 const LETTER_VARIANTS = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ک: 'ك', گ: 'ج', چ: 'ج', پ: 'ب', ڤ: 'ف' };
 const VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
 const WORD_PATTERN = /[\u0621-\u064A]+|[a-z]+|\d+/g;
@@ -11,7 +11,7 @@ const ARTICLE_PATTERN = /^(?:ال)+(?=..)/;
 
 /** Returns the runs of Arabic letters, Latin letters and digits, keeping any definite article. */
 export function splitWords(text) {
-  const normalizedText = normalizeDigits(stripInvisibleControls(text).normalize('NFKD'))
+  const normalizedText = normalizeCharacters(text.normalize('NFKD'))
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter]);

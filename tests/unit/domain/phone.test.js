@@ -1,6 +1,8 @@
 import { getPhoneKey, normalizePhone } from '@marmar/domain';
 import * as fc from 'fast-check';
 
+import { createCallUrl, createWhatsAppUrl } from '../../../src/utils/contactLinks.js';
+
 describe('normalizePhone', () => {
   test.each([
     ['٠١٠٠ ٠٠٠ ٠٠٠١', '01000000001'],
@@ -59,9 +61,45 @@ describe('getPhoneKey', () => {
     ['٠١٠٠ ٠٠٠ ٠٠٠١', '+201000000001'],
     ['(02) 2000-0001', '+20220000001'],
     ['00966500000001', '+966500000001'],
+    ['966500000001', '+966500000001'],
+    ['+00201000000001', '+201000000001'],
     ['+999000000001', '999000000001'],
     ['123', null],
   ])('maps %s to %s', (text, expected) => {
     expect(getPhoneKey(text)).toBe(expected);
+  });
+});
+
+describe('call and WhatsApp links', () => {
+  test.each([
+    ['01000000001', '+201000000001'],
+    ['+20 01000000001', '+201000000001'],
+    ['201000000001', '+201000000001'],
+    ['2001000000001', '+201000000001'],
+    ['0020 0100 000 0001', '+201000000001'],
+    ['+0020 100 000 0001', '+201000000001'],
+    ['+01000000001', '+201000000001'],
+    ['1000000001', '+201000000001'],
+    ['٠١٠٠ ٠٠٠ ٠٠٠١\uFE0F', '+201000000001'],
+    ['(02) 2000-0001', '+20220000001'],
+    ['+20 03 4800001', '+2034800001'],
+    ['966500000001', '+966500000001'],
+    ['00966 0500000001', '+966500000001'],
+    ['12025550123', '+12025550123'],
+  ])('use the international form of %s, %s', (text, expected) => {
+    expect(createCallUrl(text)).toBe(`tel:${expected}`);
+    expect(createWhatsAppUrl(text)).toBe(`https://wa.me/${expected.slice(1)}`);
+    expect(getPhoneKey(text)).toBe(expected);
+  });
+
+  test.each([
+    ['a hotline', '19000'],
+    ['a toll-free number', '08000000001'],
+    ['a landline without its area code', '27000001'],
+    ['a local landline that is also a valid foreign number', '24762889'],
+    ['a mobile number with an extra digit', '012025550123'],
+    ['an unassigned country code', '+999000000001'],
+  ])('dial %s as typed', (description, phone) => {
+    expect(createCallUrl(phone)).toBe(`tel:${phone}`);
   });
 });
