@@ -1,3 +1,8 @@
+/**
+ * Metro's `inlineRequires` moves each `require` to where its import is first read, so a library
+ * initializes on first use. That shortens the start, but the first tap on a product or a sheet
+ * would then wait for the four libraries below. This module initializes them before that tap.
+ */
 import { BottomSheetFooter } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -5,7 +10,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 const PRELOAD_INTERVAL_MS = 200;
-// Reading a named import evaluates its module (`inlineRequires`). Dependencies come first.
+// Each compiles to `() => require(packageName)[exportName]`. Dependencies come first.
 const LIBRARY_LOADERS = [
   () => useSharedValue,
   () => GestureDetector,
@@ -13,7 +18,7 @@ const LIBRARY_LOADERS = [
   () => useForm,
 ];
 
-/** Evaluates the libraries of the gallery and the sheets, one per task, before a tap needs them. */
+/** Initializes one library per task, so that input is handled between them. */
 export function useLibraryPreload() {
   useEffect(() => {
     const timers = LIBRARY_LOADERS.map((loadLibrary, index) =>

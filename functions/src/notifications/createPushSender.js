@@ -1,6 +1,4 @@
 /** The production `sendPush`: one POST to a gateway that accepts the gorush request format. */
-export const PUSH_TIMEOUT_MS = 3000;
-
 const PUSH_TITLE = 'مرمر';
 const IOS_BUNDLE_ID = 'com.marmar.app';
 // APNs and FCM reasons for an invalid token, as opposed to an outage or a bad credential.
@@ -27,11 +25,11 @@ function buildNotifications(tokens, text, data) {
 }
 
 /**
- * Returns `sendPush(tokens, text, data)`, which resolves to `{ rejectedTokens }` and rejects when
- * the gateway fails or exceeds `timeoutMs`. Without `gatewayUrl` it sends nothing.
+ * Returns `sendPush(tokens, text, data, signal)`, which resolves to `{ rejectedTokens }` and rejects
+ * when the gateway fails or `signal` aborts. Without `gatewayUrl` it sends nothing.
  */
-export function createPushSender({ gatewayUrl, getGatewayToken, timeoutMs = PUSH_TIMEOUT_MS }) {
-  return async function sendPush(tokens, text, data = {}) {
+export function createPushSender({ gatewayUrl, getGatewayToken }) {
+  return async function sendPush(tokens, text, data = {}, signal) {
     const notifications = buildNotifications(tokens, text, data);
     if (!gatewayUrl || notifications.length === 0) return { rejectedTokens: [] };
     const { protocol, hostname } = new URL(gatewayUrl);
@@ -43,7 +41,7 @@ export function createPushSender({ gatewayUrl, getGatewayToken, timeoutMs = PUSH
       headers: { Authorization: `Bearer ${getGatewayToken()}`, 'Content-Type': 'application/json' },
       body: JSON.stringify({ notifications }),
       redirect: 'error',
-      signal: AbortSignal.timeout(timeoutMs),
+      signal,
     });
     const responseText = await response.text();
     if (!response.ok) throw new Error(`push gateway responded with status ${response.status}`);

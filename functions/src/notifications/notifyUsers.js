@@ -2,11 +2,13 @@
  * In-app notifications and pushes, sent after the change has committed. Neither function rejects.
  * A notification names only the request number, so it holds nothing to erase with an account.
  */
+import { once } from 'node:events';
+
 import { STAFF_ROLES, STATUS_LABELS } from '@marmar/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { PUSH_TIMEOUT_MS } from './createPushSender.js';
+const PUSH_TIMEOUT_MS = 3000;
 
 const STAFF_EVENT_LABELS = {
   new_request: 'طلب جديد',
@@ -37,17 +39,13 @@ async function pushToUser(profileSnapshot, { text, type, requestId }, { sendPush
   const { pushTokens = [], notifyEnabled = true } = profileSnapshot.data();
   if (!notifyEnabled || pushTokens.length === 0) return;
   const data = { type, requestId, recipientId: profileSnapshot.id };
-  let timer;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(resolve, PUSH_TIMEOUT_MS, { rejectedTokens: [] });
-  });
-  try {
-    const { rejectedTokens } = await Promise.race([sendPush(pushTokens, text, data), timeout]);
-    if (rejectedTokens.length > 0)
-      await profileSnapshot.ref.update({ pushTokens: FieldValue.arrayRemove(...rejectedTokens) });
-  } finally {
-    clearTimeout(timer);
-  }
+  const signal = AbortSignal.timeout(PUSH_TIMEOUT_MS);
+  const { rejectedTokens } = await Promise.race([
+    sendPush(pushTokens, text, data, signal),
+    once(signal, 'abort').then(() => signal.throwIfAborted()),
+  ]);
+  if (rejectedTokens.length > 0)
+    await profileSnapshot.ref.update({ pushTokens: FieldValue.arrayRemove(...rejectedTokens) });
 }
 
 function notifyProfiles(profileSnapshots, { request, type, status, label }, dependencies) {

@@ -8,7 +8,7 @@ import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
 import { AppButton, Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useUnreadNotifications } from '../../context/NotificationsContext';
+import { useUnreadCount, useUnreadRecount } from '../../context/NotificationsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -19,14 +19,17 @@ import { usePagedSubscription } from '../../state/usePagedSubscription';
 function NotificationList() {
   const { notificationApi } = useServices();
   const { uid } = useAccount().user;
-  const hasUnread = useUnreadNotifications()?.length > 0;
+  const hasUnread = useUnreadCount() > 0;
+  const recountUnread = useUnreadRecount();
   const { showError } = useToast();
   const watchPage = useCallback(
     (...parameters) => notificationApi.watchNotificationPage(uid, ...parameters),
     [notificationApi, uid],
   );
   const resource = usePagedSubscription(watchPage, 'createdAt');
-  const markAction = useAsyncAction(() => notificationApi.markAllRead(uid).catch(showError));
+  const markAction = useAsyncAction(() =>
+    notificationApi.markAllRead(uid).catch(showError).finally(recountUnread),
+  );
   const contentStyle = useScreenContentStyle();
   const nowMs = useNow();
 

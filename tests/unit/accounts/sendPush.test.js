@@ -31,12 +31,13 @@ afterEach(() => {
   server.closeAllConnections();
 });
 
-function sendToGateway(tokens, options) {
+function sendToGateway(tokens, { signal, ...options } = {}) {
   const gatewayUrl = `http://127.0.0.1:${server.address().port}/api/push`;
   return createPushSender({ gatewayUrl, getGatewayToken: () => 'secret', ...options })(
     tokens,
     TEXT,
     DATA,
+    signal,
   );
 }
 
@@ -99,7 +100,9 @@ test.each([
   ['inside the body', (response) => response.write('{')],
 ])('times out when the gateway hangs %s', async (phase, writePartialResponse) => {
   writeResponse = writePartialResponse;
-  await expect(sendToGateway(['ios:a1'], { timeoutMs: 300 })).rejects.toMatchObject({
+  await expect(
+    sendToGateway(['ios:a1'], { signal: AbortSignal.timeout(300) }),
+  ).rejects.toMatchObject({
     name: 'TimeoutError',
   });
 });

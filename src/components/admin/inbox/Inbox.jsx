@@ -2,11 +2,12 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useUnreadCount, useUnreadNotifications } from '../../../context/NotificationsContext';
+import { useUnreadCount } from '../../../context/NotificationsContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useInbox } from '../../../hooks/dashboard/useInbox';
 import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
+import { useUnreadNotifications } from '../../../hooks/notifications/useUnreadNotifications';
 import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
