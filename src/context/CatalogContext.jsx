@@ -4,7 +4,6 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { createCatalogStore } from '../services/createCatalogStore';
 import { useStoreSelector } from '../state/useStoreSelector';
 import { useServices } from './ServicesContext';
-import { useToast } from './ToastContext';
 
 const SYNC_RETRY_DELAY_MS = 30_000;
 
@@ -12,8 +11,7 @@ const CatalogContext = createContext(null);
 
 export function CatalogProvider({ children }) {
   const { storage, catalogApi } = useServices();
-  const { showError } = useToast();
-  const [store] = useState(() => createCatalogStore({ storage, onError: showError }));
+  const [store] = useState(() => createCatalogStore({ storage }));
   const [attemptCount, setAttemptCount] = useState(0);
   const syncError = useStoreSelector(store, (state) => state.syncError);
   const value = useMemo(

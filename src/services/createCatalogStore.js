@@ -1,9 +1,8 @@
 /** The catalog in memory: the stored copy at once, then the documents newer than its revision. */
-import { DomainError } from '@marmar/domain/errors';
 import { indexById, mergeById } from '@marmar/domain/mergeById';
 
 import { createStore } from '../utils/createStore';
-import { createCatalogCache } from './storage/catalogCache';
+import { evictCatalogCopy, readCatalogCopy, writeCatalogCopy } from './storage/catalogCache';
 
 const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
 
@@ -22,8 +21,7 @@ function deriveCatalogState({ revision, products, categories }) {
   };
 }
 
-export function createCatalogStore({ storage, onError }) {
-  const cache = createCatalogCache(storage);
+export function createCatalogStore({ storage }) {
   const store = createStore({
     ...deriveCatalogState(EMPTY_CATALOG),
     isCacheLoaded: false,
@@ -39,25 +37,11 @@ export function createCatalogStore({ storage, onError }) {
     store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
   }
 
-  /** A sync waits for the checksums, so it never extends or rewrites a corrupt copy. */
   function loadCache() {
-    syncQueue ??= cache.readCatalog(setLoadedCatalog).catch(() => setLoadedCatalog(EMPTY_CATALOG));
+    syncQueue ??= readCatalogCopy(storage)
+      .catch(() => EMPTY_CATALOG)
+      .then(setLoadedCatalog);
     return syncQueue;
-  }
-
-  async function persistCatalog(changes) {
-    try {
-      await cache.writeCatalog(catalog, changes);
-    } catch (error) {
-      // The catalog can be fetched again and the cart cannot, so the catalog is evicted.
-      await cache.clearCatalog();
-      onError(
-        new DomainError(
-          'storage-write-failed',
-          `catalog revision ${catalog.revision}: ${error.message}`,
-        ),
-      );
-    }
   }
 
   async function fetchRevision(catalogApi, revision) {
@@ -71,10 +55,11 @@ export function createCatalogStore({ storage, onError }) {
       categories: mergeById(baseCatalog.categories, changes.categories),
     };
     store.setState(deriveCatalogState(catalog));
-    await persistCatalog({
+    // Without a copy the next start fetches the catalog, so a failed write is not reported.
+    await writeCatalogCopy(storage, catalog, {
       baseRevision: baseCatalog.revision,
       documents: [...changes.products, ...changes.categories],
-    });
+    }).catch(() => evictCatalogCopy(storage));
   }
 
   /** Follows the server's revision until the returned function is called. */

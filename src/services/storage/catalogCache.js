@@ -1,88 +1,64 @@
 /**
- * The catalog's copy on the device. Documents are spread over chunks by id, each chunk carries its
- * own checksum, and the revision is written last. An interrupted write therefore leaves chunks that
- * are newer than the revision, which the next sync fetches again harmlessly.
+ * The catalog's copy on the device. Documents are spread over chunks by id, and the manifest with
+ * the revision is written last. An interrupted write therefore leaves chunks that are newer than
+ * the revision, which the next sync fetches again harmlessly.
  */
+import { hasProductShape } from '@marmar/domain/productFields';
+
 import { hashText } from '../../utils/hashText';
-import { runInNewTask } from '../../utils/runInNewTask';
 
 const FORMAT_VERSION = 1;
 const CHUNK_COUNT = 32;
-const CHECKSUM_BATCH_LENGTH = 150_000;
 const MANIFEST_KEY = 'marmar.catalog';
 const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) => `${MANIFEST_KEY}.${index}`);
+const ENTRY_KEYS = [MANIFEST_KEY, ...CHUNK_KEYS];
 
 const getChunkIndex = (document) => hashText(document.id) % CHUNK_COUNT;
+const encodeManifest = (fields) => JSON.stringify({ version: FORMAT_VERSION, ...fields });
+/** Version 1.1.0 wrote `<hash>:` before the JSON. */
+const parseEntry = (entry) => JSON.parse(entry.slice(entry.indexOf('{')));
+const hasCategoryShape = ({ id, nameAr, active }) =>
+  typeof id === 'string' && typeof nameAr === 'string' && typeof active === 'boolean';
 
-function encodeEntry(value) {
-  const json = JSON.stringify(value);
-  return `${hashText(json)}:${json}`;
+/** Resolves to `{ revision, products, categories }`. Rejects when the copy is absent or corrupt. */
+export async function readCatalogCopy(storage) {
+  const entries = await Promise.all(ENTRY_KEYS.map((key) => storage.getItem(key)));
+  const [{ version, revision }, ...chunks] = entries.map(parseEntry);
+  const products = chunks.flatMap((chunk) => chunk.products);
+  const categories = chunks.flatMap((chunk) => chunk.categories);
+  if (version !== FORMAT_VERSION || !Number.isInteger(revision))
+    throw new RangeError(`catalog manifest has version ${version} and revision ${revision}`);
+  if (!products.every(hasProductShape) || !categories.every(hasCategoryShape))
+    throw new TypeError(`catalog revision ${revision} has a malformed document`);
+  return { revision, products, categories };
 }
 
-const encodeManifest = (revision) => encodeEntry({ version: FORMAT_VERSION, revision });
+/**
+ * Rewrites the chunks of the `documents` that changed since `baseRevision`, or every chunk when
+ * another revision is stored. It stops when an eviction or another browser tab changes the manifest.
+ */
+export async function writeCatalogCopy(storage, catalog, { baseRevision, documents }) {
+  const { revision, products, categories } = catalog;
+  const chunks = CHUNK_KEYS.map(() => ({ products: [], categories: [] }));
+  products.forEach((product) => chunks[getChunkIndex(product)].products.push(product));
+  categories.forEach((category) => chunks[getChunkIndex(category)].categories.push(category));
 
-const getEntryJson = (entry) => entry.slice(entry.indexOf(':') + 1);
-
-/** On Hermes a checksum takes several times longer than parsing, so input is handled in between. */
-async function verifyChecksums(entries) {
-  const pendingEntries = [...entries];
-  function verifyBatch() {
-    for (let length = 0; length < CHECKSUM_BATCH_LENGTH && pendingEntries.length > 0;) {
-      const entry = pendingEntries.pop();
-      if (!entry.startsWith(`${hashText(getEntryJson(entry))}:`))
-        throw new Error(`catalog entry ${pendingEntries.length} has a wrong checksum`);
-      length += entry.length;
-    }
+  let manifest = await storage.getItem(MANIFEST_KEY);
+  const isIncremental = manifest?.endsWith(encodeManifest({ revision: baseRevision }));
+  if (!isIncremental) {
+    manifest = encodeManifest({ pendingRevision: revision });
+    await storage.setItem(MANIFEST_KEY, manifest);
   }
-  while (pendingEntries.length > 0) await runInNewTask(verifyBatch);
+  for (const index of new Set(isIncremental ? documents.map(getChunkIndex) : chunks.keys())) {
+    await storage.setItem(CHUNK_KEYS[index], JSON.stringify(chunks[index]));
+    const currentManifest = await storage.getItem(MANIFEST_KEY);
+    if (currentManifest === null) await evictCatalogCopy(storage);
+    if (currentManifest !== manifest) return;
+  }
+  await storage.setItem(MANIFEST_KEY, encodeManifest({ revision }));
 }
 
-export function createCatalogCache(storage) {
-  /**
-   * Calls `onParsed({ revision, products, categories })`, and then verifies the checksums. Rejects,
-   * before or after that call, when the copy is absent or corrupt.
-   */
-  async function readCatalog(onParsed) {
-    const entries = await Promise.all(
-      [MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.getItem(key)),
-    );
-    const [{ version, revision }, ...chunks] = entries.map((entry) =>
-      JSON.parse(getEntryJson(entry)),
-    );
-    if (version !== FORMAT_VERSION)
-      throw new RangeError(`catalog version must be ${FORMAT_VERSION}, got ${version}`);
-    onParsed({
-      revision,
-      products: chunks.flatMap((chunk) => chunk.products),
-      categories: chunks.flatMap((chunk) => chunk.categories),
-    });
-    await verifyChecksums(entries).catch(async (error) => {
-      await clearCatalog();
-      throw error;
-    });
-  }
-
-  /**
-   * Rewrites the chunks of the `documents` that changed since `baseRevision`. It rewrites every chunk
-   * when another revision is stored, as after a failed write or a write by another browser tab.
-   */
-  async function writeCatalog({ revision, products, categories }, { baseRevision, documents }) {
-    const isIncremental = (await storage.getItem(MANIFEST_KEY)) === encodeManifest(baseRevision);
-    const chunks = CHUNK_KEYS.map(() => ({ products: [], categories: [] }));
-    products.forEach((product) => chunks[getChunkIndex(product)].products.push(product));
-    categories.forEach((category) => chunks[getChunkIndex(category)].categories.push(category));
-    if (!isIncremental) await storage.removeItem(MANIFEST_KEY);
-    for (const chunkIndex of new Set(
-      isIncremental ? documents.map(getChunkIndex) : chunks.keys(),
-    )) {
-      await storage.setItem(CHUNK_KEYS[chunkIndex], encodeEntry(chunks[chunkIndex]));
-    }
-    await storage.setItem(MANIFEST_KEY, encodeManifest(revision));
-  }
-
-  async function clearCatalog() {
-    await Promise.allSettled([MANIFEST_KEY, ...CHUNK_KEYS].map((key) => storage.removeItem(key)));
-  }
-
-  return { readCatalog, writeCatalog, clearCatalog };
+/** Frees the copy's space for the user's own data. Never rejects. */
+export async function evictCatalogCopy(storage) {
+  await Promise.allSettled(ENTRY_KEYS.map((key) => storage.removeItem(key)));
 }

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
+import { evictCatalogCopy } from '../../../src/services/storage/catalogCache.js';
+import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 import { flushPromises } from '../../support/flushPromises.js';
 import { createServer, expectServerCatalog, startApp } from './support/syncHarness.js';
 
@@ -8,16 +11,22 @@ const editDocument =
   ({ server }, number) =>
     server.writeDocuments(
       collectionName,
-      [number % 7, number % 5].map((id) => ({ id: `id-${id}`, active: number % 3 > 0 })),
+      [number % 7, number % 5].map((id) => ({
+        ...sampleCatalog[collectionName][0],
+        id: `id-${id}`,
+        active: number % 3 > 0,
+      })),
     );
 
 const interruptWrite =
   (interrupt) =>
-  ({ app }, number) => {
-    // An incremental write has few entries and a full one 33, so small counts come up more often.
+  ({ app, entries }, number) => {
+    // An incremental write has few entries and a full one 34, so small counts come up more often.
     let remainingWriteCount = number % 2 ? number % 3 : number;
-    app.beforeWrite = () => (remainingWriteCount-- === 0 ? interrupt() : undefined);
+    app.beforeWrite = () => (remainingWriteCount-- === 0 ? interrupt({ entries }) : undefined);
   };
+
+const evictCopy = ({ entries }) => evictCatalogCopy(createMemoryStorage(entries));
 
 const STEPS = {
   editProduct: editDocument('products'),
@@ -29,6 +38,8 @@ const STEPS = {
   completeSync: ({ app }) => app.completeSync(),
   crashDuringWrite: interruptWrite(() => new Promise(() => {})),
   failWrite: interruptWrite(() => Promise.reject(new Error('disk full'))),
+  evictCopy,
+  evictDuringWrite: interruptWrite(evictCopy),
   truncateEntry({ entries }, number) {
     const key = [...entries.keys()][number];
     if (key) entries.set(key, entries.get(key).slice(0, -1));
@@ -45,7 +56,7 @@ function expectNoMissedDocument(app, server) {
   expect(expected.map(({ id }) => productsById.get(id))).toEqual(expected);
 }
 
-test('two tabs of a device equal the server after any edits, interruptions and restarts', async () => {
+test('two tabs of a device equal the server after any edits, interruptions, evictions and restarts', async () => {
   const stepArbitrary = fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(1), fc.nat(33));
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 80, size: 'max' }), async (steps) => {

@@ -16,7 +16,7 @@ export function createServer() {
 
 /** Starts an app over the device's `entries`. `beforeWrite(key, text)` may throw or never settle. */
 export async function startApp(server, entries) {
-  const app = { errors: [], pendingFetches: [], fetchedCount: 0, beforeWrite: () => {} };
+  const app = { pendingFetches: [], fetchedCount: 0, beforeWrite: () => {} };
   const storage = {
     ...createMemoryStorage(entries),
     async setItem(key, text) {
@@ -24,10 +24,7 @@ export async function startApp(server, entries) {
       entries.set(key, text);
     },
   };
-  const store = createCatalogStore({
-    storage,
-    onError: (error) => app.errors.push(error),
-  });
+  const store = createCatalogStore({ storage });
   app.getState = store.getState;
 
   async function fetchCollection(collectionName, afterRevision) {
