@@ -1,14 +1,15 @@
 /**
  * A bulk photo upload. Its state is `{ entries, progress }`, and an entry is `{ id, photo,
- * candidates, productId, imageKey?, error?, isAttached? }`. Only entries with a product upload.
+ * candidates, productId, error?, isAttached? }`. Only entries with a product upload.
  */
 import { DomainError, MAX_PRODUCT_IMAGE_COUNT } from '@marmar/domain';
 
 import { createPhotoMatcher } from '../utils/createPhotoMatcher';
 import { createStore } from '../utils/createStore';
 import { groupByKey } from '../utils/groupByKey';
+import { createPhotoQueue } from './createPhotoQueue';
 
-const WORKER_COUNT = 3;
+const UPLOAD_CONCURRENCY = 3;
 
 export const isUploadable = (entry) => entry.productId !== null && !entry.isAttached;
 
@@ -21,9 +22,9 @@ function groupByProduct(entries) {
 
 export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
   const store = createStore({ entries: [], progress: null });
+  const queue = createPhotoQueue({ mediaStore, photoLibrary }, UPLOAD_CONCURRENCY);
   const getEntries = () => store.getState().entries;
   let lastEntryId = 0;
-  let pendingGroups = [];
 
   function updateEntries(targets, changes) {
     const ids = new Set(targets.map(({ id }) => id));
@@ -43,56 +44,44 @@ export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
     store.setState({ entries: [...getEntries(), ...addedEntries] });
   }
 
-  /** A retry reuses the key of a photo that was uploaded but not attached. */
-  async function uploadEntry(entry) {
-    try {
-      const imageKey =
-        entry.imageKey ?? (await mediaStore.upload(await photoLibrary.preparePhoto(entry.photo)));
-      updateEntries([entry], { imageKey });
-      return [{ ...entry, imageKey }];
-    } catch (error) {
-      updateEntries([entry], { error });
-      return [];
-    } finally {
-      const { progress } = store.getState();
-      store.setState({ progress: { ...progress, doneCount: progress.doneCount + 1 } });
-    }
-  }
-
-  /** Appends to the product as it is now: a colleague may have edited it during the uploads. */
+  /** Adds to the product as it is now: a colleague may have edited it during the uploads. */
   async function attachEntries(entries) {
     const product = await adminApi.fetchProduct(entries[0].productId);
-    const allKeys = new Set([...product.imageKeys, ...entries.map((entry) => entry.imageKey)]);
-    const imageKeys = [...allKeys].slice(0, MAX_PRODUCT_IMAGE_COUNT);
-    await adminApi.updateProduct(product, { imageKeys });
-    const error = new DomainError(
-      'image-count',
-      `product ${product.id} would have ${allKeys.size} images`,
-    );
+    let { imageKeys } = product;
+    const excessEntries = [];
     for (const entry of entries) {
-      updateEntries([entry], imageKeys.includes(entry.imageKey) ? { isAttached: true } : { error });
+      const extendedKeys = queue.insertResult(imageKeys, entry.photo);
+      if (extendedKeys.length > MAX_PRODUCT_IMAGE_COUNT) excessEntries.push(entry);
+      else imageKeys = extendedKeys;
     }
+    await adminApi.updateProduct(product, { imageKeys });
+    const error = new DomainError('image-count', `product ${product.id} has no free image slot`);
+    updateEntries(entries, { isAttached: true });
+    updateEntries(excessEntries, { isAttached: false, error });
   }
 
-  async function uploadPendingGroups() {
-    while (pendingGroups.length > 0) {
+  /** A retry reuses the key of a photo that was uploaded but not attached. */
+  async function startUpload() {
+    if (store.getState().progress) return;
+    const groups = groupByProduct(getEntries().filter(isUploadable));
+    const uploads = new Map(groups.flat().map((entry) => [entry, queue.enqueueFile(entry.photo)]));
+    const setDoneCount = (doneCount) =>
+      store.setState({ progress: { doneCount, totalCount: uploads.size } });
+    setDoneCount(0);
+    updateEntries(groups.flat(), { error: null });
+    for (const group of groups) {
       const uploadedEntries = [];
-      for (const entry of pendingGroups.shift())
-        uploadedEntries.push(...(await uploadEntry(entry)));
+      for (const entry of group) {
+        const { result, error } = await uploads.get(entry);
+        if (result) uploadedEntries.push(entry);
+        if (error) updateEntries([entry], { error });
+        if (result || error) setDoneCount(store.getState().progress.doneCount + 1);
+      }
       if (uploadedEntries.length === 0) continue;
       await attachEntries(uploadedEntries).catch((error) =>
         updateEntries(uploadedEntries, { error }),
       );
     }
-  }
-
-  async function startUpload() {
-    if (store.getState().progress) return;
-    const entries = getEntries().filter(isUploadable);
-    updateEntries(entries, { error: null });
-    pendingGroups = groupByProduct(entries);
-    store.setState({ progress: { doneCount: 0, totalCount: entries.length } });
-    await Promise.all(Array.from({ length: WORKER_COUNT }, uploadPendingGroups));
     store.setState({ progress: null });
   }
 
@@ -101,10 +90,8 @@ export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
     subscribe: store.subscribe,
     addPhotos,
     startUpload,
-    /** Finishes the products in progress and starts no others. */
-    stopUpload() {
-      pendingGroups = [];
-    },
+    /** Photos that are already uploaded are still attached. */
+    stopUpload: queue.cancelUploads,
     assignProduct: (entry, productId) => updateEntries([entry], { productId, error: null }),
     removeEntry: ({ id }) =>
       store.setState({ entries: getEntries().filter((entry) => entry.id !== id) }),

@@ -1,40 +1,34 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useAsyncAction } from '../useAsyncAction';
+import { createPhotoQueue } from '../../services/createPhotoQueue';
+import { useStoreSelector } from '../../state/useStoreSelector';
 
 /**
- * Picks photos and uploads them in order, passing each key to `onUploaded`. A photo that fails
- * stays in `failures` until it is retried or dismissed. `progress` is null between uploads.
+ * Picks photos and uploads them, calling `onUploaded(imageKey, insertImageKey)` for each.
+ * `insertImageKey(imageKeys)` returns a list with the key in the picked order, after a retry too. A
+ * photo that fails stays in `failures` until it is retried or dismissed.
  */
 export function useImageUploads(onUploaded) {
   const { mediaStore, photoLibrary } = useServices();
-  const [progress, setProgress] = useState(null);
-  const [failures, setFailures] = useState([]);
+  const [queue] = useState(() => createPhotoQueue({ mediaStore, photoLibrary }));
+  const { entries, progress } = useStoreSelector(queue);
   const [selectionError, setSelectionError] = useState(null);
+  const failures = entries.flatMap(({ file, error }) => (error ? { photo: file, error } : []));
 
-  const dismissFailure = (photo) =>
-    setFailures((current) => current.filter((failure) => failure.photo !== photo));
+  useEffect(() => queue.cancelUploads, [queue]);
 
-  const { run: uploadPhotos } = useAsyncAction(async (photos) => {
-    for (const [index, photo] of photos.entries()) {
-      setProgress({ doneCount: index, totalCount: photos.length });
-      dismissFailure(photo);
-      try {
-        onUploaded(await mediaStore.upload(await photoLibrary.preparePhoto(photo)));
-      } catch (error) {
-        setFailures((current) => [...current, { photo, error }]);
-      }
-    }
-    setProgress(null);
-  });
+  async function uploadPhoto(photo) {
+    const { result } = await queue.enqueueFile(photo);
+    if (result) onUploaded(result, (imageKeys) => queue.insertResult(imageKeys, photo));
+  }
 
   async function addPhotos(maxCount) {
     setSelectionError(null);
     const photos = (await photoLibrary.pickPhotos({ maxCount }).catch(setSelectionError)) ?? [];
     // A browser's file dialog has no selection limit.
     if (photos.length > maxCount) setSelectionError('image-count');
-    else await uploadPhotos(photos);
+    else photos.forEach(uploadPhoto);
   }
 
   return {
@@ -43,7 +37,8 @@ export function useImageUploads(onUploaded) {
     selectionError,
     isSettled: progress === null && failures.length === 0,
     addPhotos,
-    retryUpload: (photo) => uploadPhotos([photo]),
-    dismissFailure,
+    retryUpload: uploadPhoto,
+    dismissFailure: (photo) => queue.removeFiles([photo]),
+    cancelUploads: queue.cancelUploads,
   };
 }

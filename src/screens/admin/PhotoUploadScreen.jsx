@@ -48,7 +48,12 @@ export function PhotoUploadScreen() {
       }
       footer={
         hasEntries && (
-          <PhotoBatchActions entries={entries} progress={progress} onStart={batch.startUpload} />
+          <PhotoBatchActions
+            entries={entries}
+            progress={progress}
+            onStart={batch.startUpload}
+            onCancel={batch.stopUpload}
+          />
         )
       }
     >

@@ -54,6 +54,26 @@ test('retries only the step that failed', async () => {
   expect(upload).toHaveBeenCalledTimes(3);
 });
 
+test('a retried photo goes before the photos that follow it', async () => {
+  const { batch, product, upload } = createFixture(['galala-1', 'galala-2'], ['old']);
+  upload.mockRejectedValueOnce(NETWORK_ERROR);
+  await batch.startUpload();
+  expect(product.imageKeys).toEqual(['old', 'galala-2']);
+  await batch.startUpload();
+  expect(product.imageKeys).toEqual(['old', 'galala-1', 'galala-2']);
+});
+
+test('a stopped batch sends nothing more, and can be started again', async () => {
+  const { batch, upload, readOutcomes } = createFixture(['galala-1', 'galala-2']);
+  const stoppedUpload = batch.startUpload();
+  batch.stopUpload();
+  await stoppedUpload;
+  expect(readOutcomes()).toEqual([false, false]);
+  expect(upload).not.toHaveBeenCalled();
+  await batch.startUpload();
+  expect(readOutcomes()).toEqual([true, true]);
+});
+
 test('adds no image twice and reports those past the limit', async () => {
   const { batch, product, readOutcomes } = createFixture(
     ['galala-1', 'galala-2', 'galala-3'],

@@ -26,7 +26,7 @@ const SUMMARIES = [
   },
 ];
 
-export function PhotoBatchActions({ entries, progress, onStart }) {
+export function PhotoBatchActions({ entries, progress, onStart, onCancel }) {
   const { spacing } = useAppTheme();
   const isOnline = useIsOnline();
   const goBack = useGoBack('/admin/products');
@@ -35,7 +35,7 @@ export function PhotoBatchActions({ entries, progress, onStart }) {
     return (
       <ActionBar>
         <Column style={{ padding: spacing.sm }}>
-          <UploadProgress progress={progress} />
+          <UploadProgress progress={progress} onCancel={onCancel} />
         </Column>
       </ActionBar>
     );
