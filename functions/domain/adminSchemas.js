@@ -45,27 +45,27 @@ export const productFormSchema = z
     ),
   }));
 
-export const companySettingsSchema = z
-  .object({
-    name: labelSchema,
-    phone: makeOptional(phoneSchema),
-    whatsappPhone: makeOptional(phoneSchema),
-    email: makeOptional(emailSchema),
-    address: makeOptional(noteSchema),
-    taxNumber: makeOptional(labelSchema),
-    vatPercent: vatPercentSchema,
-    offerValidityDays: createNumberSchema(
-      z
-        .number()
-        .refine(
-          (dayCount) =>
-            Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_OFFER_VALIDITY_DAYS,
-          'validity-days-range',
-        ),
-    ),
-    offerTerms: makeOptional(noteSchema),
-  })
-  .transform(omitUndefined);
+export const companyFieldSchemas = {
+  name: labelSchema,
+  phone: makeOptional(phoneSchema),
+  whatsappPhone: makeOptional(phoneSchema),
+  email: makeOptional(emailSchema),
+  address: makeOptional(noteSchema),
+  taxNumber: makeOptional(labelSchema),
+  vatPercent: vatPercentSchema,
+  offerValidityDays: createNumberSchema(
+    z
+      .number()
+      .refine(
+        (dayCount) =>
+          Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_OFFER_VALIDITY_DAYS,
+        'validity-days-range',
+      ),
+  ),
+  offerTerms: makeOptional(noteSchema),
+};
+
+export const companySettingsSchema = z.object(companyFieldSchemas).transform(omitUndefined);
 
 export const saveCompanySettingsSchema = z.object({
   expectedRevision: baseRevisionSchema,

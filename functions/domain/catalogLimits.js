@@ -1,4 +1,7 @@
 /** Limits of catalog documents and uploaded images. */
+
+/** Archived products count, because every device holds them too. */
+export const MAX_PRODUCT_COUNT = 8000;
 export const MAX_ALIAS_COUNT = 20;
 export const MAX_THICKNESS_COUNT = 12;
 export const MAX_THICKNESS_MM = 300;

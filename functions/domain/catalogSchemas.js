@@ -1,16 +1,7 @@
 /** Schemas of products, list prices and categories. Each accepts typed text and its own output. */
 import * as z from 'zod';
 
-import {
-  MAX_ALIAS_COUNT,
-  MAX_DENSITY_KG_M3,
-  MAX_LIST_PRICE,
-  MAX_PRODUCT_IMAGE_COUNT,
-  MAX_THICKNESS_COUNT,
-  MAX_THICKNESS_MM,
-  MIN_DENSITY_KG_M3,
-} from './catalogLimits.js';
-import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from './constants.js';
+import { MAX_LIST_PRICE, MAX_THICKNESS_MM } from './catalogLimits.js';
 import { roundToHundredths } from './decimal.js';
 import {
   createNumberSchema,
@@ -20,23 +11,21 @@ import {
   makeOptional,
   noteSchema,
 } from './fieldSchemas.js';
-import { dimensionSchema } from './lines/lineSchemas.js';
+import { dimensionSchema } from './lines/lineFields.js';
 import { omitUndefined } from './objects.js';
+import { PRODUCT_FIELDS } from './productFields.js';
 import { stripInvisibleControls } from './text.js';
 
-const ALIAS_SEPARATOR = /[\n,،;؛|]/;
+const LIST_SEPARATOR = /[\n,،;؛|]/;
 
-const removeDuplicates = (values) => [...new Set(values)];
+export const splitListText = (text) =>
+  stripInvisibleControls(text)
+    .split(LIST_SEPARATOR)
+    .filter((element) => element.trim());
 
-/** Splits array elements too, so that a stored alias never contains a separator. */
-const splitAliases = (value) =>
-  [value ?? []].flat().flatMap((text) =>
-    typeof text === 'string'
-      ? stripInvisibleControls(text)
-          .split(ALIAS_SEPARATOR)
-          .filter((alias) => alias.trim())
-      : [text],
-  );
+/** Splits array elements too, so that a stored label never contains a separator. */
+const splitLabels = (value) =>
+  [value].flat().flatMap((text) => (typeof text === 'string' ? splitListText(text) : [text]));
 
 export const productThicknessSchema = createNumberSchema(
   z
@@ -60,39 +49,48 @@ export const listPriceSchema = createNumberSchema(
 /** EGP per m² before VAT, keyed by thickness in mm. */
 const pricesSchema = z.record(z.string().regex(/^[1-9]\d{0,2}$/), listPriceSchema);
 
-/** The schema of each editable product field. */
-export const productFieldSchemas = {
-  nameAr: labelSchema,
-  aliases: z
-    .preprocess(splitAliases, z.array(labelSchema).max(MAX_ALIAS_COUNT, 'alias-count'))
-    .transform(removeDuplicates)
-    .default([]),
-  categoryId: createRequiredTextSchema('choice-required').pipe(documentIdSchema),
-  type: z.enum(STONE_TYPES, 'choice-required'),
-  colorFamily: z.enum(COLOR_FAMILIES, 'choice-required'),
-  finish: z.enum(FINISHES, 'choice-required'),
-  origin: z.string('choice-required').regex(/^[A-Z]{2}$/, 'choice-required'),
-  thicknessesMm: z
-    .array(productThicknessSchema, 'thickness-missing')
-    .min(1, 'thickness-missing')
-    .max(MAX_THICKNESS_COUNT, 'thickness-count')
-    .transform((values) => removeDuplicates(values).sort((first, second) => first - second)),
-  slabLengthCm: makeOptional(dimensionSchema),
-  slabWidthCm: makeOptional(dimensionSchema),
-  densityKgM3: makeOptional(
-    createNumberSchema(
-      z.number().min(MIN_DENSITY_KG_M3, 'density-range').max(MAX_DENSITY_KG_M3, 'density-range'),
+/** Creates the schema of one value, for each kind of field. */
+const VALUE_SCHEMA_FACTORIES = {
+  boolean: () => z.boolean(),
+  category: () => createRequiredTextSchema('choice-required').pipe(documentIdSchema),
+  // A picker holds a numeric choice as text.
+  choice: ({ values }) =>
+    z.preprocess(
+      (input) => values.find((value) => String(value) === input) ?? input,
+      z.literal(values, 'choice-required'),
     ),
-  ),
-  description: noteSchema.default(''),
-  imageKeys: z
-    .array(documentIdSchema)
-    .max(MAX_PRODUCT_IMAGE_COUNT, 'image-count')
-    .transform(removeDuplicates)
-    .default([]),
-  inStock: z.boolean(),
-  active: z.boolean(),
+  country: () => z.string('choice-required').regex(/^[A-Z]{2}$/, 'choice-required'),
+  dimension: () => dimensionSchema,
+  image: () => documentIdSchema,
+  label: () => labelSchema,
+  note: () => noteSchema,
+  number: ({ min, max, rangeCode }) =>
+    createNumberSchema(z.number().min(min, rangeCode).max(max, rangeCode)),
+  thickness: () => productThicknessSchema,
 };
+
+const sortNumbers = (numbers) => numbers.sort((first, second) => first - second);
+
+function createListSchema(valueSchema, { kind, list, isRequired }) {
+  const schema = z
+    .array(valueSchema, list.requiredCode)
+    .min(isRequired ? 1 : 0, list.requiredCode)
+    .max(list.maxCount ?? Infinity, list.countCode)
+    .transform((values) => [...new Set(values)]);
+  if (kind === 'label') return z.preprocess(splitLabels, schema);
+  return kind === 'thickness' ? schema.transform(sortNumbers) : schema;
+}
+
+function createFieldSchema(field) {
+  const valueSchema = VALUE_SCHEMA_FACTORIES[field.kind](field);
+  const schema = field.list ? createListSchema(valueSchema, field) : valueSchema;
+  if (field.isRequired) return schema;
+  return makeOptional(schema).transform((value) => value ?? field.defaultValue);
+}
+
+export const productFieldSchemas = Object.fromEntries(
+  PRODUCT_FIELDS.map((field) => [field.name, createFieldSchema(field)]),
+);
 
 /** A product document without `revision` and `createdAt`. */
 export const productSchema = z.object(productFieldSchemas).transform(omitUndefined);

@@ -1,16 +1,27 @@
 /**
- * `productPages` holds all products in a few `{ revision, json }` documents, which are read in place
- * of one document per product. They may be outdated, incomplete or absent.
+ * `productPages` holds all products in a few `{ revision, pageCount, json }` documents, which are
+ * read in place of one document per product. They may be outdated, partly written or absent.
  */
 import { mergeById } from './mergeById.js';
 
+/**
+ * Returns the revision of `pages`, or null when they are absent, partly written, or newer than the
+ * catalog, as after a backup is restored. Version 1.1.0 wrote no `pageCount`.
+ */
+export function getPagesRevision(pages, catalogRevision) {
+  const revision = pages[0]?.revision;
+  const isComplete = pages.every(
+    (page) => page.revision === revision && (page.pageCount ?? pages.length) === pages.length,
+  );
+  return isComplete && revision <= catalogRevision ? revision : null;
+}
+
 async function fetchPagedProducts({ fetchPages, fetchProducts, countProducts }, catalogRevision) {
   const pages = await fetchPages();
-  const revisions = pages.map((page) => page.revision);
-  // Pages are newer than the catalog after a backup is restored.
-  if (pages.length === 0 || Math.max(...revisions) > catalogRevision) return null;
+  const revision = getPagesRevision(pages, catalogRevision);
+  if (revision === null) return null;
   const [changedProducts, productCount] = await Promise.all([
-    fetchProducts(Math.min(...revisions)),
+    fetchProducts(revision),
     countProducts(),
   ]);
   const pagedProducts = pages.flatMap((page) => JSON.parse(page.json));

@@ -5,6 +5,7 @@ import {
   MAX_IMAGE_PIXEL_COUNT,
   MAX_LIST_PRICE,
   MAX_OFFER_VALIDITY_DAYS,
+  MAX_PRODUCT_COUNT,
   MAX_PRODUCT_IMAGE_COUNT,
   MAX_THICKNESS_COUNT,
   MAX_THICKNESS_MM,
@@ -56,14 +57,7 @@ export const productAdmin = {
   saved: 'تم حفظ الخامة',
   backToList: 'العودة إلى الخامات',
   basics: 'البيانات الأساسية',
-  name: 'اسم الخامة',
-  aliases: 'أسماء أخرى',
-  aliasesHint: 'للبحث، بالعربية أو الإنجليزية. اسم في كل سطر.',
-  description: 'الوصف',
   specs: 'المواصفات',
-  slabLength: 'طول اللوح',
-  slabWidth: 'عرض اللوح',
-  densityHint: 'يُحسب منها وزن الطلب.',
   prices: 'السُمك والأسعار',
   pricesHint: 'سعر المتر المربع قبل الضريبة. يُقترح في العروض ولا يراه العملاء.',
   thickness: 'السُمك',
@@ -72,9 +66,6 @@ export const productAdmin = {
   addThickness: 'إضافة سُمك',
   removeThickness: 'حذف السُمك',
   state: 'الحالة',
-  inStock: 'متوفرة في المخزن',
-  active: 'معروضة في الكتالوج',
-  archivedHint: 'الخامة المؤرشفة لا تظهر للعملاء ولا يمكن طلبها.',
 };
 
 export const setupGuide = {
@@ -105,6 +96,7 @@ export const imageAdmin = {
   unnamed: 'صورة بلا اسم',
   uploading: 'جارٍ رفع الصور',
   progress: (doneCount, totalCount) => `جارٍ رفع الصور: اكتمل ${doneCount} من ${totalCount}`,
+  cancel: 'إيقاف الرفع',
   unresolved: 'أعد رفع الصورة المتعثرة أو أزِلها قبل الحفظ.',
 };
 
@@ -191,6 +183,7 @@ export const adminErrors = {
   'thickness-repeated': 'هذا السُمك مكرر',
   'list-price-range': `السعر أكبر من صفر وحتى ${formatNumber(MAX_LIST_PRICE)}، بكسر من رقمين على الأكثر`,
   'density-range': `الكثافة من ${formatNumber(MIN_DENSITY_KG_M3)} إلى ${formatNumber(MAX_DENSITY_KG_M3)} كيلوجرام للمتر المكعب`,
+  'catalog-full': `الحد الأقصى للكتالوج ${formatNumber(MAX_PRODUCT_COUNT)} خامة، ومنها المؤرشفة. لإضافة خامة أخرى، عدّل خامة مؤرشفة ثم استعدها.`,
   'category-unavailable': 'قسم هذه الخامة مؤرشف. اختر قسمًا آخر أو استعد القسم أولًا.',
   'category-name-taken': 'يوجد قسم بهذا الاسم، معروض أو مؤرشف.',
   'category-not-empty': ({ productCount }) =>

@@ -25,14 +25,6 @@ export const catalog = {
 };
 
 export const product = {
-  type: 'النوع',
-  category: 'القسم',
-  origin: 'المنشأ',
-  color: 'اللون',
-  finish: 'التشطيب',
-  thicknesses: 'السُمك المتاح',
-  slabSize: 'مقاس اللوح',
-  density: 'الكثافة',
   availability: 'التوفر',
   inStock: 'متوفر',
   outOfStock: 'غير متوفر حاليًا',

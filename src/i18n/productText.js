@@ -3,7 +3,8 @@ import { stripInvisibleControls } from '@marmar/domain/text';
 
 import { formatMeasure, formatOrigin, formatSize, joinDetails } from './format';
 import { strings } from './index';
-import { isolateLtr } from './numbers';
+import { formatNumber, isolateLtr } from './numbers';
+import { LABELED_FIELDS } from './productFields';
 
 export function formatProductSummary({ type, finish, origin }) {
   return joinDetails([strings.stoneTypes[type], strings.finishes[finish], formatOrigin(origin)]);
@@ -13,33 +14,25 @@ export function formatAvailability({ inStock }) {
   return inStock ? strings.product.inStock : strings.product.outOfStock;
 }
 
+function formatSpec({ name, unit, valueLabels }, product) {
+  if (name === 'slabLengthCm') return formatSize(product.slabLengthCm, product.slabWidthCm);
+  const values = [product[name] ?? []].flat();
+  if (unit && values.length > 0)
+    return isolateLtr(`${values.map((value) => formatNumber(value)).join(', ')} ${unit}`);
+  return values.map((value) => valueLabels?.[value] ?? value).join('، ');
+}
+
 /** Returns the spec table as `{ label, value }` rows; a missing value is an empty string. */
 export function listProductSpecs(product) {
-  const { thicknessesMm, densityKgM3 } = product;
-  return [
-    { label: strings.product.type, value: strings.stoneTypes[product.type] },
-    { label: strings.product.origin, value: formatOrigin(product.origin) },
-    { label: strings.product.color, value: strings.colorFamilies[product.colorFamily] },
-    { label: strings.product.finish, value: strings.finishes[product.finish] },
-    {
-      label: strings.product.thicknesses,
-      value: thicknessesMm.length > 0 ? isolateLtr(`${thicknessesMm.join(', ')} mm`) : '',
-    },
-    {
-      label: strings.product.slabSize,
-      value: formatSize(product.slabLengthCm, product.slabWidthCm),
-    },
-    {
-      label: strings.product.density,
-      value: densityKgM3 ? formatMeasure(densityKgM3, 'kg/m³') : '',
-    },
-  ];
+  return Object.values(LABELED_FIELDS)
+    .filter((field) => field.specLabel)
+    .map((field) => ({ label: field.specLabel, value: formatSpec(field, product) }));
 }
 
 const FACET_FORMATTERS = {
   type: (type) => strings.stoneTypes[type],
   categoryId: (categoryId, categoriesById) =>
-    categoriesById.get(categoryId)?.nameAr ?? strings.product.category,
+    categoriesById.get(categoryId)?.nameAr ?? LABELED_FIELDS.categoryId.label,
   colorFamily: (colorFamily) => strings.colorFamilies[colorFamily],
   finish: (finish) => strings.finishes[finish],
   origin: formatOrigin,

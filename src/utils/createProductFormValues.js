@@ -1,40 +1,24 @@
-import { convertToTextFields } from './convertToTextFields';
+import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
 
-const NEW_PRODUCT = {
-  revision: 0,
-  aliases: [],
-  thicknessesMm: [20],
-  imageKeys: [],
-  inStock: true,
-  active: true,
-};
+const NEW_PRODUCT = { revision: 0, thicknessesMm: [20] };
 
-const TEXT_FIELDS = [
-  'nameAr',
-  'categoryId',
-  'description',
-  'type',
-  'finish',
-  'colorFamily',
-  'origin',
-  'slabLengthCm',
-  'slabWidthCm',
-  'densityKgM3',
-];
+function getFormValue({ name, kind, list, defaultValue }, product) {
+  const value = product[name] ?? defaultValue ?? (list ? [] : '');
+  if (list) return kind === 'label' ? value.join('\n') : value;
+  return kind === 'boolean' ? Boolean(value) : String(value);
+}
 
 /** Returns the input of `productFormSchema` for a stored product, or for a new one. */
 export function createProductFormValues(product = NEW_PRODUCT, pricesPerM2 = {}) {
-  const { revision, aliases = [], thicknessesMm, imageKeys, inStock, active } = product;
+  const { thicknessesMm, ...values } = Object.fromEntries(
+    PRODUCT_FIELDS.map((field) => [field.name, getFormValue(field, product)]),
+  );
   return {
-    ...convertToTextFields(product, TEXT_FIELDS),
-    aliases: aliases.join('\n'),
+    ...values,
     thicknessRows: thicknessesMm.map((thicknessMm) => ({
       thicknessMm: String(thicknessMm),
       price: String(pricesPerM2[thicknessMm] ?? ''),
     })),
-    revision,
-    imageKeys,
-    inStock,
-    active,
+    revision: product.revision,
   };
 }

@@ -83,7 +83,7 @@ test('staff create one product despite a failed upload and a lost reply', async 
   await getButton(page, 'إزالة text.jpg').click();
   await getButton(page, 'إعادة المحاولة').click();
   await getButton(page, 'تقديم الصورة 2').click();
-  await getButton(page, 'إزالة الصورة 2').click();
+  await getButton(page, 'إزالة الصورة 1').click();
   const dataUrl = await page.getByRole('img', { name: 'الصورة 1' }).getAttribute('src');
   const uploadedBytes = Buffer.from(dataUrl.split(',')[1], 'base64');
   const { width, height, exif } = await sharp(uploadedBytes).metadata();

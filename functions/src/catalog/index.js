@@ -11,7 +11,7 @@ export const createCatalogFunctions = (dependencies) => ({
   importProducts: bindCallable(importProducts, dependencies),
   // Events are handled serially. A failed one is not retried, since the next write repeats its work.
   refreshProductPages: onDocumentWritten(
-    { document: 'counters/catalog', maxInstances: 1, concurrency: 1, memory: '512MiB' },
+    { document: 'counters/catalog', maxInstances: 1, concurrency: 1, memory: '1GiB' },
     () => refreshProductPages(dependencies),
   ),
   saveCategory: bindCallable(saveCategory, dependencies),

@@ -1,5 +1,5 @@
 /** Handler of the write trigger of `counters/catalog`. It packs the products into `productPages`. */
-import { fetchAllProducts } from '@marmar/domain';
+import { fetchAllProducts, getPagesRevision } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 // A new device reads fewer than this many product documents beside the pages.
@@ -38,10 +38,10 @@ export async function refreshProductPages({ firestore }) {
 
   // Read before the products, so that the pages hold every write up to this revision.
   const revision = (await firestore.doc('counters/catalog').get()).get('revision') ?? 0;
-  const storedPages = await fetchDocuments(pageCollection.select('revision'));
-  const storedRevision = storedPages[0]?.revision ?? 0;
+  const storedPages = await fetchDocuments(pageCollection.select('revision', 'pageCount'));
+  const storedRevision = storedPages.length > 0 ? getPagesRevision(storedPages, revision) : 0;
   const changedCount = await countDocuments(queryProducts(storedRevision));
-  if (changedCount < MIN_CHANGED_PRODUCT_COUNT && storedRevision <= revision) return;
+  if (changedCount < MIN_CHANGED_PRODUCT_COUNT && storedRevision !== null) return;
 
   const source = {
     fetchPages: () => fetchDocuments(pageCollection),
@@ -49,12 +49,12 @@ export async function refreshProductPages({ firestore }) {
     countProducts: () => countDocuments(productCollection),
   };
   const pageJsons = packPages(await fetchAllProducts(source, revision));
-  const batch = firestore.batch();
-  pageJsons.forEach((json, index) =>
-    batch.set(pageCollection.doc(String(index)), { revision, json }),
-  );
+  const pageCount = pageJsons.length;
   for (const { id } of storedPages) {
-    if (Number(id) >= pageJsons.length) batch.delete(pageCollection.doc(id));
+    if (Number(id) >= pageCount) await pageCollection.doc(id).delete();
   }
-  await batch.commit();
+  // One commit per page, since all pages together can exceed Firestore's limit for a commit.
+  for (const [index, json] of pageJsons.entries()) {
+    await pageCollection.doc(String(index)).set({ revision, pageCount, json });
+  }
 }

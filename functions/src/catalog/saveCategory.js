@@ -1,9 +1,11 @@
 /** Creates, edits, moves, archives or restores a category. */
-import { DomainError, saveCategorySchema } from '@marmar/domain';
+import { categorySchema, DomainError, saveCategorySchema } from '@marmar/domain';
 
 import { assertRevision, defineCallable } from '../callable.js';
-import { matchesStoredFields } from './matchesStoredFields.js';
+import { mergeStoredFields } from './mergeStoredFields.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
+
+const FIELD_NAMES = Object.keys(categorySchema.shape);
 
 /** The catalog import finds a category by its name, so names are unique. */
 function assertUniqueName(otherSnapshots, nameAr) {
@@ -50,7 +52,8 @@ export const saveCategory = defineCallable({
       const snapshot = await transaction.get(firestore.doc(`categories/${categoryId}`));
       const storedRevision = snapshot.get('revision') ?? 0;
       const isMoved = sortIndex !== undefined;
-      if (!isMoved && matchesStoredFields(snapshot, category)) return { revision: storedRevision };
+      const { document, isUnchanged } = mergeStoredFields(snapshot, category, FIELD_NAMES);
+      if (!isMoved && isUnchanged) return { revision: storedRevision };
       assertRevision(expectedRevision, storedRevision);
 
       const { docs } = await transaction.get(
@@ -65,6 +68,6 @@ export const saveCategory = defineCallable({
         !isMoved && snapshot.get('active')
           ? snapshot.get('sortOrder')
           : reserveSortOrder(otherSnapshots, sortIndex ?? Infinity, writeDocument);
-      return { revision: writeDocument(snapshot.ref, { ...category, sortOrder }) };
+      return { revision: writeDocument(snapshot.ref, { ...document, sortOrder }) };
     }),
 });

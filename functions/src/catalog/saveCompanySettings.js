@@ -1,8 +1,10 @@
-/** Replaces `settings/company`. */
-import { saveCompanySettingsSchema } from '@marmar/domain';
+/** Creates or edits `settings/company`. */
+import { companyFieldSchemas, saveCompanySettingsSchema } from '@marmar/domain';
 
 import { assertRevision, defineCallable } from '../callable.js';
-import { matchesStoredFields } from './matchesStoredFields.js';
+import { mergeStoredFields } from './mergeStoredFields.js';
+
+const FIELD_NAMES = Object.keys(companyFieldSchemas);
 
 export const saveCompanySettings = defineCallable({
   roles: ['admin'],
@@ -11,10 +13,11 @@ export const saveCompanySettings = defineCallable({
     firestore.runTransaction(async (transaction) => {
       const snapshot = await transaction.get(firestore.doc('settings/company'));
       const storedRevision = snapshot.get('revision') ?? 0;
-      if (matchesStoredFields(snapshot, settings)) return { revision: storedRevision };
+      const { document, isUnchanged } = mergeStoredFields(snapshot, settings, FIELD_NAMES);
+      if (isUnchanged) return { revision: storedRevision };
       assertRevision(expectedRevision, storedRevision);
       const revision = storedRevision + 1;
-      transaction.set(snapshot.ref, { ...settings, revision });
+      transaction.set(snapshot.ref, { ...document, revision });
       return { revision };
     }),
 });

@@ -7,6 +7,7 @@ import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numbers';
+import { LABELED_FIELDS } from '../../i18n/productFields';
 import { formatFacetValue } from '../../i18n/productText';
 import { findColorImageKey } from '../../utils/findColorImageKey';
 import { countFacets, EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
@@ -21,13 +22,13 @@ function listSections({ facetPostings }, categories) {
   const sortValues = (postings, getRank) =>
     [...postings.keys()].sort((first, second) => getRank(first) - getRank(second));
   return [
-    ['type', strings.product.type, STONE_TYPES],
-    ['categoryId', strings.product.category, categories.map((category) => category.id)],
-    ['colorFamily', strings.product.color, COLOR_FAMILIES],
-    ['finish', strings.product.finish, FINISHES],
-    ['origin', strings.product.origin, sortValues(origin, (code) => -origin.get(code).length)],
-    ['thicknessMm', strings.cart.thickness, sortValues(thicknessMm, Number)],
-  ].map(([facetName, title, values]) => ({
+    ['type', STONE_TYPES],
+    ['categoryId', categories.map((category) => category.id)],
+    ['colorFamily', COLOR_FAMILIES],
+    ['finish', FINISHES],
+    ['origin', sortValues(origin, (code) => -origin.get(code).length)],
+    ['thicknessMm', sortValues(thicknessMm, Number), strings.cart.thickness],
+  ].map(([facetName, values, title = LABELED_FIELDS[facetName].label]) => ({
     facetName,
     title,
     values: values.filter((value) => facetPostings[facetName].has(value)),

@@ -1,6 +1,7 @@
 /** The catalog export. Without products it is the import template. */
 import { strings } from '../../i18n';
-import { FIELD_LABELS, formatFieldCell } from './formatFieldCell';
+import { formatFieldCell } from './formatFieldCell';
+import { COLUMN_FIELDS } from './sheetFields';
 
 const COMMON_THICKNESSES_MM = [20, 30, 40];
 const DEFAULT_WIDTH = 17;
@@ -18,16 +19,16 @@ const FIELD_WIDTHS = {
 };
 
 function createValuesSheet(categories) {
-  const labelLists = [
-    ['categoryId', categories.filter(({ active }) => active).map(({ nameAr }) => nameAr)],
-    ...Object.entries(FIELD_LABELS).map(([field, labels]) => [field, Object.values(labels)]),
-  ];
+  const categoryNames = categories.filter(({ active }) => active).map(({ nameAr }) => nameAr);
+  const labelLists = COLUMN_FIELDS.filter(
+    (field) => field.kind === 'category' || field.valueLabels,
+  ).map(({ header, valueLabels = categoryNames }) => [header, Object.values(valueLabels)]);
   const rowCount = Math.max(...labelLists.map(([, labels]) => labels.length));
   return {
     name: strings.catalogSheet.valuesSheet,
     records: Array.from({ length: rowCount }, (_, rowIndex) => rowIndex),
-    columns: labelLists.map(([field, labels]) => ({
-      header: strings.catalogSheet.headers[field],
+    columns: labelLists.map(([header, labels]) => ({
+      header,
       width: FIELD_WIDTHS.categoryId,
       getValue: (rowIndex) => labels[rowIndex],
     })),
@@ -52,13 +53,13 @@ export function createCatalogSheets({ productsById, categoriesById, pricesById }
       getValue: ({ id, thicknessesMm }) =>
         thicknessesMm.includes(thicknessMm) ? pricesById.get(id)?.[thicknessMm] : undefined,
     }));
-  const columns = Object.entries(strings.catalogSheet.headers).flatMap(([field, header]) => [
+  const columns = COLUMN_FIELDS.flatMap((field) => [
     {
-      header,
-      width: FIELD_WIDTHS[field] ?? DEFAULT_WIDTH,
+      header: field.header,
+      width: FIELD_WIDTHS[field.name] ?? DEFAULT_WIDTH,
       getValue: (product) => formatFieldCell(field, product, categoriesById),
     },
-    ...(field === 'thicknessesMm' ? priceColumns : []),
+    ...(field.name === 'thicknessesMm' ? priceColumns : []),
   ]);
   return [
     { name: strings.catalogSheet.productsSheet, columns, records: products },

@@ -1,16 +1,16 @@
 /** Finds the product table in a sheet: its field columns, price columns and data rows. */
-import { DomainError, MAX_THICKNESS_MM, normalizeDigits } from '@marmar/domain';
+import { DomainError, MAX_THICKNESS_MM, normalizeCharacters } from '@marmar/domain';
 
-import { strings } from '../../i18n';
 import { getNameKey, tokenizeText } from '../search/tokenize';
 import { findHeaderRow, getCell, readNumberColumn } from '../table';
 import { findUnitMm, parseThicknesses } from './lengths';
+import { COLUMN_FIELDS } from './sheetFields';
 import { HEADER_ALIASES, PRICE_HEADER_WORDS, PRICE_WORDS } from './vocabulary';
 
 const COLUMN_ALIASES = Object.fromEntries(
-  Object.entries(strings.catalogSheet.headers).map(([field, header]) => [
-    field,
-    [header, field, ...HEADER_ALIASES[field].split('|')],
+  COLUMN_FIELDS.map(({ name, header }) => [
+    name,
+    [header, name, ...(HEADER_ALIASES[name]?.split('|') ?? [])],
   ]),
 );
 const PRICE_TOKENS = tokenizeText(PRICE_WORDS);
@@ -22,7 +22,7 @@ const TOTAL_ROW_KEYS = ['الإجمالي', 'المجموع', 'total', 'grand to
 
 /** Returns `{ thicknessMm }` for a list price's header (undefined if it names none), else null. */
 function parsePriceHeader(header) {
-  const text = normalizeDigits(header).replace(SQUARE_METRE_PATTERN, ' ');
+  const text = normalizeCharacters(header).replace(SQUARE_METRE_PATTERN, ' ');
   const words = tokenizeText(text.replace(/\d/g, ' '));
   if (/[$€%]/.test(text) || !words.some((word) => PRICE_TOKENS.includes(word))) return null;
   if (!words.every((word) => PRICE_HEADER_TOKENS.includes(word))) return null;
@@ -75,9 +75,9 @@ export function findCatalogTable(sheetRows) {
     .filter(({ cells }) => cells.some((cell, columnIndex) => cell !== headers[columnIndex]))
     .filter(({ cells }) => !TOTAL_ROW_KEYS.includes(getNameKey(cells.find((cell) => cell !== ''))));
   const columns = headers.map((header, columnIndex) => {
-    const field = Object.keys(columnIndexes).find((key) => columnIndexes[key] === columnIndex);
+    const field = COLUMN_FIELDS.find(({ name }) => columnIndexes[name] === columnIndex);
     const price = field ? null : parsePriceHeader(header);
-    const numbers = price || field === 'densityKgM3' ? readNumbers(rows, columnIndex) : [];
+    const numbers = price || field?.kind === 'number' ? readNumbers(rows, columnIndex) : [];
     return { header, columnIndex, field, price, numbers, unitMm: findUnitMm(header) };
   });
   assertDistinctColumns(columns);

@@ -1,5 +1,5 @@
 /** Lengths whose unit is in the cell or in the column's header. */
-import { DomainError, normalizeDigits, parseDecimal, roundToHundredths } from '@marmar/domain';
+import { DomainError, normalizeCharacters, parseDecimal, roundToHundredths } from '@marmar/domain';
 
 import { tokenizeText } from '../search/tokenize';
 import { UNIT_MM_BY_TOKEN } from '../table';
@@ -34,7 +34,7 @@ function resolveDecimalCommas(listText, unitMm) {
 export function parseThicknesses(cell, headerUnitMm) {
   const listUnitMm = findUnitMm(String(cell)) ?? headerUnitMm;
   const text = resolveDecimalCommas(
-    normalizeDigits(String(cell)).replace(/\band\b/gi, '&'),
+    normalizeCharacters(String(cell)).replace(/\band\b/gi, '&'),
     listUnitMm,
   );
   const matches = [...text.matchAll(LENGTH_PATTERN)];

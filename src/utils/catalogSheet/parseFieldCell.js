@@ -4,12 +4,13 @@ import {
   listPriceSchema,
   normalizeNumberText,
   productFieldSchemas,
+  splitListText,
 } from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { getNameKey } from '../search/tokenize';
-import { FIELD_LABELS } from './formatFieldCell';
 import { parseDimensionCm, parseThicknesses } from './lengths';
+import { SHEET_FIELDS } from './sheetFields';
 import { VALUE_ALIASES } from './vocabulary';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;
@@ -18,7 +19,7 @@ const THREE_DECIMALS_PATTERN = /^\D*\d{1,3}[.,]\d{3}(?![\d.,]|E[+-]?\d)/i;
 /** A dash is how price lists mark a missing value. */
 export const isBlankCell = (cell) => /^[-–—]*$/.test(cell);
 
-function createCodeParser(labels, aliases, errorCode = 'sheet-value-unknown') {
+function createCodeParser(labels, aliases = {}, errorCode = 'sheet-value-unknown') {
   const codesByKey = new Map(
     Object.entries(labels).flatMap(([code, label]) =>
       [code, label, ...(aliases[code]?.split('|') ?? [])].map((text) => [getNameKey(text), code]),
@@ -33,17 +34,10 @@ function createCodeParser(labels, aliases, errorCode = 'sheet-value-unknown') {
   };
 }
 
-const parseOrigin = createCodeParser(
-  FIELD_LABELS.origin,
-  VALUE_ALIASES.origin,
-  'sheet-origin-unknown',
-);
 const parseBooleanCode = createCodeParser(
   { true: strings.catalogSheet.yes, false: strings.catalogSheet.no },
   VALUE_ALIASES.boolean,
 );
-const parseBoolean = (cell) => parseBooleanCode(cell) === 'true';
-const parseDimension = (cell, { unitMm }) => parseDimensionCm(cell, unitMm);
 
 function parseCategoryId(cell, { catalog }) {
   if (catalog.categoriesById.has(cell)) return cell;
@@ -55,22 +49,28 @@ function parseCategoryId(cell, { catalog }) {
   );
 }
 
-const FIELD_PARSERS = {
-  nameAr: String,
-  aliases: String,
-  description: String,
-  categoryId: parseCategoryId,
-  type: createCodeParser(FIELD_LABELS.type, VALUE_ALIASES.type),
-  colorFamily: createCodeParser(FIELD_LABELS.colorFamily, VALUE_ALIASES.colorFamily),
-  finish: createCodeParser(FIELD_LABELS.finish, VALUE_ALIASES.finish),
-  origin: parseOrigin,
-  thicknessesMm: (cell, { unitMm }) => parseThicknesses(cell, unitMm),
-  slabLengthCm: parseDimension,
-  slabWidthCm: parseDimension,
-  densityKgM3: (cell, { number }) => selectNumber(cell, number),
-  inStock: parseBoolean,
-  active: parseBoolean,
+/** Creates `parse(cell, context)`, for each kind of field. */
+const PARSER_FACTORIES = {
+  boolean: () => (cell) => parseBooleanCode(cell) === 'true',
+  category: () => parseCategoryId,
+  choice: ({ name, valueLabels }) => createCodeParser(valueLabels, VALUE_ALIASES[name]),
+  country: ({ valueLabels }) =>
+    createCodeParser(valueLabels, VALUE_ALIASES.origin, 'sheet-origin-unknown'),
+  dimension: () => (cell, context) => parseDimensionCm(cell, context.unitMm),
+  label: () => String,
+  note: () => String,
+  number: () => (cell, context) => selectNumber(cell, context.number),
+  thickness: () => (cell, context) => parseThicknesses(cell, context.unitMm),
 };
+
+function createFieldParser(field) {
+  const parse = PARSER_FACTORIES[field.kind](field);
+  // Thicknesses share a unit and may have decimal commas, so their parser takes the whole list.
+  if (!field.list || field.kind === 'thickness') return parse;
+  return (cell, context) => splitListText(String(cell)).map((text) => parse(text, context));
+}
+
+const FIELD_PARSERS = new Map(SHEET_FIELDS.map((field) => [field.name, createFieldParser(field)]));
 
 /** No price or density has 3 decimals, so "1.250" is accepted only as a grouped 1250. */
 function selectNumber(cell, number) {
@@ -94,10 +94,10 @@ function assertNoFormulaError(cell) {
 }
 
 /** `context` is `{ catalog, unitMm, number }`. A blank cell gives the field's empty value. */
-export function parseFieldCell(field, cell, context) {
+export function parseFieldCell({ name }, cell, context) {
   assertNoFormulaError(cell);
-  const value = isBlankCell(cell) ? undefined : FIELD_PARSERS[field](cell, context);
-  return validateValue(productFieldSchemas[field], value);
+  const value = isBlankCell(cell) ? undefined : FIELD_PARSERS.get(name)(cell, context);
+  return validateValue(productFieldSchemas[name], value);
 }
 
 export function parsePriceCell(cell, number) {

@@ -1,5 +1,10 @@
 /** Compares a file's rows with the catalog. Nothing is written until the user confirms the plan. */
-import { DomainError, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
+import {
+  DomainError,
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_PRODUCT_COUNT,
+} from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { groupByKey } from '../groupByKey';
@@ -45,6 +50,15 @@ function markDuplicateRows(rows) {
   });
 }
 
+/** Refuses the new products that would take a catalog of `productCount` past its limit. */
+function markExcessRows(rows, productCount) {
+  const freeCount = Math.max(0, MAX_PRODUCT_COUNT - productCount);
+  const excessRows = new Set(rows.filter(({ status }) => status === 'new').slice(freeCount));
+  return rows.map((row) =>
+    excessRows.has(row) ? addRowError(row, { code: 'catalog-full' }) : row,
+  );
+}
+
 /**
  * Returns `{ rows, ignoredHeaders, ignoredSheetNames }` for the `sheets` of `readTableBytes`.
  * `catalog` is `{ productsById, categoriesById, pricesById }`. A row's `status` is new, changed,
@@ -67,10 +81,11 @@ export function planCatalogImport(sheets, catalog) {
     findProducts: createNameLookup(catalog.productsById.values()),
     findCategories: createNameLookup(catalog.categoriesById.values()),
   };
+  const rows = foundTables.flatMap((entry) =>
+    planTableRows(entry, indexedCatalog, foundTables.length > 1),
+  );
   return {
-    rows: markDuplicateRows(
-      foundTables.flatMap((entry) => planTableRows(entry, indexedCatalog, foundTables.length > 1)),
-    ),
+    rows: markExcessRows(markDuplicateRows(rows), catalog.productsById.size),
     ignoredHeaders: [...new Set(foundTables.flatMap(({ table }) => table.ignoredHeaders))],
     ignoredSheetNames: sheetTables.filter(({ table }) => !table).map(({ sheet }) => sheet.name),
   };

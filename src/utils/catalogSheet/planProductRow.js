@@ -5,6 +5,7 @@ import {
   productFieldSchemas,
   selectOfferedPrices,
 } from '@marmar/domain';
+import { PRODUCT_DEFAULTS } from '@marmar/domain/productFields';
 import { v5 as createNameUuid } from 'uuid';
 
 import { strings } from '../../i18n';
@@ -12,20 +13,9 @@ import { getNameKey } from '../search/tokenize';
 import { getCell, normalizeCell } from '../table';
 import { formatFieldCell } from './formatFieldCell';
 import { isBlankCell, parseFieldCell, parsePriceCell } from './parseFieldCell';
+import { SHEET_FIELDS } from './sheetFields';
 
 const PRODUCT_ID_NAMESPACE = '6f1c7a52-3b0e-4d8a-9c41-5e2b7d90a6f3';
-const REQUIRED_FIELDS = [
-  'nameAr',
-  'categoryId',
-  'type',
-  'colorFamily',
-  'finish',
-  'origin',
-  'thicknessesMm',
-];
-const CLEARABLE_FIELDS = ['aliases', 'description', 'slabLengthCm', 'slabWidthCm', 'densityKgM3'];
-const FIELDS = [...REQUIRED_FIELDS, 'inStock', 'active', ...CLEARABLE_FIELDS];
-const NEW_PRODUCT_DEFAULTS = { aliases: [], description: '', inStock: true, active: true };
 
 /** Derives the id from the name, so that two imports of one file address the same document. */
 function createProductId(name, productsById) {
@@ -50,16 +40,17 @@ function collectCellErrors(row, columns, readCell) {
 }
 
 function readFields({ table, row, rowIndex, catalog }, storedProduct, isMatchedByName) {
-  const baseProduct = storedProduct ?? NEW_PRODUCT_DEFAULTS;
-  const product = Object.fromEntries(FIELDS.map((field) => [field, baseProduct[field]]));
+  const baseProduct = storedProduct ?? PRODUCT_DEFAULTS;
+  const product = Object.fromEntries(SHEET_FIELDS.map(({ name }) => [name, baseProduct[name]]));
   const errors = collectCellErrors(row, table.fieldColumns, (cell, { field, unitMm, numbers }) => {
+    const { name } = field;
     // A loosely spelled name finds its product and does not rename it.
-    if (field === 'id' || (field === 'nameAr' && isMatchedByName)) return;
-    if (isBlankCell(cell) && !CLEARABLE_FIELDS.includes(field)) return;
+    if (name === 'id' || (name === 'nameAr' && isMatchedByName)) return;
+    if (isBlankCell(cell) && field.isRequired) return;
     if (cell === normalizeCell(formatFieldCell(field, baseProduct, catalog.categoriesById))) return;
     // An invalid cell leaves null, so that it is not reported as missing too.
-    product[field] = null;
-    product[field] = parseFieldCell(field, cell, { catalog, unitMm, number: numbers[rowIndex] });
+    product[name] = null;
+    product[name] = parseFieldCell(field, cell, { catalog, unitMm, number: numbers[rowIndex] });
   });
   if (product.thicknessesMm === undefined) {
     const pricedThicknesses = table.priceColumns
@@ -95,16 +86,16 @@ function readPrices({ table, row, rowIndex }, thicknessesMm, storedPrices) {
 
 function listProductErrors(product, categoriesById) {
   const errors = [];
-  const missingHeaders = REQUIRED_FIELDS.filter((field) => product[field] === undefined).map(
-    (field) => strings.catalogSheet.headers[field],
-  );
+  const missingHeaders = SHEET_FIELDS.filter(
+    ({ name, isRequired }) => isRequired && product[name] === undefined,
+  ).map(({ header }) => header);
   if (missingHeaders.length > 0) {
     const header = missingHeaders.join(strings.catalogImport.listSeparator);
     errors.push({ code: 'sheet-value-required', header });
   }
   const category = categoriesById.get(product.categoryId);
   if (product.active && category?.active === false) {
-    const header = strings.catalogSheet.headers.categoryId;
+    const { header } = SHEET_FIELDS.find(({ name }) => name === 'categoryId');
     errors.push({ code: 'sheet-category-archived', header, cell: category.nameAr });
   }
   return errors;
@@ -112,10 +103,10 @@ function listProductErrors(product, categoriesById) {
 
 function listChanges(storedProduct, storedPrices, { product, pricesPerM2 }, categoriesById) {
   return [
-    ...FIELDS.filter(
-      (field) => String(storedProduct[field] ?? '') !== String(product[field] ?? ''),
+    ...SHEET_FIELDS.filter(
+      ({ name }) => String(storedProduct[name] ?? '') !== String(product[name] ?? ''),
     ).map((field) => ({
-      header: strings.catalogSheet.headers[field],
+      header: field.header,
       previousCell: formatFieldCell(field, storedProduct, categoriesById),
       nextCell: formatFieldCell(field, product, categoriesById),
     })),
@@ -132,7 +123,7 @@ function listChanges(storedProduct, storedPrices, { product, pricesPerM2 }, cate
 /** Finds the row's product by id, or else by name. */
 function matchProduct({ table, row, catalog }) {
   const [id, name] = ['id', 'nameAr'].map((key) =>
-    String(getCell(row, table.fieldColumns.find(({ field }) => field === key)?.columnIndex)),
+    String(getCell(row, table.fieldColumns.find(({ field }) => field.name === key)?.columnIndex)),
   );
   if (catalog.productsById.has(id)) return { name, storedProduct: catalog.productsById.get(id) };
   if (id && !name) return { name: id, errorCode: 'sheet-id-unknown' };

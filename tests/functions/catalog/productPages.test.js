@@ -1,5 +1,5 @@
 import { indexById } from '@marmar/domain/mergeById';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { writeCatalogDocuments } from '../../../dev/seed/seedCatalog.js';
@@ -62,12 +62,19 @@ test('a catalog without pages is read whole', async () => {
   await expectServerCatalog();
 });
 
-test('a new device takes unchanged products from the pages, not from their documents', async () => {
-  await writePackedProducts({ description: 'packed' });
-  await backend.firestore.doc('products/product-1').update({ description: 'same revision' });
-  const { products } = await fetchAsNewDevice();
-  expect(indexById(products).get('product-1').description).toBe('packed');
-});
+test.each([
+  ['pages', 1],
+  ['pages of version 1.1.0', FieldValue.delete()],
+])(
+  'a new device takes unchanged products from %s, not from their documents',
+  async (_, pageCount) => {
+    await writePackedProducts({ description: 'packed' });
+    await backend.firestore.doc('productPages/0').update({ pageCount });
+    await backend.firestore.doc('products/product-1').update({ description: 'same revision' });
+    const { products } = await fetchAsNewDevice();
+    expect(indexById(products).get('product-1').description).toBe('packed');
+  },
+);
 
 test('pages are rewritten only after enough changes, and a device gets the rest meanwhile', async () => {
   const firstRevision = await writePackedProducts({ description: LONG_DESCRIPTION });
@@ -94,6 +101,26 @@ test.each([
   await editDatabase(backend.firestore);
   await expectServerCatalog();
 });
+
+test.each([
+  ['absent', (oldPage) => oldPage.ref.delete()],
+  ['of an earlier revision', (oldPage) => oldPage.ref.set(oldPage.data())],
+])(
+  'a set whose last page is %s is ignored, and the next event completes it',
+  async (_, revertPage) => {
+    await writePackedProducts({ description: LONG_DESCRIPTION });
+    const oldPage = await backend.firestore.doc('productPages/1').get();
+    const revision = await writePackedProducts({
+      description: LONG_DESCRIPTION,
+      nameAr: 'اسم جديد',
+    });
+    await revertPage(oldPage);
+    await expectServerCatalog();
+    await refreshProductPages(backend);
+    expect(await readPageRevisions()).toEqual([revision, revision]);
+    await expectServerCatalog();
+  },
+);
 
 test('pages that are newer than a restored catalog are ignored, and then replaced', async () => {
   await writeProducts(1);

@@ -1,3 +1,4 @@
+import { MAX_PRODUCT_COUNT } from '@marmar/domain';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -212,6 +213,22 @@ describe('invalid input', () => {
     const plan = await planFile('name\nجلالة', [STORED_GALALA, { ...STORED_GALALA, id: 'other' }]);
     expect(listErrorCodes(plan)).toEqual(['sheet-name-ambiguous']);
   });
+
+  test.each([
+    [MAX_PRODUCT_COUNT - 2, [undefined, undefined]],
+    [MAX_PRODUCT_COUNT - 1, [undefined, 'catalog-full']],
+    [MAX_PRODUCT_COUNT + 1, ['catalog-full', 'catalog-full']],
+  ])(
+    'refuses the new rows that a catalog of %i products cannot hold',
+    async (length, expectedCodes) => {
+      const products = Array.from({ length }, (_, index) => ({
+        id: `id-${index}`,
+        nameAr: 'خامة',
+        active: false,
+      }));
+      expect(listErrorCodes(await planFile(formatCsv(TABLE), products))).toEqual(expectedCodes);
+    },
+  );
 
   test('marks a row that the server found stale', async () => {
     const rows = applyRejections(

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
 import { useErrorReport } from '../../../state/errorReporting';
-import { AppButton, AppText, Column, ErrorNotice, ProgressBar, RoundButton } from '../../ui';
+import { AppButton, AppText, Column, ErrorNotice, ProgressBar, RoundButton, Row } from '../../ui';
 
 /** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
 export function PhotoName({ photo, ...textProps }) {
@@ -20,14 +20,19 @@ export function getPhotoName(photo) {
   return photo.fileName ?? strings.imageAdmin.unnamed;
 }
 
-export function UploadProgress({ progress }) {
+export function UploadProgress({ progress, onCancel }) {
   if (!progress) return null;
   const { doneCount, totalCount } = progress;
   return (
     <Column gap="xs">
-      <AppText variant="caption" color="muted">
-        {strings.imageAdmin.progress(doneCount, totalCount)}
-      </AppText>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="caption" color="muted">
+            {strings.imageAdmin.progress(doneCount, totalCount)}
+          </AppText>
+        </Column>
+        <AppButton variant="text" isCompact label={strings.imageAdmin.cancel} onPress={onCancel} />
+      </Row>
       {/* The photo in transit counts as half, so that a single upload shows movement too. */}
       <ProgressBar
         label={strings.imageAdmin.uploading}
@@ -76,7 +81,7 @@ function UploadFailure({ photo, error, uploads }) {
 export function UploadStatus({ uploads }) {
   return (
     <>
-      <UploadProgress progress={uploads.progress} />
+      <UploadProgress progress={uploads.progress} onCancel={uploads.cancelUploads} />
       <ErrorNotice error={uploads.selectionError} />
       {uploads.failures.map((failure) => (
         <UploadFailure key={failure.photo.uri} uploads={uploads} {...failure} />

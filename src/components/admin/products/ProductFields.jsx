@@ -1,114 +1,53 @@
-/** The name and specification sections of the product form. */
-import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from '@marmar/domain';
-import { useWatch } from 'react-hook-form';
-
-import { useCatalog } from '../../../context/CatalogContext';
+/** The layout of the product form's fields. One that is not named here follows the specs. */
 import { strings } from '../../../i18n';
-import { formatOrigin } from '../../../i18n/format';
-import { createOptions, FieldRow, FormSelectField, FormTextField } from '../../form';
+import { LABELED_FIELDS } from '../../../i18n/productFields';
+import { FieldRow } from '../../form';
+import { Column } from '../../ui';
 import { FormSection } from '../editing/FormSection';
+import { ProductField } from './ProductField';
+
+const BASIC_NAMES = ['nameAr', 'categoryId', 'aliases', 'description'];
+const STATE_NAMES = ['inStock', 'active'];
+const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys'];
+const SPEC_PAIRS = [
+  ['type', 'finish'],
+  ['colorFamily', 'origin'],
+  ['slabLengthCm', 'slabWidthCm'],
+];
+const POSITIONED_NAMES = [BASIC_NAMES, STATE_NAMES, OWN_SECTION_NAMES, ...SPEC_PAIRS].flat();
+const OTHER_NAMES = Object.keys(LABELED_FIELDS).filter((name) => !POSITIONED_NAMES.includes(name));
 
 export const PRODUCT_FIELD_LABELS = {
-  nameAr: strings.productAdmin.name,
-  aliases: strings.productAdmin.aliases,
-  categoryId: strings.product.category,
-  description: strings.productAdmin.description,
-  type: strings.product.type,
-  finish: strings.product.finish,
-  colorFamily: strings.product.color,
-  origin: strings.product.origin,
-  slabLengthCm: strings.productAdmin.slabLength,
-  slabWidthCm: strings.productAdmin.slabWidth,
-  densityKgM3: strings.product.density,
+  ...Object.fromEntries(Object.values(LABELED_FIELDS).map(({ name, label }) => [name, label])),
   thicknessRows: strings.productAdmin.prices,
-  imageKeys: strings.imageAdmin.title,
-  inStock: strings.productAdmin.inStock,
-  active: strings.productAdmin.active,
 };
 
-export const bindProductField = (control, name) => ({
-  control,
-  name,
-  label: PRODUCT_FIELD_LABELS[name],
-});
-
-function RequiredSelect({ options, ...fieldProps }) {
-  return (
-    <FormSelectField
-      options={[{ value: '', label: strings.editForm.choose }, ...options]}
-      {...fieldProps}
-    />
-  );
-}
+const renderFields = (control, names) =>
+  names.map((name) => <ProductField key={name} control={control} name={name} />);
 
 export function ProductBasics({ control }) {
-  const categoryId = useWatch({ control, name: 'categoryId' });
-  const categories = useCatalog((catalog) => catalog.categories);
-  const selectedCategory = useCatalog((catalog) => catalog.categoriesById.get(categoryId));
-  const listedCategories =
-    selectedCategory?.active === false ? [...categories, selectedCategory] : categories;
   return (
     <FormSection title={strings.productAdmin.basics}>
-      <FormTextField {...bindProductField(control, 'nameAr')} />
-      <RequiredSelect
-        {...bindProductField(control, 'categoryId')}
-        options={listedCategories.map(({ id, nameAr }) => ({ value: id, label: nameAr }))}
-      />
-      <FormTextField
-        {...bindProductField(control, 'aliases')}
-        hint={strings.productAdmin.aliasesHint}
-        rows={4}
-        isOptional
-        multiline
-      />
-      <FormTextField {...bindProductField(control, 'description')} isOptional multiline />
+      {renderFields(control, BASIC_NAMES)}
     </FormSection>
   );
 }
 
 export function ProductSpecs({ control }) {
-  const origin = useWatch({ control, name: 'origin' });
-  const originCodes = [...new Set([...Object.keys(strings.origins), origin])].filter(Boolean);
   return (
     <FormSection title={strings.productAdmin.specs}>
-      <FieldRow>
-        <RequiredSelect
-          {...bindProductField(control, 'type')}
-          options={createOptions(STONE_TYPES, strings.stoneTypes)}
-        />
-        <RequiredSelect
-          {...bindProductField(control, 'finish')}
-          options={createOptions(FINISHES, strings.finishes)}
-        />
-      </FieldRow>
-      <FieldRow>
-        <RequiredSelect
-          {...bindProductField(control, 'colorFamily')}
-          options={createOptions(COLOR_FAMILIES, strings.colorFamilies)}
-        />
-        <RequiredSelect
-          {...bindProductField(control, 'origin')}
-          options={originCodes.map((value) => ({ value, label: formatOrigin(value) }))}
-        />
-      </FieldRow>
-      <FieldRow>
-        {['slabLengthCm', 'slabWidthCm'].map((name) => (
-          <FormTextField
-            key={name}
-            {...bindProductField(control, name)}
-            kind="integer"
-            suffix="cm"
-            isOptional
-          />
-        ))}
-      </FieldRow>
-      <FormTextField
-        {...bindProductField(control, 'densityKgM3')}
-        kind="decimal"
-        suffix="kg/m³"
-        hint={strings.productAdmin.densityHint}
-        isOptional
-      />
+      {SPEC_PAIRS.map((names) => (
+        <FieldRow key={names[0]}>{renderFields(control, names)}</FieldRow>
+      ))}
+      {renderFields(control, OTHER_NAMES)}
+    </FormSection>
+  );
+}
+
+export function ProductState({ control }) {
+  return (
+    <FormSection title={strings.productAdmin.state}>
+      <Column>{renderFields(control, STATE_NAMES)}</Column>
     </FormSection>
   );
 }

@@ -11,15 +11,8 @@ import { strings } from '../../../i18n';
 import { createProductFormValues } from '../../../utils/createProductFormValues';
 import { useUnsavedChangesGuard } from '../../form';
 import { ActionBar, Column, Screen } from '../../ui';
-import { FormCheckbox } from '../editing/FormCheckbox';
-import { FormSection } from '../editing/FormSection';
 import { SaveControls } from '../editing/SaveControls';
-import {
-  bindProductField,
-  PRODUCT_FIELD_LABELS,
-  ProductBasics,
-  ProductSpecs,
-} from './ProductFields';
+import { PRODUCT_FIELD_LABELS, ProductBasics, ProductSpecs, ProductState } from './ProductFields';
 import { ProductImages } from './ProductImages';
 import { ThicknessPrices } from './ThicknessPrices';
 
@@ -36,10 +29,8 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
       adminApi.saveProduct({ ...data, productId, expectedRevision }),
   });
   const { control, getValues, setValue } = form;
-  const uploads = useImageUploads((imageKey) =>
-    setValue('imageKeys', [...new Set([...getValues('imageKeys'), imageKey])], {
-      shouldDirty: true,
-    }),
+  const uploads = useImageUploads((_, insertImageKey) =>
+    setValue('imageKeys', insertImageKey(getValues('imageKeys')), { shouldDirty: true }),
   );
   const { confirmationDialog, allowExit } = useUnsavedChangesGuard(
     form.isDirty || !uploads.isSettled,
@@ -76,15 +67,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
         <Column gap="gutter" isFlexible={isWide}>
           <ProductImages control={control} uploads={uploads} />
           <ThicknessPrices control={control} />
-          <FormSection title={strings.productAdmin.state}>
-            <Column>
-              <FormCheckbox {...bindProductField(control, 'inStock')} />
-              <FormCheckbox
-                {...bindProductField(control, 'active')}
-                archivedHint={strings.productAdmin.archivedHint}
-              />
-            </Column>
-          </FormSection>
+          <ProductState control={control} />
         </Column>
       </Column>
       {confirmationDialog}
