@@ -5,15 +5,16 @@ import path from 'node:path';
 import {
   EMULATOR_HOST,
   EMULATOR_PROJECT_ID,
-  getEmulatorPort,
   getFunctionUrl,
   getPortOffset,
 } from '../../dev/emulatorSettings.js';
+import { createEmulatorConfig, listEmulatorPorts } from './emulatorConfig.cjs';
 import { assertEmulatorPrerequisites, assertPortFree } from './prerequisites.mjs';
 import {
   CACHE_DIRECTORY,
   createLogError,
   createTemporaryDirectory,
+  killChildOnExit,
   registerCleanup,
   ROOT_DIRECTORY,
   startProcess,
@@ -28,12 +29,7 @@ export function shiftPorts(offset) {
 }
 
 /** The CLI takes ports only from a config file, and refuses paths outside that file's directory. */
-function writeConfig(names, host) {
-  const config = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8'));
-  for (const name of names) {
-    Object.assign(config.emulators[name], { host, port: getEmulatorPort(name) });
-  }
-  config.emulators.firestore.websocketPort += getPortOffset();
+function writeConfig(config) {
   const configPath = path.join(ROOT_DIRECTORY, `firebase.generated-${getPortOffset()}.json`);
   writeFileSync(configPath, JSON.stringify(config));
   registerCleanup(() => rmSync(configPath, { force: true }));
@@ -67,7 +63,10 @@ export async function startEmulators({
   dataDirectory,
 } = {}) {
   assertEmulatorPrerequisites();
-  for (const name of names) await assertPortFree(getEmulatorPort(name), `${name} emulator`);
+  const config = createEmulatorConfig(names, host);
+  for (const { name, port } of listEmulatorPorts(config)) {
+    await assertPortFree(port, `${name} emulator`);
+  }
 
   console.log(`Starting the emulators (${names.join(', ')})...`);
   const logPath = path.join(CACHE_DIRECTORY, `emulators-${getPortOffset()}`, 'emulators.log');
@@ -75,7 +74,7 @@ export async function startEmulators({
     'firebase',
     [
       'emulators:start',
-      `--config=${writeConfig(names, host)}`,
+      `--config=${writeConfig(config)}`,
       `--project=${EMULATOR_PROJECT_ID}`,
       `--only=${names.join(',')}`,
       ...getPersistenceArguments(dataDirectory),
@@ -83,6 +82,8 @@ export async function startEmulators({
     // Detached, so that Ctrl+C reaches the CLI only once: a second SIGINT aborts its export.
     { cwd: path.dirname(logPath), env: createEnvironment(), logPath, detached: true },
   );
+  // The CLI runs Firestore in a separate process group, and does not stop it after a crash.
+  killChildOnExit(emulators, 'java .*-jar');
 
   const isReady = () => readFileSync(logPath, 'utf8').includes('All emulators ready');
   await waitUntil(() => isReady() || !emulators.isRunning(), START_TIMEOUT_MS);

@@ -1,5 +1,5 @@
 /** Child processes and cleanup for the scripts. */
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { closeSync, mkdirSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { constants, tmpdir } from 'node:os';
 import path from 'node:path';
@@ -72,7 +72,24 @@ export function startProcess(command, args, { env, logPath, ...spawnOptions } = 
     return exitCode;
   };
   registerCleanup(stop);
-  return { exitCode, stop, isRunning: () => child.exitCode === null && child.signalCode === null };
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+  return { pid: child.pid, exitCode, stop, isRunning };
+}
+
+/** When `parent`, a result of `startProcess`, exits, kills its child that matches `commandPattern`. */
+export async function killChildOnExit(parent, commandPattern) {
+  let childPid;
+  parent.exitCode.then(() => {
+    try {
+      if (childPid) process.kill(childPid, 'SIGKILL');
+    } catch (error) {
+      if (error.code !== 'ESRCH') throw error;
+    }
+  });
+  while (!childPid && parent.isRunning()) {
+    childPid = Number(spawnSync('pgrep', ['-P', parent.pid, '-f', commandPattern]).stdout);
+    await delay(POLL_INTERVAL_MS);
+  }
 }
 
 export function getPackageBinaryPath(name) {
