@@ -74,17 +74,27 @@ service cloud.firestore {
     // Open to a signed-in caller too, who may resend a request that was pending before sign-in.
     function isGuestSubmission(data) {
       return data.userId == null
+        && !('contactOverrides' in data)
         && isValidGuest(data.guest);
+    }
+
+    function isValidContactOverrides(contact) {
+      return contact.keys().hasOnly(['name', 'phone', 'email', 'company'])
+        && (!('name' in contact) || isName(contact.name))
+        && (!('phone' in contact) || isPhone(contact.phone))
+        && isOptionalText(contact, 'email', 254)
+        && isOptionalText(contact, 'company', 100);
     }
 
     function isCustomerSubmission(data) {
       return data.guest == null
+        && isValidContactOverrides(data.get('contactOverrides', {}))
         && isActiveOwner(data.userId);
     }
 
     // The numberRequest trigger checks the contents of items, which exceed the expression limit.
     function isValidSubmission(data) {
-      return data.keys().hasOnly(['userId', 'guest', 'contactMethod', 'projectName', 'projectCity', 'notes', 'items', 'status', 'createdAt', 'updatedAt'])
+      return data.keys().hasOnly(['userId', 'guest', 'contactOverrides', 'contactMethod', 'projectName', 'projectCity', 'notes', 'items', 'status', 'createdAt', 'updatedAt'])
         && data.contactMethod in ['whatsapp', 'call', 'email']
         && isOptionalText(data, 'projectName', 100)
         && isOptionalText(data, 'projectCity', 100)
@@ -164,6 +174,10 @@ service cloud.firestore {
 
     match /staffProfiles/{uid} {
       allow read: if isStaff();
+    }
+
+    match /migrations/{formatVersion} {
+      allow get: if isStaff();
     }
 
     match /dailyStats/{date} {

@@ -4,6 +4,7 @@
  */
 import * as screens from './screens';
 import { createBackend } from './services/backend';
+import { createSubmissionController } from './services/createSubmissionController';
 import { exportPdf } from './services/documents/exportPdf';
 import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
@@ -15,12 +16,11 @@ import { runInNewTask } from './utils/runInNewTask';
  * separate tasks, so that input is handled between them.
  */
 export async function createDeferred(backendOptions) {
-  const deviceServices = await runInNewTask(() => ({
-    exportPdf,
-    photoLibrary,
-    spreadsheets,
-    storedFormats,
-  }));
+  const deviceModules = await runInNewTask(() => ({ storedFormats, createSubmissionController }));
   const backend = await runInNewTask(() => createBackend(backendOptions));
-  return { screens, services: { ...backend, ...deviceServices } };
+  return {
+    screens,
+    ...deviceModules,
+    services: { ...backend, exportPdf, photoLibrary, spreadsheets },
+  };
 }

@@ -5,9 +5,11 @@
  */
 import * as z from 'zod';
 
-import { MAX_CART_LINES, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH, UNITS } from './constants.js';
+import { MAX_CART_LINES, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from './constants.js';
 import { addCalendarDays, getCairoDate } from './dates.js';
 import { documentIdSchema, makeOptional } from './fieldSchemas.js';
+import { mapLineFields } from './lines/lineFields.js';
+import { lineIdSchema, requireLineIds } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
 import { DEFAULT_OFFER_VALIDITY_DAYS, MAX_SERVICE_LINES } from './offerLimits.js';
 
@@ -20,20 +22,15 @@ const createTypedTextSchema = (maxLength, errorCode) =>
     .optional();
 
 const typedTextSchema = createTypedTextSchema(MAX_LABEL_LENGTH, 'label-too-long');
-const sizeSchema = makeOptional(z.union([z.int().min(0), z.string().max(MAX_LABEL_LENGTH)]));
 
 const draftLineSchema = z
   .object({
     kind: z.enum(['item', 'unavailable', 'service']),
-    itemIndex: makeOptional(z.int().min(0)),
+    id: lineIdSchema,
+    ...mapLineFields(({ schema }) => z.union([typedTextSchema, schema]).optional()),
     productId: makeOptional(documentIdSchema),
     productName: typedTextSchema,
-    unit: makeOptional(z.enum(UNITS)),
-    lengthCm: sizeSchema,
-    widthCm: sizeSchema,
-    thicknessMm: sizeSchema,
     label: typedTextSchema,
-    quantity: typedTextSchema,
     unitPrice: typedTextSchema,
   })
   .transform(omitUndefined);
@@ -41,7 +38,9 @@ const draftLineSchema = z
 export const offerDraftSchema = z
   .object({
     mode: z.enum(['itemized', 'plain']),
-    lines: z.array(draftLineSchema).max(MAX_CART_LINES + MAX_SERVICE_LINES, 'service-line-limit'),
+    lines: requireLineIds(
+      z.array(draftLineSchema).max(MAX_CART_LINES + MAX_SERVICE_LINES, 'service-line-limit'),
+    ),
     total: typedTextSchema,
     discountAmount: typedTextSchema,
     vatPercent: typedTextSchema,
@@ -52,40 +51,26 @@ export const offerDraftSchema = z
 
 const convertToText = (value) => String(value ?? '');
 
-/** Returns the draft line that offers request item `itemIndex` as it was requested. */
-export function createDraftLine({ note, ...item }, itemIndex, unitPrice) {
+/** Returns the draft of a requested or offered line. */
+export function createDraftLine({ amount, ...line }, unitPrice = line.unitPrice) {
   return {
-    ...item,
     kind: 'item',
-    itemIndex,
-    quantity: convertToText(item.quantity),
-    unitPrice: convertToText(unitPrice),
-  };
-}
-
-function convertToDraftLine({ amount, ...line }, items) {
-  if (line.kind === 'unavailable') {
-    return { ...createDraftLine(items[line.itemIndex], line.itemIndex), ...line };
-  }
-  return {
     ...line,
     quantity: convertToText(line.quantity),
-    unitPrice: convertToText(line.unitPrice),
+    unitPrice: convertToText(unitPrice),
   };
 }
 
 /**
  * Returns a draft that is valid for the company's usual period from `now`. It repeats `offer` when
- * one is given; otherwise each item is priced by `getUnitPrice(item)`, which may return null.
+ * one is given; otherwise each of `items` is priced by `getUnitPrice(line)`, which may return null.
  */
 export function createOfferDraft({ items, offer, getUnitPrice, companySettings, now }) {
   const isPlain = Boolean(offer && !offer.lines);
   const validityDays = companySettings?.offerValidityDays ?? DEFAULT_OFFER_VALIDITY_DAYS;
   return {
     mode: isPlain ? 'plain' : 'itemized',
-    lines:
-      offer?.lines?.map((line) => convertToDraftLine(line, items)) ??
-      items.map((item, itemIndex) => createDraftLine(item, itemIndex, getUnitPrice?.(item))),
+    lines: (offer?.lines ?? items).map((line) => createDraftLine(line, getUnitPrice?.(line))),
     total: isPlain ? convertToText(offer.total) : '',
     discountAmount: convertToText(offer?.discountAmount || null),
     vatPercent: convertToText(offer?.vatPercent ?? companySettings?.vatPercent),

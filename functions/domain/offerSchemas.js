@@ -1,16 +1,10 @@
 /** Schemas of an offer as staff send it. They accept a draft (see offerDraft.js) and their own output. */
 import * as z from 'zod';
 
-import { MAX_CART_LINES } from './constants.js';
 import { roundToHundredths } from './decimal.js';
-import {
-  createNumberSchema,
-  documentIdSchema,
-  labelSchema,
-  makeOptional,
-  noteSchema,
-} from './fieldSchemas.js';
-import { createQuotedLineSchema, quantitySchema } from './lines/lineSchemas.js';
+import { createNumberSchema, labelSchema, makeOptional, noteSchema } from './fieldSchemas.js';
+import { quantitySchema } from './lines/lineFields.js';
+import { extendLineSchema, lineIdSchema, requireLineIds } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
 import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from './offerLimits.js';
 import { calculateOfferTotals } from './offerTotals.js';
@@ -43,18 +37,12 @@ export const vatPercentSchema = createAmountSchema({
   rangeCode: 'vat-percent-range',
 });
 
-const itemIndexSchema = z.int().min(0).lt(MAX_CART_LINES);
-
 export const offerLineSchema = z.discriminatedUnion('kind', [
-  createQuotedLineSchema({
-    kind: z.literal('item'),
-    itemIndex: itemIndexSchema,
-    productId: documentIdSchema,
-    unitPrice: unitPriceSchema,
-  }),
-  z.object({ kind: z.literal('unavailable'), itemIndex: itemIndexSchema }),
+  extendLineSchema({ kind: z.literal('item'), unitPrice: unitPriceSchema }),
+  z.object({ kind: z.literal('unavailable'), id: lineIdSchema }),
   z.object({
     kind: z.literal('service'),
+    id: lineIdSchema,
     label: labelSchema,
     quantity: applyDefault(quantitySchema, 1),
     unitPrice: unitPriceSchema,
@@ -73,12 +61,14 @@ const plainFields = {
 
 const itemizedFields = {
   mode: z.literal('itemized'),
-  lines: z
-    .array(offerLineSchema)
-    .refine(
-      (lines) => lines.filter((line) => line.kind === 'service').length <= MAX_SERVICE_LINES,
-      'service-line-limit',
-    ),
+  lines: requireLineIds(
+    z
+      .array(offerLineSchema)
+      .refine(
+        (lines) => lines.filter((line) => line.kind === 'service').length <= MAX_SERVICE_LINES,
+        'service-line-limit',
+      ),
+  ),
   discountAmount: applyDefault(
     createAmountSchema({ maxValue: MAX_OFFER_TOTAL, rangeCode: 'discount-range' }),
     0,

@@ -6,7 +6,7 @@ import { documentIdSchema, makeOptional, noteSchema } from './fieldSchemas.js';
 import { offerDraftSchema } from './offerDraft.js';
 import { offerSchema } from './offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
-import { guestCheckoutSchema, requestItemsSchema } from './submissionSchemas.js';
+import { guestCheckoutSchema, requestLinesSchema } from './submissionSchemas.js';
 
 const editFields = { requestId: documentIdSchema, expectedRevision: makeOptional(z.int().min(0)) };
 
@@ -53,7 +53,7 @@ export const createStaffRequestSchema = z
     requestId: documentIdSchema,
     sourceRequestId: makeOptional(documentIdSchema),
     checkout: makeOptional(guestCheckoutSchema),
-    items: makeOptional(requestItemsSchema),
+    items: makeOptional(requestLinesSchema),
   })
   .refine(({ sourceRequestId, checkout, items }) =>
     sourceRequestId ? !checkout && !items : checkout && items,
@@ -68,3 +68,5 @@ export const respondToOfferSchema = offerResponseFormSchema.extend({
   requestId: documentIdSchema,
   offerVersion: z.int().min(1),
 });
+
+export const migrateStoredDataSchema = z.strictObject({}).nullish();

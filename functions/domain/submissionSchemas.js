@@ -12,18 +12,34 @@ import {
   noteSchema,
   phoneSchema,
 } from './fieldSchemas.js';
-import { requestItemSchema } from './lines/lineSchemas.js';
+import { lineSchema, requireLineIds } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
+import { getPhoneKey } from './phone.js';
 
-const guestSchema = z
-  .object({
-    name: nameSchema,
-    phone: phoneSchema,
-    city: citySchema,
-    company: makeOptional(labelSchema),
-    email: makeOptional(emailSchema),
-  })
-  .transform(omitUndefined);
+const contactFields = {
+  name: nameSchema,
+  phone: phoneSchema,
+  company: makeOptional(labelSchema),
+  email: makeOptional(emailSchema),
+};
+
+const guestSchema = z.object({ ...contactFields, city: citySchema }).transform(omitUndefined);
+
+const contactOverridesSchema = z.object(contactFields).partial().transform(omitUndefined);
+
+/**
+ * Returns the valid details of `typedContact` that differ from `profile`, or undefined without any.
+ * They replace the profile's in one request, so signing in at Checkout drops nothing typed.
+ */
+export function selectContactOverrides(typedContact, profile) {
+  const entries = Object.entries(contactFields)
+    .map(([name, schema]) => [name, schema.safeParse(typedContact?.[name]).data])
+    .filter(([name, value]) => value && value !== profile[name])
+    .filter(
+      ([name, value]) => name !== 'phone' || getPhoneKey(value) !== getPhoneKey(profile.phone),
+    );
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
 
 const projectFields = {
   contactMethod: z.enum(CONTACT_METHODS, 'required'),
@@ -41,10 +57,9 @@ const guestEmailCheck = z.refine(
   },
 );
 
-export const requestItemsSchema = z
-  .array(requestItemSchema)
-  .min(1, 'cart-empty')
-  .max(MAX_CART_LINES, 'cart-full');
+export const requestLinesSchema = requireLineIds(
+  z.array(lineSchema).min(1, 'cart-empty').max(MAX_CART_LINES, 'cart-full'),
+);
 
 export const guestCheckoutSchema = z
   .object({ guest: guestSchema, ...projectFields })
@@ -61,7 +76,8 @@ export const submissionSchema = z
     userId: documentIdSchema.nullable(),
     guest: guestSchema.nullable(),
     ...projectFields,
-    items: requestItemsSchema,
+    contactOverrides: makeOptional(contactOverridesSchema),
+    items: requestLinesSchema,
   })
   .refine(({ userId, guest }) => (userId === null) !== (guest === null), 'sender-invalid')
   .check(guestEmailCheck)

@@ -4,7 +4,6 @@ import { AccountProvider } from './AccountContext';
 import { BillImportProvider } from './BillImportContext';
 import { BrowsingListsProvider } from './BrowsingListsContext';
 import { CatalogProvider } from './CatalogContext';
-import { CheckoutDraftProvider } from './CheckoutDraftContext';
 import { ConnectivityProvider } from './ConnectivityContext';
 import { NotificationsProvider } from './NotificationsContext';
 import { PreferencesProvider } from './PreferencesContext';
@@ -26,7 +25,6 @@ const PROVIDERS = [
   NotificationsProvider,
   PushProvider,
   QuoteCartProvider,
-  CheckoutDraftProvider,
   BillImportProvider,
   RequestEditsProvider,
 ];

@@ -11,7 +11,7 @@ const parsePreferences = ({ themeMode, hasArabicDigits }) => ({
   themeMode: THEME_MODES.includes(themeMode) ? themeMode : 'system',
   hasArabicDigits: hasArabicDigits === true,
 });
-const PREFERENCES_FORMAT = { version: 1, schema: { parse: parsePreferences } };
+const PREFERENCES_FORMAT = { version: 1, parseEntry: ({ value }) => parsePreferences(value) };
 const DEFAULT_PREFERENCES = parsePreferences({});
 
 const PreferencesContext = createContext(DEFAULT_PREFERENCES);

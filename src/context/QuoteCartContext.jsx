@@ -1,62 +1,65 @@
-/** The quote cart of this device, kept across restarts and sign-ins, and its submission. */
-import { addCartItem, removeCartItem, replaceCartItem } from '@marmar/domain/lines/lineList';
+/** The lists and submissions of this device, kept across restarts and sign-ins. */
 import { createContext, useContext, useEffect, useMemo } from 'react';
 
-import {
-  createSubmissionController,
-  EMPTY_QUOTE_CART,
-} from '../services/createSubmissionController';
 import { useStoreSelector } from '../state/useStoreSelector';
+import { EMPTY_QUOTE_CART, getCartList, updateCartLines } from '../utils/quoteCart/lists';
 import { useAccount } from './AccountContext';
-import { useServices } from './ServicesContext';
+import { LineListContext } from './LineListContext';
+import { useDeferredChunk, useServices } from './ServicesContext';
 import { usePersistedStore } from './usePersistedStore';
 
 const QuoteCartContext = createContext(null);
 
-function createCartActions(cartStore, submissionApi) {
-  const updateItems = (updater) =>
-    cartStore.update((cart) => ({ ...cart, items: updater(cart.items) }));
-  return {
-    cartStore,
-    submissionController: createSubmissionController({ cartStore, submissionApi }),
-    getItems: () => cartStore.getState().value.items,
-    updateItems,
-    addItem: (item) => updateItems((items) => addCartItem(items, item)),
-    replaceItem: (lineKey, item) => updateItems((items) => replaceCartItem(items, lineKey, item)),
-    removeItem: (lineKey) => updateItems((items) => removeCartItem(items, lineKey)),
-  };
-}
-
 export function QuoteCartProvider({ children }) {
   const { submissionApi } = useServices();
+  const { createSubmissionController } = useDeferredChunk();
   const { user, isUserLoading } = useAccount();
   const cartStore = usePersistedStore('quoteCart', EMPTY_QUOTE_CART);
-  const isLoaded = useStoreSelector(cartStore, (state) => state.isLoaded);
-  const actions = useMemo(
-    () => createCartActions(cartStore, submissionApi),
-    [cartStore, submissionApi],
+  const isReady = useStoreSelector(cartStore, (state) => state.isLoaded) && !isUserLoading;
+  const value = useMemo(
+    () => ({
+      cartStore,
+      submissionController: createSubmissionController?.({ cartStore, submissionApi }),
+      getLines: () => getCartList(cartStore.getState().value).lines,
+      updateLines: (updater) =>
+        cartStore.update((quoteCart) => updateCartLines(quoteCart, updater)),
+    }),
+    [cartStore, createSubmissionController, submissionApi],
   );
   const userId = user?.uid ?? null;
 
-  useEffect(() => {
-    if (!isLoaded || isUserLoading) return undefined;
-    actions.submissionController.sendPending(userId);
-    return actions.submissionController.stopSending;
-  }, [actions, isLoaded, isUserLoading, userId]);
+  useEffect(
+    () => (isReady ? value.submissionController.startSession(userId) : undefined),
+    [isReady, userId, value],
+  );
 
-  return <QuoteCartContext value={actions}>{children}</QuoteCartContext>;
+  return (
+    <QuoteCartContext value={value}>
+      <LineListContext value={value}>{children}</LineListContext>
+    </QuoteCartContext>
+  );
 }
 
-/** Selects from `{ items, submissions }`; returns the items by default. */
-export function useQuoteCart(selector = (cart) => cart.items) {
-  return useStoreSelector(useContext(QuoteCartContext).cartStore, (state) => selector(state.value));
-}
-
-export function useIsQuoteCartLoaded() {
-  return useStoreSelector(useContext(QuoteCartContext).cartStore, (state) => state.isLoaded);
-}
-
-/** Stable actions. One that would pass a limit throws a DomainError and changes nothing. */
+/** Returns the stable `{ cartStore, submissionController }`. */
 export function useQuoteCartActions() {
   return useContext(QuoteCartContext);
+}
+
+/** Selects from the `quoteCart` that utils/quoteCart/lists.js describes. */
+export function useQuoteCart(selector) {
+  return useStoreSelector(useQuoteCartActions().cartStore, (state) => selector(state.value));
+}
+
+/** Selects from the list that is the cart. */
+export function useCartList(selector) {
+  return useQuoteCart((quoteCart) => selector(getCartList(quoteCart)));
+}
+
+/** False until the stored value has been read and holds nothing typed by a previous user. */
+export function useIsQuoteCartLoaded() {
+  const { user, isUserLoading } = useAccount();
+  return useStoreSelector(
+    useQuoteCartActions().cartStore,
+    ({ isLoaded, value }) => isLoaded && !isUserLoading && [null, user?.uid].includes(value.userId),
+  );
 }

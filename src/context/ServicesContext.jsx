@@ -23,7 +23,10 @@ export function useServices() {
   return useContext(ServicesContext).services;
 }
 
-/** Returns `{ screens, loadError, startDeferredLoad }` of the deferred chunk. */
+/**
+ * Returns `loadError`, `startDeferredLoad` and, once loaded, the result of `createDeferred`. Code on
+ * the start path takes a module from here when importing it would put zod in the first download.
+ */
 export function useDeferredChunk() {
   return useContext(ServicesContext);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { createPersistedStore } from '../services/storage/createPersistedStore';
-import { useServices } from './ServicesContext';
+import { useDeferredChunk, useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 
 /**
@@ -9,7 +9,8 @@ import { useToast } from './ToastContext';
  * value that the first render needs passes its own `startupFormat` instead.
  */
 export function usePersistedStore(name, initialValue, startupFormat) {
-  const { storage, storedFormats } = useServices();
+  const { storage } = useServices();
+  const { storedFormats } = useDeferredChunk();
   const { showError } = useToast();
   const [store] = useState(() =>
     createPersistedStore({ storage, name, initialValue, onError: showError }),

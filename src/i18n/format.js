@@ -32,8 +32,8 @@ export function formatMeasure(value, unitSymbol) {
 
 export function formatQuantity({ quantity, unit }) {
   if (unit === 'm2') return formatMeasure(quantity, strings.units.m2);
-  if (unit === 'linear_m') return `${formatNumber(quantity)} ${strings.units.linear_m}`;
-  return formatCount(quantity, strings.counts[unit]);
+  if (strings.counts[unit]) return formatCount(quantity, strings.counts[unit]);
+  return `${formatNumber(quantity)} ${strings.units[unit] ?? ''}`;
 }
 
 /** Returns "120 × 60 cm", a labelled single dimension, or an empty string. */
@@ -41,13 +41,6 @@ export function formatSize(lengthCm, widthCm) {
   if (lengthCm && widthCm) return isolateLtr(`${lengthCm} × ${widthCm} cm`);
   if (lengthCm) return `${strings.cart.length} ${formatMeasure(lengthCm, 'cm')}`;
   return widthCm ? `${strings.cart.width} ${formatMeasure(widthCm, 'cm')}` : '';
-}
-
-export function formatLineSize({ lengthCm, widthCm, thicknessMm }) {
-  return joinDetails([
-    formatSize(lengthCm, widthCm),
-    thicknessMm && formatMeasure(thicknessMm, 'mm'),
-  ]);
 }
 
 export function formatOrigin(countryCode) {

@@ -6,7 +6,8 @@ export const phoneRequest = {
   title: 'طلب هاتفي',
   customer: 'بيانات العميل',
   items: 'البنود',
-  addItem: 'إضافة خامة',
+  copyCart: (lineCountText) => `نسخ بنود سلتي (${lineCountText})`,
+  addLine: 'إضافة خامة',
   chooseProduct: 'اختر الخامة',
   emptyHint: 'أضف الخامات والكميات التي يطلبها العميل.',
   create: 'تسجيل الطلب',
@@ -43,8 +44,8 @@ export const workflowErrors = {
   'valid-until-invalid': 'اختر تاريخ انتهاء العرض',
   'valid-until-past': 'اختر تاريخ اليوم أو تاريخًا بعده',
   'offer-lines-mismatch': 'سعّر كل بند في الطلب، أو اختر له «البند غير متاح».',
-  'substitute-unavailable': ({ itemIndex }) =>
-    `الخامة أو السُمك المختار للبند ${itemIndex + 1} لم يعد متاحًا. اختر بديلًا آخر.`,
+  'substitute-unavailable': ({ lineIndex }) =>
+    `الخامة أو السُمك المختار للبند ${lineIndex + 1} لم يعد متاحًا. اختر بديلًا آخر.`,
   'offer-already-sent': 'أُرسل عرض لهذا الطلب بالفعل.',
   'offer-withdrawn': 'سُحب هذا العرض لتعديله، وسيصلك عرض جديد.',
   'offer-superseded': 'وصلك عرض أحدث. راجعه ثم أرسل ردك.',

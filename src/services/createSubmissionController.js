@@ -1,60 +1,27 @@
-/**
- * Sends the cart as a request exactly once. A submission is stored in the same entry as the cart
- * before it is sent, so settling it and subtracting its lines is one atomic write.
- */
-import { convertToRequestItem, subtractCartItems } from '@marmar/domain/lines/lineList';
-
+/** Sends each submission of the outbox exactly once: it is stored with its id before it is sent. */
 import { createStore } from '../utils/createStore';
+import { getCartList, switchUser } from '../utils/quoteCart/lists';
+import {
+  enqueueSubmission,
+  findCartSubmission,
+  isVisibleTo,
+  settleSubmission,
+} from '../utils/quoteCart/submissions';
 import { NETWORK_TIMEOUT_MS } from '../utils/runWithTimeout';
 
-export const EMPTY_QUOTE_CART = { items: [], submissions: [] };
-
-const CATALOG_ERROR_CODES = ['product-unavailable', 'thickness-unavailable'];
-
-const isVisibleTo = (submission, userId) =>
-  submission.userId === null || submission.userId === userId;
-const isPending = (submission) => submission.phase === 'pending';
-
-/** Returns the submission that `userId` (null for a guest) may see: a pending one, else the last. */
-export function findSubmission(submissions, userId) {
-  const visibleSubmissions = submissions.filter((submission) => isVisibleTo(submission, userId));
-  return visibleSubmissions.find(isPending) ?? visibleSubmissions.at(-1) ?? null;
-}
-
-function applyResult(cart, id, { number, errorCode }) {
-  const submission = cart.submissions.find((record) => record.id === id && isPending(record));
-  if (!submission) return cart;
-  const settledSubmission = number
-    ? { id, userId: submission.userId, phase: 'numbered', number }
-    : {
-        ...submission,
-        phase: 'rejected',
-        errorCode: CATALOG_ERROR_CODES.includes(errorCode) ? 'catalog-changed' : errorCode,
-      };
-  return {
-    items: number ? subtractCartItems(cart.items, submission.payload.items) : cart.items,
-    submissions: cart.submissions.map((record) =>
-      record === submission ? settledSubmission : record,
-    ),
-  };
-}
-
-export function createSubmissionController({
-  cartStore,
-  submissionApi,
-  timeoutMs = NETWORK_TIMEOUT_MS,
-}) {
-  const activity = createStore({ sendingId: null });
+export function createSubmissionController({ cartStore, submissionApi }) {
+  // `lastGuest` prefills registration and the next request, and is never stored.
+  const activity = createStore({ sendingIds: [], lastGuest: null });
   const resultSubscriptions = new Map();
+  const unstoredIds = new Set();
   let timeoutTimer;
-  let unstoredId = null;
+  let userId = null;
 
-  const getCart = () => cartStore.getState().value;
+  const getQuoteCart = () => cartStore.getState().value;
 
   function endAttempt(id) {
-    if (activity.getState().sendingId !== id) return;
-    clearTimeout(timeoutTimer);
-    activity.setState({ sendingId: null });
+    const { sendingIds } = activity.getState();
+    activity.setState({ sendingIds: sendingIds.filter((sendingId) => sendingId !== id) });
   }
 
   function stopWatching(id) {
@@ -62,9 +29,9 @@ export function createSubmissionController({
     resultSubscriptions.delete(id);
   }
 
-  function settleSubmission(id, result) {
+  function applyResult(id, result) {
     stopWatching(id);
-    cartStore.update((cart) => applyResult(cart, id, result));
+    cartStore.update((quoteCart) => settleSubmission(quoteCart, id, result));
     endAttempt(id);
   }
 
@@ -74,7 +41,7 @@ export function createSubmissionController({
       id,
       submissionApi.watchResult(
         id,
-        (result) => result && settleSubmission(id, result),
+        (result) => result && applyResult(id, result),
         () => endAttempt(id),
       ),
     );
@@ -86,65 +53,64 @@ export function createSubmissionController({
     } catch (error) {
       if (error.code !== 'permission-denied') throw error;
       // Rules deny a resend once the id has a result. With no result, they refused the payload.
-      settleSubmission(
-        id,
-        (await submissionApi.fetchResult(id)) ?? { errorCode: 'request-invalid' },
-      );
+      applyResult(id, (await submissionApi.fetchResult(id)) ?? { errorCode: 'request-invalid' });
     }
   }
 
-  /** Sends the pending submission of `userId` under its stored id, and awaits every other's result. */
-  function sendPending(userId) {
-    const pendingSubmissions = getCart().submissions.filter(
-      (record) => isPending(record) && record.id !== unstoredId,
+  /** Sends the current user's submissions under their stored ids, and awaits every other's result. */
+  function sendOutbox() {
+    const storedSubmissions = getQuoteCart().outbox.filter(({ id }) => !unstoredIds.has(id));
+    const ownSubmissions = storedSubmissions.filter((submission) =>
+      isVisibleTo(submission, userId),
     );
-    const submission = findSubmission(pendingSubmissions, userId);
-    if (submission) {
-      clearTimeout(timeoutTimer);
-      timeoutTimer = setTimeout(() => endAttempt(submission.id), timeoutMs);
-      activity.setState({ sendingId: submission.id });
+    clearTimeout(timeoutTimer);
+    if (ownSubmissions.length > 0)
+      timeoutTimer = setTimeout(() => activity.setState({ sendingIds: [] }), NETWORK_TIMEOUT_MS);
+    activity.setState({ sendingIds: [...unstoredIds, ...ownSubmissions.map(({ id }) => id)] });
+    for (const submission of ownSubmissions)
       writeRequest(submission).catch(() => endAttempt(submission.id));
-    }
-    pendingSubmissions.forEach(watchResult);
+    storedSubmissions.forEach(watchResult);
   }
 
-  /** `details` is the output of a Checkout schema. Does nothing while a submission is pending. */
-  async function submitCart(userId, details) {
-    const { items, submissions } = getCart();
-    if (items.length === 0 || findSubmission(submissions, userId)?.phase === 'pending') return;
+  /** `details` is the output of a Checkout schema. Does nothing while the cart is being sent. */
+  async function submitCart(details) {
+    if (getCartList(getQuoteCart()).lines.length === 0) return;
+    if (findCartSubmission(getQuoteCart(), userId)) return;
     const id = submissionApi.createRequestId();
-    const payload = { userId, guest: null, ...details, items: items.map(convertToRequestItem) };
-    activity.setState({ sendingId: id });
-    unstoredId = id;
-    const isStored = await cartStore.update((cart) => ({
-      ...cart,
-      submissions: [
-        ...cart.submissions.filter((record) => isPending(record) || !isVisibleTo(record, userId)),
-        { id, userId, phase: 'pending', payload },
-      ],
-    }));
-    unstoredId = null;
+    activity.setState({
+      sendingIds: [...activity.getState().sendingIds, id],
+      lastGuest: details.guest,
+    });
+    unstoredIds.add(id);
+    const isStored = await cartStore.update((quoteCart) =>
+      enqueueSubmission(quoteCart, { id, userId, details }),
+    );
+    unstoredIds.delete(id);
     // Without a stored id, a restart would offer the same cart again and duplicate the request.
-    if (isStored) sendPending(userId);
-    else settleSubmission(id, { errorCode: 'storage-write-failed' });
+    if (isStored) sendOutbox();
+    else applyResult(id, { errorCode: 'storage-write-failed' });
   }
 
-  /** Records that the user has seen the confirmation of `id`. */
-  function acknowledgeSubmission(id) {
-    cartStore.update((cart) => ({
-      ...cart,
-      submissions: cart.submissions.map((record) =>
-        record.id === id && record.phase === 'numbered'
-          ? { ...record, phase: 'acknowledged' }
-          : record,
-      ),
-    }));
+  /** Sends as `sessionUserId` (null for a guest) until the returned function is called. */
+  function startSession(sessionUserId) {
+    userId = sessionUserId;
+    if (userId !== getQuoteCart().userId) {
+      cartStore.update((quoteCart) => switchUser(quoteCart, userId));
+    }
+    activity.setState({ lastGuest: null });
+    sendOutbox();
+    return () => {
+      [...resultSubscriptions.keys()].forEach(stopWatching);
+      clearTimeout(timeoutTimer);
+    };
   }
 
-  function stopSending() {
-    [...resultSubscriptions.keys()].forEach(stopWatching);
-    endAttempt(activity.getState().sendingId);
+  /** Returns the lines of a deleted account's submissions to their lists. */
+  function abandonSubmissions(userId) {
+    for (const submission of getQuoteCart().outbox) {
+      if (submission.userId === userId) applyResult(submission.id, {});
+    }
   }
 
-  return { activity, submitCart, sendPending, acknowledgeSubmission, stopSending };
+  return { activity, startSession, submitCart, sendOutbox, abandonSubmissions };
 }

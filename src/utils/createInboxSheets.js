@@ -1,5 +1,5 @@
 /** The inbox export: one sheet of requests, and one of their lines with the offered prices. */
-import { getCairoDateParts, getRequestContact } from '@marmar/domain';
+import { findLine, getCairoDateParts, getRequestContact } from '@marmar/domain';
 
 import { strings } from '../i18n';
 import { formatStatus } from '../i18n/format';
@@ -55,17 +55,17 @@ const REQUEST_COLUMNS = [
 
 const LINE_COLUMNS = [
   ...IDENTITY_COLUMNS,
-  createColumn(strings.inboxExport.product, 24, ({ item }) => item.productName),
-  createColumn(strings.inboxExport.quantity, 10, ({ item }) => item.quantity),
-  createColumn(strings.inboxExport.unit, 11, ({ item }) => strings.units[item.unit]),
-  createColumn(strings.inboxExport.length, 12, ({ item }) => item.lengthCm),
-  createColumn(strings.inboxExport.width, 12, ({ item }) => item.widthCm),
-  createColumn(strings.inboxExport.thickness, 13, ({ item }) => item.thicknessMm),
+  createColumn(strings.inboxExport.product, 24, ({ line }) => line.productName),
+  createColumn(strings.inboxExport.quantity, 10, ({ line }) => line.quantity),
+  createColumn(strings.inboxExport.unit, 11, ({ line }) => strings.units[line.unit]),
+  createColumn(strings.inboxExport.length, 12, ({ line }) => line.lengthCm),
+  createColumn(strings.inboxExport.width, 12, ({ line }) => line.widthCm),
+  createColumn(strings.inboxExport.thickness, 13, ({ line }) => line.thicknessMm),
   createColumn(strings.inboxExport.offeredProduct, 24, getOfferedName),
   createColumn(strings.inboxExport.offeredQuantity, 16, ({ offerLine }) => offerLine?.quantity),
   createColumn(strings.offerDocument.unitPrice, 13, ({ offerLine }) => offerLine?.unitPrice),
   createColumn(strings.offerDocument.amount, 13, ({ offerLine }) => offerLine?.amount),
-  createColumn(strings.common.fields.notes, 50, ({ item }) => item.note),
+  createColumn(strings.common.fields.notes, 50, ({ line }) => line.note),
 ];
 
 /** Returns the sheets for `writeWorkbook`. */
@@ -75,10 +75,10 @@ export function createInboxSheets(requests) {
     contact: getRequestContact(request),
   }));
   const lineRecords = requestRecords.flatMap((request) =>
-    request.items.map((item, itemIndex) => ({
+    request.items.map((line) => ({
       ...request,
-      item,
-      offerLine: request.offer?.lines?.find((line) => line.itemIndex === itemIndex),
+      line,
+      offerLine: findLine(request.offer?.lines ?? [], line.id),
     })),
   );
   return [

@@ -1,9 +1,7 @@
-import { createCartItem } from '@marmar/domain';
 import { fireEventAsync } from '@testing-library/react-native';
 import { act, screen } from 'expo-router/testing-library';
 
-import sampleCatalog from '../../dev/sample-catalog/catalog.json';
-import { createMemoryStorage } from '../support/createMemoryStorage';
+import { CART_LINES, createCartStorage } from './support/cartStorage';
 import { renderApp } from './support/renderApp';
 
 const mockRenderedNames = new Set();
@@ -31,12 +29,8 @@ async function listRenderedLines(buttonName) {
 }
 
 test('stepping, editing or removing a cart line renders no other line', async () => {
-  const items = sampleCatalog.products
-    .slice(0, 3)
-    .map((product) => createCartItem(product, { unit: 'm2', quantity: 20 }));
-  const name = items[1].snapshotName;
-  const storedCart = JSON.stringify({ version: 1, value: { items, submissions: [] } });
-  renderApp('/cart', { storage: createMemoryStorage(new Map([['marmar.quoteCart', storedCart]])) });
+  const name = CART_LINES[1].productName;
+  renderApp('/cart', { storage: createCartStorage() });
   await screen.findByRole('button', { name: `تعديل ${name}` });
 
   expect(await listRenderedLines(`زيادة كمية ${name}`)).toEqual([name]);

@@ -1,21 +1,15 @@
-import { createCartItem } from '@marmar/domain';
 import { fireEventAsync } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import sampleCatalog from '../../dev/sample-catalog/catalog.json';
-import { createMemoryStorage } from '../support/createMemoryStorage';
+import { CART_LINES, createCartStorage } from './support/cartStorage';
 import { typeText } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
-const ITEMS = sampleCatalog.products
-  .slice(0, 3)
-  .map((product) => createCartItem(product, { unit: 'm2', quantity: 20 }));
-const REMOVE_LABELS = ITEMS.map(({ snapshotName }) => `حذف ${snapshotName}`);
+const REMOVE_LABELS = CART_LINES.map(({ productName }) => `حذف ${productName}`);
 
 function renderCart() {
-  const storedCart = JSON.stringify({ version: 1, value: { items: ITEMS, submissions: [] } });
-  renderApp('/cart', { storage: createMemoryStorage(new Map([['marmar.quoteCart', storedCart]])) });
+  renderApp('/cart', { storage: createCartStorage() });
 }
 
 async function pressLabel(label, pressCount = 1) {

@@ -83,7 +83,7 @@ test("a customer's screens have no serious axe violation", async ({
     requestId,
     status: 'offer_sent',
     offer: {
-      lines: [buildOfferLine(items[0], 0, { quantity: 90 })],
+      lines: [buildOfferLine(items[0], { id: 'line-0', quantity: 90 })],
       vatPercent: 14,
       validUntil: '2099-01-21',
     },

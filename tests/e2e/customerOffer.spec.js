@@ -1,3 +1,5 @@
+import { assignLineIds } from '@marmar/domain';
+
 import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
 import { buildRequestItem } from '../support/factories.js';
 import { buildOffer, buildOfferLine } from '../support/offers.js';
@@ -5,16 +7,16 @@ import { expect, signIn, test } from './support/index.js';
 import { clickButton } from './support/locators.js';
 
 const VALID_UNTIL = '2099-01-21';
-const ITEMS = [
+const ITEMS = assignLineIds([
   buildRequestItem({ id: 'bianco-carrara', nameAr: 'كرارة إيطالي' }, { quantity: 30 }),
   buildRequestItem({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85 }),
   buildRequestItem({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { quantity: 12 }),
-];
+]);
 const REVISED_LINES = [
-  buildOfferLine(ITEMS[0], 0, { productId: 'mugla-white', unitPrice: 2000 }),
-  buildOfferLine(ITEMS[1], 1, { quantity: 90 }),
-  { kind: 'unavailable', itemIndex: 2 },
-  { kind: 'service', label: 'نقل', unitPrice: 1500 },
+  buildOfferLine(ITEMS[0], { productId: 'mugla-white', unitPrice: 2000 }),
+  buildOfferLine(ITEMS[1], { quantity: 90 }),
+  { ...ITEMS[2], kind: 'unavailable' },
+  { id: 'delivery', kind: 'service', label: 'نقل', unitPrice: 1500 },
 ];
 
 test('a customer asks for a change, then declines and accepts the revised offer', async ({

@@ -68,7 +68,7 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await expect(page.getByText('أضف الخامات والكميات التي يطلبها العميل.')).toBeVisible();
 });
 
-test('an edit after a lost reply names the stored request, and is sent only when repeated', async ({
+test('a phone request starts empty, and an edit after a lost reply is sent only when repeated', async ({
   page,
   backend,
   createUser,
@@ -79,6 +79,14 @@ test('an edit after a lost reply names the stored request, and is sent only when
   await seedCart(page);
   await signIn(page, await createUser({ role: 'staff' }));
   await clickButton(page, 'طلب هاتفي');
+  const copyButton = page.getByRole('button', { name: 'نسخ بنود سلتي' });
+  await copyButton.click();
+  await clickButton(page, 'رجوع');
+  await clickButton(page, 'تجاهل');
+  await clickButton(page, 'طلب هاتفي');
+  await expect(page.getByText('أضف الخامات والكميات التي يطلبها العميل.')).toBeVisible();
+
+  await copyButton.click();
   await fillCaller(page, phone);
   await submitAndDropReply(page, consoleMonitor);
 

@@ -1,8 +1,8 @@
 /** Stored offers, for tests that do not send them through `changeRequestStatus`. */
 import { calculateLineAmount, calculateOfferTotals } from '@marmar/domain';
 
-export function buildOfferLine({ note, ...item }, itemIndex, fields) {
-  return { ...item, kind: 'item', itemIndex, unitPrice: 650, ...fields };
+export function buildOfferLine(requestedLine, fields) {
+  return { ...requestedLine, kind: 'item', unitPrice: 650, ...fields };
 }
 
 /** The offer is itemized when `fields` has `lines`. */

@@ -28,8 +28,10 @@ function countPieces({ unit, quantity, lengthCm, widthCm }) {
 /** `pieceCount` is null for slabs and pieces, whose quantity is already a count. */
 export function measureLine(line, product) {
   const unitAreaM2 = getUnitAreaM2(line, product);
-  const areaM2 = unitAreaM2 && Big(unitAreaM2).times(line.quantity).toNumber();
-  const hasWeight = areaM2 && line.thicknessMm && product?.densityKgM3;
+  // A stored line may hold values that its schema refuses.
+  const hasArea = unitAreaM2 > 0 && line.quantity > 0;
+  const areaM2 = hasArea ? Big(unitAreaM2).times(line.quantity).toNumber() : null;
+  const hasWeight = hasArea && line.thicknessMm > 0 && product?.densityKgM3;
   return {
     areaM2,
     pieceCount: countPieces(line),

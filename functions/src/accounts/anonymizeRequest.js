@@ -1,5 +1,5 @@
 /** Removes a person from a request and its staff-only document. Items, prices and history stay. */
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { readRequest, updateInternal, updateRequest } from '../requests/requestDocuments.js';
 import { createRedactor } from './createRedactor.js';
@@ -29,15 +29,15 @@ export function anonymizeRequest(requestId, contacts, dependencies) {
       userId: null,
       guest: null,
       customerSnapshot: null,
-      phoneKey: FieldValue.delete(),
-      projectName: FieldValue.delete(),
-      notes: FieldValue.delete(),
+      phoneKey: undefined,
+      projectName: undefined,
+      notes: undefined,
     };
     updateRequest(transaction, request, requestChanges, dependencies);
     // The new revision also refuses a note or a draft that staff had open before the erasure.
     const internalChanges = {
       ...redactFields({ offerDraft: internal.offerDraft }, redactText),
-      internalNote: FieldValue.delete(),
+      internalNote: undefined,
     };
     updateInternal(transaction, internal, internalChanges, dependencies);
   });

@@ -78,7 +78,8 @@ async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
     fields: omitUndefined({
       userId,
       guest,
-      customerSnapshot: userId && (await readCustomerSnapshot(transaction, userId, dependencies)),
+      customerSnapshot: userId && (await readCustomerSnapshot(transaction, request, dependencies)),
+      contactOverrides: request.contactOverrides,
       contactMethod,
       projectName,
       projectCity,

@@ -1,10 +1,17 @@
 /** Transactional reads and writes of a request and of its staff-only document. */
-import { DomainError, isFinalStatus } from '@marmar/domain';
+import {
+  DomainError,
+  isFinalStatus,
+  migrateInternal,
+  migrateRequest,
+  omitUndefined,
+  REQUEST_FORMAT_VERSION,
+} from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 const getInternalPath = (requestId) => `requests/${requestId}/internal/staff`;
 
-/** Returns `{ request, internal }`. A request does not exist for callers until it is numbered. */
+/** Returns `{ request, internal }` in the current format. An unnumbered request does not exist. */
 export async function readRequest(transaction, requestId, { firestore }) {
   const [requestSnapshot, internalSnapshot] = await transaction.getAll(
     firestore.doc(`requests/${requestId}`),
@@ -14,29 +21,37 @@ export async function readRequest(transaction, requestId, { firestore }) {
     throw new DomainError('not-found', `request ${requestId} does not exist or has no number`);
   }
   return {
-    request: { ...requestSnapshot.data(), id: requestId },
-    internal: { revision: 0, ...internalSnapshot.data(), requestId },
+    request: migrateRequest({ ...requestSnapshot.data(), id: requestId }),
+    internal: migrateInternal({ revision: 0, ...internalSnapshot.data(), requestId }),
   };
+}
+
+/** Replaces the whole document, so that it never mixes two formats. An undefined field is removed. */
+function writeDocument(transaction, reference, fields) {
+  transaction.set(reference, omitUndefined({ ...fields, formatVersion: REQUEST_FORMAT_VERSION }));
+}
+
+export function writeRequest(transaction, { id, ...fields }, { firestore }) {
+  writeDocument(transaction, firestore.doc(`requests/${id}`), fields);
+}
+
+export function writeInternal(transaction, { requestId, ...fields }, { firestore }) {
+  writeDocument(transaction, firestore.doc(getInternalPath(requestId)), fields);
 }
 
 /** Writes `changes` under the next revision and returns the updated request. */
-export function updateRequest(transaction, request, changes, { firestore, getNow }) {
-  const fields = {
-    ...changes,
-    revision: request.revision + 1,
-    updatedAt: Timestamp.fromDate(getNow()),
-  };
-  transaction.update(firestore.doc(`requests/${request.id}`), fields);
-  return { ...request, ...fields };
+export function updateRequest(transaction, request, changes, dependencies) {
+  const updatedAt = Timestamp.fromDate(dependencies.getNow());
+  const updatedRequest = { ...request, ...changes, revision: request.revision + 1, updatedAt };
+  writeRequest(transaction, updatedRequest, dependencies);
+  return updatedRequest;
 }
 
-/** Replaces the fields in `changes` and returns the next internal revision. */
-export function updateInternal(transaction, { requestId, revision }, changes, { firestore }) {
-  const fields = { ...changes, revision: revision + 1 };
-  transaction.set(firestore.doc(getInternalPath(requestId)), fields, {
-    mergeFields: Object.keys(fields),
-  });
-  return fields.revision;
+/** Writes `changes` under the next internal revision, which it returns. */
+export function updateInternal(transaction, internal, changes, dependencies) {
+  const revision = internal.revision + 1;
+  writeInternal(transaction, { ...internal, ...changes, revision }, dependencies);
+  return revision;
 }
 
 export function assertOwner(request, caller) {

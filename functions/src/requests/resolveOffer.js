@@ -1,52 +1,59 @@
 /** Converts the output of `offerSchema` to the stored offer. Names and amounts never come from the client. */
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   calculateLineAmount,
   calculateOfferTotals,
   DomainError,
+  findLine,
   getCairoDate,
   getLineErrorCode,
   isOfferExpired,
+  omitUndefined,
 } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
-function assertOneLinePerItem(lines, items) {
-  const itemIndexes = lines.filter((line) => line.kind !== 'service').map((line) => line.itemIndex);
-  if (
-    itemIndexes.length !== items.length ||
-    items.some((_, index) => !itemIndexes.includes(index))
-  ) {
+function assertRequestedLinesOffered(lines, requestedLines) {
+  const offeredIds = lines.filter((line) => line.kind !== 'service').map((line) => line.id);
+  const requestedIds = requestedLines.map((line) => line.id);
+  if (!isDeepStrictEqual(new Set(offeredIds), new Set(requestedIds))) {
     throw new DomainError(
       'offer-lines-mismatch',
-      `offer.lines must have each itemIndex in [0, ${items.length}) once, got [${itemIndexes}]`,
+      `offer.lines must have the ids [${requestedIds}], got [${offeredIds}]`,
     );
   }
 }
 
 /** A stone offered as requested needs no catalog entry: it may have been archived since. */
-async function resolveProductName(transaction, line, item, { firestore }) {
-  const { productId, thicknessMm, itemIndex } = line;
-  if (productId === item.productId && thicknessMm === item.thicknessMm) return item.productName;
+async function resolveProductName(transaction, { line, lineIndex, requestedLine }, { firestore }) {
+  const { productId, thicknessMm } = line;
+  if (productId === requestedLine.productId && thicknessMm === requestedLine.thicknessMm)
+    return requestedLine.productName;
   const product = (await transaction.get(firestore.doc(`products/${productId}`))).data();
   const errorCode = getLineErrorCode(line, product);
   if (errorCode) {
     throw new DomainError(
       'substitute-unavailable',
-      `line of itemIndex ${itemIndex} (product ${productId}): ${errorCode}`,
-      { itemIndex },
+      `offer.lines[${lineIndex}] (product ${productId}): ${errorCode}`,
+      { lineIndex },
     );
   }
   return product.nameAr;
 }
 
-async function resolveLine(transaction, { note, ...line }, items, dependencies) {
-  if (line.kind === 'unavailable') return line;
+async function resolveLine(transaction, { line, lineIndex, requestedLine }, dependencies) {
+  if (line.kind === 'unavailable') return { ...requestedLine, ...line };
   const pricedLine = { ...line, amount: calculateLineAmount(line) };
   if (line.kind === 'service') return pricedLine;
-  const item = items[line.itemIndex];
-  return {
+  return omitUndefined({
     ...pricedLine,
-    productName: await resolveProductName(transaction, line, item, dependencies),
-  };
+    note: requestedLine.note,
+    productName: await resolveProductName(
+      transaction,
+      { line, lineIndex, requestedLine },
+      dependencies,
+    ),
+  });
 }
 
 export async function resolveOffer(transaction, { mode, ...fields }, request, dependencies) {
@@ -66,9 +73,15 @@ export async function resolveOffer(transaction, { mode, ...fields }, request, de
   };
   if (mode === 'plain') return offer;
 
-  assertOneLinePerItem(fields.lines, request.items);
+  assertRequestedLinesOffered(fields.lines, request.items);
   const lines = await Promise.all(
-    fields.lines.map((line) => resolveLine(transaction, line, request.items, dependencies)),
+    fields.lines.map((line, lineIndex) =>
+      resolveLine(
+        transaction,
+        { line, lineIndex, requestedLine: findLine(request.items, line.id) },
+        dependencies,
+      ),
+    ),
   );
   return { ...offer, lines, ...calculateOfferTotals(fields) };
 }

@@ -14,7 +14,7 @@ export async function validateSubmission(transaction, data, dependencies) {
   const { userId } = submission;
   const items = await resolveRequestItems(transaction, submission.items, dependencies);
   const customerSnapshot =
-    userId && (await readCustomerSnapshot(transaction, userId, dependencies));
+    userId && (await readCustomerSnapshot(transaction, submission, dependencies));
   return { ...submission, items, customerSnapshot };
 }
 

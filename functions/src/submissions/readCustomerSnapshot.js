@@ -1,7 +1,11 @@
 import { DomainError, omitUndefined } from '@marmar/domain';
 
-/** Returns the contact details of `userId`, or throws when staff could not contact that account. */
-export async function readCustomerSnapshot(transaction, userId, { firestore }) {
+/** Returns the contact details of an account's request, or throws when its profile has none. */
+export async function readCustomerSnapshot(
+  transaction,
+  { userId, contactOverrides },
+  { firestore },
+) {
   const [profileSnapshot, deletionSnapshot] = await transaction.getAll(
     firestore.doc(`users/${userId}`),
     firestore.doc(`deletedUsers/${userId}`),
@@ -19,5 +23,6 @@ export async function readCustomerSnapshot(transaction, userId, { firestore }) {
     email,
     city: city || undefined,
     company: company || undefined,
+    ...contactOverrides,
   });
 }

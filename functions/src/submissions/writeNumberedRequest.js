@@ -1,4 +1,9 @@
-import { formatRequestNumber, getPhoneKey, omitUndefined } from '@marmar/domain';
+import {
+  formatRequestNumber,
+  getPhoneKey,
+  omitUndefined,
+  REQUEST_FORMAT_VERSION,
+} from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { updateDailyStats } from '../reports/dailyStats.js';
@@ -26,6 +31,7 @@ export async function writeNumberedRequest(
     status: 'submitted',
     statusHistory: [omitUndefined({ status: 'submitted', at: now, byStaffId })],
     revision: 1,
+    formatVersion: REQUEST_FORMAT_VERSION,
     createdAt: now,
     updatedAt: now,
   };

@@ -56,3 +56,25 @@ export function ContactFields({ form, phoneProps }) {
     </>
   );
 }
+
+/** The company and the city. `cityProps` sets what the city's return key does. */
+export function CompanyFields({ form, cityProps }) {
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="company"
+        label={strings.common.fields.company}
+        isOptional
+        {...createNextFieldProps(form, 'city')}
+      />
+      <FormTextField
+        control={form.control}
+        name="city"
+        label={strings.common.fields.city}
+        isOptional
+        {...cityProps}
+      />
+    </>
+  );
+}

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useActiveProducts, useProduct } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
+import { formatLineDetails } from '../../i18n/lineText';
 import { resolveBillRow } from '../../utils/quantityTable';
 import { StoneImage } from '../catalog/StoneImage';
 import { Checkbox } from '../form';
@@ -74,11 +75,7 @@ export const BillRowCard = memo(function BillRowCard({
             </Column>
             <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
           </Row>
-          {item && (
-            <AppText variant="label">
-              {joinDetails([formatQuantity(item), formatLineSize(item)])}
-            </AppText>
-          )}
+          {item && <AppText variant="label">{formatLineDetails(item)}</AppText>}
           <AppText
             variant="caption"
             color="muted"

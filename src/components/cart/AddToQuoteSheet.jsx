@@ -1,16 +1,18 @@
-/** Adds `product` to the cart, with a toast and haptic feedback. */
-import { useQuoteCartActions } from '../../context/QuoteCartContext';
+/** Adds `product` to the current list, with a toast and haptic feedback. */
+import { addCartItem } from '@marmar/domain';
+
+import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { playSuccessHaptic } from '../../services/haptics';
 import { LineSheet } from '../lines/LineSheet';
 
 export function AddToQuoteSheet({ product, onAdded, onClose }) {
-  const { addItem } = useQuoteCartActions();
+  const { updateLines } = useLineList();
   const { showToast } = useToast();
 
-  function addLine(item) {
-    addItem(item);
+  function addLine(line) {
+    updateLines((lines) => addCartItem(lines, line));
     playSuccessHaptic();
     showToast(strings.cart.added(product.nameAr));
     onClose();

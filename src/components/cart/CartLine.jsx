@@ -1,94 +1,74 @@
-/** One line of the quote cart. It renders again only when its own item or product changes. */
-import { getLineErrorCode, getLineKey } from '@marmar/domain';
-import { useRouter } from 'expo-router';
+/** One editable line of a list. It renders again only when its own line or product changes. */
+import { replaceLine } from '@marmar/domain';
 import { memo, useState } from 'react';
 
-import { useIsCatalogKnown, useProduct } from '../../context/CatalogContext';
-import { useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useProduct } from '../../context/CatalogContext';
+import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
+import { useLineErrorCode } from '../../hooks/cart/useLineErrors';
 import { useLineRemoval } from '../../hooks/cart/useLineRemoval';
+import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { strings } from '../../i18n';
-import { formatLineSize } from '../../i18n/format';
-import { StoneImage } from '../catalog/StoneImage';
+import { formatLineTitle } from '../../i18n/lineText';
 import { LineMeasures } from '../lines/LineMeasures';
 import { LineSheet } from '../lines/LineSheet';
-import {
-  AppButton,
-  AppText,
-  Card,
-  Column,
-  ErrorNotice,
-  PressableScale,
-  RoundButton,
-  Row,
-} from '../ui';
+import { LineSummary } from '../lines/LineSummary';
+import { AppButton, Card, ErrorNotice, RoundButton, Row } from '../ui';
 import { QuantityStepper } from './QuantityStepper';
 
-export const CartLine = memo(function CartLine({ item }) {
-  const router = useRouter();
-  const product = useProduct(item.productId);
-  const isCatalogKnown = useIsCatalogKnown();
-  const { getItems, replaceItem } = useQuoteCartActions();
+export const CartLine = memo(function CartLine({ line: storedLine }) {
+  const product = useProduct(storedLine.productId);
+  const line = { ...storedLine, productName: product?.nameAr ?? storedLine.productName };
+  const errorCode = useLineErrorCode(storedLine);
+  const { getLines, updateLines } = useLineList();
   const { showToast } = useToast();
-  const removeLine = useLineRemoval();
+  const openProduct = useOpenProduct();
+  const removeWithUndo = useLineRemoval();
   const [isEditing, setIsEditing] = useState(false);
-  const lineKey = getLineKey(item);
-  const name = product?.nameAr ?? item.snapshotName;
-  const sizeText = formatLineSize(item);
+  const title = formatLineTitle(line);
 
-  function saveLine(editedItem) {
-    const previousLineCount = getItems().length;
-    replaceItem(lineKey, editedItem);
+  function saveLine(editedLine) {
+    const previousLineCount = getLines().length;
+    updateLines((lines) => replaceLine(lines, line.id, editedLine));
     setIsEditing(false);
-    if (getItems().length < previousLineCount) showToast(strings.cart.merged, { tone: 'info' });
+    if (getLines().length < previousLineCount) showToast(strings.cart.merged, { tone: 'info' });
   }
 
+  const setQuantity = (quantity) =>
+    updateLines((lines) =>
+      lines.map((other) => (other.id === line.id ? { ...other, quantity } : other)),
+    );
+
   return (
-    <Card role="listitem" aria-label={name}>
-      <Row gap="gutter" align="flex-start">
-        <PressableScale
-          role="link"
-          aria-label={name}
-          onPress={() => router.navigate(`/product/${item.productId}`)}
+    <Card role="listitem" aria-label={title}>
+      <Row gap="xs" align="flex-start">
+        <LineSummary
+          line={line}
+          hasQuantity={Boolean(errorCode)}
+          imageSize={72}
+          onPressImage={() => openProduct({ id: line.productId })}
         >
-          <StoneImage imageKey={product?.imageKeys[0] ?? item.snapshotImageKey} size={72} />
-        </PressableScale>
-        <Column isFlexible>
-          <AppText variant="strong">{name}</AppText>
-          {Boolean(sizeText) && (
-            <AppText variant="caption" color="muted">
-              {sizeText}
-            </AppText>
-          )}
-          <LineMeasures line={item} />
-          {Boolean(item.note) && (
-            <AppText variant="caption" color="muted" isVerbatim>
-              {item.note}
-            </AppText>
-          )}
-        </Column>
+          <LineMeasures line={line} />
+        </LineSummary>
         <RoundButton
           variant="plain"
           icon="trash-outline"
           color="muted"
-          label={strings.cart.removeLine(name)}
-          onPress={() => removeLine(item, name)}
+          label={strings.cart.removeLine(title)}
+          onPress={() => removeWithUndo(line.id, title)}
         />
       </Row>
-      <ErrorNotice error={isCatalogKnown && getLineErrorCode(item, product)} />
-      {(product?.active || !isCatalogKnown) && (
-        <Row justify="space-between" isWrapping>
-          <QuantityStepper
-            item={item}
-            onChange={(quantity) => replaceItem(lineKey, { ...item, quantity })}
-          />
+      <ErrorNotice error={errorCode} />
+      {errorCode !== 'product-unavailable' && (
+        <Row justify={errorCode ? 'flex-end' : 'space-between'} isWrapping>
+          {!errorCode && <QuantityStepper line={line} onChange={setQuantity} />}
           {product && (
             <AppButton
               variant="text"
               isCompact
               icon="create-outline"
               label={strings.common.edit}
-              aria-label={strings.cart.editLine(name)}
+              aria-label={strings.cart.editLine(title)}
               onPress={() => setIsEditing(true)}
             />
           )}
@@ -97,7 +77,7 @@ export const CartLine = memo(function CartLine({ item }) {
       {isEditing && product && (
         <LineSheet
           product={product}
-          initialLine={item}
+          initialLine={line}
           submitLabel={strings.cart.saveLine}
           onSubmit={saveLine}
           onClose={() => setIsEditing(false)}

@@ -5,28 +5,29 @@ import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
+import { formatLineTitle } from '../../i18n/lineText';
 import { AppText, RoundButton, Row } from '../ui';
 
-export function QuantityStepper({ item, onChange }) {
+export function QuantityStepper({ line, onChange }) {
   const styles = useThemedStyles(createStyles);
-  const increasedQuantity = roundToHundredths(item.quantity + 1);
-  const decreasedQuantity = roundToHundredths(item.quantity - 1);
+  const increasedQuantity = roundToHundredths(line.quantity + 1);
+  const decreasedQuantity = roundToHundredths(line.quantity - 1);
   return (
     <Row gap="xs" style={styles.stepper}>
       <RoundButton
         variant="plain"
         icon="add"
-        label={strings.cart.increase(item.snapshotName)}
+        label={strings.cart.increase(formatLineTitle(line))}
         isDisabled={increasedQuantity > MAX_QUANTITY}
         onPress={() => onChange(increasedQuantity)}
       />
       <AppText variant="strong" aria-live="polite">
-        {formatQuantity(item)}
+        {formatQuantity(line)}
       </AppText>
       <RoundButton
         variant="plain"
         icon="remove"
-        label={strings.cart.decrease(item.snapshotName)}
+        label={strings.cart.decrease(formatLineTitle(line))}
         isDisabled={decreasedQuantity <= 0}
         onPress={() => onChange(decreasedQuantity)}
       />

@@ -3,25 +3,26 @@ import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useHasBlockedLines } from '../../hooks/cart/useHasBlockedLines';
+import { useListErrorCode } from '../../hooks/cart/useLineErrors';
 import { useCheckoutForm } from '../../hooks/checkout/useCheckoutForm';
 import { strings } from '../../i18n';
+import { ReceiptNotice } from '../cart/ReceiptNotice';
 import { createNextFieldProps, FormTextField } from '../form';
 import { ActionBar, AppButton, ErrorNotice, Notice, Screen } from '../ui';
 import { EMPTY_GUEST, GuestFields } from './GuestFields';
-import { ItemsSummary } from './ItemsSummary';
+import { LinesSummary } from './LinesSummary';
 import { ProfileSummary } from './ProfileSummary';
 import { EMPTY_PROJECT, ProjectFields } from './ProjectFields';
 
 const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST, projectCity: '' };
 
-export function CheckoutForm({ items, errorCode }) {
+export function CheckoutForm({ lines, errorCode }) {
   const router = useRouter();
   const { user, profile } = useAccount();
   const isOnline = useIsOnline();
-  const hasBlockedLines = useHasBlockedLines(items);
-  const { form, submitForm } = useCheckoutForm(EMPTY_VALUES);
-  const canSend = isOnline && !hasBlockedLines && (!user || Boolean(profile?.phone));
+  const listErrorCode = useListErrorCode(lines);
+  const { form, contactOverrides, submitForm } = useCheckoutForm(EMPTY_VALUES);
+  const canSend = isOnline && !listErrorCode && (!user || Boolean(profile?.phone));
 
   return (
     <Screen
@@ -30,10 +31,9 @@ export function CheckoutForm({ items, errorCode }) {
       footer={
         <ActionBar>
           {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
-          {hasBlockedLines ? (
-            <Notice
-              tone="error"
-              message={strings.cart.blockedLines}
+          {listErrorCode ? (
+            <ErrorNotice
+              error={listErrorCode}
               action={{
                 label: strings.checkout.reviewCart,
                 onPress: () => router.dismissTo('/cart'),
@@ -46,9 +46,10 @@ export function CheckoutForm({ items, errorCode }) {
         </ActionBar>
       }
     >
+      <ReceiptNotice />
       {user ? (
         <>
-          <ProfileSummary />
+          <ProfileSummary contactOverrides={contactOverrides} />
           <FormTextField
             control={form.control}
             name="projectCity"
@@ -69,7 +70,7 @@ export function CheckoutForm({ items, errorCode }) {
         </>
       )}
       <ProjectFields form={form} />
-      <ItemsSummary items={items} />
+      <LinesSummary lines={lines} />
     </Screen>
   );
 }

@@ -1,12 +1,16 @@
 /** Replaces the Checkout form while a submission's outcome is unknown. */
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useSubmission } from '../../hooks/checkout/useSubmission';
+import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
+import { useStoreSelector } from '../../state/useStoreSelector';
 import { ActionBar, AppButton, EmptyState, ErrorNotice, Screen } from '../ui';
-import { ItemsSummary } from './ItemsSummary';
+import { LinesSummary } from './LinesSummary';
 
 export function PendingSubmission({ submission }) {
-  const { isSending, retrySubmission } = useSubmission();
+  const { activity, sendOutbox } = useQuoteCartActions().submissionController;
+  const isSending = useStoreSelector(activity, ({ sendingIds }) =>
+    sendingIds.includes(submission.id),
+  );
   const isAwaitingReply = useIsOnline() && isSending;
   return (
     <Screen
@@ -18,7 +22,7 @@ export function PendingSubmission({ submission }) {
           <AppButton
             label={isAwaitingReply ? strings.checkout.send : strings.common.retry}
             isLoading={isAwaitingReply}
-            onPress={retrySubmission}
+            onPress={sendOutbox}
           />
         </ActionBar>
       }
@@ -37,7 +41,7 @@ export function PendingSubmission({ submission }) {
           hint={strings.checkout.pendingHint}
         />
       )}
-      <ItemsSummary items={submission.payload.items} />
+      <LinesSummary lines={submission.lines} />
     </Screen>
   );
 }

@@ -2,14 +2,17 @@
 import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
+import { useCheckoutValues } from '../../hooks/checkout/useCheckoutValues';
 import { strings } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
-import { AppButton, AppText, Card, Column, ErrorNotice, Row, SkeletonList } from '../ui';
+import { AppButton, AppText, Card, Column, ErrorNotice, Notice, Row, SkeletonList } from '../ui';
 
-export function ProfileSummary() {
+export function ProfileSummary({ contactOverrides }) {
   const router = useRouter();
   const { profile, isProfileLoading } = useAccount();
+  const { discardTypedContact } = useCheckoutValues();
+  const contact = { ...profile, ...contactOverrides };
   const openProfileForm = () => router.navigate('/account/edit');
 
   if (!profile?.phone) {
@@ -26,13 +29,13 @@ export function ProfileSummary() {
       <Row>
         <Column isFlexible>
           <AppText variant="strong" isVerbatim>
-            {joinDetails([profile.name, profile.company])}
+            {joinDetails([contact.name, contact.company])}
           </AppText>
           <AppText variant="caption" color="muted">
-            {isolateLtr(profile.phone)}
+            {isolateLtr(contact.phone)}
           </AppText>
           <AppText variant="caption" color="muted" isVerbatim>
-            {isolateLtr(profile.email)}
+            {isolateLtr(contact.email)}
           </AppText>
         </Column>
         <AppButton
@@ -44,6 +47,15 @@ export function ProfileSummary() {
           onPress={openProfileForm}
         />
       </Row>
+      {contactOverrides && (
+        <Notice
+          message={strings.checkout.contactOverridden}
+          action={{
+            label: strings.checkout.useProfile,
+            onPress: () => discardTypedContact(Object.keys(contactOverrides)),
+          }}
+        />
+      )}
     </Card>
   );
 }

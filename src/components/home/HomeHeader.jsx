@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { useUnreadCount } from '../../context/NotificationsContext';
-import { useQuoteCart } from '../../context/QuoteCartContext';
+import { useCartList } from '../../context/QuoteCartContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
@@ -15,7 +15,7 @@ export function HomeHeader({ children }) {
   const isWide = useIsWideLayout();
   const { user, isStaff } = useAccount();
   const unreadCount = useUnreadCount();
-  const lineCount = useQuoteCart((cart) => cart.items.length);
+  const lineCount = useCartList((list) => list.lines.length);
   const favoritesButton = (
     <RoundButton
       icon="heart-outline"

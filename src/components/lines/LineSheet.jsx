@@ -1,7 +1,8 @@
 /** The form for a line, and the area calculator that fills in its quantity. */
 import {
   calculateRoomsAreaM2,
-  createCartItem,
+  createLine,
+  createLineFormValues,
   createProductLineSchema,
   roomsSchema,
 } from '@marmar/domain';
@@ -10,7 +11,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
-import { convertToTextFields } from '../../utils/convertToTextFields';
 import { StoneImage } from '../catalog/StoneImage';
 import { FieldRow } from '../form';
 import { Sheet } from '../sheet';
@@ -18,22 +18,17 @@ import { AppButton, ErrorNotice } from '../ui';
 import { LineFields } from './LineFields';
 import { DEFAULT_ROOM_VALUES, RoomFields } from './RoomFields';
 
-const FIELD_NAMES = ['unit', 'quantity', 'lengthCm', 'widthCm', 'thicknessMm', 'note'];
-
-/** `onSubmit` receives a cart item; an error that it throws is shown and the form is kept. */
+/** `onSubmit` receives a line; an error that it throws is shown and the form is kept. */
 export function LineSheet({ product, initialLine, submitLabel, onSubmit, onClose }) {
   const schema = useMemo(() => createProductLineSchema(product), [product]);
   const lineForm = useSchemaForm(
     schema,
-    convertToTextFields(
-      initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] },
-      FIELD_NAMES,
-    ),
+    createLineFormValues(initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] }),
   );
   const { handleSubmit, formState, setValue, trigger } = lineForm;
   const roomsForm = useSchemaForm(roomsSchema, DEFAULT_ROOM_VALUES);
   const [isCalculating, setIsCalculating] = useState(false);
-  const saveAction = useAsyncAction((lineValues) => onSubmit(createCartItem(product, lineValues)));
+  const saveAction = useAsyncAction((lineValues) => onSubmit(createLine(product, lineValues)));
   const submitLine = handleSubmit(saveAction.run);
   const isEditing = Boolean(initialLine);
 

@@ -1,5 +1,5 @@
 /** Connects the tab navigator to the floating tab bar. */
-import { useQuoteCart } from '../../context/QuoteCartContext';
+import { useCartList } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -12,7 +12,7 @@ const TAB_OPTIONS = {
 };
 
 export function CustomerTabBar({ state, navigation }) {
-  const lineCount = useQuoteCart((cart) => cart.items.length);
+  const lineCount = useCartList((list) => list.lines.length);
   const activeName = state.routes[state.index].name;
   const tabs = state.routes.map(({ name }) => ({
     name,

@@ -10,7 +10,7 @@ import { OfferBreakdown } from './OfferBreakdown';
 import { OfferHistory } from './OfferHistory';
 import { RequestAgainButton } from './RequestAgainButton';
 import { RequestContactCard } from './RequestContactCard';
-import { RequestItemList } from './RequestItemList';
+import { RequestLineList } from './RequestLineList';
 import { StatusTimeline } from './StatusTimeline';
 
 export function CustomerRequest({ request }) {
@@ -30,7 +30,7 @@ export function CustomerRequest({ request }) {
           <OfferBreakdown request={request} offer={offer} />
         </Card>
       ) : (
-        <RequestItemList items={items} />
+        <RequestLineList lines={items} />
       )}
       <OfferHistory request={request} />
       <SectionHeader title={strings.requests.detailTitle} />

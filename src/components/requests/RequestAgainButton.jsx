@@ -1,14 +1,15 @@
-/** Puts a request's items back in the cart. It asks first when a line would be skipped or merged. */
+/** Puts a request's lines back in the cart. It asks first when a line would be skipped or merged. */
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useCatalog, useIsCatalogKnown } from '../../context/CatalogContext';
-import { useIsQuoteCartLoaded, useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useLineList } from '../../context/LineListContext';
+import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { getErrorText, strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
-import { addRequestItemsToCart } from '../../utils/addRequestItemsToCart';
+import { addRequestedLines } from '../../utils/quoteCart/addRequestedLines';
 import { Sheet } from '../sheet';
 import { AppButton, AppText, Card, Notice } from '../ui';
 import { RequestLine } from './RequestLine';
@@ -39,8 +40,8 @@ function PreviewSheet({ preview, onConfirm, onBrowse, onClose }) {
         <>
           <AppText variant="label">{strings.requests.skippedLines}</AppText>
           <Card isDivided role="list" aria-label={strings.requests.skippedLines}>
-            {skippedLines.map(({ item, errorCode }, index) => (
-              <RequestLine key={index} line={item}>
+            {skippedLines.map(({ line, errorCode }) => (
+              <RequestLine key={line.id} line={line}>
                 <AppText variant="label" color="error">
                   {getErrorText(errorCode)}
                 </AppText>
@@ -58,18 +59,18 @@ export function RequestAgainButton({ request }) {
   const productsById = useCatalog((catalog) => catalog.productsById);
   const isCatalogKnown = useIsCatalogKnown();
   const isCartLoaded = useIsQuoteCartLoaded();
-  const { getItems, updateItems } = useQuoteCartActions();
+  const { getLines, updateLines } = useLineList();
   const { showToast } = useToast();
   const [preview, setPreview] = useState(null);
-  const computeResult = () => addRequestItemsToCart(getItems(), request.items, productsById);
+  const computeResult = () => addRequestedLines(getLines(), request.items, productsById);
 
   function openTab(href) {
     setPreview(null);
     router.dismissTo(href);
   }
 
-  function applyResult({ items, addedCount }) {
-    updateItems(() => items);
+  function applyResult({ lines, addedCount }) {
+    updateLines(() => lines);
     playSuccessHaptic();
     showToast(strings.requests.addedToCart(formatLineCount(addedCount)));
     openTab('/cart');

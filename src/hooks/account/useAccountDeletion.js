@@ -12,15 +12,12 @@ export function useAccountDeletion() {
   const router = useRouter();
   const { authApi } = useServices();
   const { user } = useAccount();
-  const { cartStore } = useQuoteCartActions();
+  const { submissionController } = useQuoteCartActions();
   const { showToast } = useToast();
 
   return useAsyncAction(async ({ password }) => {
     await authApi.deleteAccount(password);
-    // A rejected guest submission holds what was typed before sign-in. A pending one must be sent.
-    const isKept = ({ userId, phase }) =>
-      userId === null ? phase === 'pending' : userId !== user.uid;
-    await cartStore.update((cart) => ({ ...cart, submissions: cart.submissions.filter(isKept) }));
+    submissionController.abandonSubmissions(user.uid);
     showToast(strings.account.deleted);
     router.dismissTo('/');
   });

@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 
 import { useBillStore } from '../../context/BillImportContext';
 import { useCatalog } from '../../context/CatalogContext';
-import { useQuoteCart, useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useLineList } from '../../context/LineListContext';
+import { useCartList } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { useStoreSelector } from '../../state/useStoreSelector';
 import { planImport, selectRows } from '../../utils/quantityTable';
@@ -15,12 +16,12 @@ export function useBillReview() {
   const billStore = useBillStore();
   const { rows, ignoredRows } = useStoreSelector(billStore, (state) => state.value);
   const productsById = useCatalog((catalog) => catalog.productsById);
-  const cartItems = useQuoteCart();
-  const { getItems, updateItems } = useQuoteCartActions();
+  const cartLines = useCartList((list) => list.lines);
+  const { getLines, updateLines } = useLineList();
   const { showError } = useToast();
   const plan = useMemo(
-    () => planImport(cartItems, rows, productsById),
-    [cartItems, productsById, rows],
+    () => planImport(cartLines, rows, productsById),
+    [cartLines, productsById, rows],
   );
 
   const updateRow = useCallback(
@@ -33,7 +34,7 @@ export function useBillReview() {
   const setRowIncluded = useCallback(
     (rowId, isIncluded) => {
       const pinnedRows = planImport(
-        getItems(),
+        getLines(),
         billStore.getState().value.rows,
         productsById,
       ).entries.map(({ row, status }) =>
@@ -44,11 +45,11 @@ export function useBillReview() {
       const nextRows = changeRow(pinnedRows, rowId, {
         decision: isIncluded ? 'include' : 'postpone',
       });
-      const postponedRows = selectRows(planImport(getItems(), nextRows, productsById), 'postponed');
+      const postponedRows = selectRows(planImport(getLines(), nextRows, productsById), 'postponed');
       if (postponedRows.some((row) => row.decision === 'include')) showError('cart-full');
       else billStore.update((bill) => ({ ...bill, rows: nextRows }));
     },
-    [billStore, getItems, productsById, showError],
+    [billStore, getLines, productsById, showError],
   );
 
   function fillMissingUnits(unit) {
@@ -63,7 +64,7 @@ export function useBillReview() {
       ...row,
       decision: 'include',
     }));
-    updateItems(() => plan.items);
+    updateLines(() => plan.items);
     billStore.update(() => ({ rows: remainingRows, ignoredRows: [] }));
   }
 

@@ -1,37 +1,40 @@
-import { addCartItem, getLineKey } from '@marmar/domain';
+import { addCartItem, removeLine } from '@marmar/domain';
 
-import { useQuoteCartActions } from '../../context/QuoteCartContext';
+import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 
-const insertLine = (items, { item, index }) => [
-  ...items.slice(0, index),
-  item,
-  ...items.slice(index),
+const insertLine = (lines, { line, index }) => [
+  ...lines.slice(0, index),
+  line,
+  ...lines.slice(index),
 ];
 
 /**
- * Returns `removeLine(item, name)`. Removals accumulate while their toast is visible and Undo
+ * Returns `removeWithUndo(lineId, name)`. Removals accumulate while their toast is visible and Undo
  * restores them all, because the second tap of a double tap lands on the next line's button.
  */
 export function useLineRemoval() {
-  const { getItems, removeItem, updateItems } = useQuoteCartActions();
+  const { getLines, updateLines } = useLineList();
   const { store: toastStore, showToast, showError } = useToast();
 
   function restoreLines(removals) {
     try {
-      updateItems((items) => removals.reduceRight(insertLine, items).reduce(addCartItem, []));
+      updateLines((lines) => removals.reduceRight(insertLine, lines).reduce(addCartItem, []));
     } catch (error) {
       showError(error);
     }
   }
 
-  return function removeLine(item, name) {
-    const index = getItems().indexOf(item);
+  return function removeWithUndo(lineId, name) {
+    const index = getLines().findIndex(({ id }) => id === lineId);
     if (index < 0) return;
-    const removals = [...(toastStore.getState().toast?.removals ?? []), { item, index }];
-    removeItem(getLineKey(item));
+    const removals = [
+      ...(toastStore.getState().toast?.removals ?? []),
+      { line: getLines()[index], index },
+    ];
+    updateLines((lines) => removeLine(lines, lineId));
     showToast(
       removals.length === 1
         ? strings.cart.removed(name)

@@ -1,47 +1,57 @@
-import { customerCheckoutSchema, guestCheckoutSchema } from '@marmar/domain';
-import { useEffect } from 'react';
+import {
+  customerCheckoutSchema,
+  guestCheckoutSchema,
+  selectContactOverrides,
+} from '@marmar/domain';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
-import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
+import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
-import { useUnloadGuard } from '../navigation/useUnloadGuard';
 import { useSchemaForm } from '../useSchemaForm';
-import { useSubmission } from './useSubmission';
+import { useCheckoutValues } from './useCheckoutValues';
 
-/** The Checkout form. It starts from what was last typed, or from a rejected submission. */
+/** The Checkout form. A typed value is stored at once, and takes precedence over the profile's. */
 export function useCheckoutForm(emptyValues) {
   const { profileApi } = useServices();
   const { user, profile } = useAccount();
-  const { submission, submitCart } = useSubmission();
-  const draftStore = useCheckoutDraftStore();
+  const { submissionController } = useQuoteCartActions();
+  const { values, updateValues } = useCheckoutValues();
+  const projectCity = user
+    ? (values.projectCity ?? (values.guest?.city || profile?.city || ''))
+    : '';
+  const contactOverrides = profile ? selectContactOverrides(values.guest, profile) : undefined;
   const form = useSchemaForm(user ? customerCheckoutSchema : guestCheckoutSchema, {
     ...emptyValues,
-    ...submission?.payload,
-    ...draftStore.getState().values,
+    ...values,
+    guest: { ...emptyValues.guest, ...values.guest },
+    projectCity,
   });
-  const { formState, getValues, handleSubmit, setValue, subscribe } = form;
-  const profileCity = profile?.city;
-  useUnloadGuard(formState.isDirty);
+  const { getValues, handleSubmit, setValue, subscribe } = form;
+
+  const storeTypedValue = useEffectEvent(({ name, type }) => {
+    if (type !== 'change') return;
+    const [key] = name.split('.');
+    // react-hook-form mutates nested values in place.
+    updateValues(() => ({ [key]: structuredClone(getValues(key)) }));
+  });
 
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => draftStore.setState({ values }),
-      }),
-    [draftStore, subscribe],
+    () => subscribe({ formState: { values: true }, callback: (event) => storeTypedValue(event) }),
+    [subscribe],
   );
 
   useEffect(() => {
-    if (profileCity && !getValues('projectCity')) setValue('projectCity', profileCity);
-  }, [getValues, profileCity, setValue]);
+    if (projectCity !== getValues('projectCity'))
+      setValue('projectCity', projectCity, { shouldValidate: true });
+  }, [getValues, projectCity, setValue]);
 
   const submitForm = handleSubmit((details) => {
     // The request carries the city too, so a failure here only means that it is asked for again.
-    if (user && !profileCity)
+    if (user && !profile.city)
       profileApi.updateProfile(user.uid, { city: details.projectCity }).catch(() => {});
-    return submitCart(details);
+    return submissionController.submitCart({ ...details, contactOverrides });
   });
 
-  return { form, submitForm };
+  return { form, contactOverrides, submitForm };
 }

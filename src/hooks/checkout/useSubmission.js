@@ -1,19 +1,12 @@
 import { useAccount } from '../../context/AccountContext';
-import { useQuoteCart, useQuoteCartActions } from '../../context/QuoteCartContext';
-import { findSubmission } from '../../services/createSubmissionController';
-import { useStoreSelector } from '../../state/useStoreSelector';
+import { useCartList, useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
+import { findCartSubmission, findLastReceipt } from '../../utils/quoteCart/submissions';
 
-/** The current user's pending or last submission, and the actions on it. */
+/** The cart's unsettled `submission`, the `errorCode` of its refused one, and the last `receipt`. */
 export function useSubmission() {
   const userId = useAccount().user?.uid ?? null;
-  const { submissionController } = useQuoteCartActions();
-  const submission = useQuoteCart((cart) => findSubmission(cart.submissions, userId));
-  const sendingId = useStoreSelector(submissionController.activity, (state) => state.sendingId);
-  return {
-    submission,
-    isSending: submission !== null && submission.id === sendingId,
-    submitCart: (details) => submissionController.submitCart(userId, details),
-    retrySubmission: () => submissionController.sendPending(userId),
-    acknowledgeSubmission: submissionController.acknowledgeSubmission,
-  };
+  const submission = useQuoteCart((quoteCart) => findCartSubmission(quoteCart, userId));
+  const receipt = useQuoteCart((quoteCart) => findLastReceipt(quoteCart, userId));
+  const errorCode = useCartList((list) => list.checkout?.errorCode);
+  return useIsQuoteCartLoaded() ? { submission, receipt, errorCode } : { submission };
 }

@@ -1,21 +1,19 @@
-import { convertToRequestItem, subtractCartItems } from '@marmar/domain';
+import { selectRequestFields } from '@marmar/domain';
 import { useRef } from 'react';
 
-import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../useAsyncAction';
 
 /**
- * `run(checkout)` creates a request from the cart. Every retry reuses the id, edited or not, until
- * the server reports that an earlier version was stored under it.
+ * `run(checkout, lines)` creates a request. Every retry reuses the id, edited or not, until the
+ * server reports that an earlier version was stored under it.
  */
 export function usePhoneRequestCreation(onCreated) {
   const { requestActionsApi, submissionApi } = useServices();
-  const { getItems, updateItems } = useQuoteCartActions();
   const requestIdRef = useRef(null);
 
-  return useAsyncAction(async (checkout) => {
-    const items = getItems().map(convertToRequestItem);
+  return useAsyncAction(async (checkout, lines) => {
+    const items = lines.map(selectRequestFields);
     requestIdRef.current ??= submissionApi.createRequestId();
     const result = await requestActionsApi
       .createStaffRequest({ requestId: requestIdRef.current, checkout, items })
@@ -23,7 +21,6 @@ export function usePhoneRequestCreation(onCreated) {
         if (error.code === 'request-already-created') requestIdRef.current = null;
         throw error;
       });
-    updateItems((cartItems) => subtractCartItems(cartItems, items));
     onCreated(result);
   });
 }

@@ -1,9 +1,9 @@
 /** Edits the profile, or writes the one that an interrupted registration left missing. */
 import { profileSchema } from '@marmar/domain';
 
-import { ContactFields } from '../../components/account/AccountFields';
+import { CompanyFields, ContactFields } from '../../components/account/AccountFields';
 import { AccountGate } from '../../components/account/AccountGate';
-import { createNextFieldProps, FormTextField, useUnsavedChangesGuard } from '../../components/form';
+import { createNextFieldProps, useUnsavedChangesGuard } from '../../components/form';
 import {
   ActionBar,
   AppButton,
@@ -17,6 +17,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
+import { useCheckoutValues } from '../../hooks/checkout/useCheckoutValues';
 import { useGoBack } from '../../hooks/navigation/useGoBack';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -31,11 +32,14 @@ function ProfileForm() {
   const goBack = useGoBack('/profile');
   const { name = '', phone = '', company = '', city = '' } = profile ?? {};
   const form = useSchemaForm(profileSchema, { name, phone, company, city });
-  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { dirtyFields, isDirty } = form.formState;
+  const { discardTypedContact } = useCheckoutValues();
+  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(isDirty);
   const { run, isPending, error } = useAsyncAction(async (details) => {
     await (profile
       ? profileApi.updateDetails(user.uid, details)
       : profileApi.createProfile(user, details));
+    discardTypedContact(Object.keys(dirtyFields));
     showToast(strings.account.profileSaved);
     allowExit();
     goBack();
@@ -61,20 +65,9 @@ function ProfileForm() {
     >
       {!profile && <Notice tone="info" message={strings.account.profileMissing} />}
       <ContactFields form={form} phoneProps={createNextFieldProps(form, 'company')} />
-      <FormTextField
-        control={form.control}
-        name="company"
-        label={strings.common.fields.company}
-        isOptional
-        {...createNextFieldProps(form, 'city')}
-      />
-      <FormTextField
-        control={form.control}
-        name="city"
-        label={strings.common.fields.city}
-        enterKeyHint="done"
-        onSubmitEditing={isOnline ? submitForm : undefined}
-        isOptional
+      <CompanyFields
+        form={form}
+        cityProps={{ enterKeyHint: 'done', onSubmitEditing: isOnline ? submitForm : undefined }}
       />
       <FieldFrame
         label={strings.common.fields.email}

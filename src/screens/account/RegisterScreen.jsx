@@ -1,17 +1,32 @@
 /** Registration. For an account whose profile was never written, it asks only for what is missing. */
 import { profileSchema, registrationSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { ContactFields, EmailField, PasswordField } from '../../components/account/AccountFields';
+import {
+  CompanyFields,
+  ContactFields,
+  EmailField,
+  PasswordField,
+} from '../../components/account/AccountFields';
 import { AuthLayout } from '../../components/account/AuthLayout';
 import { AuthSwitchRow } from '../../components/account/AuthSwitchRow';
+import { EMPTY_GUEST } from '../../components/checkout/GuestFields';
 import { createNextFieldProps } from '../../components/form';
-import { AppButton, AppText, Column, ErrorNotice, Row } from '../../components/ui';
+import {
+  AppButton,
+  AppText,
+  Column,
+  ErrorNotice,
+  Row,
+  Screen,
+  SkeletonList,
+} from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
+import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAuthNavigation } from '../../hooks/account/useAuthNavigation';
+import { useCheckoutValues } from '../../hooks/checkout/useCheckoutValues';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
@@ -41,25 +56,21 @@ function ConsentLinks() {
   );
 }
 
-export function RegisterScreen() {
+function RegisterForm() {
   const router = useRouter();
   const { authApi, profileApi } = useServices();
   const { user, profile, isProfileLoading } = useAccount();
   const { exitPath, switchScreen } = useAuthNavigation();
-  const {
-    name = '',
-    phone = '',
-    email = '',
-  } = useCheckoutDraftStore().getState().values?.guest ?? {};
-  const form = useSchemaForm(user ? profileSchema : registrationSchema, {
-    name,
-    phone,
-    email,
-    password: '',
+  const { values, discardTypedContact } = useCheckoutValues();
+  const [guest] = useState({ ...EMPTY_GUEST, ...values.guest });
+  const form = useSchemaForm(user ? profileSchema : registrationSchema, { ...guest, password: '' });
+  const { run, isPending, error } = useAsyncAction(async ({ email, password, ...details }) => {
+    await profileApi.createProfile(
+      user ?? (await authApi.registerUser({ email, password })),
+      details,
+    );
+    discardTypedContact(Object.keys(guest));
   });
-  const { run, isPending, error } = useAsyncAction(async ({ email, password, ...details }) =>
-    profileApi.createProfile(user ?? (await authApi.registerUser({ email, password })), details),
-  );
   const submitForm = form.handleSubmit(run);
   // The credentials stay on screen until the attempt that created the account has ended.
   const isCompleting = Boolean(user) && !(isPending && form.getValues('password'));
@@ -93,6 +104,9 @@ export function RegisterScreen() {
           />
         </>
       )}
+      {Boolean(guest.company || guest.city) && (
+        <CompanyFields form={form} cityProps={{ onSubmitEditing: submitForm }} />
+      )}
       <ErrorNotice error={error} />
       <AppButton label={title} isLoading={isPending} onPress={submitForm} />
       {!isCompleting && (
@@ -104,5 +118,16 @@ export function RegisterScreen() {
       )}
       <ConsentLinks />
     </AuthLayout>
+  );
+}
+
+/** The form starts from what was typed at Checkout, which the device stores. */
+export function RegisterScreen() {
+  return useIsQuoteCartLoaded() ? (
+    <RegisterForm />
+  ) : (
+    <Screen title={strings.common.register}>
+      <SkeletonList />
+    </Screen>
   );
 }

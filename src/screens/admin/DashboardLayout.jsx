@@ -13,12 +13,14 @@ import { Column, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useUnreadCount } from '../../context/NotificationsContext';
 import { RequestSessionProvider } from '../../context/RequestSessionContext';
+import { useServices } from '../../context/ServicesContext';
 import { useInboxCriteriaStore } from '../../hooks/dashboard/useInbox';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { usePushPermissionPrompt } from '../../hooks/notifications/usePushPermissionPrompt';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { setTabTitleCount } from '../../services/tabTitle';
+import { retryWithBackoff } from '../../utils/retryWithBackoff';
 
 const INBOX_PATH_PATTERN = /^\/admin(?:\/requests\/([^/]+))?$/;
 
@@ -31,6 +33,7 @@ export function DashboardLayout() {
   const router = useRouter();
   const pathname = usePathname();
   const isWide = useIsWideLayout();
+  const { migrationApi } = useServices();
   const { isStaff } = useAccount();
   const unreadCount = useUnreadCount();
   const styles = useThemedStyles(createStyles);
@@ -38,6 +41,11 @@ export function DashboardLayout() {
   const inboxMatch = INBOX_PATH_PATTERN.exec(pathname);
 
   usePushPermissionPrompt(isStaff);
+
+  useEffect(
+    () => (isStaff ? retryWithBackoff(migrationApi.migrateStoredData) : undefined),
+    [isStaff, migrationApi],
+  );
 
   useEffect(() => {
     if (isStaff) setTabTitleCount(unreadCount);

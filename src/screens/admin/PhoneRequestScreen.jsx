@@ -3,7 +3,7 @@ import { guestCheckoutSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { PhoneRequestItems } from '../../components/admin/PhoneRequestItems';
+import { PhoneRequestLines } from '../../components/admin/PhoneRequestLines';
 import { EMPTY_GUEST, GuestFields } from '../../components/checkout/GuestFields';
 import { EMPTY_PROJECT, ProjectFields } from '../../components/checkout/ProjectFields';
 import { useUnsavedChangesGuard } from '../../components/form';
@@ -18,9 +18,10 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useQuoteCart } from '../../context/QuoteCartContext';
+import { LineListContext } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
-import { useHasBlockedLines } from '../../hooks/cart/useHasBlockedLines';
+import { useListErrorCode } from '../../hooks/cart/useLineErrors';
+import { useTemporaryLineList } from '../../hooks/cart/useTemporaryLineList';
 import { usePhoneRequestCreation } from '../../hooks/dashboard/usePhoneRequestCreation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
@@ -31,19 +32,21 @@ const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST };
 export function PhoneRequestScreen() {
   const router = useRouter();
   const isOnline = useIsOnline();
-  const items = useQuoteCart();
-  const hasBlockedLines = useHasBlockedLines(items);
+  const { lineList, lines } = useTemporaryLineList();
+  const listErrorCode = useListErrorCode(lines);
   const { showToast } = useToast();
   const form = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
   const { formState, handleSubmit } = form;
-  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(formState.isDirty);
+  const isListEmpty = lines.length === 0;
+  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(
+    formState.isDirty || !isListEmpty,
+  );
   const createAction = usePhoneRequestCreation(({ requestId, number }) => {
     showToast(strings.phoneRequest.created(isolateLtr(number)));
     allowExit();
     router.replace(`/admin/requests/${requestId}`);
   });
-  const isCartEmpty = items.length === 0;
-  const submitForm = handleSubmit((checkout) => !isCartEmpty && createAction.run(checkout));
+  const submitForm = handleSubmit((checkout) => !isListEmpty && createAction.run(checkout, lines));
 
   return (
     <Screen
@@ -54,16 +57,16 @@ export function PhoneRequestScreen() {
       footer={
         <ActionBar>
           {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
-          {hasBlockedLines ? (
-            <Notice tone="error" message={strings.cart.blockedLines} />
-          ) : (
-            <ErrorNotice
-              error={formState.isSubmitted && isCartEmpty ? 'cart-empty' : createAction.error}
-            />
-          )}
+          <ErrorNotice
+            error={
+              formState.isSubmitted && isListEmpty
+                ? 'cart-empty'
+                : (listErrorCode ?? createAction.error)
+            }
+          />
           <AppButton
             label={strings.phoneRequest.create}
-            isDisabled={!isOnline || hasBlockedLines}
+            isDisabled={!isOnline || Boolean(listErrorCode)}
             isLoading={createAction.isPending}
             onPress={submitForm}
           />
@@ -73,7 +76,9 @@ export function PhoneRequestScreen() {
       <Row gap="lg" align="flex-start" isWrapping>
         <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.phoneRequest.items} />
-          <PhoneRequestItems items={items} />
+          <LineListContext value={lineList}>
+            <PhoneRequestLines lines={lines} />
+          </LineListContext>
         </Column>
         <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.phoneRequest.customer} />

@@ -1,4 +1,4 @@
-/** Checkout: the form, or the pending submission in its place. */
+/** Checkout: the form, or the unsettled submission in its place. */
 import { Redirect } from 'expo-router';
 
 import { EmptyCart } from '../../components/cart/EmptyCart';
@@ -6,23 +6,24 @@ import { CheckoutForm } from '../../components/checkout/CheckoutForm';
 import { PendingSubmission } from '../../components/checkout/PendingSubmission';
 import { Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
+import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
 
 export function CheckoutScreen() {
-  const { user, isUserLoading } = useAccount();
-  const items = useQuoteCart();
-  const isReady = useIsQuoteCartLoaded() && !isUserLoading;
-  const { submission } = useSubmission();
+  const { user } = useAccount();
+  const lines = useCartList((list) => list.lines);
+  const isLoaded = useIsQuoteCartLoaded();
+  const { submission, receipt, errorCode } = useSubmission();
 
-  if (submission?.phase === 'numbered') return <Redirect href="/checkout/success" />;
-  if (submission?.phase === 'pending') return <PendingSubmission submission={submission} />;
-  if (isReady && items.length > 0)
-    return <CheckoutForm key={user?.uid} items={items} errorCode={submission?.errorCode} />;
+  if (submission) return <PendingSubmission submission={submission} />;
+  // Before the receipt, whose confirmation would read as if these lines had been sent too.
+  if (isLoaded && lines.length > 0)
+    return <CheckoutForm key={user?.uid} lines={lines} errorCode={errorCode} />;
+  if (receipt && !receipt.isSeen) return <Redirect href="/checkout/success" />;
   return (
     <Screen title={strings.checkout.title} backHref="/cart">
-      {isReady ? <EmptyCart /> : <SkeletonList rowHeight={64} />}
+      {isLoaded ? <EmptyCart /> : <SkeletonList rowHeight={64} />}
     </Screen>
   );
 }

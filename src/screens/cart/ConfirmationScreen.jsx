@@ -6,56 +6,53 @@ import { RequestReceipt } from '../../components/checkout/RequestReceipt';
 import { RequestContactCard } from '../../components/requests/RequestContactCard';
 import { ActionBar, AppButton, AppText, Card, Screen, SkeletonList } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
-import { useCheckoutDraftStore } from '../../context/CheckoutDraftContext';
-import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
+import { useIsQuoteCartLoaded, useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { usePushPermissionPrompt } from '../../hooks/notifications/usePushPermissionPrompt';
 import { strings } from '../../i18n';
 import { playSuccessHaptic } from '../../services/haptics';
+import { markReceiptSeen } from '../../utils/quoteCart/submissions';
 
 export function ConfirmationScreen() {
   const router = useRouter();
-  const { user, isUserLoading } = useAccount();
-  const isReady = useIsQuoteCartLoaded() && !isUserLoading;
-  const { submission, acknowledgeSubmission } = useSubmission();
-  const draftStore = useCheckoutDraftStore();
-  usePushPermissionPrompt(Boolean(submission?.number && submission.userId));
+  const { user } = useAccount();
+  const { cartStore } = useQuoteCartActions();
+  const isLoaded = useIsQuoteCartLoaded();
+  const { receipt } = useSubmission();
+  usePushPermissionPrompt(Boolean(receipt?.userId));
 
   useEffect(() => {
-    if (submission?.phase !== 'numbered') return;
+    if (!receipt || receipt.isSeen) return;
     playSuccessHaptic();
-    // A guest's details stay in memory, to prefill registration or the next request.
-    const guest = submission.userId === null && draftStore.getState().values?.guest;
-    draftStore.setState({ values: guest ? { guest } : null });
-    acknowledgeSubmission(submission.id);
-  }, [acknowledgeSubmission, draftStore, submission]);
+    cartStore.update((quoteCart) => markReceiptSeen(quoteCart, receipt.id));
+  }, [cartStore, receipt]);
 
-  if (!isReady)
+  if (!isLoaded)
     return (
       <Screen>
         <SkeletonList />
       </Screen>
     );
-  if (!submission?.number) return <Redirect href="/cart" />;
+  if (!receipt) return <Redirect href="/cart" />;
   return (
     <Screen
       footer={
         <ActionBar>
-          {submission.userId && (
+          {receipt.userId && (
             <AppButton
               label={strings.checkout.trackRequest}
-              onPress={() => router.replace(`/request/${submission.id}`)}
+              onPress={() => router.replace(`/request/${receipt.id}`)}
             />
           )}
           <AppButton
-            variant={submission.userId ? 'text' : 'primary'}
+            variant={receipt.userId ? 'text' : 'primary'}
             label={strings.common.goHome}
             onPress={() => router.dismissTo('/')}
           />
         </ActionBar>
       }
     >
-      <RequestReceipt number={submission.number} />
+      <RequestReceipt number={receipt.number} />
       {!user && (
         <Card>
           <AppText variant="strong">{strings.checkout.trackingNeedsAccount}</AppText>
@@ -70,7 +67,7 @@ export function ConfirmationScreen() {
           />
         </Card>
       )}
-      <RequestContactCard request={submission} />
+      <RequestContactCard request={receipt} />
     </Screen>
   );
 }

@@ -1,40 +1,45 @@
 /** The quote cart. */
-import { getLineKey } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 
 import { BillImportLink } from '../../components/billImport/BillImportLink';
 import { CartLine } from '../../components/cart/CartLine';
 import { EmptyCart } from '../../components/cart/EmptyCart';
-import { SubmissionNotice } from '../../components/cart/SubmissionNotice';
+import { SubmissionStatus } from '../../components/cart/SubmissionStatus';
 import { MeasureTotals } from '../../components/lines/MeasureTotals';
 import {
   ActionBar,
   AppButton,
   AppText,
   Column,
-  Notice,
+  ErrorNotice,
   Screen,
   SkeletonList,
 } from '../../components/ui';
-import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
-import { useHasBlockedLines } from '../../hooks/cart/useHasBlockedLines';
+import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
+import { useListErrorCode } from '../../hooks/cart/useLineErrors';
+import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 
 export function QuoteCartScreen() {
   const router = useRouter();
-  const items = useQuoteCart();
+  const lines = useCartList((list) => list.lines);
   const isLoaded = useIsQuoteCartLoaded();
-  const hasBlockedLines = useHasBlockedLines(items);
+  const listErrorCode = useListErrorCode(lines);
+  const { submission } = useSubmission();
   // Under large text the totals scroll with the lines, because in the footer they would hide them.
   const isSingleColumn = useIsSingleColumn();
 
-  if (items.length === 0) {
+  if (lines.length === 0) {
     return (
       <Screen isTab title={strings.cart.title}>
-        <SubmissionNotice isCartEmpty />
-        {isLoaded ? <EmptyCart isTab /> : <SkeletonList rowCount={3} rowHeight={148} />}
+        <SubmissionStatus isCartEmpty />
+        {isLoaded ? (
+          !submission && <EmptyCart isTab />
+        ) : (
+          <SkeletonList rowCount={3} rowHeight={148} />
+        )}
       </Screen>
     );
   }
@@ -44,31 +49,31 @@ export function QuoteCartScreen() {
       title={strings.cart.title}
       headerEnd={
         <AppText variant="caption" color="muted">
-          {strings.cart.lineUsage(formatCount(items.length, strings.counts.line))}
+          {strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}
         </AppText>
       }
       footer={
         <ActionBar>
-          {hasBlockedLines ? (
-            <Notice tone="error" message={strings.cart.blockedLines} />
+          {listErrorCode ? (
+            <ErrorNotice error={listErrorCode} />
           ) : (
-            !isSingleColumn && <MeasureTotals lines={items} />
+            !isSingleColumn && <MeasureTotals lines={lines} />
           )}
           <AppButton
             label={strings.cart.goToCheckout}
-            isDisabled={hasBlockedLines}
+            isDisabled={Boolean(listErrorCode)}
             onPress={() => router.navigate('/checkout')}
           />
         </ActionBar>
       }
     >
-      <SubmissionNotice isCartEmpty={false} />
+      <SubmissionStatus isCartEmpty={false} />
       <Column gap="gutter" role="list">
-        {items.map((item) => (
-          <CartLine key={getLineKey(item)} item={item} />
+        {lines.map((line) => (
+          <CartLine key={line.id} line={line} />
         ))}
       </Column>
-      {isSingleColumn && <MeasureTotals lines={items} />}
+      {isSingleColumn && <MeasureTotals lines={lines} />}
       <BillImportLink />
     </Screen>
   );

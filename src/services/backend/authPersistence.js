@@ -1,4 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
-export const authPersistence = getReactNativePersistence(AsyncStorage);
+import { storage } from '../storage/deviceStorage';
+import { writeUserEntry } from '../storage/writeUserEntry';
+
+export const authPersistence = getReactNativePersistence({
+  ...storage,
+  setItem: (key, text) => writeUserEntry(storage, key, text),
+});

@@ -1,5 +1,5 @@
 /** Staff-only reads of requests. */
-import { REQUEST_STATUSES } from '@marmar/domain';
+import { migrateInternal, migrateRequest, REQUEST_STATUSES } from '@marmar/domain';
 import {
   collection,
   doc,
@@ -77,7 +77,7 @@ export function createInboxApi({ firestore }) {
         page = await getDocsFromServer(
           createRequestQuery(firestore, filter, ...cursor, limit(EXPORT_PAGE_SIZE)),
         );
-        requests.push(...page.docs.map(convertDocument));
+        requests.push(...page.docs.map(convertDocument).map(migrateRequest));
       } while (page.size === EXPORT_PAGE_SIZE);
       return requests;
     },
@@ -85,7 +85,7 @@ export function createInboxApi({ firestore }) {
     watchInternalDocument: (requestId, onData, onError) =>
       watchDocument(
         doc(firestore, 'requests', requestId, 'internal', 'staff'),
-        (internal) => onData(internal ?? { revision: 0 }),
+        (internal) => onData(migrateInternal(internal ?? { revision: 0 })),
         onError,
       ),
   };

@@ -6,6 +6,7 @@ import { createCatalogImportApi } from './catalogImportApi';
 import { createFirebaseClient } from './firebaseClient';
 import { createInboxApi } from './inboxApi';
 import { createMediaApi } from './mediaApi';
+import { createMigrationApi } from './migrationApi';
 import { createNotificationApi } from './notificationApi';
 import { createPriceApi } from './priceApi';
 import { createProfileApi } from './profileApi';
@@ -23,6 +24,7 @@ export function createBackend(options) {
     catalogImportApi: createCatalogImportApi(client),
     inboxApi: createInboxApi(client),
     mediaApi: createMediaApi(client),
+    migrationApi: createMigrationApi(client),
     notificationApi: createNotificationApi(client),
     priceApi: createPriceApi(client),
     profileApi: createProfileApi(client),

@@ -1,5 +1,5 @@
 /** Live reads of numbered requests, for their owner and for staff. */
-import { documentIdSchema } from '@marmar/domain';
+import { documentIdSchema, migrateRequest } from '@marmar/domain';
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 
 import { createPageConstraints, watchDocument, watchQuery } from './documents';
@@ -26,14 +26,18 @@ export function createRequestApi({ auth, firestore }) {
       }
       return watchDocument(
         doc(firestore, 'requests', id),
-        (request) => onData(request?.number ? request : null),
+        (request) => onData(request?.number ? migrateRequest(request) : null),
         onError,
         (snapshot) => auth.currentUser !== null && snapshot.get('userId') === auth.currentUser.uid,
       );
     },
     watchRequestPage(filter, range, onData, onError) {
       const constraints = createPageConstraints(range);
-      return watchQuery(createRequestQuery(firestore, filter, ...constraints), onData, onError);
+      return watchQuery(
+        createRequestQuery(firestore, filter, ...constraints),
+        (requests) => onData(requests.map(migrateRequest)),
+        onError,
+      );
     },
   };
 }

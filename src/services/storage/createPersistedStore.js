@@ -2,6 +2,7 @@
 import { DomainError } from '@marmar/domain/errors';
 
 import { createStore } from '../../utils/createStore';
+import { writeUserEntry } from './writeUserEntry';
 
 // Android writes a larger entry, and then fails every read of it.
 const MAX_ENTRY_BYTE_COUNT = 2_000_000;
@@ -29,12 +30,9 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
     const text = await storage.getItem(key);
     if (text === null) return initialValue;
     try {
-      const { version, value } = JSON.parse(text);
-      if (version !== format.version)
-        throw new RangeError(`version must be ${format.version}, got ${version}`);
-      return format.schema.parse(value);
+      return format.parseEntry(JSON.parse(text));
     } catch (error) {
-      await storage.setItem(`${key}.unreadable`, text);
+      await writeUserEntry(storage, `${key}.unreadable`, text);
       await storage.removeItem(key);
       onError(
         new DomainError('storage-read-failed', `storage key ${key} is unreadable: ${error.name}`),
@@ -66,7 +64,7 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
     const byteCount = new TextEncoder().encode(text).length;
     if (byteCount <= MAX_ENTRY_BYTE_COUNT) {
       isOversized = false;
-      await storage.setItem(key, text);
+      await writeUserEntry(storage, key, text);
     } else if (!isOversized) {
       await storage.removeItem(key);
       isOversized = true;
@@ -94,7 +92,7 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
     key,
     getState: store.getState,
     subscribe: store.subscribe,
-    /** Reads the stored value with `{ version, schema }`. */
+    /** Reads the stored value with `{ version, parseEntry }`; see storedFormats.js. */
     async load(storedFormat) {
       format = storedFormat;
       await enqueueOperation(hydrateValue, 'storage-read-failed');

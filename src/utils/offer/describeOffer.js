@@ -1,8 +1,8 @@
 /** An offer's state, lines and totals as the screens and the offer document present them. */
-import { isOfferExpired } from '@marmar/domain';
+import { findLine, isOfferExpired, listChangedAspects } from '@marmar/domain';
 
 import { strings } from '../../i18n';
-import { formatLineSize, formatQuantity, joinDetails } from '../../i18n/format';
+import { formatLineAspects } from '../../i18n/lineText';
 import { formatNumber, isolateLtr } from '../../i18n/numbers';
 
 /** Returns valid, expired, withdrawn, superseded or cancelled. */
@@ -18,34 +18,25 @@ export function getCurrentDecision({ offer, offerResponse }) {
   return offer && offerResponse?.offerVersion === offer.version ? offerResponse.decision : null;
 }
 
-/** Returns `{ change, requestedText }` when `line` departs from the requested `item`, else `{}`. */
-export function describeChange(line, item) {
-  const differences = [
-    line.productId !== item.productId && ['substitute', item.productName],
-    formatQuantity(line) !== formatQuantity(item) && ['quantity', formatQuantity(item)],
-    // Filling in a dimension that the customer left open changes nothing that was requested.
-    ['lengthCm', 'widthCm', 'thicknessMm'].some((key) => item[key] && item[key] !== line[key]) && [
-      'size',
-      formatLineSize(item),
-    ],
-  ].filter(Boolean);
-  if (differences.length === 0) return {};
+/** Returns `{ change, requestedText }` when `line` departs from `requestedLine`, else `{}`. */
+export function describeChange(line, requestedLine) {
+  const aspects = listChangedAspects(line, requestedLine);
+  if (aspects.length === 0) return {};
   return {
-    change: differences[0][0],
-    requestedText: strings.offer.requested(joinDetails(differences.map(([, text]) => text))),
+    change: aspects[0],
+    requestedText: strings.offer.requested(formatLineAspects(requestedLine, aspects)),
   };
 }
 
 /**
- * Returns the offer's lines with the customer's notes. A line that departs from the request has
- * `change`, a key of `strings.offer.changes`, and unless it is unavailable, `requestedText`.
+ * Returns the offer's lines. One that departs from the request has `change`, a key of
+ * `strings.offer.changes`, and unless it is unavailable, `requestedText`.
  */
-export function describeOfferLines({ items }, offer) {
+export function describeOfferLines(request, offer) {
   return offer.lines.map((line) => {
     if (line.kind === 'service') return line;
-    const item = items[line.itemIndex];
-    if (line.kind === 'unavailable') return { ...item, ...line, change: 'unavailable' };
-    return { ...line, note: item.note, ...describeChange(line, item) };
+    if (line.kind === 'unavailable') return { ...line, change: 'unavailable' };
+    return { ...line, ...describeChange(line, findLine(request.items, line.id)) };
   });
 }
 

@@ -1,5 +1,5 @@
 /** Decides what confirming a reviewed bill would do to the cart. */
-import { addCartItem, createCartItem, getLineErrorCode, lineFormSchema } from '@marmar/domain';
+import { addCartItem, createLine, getLineErrorCode, lineFormSchema } from '@marmar/domain';
 
 const parsedLines = new WeakMap();
 
@@ -16,15 +16,15 @@ export function resolveBillRow(row, product) {
   const errorCode =
     error?.issues[0].message ??
     (row.isSizeAmbiguous ? 'size-ambiguous' : getLineErrorCode(line, product));
-  return errorCode ? { errorCode } : { item: createCartItem(product, line) };
+  return errorCode ? { errorCode } : { item: createLine(product, line) };
 }
 
 /**
  * Returns the cart after the import and each row's status: included, skipped, invalid, or postponed
  * to the next request, by the user's decision or because the cart has no line left.
  */
-export function planImport(cartItems, rows, productsById) {
-  let items = cartItems;
+export function planImport(cartLines, rows, productsById) {
+  let items = cartLines;
   const entries = rows.map((row) => {
     if (row.decision === 'skip') return { row, status: 'skipped' };
     const { item, errorCode } = resolveBillRow(row, productsById.get(row.productId));

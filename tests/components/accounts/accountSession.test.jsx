@@ -1,8 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import { AccountProvider, useAccount } from '../../../src/context/AccountContext';
 import { PushProvider } from '../../../src/context/PushContext';
-import { ServicesProvider } from '../../../src/context/ServicesContext';
+import { ServicesProvider, useDeferredChunk } from '../../../src/context/ServicesContext';
 import { ToastProvider } from '../../../src/context/ToastContext';
 import { usePushPermissionPrompt } from '../../../src/hooks/notifications/usePushPermissionPrompt';
 import { usePushRegistration } from '../../../src/hooks/notifications/usePushRegistration';
@@ -23,7 +24,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   storedEntries = new Map();
   services = {
-    storedFormats,
+    loadDeferred: async () => ({ storedFormats }),
     storage: {
       getItem: async (key) => storedEntries.get(key) ?? null,
       setItem: async (key, text) => storedEntries.set(key, text),
@@ -65,6 +66,8 @@ function SessionProviders({ children }) {
 async function startSession(profile) {
   const session = renderHook(
     () => {
+      const { startDeferredLoad } = useDeferredChunk();
+      useEffect(() => void startDeferredLoad(), [startDeferredLoad]);
       usePushRegistration();
       usePushPermissionPrompt(true);
       return useAccount();

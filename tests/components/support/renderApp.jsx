@@ -6,6 +6,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import * as screens from '../../../src/screens';
+import { createSubmissionController } from '../../../src/services/createSubmissionController';
 import { createPageExit } from '../../../src/services/pageExit';
 import { storedFormats } from '../../../src/services/storage/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
@@ -55,6 +56,7 @@ export function createStaffServices() {
   return {
     authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => 'staff' },
     profileApi: { watchProfile: createConstantWatcher(staff) },
+    migrationApi: { migrateStoredData: jest.fn(async () => {}) },
     notificationApi: createNotificationApi(),
   };
 }
@@ -75,7 +77,7 @@ export function renderApp(initialUrl, overrides) {
       onOpen: () => () => {},
       dismissAll: async () => {},
     },
-    loadDeferred: async () => ({ screens, services: { storedFormats } }),
+    loadDeferred: async () => ({ screens, storedFormats, createSubmissionController }),
     ...createGuestBackend(),
     ...overrides,
   };

@@ -2,11 +2,12 @@
 import { expect } from '@playwright/test';
 
 import { generatePhone } from '../../support/factories.js';
+import { buildQuoteCartEntry } from '../../support/quoteCartEntry.js';
 
 export function buildCartItem(product = { id: 'galala', nameAr: 'جلالة' }, fields = {}) {
   return {
     productId: product.id,
-    snapshotName: product.nameAr,
+    productName: product.nameAr,
     snapshotImageKey: '',
     unit: 'm2',
     quantity: 20,
@@ -16,15 +17,12 @@ export function buildCartItem(product = { id: 'galala', nameAr: 'جلالة' }, 
 }
 
 /** Call before the page's next `goto`. It applies once, so a reload keeps the app's changes. */
-export async function seedCart(page, items = [buildCartItem()]) {
-  await page.addInitScript(
-    (entry) => {
-      if (location.protocol === 'http:' && !localStorage.getItem('marmar.quoteCart')) {
-        localStorage.setItem('marmar.quoteCart', entry);
-      }
-    },
-    JSON.stringify({ version: 1, value: { items, submissions: [] } }),
-  );
+export async function seedCart(page, lines = [buildCartItem()]) {
+  await page.addInitScript(([key, text]) => {
+    if (location.protocol === 'http:' && !localStorage.getItem(key)) {
+      localStorage.setItem(key, text);
+    }
+  }, buildQuoteCartEntry(lines));
 }
 
 /** Fills the guest form and returns the phone number that it typed. */

@@ -20,7 +20,7 @@ const buildDraft = ({ product }) => ({
   lines: [
     {
       kind: 'item',
-      itemIndex: 0,
+      id: 'line-0',
       productId: product.id,
       unit: 'm2',
       thicknessMm: 20,
@@ -86,6 +86,13 @@ export const CALLABLE_CASES = {
   importProducts: {
     allowedCallers: STAFF_NAMES,
     buildArguments: async (workflow) => ({ products: [await buildProductEdit(workflow)] }),
+  },
+  migrateStoredData: {
+    allowedCallers: STAFF_NAMES,
+    async buildArguments({ backend: { firestore } }) {
+      await firestore.recursiveDelete(firestore.collection('migrations'));
+      return {};
+    },
   },
   releasePushToken: {
     // The token is the credential, since the device has already signed out.

@@ -14,7 +14,7 @@ describe('the internal document', () => {
   const offerDraft = {
     mode: 'itemized',
     total: '',
-    lines: [{ kind: 'service', label: 'نق', unitPrice: '١٢٫' }],
+    lines: [{ id: 'delivery', kind: 'service', label: 'نق', unitPrice: '١٢٫' }],
   };
 
   test('stores a note and a half-typed draft without touching the request', async () => {
@@ -34,6 +34,7 @@ describe('the internal document', () => {
       internalNote: 'a&b#c\n=1+1',
       offerDraft,
       revision: 3,
+      formatVersion: 2,
     });
     expect(await readRequest(request)).toEqual(document);
   });
@@ -49,7 +50,11 @@ describe('the internal document', () => {
       });
       expect(await getRefusalCode(call)).toBe('stale-revision');
     }
-    expect(await readInternal(request)).toEqual({ internalNote: 'الأولى', revision: 1 });
+    expect(await readInternal(request)).toEqual({
+      internalNote: 'الأولى',
+      revision: 1,
+      formatVersion: 2,
+    });
   });
 
   test.each([
@@ -160,7 +165,7 @@ describe('createStaffRequest', () => {
   test('copies the account link, the lines and the prices, even of an archived stone', async () => {
     const product = await backend.createProduct();
     const source = await createRequest({ projectName: 'فيلا', items: [buildRequestItem(product)] });
-    const lines = [{ ...source.items[0], kind: 'item', itemIndex: 0, unitPrice: 712.5 }];
+    const lines = [{ ...source.items[0], kind: 'item', unitPrice: 712.5 }];
     await changeStatus(source, 'offer_sent', { offer: { ...PLAIN_OFFER, lines, vatPercent: 14 } });
     await backend.updateProduct(product.id, { active: false });
 

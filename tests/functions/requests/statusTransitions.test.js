@@ -119,6 +119,6 @@ test('stores a loss with its reason outside the document that the customer reads
 
   const saleOutcome = { result: 'lost', reason: 'competitor' };
   await changeStatus(request, 'closed', { saleOutcome });
-  expect(await readInternal(request)).toEqual({ saleOutcome, revision: 1 });
+  expect(await readInternal(request)).toEqual({ saleOutcome, revision: 1, formatVersion: 2 });
   expect(JSON.stringify(await readRequest(request))).not.toContain('competitor');
 });

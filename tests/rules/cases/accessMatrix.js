@@ -60,6 +60,7 @@ const ACCESS_BY_PATH = {
   'counters/requests': {},
   'settings/company': { get: ANYONE },
   'settings/unlisted': {},
+  'migrations/2': { get: STAFF },
   'prices/stored': { get: STAFF, list: STAFF },
   'staffProfiles/staff': { get: STAFF, list: STAFF },
   'dailyStats/2026-01-01': { get: STAFF, list: STAFF },

@@ -20,6 +20,7 @@ const SERVER_FIELDS = {
   customerSnapshot: GUEST,
   phoneKey: '+201000000002',
   revision: 1,
+  formatVersion: 2,
   assigneeId: 'staff',
   offer: { total: 1 },
   offerHistory: [],
@@ -30,13 +31,17 @@ const SERVER_FIELDS = {
 const createMissingFieldRows = (object) =>
   Object.keys(object).map((key) => [`a missing ${key}`, {}, { [key]: undefined }]);
 
-const GUEST_ROWS = [
+const OVERRIDE_ROWS = [
   ...CONTACT_FIELD_ROWS,
-  ...createTextRows('city', MAX_LABEL_LENGTH),
   ...createTextRows('email', MAX_EMAIL_LENGTH),
+  ['an unknown field', {}, { role: 'admin' }],
+];
+
+const GUEST_ROWS = [
+  ...OVERRIDE_ROWS,
+  ...createTextRows('city', MAX_LABEL_LENGTH),
   ...createMissingFieldRows(GUEST),
   ['an empty city', { city: 'م' }, { city: '' }],
-  ['an unknown field', {}, { role: 'admin' }],
 ].map(([description, ...fieldSets]) => [
   `a guest with ${description}`,
   ...fieldSets.map((fields) => ({ guest: omitUndefined({ ...GUEST, ...fields }) })),
@@ -64,6 +69,7 @@ const FIELD_ROWS = [
   ['a status other than submitted', {}, { status: 'offer_sent' }],
   ['a client-chosen createdAt', {}, { createdAt: new Date(0) }],
   ['a client-chosen updatedAt', {}, { updatedAt: new Date(0) }],
+  ["a guest's contactOverrides", {}, { contactOverrides: { name: GUEST.name } }],
   ['neither userId nor guest', {}, { guest: null }],
   ["a guest who sets a customer's userId", {}, { userId: 'owner' }],
 ];
@@ -84,6 +90,10 @@ const createScenarios = [
   ...FIELD_ROWS.map(([description, ...fieldSets]) => [
     description,
     ...fieldSets.map((fields) => ({ data: omitUndefined(buildGuestRequest(fields)) })),
+  ]),
+  ...OVERRIDE_ROWS.map(([description, ...fieldSets]) => [
+    `contactOverrides with ${description}`,
+    ...fieldSets.map((contactOverrides) => buildSenderCase('owner', { contactOverrides })),
   ]),
   ['both userId and guest', buildSenderCase('owner'), buildSenderCase('owner', { guest: GUEST })],
   [

@@ -82,6 +82,7 @@ export const STORED_DOCUMENTS = {
   'counters/requests': { lastNumber: 1 },
   'settings/company': { vatPercent: 14 },
   'settings/unlisted': { value: 1 },
+  'migrations/2': { isComplete: true },
   'prices/stored': { pricesPerM2: { 20: 650 } },
   'staffProfiles/staff': { name: 'موظف تجريبي' },
   'dailyStats/2026-01-01': { requestCount: 1 },

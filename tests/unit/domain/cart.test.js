@@ -1,12 +1,16 @@
 import {
   addCartItem,
-  convertToRequestItem,
-  createCartItem,
+  concatenateLines,
+  createLine,
   getLineErrorCode,
-  getLineKey,
-  replaceCartItem,
-  subtractCartItems,
+  LINE_FIELDS,
+  listChangedAspects,
+  replaceLine,
+  selectRequestFields,
 } from '@marmar/domain';
+
+import { strings } from '../../../src/i18n/index.js';
+import { ASPECT_FORMATTERS } from '../../../src/i18n/lineText.js';
 
 const PRODUCT = {
   id: 'galala',
@@ -17,8 +21,9 @@ const PRODUCT = {
 };
 const LINE = { unit: 'm2', quantity: 20, lengthCm: 60, widthCm: 60, thicknessMm: 20 };
 
-const buildItem = (fields) => ({ ...createCartItem(PRODUCT, LINE), ...fields });
-const buildCart = (...fieldSets) => fieldSets.map(buildItem).reduce(addCartItem, []);
+const buildLine = (fields) => ({ ...createLine(PRODUCT, LINE), ...fields });
+const buildCart = (...fieldSets) => fieldSets.map(buildLine).reduce(addCartItem, []);
+const matchLine = (fields) => ({ id: expect.any(String), ...buildLine(fields) });
 const matchCode = (code) => expect.objectContaining({ code });
 
 describe('addCartItem', () => {
@@ -28,7 +33,7 @@ describe('addCartItem', () => {
     [9000, 1000, 10000],
   ])('merges %d and %d of the same line into %d', (first, second, quantity) => {
     expect(buildCart({ quantity: first }, { quantity: second })).toStrictEqual([
-      buildItem({ quantity }),
+      matchLine({ quantity }),
     ]);
   });
 
@@ -39,15 +44,15 @@ describe('addCartItem', () => {
     { widthCm: undefined },
     { productId: 'other' },
   ])('keeps a line that differs by %p separate', (fields) => {
-    expect(buildCart({}, fields)).toEqual([buildItem(), buildItem(fields)]);
+    expect(buildCart({}, fields)).toEqual([matchLine(), matchLine(fields)]);
   });
 
   test('refuses a merge past the quantity limit and keeps the line', () => {
-    const items = buildCart({ quantity: 9000 });
-    expect(() => addCartItem(items, buildItem({ quantity: 2000 }))).toThrow(
+    const lines = buildCart({ quantity: 9000 });
+    expect(() => addCartItem(lines, buildLine({ quantity: 2000 }))).toThrow(
       matchCode('line-quantity-limit'),
     );
-    expect(items).toEqual([buildItem({ quantity: 9000 })]);
+    expect(lines).toEqual([matchLine({ quantity: 9000 })]);
   });
 
   test.each([
@@ -66,29 +71,51 @@ describe('addCartItem', () => {
   });
 
   test('refuses a 31st line but still merges into and edits a full cart', () => {
-    const items = buildCart(...Array.from({ length: 30 }, (_, index) => ({ lengthCm: index + 1 })));
-    expect(() => addCartItem(items, buildItem())).toThrow(matchCode('cart-full'));
-    expect(addCartItem(items, buildItem({ lengthCm: 1 }))[0].quantity).toBe(40);
-    expect(replaceCartItem(items, getLineKey(items[0]), buildItem())[0]).toEqual(buildItem());
+    const lines = buildCart(...Array.from({ length: 30 }, (_, index) => ({ lengthCm: index + 1 })));
+    expect(() => addCartItem(lines, buildLine())).toThrow(matchCode('cart-full'));
+    expect(addCartItem(lines, buildLine({ lengthCm: 1 }))[0].quantity).toBe(40);
+    expect(replaceLine(lines, lines[0].id, buildLine())[0]).toEqual(matchLine({ id: lines[0].id }));
   });
 });
 
 test('an edit keeps the identity of the other lines', () => {
-  const items = buildCart({}, { thicknessMm: 30 });
-  const nextItems = replaceCartItem(items, getLineKey(items[0]), buildItem({ quantity: 5 }));
-  expect(nextItems[1]).toBe(items[1]);
+  const lines = buildCart({}, { thicknessMm: 30 });
+  const nextItems = replaceLine(lines, lines[0].id, buildLine({ quantity: 5 }));
+  expect(nextItems[1]).toBe(lines[1]);
 });
 
-test('subtractCartItems keeps what was added while a request was being sent', () => {
-  const sentItems = buildCart({ quantity: 1.1 }, { unit: 'slab' });
-  const items = buildCart({ quantity: 3.3 }, { unit: 'slab' }, { thicknessMm: 30 });
-  expect(subtractCartItems(items, sentItems)).toEqual(
-    buildCart({ quantity: 2.2 }, { thicknessMm: 30 }),
+test('a line keeps its id unless the list already has it', () => {
+  const lines = buildCart({ id: 'first' }, { id: 'first', unit: 'slab' });
+  expect(lines.map(({ id }) => id === 'first')).toEqual([true, false]);
+});
+
+test('concatenateLines merges what it can and keeps the rest past the limits', () => {
+  const fullCart = buildCart(
+    ...Array.from({ length: 30 }, (_, index) => ({ lengthCm: index + 1 })),
   );
+  const lines = concatenateLines(
+    fullCart,
+    buildCart({ lengthCm: 1 }, { lengthCm: 2, quantity: 9999 }, {}),
+  );
+  expect(lines.map(({ quantity }) => quantity)).toEqual([40, ...Array(29).fill(20), 9999, 20]);
 });
 
-test('convertToRequestItem replaces the snapshot fields with productName', () => {
-  expect(convertToRequestItem(buildItem())).toStrictEqual({
+test.each([
+  [{ note: 'أخرى' }, []],
+  [{ productId: 'other', widthCm: 30, thicknessMm: 30 }, ['substitute', 'size']],
+  [{ unit: 'slab' }, ['quantity']],
+])('a change of %j has the aspects %j', (fields, expected) => {
+  expect(listChangedAspects(buildLine(fields), buildLine())).toEqual(expected);
+});
+
+test('every aspect of the line definition has a formatter and a change label', () => {
+  const aspects = new Set(Object.values(LINE_FIELDS).flatMap(({ aspect }) => aspect ?? []));
+  expect(new Set(Object.keys(ASPECT_FORMATTERS))).toEqual(aspects);
+  expect(Object.keys(strings.offer.changes)).toEqual(expect.arrayContaining([...aspects]));
+});
+
+test('selectRequestFields drops what only a device keeps', () => {
+  expect(selectRequestFields(buildLine())).toStrictEqual({
     ...LINE,
     productId: 'galala',
     productName: 'جلالة',
@@ -102,5 +129,5 @@ test.each([
   ['an archived product', {}, { ...PRODUCT, active: false }, 'product-unavailable'],
   ['a removed thickness', {}, { ...PRODUCT, thicknessesMm: [30] }, 'thickness-unavailable'],
 ])('getLineErrorCode for %s', (_description, fields, product, expected) => {
-  expect(getLineErrorCode(buildItem(fields), product)).toBe(expected);
+  expect(getLineErrorCode(buildLine(fields), product)).toBe(expected);
 });

@@ -170,7 +170,7 @@ describe('submissionSchema', () => {
         number: 'Q-000001',
         items: [{ ...item, unitPrice: 1 }],
       }),
-    ).toStrictEqual(submission);
+    ).toStrictEqual({ ...submission, items: [{ ...item, id: 'line-0' }] });
   });
 
   test.each([

@@ -8,13 +8,14 @@ import {
 
 const validUntil = '2027-01-21';
 const ITEM = {
+  id: 'first',
   productId: 'galala',
   productName: 'جلالة',
   unit: 'm2',
   quantity: 10,
   thicknessMm: 20,
 };
-const LINE = { ...ITEM, kind: 'item', itemIndex: 0, unitPrice: '650' };
+const LINE = { ...ITEM, kind: 'item', unitPrice: '650' };
 const SERVICE = { kind: 'service', label: 'نقل', unitPrice: '0' };
 
 const listIssues = (schema, offer) =>
@@ -93,7 +94,7 @@ test.each([
 
 describe('createOfferDraft', () => {
   const options = {
-    items: [ITEM, { ...ITEM, quantity: 2.5, note: 'للمدخل' }],
+    items: [ITEM, { ...ITEM, id: 'second', quantity: 2.5, note: 'للمدخل' }],
     companySettings: { vatPercent: 14, offerValidityDays: 7 },
     now: new Date('2027-01-07T22:30Z'),
   };
@@ -118,7 +119,7 @@ describe('createOfferDraft', () => {
   test.each([
     { total: 45000.5, notes: 'شامل النقل' },
     {
-      lines: [LINE, { kind: 'unavailable', itemIndex: 1 }, SERVICE],
+      lines: [LINE, { kind: 'unavailable', id: 'second' }, SERVICE],
       discountAmount: 100,
       vatPercent: 0,
     },

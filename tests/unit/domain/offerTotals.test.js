@@ -20,7 +20,7 @@ describe('calculateOfferTotals', () => {
       { quantity: 85, unitPrice: 650 },
       { quantity: 12, unitPrice: 1500 },
       { kind: 'service', quantity: 1, unitPrice: 3250 },
-      { kind: 'unavailable', itemIndex: 3 },
+      { kind: 'unavailable' },
     ];
     expect(calculateOfferTotals({ lines, vatPercent: 14 })).toEqual({
       subtotal: 181_500,

@@ -3,13 +3,13 @@ import {
   formatCount,
   formatDate,
   formatDateTime,
-  formatLineSize,
   formatMoney,
   formatOrigin,
   formatQuantity,
   formatSize,
 } from '../../../src/i18n/format.js';
 import { strings } from '../../../src/i18n/index.js';
+import { formatLineSize } from '../../../src/i18n/lineText.js';
 import { convertToArabicDigits, isolateLtr } from '../../../src/i18n/numbers.js';
 
 const NOW_MS = Date.parse('2027-01-07T22:30Z');

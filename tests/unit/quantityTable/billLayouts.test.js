@@ -12,7 +12,8 @@ const REVIEWED_NON_ITEM_ROWS = {
   'window-sills-and-thresholds.tsv': [12],
 };
 
-const selectLineFields = ({ rowNumber, note, snapshotName, snapshotImageKey, ...fields }) => fields;
+const selectLineFields = ({ rowNumber, note, id, productName, snapshotImageKey, ...fields }) =>
+  fields;
 
 test.each(Object.entries(expectedRowsByFile))(
   '%s gives its model-labelled rows',

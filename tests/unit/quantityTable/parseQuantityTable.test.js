@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { cartItemSchema } from '@marmar/domain';
+import { lineSchema, selectRequestFields } from '@marmar/domain';
 import * as fc from 'fast-check';
 
 import catalog from '../../../dev/sample-catalog/catalog.json';
@@ -256,11 +256,14 @@ test('any text gives valid items and a bill that survives storage', () => {
       fc.array(fragment, { maxLength: 60, size: 'max' }),
       (headerText, fragments) => {
         const bill = readBillText(headerText + fragments.join(''), searchIndex);
-        expect(storedFormats.billImport.schema.parse(JSON.parse(JSON.stringify(bill)))).toEqual(
-          bill,
-        );
+        expect(
+          storedFormats.billImport.parseEntry({
+            version: storedFormats.billImport.version,
+            value: JSON.parse(JSON.stringify(bill)),
+          }),
+        ).toEqual(bill);
         for (const item of planImport([], bill.rows, productsById).items)
-          expect(cartItemSchema.parse(item)).toEqual(item);
+          expect(lineSchema.parse(item)).toEqual(selectRequestFields(item));
       },
     ),
     { seed: 20270107, numRuns: 500 },

@@ -1,3 +1,5 @@
+import { assignLineIds } from '@marmar/domain';
+
 import { createOfferDocument } from '../../../src/utils/offer/createOfferDocument.js';
 import { buildOffer, buildOfferLine } from '../../support/offers.js';
 
@@ -9,18 +11,18 @@ const COMPANY_SETTINGS = {
   taxNumber: '111-222-333',
   offerTerms: 'شروط تجريبية',
 };
-const ITEMS = [
+const ITEMS = assignLineIds([
   { productId: 'a', productName: 'كرارة', unit: 'm2', quantity: 30, lengthCm: 120, widthCm: 60 },
   { productId: 'b', productName: 'جلالة', unit: 'linear_m', quantity: 85, thicknessMm: 20 },
   { productId: 'c', productName: 'أسوان', unit: 'slab', quantity: 12 },
   { productId: 'd', productName: 'صني', unit: 'piece', quantity: 3 },
-];
+]);
 const LINES = [
-  buildOfferLine(ITEMS[0], 0, { unitPrice: 3500 }),
-  buildOfferLine(ITEMS[1], 1, { unitPrice: 650 }),
-  buildOfferLine(ITEMS[2], 2, { unitPrice: 1500 }),
-  { kind: 'unavailable', itemIndex: 3 },
-  { kind: 'service', label: 'نقل', quantity: 1, unitPrice: 3250 },
+  buildOfferLine(ITEMS[0], { unitPrice: 3500 }),
+  buildOfferLine(ITEMS[1], { unitPrice: 650 }),
+  buildOfferLine(ITEMS[2], { unitPrice: 1500 }),
+  { ...ITEMS[3], kind: 'unavailable' },
+  { id: 'delivery', kind: 'service', label: 'نقل', quantity: 1, unitPrice: 3250 },
 ];
 
 const extractText = (html) =>
@@ -79,7 +81,7 @@ test.each([
   ],
   [{ thicknessMm: 20 }, 'كرارة 120 × 60 cm 20 mm 30 m²'],
 ])('compares a line offered with %j to the requested item', (fields, expectedText) => {
-  const offer = buildOffer({ lines: [buildOfferLine(ITEMS[0], 0, fields)] });
+  const offer = buildOffer({ lines: [buildOfferLine(ITEMS[0], fields)] });
   expect(renderDocument({ offer }).rows[0]).toContain(expectedText);
 });
 
@@ -124,7 +126,7 @@ test('escapes every typed field and keeps its line breaks', () => {
   const { html } = renderDocument({
     offer: buildOffer({
       notes: typedText,
-      lines: [buildOfferLine(item, 0, { productId: 'e' }), { ...LINES[4], label: typedText }],
+      lines: [buildOfferLine(item, { productId: 'e' }), { ...LINES[4], label: typedText }],
     }),
     request: {
       ...fillFields('projectName', 'projectCity'),

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { createPersistedStore } from '../../../src/services/storage/createPersistedStore.js';
+import { defineFormat } from '../../../src/services/storage/storedFormats.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 
-const FORMAT = { version: 1, schema: z.array(z.string()) };
+const FORMAT = defineFormat(z.array(z.string()));
 const STORED_TEXT = JSON.stringify({ version: 1, value: ['stored'] });
 
 function createFixture(storedText = STORED_TEXT) {
@@ -46,10 +47,35 @@ test('does not overwrite a value that it failed to read', async () => {
 test('reports a failed write and stores its change with the next one', async () => {
   const { store, storage, errorCodes, appendValue, readStoredValue } = createFixture();
   await store.load(FORMAT);
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
+  const error = new Error('disk is full');
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(error).mockRejectedValueOnce(error);
   expect([await appendValue('first'), await appendValue('second')]).toEqual([false, true]);
   expect(errorCodes).toEqual(['storage-write-failed']);
   expect(readStoredValue()).toEqual(['stored', 'first', 'second']);
+});
+
+test('evicts the catalog copy when storage is full, and reports nothing', async () => {
+  const { store, storage, entries, errorCodes, appendValue, readStoredValue } = createFixture();
+  entries.set('marmar.catalog.0', 'copy');
+  await store.load(FORMAT);
+  jest.spyOn(storage, 'setItem').mockImplementation(async (key, text) => {
+    if (entries.has('marmar.catalog.0')) throw new Error('disk is full');
+    entries.set(key, text);
+  });
+  expect(await appendValue('added')).toBe(true);
+  expect(errorCodes).toEqual([]);
+  expect(readStoredValue()).toEqual(['stored', 'added']);
+});
+
+test('applies each migration after the stored version, and writes the current version', async () => {
+  const { store, entries, appendValue } = createFixture('{"version":2,"value":["stored"]}');
+  const migrations = ['2', '3', '4'].map((version) => (list) => [...list, version]);
+  await store.load(defineFormat(z.array(z.string()), migrations));
+  await appendValue('added');
+  expect(JSON.parse(entries.get('marmar.list'))).toEqual({
+    version: 4,
+    value: ['stored', '3', '4', 'added'],
+  });
 });
 
 test('keeps a value past the entry limit of Android in memory, and reports that once', async () => {

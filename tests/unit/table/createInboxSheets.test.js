@@ -12,7 +12,7 @@ const REQUEST = {
   createdAt: Date.parse('2027-01-07T22:30Z'),
   guest: { name: 'زائر تجريبي', phone: '01000000001' },
   notes: '=1+1',
-  items: UNITS.map((unit) => ({ productName: 'جلالة', unit, quantity: 2 })),
+  items: UNITS.map((unit) => ({ id: unit, productName: 'جلالة', unit, quantity: 2 })),
 };
 
 const writeRequests = async (...requests) =>
@@ -44,10 +44,10 @@ describe('createInboxSheets', () => {
     const offer = {
       version: 1,
       lines: [
-        { kind: 'unavailable', itemIndex: 0 },
+        { kind: 'unavailable', id: UNITS[0] },
         {
           kind: 'item',
-          itemIndex: 2,
+          id: UNITS[2],
           productName: 'سيلفيا',
           quantity: 3,
           unitPrice: 100,

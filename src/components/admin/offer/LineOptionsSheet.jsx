@@ -7,7 +7,8 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
-import { formatLineSize, formatMeasure } from '../../../i18n/format';
+import { formatMeasure } from '../../../i18n/format';
+import { formatLineSize } from '../../../i18n/lineText';
 import { ProductPickerSheet } from '../../catalog/ProductPickerSheet';
 import { StoneImage } from '../../catalog/StoneImage';
 import { ChoiceField } from '../../form';
@@ -31,10 +32,10 @@ function SubstitutePicker({ product, ...pickerProps }) {
   );
 }
 
-export function LineOptionsSheet({ line, item, onChange, onClose }) {
+export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
   const { priceApi } = useServices();
   const product = useProduct(line.productId);
-  const requestedProduct = useProduct(item.productId);
+  const requestedProduct = useProduct(requestedLine.productId);
   const [isPicking, setIsPicking] = useState(false);
   const isAvailable = line.kind === 'item';
   const repriceAction = useAsyncAction(async (nextLine, nextProduct) => {
@@ -96,7 +97,7 @@ export function LineOptionsSheet({ line, item, onChange, onClose }) {
         <MenuRow
           icon="refresh-outline"
           label={strings.offerEditor.restoreLine}
-          onPress={() => repriceAction.run(createDraftLine(item, line.itemIndex), requestedProduct)}
+          onPress={() => repriceAction.run(createDraftLine(requestedLine), requestedProduct)}
         />
       </Card>
       {isPicking && (

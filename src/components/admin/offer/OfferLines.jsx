@@ -1,5 +1,5 @@
 /** The lines of an itemized offer. Typing in one line renders no other. */
-import { MAX_SERVICE_LINES } from '@marmar/domain';
+import { createLineId, findLine, MAX_SERVICE_LINES } from '@marmar/domain';
 import { memo, useCallback, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
@@ -8,9 +8,9 @@ import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { getErrorText, strings } from '../../../i18n';
 import { FormTextField } from '../../form';
 import { AppText, Card, Chip, RoundButton, Row } from '../../ui';
-import { ItemLine } from './ItemLine';
 import { LineFields, LineHeader, LineLayout } from './LineLayout';
 import { LineOptionsSheet } from './LineOptionsSheet';
+import { StoneLine } from './StoneLine';
 
 function ServiceLine({ control, index, onRemove, onSubmitPrice }) {
   const fieldName = `lines.${index}.label`;
@@ -76,7 +76,11 @@ function ServiceChips({ isAtLimit, onAdd }) {
 }
 
 export const OfferLines = memo(function OfferLines({ control, getValues, setFocus, items }) {
-  const { fields, append, remove, update } = useFieldArray({ control, name: 'lines' });
+  const { fields, append, remove, update } = useFieldArray({
+    control,
+    name: 'lines',
+    keyName: 'fieldKey',
+  });
   const [optionsIndex, setOptionsIndex] = useState(null);
   const optionsLine = optionsIndex !== null && getValues(`lines.${optionsIndex}`);
   const hasHeader = !useIsSingleColumn();
@@ -93,7 +97,7 @@ export const OfferLines = memo(function OfferLines({ control, getValues, setFocu
 
   function addService(label) {
     append(
-      { kind: 'service', label, quantity: '1', unitPrice: '' },
+      { id: createLineId(), kind: 'service', label, quantity: '1', unitPrice: '' },
       { focusName: `lines.${fields.length}.${label ? 'unitPrice' : 'label'}` },
     );
   }
@@ -110,17 +114,17 @@ export const OfferLines = memo(function OfferLines({ control, getValues, setFocu
         {fields.map((line, index) =>
           line.kind === 'service' ? (
             <ServiceLine
-              key={line.id}
+              key={line.fieldKey}
               control={control}
               index={index}
               onRemove={remove}
               onSubmitPrice={focusNextPrice}
             />
           ) : (
-            <ItemLine
-              key={line.id}
+            <StoneLine
+              key={line.fieldKey}
               {...{ control, index, line }}
-              item={items[line.itemIndex]}
+              requestedLine={findLine(items, line.id)}
               onOpenOptions={setOptionsIndex}
               onSubmitPrice={focusNextPrice}
             />
@@ -134,7 +138,7 @@ export const OfferLines = memo(function OfferLines({ control, getValues, setFocu
       {optionsLine && (
         <LineOptionsSheet
           line={optionsLine}
-          item={items[optionsLine.itemIndex]}
+          requestedLine={findLine(items, optionsLine.id)}
           onChange={replaceLine}
           onClose={() => setOptionsIndex(null)}
         />

@@ -2,14 +2,14 @@
 import { strings } from '../../../i18n';
 import { LineMeasures } from '../../lines/LineMeasures';
 import { MeasureTotals } from '../../lines/MeasureTotals';
-import { RequestItemList } from '../../requests/RequestItemList';
+import { RequestLineList } from '../../requests/RequestLineList';
 import { SectionHeader } from '../../ui';
 
 export function RequestedItems({ items }) {
   return (
     <>
       <SectionHeader title={strings.staffRequest.requestedItems} />
-      <RequestItemList items={items} renderDetails={(item) => <LineMeasures line={item} />} />
+      <RequestLineList lines={items} renderDetails={(line) => <LineMeasures line={line} />} />
       <MeasureTotals lines={items} />
     </>
   );

@@ -1,8 +1,10 @@
-/** The cart of a request taken by phone, with a picker that adds stones without leaving the screen. */
-import { getLineKey } from '@marmar/domain';
+/** The lines of a request taken by phone, with a picker that adds stones without leaving the screen. */
 import { useState } from 'react';
 
+import { useLineList } from '../../context/LineListContext';
+import { useCartList } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
 import { AddToQuoteSheet } from '../cart/AddToQuoteSheet';
 import { CartLine } from '../cart/CartLine';
 import { CatalogGate } from '../catalog/CatalogGate';
@@ -10,7 +12,9 @@ import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { MeasureTotals } from '../lines/MeasureTotals';
 import { AppButton, AppText, Column, SkeletonList } from '../ui';
 
-export function PhoneRequestItems({ items }) {
+export function PhoneRequestLines({ lines }) {
+  const cartLines = useCartList((list) => list.lines);
+  const { updateLines } = useLineList();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [selectedProduct, setSelectedProduct] = useState(null);
 
@@ -21,22 +25,30 @@ export function PhoneRequestItems({ items }) {
 
   return (
     <CatalogGate skeleton={<SkeletonList rowCount={1} />}>
-      {items.length === 0 ? (
+      {lines.length === 0 ? (
         <AppText color="muted">{strings.phoneRequest.emptyHint}</AppText>
       ) : (
         <Column gap="gutter" role="list">
-          {items.map((item) => (
-            <CartLine key={getLineKey(item)} item={item} />
+          {lines.map((line) => (
+            <CartLine key={line.id} line={line} />
           ))}
         </Column>
       )}
       <AppButton
         variant="secondary"
         icon="add"
-        label={strings.phoneRequest.addItem}
+        label={strings.phoneRequest.addLine}
         onPress={() => setIsPickerOpen(true)}
       />
-      <MeasureTotals lines={items} />
+      {lines.length === 0 && cartLines.length > 0 && (
+        <AppButton
+          variant="text"
+          icon="cart-outline"
+          label={strings.phoneRequest.copyCart(formatCount(cartLines.length, strings.counts.line))}
+          onPress={() => updateLines(() => cartLines)}
+        />
+      )}
+      <MeasureTotals lines={lines} />
       {isPickerOpen && (
         <ProductPickerSheet
           title={strings.phoneRequest.chooseProduct}

@@ -1,0 +1,58 @@
+/**
+ * Migrations of stored data. A format's `migrations[n]` converts version n + 1 to version n + 2, so
+ * its current version is `migrations.length + 1`. The app and the functions migrate a request as
+ * they read it, and `migrateStoredData` rewrites the stored ones.
+ */
+import { assignLineIds, deriveLineId, findLine } from './lines/lineIds.js';
+import { omitUndefined } from './objects.js';
+import { getPhoneKey } from './phone.js';
+import { getRequestContact } from './requestStatus.js';
+
+export function applyMigrations(migrations, value, version) {
+  return migrations.slice(version - 1).reduce((result, migrate) => migrate(result), value);
+}
+
+/** Version 1 refers to a requested line by `itemIndex`, and its service lines have no identity. */
+const replaceItemIndex = ({ itemIndex, ...line }, index) => ({
+  ...line,
+  id: line.kind === 'service' ? `service-${index}` : deriveLineId(itemIndex),
+});
+
+export const migrateDraftToVersion2 = (draft) =>
+  draft && { ...draft, lines: draft.lines.map(replaceItemIndex) };
+
+function migrateOfferToVersion2(offer, requestedLines) {
+  if (!offer?.lines) return offer;
+  const lines = offer.lines.map(replaceItemIndex).map((line) => {
+    const requestedLine = findLine(requestedLines, line.id);
+    if (line.kind === 'unavailable') return { ...requestedLine, ...line };
+    return omitUndefined({ ...line, note: requestedLine?.note });
+  });
+  return { ...offer, lines };
+}
+
+function migrateRequestToVersion2(request) {
+  const items = assignLineIds(request.items);
+  return omitUndefined({
+    ...request,
+    items,
+    phoneKey: request.phoneKey && getPhoneKey(getRequestContact(request).phone),
+    offer: migrateOfferToVersion2(request.offer, items),
+    offerHistory: request.offerHistory?.map((offer) => migrateOfferToVersion2(offer, items)),
+  });
+}
+
+const migrateInternalToVersion2 = (internal) =>
+  omitUndefined({ ...internal, offerDraft: migrateDraftToVersion2(internal.offerDraft) });
+
+/** The `formatVersion` of a numbered request and of its staff document. An absent one is 1. */
+export const REQUEST_FORMAT_VERSION = 2;
+
+const createDocumentMigration = (migrations) => (document) => ({
+  ...applyMigrations(migrations, document, document.formatVersion ?? 1),
+  formatVersion: REQUEST_FORMAT_VERSION,
+});
+
+export const migrateRequest = createDocumentMigration([migrateRequestToVersion2]);
+
+export const migrateInternal = createDocumentMigration([migrateInternalToVersion2]);

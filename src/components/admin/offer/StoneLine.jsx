@@ -1,0 +1,89 @@
+/** The offer line of one requested stone. */
+import { parseDecimal } from '@marmar/domain';
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useProduct } from '../../../context/CatalogContext';
+import { strings } from '../../../i18n';
+import { formatLineTitle } from '../../../i18n/lineText';
+import { describeChange } from '../../../utils/offer/describeOffer';
+import { StockTag } from '../../catalog/StockTag';
+import { LineMeasures } from '../../lines/LineMeasures';
+import { LineSummary } from '../../lines/LineSummary';
+import { AppText, Chip, RoundButton, Row, Tag } from '../../ui';
+import { LineFields, LineLayout } from './LineLayout';
+
+/** The measures of the typed quantity, and what the customer requested if the line differs. */
+function QuantityDetails({ control, index, line, requestedLine }) {
+  const quantityText = useWatch({ control, name: `lines.${index}.quantity` });
+  const typedLine = { ...line, quantity: Math.max(0, parseDecimal(quantityText) ?? 0) };
+  const { requestedText } = describeChange(typedLine, requestedLine);
+  return (
+    <>
+      <LineMeasures line={typedLine} />
+      {Boolean(requestedText) && (
+        <AppText variant="caption" color="warning">
+          {requestedText}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function AvailabilityTag({ product }) {
+  if (product?.active === false) return <Tag tone="error" label={strings.offerEditor.archived} />;
+  return product?.inStock === false ? <StockTag product={product} /> : null;
+}
+
+export const StoneLine = memo(function StoneLine({
+  control,
+  index,
+  line,
+  requestedLine,
+  onOpenOptions,
+  onSubmitPrice,
+}) {
+  const product = useProduct(line.productId);
+  const isAvailable = line.kind === 'item';
+  const name = formatLineTitle(line);
+  return (
+    <LineLayout
+      description={
+        <LineSummary
+          line={{ ...line, note: requestedLine.note, quantity: requestedLine.quantity }}
+          hasQuantity={!isAvailable}
+          titleEnd={isAvailable && <AvailabilityTag product={product} />}
+        >
+          {isAvailable && <QuantityDetails {...{ control, index, line, requestedLine }} />}
+          {isAvailable && !line.thicknessMm && product?.active && (
+            <Row>
+              <Chip
+                label={strings.offerEditor.chooseThickness}
+                aria-label={strings.offerEditor.lineField(
+                  strings.offerEditor.chooseThickness,
+                  name,
+                )}
+                endIcon="chevron-down"
+                onPress={() => onOpenOptions(index)}
+              />
+            </Row>
+          )}
+        </LineSummary>
+      }
+      fields={
+        isAvailable && (
+          <LineFields {...{ control, index, onSubmitPrice }} lineName={name} unit={line.unit} />
+        )
+      }
+      button={
+        <RoundButton
+          variant="plain"
+          icon="ellipsis-vertical"
+          color="muted"
+          label={strings.offerEditor.lineField(strings.offerEditor.lineOptions, name)}
+          onPress={() => onOpenOptions(index)}
+        />
+      }
+    />
+  );
+});

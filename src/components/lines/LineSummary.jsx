@@ -1,0 +1,82 @@
+/** A stone line as the cart, a request, the offer editor and an offer all show it. */
+import { StyleSheet } from 'react-native';
+
+import { useProduct } from '../../context/CatalogContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatLineDetails, formatLineTitle } from '../../i18n/lineText';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppText, Column, PressableScale, Row, Tag } from '../ui';
+
+/** `titleEnd` follows the title and `children` the details. `hasQuantity` is false beside its input. */
+export function LineSummary({
+  line,
+  hasQuantity,
+  imageSize = 48,
+  titleEnd,
+  onPressImage,
+  children,
+}) {
+  const styles = useThemedStyles(createStyles);
+  const product = useProduct(line.productId);
+  const isUnavailable = line.kind === 'unavailable';
+  const title = formatLineTitle(line);
+  const detailsText = formatLineDetails(line, { hasQuantity });
+  const image = (
+    <StoneImage
+      imageKey={product?.imageKeys[0] ?? line.snapshotImageKey}
+      size={imageSize}
+      style={isUnavailable && styles.unavailableImage}
+    />
+  );
+  return (
+    <Row gap="gutter" align="flex-start" style={styles.summary}>
+      {onPressImage ? (
+        <PressableScale role="link" aria-label={title} onPress={onPressImage}>
+          {image}
+        </PressableScale>
+      ) : (
+        image
+      )}
+      <Column isFlexible>
+        <Row isWrapping justify="space-between" style={styles.titleRow}>
+          <AppText
+            variant="strong"
+            color={isUnavailable ? 'muted' : 'text'}
+            isVerbatim
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {isUnavailable && <Tag tone="error" label={strings.offer.changes.unavailable} />}
+          {titleEnd}
+        </Row>
+        {Boolean(detailsText) && (
+          <AppText variant="caption" color="muted">
+            {detailsText}
+          </AppText>
+        )}
+        {children}
+        {Boolean(line.note) && (
+          <AppText variant="caption" color="muted" isVerbatim style={styles.note}>
+            {line.note}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    summary: { flexGrow: 1, flexShrink: 1 },
+    unavailableImage: { opacity: 0.4 },
+    titleRow: { rowGap: 0 },
+    title: { flexShrink: 1 },
+    note: {
+      marginTop: spacing.xs,
+      paddingStart: spacing.sm,
+      borderStartWidth: 2,
+      borderColor: colors.border,
+    },
+  });

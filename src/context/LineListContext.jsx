@@ -1,0 +1,9 @@
+/** The list that the line components edit: the cart, unless a screen provides a list of its own. */
+import { createContext, useContext } from 'react';
+
+export const LineListContext = createContext(null);
+
+/** Returns the stable `{ getLines, updateLines }`. An updater that throws changes nothing. */
+export function useLineList() {
+  return useContext(LineListContext);
+}

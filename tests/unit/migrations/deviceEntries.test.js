@@ -1,0 +1,88 @@
+import { migrateInternal } from '@marmar/domain';
+
+import { storedFormats } from '../../../src/services/storage/storedFormats.js';
+import { getCartList } from '../../../src/utils/quoteCart/lists.js';
+import { readDeviceFixture, readFirestoreFixture } from '../../support/storedFixtures.js';
+
+function openEntry(scenario, name = 'quoteCart') {
+  const entry = JSON.parse(readDeviceFixture(scenario)[`marmar.${name}`]);
+  return { storedValue: entry.value, value: storedFormats[name].parseEntry(entry) };
+}
+
+const renameSnapshot = ({ snapshotName, ...line }) => ({ ...line, productName: snapshotName });
+
+test.each([
+  ['guestPending', 'billImport'],
+  ['guestPending', 'compareSelection'],
+  ['guestPending', 'favorites'],
+  ['guestPending', 'recentSearches'],
+  ['customerSent', 'account'],
+  ['customerSent', 'push'],
+])('%s keeps all of %s', (scenario, name) => {
+  const { storedValue, value } = openEntry(scenario, name);
+  expect(value).toMatchObject(storedValue);
+});
+
+test.each(['guestPending', 'customerPending'])(
+  '%s keeps each line once, and its submission unchanged for a resend',
+  (scenario) => {
+    const { storedValue, value } = openEntry(scenario);
+    const { id, userId, payload } = storedValue.submissions.at(-1);
+    expect(value.outbox).toEqual([expect.objectContaining({ id, userId, payload })]);
+    expect([...value.outbox[0].lines, ...getCartList(value).lines]).toMatchObject(
+      storedValue.items.map(renameSnapshot),
+    );
+  },
+);
+
+test('edits made during a send stay in the cart', () => {
+  const { value } = openEntry('guestPendingEdited');
+  expect(value.outbox[0].lines.map(({ quantity }) => quantity)).toEqual([500, 12, 35.5, 18]);
+  expect(getCartList(value).lines).toMatchObject([
+    { productId: 'galala', quantity: 50 },
+    { productId: 'red-aswan', quantity: 3 },
+  ]);
+});
+
+test('a refused submission becomes the Checkout values and their error', () => {
+  const { storedValue, value } = openEntry('guestRejected');
+  const { guest, projectName, notes } = storedValue.submissions[0].payload;
+  expect(getCartList(value)).toMatchObject({
+    lines: storedValue.items.map(renameSnapshot),
+    checkout: { errorCode: 'catalog-changed', values: { guest, projectName, notes } },
+  });
+});
+
+test.each([
+  ['guestNumbered', false],
+  ['customerSent', true],
+])('%s keeps its request number', (scenario, isSeen) => {
+  const { storedValue, value } = openEntry(scenario);
+  const [{ id, userId, number }] = storedValue.submissions;
+  expect(value.receipts).toMatchObject([{ id, userId, number, isSeen }]);
+});
+
+test('an invalid line costs none of the others, and is kept too', () => {
+  const { items } = openEntry('guestRejected').storedValue;
+  const value = storedFormats.quoteCart.parseEntry({
+    version: 1,
+    value: { items: [items[0], { ...items[1], quantity: 20_000 }, null], submissions: [] },
+  });
+  expect(getCartList(value).lines.map(({ quantity }) => quantity)).toEqual([
+    500,
+    20_000,
+    undefined,
+  ]);
+});
+
+test("an unsaved draft keeps its values, and its base still equals the server's draft", () => {
+  const { storedValue, value } = openEntry('staffEdits', 'requestEdits');
+  const [storedEdits] = Object.values(storedValue);
+  const [edits] = Object.values(value);
+  const internal = migrateInternal(readFirestoreFixture()['requests/saved-draft/internal/staff']);
+  expect(edits.internalNote).toEqual(storedEdits.internalNote);
+  expect(edits.offerDraft.baseValue).toEqual(internal.offerDraft);
+  expect(edits.offerDraft.value.lines).toMatchObject(
+    storedEdits.offerDraft.value.lines.map(({ itemIndex, ...line }) => line),
+  );
+});

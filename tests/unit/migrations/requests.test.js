@@ -1,0 +1,34 @@
+import { migrateRequest } from '@marmar/domain';
+
+import { formatMoney, formatQuantity } from '../../../src/i18n/format.js';
+import { formatLineSize, formatLineTitle } from '../../../src/i18n/lineText.js';
+import { describeOfferLines, describeOfferTotals } from '../../../src/utils/offer/describeOffer.js';
+import displayedFigures from '../../fixtures/stored/1.1.0/displayedFigures.json';
+import { readFirestoreFixture } from '../../support/storedFixtures.js';
+
+const documents = readFirestoreFixture();
+
+const describeLine = (line) => ({
+  ...line,
+  name: formatLineTitle(line),
+  quantityText: line.unit && formatQuantity(line),
+  sizeText: formatLineSize(line),
+});
+
+test.each(Object.entries(displayedFigures.requests))(
+  'request %s of version 1.1.0 displays the same figures',
+  (requestId, { items, offers }) => {
+    const request = migrateRequest(documents[`requests/${requestId}`]);
+    expect(request.items.map(describeLine)).toMatchObject(items);
+    expect(
+      [...(request.offerHistory ?? []), request.offer].filter(Boolean).map((offer) => ({
+        version: offer.version,
+        lines: offer.lines && describeOfferLines(request, offer).map(describeLine),
+        totalRows: describeOfferTotals(offer),
+        total: offer.total,
+        totalText: formatMoney(offer.total),
+      })),
+    ).toMatchObject(offers.map(({ state, ...figures }) => figures));
+    expect(migrateRequest(request)).toEqual(request);
+  },
+);
