@@ -1,99 +1,11 @@
-/** The string table. Each area has one file; error texts are keyed by error code. */
-import { account, accountErrors, contact, notifications, profile } from './account';
-import {
-  adminErrors,
-  categoryAdmin,
-  companyAdmin,
-  editForm,
-  imageAdmin,
-  photoUpload,
-  productAdmin,
-  setupGuide,
-  team,
-} from './admin';
-import { billImport, billImportErrors } from './billImport';
-import { cart, cartErrors, checkout } from './cart';
-import { catalog, compare, favorites, gallery, product } from './catalog';
-import { common, commonErrors, tabs, time } from './common';
-import { calendar, dashboard, inbox, offerEditor, staffRequest } from './dashboard';
-import { home } from './home';
-import { legal } from './legal';
-import { reports } from './reports';
-import { offer, offerDocument, requestErrors, requests } from './requests';
-import { catalogImport, catalogImportErrors, catalogSheet, inboxExport } from './spreadsheets';
-import { tableErrors } from './table';
-import {
-  colorFamilies,
-  contactMethods,
-  counts,
-  finishes,
-  origins,
-  status,
-  stoneTypes,
-  units,
-} from './vocabulary';
-import { lossReasons, phoneRequest, workflowErrors } from './workflow';
+import * as groups from './groups';
 
-export const strings = {
-  account,
-  billImport,
-  calendar,
-  cart,
-  catalog,
-  catalogImport,
-  catalogSheet,
-  categoryAdmin,
-  checkout,
-  colorFamilies,
-  common,
-  companyAdmin,
-  compare,
-  contact,
-  contactMethods,
-  counts,
-  dashboard,
-  editForm,
-  favorites,
-  finishes,
-  gallery,
-  home,
-  imageAdmin,
-  inbox,
-  inboxExport,
-  legal,
-  lossReasons,
-  notifications,
-  offer,
-  offerDocument,
-  offerEditor,
-  origins,
-  phoneRequest,
-  photoUpload,
-  product,
-  productAdmin,
-  profile,
-  reports,
-  requests,
-  setupGuide,
-  staffRequest,
-  status,
-  stoneTypes,
-  tabs,
-  team,
-  time,
-  units,
-  errors: {
-    ...commonErrors,
-    ...adminErrors,
-    ...accountErrors,
-    ...billImportErrors,
-    ...cartErrors,
-    ...tableErrors,
-    ...catalogImportErrors,
-    ...workflowErrors,
-    ...requestErrors,
-  },
-};
+/** The string table. Groups named `*Errors` are merged into `errors`, keyed by error code. */
+export const strings = { errors: {} };
+for (const [groupName, group] of Object.entries(groups)) {
+  if (groupName.endsWith('Errors')) Object.assign(strings.errors, group);
+  else strings[groupName] = group;
+}
 
 /** Returns the code of `error` (an error or a code), or 'unknown' when it has no Arabic text. */
 export function getErrorCode(error) {
