@@ -32,16 +32,16 @@ export const sendResponse = (decision, comment) => (request, dependencies) =>
     dependencies,
   );
 
-/** Offers every item at its list price. `lineChanges` is keyed by item index. */
+/** Offers every line at its list price. `lineChanges` is keyed by line index. */
 export const sendOffer =
   ({ lineChanges = {}, servicePrices = {}, ...fields } = {}) =>
   (request, dependencies) => {
     const { productsById, companySettings } = dependencies.pricing;
     const draft = createOfferDraft({
-      items: request.items.map((item, index) => ({ ...item, ...lineChanges[index] })),
-      getUnitPrice(item) {
-        const product = productsById.get(item.productId);
-        return getListUnitPrice(item, product, product.pricesPerM2);
+      requestedLines: request.items.map((line, index) => ({ ...line, ...lineChanges[index] })),
+      getUnitPrice(line) {
+        const product = productsById.get(line.productId);
+        return getListUnitPrice(line, product, product.pricesPerM2);
       },
       companySettings,
       now: dependencies.getNow(),

@@ -63,14 +63,16 @@ export function createDraftLine({ amount, ...line }, unitPrice = line.unitPrice)
 
 /**
  * Returns a draft that is valid for the company's usual period from `now`. It repeats `offer` when
- * one is given; otherwise each of `items` is priced by `getUnitPrice(line)`, which may return null.
+ * one is given; otherwise each of `requestedLines` is priced by `getUnitPrice(line)`, which may return null.
  */
-export function createOfferDraft({ items, offer, getUnitPrice, companySettings, now }) {
+export function createOfferDraft({ requestedLines, offer, getUnitPrice, companySettings, now }) {
   const isPlain = Boolean(offer && !offer.lines);
   const validityDays = companySettings?.offerValidityDays ?? DEFAULT_OFFER_VALIDITY_DAYS;
   return {
     mode: isPlain ? 'plain' : 'itemized',
-    lines: (offer?.lines ?? items).map((line) => createDraftLine(line, getUnitPrice?.(line))),
+    lines: (offer?.lines ?? requestedLines).map((line) =>
+      createDraftLine(line, getUnitPrice?.(line)),
+    ),
     total: isPlain ? convertToText(offer.total) : '',
     discountAmount: convertToText(offer?.discountAmount || null),
     vatPercent: convertToText(offer?.vatPercent ?? companySettings?.vatPercent),

@@ -37,7 +37,7 @@ export const staffRequest = {
   guest: 'زائر',
   prefers: (methodText) => `يفضّل: ${methodText}`,
   customerNotes: 'ملاحظات العميل',
-  requestedItems: 'البنود المطلوبة',
+  requestedLines: 'البنود المطلوبة',
   assignee: (name) => `المسؤول: ${name}`,
   assignTitle: 'المسؤول عن الطلب',
   me: 'أنا',

@@ -5,7 +5,7 @@ import { formatNumber, isolateLtr } from './numbers';
 export const phoneRequest = {
   title: 'طلب هاتفي',
   customer: 'بيانات العميل',
-  items: 'البنود',
+  lines: 'البنود',
   copyCart: (lineCountText) => `نسخ بنود سلتي (${lineCountText})`,
   addLine: 'إضافة خامة',
   chooseProduct: 'اختر الخامة',

@@ -83,6 +83,6 @@ export function createInboxSheets(requests) {
   );
   return [
     { name: strings.inboxExport.requestsSheet, columns: REQUEST_COLUMNS, records: requestRecords },
-    { name: strings.requests.items, columns: LINE_COLUMNS, records: lineRecords },
+    { name: strings.requests.lines, columns: LINE_COLUMNS, records: lineRecords },
   ];
 }

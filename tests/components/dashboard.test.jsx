@@ -10,7 +10,7 @@ import {
   renderApp,
 } from './support/renderApp';
 
-const buildItem = (productName, fields) => ({
+const buildLine = (productName, fields) => ({
   productId: 'galala',
   productName,
   quantity: 10,
@@ -28,10 +28,10 @@ const REQUEST = {
   statusHistory: [{ status: 'submitted', at: 0 }],
   guest: { name: 'عميل تجريبي', phone: '01000000001' },
   items: [
-    buildItem('ألواح', { unit: 'slab', lengthCm: 200, widthCm: 150 }),
-    buildItem('وزرة', { unit: 'linear_m', widthCm: 10 }),
-    buildItem('درج', { unit: 'piece', lengthCm: 120, widthCm: 30 }),
-    buildItem('أرضية', { unit: 'm2', thicknessMm: undefined }),
+    buildLine('ألواح', { unit: 'slab', lengthCm: 200, widthCm: 150 }),
+    buildLine('وزرة', { unit: 'linear_m', widthCm: 10 }),
+    buildLine('درج', { unit: 'piece', lengthCm: 120, widthCm: 30 }),
+    buildLine('أرضية', { unit: 'm2', thicknessMm: undefined }),
   ],
 };
 

@@ -6,7 +6,7 @@ import {
   auditRoute,
   expectAccessible,
 } from './support/accessibility.js';
-import { buildCartItem, fillGuestDetails, seedCart } from './support/cart.js';
+import { buildCartLine, fillGuestDetails, seedCart } from './support/cart.js';
 import { expect, signIn, test } from './support/index.js';
 import { getButton, getCheckbox } from './support/locators.js';
 
@@ -42,7 +42,7 @@ test('the catalog screens have no serious axe violation', async ({ page }) => {
 test("a guest's cart, checkout and account screens have no serious axe violation", async ({
   page,
 }) => {
-  await seedCart(page, [buildCartItem(), buildCartItem({ id: 'unknown', nameAr: 'خامة مؤرشفة' })]);
+  await seedCart(page, [buildCartLine(), buildCartLine({ id: 'unknown', nameAr: 'خامة مؤرشفة' })]);
   await page.goto('/cart');
   await expectAccessible(page.getByText('لم تعد متاحة'));
   await getButton(page, 'حذف خامة مؤرشفة').click();
@@ -88,7 +88,7 @@ test("a customer's screens have no serious axe violation", async ({
       validUntil: '2099-01-21',
     },
   });
-  await seedCart(page, [buildCartItem(undefined, items[0])]);
+  await seedCart(page, [buildCartLine(undefined, items[0])]);
   await signIn(page, user, '/requests');
   await expectAccessible(page.getByRole('link', { name: submittedRequest.number }));
 

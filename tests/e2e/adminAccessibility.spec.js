@@ -7,7 +7,7 @@ import {
 } from './support/accessibility.js';
 import { buildPngFile, pickFiles } from './support/admin.js';
 import { DESKTOP_VIEWPORT, fillPlainTotal, getInboxRow, sendOffer } from './support/dashboard.js';
-import { buildRequestItem, expect, signIn, test } from './support/index.js';
+import { buildRequestLine, expect, signIn, test } from './support/index.js';
 import { getButton, getTextbox } from './support/locators.js';
 
 const MAX_TAB_COUNT = 15;
@@ -52,7 +52,7 @@ test('staff price and send an offer from the inbox by keyboard alone', async ({
   const staff = await createUser({ role: 'staff' });
   const request = await createRequest({
     items: [10, 4].map((quantity, index) =>
-      buildRequestItem(PRODUCT, { quantity, unit: index === 0 ? 'm2' : 'piece' }),
+      buildRequestLine(PRODUCT, { quantity, unit: index === 0 ? 'm2' : 'piece' }),
     ),
   });
   const { keyboard } = page;

@@ -1,21 +1,21 @@
 import { assignLineIds } from '@marmar/domain';
 
 import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
-import { buildRequestItem } from '../support/factories.js';
+import { buildRequestLine } from '../support/factories.js';
 import { buildOffer, buildOfferLine } from '../support/offers.js';
 import { expect, signIn, test } from './support/index.js';
 import { clickButton } from './support/locators.js';
 
 const VALID_UNTIL = '2099-01-21';
-const ITEMS = assignLineIds([
-  buildRequestItem({ id: 'bianco-carrara', nameAr: 'كرارة إيطالي' }, { quantity: 30 }),
-  buildRequestItem({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85 }),
-  buildRequestItem({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { quantity: 12 }),
+const REQUESTED_LINES = assignLineIds([
+  buildRequestLine({ id: 'bianco-carrara', nameAr: 'كرارة إيطالي' }, { quantity: 30 }),
+  buildRequestLine({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85 }),
+  buildRequestLine({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { quantity: 12 }),
 ]);
 const REVISED_LINES = [
-  buildOfferLine(ITEMS[0], { productId: 'mugla-white', unitPrice: 2000 }),
-  buildOfferLine(ITEMS[1], { quantity: 90 }),
-  { ...ITEMS[2], kind: 'unavailable' },
+  buildOfferLine(REQUESTED_LINES[0], { productId: 'mugla-white', unitPrice: 2000 }),
+  buildOfferLine(REQUESTED_LINES[1], { quantity: 90 }),
+  { ...REQUESTED_LINES[2], kind: 'unavailable' },
   { id: 'delivery', kind: 'service', label: 'نقل', unitPrice: 1500 },
 ];
 
@@ -27,7 +27,7 @@ test('a customer asks for a change, then declines and accepts the revised offer'
   createRequest,
 }) => {
   const [user, staff] = await Promise.all([createUser(), createUser({ role: 'staff' })]);
-  const { id: requestId } = await createRequest({ user, items: ITEMS });
+  const { id: requestId } = await createRequest({ user, items: REQUESTED_LINES });
   const changeStatus = (status, offer) =>
     backend.callHandler(changeRequestStatus, staff, { requestId, status, offer });
   const commentField = page.getByRole('textbox', { name: 'تعليق' });

@@ -4,7 +4,7 @@ import { assignRole } from '../../functions/src/staff/assignRole.js';
 import { createClient } from '../support/client.js';
 import { buildSubmission } from '../support/factories.js';
 import { DESKTOP_VIEWPORT, getInboxRow } from './support/dashboard.js';
-import { buildRequestItem, expect, generatePhone, signIn, test } from './support/index.js';
+import { buildRequestLine, expect, generatePhone, signIn, test } from './support/index.js';
 import { getButton, getTextbox } from './support/locators.js';
 
 const convertToArabicDigits = (number) =>
@@ -29,7 +29,7 @@ test("shows a guest's request without a reload, and finds it by number, phone an
   const client = await createClient();
   await client.sendRequest(
     randomUUID(),
-    buildSubmission({ guest, items: [buildRequestItem({ id: 'galala', nameAr: 'جلالة' })] }),
+    buildSubmission({ guest, items: [buildRequestLine({ id: 'galala', nameAr: 'جلالة' })] }),
   );
   await client.close();
   const guestRow = rows.filter({ hasText: guest.name });

@@ -12,10 +12,10 @@ import {
   selectStatus,
   sendOffer,
 } from './support/dashboard.js';
-import { buildRequestItem, expect, signIn, test } from './support/index.js';
+import { buildRequestLine, expect, signIn, test } from './support/index.js';
 import { getButton, getTextbox } from './support/locators.js';
 
-const buildItem = (id, fields) => buildRequestItem({ id, nameAr: id }, fields);
+const buildLine = (id, fields) => buildRequestLine({ id, nameAr: id }, fields);
 const getOfferCard = (page, name = 'عرض السعر') => page.getByRole('group', { name, exact: true });
 
 test('blocks an offer with no total; with 45000 it saves, pushes and adds the timeline step', async ({
@@ -74,7 +74,7 @@ test("sends a guest's 10-line request at list prices in 3 taps, and leads to Wha
   createRequest,
 }) => {
   const items = Array.from({ length: 10 }, (_, index) =>
-    buildItem('galala', { lengthCm: 30 + index }),
+    buildLine('galala', { lengthCm: 30 + index }),
   );
   const staff = await createUser({ role: 'staff' });
   await page.addInitScript(() => {
@@ -109,9 +109,9 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   const request = await createRequest({
     user: customer,
     items: [
-      buildItem('bianco-carrara', { quantity: 30 }),
-      buildItem('galala', { quantity: 85 }),
-      buildItem('red-aswan', { quantity: 12, thicknessMm: undefined }),
+      buildLine('bianco-carrara', { quantity: 30 }),
+      buildLine('galala', { quantity: 85 }),
+      buildLine('red-aswan', { quantity: 12, thicknessMm: undefined }),
     ],
   });
   await page.setViewportSize(DESKTOP_VIEWPORT);

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { createRotatedPhoto, readHalfColors } from '../support/images.js';
 import { buildPngFile, failNextUpload, pickFiles } from './support/admin.js';
-import { buildCartItem, seedCart } from './support/cart.js';
+import { buildCartLine, seedCart } from './support/cart.js';
 import { DESKTOP_VIEWPORT } from './support/dashboard.js';
 import { expect, generatePhone, signIn, test } from './support/index.js';
 import { getButton, getTextbox } from './support/locators.js';
@@ -21,7 +21,7 @@ test('archiving a product that is in a cart marks the line and blocks sending un
 }) => {
   const product = await createProduct();
   const customerPage = await openContext();
-  await seedCart(customerPage, [buildCartItem(product), buildCartItem()]);
+  await seedCart(customerPage, [buildCartLine(product), buildCartLine()]);
   await customerPage.goto('/cart');
   await openProductList(page, createUser, product.nameAr);
   await expect(getButton(customerPage, 'متابعة الطلب')).toBeEnabled();

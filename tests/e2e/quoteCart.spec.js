@@ -1,4 +1,4 @@
-import { buildCartItem, seedCart } from './support/cart.js';
+import { buildCartLine, seedCart } from './support/cart.js';
 import { expect, test } from './support/index.js';
 import { getButton, getTextbox } from './support/locators.js';
 
@@ -36,7 +36,7 @@ test('adding the same stone and size twice gives one line with the sum, across r
 });
 
 test('the line form names each broken limit and keeps what was typed', async ({ page }) => {
-  await seedCart(page, [buildCartItem(undefined, { quantity: 9000 })]);
+  await seedCart(page, [buildCartLine(undefined, { quantity: 9000 })]);
   await openLineForm(page, 'galala');
   await submitLineForm(page, { الكمية: '10000.01', العرض: '7.5' });
   await expect(page.getByRole('alert')).toHaveText([/لا تزيد على 10,000/, /سنتيمترات صحيحة/]);
@@ -66,9 +66,9 @@ test('lines can be stepped, merged by an edit, removed and restored, in step wit
   context,
 }) => {
   await seedCart(page, [
-    buildCartItem(undefined, { note: '<b>x</b>' }),
-    buildCartItem(undefined, { thicknessMm: 30, note: '=1+1' }),
-    buildCartItem({ id: 'samaha', nameAr: 'سماحة' }, { unit: 'linear_m' }),
+    buildCartLine(undefined, { note: '<b>x</b>' }),
+    buildCartLine(undefined, { thicknessMm: 30, note: '=1+1' }),
+    buildCartLine({ id: 'samaha', nameAr: 'سماحة' }, { unit: 'linear_m' }),
   ]);
   await page.goto('/cart');
   const secondTab = await context.newPage();
@@ -95,7 +95,7 @@ test('a withdrawn thickness marks its line and blocks Checkout until the line is
   createProduct,
 }) => {
   const product = await createProduct({ thicknessesMm: [20, 30] });
-  await seedCart(page, [buildCartItem(product)]);
+  await seedCart(page, [buildCartLine(product)]);
   await page.goto('/cart');
   await expect(getButton(page, `تعديل ${product.nameAr}`)).toBeVisible();
   await backend.updateProduct(product.id, { thicknessesMm: [30] });

@@ -1,6 +1,6 @@
 import { UNITS } from '@marmar/domain';
 
-import { buildRequestItem } from '../support/factories.js';
+import { buildRequestLine } from '../support/factories.js';
 import { readWorkbookRecords, writeWorkbookRecords } from '../support/spreadsheets.js';
 import { expect, signIn, test } from './support/index.js';
 
@@ -66,7 +66,7 @@ test('staff export the filtered inbox with its lines', async ({
   createUser,
   createRequest,
 }) => {
-  const items = UNITS.map((unit) => buildRequestItem({ id: 'galala', nameAr: 'جلالة' }, { unit }));
+  const items = UNITS.map((unit) => buildRequestLine({ id: 'galala', nameAr: 'جلالة' }, { unit }));
   const { number, guest } = await createRequest({ items, notes: '=1+1' });
   const otherRequest = await createRequest();
   await signIn(page, await createUser({ role: 'staff' }));

@@ -1,5 +1,5 @@
 import { createClient } from '../support/client.js';
-import { buildRequestItem } from '../support/factories.js';
+import { buildRequestLine } from '../support/factories.js';
 import { readConfirmedNumber, seedCart } from './support/cart.js';
 import { expect, signIn, test } from './support/index.js';
 import { getButton } from './support/locators.js';
@@ -84,9 +84,9 @@ test('Request again fills the cart and names the lines that it leaves out', asyn
 }) => {
   const user = await createUser();
   const items = [
-    buildRequestItem({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85, note: 'الغرف والممر' }),
-    buildRequestItem({ id: 'removed-product', nameAr: 'خامة محذوفة' }),
-    buildRequestItem({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { thicknessMm: 77 }),
+    buildRequestLine({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85, note: 'الغرف والممر' }),
+    buildRequestLine({ id: 'removed-product', nameAr: 'خامة محذوفة' }),
+    buildRequestLine({ id: 'red-aswan', nameAr: 'أحمر أسوان' }, { thicknessMm: 77 }),
   ];
   const request = await createRequest({ user, overrides: { items } });
   await signIn(page, user, `/request/${request.id}`);

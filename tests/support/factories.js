@@ -77,7 +77,7 @@ export async function updateProduct(dependencies, productId, fields) {
   return writeProduct(dependencies, { ...snapshot.data(), ...fields, id: productId });
 }
 
-export function buildRequestItem(product, fields) {
+export function buildRequestLine(product, fields) {
   return omitUndefined({
     productId: product.id,
     productName: product.nameAr,
@@ -105,7 +105,7 @@ export function buildSubmission({ user, ...fields }) {
  * is then written over the document as it is, for states such as `{ status: 'contacted' }`.
  */
 export async function createRequest(dependencies, { now, overrides, ...fields } = {}) {
-  const items = fields.items ?? [buildRequestItem(await createProduct(dependencies))];
+  const items = fields.items ?? [buildRequestLine(await createProduct(dependencies))];
   const request = await seedNumberedRequest(
     now ? { ...dependencies, getNow: () => now } : dependencies,
     randomUUID(),

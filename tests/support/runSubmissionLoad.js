@@ -7,7 +7,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { numberRequest } from '../../functions/src/submissions/numberRequest.js';
 import { createIsolatedBackend } from './backend.js';
 import { createClient } from './client.js';
-import { buildRequestItem, buildSubmission } from './factories.js';
+import { buildRequestLine, buildSubmission } from './factories.js';
 import { waitForSubmissionResult } from './waitForSubmissionResult.js';
 
 const MAX_DELIVERY_ATTEMPTS = 5;
@@ -76,7 +76,7 @@ export async function runSubmissionLoad({ submissionCount, clientCount }) {
   );
   try {
     const submission = buildSubmission({
-      items: [buildRequestItem(await backend.createProduct())],
+      items: [buildRequestLine(await backend.createProduct())],
     });
     const enqueueEvent = createEventQueue(backend);
     const receivedNumbersById = new Map();

@@ -1,10 +1,10 @@
-/** Removes a person from a request and its staff-only document. Items, prices and history stay. */
+/** Removes a person from a request and its staff-only document. Lines, prices and history stay. */
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { readRequest, updateInternal, updateRequest } from '../requests/requestDocuments.js';
 import { createRedactor } from './createRedactor.js';
 
-// In items, offers and drafts, these hold text that the customer or staff typed.
+// In lines, offers and drafts, these hold text that the customer or staff typed.
 const FREE_TEXT_KEYS = ['note', 'notes', 'label'];
 
 function redactFields(value, redactText, key) {

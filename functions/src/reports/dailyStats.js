@@ -29,7 +29,7 @@ function listSaleCounters(offer, { saleOutcome, isSuperseded }) {
 
 /** Returns what one request contributes, as `[fieldPath, value]` pairs. */
 function listCounters(request) {
-  const productIds = new Set(request.items.map((item) => item.productId));
+  const productIds = new Set(request.items.map((line) => line.productId));
   return [
     ['requestCount', 1],
     [`statusCounts.${request.status}`, 1],

@@ -5,5 +5,5 @@ export async function createRevisionDraft(transaction, request, { firestore, get
   const offer = getLatestOffer(request);
   if (!offer) return null;
   const companySettings = (await transaction.get(firestore.doc('settings/company'))).data();
-  return createOfferDraft({ items: request.items, offer, companySettings, now: getNow() });
+  return createOfferDraft({ requestedLines: request.items, offer, companySettings, now: getNow() });
 }

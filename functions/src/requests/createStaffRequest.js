@@ -12,7 +12,7 @@ import {
 import { defineCallable } from '../callable.js';
 import { updateDailyStats } from '../reports/dailyStats.js';
 import { readCustomerSnapshot } from '../submissions/readCustomerSnapshot.js';
-import { resolveRequestItems } from '../submissions/resolveRequestItems.js';
+import { resolveRequestLines } from '../submissions/resolveRequestLines.js';
 import { writeNumberedRequest } from '../submissions/writeNumberedRequest.js';
 import { createRevisionDraft } from './createRevisionDraft.js';
 import { readRequest, updateInternal } from './requestDocuments.js';
@@ -23,7 +23,7 @@ const pickEnteredFields = ({ guest, contactMethod, projectName, projectCity, not
   projectName,
   projectCity,
   notes,
-  items: items.map((item) => ({ ...item, productName: undefined })),
+  items: items.map((line) => ({ ...line, productName: undefined })),
 });
 
 /** A reply with the stored number would hide that the edits made since the first call are not saved. */
@@ -54,11 +54,11 @@ async function findCreatedRequest(transaction, { caller, data }, { firestore }) 
 }
 
 async function preparePhoneRequest(transaction, { checkout, items }, dependencies) {
-  const resolvedItems = await resolveRequestItems(transaction, items, dependencies);
-  return { fields: { ...checkout, userId: null, items: resolvedItems } };
+  const resolvedLines = await resolveRequestLines(transaction, items, dependencies);
+  return { fields: { ...checkout, userId: null, items: resolvedLines } };
 }
 
-/** The items stay as the customer sent them, archived stones included: the offer substitutes those. */
+/** The lines stay as the customer sent them, archived stones included: the offer substitutes those. */
 async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
   const { request, internal } = await readRequest(transaction, sourceRequestId, dependencies);
   const {

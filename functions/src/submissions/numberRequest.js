@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { assertRateLimit } from './assertRateLimit.js';
 import { readCustomerSnapshot } from './readCustomerSnapshot.js';
-import { resolveRequestItems } from './resolveRequestItems.js';
+import { resolveRequestLines } from './resolveRequestLines.js';
 import { writeNumberedRequest } from './writeNumberedRequest.js';
 
 /** Returns the normalized fields of a client's document, or throws a DomainError. Only reads. */
@@ -12,7 +12,7 @@ export async function validateSubmission(transaction, data, dependencies) {
   const { data: submission, error } = submissionSchema.safeParse(data);
   if (error) throw new DomainError('request-invalid', error.message);
   const { userId } = submission;
-  const items = await resolveRequestItems(transaction, submission.items, dependencies);
+  const items = await resolveRequestLines(transaction, submission.items, dependencies);
   const customerSnapshot =
     userId && (await readCustomerSnapshot(transaction, submission, dependencies));
   return { ...submission, items, customerSnapshot };

@@ -59,7 +59,7 @@ export const BillRowCard = memo(function BillRowCard({
   // U+200F between cells keeps a Latin cell from reordering the numbers after it.
   const cellsText = row.sourceText.replaceAll('\t', ' \u200F| ');
   const isValid = status === 'included' || status === 'postponed';
-  const item = isValid ? resolveBillRow(row, product).item : null;
+  const line = isValid ? resolveBillRow(row, product).item : null;
   const renderAction = (label, onPress) => (
     <AppButton variant="text" isCompact label={label} onPress={onPress} />
   );
@@ -75,7 +75,7 @@ export const BillRowCard = memo(function BillRowCard({
             </Column>
             <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
           </Row>
-          {item && <AppText variant="label">{formatLineDetails(item)}</AppText>}
+          {line && <AppText variant="label">{formatLineDetails(line)}</AppText>}
           <AppText
             variant="caption"
             color="muted"

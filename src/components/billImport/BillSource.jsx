@@ -30,7 +30,7 @@ export function BillSource() {
   const { confirmationDialog } = useUnsavedChangesGuard(hasText);
   const readAction = useAsyncAction(async (readSource) => {
     const bill = await readSource();
-    if (bill?.rows.length === 0) throw new DomainError('bill-empty', 'bill has no item rows');
+    if (bill?.rows.length === 0) throw new DomainError('bill-empty', 'bill has no line rows');
     if (bill) billStore.update(() => bill);
   });
 

@@ -24,7 +24,7 @@ export function CustomerRequest({ request }) {
       <CustomerOffer request={request} errorCode={responseErrorCode} />
       {needsRenewal && contactCard}
       <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
-      <SectionHeader title={strings.requests.items} />
+      <SectionHeader title={strings.requests.lines} />
       {offer?.lines ? (
         <Card isPadded={false}>
           <OfferBreakdown request={request} offer={offer} />

@@ -14,10 +14,10 @@ import { StatusTag } from './StatusTag';
 
 const MAX_SWATCH_COUNT = 3;
 
-function StoneSwatches({ items }) {
+function StoneSwatches({ lines }) {
   const styles = useThemedStyles(createStyles);
   const productsById = useCatalog((catalog) => catalog.productsById);
-  const productIds = [...new Set(items.map((item) => item.productId))];
+  const productIds = [...new Set(lines.map((line) => line.productId))];
   return (
     <View style={styles.swatches}>
       {productIds.slice(0, MAX_SWATCH_COUNT).map((productId) => (
@@ -58,11 +58,11 @@ function OfferSummary({ request, nowMs }) {
 export const RequestCard = memo(function RequestCard({ request, nowMs }) {
   const router = useRouter();
   const { id, number, status, projectName, items, createdAt, offer } = request;
-  const productNames = [...new Set(items.map((item) => item.productName))];
+  const productNames = [...new Set(items.map((line) => line.productName))];
   return (
     <Card role="link" onPress={() => router.navigate(`/request/${id}`)}>
       <Row gap="gutter">
-        <StoneSwatches items={items} />
+        <StoneSwatches lines={items} />
         <Column isFlexible>
           <Row justify="space-between" isWrapping>
             <AppText variant="strong">{number}</AppText>

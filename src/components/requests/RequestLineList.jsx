@@ -5,7 +5,7 @@ import { RequestLine } from './RequestLine';
 
 export function RequestLineList({
   lines,
-  label = strings.requests.items,
+  label = strings.requests.lines,
   titleEnd,
   renderDetails,
 }) {

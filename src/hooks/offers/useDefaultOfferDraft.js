@@ -17,13 +17,12 @@ export function useDefaultOfferDraft(request) {
   const areInputsLoaded = revision !== null && settings.data !== undefined;
 
   const draft = useFetch(areInputsLoaded && request.id, async () => {
-    const { items } = request;
-    const productIds = canSendOffer(request) ? items.map((item) => item.productId) : [];
+    const productIds = canSendOffer(request) ? request.items.map((line) => line.productId) : [];
     const prices = await priceApi.fetchPrices(productIds);
-    const getUnitPrice = (item) =>
-      getListUnitPrice(item, productsById.get(item.productId), prices.get(item.productId));
+    const getUnitPrice = (line) =>
+      getListUnitPrice(line, productsById.get(line.productId), prices.get(line.productId));
     return createOfferDraft({
-      items,
+      requestedLines: request.items,
       getUnitPrice,
       companySettings: settings.data,
       now: Date.now(),

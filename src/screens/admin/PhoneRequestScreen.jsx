@@ -75,7 +75,7 @@ export function PhoneRequestScreen() {
     >
       <Row gap="lg" align="flex-start" isWrapping>
         <Column gap="gutter" style={styles.section}>
-          <SectionHeader title={strings.phoneRequest.items} />
+          <SectionHeader title={strings.phoneRequest.lines} />
           <LineListContext value={lineList}>
             <PhoneRequestLines lines={lines} />
           </LineListContext>

@@ -29,8 +29,8 @@ function convertRefusal({ errorCode, payload: { userId, items, guest, ...values 
 /** Version 1 is `{ items, submissions }`, where a submission has a `phase`. */
 export function migrateQuoteCartToVersion2({ items, submissions }) {
   const { cartListId } = EMPTY_QUOTE_CART;
-  const cartLines = items.map((item, index) => {
-    const { snapshotName, ...line } = { ...item };
+  const cartLines = items.map((storedLine, index) => {
+    const { snapshotName, ...line } = { ...storedLine };
     return { ...line, id: deriveLineId(index), productName: snapshotName };
   });
   const outbox = submissions

@@ -48,7 +48,7 @@ function createCompanyView({ name, address, phone, whatsappPhone, email, taxNumb
 
 /**
  * Returns `{ html, baseName }`, the latter being the file name without its extension. An offer
- * that is only a total lists the requested items without prices. `companySettings` may be null.
+ * that is only a total lists the requested lines without prices. `companySettings` may be null.
  */
 export function createOfferDocument({ request, offer, companySettings, nowMs }) {
   const contact = getRequestContact(request);

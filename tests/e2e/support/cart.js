@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { generatePhone } from '../../support/factories.js';
 import { buildQuoteCartEntry } from '../../support/quoteCartEntry.js';
 
-export function buildCartItem(product = { id: 'galala', nameAr: 'جلالة' }, fields = {}) {
+export function buildCartLine(product = { id: 'galala', nameAr: 'جلالة' }, fields = {}) {
   return {
     productId: product.id,
     productName: product.nameAr,
@@ -17,7 +17,7 @@ export function buildCartItem(product = { id: 'galala', nameAr: 'جلالة' }, 
 }
 
 /** Call before the page's next `goto`. It applies once, so a reload keeps the app's changes. */
-export async function seedCart(page, lines = [buildCartItem()]) {
+export async function seedCart(page, lines = [buildCartLine()]) {
   await page.addInitScript(([key, text]) => {
     if (location.protocol === 'http:' && !localStorage.getItem(key)) {
       localStorage.setItem(key, text);

@@ -5,11 +5,11 @@ import { expect, test as baseTest } from '@playwright/test';
 import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../../dev/emulatorSettings.js';
 import { seedDatabase } from '../../../dev/seed/index.js';
 import { connectToAppBackend } from '../../support/backend.js';
-import { buildRequestItem } from '../../support/factories.js';
+import { buildRequestLine } from '../../support/factories.js';
 import { createConsoleMonitor } from './consoleMonitor.js';
 
 const METRO_SOCKET_PATTERN = /\/(hot|message)(\?|$)/;
-const SAMPLE_ITEM = buildRequestItem({ id: 'galala', nameAr: 'جلالة' });
+const SAMPLE_LINE = buildRequestLine({ id: 'galala', nameAr: 'جلالة' });
 
 async function prepareContext(context, consoleMonitor) {
   consoleMonitor.watchContext(context);
@@ -78,5 +78,5 @@ export const test = baseTest.extend({
   createProduct: ({ backend }, provide) => provide(backend.createProduct),
   // The default line is a sample stone, so that a request does not change the shared catalog.
   createRequest: ({ backend }, provide) =>
-    provide((fields) => backend.createRequest({ items: [SAMPLE_ITEM], ...fields })),
+    provide((fields) => backend.createRequest({ items: [SAMPLE_LINE], ...fields })),
 });

@@ -5,7 +5,7 @@ import { eraseAccount } from '../../../functions/src/accounts/eraseAccount.js';
 import { notifyCustomer, notifyStaff } from '../../../functions/src/notifications/notifyUsers.js';
 import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import { createIsolatedBackend } from '../../support/backend.js';
-import { buildRequestItem } from '../../support/factories.js';
+import { buildRequestLine } from '../../support/factories.js';
 
 let backend;
 beforeEach(() => {
@@ -26,11 +26,11 @@ async function dumpDocuments(parent = backend.firestore) {
   return (await Promise.all(lines)).join('');
 }
 
-test('leaves no name, phone, email or phone key in any document, and keeps items and prices', async () => {
+test('leaves no name, phone, email or phone key in any document, and keeps lines and prices', async () => {
   const staff = await backend.createUser({ role: 'staff' });
   const user = await backend.createUser({ name: 'زبون افتراضي', company: 'مكتب وهمي' });
   const details = `${user.name} ${getPhoneKey(user.phone)} ${user.email}`;
-  const item = buildRequestItem(await backend.createProduct(), { note: 'أرضية الاستقبال' });
+  const line = buildRequestLine(await backend.createProduct(), { note: 'أرضية الاستقبال' });
   const offer = {
     version: 2,
     total: 45000,
@@ -41,7 +41,7 @@ test('leaves no name, phone, email or phone key in any document, and keeps items
   };
   const request = await backend.createRequest({
     user,
-    items: [item, { ...item, note: details }],
+    items: [line, { ...line, note: details }],
     projectName: `فيلا ${user.name}`,
     notes: details,
     overrides: {
@@ -87,7 +87,7 @@ test('leaves no name, phone, email or phone key in any document, and keeps items
     number: request.number,
     status: 'offer_sent',
     userId: null,
-    items: [item, { ...item, note: '*** *** ***' }],
+    items: [line, { ...line, note: '*** *** ***' }],
     offer: { total: 45000, sentAt: offer.sentAt },
     offerResponse: { decision: 'accepted' },
   });

@@ -4,7 +4,7 @@ import { bindCallable } from '../../../functions/src/callable.js';
 import { setUserRole } from '../../../functions/src/staff/setUserRole.js';
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { createIsolatedBackend } from '../../support/backend.js';
-import { buildRequestItem, buildSubmission } from '../../support/factories.js';
+import { buildRequestLine, buildSubmission } from '../../support/factories.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -13,7 +13,7 @@ beforeEach(() => logger.warn.mockClear());
 afterAll(() => backend.close());
 
 test('logs a refused request once, with only its id and error code', async () => {
-  const items = [buildRequestItem({ id: 'unknown', nameAr: 'خامة' })];
+  const items = [buildRequestLine({ id: 'unknown', nameAr: 'خامة' })];
   await backend.firestore.doc('requests/r1').set(buildSubmission({ items }));
   await numberRequest('r1', backend);
   await numberRequest('r1', backend);

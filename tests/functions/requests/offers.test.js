@@ -1,5 +1,5 @@
 import { respondToOffer } from '../../../functions/src/requests/respondToOffer.js';
-import { buildRequestItem } from '../../support/factories.js';
+import { buildRequestLine } from '../../support/factories.js';
 import { getRefusalCode, PLAIN_OFFER, setUpWorkflow } from './setUpWorkflow.js';
 
 const workflow = setUpWorkflow();
@@ -42,7 +42,7 @@ describe('sending an offer', () => {
 
   test('computes the amounts itself, whatever the client sent', async () => {
     const request = await createRequest({
-      items: [30, 85, 12].map((quantity) => buildRequestItem(workflow.product, { quantity })),
+      items: [30, 85, 12].map((quantity) => buildRequestLine(workflow.product, { quantity })),
     });
     const lines = [
       ...['3,500', '٦٥٠', 1500].map((unitPrice, index) =>
@@ -60,10 +60,10 @@ describe('sending an offer', () => {
     });
   });
 
-  test('keeps the requested items through a substitute, a new quantity and an unavailable line', async () => {
+  test('keeps the requested lines through a substitute, a new quantity and an unavailable line', async () => {
     const substitute = await backend.createProduct();
     const request = await createRequest({
-      items: Array(3).fill(buildRequestItem(workflow.product)),
+      items: Array(3).fill(buildRequestLine(workflow.product)),
     });
     await sendOffer(request, {
       lines: [
@@ -81,7 +81,7 @@ describe('sending an offer', () => {
 
   test('allows an archived stone as requested but not as a substitute', async () => {
     const product = await backend.createProduct();
-    const request = await createRequest({ items: [buildRequestItem(product)] });
+    const request = await createRequest({ items: [buildRequestLine(product)] });
     await backend.updateProduct(product.id, { active: false });
     const lines = [buildLine(request, 0)];
     await expect(sendOffer(await createRequest(), { lines })).rejects.toMatchObject({
@@ -99,7 +99,7 @@ describe('sending an offer', () => {
     'refuses the ids of the lines %j for two requested lines',
     async (lineIndexes, expectedCode) => {
       const request = await createRequest({
-        items: Array(2).fill(buildRequestItem(workflow.product)),
+        items: Array(2).fill(buildRequestLine(workflow.product)),
       });
       const lines = lineIndexes.map((index) => buildLine(request, 0, { id: `line-${index}` }));
       expect(await getRefusalCode(sendOffer(request, { lines }))).toBe(expectedCode);

@@ -1,6 +1,6 @@
 import { changeRequestStatus } from '../../../functions/src/requests/changeRequestStatus.js';
 import { createIsolatedBackend } from '../../support/backend.js';
-import { buildRequestItem } from '../../support/factories.js';
+import { buildRequestLine } from '../../support/factories.js';
 
 export const PLAIN_OFFER = { total: 45000, validUntil: '2099-01-01' };
 
@@ -20,7 +20,7 @@ export function setUpWorkflow() {
     createRequest: (fields) =>
       backend.createRequest({
         user: workflow.users.owner,
-        items: [buildRequestItem(workflow.product)],
+        items: [buildRequestLine(workflow.product)],
         ...fields,
       }),
     readRequest: ({ id }) => backend.readDocument(`requests/${id}`),

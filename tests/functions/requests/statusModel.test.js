@@ -2,7 +2,7 @@
 import { LOSS_REASONS, REQUEST_STATUSES } from '@marmar/domain';
 import * as fc from 'fast-check';
 
-import { buildRequestItem } from '../../support/factories.js';
+import { buildRequestLine } from '../../support/factories.js';
 import { getRefusalCode, PLAIN_OFFER, setUpWorkflow } from './setUpWorkflow.js';
 
 const workflow = setUpWorkflow();
@@ -63,7 +63,7 @@ function recountStats(documents) {
     const response = statusHistory.find((entry) => entry.byStaffId);
     addCount('requestCount');
     addCount(`statusCounts.${status}`);
-    new Set(items.map((item) => item.productId)).forEach((id) => addCount(`productCounts.${id}`));
+    new Set(items.map((line) => line.productId)).forEach((id) => addCount(`productCounts.${id}`));
     addCount('offeredCount', Math.sign(piastres));
     addCount('offeredPiastres', piastres);
     if (response) {
@@ -99,8 +99,8 @@ test('matches the model, and dailyStats equal a recount, after any sequence of c
     let timeMs = Date.UTC(2026, 0, dayIndex, 23);
     const date = new Date(timeMs + HOUR_MS).toISOString().slice(0, 10);
     const models = [];
-    for (const itemCount of [1, 2, 3]) {
-      const items = products.slice(0, itemCount).map((product) => buildRequestItem(product));
+    for (const lineCount of [1, 2, 3]) {
+      const items = products.slice(0, lineCount).map((product) => buildRequestLine(product));
       const { id } = await createRequest({ items, now: new Date(timeMs) });
       models.push({ id, statuses: ['submitted'], totals: [] });
     }

@@ -6,7 +6,7 @@ import { GeoPoint, Timestamp } from 'firebase-admin/firestore';
 
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { createIsolatedBackend } from '../../support/backend.js';
-import { buildRequestItem, buildSubmission } from '../../support/factories.js';
+import { buildRequestLine, buildSubmission } from '../../support/factories.js';
 import { deliverEvent } from '../../support/runSubmissionLoad.js';
 
 jest.mock('firebase-functions/logger');
@@ -27,7 +27,7 @@ afterEach(() => backend.close());
 async function writeSubmission(fields) {
   const requestId = randomUUID();
   await backend.firestore.doc(`requests/${requestId}`).set({
-    ...buildSubmission({ items: [buildRequestItem(product)], ...fields }),
+    ...buildSubmission({ items: [buildRequestLine(product)], ...fields }),
     status: 'submitted',
     createdAt: new Date(0),
     updatedAt: new Date(0),
@@ -81,10 +81,10 @@ describe('a valid request', () => {
 
   test("takes all 30 product names from the catalog and drops the client's unknown fields", async () => {
     const items = Array.from({ length: 30 }, (_, index) =>
-      buildRequestItem(product, { lengthCm: index + 1 }),
+      buildRequestLine(product, { lengthCm: index + 1 }),
     );
     const { request } = await submitRequest({
-      items: items.map((item) => ({ ...item, productName: 'اسم آخر', unitPrice: 1 })),
+      items: items.map((line) => ({ ...line, productName: 'اسم آخر', unitPrice: 1 })),
     });
     expect(request.items).toEqual(items);
   });
@@ -110,7 +110,7 @@ describe('a refused request is deleted and takes no number', () => {
     ['product-unavailable', { productId: 'unknown' }],
     ['thickness-unavailable', { thicknessMm: 40 }],
   ])('%s for an invalid second line (%#)', async (errorCode, fields) => {
-    const items = [buildRequestItem(product), buildRequestItem(product, fields)];
+    const items = [buildRequestLine(product), buildRequestLine(product, fields)];
     expect(await submitRequest({ items })).toEqual(buildRefusal(errorCode));
   });
 
@@ -156,7 +156,7 @@ describe('a refused request is deleted and takes no number', () => {
         { noNullPrototype: true },
       ),
     );
-    const item = buildRequestItem(product, { note: 'ملاحظة' });
+    const line = buildRequestLine(product, { note: 'ملاحظة' });
     const fieldBuilders = [
       ...['userId', 'guest', 'contactMethod', 'projectName', 'projectCity', 'notes', 'items'].map(
         (key) => (value) => ({ [key]: value }),
@@ -164,8 +164,8 @@ describe('a refused request is deleted and takes no number', () => {
       ...['name', 'phone', 'city', 'email', 'company'].map((key) => (value) => ({
         guest: { ...GUEST, [key]: value },
       })),
-      ...Object.keys(item).map((key) => (value) => ({ items: [{ ...item, [key]: value }] })),
-      (value) => ({ items: [item, value] }),
+      ...Object.keys(line).map((key) => (value) => ({ items: [{ ...line, [key]: value }] })),
+      (value) => ({ items: [line, value] }),
     ];
     await fc.assert(
       fc.asyncProperty(fc.nat(fieldBuilders.length - 1), valueArbitrary, async (index, value) => {
@@ -227,7 +227,7 @@ describe('redelivery and contention', () => {
 
   test('keeps the error code of a refused request', async () => {
     const requestId = await writeSubmission({
-      items: [buildRequestItem(product, { thicknessMm: 40 })],
+      items: [buildRequestLine(product, { thicknessMm: 40 })],
     });
     await numberRequest(requestId, backend);
     await numberRequest(requestId, backend);

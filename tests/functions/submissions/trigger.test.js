@@ -6,11 +6,11 @@ import { doc, getDoc, setLogLevel } from 'firebase/firestore';
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { connectToAppBackend } from '../../support/backend.js';
 import { createClient } from '../../support/client.js';
-import { buildRequestItem, buildSubmission } from '../../support/factories.js';
+import { buildRequestLine, buildSubmission } from '../../support/factories.js';
 import { waitForSubmissionResult } from '../../support/waitForSubmissionResult.js';
 
 const backend = connectToAppBackend();
-const items = [buildRequestItem({ id: 'galala', nameAr: 'جلالة' })];
+const items = [buildRequestLine({ id: 'galala', nameAr: 'جلالة' })];
 let client;
 
 beforeAll(() => setLogLevel('silent'));
@@ -78,7 +78,7 @@ test('deletes a request with malformed items and closes its id', async () => {
   client = await createClient();
   const requestId = randomUUID();
 
-  await client.sendRequest(requestId, buildSubmission({ items: ['not an item'] }));
+  await client.sendRequest(requestId, buildSubmission({ items: ['not a line'] }));
 
   expect(await waitForSubmissionResult(client, requestId)).toEqual({
     errorCode: 'request-invalid',

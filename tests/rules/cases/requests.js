@@ -9,7 +9,7 @@ import {
 } from '@marmar/domain';
 import { orderBy, serverTimestamp, where } from 'firebase/firestore';
 
-import { buildCustomerRequest, buildGuestRequest, GUEST, ITEM } from '../support/fixtures.js';
+import { buildCustomerRequest, buildGuestRequest, GUEST, LINE } from '../support/fixtures.js';
 import { pairCases } from '../support/pairCases.js';
 import { CONTACT_FIELD_ROWS, createTextRows } from './fieldRows.js';
 
@@ -59,13 +59,13 @@ const FIELD_ROWS = [
     { contactMethod },
     { contactMethod: contactMethod.toUpperCase() },
   ]),
-  ['empty items', { items: [ITEM] }, { items: [] }],
+  ['empty items', { items: [LINE] }, { items: [] }],
   [
     `more than ${MAX_CART_LINES} items`,
-    { items: Array(MAX_CART_LINES).fill(ITEM) },
-    { items: Array(MAX_CART_LINES + 1).fill(ITEM) },
+    { items: Array(MAX_CART_LINES).fill(LINE) },
+    { items: Array(MAX_CART_LINES + 1).fill(LINE) },
   ],
-  ['items as a map', { items: [ITEM] }, { items: ITEM }],
+  ['items as a map', { items: [LINE] }, { items: LINE }],
   ['a status other than submitted', {}, { status: 'offer_sent' }],
   ['a client-chosen createdAt', {}, { createdAt: new Date(0) }],
   ['a client-chosen updatedAt', {}, { updatedAt: new Date(0) }],
@@ -116,7 +116,7 @@ const RESEND_CASE = { ...CREATE_CASE, path: 'requests/guest-pending' };
 const OWNER_RESEND_CASE = { ...buildSenderCase('owner'), path: 'requests/pending' };
 
 const resendScenarios = [
-  ['changed items', {}, { data: buildGuestRequest({ items: [ITEM, ITEM] }) }],
+  ['changed items', {}, { data: buildGuestRequest({ items: [LINE, LINE] }) }],
   ["a takeover of a guest's request", { caller: 'owner' }, buildSenderCase('owner')],
   ["an overwrite of a guest's numbered request", {}, { path: 'requests/guest-numbered' }],
   [

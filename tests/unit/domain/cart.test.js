@@ -80,8 +80,8 @@ describe('addCartItem', () => {
 
 test('an edit keeps the identity of the other lines', () => {
   const lines = buildCart({}, { thicknessMm: 30 });
-  const nextItems = replaceLine(lines, lines[0].id, buildLine({ quantity: 5 }));
-  expect(nextItems[1]).toBe(lines[1]);
+  const nextLines = replaceLine(lines, lines[0].id, buildLine({ quantity: 5 }));
+  expect(nextLines[1]).toBe(lines[1]);
 });
 
 test('a line keeps its id unless the list already has it', () => {

@@ -160,27 +160,27 @@ test('customerCheckoutSchema requires the project city', () => {
 });
 
 describe('submissionSchema', () => {
-  const item = { productId: 'galala', productName: 'جلالة', unit: 'm2', quantity: 1 };
-  const submission = { userId: null, guest: GUEST, contactMethod: 'call', items: [item] };
+  const line = { productId: 'galala', productName: 'جلالة', unit: 'm2', quantity: 1 };
+  const submission = { userId: null, guest: GUEST, contactMethod: 'call', items: [line] };
 
   test('drops fields that the client does not own', () => {
     expect(
       submissionSchema.parse({
         ...submission,
         number: 'Q-000001',
-        items: [{ ...item, unitPrice: 1 }],
+        items: [{ ...line, unitPrice: 1 }],
       }),
-    ).toStrictEqual({ ...submission, items: [{ ...item, id: 'line-0' }] });
+    ).toStrictEqual({ ...submission, items: [{ ...line, id: 'line-0' }] });
   });
 
   test.each([
     ['no sender', { guest: null }, { '': 'sender-invalid' }],
     ['two senders', { userId: 'uid' }, { '': 'sender-invalid' }],
     ['no items', { items: [] }, { items: 'cart-empty' }],
-    ['31 items', { items: Array(31).fill(item) }, { items: 'cart-full' }],
+    ['31 items', { items: Array(31).fill(line) }, { items: 'cart-full' }],
     [
       'a path as productId',
-      { items: [{ ...item, productId: 'a/b' }] },
+      { items: [{ ...line, productId: 'a/b' }] },
       { 'items.0.productId': 'id-invalid' },
     ],
   ])('rejects %s', (_description, fields, expected) => {

@@ -7,7 +7,7 @@ import {
 } from '@marmar/domain';
 
 const validUntil = '2027-01-21';
-const ITEM = {
+const REQUESTED_LINE = {
   id: 'first',
   productId: 'galala',
   productName: 'جلالة',
@@ -15,7 +15,7 @@ const ITEM = {
   quantity: 10,
   thicknessMm: 20,
 };
-const LINE = { ...ITEM, kind: 'item', unitPrice: '650' };
+const LINE = { ...REQUESTED_LINE, kind: 'item', unitPrice: '650' };
 const SERVICE = { kind: 'service', label: 'نقل', unitPrice: '0' };
 
 const listIssues = (schema, offer) =>
@@ -94,7 +94,10 @@ test.each([
 
 describe('createOfferDraft', () => {
   const options = {
-    items: [ITEM, { ...ITEM, id: 'second', quantity: 2.5, note: 'للمدخل' }],
+    requestedLines: [
+      REQUESTED_LINE,
+      { ...REQUESTED_LINE, id: 'second', quantity: 2.5, note: 'للمدخل' },
+    ],
     companySettings: { vatPercent: 14, offerValidityDays: 7 },
     now: new Date('2027-01-07T22:30Z'),
   };
@@ -102,7 +105,7 @@ describe('createOfferDraft', () => {
   test('prefills list prices, VAT and the validity date', () => {
     const draft = createOfferDraft({
       ...options,
-      getUnitPrice: (item) => (item.note ? null : 650),
+      getUnitPrice: (line) => (line.note ? null : 650),
     });
     expect(draft).toMatchObject({
       mode: 'itemized',

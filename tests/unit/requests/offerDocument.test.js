@@ -11,17 +11,17 @@ const COMPANY_SETTINGS = {
   taxNumber: '111-222-333',
   offerTerms: 'شروط تجريبية',
 };
-const ITEMS = assignLineIds([
+const REQUESTED_LINES = assignLineIds([
   { productId: 'a', productName: 'كرارة', unit: 'm2', quantity: 30, lengthCm: 120, widthCm: 60 },
   { productId: 'b', productName: 'جلالة', unit: 'linear_m', quantity: 85, thicknessMm: 20 },
   { productId: 'c', productName: 'أسوان', unit: 'slab', quantity: 12 },
   { productId: 'd', productName: 'صني', unit: 'piece', quantity: 3 },
 ]);
 const LINES = [
-  buildOfferLine(ITEMS[0], { unitPrice: 3500 }),
-  buildOfferLine(ITEMS[1], { unitPrice: 650 }),
-  buildOfferLine(ITEMS[2], { unitPrice: 1500 }),
-  { ...ITEMS[3], kind: 'unavailable' },
+  buildOfferLine(REQUESTED_LINES[0], { unitPrice: 3500 }),
+  buildOfferLine(REQUESTED_LINES[1], { unitPrice: 650 }),
+  buildOfferLine(REQUESTED_LINES[2], { unitPrice: 1500 }),
+  { ...REQUESTED_LINES[3], kind: 'unavailable' },
   { id: 'delivery', kind: 'service', label: 'نقل', quantity: 1, unitPrice: 3250 },
 ];
 
@@ -41,7 +41,7 @@ function renderDocument({
       number: 'Q-000123',
       status: 'offer_sent',
       guest: { name: 'عميل تجريبي', phone: '+201000000001', city: 'الجيزة' },
-      items: ITEMS,
+      items: REQUESTED_LINES,
       offer,
       ...request,
     },
@@ -80,12 +80,12 @@ test.each([
     'فولاكس خامة بديلة المطلوب: كرارة · 30 m²',
   ],
   [{ thicknessMm: 20 }, 'كرارة 120 × 60 cm 20 mm 30 m²'],
-])('compares a line offered with %j to the requested item', (fields, expectedText) => {
-  const offer = buildOffer({ lines: [buildOfferLine(ITEMS[0], fields)] });
+])('compares a line offered with %j to the requested line', (fields, expectedText) => {
+  const offer = buildOffer({ lines: [buildOfferLine(REQUESTED_LINES[0], fields)] });
   expect(renderDocument({ offer }).rows[0]).toContain(expectedText);
 });
 
-test('lists the requested items without prices when the offer is only a total', () => {
+test('lists the requested lines without prices when the offer is only a total', () => {
   const { rows, text } = renderDocument();
   expect(rows[0]).toBe('1 كرارة 120 × 60 cm 30 m²');
   expect(text).toContain('الإجمالي 45,000 ج.م');
@@ -122,15 +122,15 @@ test.each([
 test('escapes every typed field and keeps its line breaks', () => {
   const typedText = '<b>x</b>\n=1+1 a&b#c {{total}}';
   const fillFields = (...names) => Object.fromEntries(names.map((name) => [name, typedText]));
-  const item = { ...ITEMS[0], ...fillFields('productName', 'note') };
+  const line = { ...REQUESTED_LINES[0], ...fillFields('productName', 'note') };
   const { html } = renderDocument({
     offer: buildOffer({
       notes: typedText,
-      lines: [buildOfferLine(item, { productId: 'e' }), { ...LINES[4], label: typedText }],
+      lines: [buildOfferLine(line, { productId: 'e' }), { ...LINES[4], label: typedText }],
     }),
     request: {
       ...fillFields('projectName', 'projectCity'),
-      items: [item],
+      items: [line],
       guest: fillFields('name', 'company', 'phone', 'email'),
     },
     companySettings: fillFields('whatsappPhone', ...Object.keys(COMPANY_SETTINGS)),

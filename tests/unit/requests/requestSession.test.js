@@ -10,7 +10,7 @@ import { createPersistedStore } from '../../../src/services/storage/createPersis
 import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 
-const buildDraft = (total) => createOfferDraft({ items: [], offer: { total }, now: 0 });
+const buildDraft = (total) => createOfferDraft({ requestedLines: [], offer: { total }, now: 0 });
 const runAutosave = () => jest.runAllTimersAsync();
 
 /** The callables' revision checks, in memory. A test delivers the listener's documents itself. */

@@ -11,7 +11,7 @@ import { MeasureTotals } from '../../lines/MeasureTotals';
 import { OfferTotals } from '../../requests/OfferBreakdown';
 import { AppText, Card, Row } from '../../ui';
 import { PaneColumns } from '../request/PaneColumns';
-import { RequestedItems } from '../request/RequestedItems';
+import { RequestedLines } from '../request/RequestedLines';
 import { OfferLines } from './OfferLines';
 
 const MODE_OPTIONS = createOptions(['itemized', 'plain'], strings.offerEditor.modes);
@@ -43,7 +43,7 @@ function OfferTerms({ control, children }) {
   );
 }
 
-function PlainFields({ form: { control }, items }) {
+function PlainFields({ form: { control }, requestedLines }) {
   return (
     <>
       <OfferTerms control={control}>
@@ -55,16 +55,16 @@ function PlainFields({ form: { control }, items }) {
           suffix={strings.common.currency}
         />
       </OfferTerms>
-      <RequestedItems items={items} />
+      <RequestedLines lines={requestedLines} />
     </>
   );
 }
 
-function ItemizedFields({ form: { control, getValues, setFocus }, items }) {
+function ItemizedFields({ form: { control, getValues, setFocus }, requestedLines }) {
   return (
     <>
-      <OfferLines {...{ control, getValues, setFocus, items }} />
-      <MeasureTotals lines={items} />
+      <OfferLines {...{ control, getValues, setFocus, requestedLines }} />
+      <MeasureTotals lines={requestedLines} />
       <PaneColumns>
         <Card style={styles.card}>
           <FieldRow>
@@ -93,7 +93,7 @@ function ItemizedFields({ form: { control, getValues, setFocus }, items }) {
   );
 }
 
-export function OfferEditor({ form, items }) {
+export function OfferEditor({ form, requestedLines }) {
   const { control } = form;
   const Fields = useWatch({ control, name: 'mode' }) === 'plain' ? PlainFields : ItemizedFields;
   return (
@@ -110,7 +110,7 @@ export function OfferEditor({ form, items }) {
           options={MODE_OPTIONS}
         />
       </Row>
-      <Fields form={form} items={items} />
+      <Fields form={form} requestedLines={requestedLines} />
     </>
   );
 }

@@ -75,7 +75,12 @@ function ServiceChips({ isAtLimit, onAdd }) {
   );
 }
 
-export const OfferLines = memo(function OfferLines({ control, getValues, setFocus, items }) {
+export const OfferLines = memo(function OfferLines({
+  control,
+  getValues,
+  setFocus,
+  requestedLines,
+}) {
   const { fields, append, remove, update } = useFieldArray({
     control,
     name: 'lines',
@@ -124,21 +129,21 @@ export const OfferLines = memo(function OfferLines({ control, getValues, setFocu
             <StoneLine
               key={line.fieldKey}
               {...{ control, index, line }}
-              requestedLine={findLine(items, line.id)}
+              requestedLine={findLine(requestedLines, line.id)}
               onOpenOptions={setOptionsIndex}
               onSubmitPrice={focusNextPrice}
             />
           ),
         )}
         <ServiceChips
-          isAtLimit={fields.length - items.length >= MAX_SERVICE_LINES}
+          isAtLimit={fields.length - requestedLines.length >= MAX_SERVICE_LINES}
           onAdd={addService}
         />
       </Card>
       {optionsLine && (
         <LineOptionsSheet
           line={optionsLine}
-          requestedLine={findLine(items, optionsLine.id)}
+          requestedLine={findLine(requestedLines, optionsLine.id)}
           onChange={replaceLine}
           onClose={() => setOptionsIndex(null)}
         />

@@ -25,7 +25,7 @@ import { CustomerCard } from './CustomerCard';
 import { GuestDeliverySheet } from './GuestDeliverySheet';
 import { InternalNote } from './InternalNote';
 import { PaneColumns } from './PaneColumns';
-import { RequestedItems } from './RequestedItems';
+import { RequestedLines } from './RequestedLines';
 import { RESULTS_BY_DECISION } from './SaleOutcomeForm';
 import { SentOffer } from './SentOffer';
 import { StatusSheet } from './StatusSheet';
@@ -121,9 +121,9 @@ export function StaffRequest({ request, session, defaultDraft }) {
       )}
       {isDraftOutdated && <OutdatedDraftNotice status={request.status} session={session} />}
       {isEditable || isDraftOutdated ? (
-        <OfferEditor form={form} items={request.items} />
+        <OfferEditor form={form} requestedLines={request.items} />
       ) : (
-        <RequestedItems items={request.items} />
+        <RequestedLines lines={request.items} />
       )}
       <PaneColumns>
         <InternalNote session={session} />

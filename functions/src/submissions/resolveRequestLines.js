@@ -1,22 +1,22 @@
 import { DomainError, getLineErrorCode } from '@marmar/domain';
 
-/** Returns `items` with the catalog's product names, or throws for a line that cannot be quoted. */
-export async function resolveRequestItems(transaction, items, { firestore }) {
-  const productIds = [...new Set(items.map((item) => item.productId))];
+/** Returns `lines` with the catalog's product names, or throws for a line that cannot be quoted. */
+export async function resolveRequestLines(transaction, lines, { firestore }) {
+  const productIds = [...new Set(lines.map((line) => line.productId))];
   const snapshots = await transaction.getAll(
     ...productIds.map((productId) => firestore.doc(`products/${productId}`)),
     { fieldMask: ['active', 'nameAr', 'thicknessesMm'] },
   );
   const productsById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot.data()]));
-  return items.map((item, index) => {
-    const { productId } = item;
+  return lines.map((line, index) => {
+    const { productId } = line;
     const product = productsById.get(productId);
-    const errorCode = getLineErrorCode(item, product);
+    const errorCode = getLineErrorCode(line, product);
     if (errorCode) {
       throw new DomainError(errorCode, `items[${index}] (product ${productId}): ${errorCode}`, {
         productId,
       });
     }
-    return { ...item, productName: product.nameAr };
+    return { ...line, productName: product.nameAr };
   });
 }
