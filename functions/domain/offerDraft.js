@@ -63,7 +63,8 @@ export function createDraftLine({ amount, ...line }, unitPrice = line.unitPrice)
 
 /**
  * Returns a draft that is valid for the company's usual period from `now`. It repeats `offer` when
- * one is given; otherwise each of `requestedLines` is priced by `getUnitPrice(line)`, which may return null.
+ * one is given; otherwise each of `requestedLines` is priced by `getUnitPrice(line)`, which may
+ * return null.
  */
 export function createOfferDraft({ requestedLines, offer, getUnitPrice, companySettings, now }) {
   const isPlain = Boolean(offer && !offer.lines);

@@ -12,6 +12,7 @@ import {
   AppButton,
   AppIcon,
   AppText,
+  Caption,
   Card,
   Column,
   RoundButton,
@@ -40,9 +41,9 @@ function ContactDetail({ icon, text }) {
   return (
     <Row style={styles.shrinking}>
       <AppIcon name={icon} size={16} color="muted" />
-      <AppText variant="caption" color="muted" numberOfLines={1} style={styles.shrinking}>
+      <Caption numberOfLines={1} style={styles.shrinking}>
         {isolateLtr(text)}
-      </AppText>
+      </Caption>
     </Row>
   );
 }
@@ -57,9 +58,7 @@ function GuestCard() {
           <Avatar />
           <Column isFlexible>
             <AppText variant="heading">{strings.account.registerHeadline}</AppText>
-            <AppText variant="caption" color="muted">
-              {strings.account.registerHint}
-            </AppText>
+            <Caption>{strings.account.registerHint}</Caption>
           </Column>
         </Row>
         <FieldRow>
@@ -92,11 +91,7 @@ export function IdentityCard() {
           <AppText variant="heading" isVerbatim>
             {name ?? strings.account.signInHeadline}
           </AppText>
-          {Boolean(affiliation) && (
-            <AppText variant="caption" color="muted" isVerbatim>
-              {affiliation}
-            </AppText>
-          )}
+          <Caption isVerbatim>{affiliation}</Caption>
         </Column>
         <RoundButton
           icon="create-outline"

@@ -5,7 +5,7 @@ import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { findColorImageKey } from '../../utils/findColorImageKey';
 import { StoneArch } from '../catalog/StoneArch';
-import { AppText, Column, Row } from '../ui';
+import { AppText, Caption, Column, Row } from '../ui';
 
 const ARCHES = [
   { colorFamily: 'beige', width: 56 },
@@ -32,9 +32,7 @@ export function IllustratedHeader({ headline, hint }) {
       <AppText variant="heading" color="primary" align="center" isVerbatim>
         {headline}
       </AppText>
-      <AppText variant="caption" color="muted" align="center">
-        {hint}
-      </AppText>
+      <Caption align="center">{hint}</Caption>
     </Column>
   );
 }

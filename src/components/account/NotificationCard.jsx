@@ -7,7 +7,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatAge, joinDetails } from '../../i18n/format';
 import { getNotificationPath } from '../../utils/appPaths';
-import { AppIcon, AppText, Card, Column, Row } from '../ui';
+import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 
 // Keyed by a staff notification's type, or else by the request's status.
 const APPEARANCES = {
@@ -41,9 +41,7 @@ export function NotificationCard({ notification, nowMs }) {
         </View>
         <Column isFlexible>
           <AppText variant={isUnread ? 'strong' : 'body'}>{text}</AppText>
-          <AppText variant="caption" color="muted">
-            {ageText}
-          </AppText>
+          <Caption>{ageText}</Caption>
         </Column>
         {isUnread && <View style={styles.unreadDot} />}
       </Row>

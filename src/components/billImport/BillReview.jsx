@@ -12,7 +12,7 @@ import { playSuccessHaptic } from '../../services/haptics';
 import {
   ActionBar,
   AppButton,
-  AppText,
+  Caption,
   Chip,
   ChipRow,
   RoundButton,
@@ -97,9 +97,9 @@ export function BillReview() {
       footer={
         <ActionBar>
           {remainingCount > 0 && (
-            <AppText variant="caption" color="muted" align="center">
+            <Caption align="center">
               {strings.billImport.remainder(formatRowCount(remainingCount))}
-            </AppText>
+            </Caption>
           )}
           <AppButton
             label={strings.billImport.confirm(formatRowCount(groups.included.length))}

@@ -10,7 +10,17 @@ import { formatLineDetails } from '../../i18n/lineText';
 import { resolveBillRow } from '../../utils/quantityTable';
 import { StoneImage } from '../catalog/StoneImage';
 import { Checkbox } from '../form';
-import { AppButton, AppText, Card, Column, ErrorNotice, PressableScale, Row, Tag } from '../ui';
+import {
+  AppButton,
+  AppText,
+  Caption,
+  Card,
+  Column,
+  ErrorNotice,
+  PressableScale,
+  Row,
+  Tag,
+} from '../ui';
 
 const STATUS_TONES = {
   included: 'success',
@@ -76,14 +86,9 @@ export const BillRowCard = memo(function BillRowCard({
             <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
           </Row>
           {line && <AppText variant="label">{formatLineDetails(line)}</AppText>}
-          <AppText
-            variant="caption"
-            color="muted"
-            numberOfLines={isValid ? 2 : undefined}
-            isVerbatim
-          >
+          <Caption numberOfLines={isValid ? 2 : undefined} isVerbatim>
             {product ? `${rowLabel}: ${cellsText}` : cellsText}
-          </AppText>
+          </Caption>
         </Column>
       </Row>
       <ErrorNotice error={errorCode} isAlert={false} />

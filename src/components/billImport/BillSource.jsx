@@ -12,7 +12,16 @@ import { formatCount } from '../../i18n/format';
 import { BILL_LIMITS, readBill, readBillText } from '../../utils/quantityTable';
 import { CatalogGate } from '../catalog/CatalogGate';
 import { FieldRow, useUnsavedChangesGuard } from '../form';
-import { ActionBar, AppButton, AppText, Card, ErrorNotice, Screen, TextField } from '../ui';
+import {
+  ActionBar,
+  AppButton,
+  AppText,
+  Caption,
+  Card,
+  ErrorNotice,
+  Screen,
+  TextField,
+} from '../ui';
 import { BillExample } from './BillExample';
 
 const LIMITS_TEXT = strings.billImport.limits(
@@ -79,9 +88,7 @@ export function BillSource() {
               onPress={() => readAction.run(readFile)}
             />
           </FieldRow>
-          <AppText variant="caption" color="muted">
-            {LIMITS_TEXT}
-          </AppText>
+          <Caption>{LIMITS_TEXT}</Caption>
         </Card>
         <ErrorNotice error={readAction.error} />
         <TextField

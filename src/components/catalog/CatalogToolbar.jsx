@@ -11,7 +11,7 @@ import { formatFacetValue } from '../../i18n/productText';
 import { EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
 import { ChoiceField } from '../form';
 import { Sheet } from '../sheet';
-import { AppButton, AppText, Chip, ChipRow, Row } from '../ui';
+import { AppButton, Caption, Chip, ChipRow, Row } from '../ui';
 
 const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
   const router = useRouter();
@@ -118,11 +118,7 @@ function SortButton({ criteria: { query, sortOrder }, onChange }) {
 }
 
 export function ResultCount({ productCount }) {
-  return (
-    <AppText variant="caption" color="muted" aria-live="polite">
-      {formatCount(productCount, strings.counts.product)}
-    </AppText>
-  );
+  return <Caption aria-live="polite">{formatCount(productCount, strings.counts.product)}</Caption>;
 }
 
 export const CatalogToolbar = memo(function CatalogToolbar({ criteria, productCount, onChange }) {

@@ -8,7 +8,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { joinDetails } from '../../i18n/format';
 import { formatAvailability, formatProductSummary } from '../../i18n/productText';
 import { CompareCheckbox } from '../compare/CompareCheckbox';
-import { AppText, Card, PressableScale } from '../ui';
+import { AppText, Caption, Card, PressableScale } from '../ui';
 import { FavoriteButton } from './FavoriteButton';
 import { StockTag } from './StockTag';
 import { StoneImage } from './StoneImage';
@@ -40,9 +40,7 @@ export const ProductCard = memo(function ProductCard({ product }) {
           <AppText variant="strong" numberOfLines={2}>
             {product.nameAr}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {summary}
-          </AppText>
+          <Caption numberOfLines={2}>{summary}</Caption>
         </View>
       </PressableScale>
       <CompareCheckbox product={product} isCompact style={styles.checkbox} />

@@ -8,7 +8,7 @@ import { strings } from '../../i18n';
 import { formatProductSummary } from '../../i18n/productText';
 import { queryCatalog } from '../../utils/search';
 import { Sheet } from '../sheet';
-import { AppText, Card, Column, PressableScale, SearchField } from '../ui';
+import { AppText, Caption, Card, Column, PressableScale, SearchField } from '../ui';
 import { NoResults } from './NoResults';
 import { StockTag } from './StockTag';
 import { StoneImage } from './StoneImage';
@@ -38,9 +38,7 @@ function ProductOptions({ title, products, onSelect }) {
               <AppText variant="strong" numberOfLines={2}>
                 {product.nameAr}
               </AppText>
-              <AppText variant="caption" color="muted" numberOfLines={1}>
-                {formatProductSummary(product)}
-              </AppText>
+              <Caption numberOfLines={1}>{formatProductSummary(product)}</Caption>
             </Column>
             {!product.inStock && <StockTag product={product} />}
           </PressableScale>
@@ -81,9 +79,7 @@ export function ProductPickerSheet({
           onSelect={onSelect}
         />
         {otherMatches.length > MAX_OPTION_COUNT && (
-          <AppText variant="caption" color="muted" align="center">
-            {strings.catalog.narrowSearchHint}
-          </AppText>
+          <Caption align="center">{strings.catalog.narrowSearchHint}</Caption>
         )}
         {suggestions.length + otherMatches.length === 0 && (
           <Column>

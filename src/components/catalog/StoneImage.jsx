@@ -41,7 +41,6 @@ export const StoneImage = memo(function StoneImage({
   rendition = 'thumbnail',
   size,
   label,
-  contentFit = 'cover',
   hasFallbackIcon = true,
   onLoad,
   style,
@@ -54,12 +53,12 @@ export const StoneImage = memo(function StoneImage({
       <ImageLayer
         uri={getUri('thumbnail')}
         label={label}
-        contentFit={contentFit}
+        contentFit="cover"
         onLoad={onLoad}
         fallback={hasFallbackIcon && <AppIcon name="image-outline" color="fieldBorder" />}
       />
       {rendition === 'zoom' && (
-        <ImageLayer uri={getUri('zoom')} contentFit={contentFit} allowDownscaling={false} />
+        <ImageLayer uri={getUri('zoom')} contentFit="cover" allowDownscaling={false} />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import { useCheckoutForm } from '../../hooks/checkout/useCheckoutForm';
 import { strings } from '../../i18n';
 import { ReceiptNotice } from '../cart/ReceiptNotice';
 import { createNextFieldProps, FormTextField } from '../form';
-import { ActionBar, AppButton, ErrorNotice, Notice, Screen } from '../ui';
+import { ActionBar, AppButton, ErrorNotice, Notice, OfflineNotice, Screen } from '../ui';
 import { EMPTY_GUEST, GuestFields } from './GuestFields';
 import { LinesSummary } from './LinesSummary';
 import { ProfileSummary } from './ProfileSummary';
@@ -30,7 +30,7 @@ export function CheckoutForm({ lines, errorCode }) {
       backHref="/cart"
       footer={
         <ActionBar>
-          {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
+          <OfflineNotice />
           {listErrorCode ? (
             <ErrorNotice
               error={listErrorCode}

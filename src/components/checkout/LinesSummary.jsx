@@ -5,7 +5,7 @@ import { useCatalog } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
 import { formatCount, formatMeasure, joinDetails } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Card, Column, Row } from '../ui';
+import { Caption, Card, Column, Row } from '../ui';
 
 const MAX_THUMBNAIL_COUNT = 4;
 
@@ -23,12 +23,12 @@ export function LinesSummary({ lines }) {
           />
         ))}
         <Column isFlexible>
-          <AppText variant="caption" color="muted" align="end">
+          <Caption align="end">
             {joinDetails([
               formatCount(lines.length, strings.counts.line),
               areaM2.omittedLineCount === 0 && formatMeasure(areaM2.total, strings.units.m2),
             ])}
-          </AppText>
+          </Caption>
         </Column>
       </Row>
     </Card>

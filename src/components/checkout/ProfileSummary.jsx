@@ -6,7 +6,17 @@ import { useCheckoutValues } from '../../hooks/checkout/useCheckoutValues';
 import { strings } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
-import { AppButton, AppText, Card, Column, ErrorNotice, Notice, Row, SkeletonList } from '../ui';
+import {
+  AppButton,
+  AppText,
+  Caption,
+  Card,
+  Column,
+  ErrorNotice,
+  Notice,
+  Row,
+  SkeletonList,
+} from '../ui';
 
 export function ProfileSummary({ contactOverrides }) {
   const router = useRouter();
@@ -31,12 +41,8 @@ export function ProfileSummary({ contactOverrides }) {
           <AppText variant="strong" isVerbatim>
             {joinDetails([contact.name, contact.company])}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {isolateLtr(contact.phone)}
-          </AppText>
-          <AppText variant="caption" color="muted" isVerbatim>
-            {isolateLtr(contact.email)}
-          </AppText>
+          <Caption>{isolateLtr(contact.phone)}</Caption>
+          <Caption isVerbatim>{isolateLtr(contact.email)}</Caption>
         </Column>
         <AppButton
           variant="text"

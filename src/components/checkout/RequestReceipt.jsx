@@ -8,7 +8,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { findColorImageKey } from '../../utils/findColorImageKey';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppIcon, AppText, Card, Column, RoundButton, Row } from '../ui';
+import { AppIcon, AppText, Caption, Card, Column, RoundButton, Row } from '../ui';
 
 const BADGE_SIZE = 72;
 
@@ -36,15 +36,11 @@ export function RequestReceipt({ number }) {
         <AppText role="heading" variant="title" align="center">
           {strings.checkout.successTitle}
         </AppText>
-        <AppText variant="caption" color="muted" align="center">
-          {strings.checkout.successHint}
-        </AppText>
+        <Caption align="center">{strings.checkout.successHint}</Caption>
       </Column>
       <Row isWrapping justify="space-between" style={styles.number}>
         <Column>
-          <AppText variant="caption" color="muted">
-            {strings.checkout.requestNumber}
-          </AppText>
+          <Caption>{strings.checkout.requestNumber}</Caption>
           <AppText variant="display" color="primary" selectable>
             {number}
           </AppText>

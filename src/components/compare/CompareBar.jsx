@@ -6,7 +6,7 @@ import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/catalog/
 import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
-import { ActionBar, AppButton, AppText, Column, RoundButton, Row } from '../ui';
+import { ActionBar, AppButton, Caption, Column, RoundButton, Row } from '../ui';
 
 export const CompareBar = memo(function CompareBar() {
   const router = useRouter();
@@ -21,9 +21,9 @@ export const CompareBar = memo(function CompareBar() {
         ))}
         <Column isFlexible>
           {!isSingleColumn && (
-            <AppText variant="caption" color="muted" align="center">
+            <Caption align="center">
               {strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
-            </AppText>
+            </Caption>
           )}
         </Column>
         <AppButton

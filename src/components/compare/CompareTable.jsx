@@ -6,7 +6,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { createComparisonRows } from '../../utils/createComparisonRows';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Card, PressableScale, RoundButton, Row } from '../ui';
+import { AppText, Caption, Card, PressableScale, RoundButton, Row } from '../ui';
 
 const MAX_IMAGE_HEIGHT = 230;
 
@@ -48,9 +48,7 @@ export function CompareTable({ products, onRemove }) {
       {createComparisonRows(products).map(({ label, values, isDifferent }) => (
         <View key={label} role="row" style={[styles.row, isDifferent && styles.differentRow]}>
           <Row role="rowheader" justify="space-between" style={styles.label}>
-            <AppText variant="caption" color="muted">
-              {label}
-            </AppText>
+            <Caption>{label}</Caption>
             {isDifferent && (
               <AppText variant="micro" color="primary">
                 {strings.compare.differs}

@@ -7,7 +7,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 import { Sheet } from '../sheet';
-import { AppText, PressableScale, RoundButton, Row } from '../ui';
+import { AppText, Caption, PressableScale, RoundButton, Row } from '../ui';
 
 const WEEKDAY_COUNT = 7;
 const CELL_COUNT = 6 * WEEKDAY_COUNT;
@@ -71,9 +71,7 @@ export function DatePicker({ title, value, minimumDate, onSelect, onClose }) {
       <Row gap="none" isWrapping>
         {strings.calendar.weekdays.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <AppText variant="caption" color="muted" align="center">
-              {weekday}
-            </AppText>
+            <Caption align="center">{weekday}</Caption>
           </View>
         ))}
         {listGridDates(monthStart).map(renderDay)}

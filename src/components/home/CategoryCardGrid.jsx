@@ -9,7 +9,7 @@ import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { EmptyCatalog } from '../catalog/EmptyCatalog';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Card } from '../ui';
+import { AppText, Caption, Card } from '../ui';
 
 function countProductsByCategory(products) {
   const productCounts = new Map();
@@ -51,9 +51,7 @@ export function CategoryCardGrid({ onSelect }) {
                 <AppText variant="strong" numberOfLines={2}>
                   {nameAr}
                 </AppText>
-                <AppText variant="caption" color="muted">
-                  {countText}
-                </AppText>
+                <Caption>{countText}</Caption>
               </View>
             </Card>
           </View>

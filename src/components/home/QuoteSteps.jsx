@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { AppText, Column, Row, SectionHeader } from '../ui';
+import { AppText, Caption, Column, Row, SectionHeader } from '../ui';
 
 const MARKER_WIDTH = 36;
 
@@ -27,9 +27,7 @@ export function QuoteSteps() {
             </View>
             <Column isFlexible>
               <AppText variant="strong">{title}</AppText>
-              <AppText variant="caption" color="muted">
-                {hint}
-              </AppText>
+              <Caption>{hint}</Caption>
             </Column>
           </Row>
         ))}

@@ -14,7 +14,7 @@ import {
   FormSelectField,
   FormTextField,
 } from '../form';
-import { AppButton, AppText, Column, Row } from '../ui';
+import { AppButton, Caption, Column, Row } from '../ui';
 import { LineMeasures } from './LineMeasures';
 
 const UNIT_OPTIONS = createOptions(UNITS, strings.units);
@@ -24,11 +24,7 @@ const UNSET_UNIT_OPTIONS = [{ value: '', label: '—' }, ...UNIT_OPTIONS];
 function TypedLineMeasures({ control, productId }) {
   const { data: line } = lineFormSchema.safeParse(useWatch({ control }));
   if (line) return <LineMeasures line={{ ...line, productId }} />;
-  return (
-    <AppText variant="caption" color="muted">
-      {strings.cart.calculatorPrompt}
-    </AppText>
-  );
+  return <Caption>{strings.cart.calculatorPrompt}</Caption>;
 }
 
 export function LineFields({ form, product, onOpenCalculator, onSubmit }) {

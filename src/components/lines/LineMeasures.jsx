@@ -4,7 +4,7 @@ import { measureLine } from '@marmar/domain';
 import { useProduct } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
 import { formatCount, formatMeasure, joinDetails } from '../../i18n/format';
-import { AppText } from '../ui';
+import { Caption } from '../ui';
 
 export function LineMeasures({ line }) {
   const { areaM2, pieceCount, weightKg } = measureLine(line, useProduct(line.productId));
@@ -14,9 +14,5 @@ export function LineMeasures({ line }) {
     weightKg >= 1 && formatMeasure(Math.round(weightKg), 'kg'),
   ]);
   if (!measuresText) return null;
-  return (
-    <AppText variant="caption" color="muted">
-      {strings.cart.approximately(measuresText)}
-    </AppText>
-  );
+  return <Caption>{strings.cart.approximately(measuresText)}</Caption>;
 }

@@ -6,7 +6,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatLineDetails, formatLineTitle } from '../../i18n/lineText';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Column, PressableScale, Row, Tag } from '../ui';
+import { AppText, Caption, Column, PressableScale, Row, Tag } from '../ui';
 
 /** `titleEnd` follows the title and `children` the details. `hasQuantity` is false beside its input. */
 export function LineSummary({
@@ -51,17 +51,11 @@ export function LineSummary({
           {isUnavailable && <Tag tone="error" label={strings.offer.changes.unavailable} />}
           {titleEnd}
         </Row>
-        {Boolean(detailsText) && (
-          <AppText variant="caption" color="muted">
-            {detailsText}
-          </AppText>
-        )}
+        <Caption>{detailsText}</Caption>
         {children}
-        {Boolean(line.note) && (
-          <AppText variant="caption" color="muted" isVerbatim style={styles.note}>
-            {line.note}
-          </AppText>
-        )}
+        <Caption isVerbatim style={styles.note}>
+          {line.note}
+        </Caption>
       </Column>
     </Row>
   );

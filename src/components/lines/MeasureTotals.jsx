@@ -6,14 +6,12 @@ import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount, formatMeasure } from '../../i18n/format';
-import { AppText, Column, Row } from '../ui';
+import { AppText, Caption, Column, Row } from '../ui';
 
 function MeasureTotal({ label, totalText, omittedLineCount }) {
   return (
     <Column isFlexible>
-      <AppText variant="caption" color="muted">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       <AppText variant="strong">
         {omittedLineCount > 0 ? strings.cart.atLeast(totalText) : totalText}
       </AppText>

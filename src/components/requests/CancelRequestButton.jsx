@@ -1,18 +1,16 @@
 /** Lets the owner cancel a request that staff have not started on. */
 import { getAllowedStatuses } from '@marmar/domain';
 
-import { useIsOnline } from '../../context/ConnectivityContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { strings } from '../../i18n';
 import { isolateLtr } from '../../i18n/numbers';
-import { AppButton, useConfirmation } from '../ui';
+import { OnlineButton, useConfirmation } from '../ui';
 
 export function CancelRequestButton({ request }) {
   const { requestActionsApi } = useServices();
   const { showToast, showError } = useToast();
-  const isOnline = useIsOnline();
   const { confirmAction, confirmationDialog } = useConfirmation();
   // The server checks the status itself, and a revision check would also refuse after an assignment.
   const cancelAction = useAsyncAction(() =>
@@ -34,10 +32,9 @@ export function CancelRequestButton({ request }) {
   return (
     <>
       {getAllowedStatuses(request, 'customer').includes('cancelled') && (
-        <AppButton
+        <OnlineButton
           variant="danger"
           label={strings.requests.cancel}
-          isDisabled={!isOnline}
           isLoading={cancelAction.isPending}
           onPress={cancelRequest}
         />

@@ -7,7 +7,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDate, formatDateTime, formatMoney } from '../../i18n/format';
 import { getOfferState } from '../../utils/offer/describeOffer';
-import { AppIcon, AppText, Card, Column, PressableScale, Row, Tag } from '../ui';
+import { AppIcon, AppText, Caption, Card, Column, PressableScale, Row, Tag } from '../ui';
 import { OfferBreakdown } from './OfferBreakdown';
 
 /** `hasBreakdown` is false where the screen lists the offer's lines itself. */
@@ -22,13 +22,9 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
       <Column gap="gutter" style={styles.summary}>
         <Column>
           <Row justify="space-between" isWrapping>
-            <AppText variant="caption" color="muted">
-              {title}
-            </AppText>
+            <Caption>{title}</Caption>
             {isValid ? (
-              <AppText variant="caption" color="muted">
-                {strings.offer.validUntil(formatDate(offer.validUntil))}
-              </AppText>
+              <Caption>{strings.offer.validUntil(formatDate(offer.validUntil))}</Caption>
             ) : (
               <Tag
                 tone={state === 'expired' ? 'error' : 'muted'}
@@ -40,17 +36,13 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
             {formatMoney(offer.total)}
           </AppText>
           {!isValid && (
-            <AppText variant="caption" color="muted">
+            <Caption>
               {state === 'expired'
                 ? strings.offer.expiredOn(formatDate(offer.validUntil))
                 : strings.offer.sentOn(formatDateTime(offer.sentAt))}
-            </AppText>
+            </Caption>
           )}
-          {Boolean(offer.notes) && (
-            <AppText variant="caption" color="muted" isVerbatim>
-              {offer.notes}
-            </AppText>
-          )}
+          <Caption isVerbatim>{offer.notes}</Caption>
         </Column>
         {children}
       </Column>

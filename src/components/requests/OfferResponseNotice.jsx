@@ -6,7 +6,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDateTime, joinDetails } from '../../i18n/format';
 import { getCurrentDecision } from '../../utils/offer/describeOffer';
-import { AppIcon, AppText, Column, Row } from '../ui';
+import { AppIcon, AppText, Caption, Column, Row } from '../ui';
 
 export const DECISION_ICONS = {
   accepted: { name: 'checkmark-circle', color: 'success' },
@@ -28,12 +28,12 @@ export function OfferResponseNotice({ request }) {
           <AppText variant="strong" color={icon.color}>
             {strings.offer.decisions[decision]}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <Caption>
             {joinDetails([
               !getCurrentDecision(request) && strings.offer.earlierOfferResponse,
               formatDateTime(at),
             ])}
-          </AppText>
+          </Caption>
         </Row>
         {Boolean(comment) && (
           <AppText variant="caption" isVerbatim>

@@ -9,7 +9,7 @@ import { strings } from '../../i18n';
 import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../i18n/format';
 import { getCurrentDecision, getOfferState } from '../../utils/offer/describeOffer';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Card, Column, Row } from '../ui';
+import { AppText, Caption, Card, Column, Row } from '../ui';
 import { StatusTag } from './StatusTag';
 
 const MAX_SWATCH_COUNT = 3;
@@ -44,9 +44,7 @@ function OfferSummary({ request, nowMs }) {
           {strings.offer.awaitingResponse}
         </AppText>
       ) : (
-        <AppText variant="caption" color="muted">
-          {outcomeText ?? strings.offer.title}
-        </AppText>
+        <Caption>{outcomeText ?? strings.offer.title}</Caption>
       )}
       <AppText variant="heading" color={state === 'valid' ? 'gold' : 'muted'}>
         {formatMoney(request.offer.total)}
@@ -71,12 +69,12 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
           <AppText variant="caption" numberOfLines={1} isVerbatim>
             {projectName ?? productNames.join('، ')}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <Caption>
             {joinDetails([
               formatCount(items.length, strings.counts.line),
               formatDateTime(createdAt, nowMs),
             ])}
-          </AppText>
+          </Caption>
         </Column>
       </Row>
       {offer && status !== 'cancelled' && <OfferSummary request={request} nowMs={nowMs} />}

@@ -7,7 +7,7 @@ import { formatMoney } from '../../i18n/format';
 import { formatLineTitle } from '../../i18n/lineText';
 import { formatAmount, formatNumber, isolateLtr } from '../../i18n/numbers';
 import { LineSummary } from '../lines/LineSummary';
-import { AppIcon, AppText, Column, Row, Tag } from '../ui';
+import { AppIcon, AppText, Caption, Column, Row, Tag } from '../ui';
 
 function LineAmount({ amount }) {
   return amount === undefined ? null : <AppText variant="strong">{formatAmount(amount)}</AppText>;
@@ -25,12 +25,12 @@ function ServiceSummary({ line }) {
           {line.label}
         </AppText>
         {line.quantity !== 1 && (
-          <AppText variant="caption" color="muted">
+          <Caption>
             {strings.offer.serviceQuantity(
               formatNumber(line.quantity),
               formatMoney(line.unitPrice),
             )}
-          </AppText>
+          </Caption>
         )}
       </Column>
       <LineAmount amount={line.amount} />
@@ -47,12 +47,12 @@ export function RequestLine({ line, titleEnd = <LineAmount amount={line.amount} 
       ) : (
         <LineSummary line={line} titleEnd={titleEnd}>
           {line.unitPrice !== undefined && (
-            <AppText variant="caption" color="muted">
+            <Caption>
               {strings.offer.pricePerUnit(
                 formatMoney(line.unitPrice),
                 isolateLtr(strings.units[line.unit]),
               )}
-            </AppText>
+            </Caption>
           )}
           {children}
           {Boolean(line.requestedText) && (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDateTime, formatStatus } from '../../i18n/format';
-import { AppIcon, AppText, Card, Column, Row } from '../ui';
+import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 
 const COMPLETED_ICON = { name: 'checkmark-circle', color: 'success' };
 const CURRENT_ICON = { name: 'radio-button-on', color: 'primary' };
@@ -25,19 +25,13 @@ function TimelineStep({ step, caption, isCurrent, getStaffName }) {
           <AppText variant={isCurrent ? 'strong' : 'body'}>
             {formatStatus(step.status, Boolean(getStaffName))}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {formatDateTime(step.at)}
-          </AppText>
+          <Caption>{formatDateTime(step.at)}</Caption>
         </Row>
-        {Boolean(caption) && (
-          <AppText variant="caption" color="muted">
-            {caption}
-          </AppText>
-        )}
+        <Caption>{caption}</Caption>
         {getStaffName && step.byStaffId && (
-          <AppText variant="caption" color="muted" isVerbatim>
+          <Caption isVerbatim>
             {strings.staffRequest.changedBy(getStaffName(step.byStaffId))}
-          </AppText>
+          </Caption>
         )}
       </Column>
     </Row>

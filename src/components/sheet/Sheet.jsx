@@ -15,7 +15,7 @@ import { useFocusedInputScroll } from '../../hooks/layout/useFocusedInputScroll'
 import { useUnloadGuard } from '../../hooks/navigation/useUnloadGuard';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { AppModal, AppText, Column, RoundButton, Row, useConfirmation } from '../ui';
+import { AppModal, Caption, Column, Heading, RoundButton, Row, useConfirmation } from '../ui';
 import { TextInputContext } from '../ui/TextField';
 import { sheetInput } from './sheetInput';
 
@@ -78,14 +78,8 @@ export function Sheet({
         <Row gap="gutter">
           {headerStart}
           <Column isFlexible>
-            <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText variant="caption" color="muted">
-                {subtitle}
-              </AppText>
-            )}
+            <Heading numberOfLines={2}>{title}</Heading>
+            <Caption>{subtitle}</Caption>
           </Column>
           {headerEnd}
           <RoundButton

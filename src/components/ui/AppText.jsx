@@ -43,6 +43,16 @@ export const AppText = memo(function AppText({
   );
 });
 
+/** Small, muted text. Renders nothing when `children` is empty. */
+export function Caption(textProps) {
+  return textProps.children ? <AppText variant="caption" color="muted" {...textProps} /> : null;
+}
+
+/** A second-level heading. */
+export function Heading(textProps) {
+  return <AppText role="heading" aria-level={2} variant="heading" {...textProps} />;
+}
+
 const createStyles = (theme) => ({
   variants: mapToStyles(theme.typography, (typography) => ({
     ...typography,

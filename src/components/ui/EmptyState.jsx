@@ -5,7 +5,7 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppButton } from './AppButton';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, Heading } from './AppText';
 
 export function EmptyState({ icon, title, hint, tone = 'primary', action, children }) {
   const { tones } = useAppTheme();
@@ -15,9 +15,7 @@ export function EmptyState({ icon, title, hint, tone = 'primary', action, childr
       <View style={[styles.circle, { backgroundColor: tones[tone] }]}>
         <AppIcon name={icon} size={40} color={tone} />
       </View>
-      <AppText role="heading" aria-level={2} variant="heading" align="center">
-        {title}
-      </AppText>
+      <Heading align="center">{title}</Heading>
       {Boolean(hint) && (
         <AppText color="muted" align="center">
           {hint}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 
 export function FieldFrame({
   label,
@@ -22,11 +22,7 @@ export function FieldFrame({
   useAnnouncement(errorText);
   return (
     <View style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <AppText variant="caption" color="muted">
-          {isOptional ? strings.common.optional(label) : label}
-        </AppText>
-      )}
+      {!isLabelHidden && <Caption>{isOptional ? strings.common.optional(label) : label}</Caption>}
       <View
         style={
           hasBorder && [
@@ -43,11 +39,7 @@ export function FieldFrame({
           {errorText}
         </AppText>
       )}
-      {Boolean(hint) && !errorText && (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      )}
+      {!errorText && <Caption>{hint}</Caption>}
     </View>
   );
 }

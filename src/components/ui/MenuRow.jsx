@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Column } from './Layout';
 import { PressableScale } from './PressableScale';
 
@@ -18,11 +18,7 @@ export function MenuRow({ icon, label, hint, isDestructive = false, onPress, chi
       {icon && <AppIcon name={icon} color={isDestructive ? 'error' : 'primary'} />}
       <Column isFlexible>
         <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
-        {Boolean(hint) && (
-          <AppText variant="caption" color="muted">
-            {hint}
-          </AppText>
-        )}
+        <Caption>{hint}</Caption>
       </Column>
       {children}
       {onPress && <AppIcon name="chevron-back" size={18} color="muted" />}

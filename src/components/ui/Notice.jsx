@@ -1,10 +1,11 @@
 /** An inline message with an optional `action` of `{ label, onPress }`. */
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../context/ConnectivityContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { getErrorText } from '../../i18n';
+import { getErrorText, strings } from '../../i18n';
 import { useErrorReport } from '../../state/errorReporting';
 import { AppButton } from './AppButton';
 import { AppIcon } from './AppIcon';
@@ -46,6 +47,11 @@ export function Notice({
 export function ErrorNotice({ error, ...noticeProps }) {
   useErrorReport(error);
   return error ? <Notice tone="error" message={getErrorText(error)} {...noticeProps} /> : null;
+}
+
+/** Explains a disabled `OnlineButton`, and shows nothing while online. */
+export function OfflineNotice() {
+  return useIsOnline() ? null : <Notice tone="warning" message={strings.common.offline} />;
 }
 
 const createStyles = ({ radii, sizes, spacing }) =>

@@ -6,7 +6,7 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { inputStartAlignment, ltrInputStyle } from '../../theme/textDirection';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { Caption } from './AppText';
 import { FieldFrame } from './FieldFrame';
 
 /** A sheet supplies its own keyboard-aware input component here. */
@@ -76,11 +76,7 @@ export function TextField({
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
       />
-      {Boolean(suffix) && (
-        <AppText variant="caption" color="muted" style={styles.suffix}>
-          {suffix}
-        </AppText>
-      )}
+      <Caption style={styles.suffix}>{suffix}</Caption>
       {endElement}
     </FieldFrame>
   );

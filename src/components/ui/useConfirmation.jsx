@@ -6,7 +6,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppButton } from './AppButton';
 import { AppModal } from './AppModal';
-import { AppText } from './AppText';
+import { AppText, Heading } from './AppText';
 import { Card } from './Card';
 import { Row } from './Layout';
 
@@ -23,9 +23,7 @@ function ConfirmationDialog({
     <AppModal aria-label={title} onRequestClose={() => onAnswer(false)}>
       <View dir="rtl" style={styles.backdrop}>
         <Card style={styles.dialog}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
+          <Heading>{title}</Heading>
           {Boolean(message) && <AppText color="muted">{message}</AppText>}
           <Row align="stretch" style={styles.actions}>
             <AppButton

@@ -6,11 +6,12 @@ import { AccountGate } from '../../components/account/AccountGate';
 import { createNextFieldProps, useUnsavedChangesGuard } from '../../components/form';
 import {
   ActionBar,
-  AppButton,
   AppText,
   ErrorNotice,
   FieldFrame,
   Notice,
+  OfflineNotice,
+  OnlineButton,
   Screen,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
@@ -52,14 +53,9 @@ function ProfileForm() {
       backHref="/profile"
       footer={
         <ActionBar>
-          {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
+          <OfflineNotice />
           <ErrorNotice error={error} />
-          <AppButton
-            label={strings.common.save}
-            isLoading={isPending}
-            isDisabled={!isOnline}
-            onPress={submitForm}
-          />
+          <OnlineButton label={strings.common.save} isLoading={isPending} onPress={submitForm} />
         </ActionBar>
       }
     >

@@ -15,7 +15,7 @@ import { EMPTY_GUEST } from '../../components/checkout/GuestFields';
 import { createNextFieldProps } from '../../components/form';
 import {
   AppButton,
-  AppText,
+  Caption,
   Column,
   ErrorNotice,
   Row,
@@ -35,9 +35,7 @@ function ConsentLinks() {
   const router = useRouter();
   return (
     <Column>
-      <AppText variant="caption" color="muted" align="center">
-        {strings.account.consent}
-      </AppText>
+      <Caption align="center">{strings.account.consent}</Caption>
       <Row justify="center" isWrapping>
         <AppButton
           variant="text"

@@ -9,15 +9,14 @@ import { EMPTY_PROJECT, ProjectFields } from '../../components/checkout/ProjectF
 import { useUnsavedChangesGuard } from '../../components/form';
 import {
   ActionBar,
-  AppButton,
   Column,
   ErrorNotice,
-  Notice,
+  OfflineNotice,
+  OnlineButton,
   Row,
   Screen,
   SectionHeader,
 } from '../../components/ui';
-import { useIsOnline } from '../../context/ConnectivityContext';
 import { LineListContext } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { useListErrorCode } from '../../hooks/cart/useLineErrors';
@@ -31,7 +30,6 @@ const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST };
 
 export function PhoneRequestScreen() {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const { lineList, lines } = useTemporaryLineList();
   const listErrorCode = useListErrorCode(lines);
   const { showToast } = useToast();
@@ -56,7 +54,7 @@ export function PhoneRequestScreen() {
       footerWidth="wide"
       footer={
         <ActionBar>
-          {!isOnline && <Notice tone="warning" message={strings.common.offline} />}
+          <OfflineNotice />
           <ErrorNotice
             error={
               formState.isSubmitted && isListEmpty
@@ -64,9 +62,9 @@ export function PhoneRequestScreen() {
                 : (listErrorCode ?? createAction.error)
             }
           />
-          <AppButton
+          <OnlineButton
             label={strings.phoneRequest.create}
-            isDisabled={!isOnline || Boolean(listErrorCode)}
+            isDisabled={Boolean(listErrorCode)}
             isLoading={createAction.isPending}
             onPress={submitForm}
           />

@@ -8,7 +8,7 @@ import { PhotoRow } from '../../components/admin/photos/PhotoRow';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
 import { useUnsavedChangesGuard } from '../../components/form';
-import { AppText, EmptyState, Screen } from '../../components/ui';
+import { Caption, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -78,9 +78,7 @@ export function PhotoUploadScreen() {
               hint={strings.photoUpload.introHint}
               action={{ label: strings.photoUpload.pick, onPress: pickPhotos }}
             >
-              <AppText variant="caption" color="muted" align="center">
-                {strings.imageAdmin.limits}
-              </AppText>
+              <Caption align="center">{strings.imageAdmin.limits}</Caption>
             </EmptyState>
           </CatalogGate>
         }

@@ -2,7 +2,7 @@
 import { PeriodPicker } from '../../components/admin/reports/PeriodPicker';
 import { ReportCharts } from '../../components/admin/reports/ReportCharts';
 import { ReportMetrics } from '../../components/admin/reports/ReportMetrics';
-import { AppText, AsyncContent, EmptyState, Screen, SkeletonList } from '../../components/ui';
+import { AsyncContent, Caption, EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { useReport } from '../../hooks/reports/useReport';
 import { useReportPeriod } from '../../hooks/reports/useReportPeriod';
@@ -23,9 +23,7 @@ function Report({ period }) {
           />
         ) : (
           <>
-            <AppText variant="caption" color="muted">
-              {strings.reports.scope(formatPeriod(period))}
-            </AppText>
+            <Caption>{strings.reports.scope(formatPeriod(period))}</Caption>
             <ReportMetrics report={report} />
             <ReportCharts report={report} />
           </>

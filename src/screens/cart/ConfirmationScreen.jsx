@@ -4,7 +4,15 @@ import { useEffect } from 'react';
 
 import { RequestReceipt } from '../../components/checkout/RequestReceipt';
 import { RequestContactCard } from '../../components/requests/RequestContactCard';
-import { ActionBar, AppButton, AppText, Card, Screen, SkeletonList } from '../../components/ui';
+import {
+  ActionBar,
+  AppButton,
+  AppText,
+  Caption,
+  Card,
+  Screen,
+  SkeletonList,
+} from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsQuoteCartLoaded, useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useSubmission } from '../../hooks/checkout/useSubmission';
@@ -56,9 +64,7 @@ export function ConfirmationScreen() {
       {!user && (
         <Card>
           <AppText variant="strong">{strings.checkout.trackingNeedsAccount}</AppText>
-          <AppText variant="caption" color="muted">
-            {strings.checkout.trackingHint}
-          </AppText>
+          <Caption>{strings.checkout.trackingHint}</Caption>
           <AppButton
             variant="secondary"
             isCompact

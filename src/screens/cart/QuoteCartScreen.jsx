@@ -9,7 +9,7 @@ import { MeasureTotals } from '../../components/lines/MeasureTotals';
 import {
   ActionBar,
   AppButton,
-  AppText,
+  Caption,
   Column,
   ErrorNotice,
   Screen,
@@ -48,9 +48,7 @@ export function QuoteCartScreen() {
       isTab
       title={strings.cart.title}
       headerEnd={
-        <AppText variant="caption" color="muted">
-          {strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}
-        </AppText>
+        <Caption>{strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}</Caption>
       }
       footer={
         <ActionBar>

@@ -1,15 +1,13 @@
 /** The preview's action bar: confirm, progress, retry after a failure, and the link to the products. */
 import { useRouter } from 'expo-router';
 
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
-import { ActionBar, AppButton, AppText, ErrorNotice, ProgressBar } from '../../ui';
+import { ActionBar, AppButton, AppText, ErrorNotice, OnlineButton, ProgressBar } from '../../ui';
 
 export function ImportActions({ preview, pickAction, importAction }) {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const { sentCount, editCount, isStarted, isComplete } = preview;
   const importError = isStarted ? importAction.error : null;
   return (
@@ -28,14 +26,14 @@ export function ImportActions({ preview, pickAction, importAction }) {
         </>
       )}
       {sentCount < editCount && (
-        <AppButton
+        <OnlineButton
           label={
             importError
               ? strings.common.retry
               : strings.catalogImport.confirm(formatCount(editCount, strings.counts.product))
           }
           isLoading={importAction.isPending}
-          isDisabled={!isOnline || pickAction.isPending}
+          isDisabled={pickAction.isPending}
           onPress={importAction.run}
         />
       )}
@@ -46,12 +44,11 @@ export function ImportActions({ preview, pickAction, importAction }) {
         />
       )}
       {!importAction.isPending && (
-        <AppButton
+        <OnlineButton
           variant={editCount === 0 ? 'primary' : 'text'}
           isCompact={editCount > 0}
           label={strings.catalogImport.pickAnotherFile}
           isLoading={pickAction.isPending}
-          isDisabled={!isOnline}
           onPress={pickAction.run}
         />
       )}

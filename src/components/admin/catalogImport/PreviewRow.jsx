@@ -6,7 +6,7 @@ import { getErrorText, strings } from '../../../i18n';
 import { formatMeasure, formatMoney, joinDetails } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatProductSummary } from '../../../i18n/productText';
-import { AppText, Card, Column, Row, Tag } from '../../ui';
+import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
 import { STATUS_TONES } from './StatusFilter';
 
 const MAX_CELL_LENGTH = 120;
@@ -81,11 +81,7 @@ export const PreviewRow = memo(function PreviewRow({ row }) {
             label={strings.catalogImport.rowNumber(row.rowNumber)}
           />
         </Row>
-        {Boolean(row.sheetName) && (
-          <AppText variant="caption" color="muted" isVerbatim>
-            {row.sheetName}
-          </AppText>
-        )}
+        <Caption isVerbatim>{row.sheetName}</Caption>
         {row.status === 'new' && <NewProductDetails {...row.edit} />}
         {row.changes?.map((change) => (
           <FieldChange key={change.header} {...change} />

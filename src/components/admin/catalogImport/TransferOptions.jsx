@@ -2,39 +2,32 @@
 import { MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
 
 import { useCatalog } from '../../../context/CatalogContext';
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import {
-  AppButton,
   AppIcon,
   AppText,
+  Caption,
   Card,
   Column,
   ErrorNotice,
+  Heading,
+  OnlineButton,
   Row,
   SectionHeader,
 } from '../../ui';
 
 function OptionCard({ icon, title, hint, action, ...buttonProps }) {
-  const isOnline = useIsOnline();
   return (
     <Card>
       <Column gap="gutter">
         <Row>
           <AppIcon name={icon} size={26} color="primary" />
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
+          <Heading>{title}</Heading>
         </Row>
         <AppText color="muted">{hint}</AppText>
         <ErrorNotice error={action.error} />
-        <AppButton
-          isLoading={action.isPending}
-          isDisabled={!isOnline}
-          onPress={action.run}
-          {...buttonProps}
-        />
+        <OnlineButton isLoading={action.isPending} onPress={action.run} {...buttonProps} />
       </Column>
     </Card>
   );
@@ -67,9 +60,7 @@ export function TransferOptions({ pickAction, exportAction }) {
           <Row key={rule} role="listitem" align="flex-start">
             <AppIcon name="checkmark-circle-outline" size={20} color="primary" />
             <Column isFlexible>
-              <AppText variant="caption" color="muted">
-                {rule}
-              </AppText>
+              <Caption>{rule}</Caption>
             </Column>
           </Row>
         ))}

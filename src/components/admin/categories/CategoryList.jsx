@@ -8,7 +8,7 @@ import { useCatalogWrite } from '../../../hooks/catalogAdmin/useCatalogWrite';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { StoneImage } from '../../catalog/StoneImage';
-import { AppText, Column, RoundButton, SectionHeader } from '../../ui';
+import { AppText, Caption, Column, RoundButton, SectionHeader } from '../../ui';
 import { ListRow } from '../editing/ListRow';
 import { RestoreButton } from '../editing/RestoreButton';
 
@@ -24,11 +24,11 @@ function CategoryRow({ category, onEdit, children }) {
       <AppText variant="strong" numberOfLines={2}>
         {category.nameAr}
       </AppText>
-      <AppText variant="caption" color="muted">
+      <Caption>
         {productCount
           ? formatCount(productCount, strings.counts.product)
           : strings.categoryAdmin.noProducts}
-      </AppText>
+      </Caption>
     </ListRow>
   );
 }

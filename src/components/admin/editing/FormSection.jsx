@@ -1,5 +1,5 @@
 /** A titled card of related fields. */
-import { AppText, Card, Column, SectionHeader } from '../../ui';
+import { Caption, Card, Column, SectionHeader } from '../../ui';
 
 export function FormSection({ title, hint, children }) {
   return (
@@ -7,11 +7,7 @@ export function FormSection({ title, hint, children }) {
       <Column gap="gutter">
         <Column>
           <SectionHeader title={title} />
-          {Boolean(hint) && (
-            <AppText variant="caption" color="muted">
-              {hint}
-            </AppText>
-          )}
+          <Caption>{hint}</Caption>
         </Column>
         {children}
       </Column>

@@ -1,7 +1,6 @@
 /** The Save button of a `useRevisionedForm` form, under the reason that it cannot save, if any. */
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { getErrorText, strings } from '../../../i18n';
-import { AppButton, Notice } from '../../ui';
+import { Notice, OnlineButton } from '../../ui';
 
 function getNoticeProps({ form, fieldLabels, uploads }) {
   const action = form.isOutdated
@@ -20,15 +19,14 @@ function getNoticeProps({ form, fieldLabels, uploads }) {
 
 /** `uploads` is the form's `useImageUploads`, if it has images. */
 export function SaveControls({ form, fieldLabels, uploads, onSaved }) {
-  const isOnline = useIsOnline();
   const noticeProps = getNoticeProps({ form, fieldLabels, uploads });
   return (
     <>
       {noticeProps && <Notice isAlert {...noticeProps} />}
-      <AppButton
+      <OnlineButton
         label={strings.common.save}
         isLoading={form.isSaving}
-        isDisabled={!isOnline || uploads?.isSettled === false}
+        isDisabled={uploads?.isSettled === false}
         onPress={() => form.submitForm(onSaved)}
       />
     </>

@@ -5,7 +5,16 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
 import { useErrorReport } from '../../../state/errorReporting';
-import { AppButton, AppText, Column, ErrorNotice, ProgressBar, RoundButton, Row } from '../../ui';
+import {
+  AppButton,
+  AppText,
+  Caption,
+  Column,
+  ErrorNotice,
+  ProgressBar,
+  RoundButton,
+  Row,
+} from '../../ui';
 
 /** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
 export function PhotoName({ photo, ...textProps }) {
@@ -27,9 +36,7 @@ export function UploadProgress({ progress, onCancel }) {
     <Column gap="xs">
       <Row>
         <Column isFlexible>
-          <AppText variant="caption" color="muted">
-            {strings.imageAdmin.progress(doneCount, totalCount)}
-          </AppText>
+          <Caption>{strings.imageAdmin.progress(doneCount, totalCount)}</Caption>
         </Column>
         <AppButton variant="text" isCompact label={strings.imageAdmin.cancel} onPress={onCancel} />
       </Row>

@@ -6,7 +6,7 @@ import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { strings } from '../../../i18n';
 import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
-import { AppText, Chip, ChipRow, Column, Row, SearchField } from '../../ui';
+import { Caption, Chip, ChipRow, Column, Row, SearchField } from '../../ui';
 
 function formatStatusLabel(status, { count, isCapped } = {}) {
   const label = formatStatus(status, true);
@@ -58,9 +58,7 @@ export function InboxFilters({ inbox: { criteria, isSearching, statusCounts, upd
         )}
       </Row>
       {isSearching ? (
-        <AppText variant="caption" color="muted">
-          {strings.inbox.searchScope}
-        </AppText>
+        <Caption>{strings.inbox.searchScope}</Caption>
       ) : (
         <StatusChips
           selectedStatus={criteria.status}

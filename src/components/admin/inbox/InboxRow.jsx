@@ -9,7 +9,7 @@ import { formatAge, formatCount, formatMoney, joinDetails } from '../../../i18n/
 import { getCurrentDecision, getOfferState } from '../../../utils/offer/describeOffer';
 import { DECISION_ICONS } from '../../requests/OfferResponseNotice';
 import { StatusTag } from '../../requests/StatusTag';
-import { AppIcon, AppText, Card, Row } from '../../ui';
+import { AppIcon, AppText, Caption, Card, Row } from '../../ui';
 
 function OfferSummary({ request, nowMs }) {
   const styles = useThemedStyles(createStyles);
@@ -54,37 +54,21 @@ export const InboxRow = memo(function InboxRow({
           <View role="img" aria-label={strings.notifications.unread} style={styles.unreadMark} />
         )}
         <AppText variant="strong">{number}</AppText>
-        <AppText variant="caption" color="muted" style={styles.lineCount}>
-          {formatCount(items.length, strings.counts.line)}
-        </AppText>
+        <Caption style={styles.lineCount}>{formatCount(items.length, strings.counts.line)}</Caption>
         <StatusTag status={status} isStaffView />
       </Row>
       <Row>
-        <AppText
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          isVerbatim
-          style={styles.flexibleText}
-        >
+        <Caption numberOfLines={1} isVerbatim style={styles.flexibleText}>
           {joinDetails([customerName, projectName])}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {formatAge(createdAt, nowMs)}
-        </AppText>
+        </Caption>
+        <Caption>{formatAge(createdAt, nowMs)}</Caption>
       </Row>
       {Boolean(assigneeName) && !isFinalStatus(status) && (
         <Row gap="xs">
           <AppIcon name="person-outline" size={14} color="muted" />
-          <AppText
-            variant="caption"
-            color="muted"
-            numberOfLines={1}
-            isVerbatim
-            style={styles.flexibleText}
-          >
+          <Caption numberOfLines={1} isVerbatim style={styles.flexibleText}>
             {strings.staffRequest.assignee(assigneeName)}
-          </AppText>
+          </Caption>
         </Row>
       )}
       {offer && status === 'offer_sent' && <OfferSummary request={request} nowMs={nowMs} />}

@@ -9,7 +9,7 @@ import { strings } from '../../../i18n';
 import { formatAmount } from '../../../i18n/numbers';
 import { previewLineAmount } from '../../../utils/offer/previewDraft';
 import { FormTextField } from '../../form';
-import { AppText, Column, Row } from '../../ui';
+import { AppText, Caption, Column, Row } from '../../ui';
 
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
 const WIDE_FIELDS_WIDTH = 390;
@@ -81,22 +81,19 @@ export function LineLayout({ description, fields, button }) {
 export function LineHeader() {
   const styles = useThemedStyles(createStyles);
   const isWidePane = useIsWideRequestPane();
-  const renderTitle = (title, textProps) => (
-    <AppText variant="caption" color="muted" {...textProps}>
-      {title}
-    </AppText>
-  );
   const fieldTitles = (
     <Row>
-      {renderTitle(strings.cart.quantity, { style: styles.quantity })}
-      {renderTitle(strings.offerDocument.unitPrice, { style: styles.unitPrice })}
-      {renderTitle(strings.offerEditor.amountColumn, { style: styles.amount, align: 'end' })}
+      <Caption style={styles.quantity}>{strings.cart.quantity}</Caption>
+      <Caption style={styles.unitPrice}>{strings.offerDocument.unitPrice}</Caption>
+      <Caption align="end" style={styles.amount}>
+        {strings.offerEditor.amountColumn}
+      </Caption>
     </Row>
   );
   if (!isWidePane) return <View style={styles.line}>{fieldTitles}</View>;
   return (
     <LineLayout
-      description={renderTitle(strings.offerDocument.description)}
+      description={<Caption>{strings.offerDocument.description}</Caption>}
       fields={fieldTitles}
       button={<View style={styles.buttonSpacer} />}
     />

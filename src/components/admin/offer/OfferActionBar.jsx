@@ -2,12 +2,11 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatCount, formatDate, formatMoney, joinDetails } from '../../../i18n/format';
 import { previewDraftTotals } from '../../../utils/offer/previewDraft';
-import { ActionBar, AppButton, AppText, Column, ErrorNotice, Row } from '../../ui';
+import { ActionBar, AppText, Caption, Column, ErrorNotice, OnlineButton, Row } from '../../ui';
 import { AutosaveErrorNotice, SaveIndicator } from '../request/EditFeedback';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
@@ -29,7 +28,6 @@ function describeIncompleteDraft({ mode, lines }) {
 
 export function OfferActionBar({ control, session, submission }) {
   const styles = useThemedStyles(createStyles);
-  const isOnline = useIsOnline();
   const draft = useWatch({ control });
   const { errors } = useFormState({ control });
   const { total, isComplete } = previewDraftTotals(draft);
@@ -44,9 +42,7 @@ export function OfferActionBar({ control, session, submission }) {
       <Row isWrapping>
         <Column style={styles.summary}>
           <Row isWrapping style={{ rowGap: 0 }}>
-            <AppText variant="caption" color="muted">
-              {isComplete ? strings.offer.total : describeIncompleteDraft(draft)}
-            </AppText>
+            <Caption>{isComplete ? strings.offer.total : describeIncompleteDraft(draft)}</Caption>
             <SaveIndicator session={session} field="offerDraft" />
           </Row>
           <AppText
@@ -56,9 +52,8 @@ export function OfferActionBar({ control, session, submission }) {
             {totalText}
           </AppText>
         </Column>
-        <AppButton
+        <OnlineButton
           label={strings.staffRequest.statusActions.offer_sent}
-          isDisabled={!isOnline}
           isLoading={submission.isPending}
           onPress={submission.submitOffer}
           style={styles.button}

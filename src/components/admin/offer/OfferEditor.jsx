@@ -9,7 +9,7 @@ import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { createOptions, FieldRow, FormChoiceField, FormDateField, FormTextField } from '../../form';
 import { MeasureTotals } from '../../lines/MeasureTotals';
 import { OfferTotals } from '../../requests/OfferBreakdown';
-import { AppText, Card, Row } from '../../ui';
+import { Card, Heading, Row } from '../../ui';
 import { PaneColumns } from '../request/PaneColumns';
 import { RequestedLines } from '../request/RequestedLines';
 import { OfferLines } from './OfferLines';
@@ -99,9 +99,7 @@ export function OfferEditor({ form, requestedLines }) {
   return (
     <>
       <Row justify="space-between" isWrapping>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {strings.offer.title}
-        </AppText>
+        <Heading>{strings.offer.title}</Heading>
         <FormChoiceField
           control={control}
           name="mode"

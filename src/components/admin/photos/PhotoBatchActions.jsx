@@ -1,11 +1,10 @@
 /** The outcome of a bulk upload so far, and its next step. */
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useGoBack } from '../../../hooks/navigation/useGoBack';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { isUploadable } from '../../../services/createPhotoBatch';
-import { ActionBar, AppButton, Column, Notice } from '../../ui';
+import { ActionBar, AppButton, Column, Notice, OnlineButton } from '../../ui';
 import { UploadProgress } from '../editing/UploadStatus';
 
 const SUMMARIES = [
@@ -28,7 +27,6 @@ const SUMMARIES = [
 
 export function PhotoBatchActions({ entries, progress, onStart, onCancel }) {
   const { spacing } = useAppTheme();
-  const isOnline = useIsOnline();
   const goBack = useGoBack('/admin/products');
   const uploadableEntries = entries.filter(isUploadable);
   if (progress) {
@@ -48,14 +46,13 @@ export function PhotoBatchActions({ entries, progress, onStart, onCancel }) {
         return entryCount > 0 && <Notice key={tone} isAlert tone={tone} message={message} />;
       })}
       {uploadableEntries.length > 0 ? (
-        <AppButton
+        <OnlineButton
           icon="cloud-upload-outline"
           label={
             uploadableEntries.every((entry) => entry.error)
               ? strings.common.retry
               : strings.photoUpload.start(uploadableEntries.length)
           }
-          isDisabled={!isOnline}
           onPress={onStart}
         />
       ) : (

@@ -10,7 +10,7 @@ import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { formatAvailability, formatProductSummary } from '../../../i18n/productText';
 import { StoneImage } from '../../catalog/StoneImage';
-import { AppText, RoundButton, useConfirmation } from '../../ui';
+import { AppText, Caption, RoundButton, useConfirmation } from '../../ui';
 import { ListRow } from '../editing/ListRow';
 import { RestoreButton } from '../editing/RestoreButton';
 
@@ -75,9 +75,7 @@ export const ProductRow = memo(function ProductRow({ product, style }) {
       <AppText variant="strong" numberOfLines={2}>
         {product.nameAr}
       </AppText>
-      <AppText variant="caption" color="muted" numberOfLines={1}>
-        {formatProductSummary(product)}
-      </AppText>
+      <Caption numberOfLines={1}>{formatProductSummary(product)}</Caption>
       <AppText variant="caption" color={stateText ? 'warning' : 'muted'} numberOfLines={1}>
         {joinDetails([stateText, categoryName])}
       </AppText>

@@ -6,7 +6,7 @@ import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { FieldRow, FormTextField } from '../../form';
-import { AppButton, AppText, Column, RoundButton, Row } from '../../ui';
+import { AppButton, Caption, Column, RoundButton, Row } from '../../ui';
 import { FormSection } from '../editing/FormSection';
 
 export function ThicknessPrices({ control }) {
@@ -19,12 +19,8 @@ export function ThicknessPrices({ control }) {
         {!isStacked && (
           <Column aria-hidden style={{ paddingEnd: sizes.touchTarget }}>
             <FieldRow>
-              <AppText variant="caption" color="muted">
-                {strings.productAdmin.thickness}
-              </AppText>
-              <AppText variant="caption" color="muted">
-                {strings.common.optional(strings.productAdmin.price)}
-              </AppText>
+              <Caption>{strings.productAdmin.thickness}</Caption>
+              <Caption>{strings.common.optional(strings.productAdmin.price)}</Caption>
             </FieldRow>
           </Column>
         )}

@@ -7,7 +7,7 @@ import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { formatCount, formatDuration, formatMoney } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
-import { AppIcon, AppText, Card, Column, Row } from '../../ui';
+import { AppIcon, AppText, Caption, Card, Column, Row } from '../../ui';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -92,18 +92,14 @@ export function ReportMetrics({ report }) {
         >
           <Row>
             <Column isFlexible>
-              <AppText variant="caption" color="muted">
-                {label}
-              </AppText>
+              <Caption>{label}</Caption>
             </Column>
             <AppIcon name={icon} size={18} color={color ?? 'primary'} />
           </Row>
           <AppText variant={isNarrow ? 'heading' : 'title'} color={color}>
             {value || strings.reports.noValue}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {detail}
-          </AppText>
+          <Caption>{detail}</Caption>
         </Card>
       ))}
     </Row>

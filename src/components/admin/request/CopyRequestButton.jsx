@@ -3,20 +3,18 @@ import { getRequestContact } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
-import { AppButton, useConfirmation } from '../../ui';
+import { OnlineButton, useConfirmation } from '../../ui';
 
 export function CopyRequestButton({ request, style }) {
   const router = useRouter();
   const { requestActionsApi, submissionApi } = useServices();
   const { showToast, showError } = useToast();
   const { confirmAction, confirmationDialog } = useConfirmation();
-  const isOnline = useIsOnline();
   // A retry reuses the id, so a lost reply creates no second copy.
   const [requestId] = useState(submissionApi.createRequestId);
 
@@ -40,11 +38,10 @@ export function CopyRequestButton({ request, style }) {
   if (!getRequestContact(request)) return null;
   return (
     <>
-      <AppButton
+      <OnlineButton
         variant="secondary"
         icon="copy-outline"
         label={strings.staffRequest.copy}
-        isDisabled={!isOnline}
         isLoading={copyAction.isPending}
         onPress={copyAction.run}
         style={style}

@@ -10,7 +10,7 @@ import { joinDetails } from '../../../i18n/format';
 import { isolateLtr } from '../../../i18n/numbers';
 import { createCustomerMessage } from '../../../utils/offer/createCustomerMessage';
 import { ContactButtons } from '../../requests/ContactButtons';
-import { AppText, Card, Column, Row, Tag } from '../../ui';
+import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
 
 export function CustomerCard({ request }) {
   const styles = useThemedStyles(createStyles);
@@ -42,20 +42,14 @@ export function CustomerCard({ request }) {
             {guest && <Tag tone="muted" label={strings.staffRequest.guest} />}
           </Row>
           {Boolean(projectName) && <AppText isVerbatim>{projectName}</AppText>}
-          <AppText variant="caption" color="muted" isVerbatim>
+          <Caption isVerbatim>
             {contact ? details : strings.staffRequest.deletedCustomerHint}
-          </AppText>
+          </Caption>
           <Row gap="md" isWrapping style={{ rowGap: 0 }}>
             {[phone, email].filter(Boolean).map((address) => (
-              <AppText
-                key={address}
-                variant="caption"
-                color="muted"
-                isVerbatim
-                style={styles.address}
-              >
+              <Caption key={address} isVerbatim style={styles.address}>
                 {isolateLtr(address)}
-              </AppText>
+              </Caption>
             ))}
           </Row>
         </Column>

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getErrorText, strings } from '../../../i18n';
 import { useErrorReport } from '../../../state/errorReporting';
 import { useStoreSelector } from '../../../state/useStoreSelector';
-import { AppButton, AppIcon, AppText, Card, Column, Notice, Row } from '../../ui';
+import { AppButton, AppIcon, AppText, Caption, Card, Column, Notice, Row } from '../../ui';
 
 export function SaveIndicator({ session, field }) {
   const status = useStoreSelector(
@@ -21,9 +21,7 @@ export function SaveIndicator({ session, field }) {
         size={16}
         color="muted"
       />
-      <AppText variant="caption" color="muted">
-        {statusText}
-      </AppText>
+      <Caption>{statusText}</Caption>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { noteSchema } from '@marmar/domain';
 
 import { getErrorText, strings } from '../../../i18n';
 import { useStoreSelector } from '../../../state/useStoreSelector';
-import { AppIcon, AppText, Card, Row, TextField } from '../../ui';
+import { AppIcon, Caption, Card, Row, TextField } from '../../ui';
 import { AutosaveErrorNotice, SaveIndicator } from './EditFeedback';
 
 export function InternalNote({ session }) {
@@ -16,9 +16,7 @@ export function InternalNote({ session }) {
     <Card>
       <Row gap="xs">
         <AppIcon name="lock-closed-outline" size={16} color="muted" />
-        <AppText variant="caption" color="muted" style={{ flex: 1 }}>
-          {strings.staffRequest.internalNote}
-        </AppText>
+        <Caption style={{ flex: 1 }}>{strings.staffRequest.internalNote}</Caption>
         <SaveIndicator session={session} field="internalNote" />
       </Row>
       <TextField

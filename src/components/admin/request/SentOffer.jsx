@@ -2,17 +2,15 @@
 import { getAllowedStatuses } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../../context/ConnectivityContext';
 import { strings } from '../../../i18n';
 import { OfferCard } from '../../requests/OfferCard';
 import { OfferDocumentButton } from '../../requests/OfferDocumentButton';
 import { OfferResponseNotice } from '../../requests/OfferResponseNotice';
-import { AppButton, ErrorNotice, Row } from '../../ui';
+import { ErrorNotice, OnlineButton, Row } from '../../ui';
 import { CopyRequestButton } from './CopyRequestButton';
 import { useStatusChange } from './useStatusChange';
 
 export function SentOffer({ request, session }) {
-  const isOnline = useIsOnline();
   const statusChange = useStatusChange({ request, session });
   return (
     <OfferCard request={request} offer={request.offer}>
@@ -21,11 +19,10 @@ export function SentOffer({ request, session }) {
       <Row isWrapping>
         <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
         {getAllowedStatuses(request, 'staff').includes('contacted') ? (
-          <AppButton
+          <OnlineButton
             variant="secondary"
             icon="create-outline"
             label={strings.staffRequest.revise}
-            isDisabled={!isOnline}
             isLoading={statusChange.isPending}
             onPress={() =>
               statusChange.run({ status: 'contacted', expectedRevision: request.revision })

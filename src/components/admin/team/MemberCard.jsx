@@ -5,7 +5,7 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { isolateLtr } from '../../../i18n/numbers';
-import { AppIcon, AppText, Card, Column, Row, Tag } from '../../ui';
+import { AppIcon, AppText, Caption, Card, Column, Row, Tag } from '../../ui';
 
 export function MemberCard({ member, onPress }) {
   const styles = useThemedStyles(createStyles);
@@ -22,9 +22,7 @@ export function MemberCard({ member, onPress }) {
           <AppText variant="strong" isVerbatim>
             {member.name}
           </AppText>
-          <AppText variant="caption" color="muted" isVerbatim>
-            {isolateLtr(member.email)}
-          </AppText>
+          <Caption isVerbatim>{isolateLtr(member.email)}</Caption>
         </Column>
         <Tag
           tone={isAdmin ? 'primary' : 'muted'}
