@@ -1,9 +1,8 @@
 import { assignLineIds } from '@marmar/domain';
 
-import { EMPTY_QUOTE_CART, updateCartLines } from '../../src/utils/quoteCart/lists.js';
-
-/** Returns the storage `[key, text]` of a cart that holds `lines`. */
+/** Returns the storage `[key, text]` of a cart that holds `lines`. Playwright cannot import src/. */
 export function buildQuoteCartEntry(lines) {
-  const value = updateCartLines(EMPTY_QUOTE_CART, () => assignLineIds(lines));
+  const lists = [{ id: 'first', lines: assignLineIds(lines) }];
+  const value = { userId: null, cartListId: 'first', lists, outbox: [], receipts: [] };
   return ['marmar.quoteCart', JSON.stringify({ version: 2, value })];
 }
