@@ -45,6 +45,14 @@ test('Undo restores consecutively removed lines in their order', async () => {
   );
 });
 
+test('Undo restores a line while another one exceeds a limit', async () => {
+  const lines = [CART_LINES[0], { ...CART_LINES[1], quantity: 20_000 }];
+  renderApp('/cart', { storage: createCartStorage(lines) });
+  await pressLabel(REMOVE_LABELS[0]);
+  await pressLabel('تراجع');
+  expect(screen.getAllByLabelText(/^حذف /)).toHaveLength(2);
+});
+
 test('Browse on an empty Checkout returns to the existing tabs', async () => {
   renderApp('/cart');
   await screen.findByText('سلة عرض السعر فارغة');

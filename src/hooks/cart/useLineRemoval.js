@@ -1,4 +1,4 @@
-import { addCartItem, removeLine } from '@marmar/domain';
+import { concatenateLines, removeLine } from '@marmar/domain';
 
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
@@ -17,14 +17,10 @@ const insertLine = (lines, { line, index }) => [
  */
 export function useLineRemoval() {
   const { getLines, updateLines } = useLineList();
-  const { store: toastStore, showToast, showError } = useToast();
+  const { store: toastStore, showToast } = useToast();
 
   function restoreLines(removals) {
-    try {
-      updateLines((lines) => removals.reduceRight(insertLine, lines).reduce(addCartItem, []));
-    } catch (error) {
-      showError(error);
-    }
+    updateLines((lines) => concatenateLines([], removals.reduceRight(insertLine, lines)));
   }
 
   return function removeWithUndo(lineId, name) {
