@@ -22,7 +22,7 @@ function subtractSentLine(line, sentLines) {
   return line.note === sentLine.note ? [] : [line];
 }
 
-function convertRefusal({ errorCode, payload: { userId, items, guest, ...values } }) {
+function convertToCheckout({ errorCode, payload: { userId, items, guest, ...values } }) {
   return { errorCode, values: guest ? { ...values, guest } : values };
 }
 
@@ -47,15 +47,15 @@ export function migrateQuoteCartToVersion2({ items, submissions }) {
       })),
     }));
   const sentLines = outbox.flatMap(({ lines }) => lines);
-  const refusal = submissions.findLast(({ phase }) => phase === 'rejected');
+  const unnumberedSubmission = submissions.findLast(({ number }) => !number);
   return {
-    userId: refusal?.userId ?? null,
+    userId: unnumberedSubmission?.userId ?? null,
     cartListId,
     lists: [
       {
         id: cartListId,
         lines: cartLines.flatMap((line) => subtractSentLine(line, sentLines)),
-        checkout: refusal && convertRefusal(refusal),
+        checkout: unnumberedSubmission && convertToCheckout(unnumberedSubmission),
       },
     ],
     outbox,

@@ -2,6 +2,7 @@ import { migrateInternal } from '@marmar/domain';
 
 import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import { getCartList } from '../../../src/utils/quoteCart/lists.js';
+import { settleSubmission } from '../../../src/utils/quoteCart/submissions.js';
 import { readDeviceFixture, readFirestoreFixture } from '../../support/storedFixtures.js';
 
 function openEntry(scenario, name = 'quoteCart') {
@@ -32,6 +33,18 @@ test.each(['guestPending', 'customerPending'])(
     expect([...value.outbox[0].lines, ...getCartList(value).lines]).toMatchObject(
       storedValue.items.map(renameSnapshot),
     );
+  },
+);
+
+test.each(['guestPending', 'customerPending'])(
+  '%s keeps the typed values and shows the error when it is refused after the upgrade',
+  (scenario) => {
+    const { value } = openEntry(scenario);
+    const [{ id, payload }] = value.outbox;
+    const { checkout } = getCartList(settleSubmission(value, id, { errorCode: 'rate-limited' }));
+    expect(checkout).toMatchObject({ errorCode: 'rate-limited', values: { notes: payload.notes } });
+    expect(checkout.values.guest?.phone).toBe(payload.guest?.phone);
+    expect(value.userId).toBe(payload.userId);
   },
 );
 
