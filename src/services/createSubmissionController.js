@@ -72,6 +72,12 @@ export function createSubmissionController({ cartStore, submissionApi }) {
     storedSubmissions.forEach(watchResult);
   }
 
+  /** A submission that another browser tab stored must settle here too, even if that tab closes. */
+  function sendExternalSubmissions() {
+    const isExternal = ({ id }) => !resultSubscriptions.has(id) && !unstoredIds.has(id);
+    if (getQuoteCart().outbox.some(isExternal)) sendOutbox();
+  }
+
   /** `details` is the output of a Checkout schema. Does nothing while the cart is being sent. */
   async function submitCart(details) {
     if (getCartList(getQuoteCart()).lines.length === 0) return;
@@ -99,7 +105,9 @@ export function createSubmissionController({ cartStore, submissionApi }) {
     }
     activity.setState({ lastGuest: null });
     sendOutbox();
+    const unsubscribe = cartStore.subscribe(sendExternalSubmissions);
     return () => {
+      unsubscribe();
       [...resultSubscriptions.keys()].forEach(stopWatching);
       clearTimeout(timeoutTimer);
     };

@@ -31,6 +31,8 @@ export function enqueueSubmission(quoteCart, { id, userId, details }) {
   return {
     ...updateList(quoteCart, listId, () => ({ lines: [], checkout: { values } })),
     outbox: [...quoteCart.outbox, { id, userId, listId, lines, payload }],
+    // An earlier number would read as the confirmation of this submission.
+    receipts: quoteCart.receipts.filter((receipt) => !isVisibleTo(receipt, userId)),
   };
 }
 

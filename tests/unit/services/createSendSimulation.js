@@ -127,6 +127,12 @@ function createSimulation() {
     startApp,
     runActions,
     drainQueues,
+    /** Stores `value` as another browser tab does. */
+    storeExternally(value) {
+      device.entry = JSON.stringify({ version: storedFormats.quoteCart.version, value });
+      return app.cartStore.load(storedFormats.quoteCart);
+    },
+    getSendingIds: () => app.controller.activity.getState().sendingIds,
     getQuoteCart: () => app.cartStore.getState().value,
     updateLines,
     addLine: (productId) =>

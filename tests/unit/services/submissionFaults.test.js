@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getCartList } from '../../../src/utils/quoteCart/lists.js';
-import { findCartSubmission } from '../../../src/utils/quoteCart/submissions.js';
+import { enqueueSubmission, findCartSubmission } from '../../../src/utils/quoteCart/submissions.js';
 import { createSendSimulation, GUEST } from './createSendSimulation.js';
 
 const SUBMISSION_STEPS = ['send', 'store', 'upload', 'trigger', 'reply', 'notify', 'store'];
@@ -116,4 +116,13 @@ test("one user's unsettled submission is neither shown to nor sent by another", 
   await simulation.runActions(['signIn']);
   await simulation.drainQueues();
   expect(simulation.server.numbered).toMatchObject([{ userId: 'first-user' }]);
+});
+
+test("another browser tab's submission is shown as being sent, and settles without that tab", async () => {
+  const simulation = await createSendSimulation();
+  const submission = { id: 'external', userId: null, details: { guest: GUEST } };
+  await simulation.storeExternally(enqueueSubmission(simulation.getQuoteCart(), submission));
+  expect(simulation.getSendingIds()).toEqual(['external']);
+  await simulation.drainQueues();
+  expect(simulation.getQuoteCart()).toMatchObject({ outbox: [], receipts: [{ number: 'Q-1' }] });
 });
