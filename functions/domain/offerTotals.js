@@ -25,6 +25,8 @@ export function calculateOfferTotals({ lines, discountAmount = 0, vatPercent = 0
 
 /** Returns the list price of one unit of `line`, or null without a priced thickness or an area. */
 export function getListUnitPrice(line, product, pricesPerM2) {
+  // A sample is not sold by area, even when it has a size.
+  if (line.purpose === 'sample') return null;
   const pricePerM2 = pricesPerM2?.[line.thicknessMm];
   const unitAreaM2 = getUnitAreaM2(line, product);
   if (!pricePerM2 || !unitAreaM2) return null;

@@ -8,6 +8,7 @@ export * from './common';
 export * from './dashboard';
 export * from './home';
 export * from './legal';
+export * from './lines';
 export * from './reports';
 export * from './requests';
 export * from './spreadsheets';

@@ -54,6 +54,7 @@ export const offer = {
     substitute: 'خامة بديلة',
     size: 'مقاس معدّل',
     quantity: 'كمية معدّلة',
+    finishing: 'تشطيب معدّل',
   },
   requested: (lineText) => `المطلوب: ${lineText}`,
   pricePerUnit: (priceText, unitText) => `${priceText} / ${unitText}`,

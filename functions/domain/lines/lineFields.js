@@ -5,9 +5,17 @@
 import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
-import { MAX_DIMENSION_CM, MAX_QUANTITY, UNITS } from '../constants.js';
+import { FINISHES, MAX_DIMENSION_CM, MAX_QUANTITY, UNITS } from '../constants.js';
 import { roundToHundredths } from '../decimal.js';
-import { createNumberSchema, documentIdSchema, makeOptional, noteSchema } from '../fieldSchemas.js';
+import {
+  createNumberSchema,
+  documentIdSchema,
+  labelSchema,
+  makeOptional,
+  noteSchema,
+} from '../fieldSchemas.js';
+import { EDGE_PROFILES, MAX_ALTERNATIVES, PURPOSES } from './lineConstants.js';
+import { createCentimetersSchema, worktopSchema } from './worktopSchema.js';
 
 export const quantitySchema = createNumberSchema(
   z
@@ -18,17 +26,20 @@ export const quantitySchema = createNumberSchema(
   'quantity-required',
 );
 
-export const dimensionSchema = createNumberSchema(
-  z
-    .number()
-    .min(1, 'dimension-range')
-    .max(MAX_DIMENSION_CM, 'dimension-range')
-    .refine(Number.isInteger, 'dimension-not-integer'),
-);
+export const dimensionSchema = createCentimetersSchema(1, MAX_DIMENSION_CM, 'dimension-range');
 
 const thicknessSchema = createNumberSchema(
   z.number().positive('thickness-unavailable').int('thickness-unavailable'),
 );
+
+/** One entry for each alternative stone. An empty array is an absent value. */
+const createAlternativesSchema = (entrySchema) =>
+  makeOptional(
+    z
+      .array(entrySchema, 'alternatives-invalid')
+      .max(MAX_ALTERNATIVES, 'alternatives-invalid')
+      .transform((entries) => (entries.length > 0 ? entries : undefined)),
+  );
 
 const addQuantities = (quantity, addedQuantity) => roundToHundredths(quantity + addedQuantity);
 
@@ -51,6 +62,19 @@ export const LINE_FIELDS = {
   widthCm: { schema: makeOptional(dimensionSchema), aspect: 'size' },
   thicknessMm: { schema: makeOptional(thicknessSchema), aspect: 'size' },
   note: { schema: makeOptional(noteSchema), merge: joinNotes },
+  purpose: { schema: makeOptional(z.enum(PURPOSES, 'purpose-invalid')), aspect: 'substitute' },
+  finish: { schema: makeOptional(z.enum(FINISHES, 'finish-invalid')), aspect: 'finishing' },
+  edgeProfile: {
+    schema: makeOptional(z.enum(EDGE_PROFILES, 'edge-profile-invalid')),
+    aspect: 'finishing',
+  },
+  worktop: { schema: makeOptional(worktopSchema), aspect: 'size' },
+  alternativeProductIds: { schema: createAlternativesSchema(documentIdSchema) },
+  // Like `productName`, these are the names at the time of writing. The server replaces them.
+  alternativeProductNames: {
+    schema: createAlternativesSchema(labelSchema),
+    merge: (names, addedNames) => names ?? addedNames,
+  },
 };
 
 const FIELD_ENTRIES = Object.entries(LINE_FIELDS);
@@ -61,6 +85,8 @@ export function mapLineFields(getValue) {
 }
 
 export function canMergeLines(line, otherLine) {
+  // A worktop's quantity is the area of its one drawing.
+  if (line.worktop) return false;
   return FIELD_ENTRIES.every(([name, { merge }]) => merge || isEqual(line[name], otherLine[name]));
 }
 

@@ -5,10 +5,15 @@ import { omitUndefined } from '../objects.js';
 import { canMergeLines, mapLineFields } from './lineFields.js';
 import { createLineId, findLine } from './lineIds.js';
 
+/** A line has a `finish` only when it differs from its product's. */
+export function omitProductFinish({ finish, ...line }, product) {
+  return finish && finish !== product.finish ? { ...line, finish } : line;
+}
+
 /** Combines a product with the output of `lineFormSchema`. */
 export function createLine(product, lineValues) {
   return {
-    ...lineValues,
+    ...omitProductFinish(lineValues, product),
     productId: product.id,
     productName: product.nameAr,
     snapshotImageKey: product.imageKeys[0] ?? '',

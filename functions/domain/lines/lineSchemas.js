@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { INTEGER_UNITS } from '../constants.js';
 import { documentIdSchema, labelSchema, makeOptional } from '../fieldSchemas.js';
 import { omitUndefined } from '../objects.js';
+import { WORKTOP_PURPOSES } from './lineConstants.js';
 import { mapLineFields } from './lineFields.js';
 import { assignLineIds } from './lineIds.js';
 
@@ -20,14 +21,33 @@ function addCrossFieldRules(objectSchema) {
       when: ({ value, issues }) =>
         Boolean(value) && !issues.some(({ path }) => path?.[0] === 'quantity'),
     })
+    .refine(({ purpose, unit }) => purpose !== 'sample' || unit === 'piece', {
+      path: ['unit'],
+      error: 'sample-unit-invalid',
+    })
+    .refine(({ purpose = 'worktop', worktop }) => !worktop || WORKTOP_PURPOSES.includes(purpose), {
+      path: ['worktop'],
+      error: 'worktop-invalid',
+    })
     .transform(omitUndefined);
+}
+
+/** The ids of the line's stone and of its alternatives. */
+export const listLineProductIds = (line) => [line.productId, ...(line.alternativeProductIds ?? [])];
+
+function hasDistinctProducts(line) {
+  const productIds = listLineProductIds(line);
+  return new Set(productIds).size === productIds.length;
 }
 
 /** Builds the schema of a line that also has `extraFields`. */
 export const extendLineSchema = (extraFields) =>
   addCrossFieldRules(lineObjectSchema.extend(extraFields));
 
-export const lineSchema = extendLineSchema({ productName: labelSchema });
+export const lineSchema = extendLineSchema({ productName: labelSchema }).refine(
+  hasDistinctProducts,
+  { path: ['alternativeProductIds'], error: 'alternatives-invalid' },
+);
 
 export const lineFormSchema = addCrossFieldRules(
   lineObjectSchema.omit({ id: true, productId: true }),
@@ -46,6 +66,13 @@ export function getLineErrorCode(line, product) {
     return 'thickness-unavailable';
   }
   return null;
+}
+
+/** Lists the alternatives of `line` that are archived or do not come in its thickness. */
+export function listUnavailableAlternativeIds(line, productsById) {
+  return (line.alternativeProductIds ?? []).filter((productId) =>
+    getLineErrorCode(line, productsById.get(productId)),
+  );
 }
 
 /** `lineFormSchema` restricted to what `product` offers. */

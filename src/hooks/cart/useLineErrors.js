@@ -1,5 +1,10 @@
 /** What keeps the lines of a list from being sent. The catalog counts only once it is known. */
-import { getLineErrorCode, lineSchema, MAX_CART_LINES } from '@marmar/domain';
+import {
+  getLineErrorCode,
+  lineSchema,
+  listUnavailableAlternativeIds,
+  MAX_CART_LINES,
+} from '@marmar/domain';
 import { useMemo } from 'react';
 
 import { useCatalog } from '../../context/CatalogContext';
@@ -7,8 +12,14 @@ import { useCatalog } from '../../context/CatalogContext';
 const getSchemaErrorCode = (line) =>
   lineSchema.safeParse(line, { error: () => 'line-invalid' }).error?.issues[0].message;
 
-const getCatalogErrorCode = (line, { revision, productsById }) =>
-  revision === null ? null : getLineErrorCode(line, productsById.get(line.productId));
+function getCatalogErrorCode(line, { revision, productsById }) {
+  if (revision === null) return null;
+  const hasUnavailableAlternative = listUnavailableAlternativeIds(line, productsById).length > 0;
+  return (
+    getLineErrorCode(line, productsById.get(line.productId)) ??
+    (hasUnavailableAlternative ? 'alternative-unavailable' : null)
+  );
+}
 
 export function useLineErrorCode(line) {
   return useCatalog((catalog) => getCatalogErrorCode(line, catalog)) ?? getSchemaErrorCode(line);
