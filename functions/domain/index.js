@@ -1,5 +1,6 @@
 export * from './accountSchemas.js';
 export * from './adminSchemas.js';
+export * from './anonymization.js';
 export * from './catalogLimits.js';
 export * from './catalogSchemas.js';
 export * from './constants.js';

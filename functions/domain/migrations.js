@@ -3,6 +3,7 @@
  * its current version is `migrations.length + 1`. The app and the functions migrate a request as
  * they read it, and `migrateStoredData` rewrites the stored ones.
  */
+import { createAnonymousRequest } from './anonymization.js';
 import { assignLineIds, deriveLineId, findLine } from './lines/lineIds.js';
 import { omitUndefined } from './objects.js';
 import { getPhoneKey } from './phone.js';
@@ -42,6 +43,10 @@ function migrateRequestToVersion2(request) {
   });
 }
 
+/** Version 1 left the line notes and the project city in an anonymized request. */
+const completeErasure = (request) =>
+  request.userId || request.guest ? request : createAnonymousRequest(request);
+
 const migrateInternalToVersion2 = (internal) =>
   omitUndefined({ ...internal, offerDraft: migrateDraftToVersion2(internal.offerDraft) });
 
@@ -53,6 +58,8 @@ const createDocumentMigration = (migrations) => (document) => ({
   formatVersion: REQUEST_FORMAT_VERSION,
 });
 
-export const migrateRequest = createDocumentMigration([migrateRequestToVersion2]);
+export const migrateRequest = createDocumentMigration([
+  (request) => completeErasure(migrateRequestToVersion2(request)),
+]);
 
 export const migrateInternal = createDocumentMigration([migrateInternalToVersion2]);

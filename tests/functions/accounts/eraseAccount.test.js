@@ -29,8 +29,8 @@ async function dumpDocuments(parent = backend.firestore) {
 test('leaves no name, phone, email or phone key in any document, and keeps lines and prices', async () => {
   const staff = await backend.createUser({ role: 'staff' });
   const user = await backend.createUser({ name: 'زبون افتراضي', company: 'مكتب وهمي' });
-  const details = `${user.name} ${getPhoneKey(user.phone)} ${user.email}`;
-  const line = buildRequestLine(await backend.createProduct(), { note: 'أرضية الاستقبال' });
+  const details = `${user.name} ${user.company} ${getPhoneKey(user.phone)} ${user.email}`;
+  const line = buildRequestLine(await backend.createProduct());
   const offer = {
     version: 2,
     total: 45000,
@@ -87,8 +87,8 @@ test('leaves no name, phone, email or phone key in any document, and keeps lines
     number: request.number,
     status: 'offer_sent',
     userId: null,
-    items: [line, { ...line, note: '*** *** ***' }],
-    offer: { total: 45000, sentAt: offer.sentAt },
+    items: [line, line],
+    offer: { total: 45000, sentAt: offer.sentAt, notes: '*** *** *** ***' },
     offerResponse: { decision: 'accepted' },
   });
 });

@@ -6,6 +6,7 @@ import {
   MIGRATION_PAGE_SIZE,
 } from '../../../functions/src/requests/migrateStoredData.js';
 import { createIsolatedBackend } from '../../support/backend.js';
+import { omitPersonalFields } from '../../support/personalFields.js';
 import { readFirestoreFixture, writeFirestoreFixture } from '../../support/storedFixtures.js';
 
 const storedDocuments = readFirestoreFixture();
@@ -49,10 +50,12 @@ test('rewrites every numbered request by pages, keeps its fields, and changes no
   for (const [path, document] of Object.entries(documents)) {
     const { offer, offerHistory, offerDraft, ...keptFields } = storedDocuments[path] ?? {};
     const isUnnumbered = document.items && !document.number;
-    expect(document).toMatchObject(keptFields);
+    const isAnonymized = path === 'requests/anonymized';
+    expect(document).toMatchObject(isAnonymized ? omitPersonalFields(keptFields) : keptFields);
     expect(document.offer?.total).toBe(offer?.total);
     expect(document.formatVersion).toBe(isUnnumbered ? undefined : REQUEST_FORMAT_VERSION);
   }
+  expect(JSON.stringify(documents['requests/anonymized'])).not.toMatch(/اتصلوا|"projectCity"/);
 
   await backend.firestore.doc(`migrations/${REQUEST_FORMAT_VERSION}`).delete();
   await migratePage();

@@ -4,6 +4,7 @@ import { formatMoney, formatQuantity } from '../../../src/i18n/format.js';
 import { formatLineSize, formatLineTitle } from '../../../src/i18n/lineText.js';
 import { describeOfferLines, describeOfferTotals } from '../../../src/utils/offer/describeOffer.js';
 import displayedFigures from '../../fixtures/stored/1.1.0/displayedFigures.json';
+import { omitPersonalFields } from '../../support/personalFields.js';
 import { readFirestoreFixture } from '../../support/storedFixtures.js';
 
 const documents = readFirestoreFixture();
@@ -15,7 +16,12 @@ const describeLine = (line) => ({
   sizeText: formatLineSize(line),
 });
 
-test.each(Object.entries(displayedFigures.requests))(
+const expectedFigures = {
+  ...displayedFigures.requests,
+  anonymized: omitPersonalFields(displayedFigures.requests.anonymized),
+};
+
+test.each(Object.entries(expectedFigures))(
   'request %s of version 1.1.0 displays the same figures',
   (requestId, { items, offers }) => {
     const request = migrateRequest(documents[`requests/${requestId}`]);
