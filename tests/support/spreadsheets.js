@@ -1,6 +1,7 @@
 /** Builds and reads the spreadsheets and catalogs of import and export tests. */
-import readExcelFile from 'read-excel-file/node';
-import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { readFile } from 'node:fs/promises';
+
+import { read, utils, write } from '@e965/xlsx';
 
 const indexById = (documents) => new Map(documents.map((document) => [document.id, document]));
 
@@ -17,12 +18,31 @@ export function buildPricedCatalog(categories, products = []) {
 
 /** Resolves to each sheet's rows as objects keyed by header. */
 export async function readWorkbookRecords(pathOrBuffer) {
-  return (await readExcelFile(pathOrBuffer)).map(({ data: [headers, ...rows] }) =>
-    rows.map((cells) => Object.fromEntries(headers.map((header, index) => [header, cells[index]]))),
-  );
+  const bytes = typeof pathOrBuffer === 'string' ? await readFile(pathOrBuffer) : pathOrBuffer;
+  const { SheetNames, Sheets } = read(bytes, { cellDates: true, UTC: true });
+  return SheetNames.map((name) => utils.sheet_to_json(Sheets[name], { defval: null, UTC: true }));
+}
+
+/**
+ * Returns a workbook of `sheets`: `[{ name, rows, merges, hiddenRowIndexes, hiddenColumnIndexes,
+ * isHidden }]`. A cell is a value or a SheetJS cell object, and a merge a range such as 'A1:B2'.
+ */
+export function buildWorkbook(sheets, bookType = 'xlsx') {
+  const workbook = utils.book_new();
+  const markHidden = (indexes = []) =>
+    Object.assign([], Object.fromEntries(indexes.map((index) => [index, { hidden: true }])));
+  sheets.forEach((sheet, sheetIndex) => {
+    const worksheet = Object.assign(utils.aoa_to_sheet(sheet.rows), {
+      '!merges': (sheet.merges ?? []).map(utils.decode_range),
+      '!rows': markHidden(sheet.hiddenRowIndexes),
+      '!cols': markHidden(sheet.hiddenColumnIndexes),
+    });
+    utils.book_append_sheet(workbook, worksheet, sheet.name);
+    utils.book_set_sheet_visibility(workbook, sheetIndex, sheet.isHidden ? 1 : 0);
+  });
+  return write(workbook, { type: 'buffer', bookType, bookSST: true, compression: true });
 }
 
 export async function writeWorkbookRecords(records) {
-  const workbook = writeExcelFile([Object.keys(records[0]), ...records.map(Object.values)]);
-  return Buffer.from(await workbook.toArrayBuffer());
+  return buildWorkbook([{ rows: [Object.keys(records[0]), ...records.map(Object.values)] }]);
 }

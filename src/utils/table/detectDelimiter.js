@@ -5,6 +5,7 @@
 const DELIMITERS = ['\t', ';', ',', '|', '؛', '،'];
 const SAMPLE_LENGTH = 64 * 1024;
 const QUOTED_CELL_PATTERN = /(^|[\t;,|]) ?"(?:[^"\t]|"")*"(?=[\t;,|]|$)/gm;
+const NUMBER_COMMA_PATTERN = /[\d٠-٩۰-۹][,،](?=[\d٠-٩۰-۹])/g;
 
 function measureDelimiter(lines, delimiter) {
   const lineCounts = new Map();
@@ -12,7 +13,7 @@ function measureDelimiter(lines, delimiter) {
   for (const line of lines) {
     const cellCount = line.split(delimiter).length;
     if (cellCount > 1) lineCounts.set(cellCount, (lineCounts.get(cellCount) ?? 0) + 1);
-    const textWithoutNumbers = line.trim().replace(/\d,(?=\d)/g, '');
+    const textWithoutNumbers = line.trim().replace(NUMBER_COMMA_PATTERN, '0');
     if (textWithoutNumbers.includes(delimiter)) splitLineCount += 1;
   }
   const [[columnCount, modalLineCount] = [1, 0]] = [...lineCounts].sort(
@@ -23,10 +24,26 @@ function measureDelimiter(lines, delimiter) {
   return { delimiter, columnCount, score: delimiter === '\t' ? score * 2 : score };
 }
 
-/** Returns `{ delimiter, columnCount }`, where `columnCount` is the most frequent cell count. */
+/** A program writes no space after a delimiter, and a person none inside a number such as 1,200. */
+function isTypedText(lines, delimiter) {
+  const splitLines = lines.filter((line) => line.includes(delimiter));
+  const unspacedPattern = new RegExp(`${delimiter}\\S`);
+  const unspacedLines = splitLines.filter((line) =>
+    unspacedPattern.test(line.replace(NUMBER_COMMA_PATTERN, '0')),
+  );
+  const hasHeader = unspacedLines.some((line) => !/[\d٠-٩۰-۹]/.test(line.replace(/[mم]2/gi, '')));
+  return !hasHeader && unspacedLines.length < splitLines.length / 2;
+}
+
+/**
+ * Returns `{ delimiter, columnCount, hasCommasInNumbers }`. `columnCount` is the most frequent cell
+ * count. With `hasCommasInNumbers`, a delimiter between two digits is part of a number.
+ */
 export function detectDelimiter(text) {
   const lines = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL_PATTERN, '$1_').split('\n');
-  return DELIMITERS.map((delimiter) => measureDelimiter(lines, delimiter)).reduce(
-    (best, candidate) => (candidate.score > best.score ? candidate : best),
-  );
+  const { delimiter, columnCount } = DELIMITERS.map((candidate) =>
+    measureDelimiter(lines, candidate),
+  ).reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
+  const hasCommasInNumbers = ',،'.includes(delimiter) && isTypedText(lines, delimiter);
+  return { delimiter, columnCount, hasCommasInNumbers };
 }

@@ -3,5 +3,12 @@ export { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT, UNIT_MM_BY_TOKEN } from './lengthUn
 export { parseTableText } from './parseTableText';
 export { readNumberColumn } from './readNumberColumn';
 export { assertByteCount, readTableBytes } from './readTableBytes';
-export { assertRowCount, getCell, isNumericCell, normalizeCell } from './rows';
+export {
+  assertRowCount,
+  getCell,
+  isErrorCell,
+  isNumericCell,
+  normalizeCell,
+  UNCOMPUTED_FORMULA,
+} from './rows';
 export { writeWorkbook } from './writeWorkbook';

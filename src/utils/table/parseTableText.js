@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { detectDelimiter } from './detectDelimiter';
 import { escapeStrayQuotes } from './escapeStrayQuotes';
-import { appendRow } from './rows';
+import { appendRow, assertEncodedCellLength } from './rows';
 
 /** Excel writes a row of delimiters for each styled row, up to a million of them. */
 function trimEmptyRows(text, { delimiter }) {
@@ -11,6 +11,16 @@ function trimEmptyRows(text, { delimiter }) {
   while (text[endIndex - 1] === delimiter || text[endIndex - 1] === '\n') endIndex -= 1;
   // Papa Parse accepts spaces after a closing quote only before a terminator, so one is kept.
   return text.slice(0, endIndex + 1);
+}
+
+function joinSplitNumbers(cells, { delimiter }) {
+  const joinedCells = [];
+  for (const cell of cells) {
+    const isContinued = /^[\d٠-٩۰-۹]{2}$/.test(`${joinedCells.at(-1)?.at(-1)}${cell[0]}`);
+    joinedCells.push(isContinued ? `${joinedCells.pop()}${delimiter}${cell}` : cell);
+    assertEncodedCellLength(joinedCells.at(-1).length);
+  }
+  return joinedCells;
 }
 
 /**
@@ -29,7 +39,8 @@ export function parseTableText(text, limits = {}) {
     fastMode: false,
     step: ({ data }) => {
       rowNumber += 1;
-      appendRow(rows, rowNumber, data, limits);
+      const cells = dialect.hasCommasInNumbers ? joinSplitNumbers(data, dialect) : data;
+      appendRow(rows, rowNumber, cells, limits);
     },
   });
   return rows;

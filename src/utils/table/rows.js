@@ -1,6 +1,10 @@
 /**
  * The row format of every table reader: `{ rowNumber, cells }`. A cell is trimmed text, or a number
- * where a workbook stored one. Empty rows and trailing empty cells are omitted.
+ * where a workbook stored one; a date is `YYYY-MM-DD`. Empty rows and trailing empty cells are
+ * omitted. A workbook's row may also have:
+ * - `shownTexts`: by column index, a number as its format displays it, where that differs;
+ * - `repeatedIndexes`: the columns whose cell repeats a merged cell of a row above;
+ * - `hiddenCells`: by column index, the values of hidden columns, which are '' in `cells`.
  */
 import { parseDecimal } from '@marmar/domain/decimal';
 import { DomainError } from '@marmar/domain/errors';
@@ -11,6 +15,13 @@ const MAX_COLUMN_COUNT = 256;
 const MAX_ENCODED_CELL_LENGTH = 100_000;
 // Excel displays 15 significant digits; the rest of a computed value is floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const ERROR_CELL_PATTERN = /^#(?:[A-Z_]+[!?]|DIV\/0!|N\/A)$/;
+
+/** The cell of a formula that was saved without its result. */
+export const UNCOMPUTED_FORMULA = '#FORMULA!';
+
+/** True for a formula's error value, such as #REF!, and for UNCOMPUTED_FORMULA. */
+export const isErrorCell = (cell) => ERROR_CELL_PATTERN.test(cell);
 
 export function normalizeCell(value) {
   if (typeof value === 'number') return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
@@ -52,7 +63,7 @@ export function appendRow(rows, rowNumber, values, limits) {
   if (columnCount === 0) return;
   assertColumnCount(columnCount);
   assertRowCount(rows.length + 1, limits);
-  rows.push({ rowNumber, cells: values.slice(0, columnCount).map(normalizeCell) });
+  rows.push({ rowNumber, cells: Array.from(values.slice(0, columnCount), normalizeCell) });
 }
 
 /** Returns '' for an undefined `columnIndex` or one past the row's last cell. */

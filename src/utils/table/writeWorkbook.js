@@ -1,41 +1,33 @@
-/** Writes right-to-left XLSX workbooks. This entry needs no Worker or Blob, so it runs on Hermes. */
-import writeExcelFile from 'write-excel-file/universal-single-thread';
+/** Writes right-to-left XLSX workbooks. */
+import { utils, writeXLSX } from '@e965/xlsx';
 
-import { LIGHT_THEME } from '../../theme/tokens';
-
-const HEADER_STYLE = {
-  fontWeight: 'bold',
-  align: 'center',
-  alignVertical: 'center',
-  height: 26,
-  backgroundColor: LIGHT_THEME.colors.tint,
-  textColor: LIGHT_THEME.colors.primary,
-};
+// XLSX reads `_x0041_` as a character escape, and SheetJS does not escape a literal one.
+const ESCAPE_START_PATTERN = /_(?=x[\da-f]{4}_)/gi;
 
 function createCell(value) {
   if (value === undefined || value === null || value === '') return null;
-  if (typeof value === 'number') return { value, type: Number };
-  if (value instanceof Date) return { value, type: Date, format: 'yyyy-mm-dd hh:mm' };
+  if (typeof value === 'number') return { t: 'n', v: value };
+  if (value instanceof Date) return { t: 'd', v: value, z: 'yyyy-mm-dd hh:mm' };
   // The Text format keeps a leading 0, + or = literal, also after the user edits the cell.
-  return { value, type: String, format: '@', align: 'right' };
+  return { t: 's', v: value.replace(ESCAPE_START_PATTERN, '_x005F_'), z: '@' };
 }
 
 /**
  * Resolves to the bytes of `sheets`: `[{ name, columns, records }]`, where a column is
- * `{ header, width, getValue(record) }` and `width` is in characters.
+ * `{ header, width, isHidden, getValue(record) }` and `width` is in characters.
  */
 export async function writeWorkbook(sheets) {
-  const workbook = writeExcelFile(
-    sheets.map(({ name, columns, records }) => ({
-      sheet: name,
-      rightToLeft: true,
-      stickyRowsCount: 1,
-      columns: columns.map(({ width }) => ({ width })),
-      data: [
-        columns.map(({ header }) => ({ value: header, ...HEADER_STYLE })),
+  const workbook = { ...utils.book_new(), Workbook: { Views: [{ RTL: true }] } };
+  for (const { name, columns, records } of sheets) {
+    const worksheet = utils.aoa_to_sheet(
+      [
+        columns.map(({ header }) => createCell(header)),
         ...records.map((record) => columns.map(({ getValue }) => createCell(getValue(record)))),
       ],
-    })),
-  );
-  return new Uint8Array(await workbook.toArrayBuffer());
+      { dense: true },
+    );
+    worksheet['!cols'] = columns.map(({ width, isHidden }) => ({ width, hidden: isHidden }));
+    utils.book_append_sheet(workbook, worksheet, name);
+  }
+  return new Uint8Array(writeXLSX(workbook, { type: 'array', bookSST: true, compression: true }));
 }

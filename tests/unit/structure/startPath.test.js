@@ -4,7 +4,7 @@ import path from 'node:path';
 import { listSourceFiles, parseSource, readSource, ROOT_DIRECTORY } from './sourceFiles.js';
 
 const DEFERRED_LIBRARY_PATTERN =
-  /^(firebase|zod|@sentry|@gorhom|react-hook-form|libphonenumber|papaparse|@exodus|.*-excel-file|react-native-(reanimated|gesture-handler))/;
+  /^(firebase|zod|@sentry|@gorhom|react-hook-form|libphonenumber|papaparse|@exodus|@e965|react-native-(reanimated|gesture-handler))/;
 const WEB_SUFFIXES = ['', '.web.js', '.web.jsx', '.js', '.jsx', '/index.js'];
 
 function resolveImport(importerPath, specifier) {

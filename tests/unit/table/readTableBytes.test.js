@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { CFB } from '@e965/xlsx';
 import * as fflate from 'fflate';
 import iconv from 'iconv-lite';
 
@@ -27,6 +28,14 @@ async function createWorkbook(rowsXml) {
 
 const createRowXml = (column, rowNumber) =>
   `<row r="${rowNumber}"><c r="${column}${rowNumber}"><v>1</v></c></row>`;
+
+const createTextRowXml = (text) => `<row r="1"><c t="str"><v>${text}</v></c></row>`;
+
+function createEncryptedWorkbook() {
+  const container = CFB.utils.cfb_new();
+  CFB.utils.cfb_add(container, '/EncryptedPackage', Buffer.alloc(16));
+  return new Uint8Array(CFB.write(container, { type: 'buffer' }));
+}
 
 async function readValues(bytes) {
   const [{ rows }] = await readTableBytes(bytes, LIMITS);
@@ -86,7 +95,7 @@ describe('readTableBytes', () => {
         '<c r="C7" t="e"><v>#REF!</v></c><c r="D7" t="b"><v>1</v></c></row>' +
         '<row r="1048576"><c r="XFD1048576" s="0"/></row>',
     );
-    expect(await readTableBytes(bytes, LIMITS)).toEqual([
+    expect(await readTableBytes(bytes, LIMITS)).toMatchObject([
       { name: 'ورقة', rows: [{ rowNumber: 7, cells: ['', 715, '#REF!', 'true'] }] },
     ]);
   });
@@ -99,9 +108,24 @@ describe('readTableBytes', () => {
     ['a far column', () => createWorkbook(createRowXml('XFD', 1)), 'table-too-many-columns'],
     ['a far row', () => createWorkbook(createRowXml('A', 1_048_576)), 'table-range-too-large'],
     ['an impossible row', () => createWorkbook(createRowXml('A', 4e9)), 'table-range-too-large'],
-    ['a 1 MB text node', () => createWorkbook(' '.repeat(2 ** 20)), 'table-cell-too-long'],
+    [
+      'a 1 MB cell',
+      () => createWorkbook(createTextRowXml('x'.repeat(2 ** 20))),
+      'table-cell-too-long',
+    ],
     ['a 200 KB quoted cell', () => Buffer.from('"'.repeat(200_001)), 'table-cell-too-long'],
-    ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'table-file-legacy'],
+    ['a truncated XLS', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'table-file-corrupt'],
+    ['an encrypted workbook', createEncryptedWorkbook, 'table-file-encrypted'],
+    [
+      'a sheet with a missing string',
+      () => createWorkbook('<row r="1"><c t="s"><v>9</v></c></row>'),
+      'table-file-corrupt',
+    ],
+    [
+      'HTML with a hidden row',
+      () => Buffer.from('<table><tr style="display:none"><td>1</td></tr></table>'),
+      'table-file-corrupt',
+    ],
     ['a PDF', () => Buffer.from('%PDF-1.7'), 'table-file-unsupported'],
     ['a PNG', () => Buffer.from('89504e470d0a1a0a', 'hex'), 'table-file-unsupported'],
     ['a JPEG', () => Buffer.from('ffd8ffe000104a46', 'hex'), 'table-file-unsupported'],
