@@ -1,12 +1,14 @@
 /** Edits of `requests/{id}/internal/staff`. `expectedRevision` is that document's revision. */
 import {
+  canSendOffer,
   DomainError,
   saveInternalNoteSchema,
   saveOfferDraftSchema,
   STAFF_ROLES,
 } from '@marmar/domain';
 
-import { assertRevision, defineCallable } from '../callable.js';
+import { defineCallable } from '../callable.js';
+import { assertInternalRevision } from './assertInternalRevision.js';
 import { assertNotFinal, readRequest, updateInternal } from './requestDocuments.js';
 
 function defineInternalEdit(schema, assertEditable) {
@@ -16,8 +18,8 @@ function defineInternalEdit(schema, assertEditable) {
     execute: ({ data: { requestId, expectedRevision, ...changes } }, dependencies) =>
       dependencies.firestore.runTransaction(async (transaction) => {
         const { request, internal } = await readRequest(transaction, requestId, dependencies);
+        assertInternalRevision(expectedRevision, internal);
         assertEditable?.(request);
-        assertRevision(expectedRevision, internal.revision);
         return { internalRevision: updateInternal(transaction, internal, changes, dependencies) };
       }),
   });
@@ -27,6 +29,9 @@ function assertOfferEditable(request) {
   assertNotFinal(request);
   if (request.status === 'offer_sent') {
     throw new DomainError('offer-already-sent', `request ${request.id} has the status offer_sent`);
+  }
+  if (!canSendOffer(request)) {
+    throw new DomainError('status-not-allowed', `request ${request.id} cannot receive an offer`);
   }
 }
 

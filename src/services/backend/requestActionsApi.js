@@ -7,6 +7,7 @@ export function createRequestActionsApi({ callFunction }) {
     /**
      * `{ requestId, status, offer?, saleOutcome?, expectedRevision? }` -> `{ revision }`, plus
      * `internalRevision` for staff. Sending an offer clears `offerDraft`; stepping back refills it.
+     * With `expectedInternalRevision`, a change of the staff document also refuses the call.
      */
     changeRequestStatus: (data) => callFunction('changeRequestStatus', data),
     /** `{ requestId, internalNote, expectedRevision? }` (internal) -> `{ internalRevision }` */
