@@ -39,7 +39,6 @@ const REQUEST_RULES = {
   items: LINE_RULES,
   offer: OFFER_RULES,
   offerHistory: OFFER_RULES,
-  offerResponse: keepFields('offerVersion', 'decision', 'at'),
   offerResponses: keepFields('id', 'offerVersion', 'decision', 'at', 'total', 'requestNumber'),
 };
 

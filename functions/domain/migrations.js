@@ -7,7 +7,7 @@ import { createAnonymousRequest } from './anonymization.js';
 import { assignLineIds, deriveLineId, findLine } from './lines/lineIds.js';
 import { omitUndefined } from './objects.js';
 import { getPhoneKey } from './phone.js';
-import { getRequestContact } from './requestStatus.js';
+import { getLatestOffer, getRequestContact } from './requestStatus.js';
 
 export function applyMigrations(migrations, value, version) {
   return migrations.slice(version - 1).reduce((result, migrate) => migrate(result), value);
@@ -32,7 +32,13 @@ function migrateOfferToVersion2(offer, requestedLines) {
   return { ...offer, lines };
 }
 
-function migrateRequestToVersion2(request) {
+/** Version 1 kept one response, which answers the latest offer. */
+function migrateResponseToVersion2(response, request) {
+  const total = response.decision === 'accepted' ? getLatestOffer(request).total : undefined;
+  return omitUndefined({ ...response, total });
+}
+
+function migrateRequestToVersion2({ offerResponse, ...request }) {
   const items = assignLineIds(request.items);
   return omitUndefined({
     ...request,
@@ -40,6 +46,7 @@ function migrateRequestToVersion2(request) {
     phoneKey: request.phoneKey && getPhoneKey(getRequestContact(request).phone),
     offer: migrateOfferToVersion2(request.offer, items),
     offerHistory: request.offerHistory?.map((offer) => migrateOfferToVersion2(offer, items)),
+    ...(offerResponse && { offerResponses: [migrateResponseToVersion2(offerResponse, request)] }),
   });
 }
 
@@ -63,3 +70,18 @@ export const migrateRequest = createDocumentMigration([
 ]);
 
 export const migrateInternal = createDocumentMigration([migrateInternalToVersion2]);
+
+/**
+ * The step that needs both documents. Version 1 stored neither `isSold` nor a sale's `amount`, and
+ * added the latest offer's total, or 0, to the reports.
+ */
+export function migrateSaleOutcome({ request, internal }) {
+  const { saleOutcome } = internal;
+  if (!saleOutcome || request.isSold !== undefined) return { request, internal };
+  const isSold = saleOutcome.result === 'won';
+  const amount = isSold ? (getLatestOffer(request)?.total ?? 0) : undefined;
+  return {
+    request: { ...request, isSold },
+    internal: { ...internal, saleOutcome: omitUndefined({ amount, ...saleOutcome }) },
+  };
+}

@@ -3,3 +3,4 @@ export const MAX_UNIT_PRICE = 10_000_000;
 export const MAX_OFFER_TOTAL = 1_000_000_000;
 export const MAX_SERVICE_LINES = 10;
 export const DEFAULT_OFFER_VALIDITY_DAYS = 14;
+export const MAX_OFFER_RESPONSES = 10;

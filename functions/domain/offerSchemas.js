@@ -49,11 +49,12 @@ export const offerLineSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+export const createTotalSchema = (errorCodes) =>
+  createAmountSchema({ minValue: 0.01, maxValue: MAX_OFFER_TOTAL, ...errorCodes });
+
 const plainFields = {
   mode: z.literal('plain'),
-  total: createAmountSchema({
-    minValue: 0.01,
-    maxValue: MAX_OFFER_TOTAL,
+  total: createTotalSchema({
     rangeCode: 'offer-total-range',
     requiredCode: 'offer-total-required',
   }),
@@ -104,6 +105,15 @@ const validUntilSchema = z.iso.date('valid-until-invalid');
 
 /** The server compares `validUntil` with its own clock after parsing. */
 export const offerSchema = createOfferSchema(validUntilSchema);
+
+/** `getServerNow()` returns the `now` of `isOfferExpired`. */
+export const createOfferFormSchema = (getServerNow) =>
+  createOfferSchema(
+    validUntilSchema.refine(
+      (validUntil) => !isOfferExpired({ validUntil }, getServerNow()),
+      'valid-until-past',
+    ),
+  );
 
 export const offerFormSchema = createOfferSchema(
   validUntilSchema.refine(

@@ -4,27 +4,38 @@ import * as z from 'zod';
 import { REQUEST_STATUSES } from './constants.js';
 import { documentIdSchema, makeOptional, noteSchema } from './fieldSchemas.js';
 import { offerDraftSchema } from './offerDraft.js';
-import { offerSchema } from './offerSchemas.js';
+import { createTotalSchema, offerSchema } from './offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
 import { guestCheckoutSchema, requestLinesSchema } from './submissionSchemas.js';
 
 const editFields = { requestId: documentIdSchema, expectedRevision: makeOptional(z.int().min(0)) };
 
-export const saleOutcomeSchema = z.discriminatedUnion(
-  'result',
-  [
-    z.object({ result: z.literal('won') }),
-    z.object({ result: z.literal('lost'), reason: z.enum(LOSS_REASONS, 'loss-reason-required') }),
-  ],
-  'required',
-);
+const saleAmountSchema = createTotalSchema({
+  rangeCode: 'sale-amount-range',
+  requiredCode: 'sale-amount-required',
+});
+
+const createSaleOutcomeSchema = (saleFields) =>
+  z.discriminatedUnion(
+    'result',
+    [
+      z.object({ result: z.literal('won'), ...saleFields }),
+      z.object({ result: z.literal('lost'), reason: z.enum(LOSS_REASONS, 'loss-reason-required') }),
+    ],
+    'required',
+  );
+
+/** A sale's amount is the current offer's total. Staff enter it only when there is no such offer. */
+export const createSaleOutcomeFormSchema = ({ offer }) =>
+  createSaleOutcomeSchema(offer ? {} : { amount: saleAmountSchema });
 
 export const changeRequestStatusSchema = z
   .object({
     ...editFields,
+    expectedInternalRevision: makeOptional(z.int().min(0)),
     status: z.enum(REQUEST_STATUSES),
     offer: makeOptional(offerSchema),
-    saleOutcome: makeOptional(saleOutcomeSchema),
+    saleOutcome: makeOptional(createSaleOutcomeSchema({ amount: makeOptional(saleAmountSchema) })),
   })
   .refine(({ status, offer }) => status !== 'offer_sent' || offer, {
     path: ['offer', 'total'],
@@ -47,10 +58,10 @@ export const assignRequestSchema = z.object({
   assigneeId: documentIdSchema.nullable(),
 });
 
-/** Either `sourceRequestId`, or `checkout` with `items`. */
+/** Either `sourceRequestId` with its `expectedRevision`, or `checkout` with `items`. */
 export const createStaffRequestSchema = z
   .object({
-    requestId: documentIdSchema,
+    ...editFields,
     sourceRequestId: makeOptional(documentIdSchema),
     checkout: makeOptional(guestCheckoutSchema),
     items: makeOptional(requestLinesSchema),
@@ -67,6 +78,7 @@ export const offerResponseFormSchema = z.object({
 export const respondToOfferSchema = offerResponseFormSchema.extend({
   requestId: documentIdSchema,
   offerVersion: z.int().min(1),
+  responseId: makeOptional(documentIdSchema),
 });
 
-export const migrateStoredDataSchema = z.strictObject({}).nullish();
+export const emptyArgumentsSchema = z.strictObject({}).nullish();

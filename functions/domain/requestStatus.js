@@ -1,6 +1,7 @@
 /** The status machine of a request, and what follows from its stored fields. */
 import { STAFF_ROLES } from './constants.js';
 import { getCairoDate } from './dates.js';
+import { MAX_OFFER_RESPONSES } from './offerLimits.js';
 
 const FORWARD_STATUSES = ['submitted', 'under_review', 'contacted', 'offer_sent', 'closed'];
 
@@ -48,6 +49,20 @@ export function isRevisionStep(previousStatus, status) {
   return previousStatus === 'offer_sent' && status === 'contacted';
 }
 
+/** Returns `status`, or replaced for a request that was cancelled in favor of its copy. */
+export function getDisplayStatus({ status, replacedByRequestId }) {
+  return status === 'cancelled' && replacedByRequestId ? 'replaced' : status;
+}
+
+/** Names `statusHistory[index]`: offer_withdrawn, offer_revised, or else its display status. */
+export function getStepName({ statusHistory, replacedByRequestId }, index) {
+  const { status } = statusHistory[index];
+  const earlierStatuses = statusHistory.slice(0, index).map((entry) => entry.status);
+  if (isRevisionStep(earlierStatuses.at(-1), status)) return 'offer_withdrawn';
+  if (status === 'offer_sent' && earlierStatuses.includes(status)) return 'offer_revised';
+  return getDisplayStatus({ status, replacedByRequestId });
+}
+
 /** Returns the sender's contact details, or null once their account has been deleted. */
 export function getRequestContact({ guest, customerSnapshot }) {
   return guest ?? customerSnapshot ?? null;
@@ -58,15 +73,35 @@ export function getLatestOffer({ offer, offerHistory }) {
   return offer ?? offerHistory?.at(-1) ?? null;
 }
 
-/** An offer is valid through the end of `validUntil` in Cairo. `now` is a Date or epoch ms. */
+/**
+ * An offer is valid through the end of `validUntil` in Cairo. `now` is the server's time, as a Date
+ * or epoch ms. A client that has not received it passes null, which leaves the check to the server.
+ */
 export function isOfferExpired({ validUntil }, now) {
-  return validUntil < getCairoDate(new Date(now));
+  return now !== null && validUntil < getCairoDate(new Date(now));
+}
+
+/** Oldest first. An entry with a `requestNumber` answers an offer of that replaced request. */
+export function listOfferResponses({ offerResponses = [] }, offerVersion) {
+  return offerResponses.filter(
+    (response) => response.offerVersion === offerVersion && !response.requestNumber,
+  );
+}
+
+/** The customer's latest response to the current offer, or null. */
+export function getCurrentResponse(request) {
+  return listOfferResponses(request, request.offer?.version).at(-1) ?? null;
 }
 
 /** Returns the error code that blocks a response to version `offerVersion`, or null. */
-export function getOfferResponseErrorCode({ status, offer }, offerVersion, now) {
+export function getOfferResponseErrorCode(request, offerVersion, now) {
+  const { status, offer } = request;
+  if (request.replacedByRequestId) return 'request-replaced';
   if (isFinalStatus(status)) return 'request-final';
   if (!offer) return 'offer-withdrawn';
   if (offer.version !== offerVersion) return 'offer-superseded';
-  return isOfferExpired(offer, now) ? 'offer-expired' : null;
+  if (getCurrentResponse(request)?.decision === 'accepted') return 'offer-accepted';
+  if (isOfferExpired(offer, now)) return 'offer-expired';
+  const responseCount = listOfferResponses(request, offerVersion).length;
+  return responseCount >= MAX_OFFER_RESPONSES ? 'response-limit' : null;
 }

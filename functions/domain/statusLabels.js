@@ -1,4 +1,4 @@
-/** Arabic names of the request statuses, shared by the app and the server's notifications. */
+/** Arabic text of each status and of `getStepName`, for the app and the server's notifications. */
 export const STATUS_LABELS = {
   submitted: 'تم الإرسال',
   under_review: 'قيد المراجعة',
@@ -6,4 +6,7 @@ export const STATUS_LABELS = {
   offer_sent: 'تم إرسال العرض',
   closed: 'مغلق',
   cancelled: 'ملغي',
+  offer_withdrawn: 'سُحب العرض لتعديله',
+  offer_revised: 'تم إرسال العرض المعدّل',
+  replaced: 'حلّ محله طلب جديد',
 };

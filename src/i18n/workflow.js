@@ -1,4 +1,9 @@
-import { MAX_OFFER_TOTAL, MAX_SERVICE_LINES, MAX_UNIT_PRICE } from '@marmar/domain/offerLimits';
+import {
+  MAX_OFFER_RESPONSES,
+  MAX_OFFER_TOTAL,
+  MAX_SERVICE_LINES,
+  MAX_UNIT_PRICE,
+} from '@marmar/domain/offerLimits';
 
 import { formatNumber, isolateLtr } from './numbers';
 
@@ -29,10 +34,13 @@ export const workflowErrors = {
   'request-final': 'هذا الطلب مغلق أو ملغي، ولا يمكن تغييره.',
   'request-already-created': ({ number }) =>
     `سُجّل الطلب برقم ${isolateLtr(number)} قبل تعديلك الأخير. لاعتماد التعديل اضغط «${phoneRequest.create}» مرة أخرى، ثم ألغِ الطلب السابق.`,
+  'request-replaced': 'حلّ محل هذا الطلب طلب جديد. افتحه من أعلى الصفحة.',
   'request-id-taken': 'تعذّر إنشاء الطلب. أعد فتح الصفحة وحاول مرة أخرى.',
   'request-contact-missing': 'حذف العميل حسابه، فلا يمكن نسخ طلبه.',
   'assignee-not-staff': 'هذا الشخص لم يعد ضمن فريق العمل.',
   'loss-reason-required': 'اختر سبب عدم إتمام البيع',
+  'sale-amount-required': 'أدخل قيمة البيع',
+  'sale-amount-range': `قيمة البيع أكبر من 0 وحتى ${formatNumber(MAX_OFFER_TOTAL)}`,
   'offer-total-required': 'أدخل إجمالي العرض',
   'offer-total-range': `إجمالي العرض أكبر من 0 وحتى ${formatNumber(MAX_OFFER_TOTAL)}`,
   'unit-price-required': 'أدخل السعر',
@@ -49,5 +57,7 @@ export const workflowErrors = {
   'offer-already-sent': 'أُرسل عرض لهذا الطلب بالفعل.',
   'offer-withdrawn': 'سُحب هذا العرض لتعديله، وسيصلك عرض جديد.',
   'offer-superseded': 'وصلك عرض أحدث. راجعه ثم أرسل ردك.',
+  'offer-accepted': 'سبق أن قبلت هذا العرض. لأي تغيير تواصل معنا.',
+  'response-limit': `أرسلت ${MAX_OFFER_RESPONSES} ردود على هذا العرض، وهو الحد الأقصى. تواصل معنا لنكمل الاتفاق.`,
   'offer-expired': 'انتهت صلاحية هذا العرض. تواصل معنا لتجديده.',
 };

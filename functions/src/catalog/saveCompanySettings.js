@@ -2,6 +2,7 @@
 import { companyFieldSchemas, saveCompanySettingsSchema } from '@marmar/domain';
 
 import { assertRevision, defineCallable } from '../callable.js';
+import { preserveCompanyAtUpgrade } from '../requests/offerCompany.js';
 import { mergeStoredFields } from './mergeStoredFields.js';
 
 const FIELD_NAMES = Object.keys(companyFieldSchemas);
@@ -17,6 +18,7 @@ export const saveCompanySettings = defineCallable({
       if (isUnchanged) return { revision: storedRevision };
       assertRevision(expectedRevision, storedRevision);
       const revision = storedRevision + 1;
+      await preserveCompanyAtUpgrade(transaction, snapshot, { firestore });
       transaction.set(snapshot.ref, { ...document, revision });
       return { revision };
     }),

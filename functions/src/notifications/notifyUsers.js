@@ -1,93 +1,80 @@
 /**
- * In-app notifications and pushes, sent after the change has committed. Neither function rejects.
- * A notification names only the request number, so it holds nothing to erase with an account.
+ * Delivers an event, `{ request, key, type, label, at, step? }`, as a notification and a push. `key`
+ * is unique within the request and fixes the notification's id, so a repeated call only completes
+ * what is missing. Both functions reject when Firestore fails, which makes a trigger retry.
  */
-import { once } from 'node:events';
+import { omitUndefined, STAFF_ROLES } from '@marmar/domain';
+import { GrpcStatus } from 'firebase-admin/firestore';
 
-import { STAFF_ROLES, STATUS_LABELS } from '@marmar/domain';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { canReceivePush, isPushAbandoned, pushNotification } from './pushNotification.js';
+import { eraseProjectName, getNotificationExpiry } from './requestNotifications.js';
 
-const PUSH_TIMEOUT_MS = 3000;
-
-const STAFF_EVENT_LABELS = {
-  new_request: 'طلب جديد',
-  customer_cancelled: 'ألغاه العميل',
-  offer_response: 'ردّ العميل على العرض',
-};
-
-const DECISION_LABELS = {
-  accepted: 'قبل العميل العرض',
-  change_requested: 'طلب العميل تعديل العرض',
-  declined: 'رفض العميل العرض',
-};
-
-const logFailure = (error) => logger.warn(`notification delivery failed: ${error.message}`);
-
-/** The profile's `latestNotification` signals a new notification without a second listener. */
-function storeNotification(profileReference, notification, { firestore }) {
-  const reference = profileReference.collection('notifications').doc();
+/**
+ * Returns false if the notification already exists. The profile's `latestNotification` signals a
+ * new one without a second listener.
+ */
+async function storeNotification({ profileSnapshot, reference, notification }, { firestore }) {
   const { text, type, requestId } = notification;
-  return firestore
-    .batch()
-    .set(reference, notification)
-    .update(profileReference, { latestNotification: { id: reference.id, text, type, requestId } })
-    .commit();
+  const latestNotification = { id: reference.id, text, type, requestId };
+  try {
+    await firestore
+      .batch()
+      .create(reference, { ...notification, isPushPending: canReceivePush(profileSnapshot) })
+      .update(profileSnapshot.ref, { latestNotification })
+      .commit();
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
+  }
 }
 
-async function pushToUser(profileSnapshot, { text, type, requestId }, { sendPush }) {
-  const { pushTokens = [], notifyEnabled = true } = profileSnapshot.data();
-  if (!notifyEnabled || pushTokens.length === 0) return;
-  const data = { type, requestId, recipientId: profileSnapshot.id };
-  const signal = AbortSignal.timeout(PUSH_TIMEOUT_MS);
-  const { rejectedTokens } = await Promise.race([
-    sendPush(pushTokens, text, data, signal),
-    once(signal, 'abort').then(() => signal.throwIfAborted()),
-  ]);
-  if (rejectedTokens.length > 0)
-    await profileSnapshot.ref.update({ pushTokens: FieldValue.arrayRemove(...rejectedTokens) });
+async function notifyProfile(profileSnapshot, { id, ...notification }, dependencies) {
+  const reference = profileSnapshot.ref.collection('notifications').doc(id);
+  const delivery = { profileSnapshot, reference, notification };
+  const isNew = await storeNotification(delivery, dependencies);
+  if (canReceivePush(profileSnapshot) && (isNew || (await isPushAbandoned(reference))))
+    await pushNotification(delivery, dependencies);
 }
 
-function notifyProfiles(profileSnapshots, { request, type, status, label }, dependencies) {
-  const notification = {
+async function notifyProfiles(profileSnapshots, event, dependencies) {
+  const { request, key, type, label, at, step } = event;
+  const notification = omitUndefined({
+    id: `${request.id}-${key}`,
     type,
-    status,
+    step,
+    status: request.status,
     requestId: request.id,
+    projectName: request.projectName,
     text: `الطلب ${request.number}: ${label}`,
-    createdAt: Timestamp.fromDate(dependencies.getNow()),
+    createdAt: at,
+    expiresAt: getNotificationExpiry(at),
     readAt: null,
-  };
-  return Promise.all(
-    profileSnapshots.flatMap((snapshot) => [
-      storeNotification(snapshot.ref, notification, dependencies).catch(logFailure),
-      pushToUser(snapshot, notification, dependencies).catch(logFailure),
-    ]),
+  });
+  await Promise.all(
+    profileSnapshots.map((snapshot) => notifyProfile(snapshot, notification, dependencies)),
   );
+  if (!request.projectName) return;
+  // Read after the writes, so that an erasure since the event cannot miss them.
+  const requestSnapshot = await dependencies.firestore.doc(`requests/${request.id}`).get();
+  if (!requestSnapshot.get('projectName')) await eraseProjectName(request.id, dependencies);
 }
 
-/** Notifies the owner of `request` of its new `status`. A guest or a deleted account gets nothing. */
-export async function notifyCustomer({ request, status }, dependencies) {
-  if (!request.userId) return;
-  try {
-    const snapshot = await dependencies.firestore.doc(`users/${request.userId}`).get();
-    const event = { request, type: 'status_changed', status, label: STATUS_LABELS[status] };
-    if (snapshot.exists) await notifyProfiles([snapshot], event, dependencies);
-  } catch (error) {
-    logFailure(error);
-  }
+/** Notifies the request's owner. A guest or a deleted account gets nothing. */
+export async function notifyCustomer(event, dependencies) {
+  const { userId } = event.request;
+  if (!userId) return;
+  const snapshot = await dependencies.firestore.doc(`users/${userId}`).get();
+  if (snapshot.exists)
+    await notifyProfiles([snapshot], { ...event, type: 'status_changed' }, dependencies);
 }
 
-/** Notifies all staff and admins. `type` is new_request, offer_response or customer_cancelled. */
-export async function notifyStaff({ request, type }, dependencies) {
-  try {
-    const { docs } = await dependencies.firestore
-      .collection('users')
-      .where('role', 'in', STAFF_ROLES)
-      .get();
-    const decision = type === 'offer_response' ? request.offerResponse?.decision : undefined;
-    const label = DECISION_LABELS[decision] ?? STAFF_EVENT_LABELS[type];
-    await notifyProfiles(docs, { request, type, status: request.status, label }, dependencies);
-  } catch (error) {
-    logFailure(error);
-  }
+/** Notifies the request's assignee while they are on the staff, and otherwise all staff and admins. */
+export async function notifyStaff(event, dependencies) {
+  const { docs } = await dependencies.firestore
+    .collection('users')
+    .where('role', 'in', STAFF_ROLES)
+    .get();
+  const assigneeSnapshot = docs.find(({ id }) => id === event.request.assigneeId);
+  await notifyProfiles(assigneeSnapshot ? [assigneeSnapshot] : docs, event, dependencies);
 }

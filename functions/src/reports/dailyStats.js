@@ -15,14 +15,19 @@ function listResponseCounters([creation, firstChange]) {
   ];
 }
 
-/** The offer of a request that a copy supersedes is counted on that copy. */
-function listSaleCounters(offer, { saleOutcome, isSuperseded }) {
-  const totalPiastres = Math.round((offer?.total ?? 0) * 100);
+const convertToPiastres = (amount) => Math.round(amount * 100);
+
+/**
+ * A replaced request's offer is counted on its copy. Version 1.1.0 left such a request open, and
+ * marked it `isSuperseded`.
+ */
+function listSaleCounters(offer, { saleOutcome, replacedByRequestId, isSuperseded }) {
+  const isReplaced = replacedByRequestId || isSuperseded;
   const isWon = saleOutcome?.result === 'won';
   const counters = [];
-  if (offer && (isWon || !isSuperseded))
-    counters.push(['offeredCount', 1], ['offeredPiastres', totalPiastres]);
-  if (isWon) counters.push(['wonCount', 1], ['wonPiastres', totalPiastres]);
+  if (offer && (isWon || !isReplaced))
+    counters.push(['offeredCount', 1], ['offeredPiastres', convertToPiastres(offer.total)]);
+  if (isWon) counters.push(['wonCount', 1], ['wonPiastres', convertToPiastres(saleOutcome.amount)]);
   if (saleOutcome?.result === 'lost') counters.push([`lossReasonCounts.${saleOutcome.reason}`, 1]);
   return counters;
 }

@@ -9,12 +9,14 @@ import {
   STAFF_ROLES,
 } from '@marmar/domain';
 
-import { defineCallable } from '../callable.js';
-import { updateDailyStats } from '../reports/dailyStats.js';
+import { assertRevision, defineCallable } from '../callable.js';
+import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
+import { logDeliveryFailure } from '../notifications/pushNotification.js';
 import { readCustomerSnapshot } from '../submissions/readCustomerSnapshot.js';
 import { resolveRequestLines } from '../submissions/resolveRequestLines.js';
 import { writeNumberedRequest } from '../submissions/writeNumberedRequest.js';
 import { createRevisionDraft } from './createRevisionDraft.js';
+import { createReplacementFields, replaceRequest } from './replaceRequest.js';
 import { readRequest, updateInternal } from './requestDocuments.js';
 
 const pickEnteredFields = ({ guest, contactMethod, projectName, projectCity, notes, items }) => ({
@@ -59,8 +61,16 @@ async function preparePhoneRequest(transaction, { checkout, items }, dependencie
 }
 
 /** The lines stay as the customer sent them, archived stones included: the offer substitutes those. */
-async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
+async function prepareCopy(transaction, { sourceRequestId, expectedRevision }, dependencies) {
   const { request, internal } = await readRequest(transaction, sourceRequestId, dependencies);
+  if (request.replacedByRequestId) {
+    throw new DomainError(
+      'request-replaced',
+      `request ${sourceRequestId} is already replaced by ${request.replacedByRequestId}`,
+    );
+  }
+  assertRevision(expectedRevision, request.revision);
+  const isReplacement = !isFinalStatus(request.status);
   const {
     userId = null,
     guest = null,
@@ -74,8 +84,9 @@ async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
     throw new DomainError('request-contact-missing', `request ${sourceRequestId} is anonymized`);
   }
   return {
-    source: { request, internal },
+    replacedSource: isReplacement ? { request, internal } : undefined,
     fields: omitUndefined({
+      ...(isReplacement && createReplacementFields(request)),
       userId,
       guest,
       customerSnapshot: userId && (await readCustomerSnapshot(transaction, request, dependencies)),
@@ -86,49 +97,47 @@ async function prepareCopy(transaction, { sourceRequestId }, dependencies) {
       notes,
       items,
     }),
+    internalNote: internal.internalNote,
     offerDraft:
       internal.offerDraft ?? (await createRevisionDraft(transaction, request, dependencies)),
   };
 }
 
-/** Copying an open request that has used its one revision starts a further round of the same sale. */
-function supersedeSource(transaction, { request, internal }, dependencies) {
-  if (isFinalStatus(request.status) || request.offer?.version !== 2 || internal.isSuperseded)
-    return;
-  const changes = { isSuperseded: true };
-  updateInternal(transaction, internal, changes, dependencies);
-  updateDailyStats(
-    transaction,
-    { before: request, after: { ...request, ...changes } },
-    dependencies,
-  );
-}
-
+/** Returns `{ request }`, with `sourceChange` when it replaces another. */
 async function createRequest(transaction, { caller, data }, dependencies) {
   const { requestId, sourceRequestId } = data;
   const prepareRequest = sourceRequestId ? prepareCopy : preparePhoneRequest;
-  const { fields, offerDraft, source } = await prepareRequest(transaction, data, dependencies);
+  const { fields, offerDraft, internalNote, replacedSource } = await prepareRequest(
+    transaction,
+    data,
+    dependencies,
+  );
   const request = await writeNumberedRequest(
     transaction,
     { requestId, fields: { ...fields, assigneeId: caller.uid }, byStaffId: caller.uid },
     dependencies,
   );
-  if (offerDraft)
-    updateInternal(transaction, { requestId, revision: 0 }, { offerDraft }, dependencies);
-  if (source) supersedeSource(transaction, source, dependencies);
-  return request;
+  if (offerDraft || internalNote) {
+    const changes = { offerDraft, internalNote };
+    updateInternal(transaction, { requestId, revision: 0 }, changes, dependencies);
+  }
+  if (!replacedSource) return { request };
+  const replacement = { ...replacedSource, copy: request, byStaffId: caller.uid };
+  return { request, sourceChange: replaceRequest(transaction, replacement, dependencies) };
 }
 
 export const createStaffRequest = defineCallable({
   roles: STAFF_ROLES,
   schema: createStaffRequestSchema,
   async execute({ caller, data }, dependencies) {
-    const { requestId } = data;
-    const { number, revision } = await dependencies.firestore.runTransaction(
-      async (transaction) =>
-        (await findCreatedRequest(transaction, { caller, data }, dependencies)) ??
-        createRequest(transaction, { caller, data }, dependencies),
-    );
-    return { requestId, number, revision };
+    const { firestore } = dependencies;
+    const { request, sourceChange } = await firestore.runTransaction(async (transaction) => {
+      const createdRequest = await findCreatedRequest(transaction, { caller, data }, dependencies);
+      if (createdRequest) return { request: createdRequest };
+      return createRequest(transaction, { caller, data }, dependencies);
+    });
+    if (sourceChange)
+      await notifyRequestChange(sourceChange, dependencies).catch(logDeliveryFailure);
+    return { requestId: data.requestId, number: request.number, revision: request.revision };
   },
 });

@@ -1,24 +1,37 @@
 /** Rewrites the stored requests in the current format, one page per call. Idempotent. */
-import { migrateStoredDataSchema, REQUEST_FORMAT_VERSION, STAFF_ROLES } from '@marmar/domain';
+import { emptyArgumentsSchema, REQUEST_FORMAT_VERSION, STAFF_ROLES } from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
+import { addMissingExpiry } from '../notifications/requestNotifications.js';
+import { readCompanyAtUpgrade } from './offerCompany.js';
 import { readRequest, writeInternal, writeRequest } from './requestDocuments.js';
 
 export const MIGRATION_PAGE_SIZE = 50;
 
+/** Independent of `formatVersion`, which any callable's write may already have raised. */
+function addMissingCompany(request, company) {
+  const addCompany = (offer) => offer && { company, ...offer };
+  return {
+    ...request,
+    offer: addCompany(request.offer),
+    offerHistory: request.offerHistory?.map(addCompany),
+  };
+}
+
 /** The revisions stay, so that nobody's open edit is refused. */
-function rewriteRequest(requestId, dependencies) {
-  return dependencies.firestore.runTransaction(async (transaction) => {
+async function rewriteRequest(requestId, company, dependencies) {
+  await dependencies.firestore.runTransaction(async (transaction) => {
     const { request, internal } = await readRequest(transaction, requestId, dependencies);
-    writeRequest(transaction, request, dependencies);
+    writeRequest(transaction, addMissingCompany(request, company), dependencies);
     if (internal.revision > 0) writeInternal(transaction, internal, dependencies);
   });
+  await addMissingExpiry(requestId, dependencies);
 }
 
 /** Returns `{ isComplete }`. `migrations/{formatVersion}` holds the progress between calls. */
 export const migrateStoredData = defineCallable({
   roles: STAFF_ROLES,
-  schema: migrateStoredDataSchema,
+  schema: emptyArgumentsSchema,
   async execute(call, dependencies) {
     const { firestore } = dependencies;
     const progressSnapshot = await firestore.doc(`migrations/${REQUEST_FORMAT_VERSION}`).get();
@@ -31,7 +44,8 @@ export const migrateStoredData = defineCallable({
       .limit(MIGRATION_PAGE_SIZE)
       .select('sequenceNumber')
       .get();
-    await Promise.all(docs.map(({ id }) => rewriteRequest(id, dependencies)));
+    const company = await readCompanyAtUpgrade(dependencies);
+    await Promise.all(docs.map(({ id }) => rewriteRequest(id, company, dependencies)));
     const isComplete = docs.length < MIGRATION_PAGE_SIZE;
     await progressSnapshot.ref.set(
       isComplete ? { isComplete } : { lastSequenceNumber: docs.at(-1).get('sequenceNumber') },

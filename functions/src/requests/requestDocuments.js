@@ -4,6 +4,7 @@ import {
   isFinalStatus,
   migrateInternal,
   migrateRequest,
+  migrateSaleOutcome,
   omitUndefined,
   REQUEST_FORMAT_VERSION,
 } from '@marmar/domain';
@@ -20,10 +21,10 @@ export async function readRequest(transaction, requestId, { firestore }) {
   if (!requestSnapshot.get('number')) {
     throw new DomainError('not-found', `request ${requestId} does not exist or has no number`);
   }
-  return {
+  return migrateSaleOutcome({
     request: migrateRequest({ ...requestSnapshot.data(), id: requestId }),
     internal: migrateInternal({ revision: 0, ...internalSnapshot.data(), requestId }),
-  };
+  });
 }
 
 /** Replaces the whole document, so that it never mixes two formats. An undefined field is removed. */

@@ -13,6 +13,9 @@ import {
 } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { readOfferCompany } from './offerCompany.js';
+import { readOfferStones } from './readOfferStones.js';
+
 function assertRequestedLinesOffered(lines, requestedLines) {
   const offeredIds = lines.filter((line) => line.kind !== 'service').map((line) => line.id);
   const requestedIds = requestedLines.map((line) => line.id);
@@ -70,6 +73,12 @@ export async function resolveOffer(transaction, { mode, ...fields }, request, de
     version: (request.offerHistory?.length ?? 0) + 1,
     currency: 'EGP',
     sentAt: Timestamp.fromDate(now),
+    company: await readOfferCompany(transaction, dependencies),
+    stones: await readOfferStones(
+      transaction,
+      [...request.items, ...(fields.lines ?? [])],
+      dependencies,
+    ),
   };
   if (mode === 'plain') return offer;
 

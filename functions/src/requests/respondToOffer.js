@@ -1,6 +1,7 @@
 import {
   DomainError,
   getOfferResponseErrorCode,
+  listOfferResponses,
   omitUndefined,
   respondToOfferSchema,
   ROLES,
@@ -8,42 +9,55 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { defineCallable } from '../callable.js';
-import { notifyStaff } from '../notifications/notifyUsers.js';
+import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
+import { logDeliveryFailure } from '../notifications/pushNotification.js';
 import { assertOwner, readRequest, updateRequest } from './requestDocuments.js';
 
-const RESPONSE_FIELDS = ['offerVersion', 'decision', 'comment'];
+/** A retry repeats the content of the offer's latest response, or of the one with its id. */
+function isRetry(request, { responseId, offerVersion, decision, comment }) {
+  const responses = listOfferResponses(request, offerVersion);
+  return responses
+    .filter(
+      (response) => response === responses.at(-1) || (responseId && response.id === responseId),
+    )
+    .some((response) => response.decision === decision && response.comment === comment);
+}
 
-async function recordResponse(
-  transaction,
-  { caller, data: { requestId, ...response } },
-  dependencies,
-) {
+/** Returns the request as `{ before, after }`. */
+async function recordResponse(transaction, { caller, data }, dependencies) {
+  const { requestId, responseId, offerVersion, decision, comment } = data;
   const now = dependencies.getNow();
   const { request } = await readRequest(transaction, requestId, dependencies);
   assertOwner(request, caller);
-  const errorCode = getOfferResponseErrorCode(request, response.offerVersion, now);
+  if (isRetry(request, data)) return { before: request, after: request };
+  const errorCode = getOfferResponseErrorCode(request, offerVersion, now);
   if (errorCode) {
     throw new DomainError(
       errorCode,
-      `offerVersion ${response.offerVersion} of request ${requestId} takes no response: ${errorCode}`,
+      `offerVersion ${offerVersion} of request ${requestId} takes no response: ${errorCode}`,
     );
   }
-  if (RESPONSE_FIELDS.every((field) => request.offerResponse?.[field] === response[field])) {
-    return { request, isRetry: true };
-  }
-  const offerResponse = omitUndefined({ ...response, at: Timestamp.fromDate(now) });
-  return { request: updateRequest(transaction, request, { offerResponse }, dependencies) };
+  const response = omitUndefined({
+    id: responseId,
+    offerVersion,
+    decision,
+    comment,
+    total: decision === 'accepted' ? request.offer.total : undefined,
+    at: Timestamp.fromDate(now),
+  });
+  const changes = { offerResponses: [...(request.offerResponses ?? []), response] };
+  return { before: request, after: updateRequest(transaction, request, changes, dependencies) };
 }
 
-/** Records the owner's decision, replacing an earlier one. It changes no status. */
+/** Appends the owner's decision to `offerResponses`. It changes no status. */
 export const respondToOffer = defineCallable({
   roles: ROLES,
   schema: respondToOfferSchema,
   async execute(call, dependencies) {
-    const { request, isRetry } = await dependencies.firestore.runTransaction((transaction) =>
+    const change = await dependencies.firestore.runTransaction((transaction) =>
       recordResponse(transaction, call, dependencies),
     );
-    if (!isRetry) await notifyStaff({ request, type: 'offer_response' }, dependencies);
-    return { revision: request.revision };
+    await notifyRequestChange(change, dependencies).catch(logDeliveryFailure);
+    return { revision: change.after.revision };
   },
 });

@@ -24,7 +24,7 @@ export const createSubmissionFunctions = (dependencies) => ({
   ),
   // A separate function, so that a slow push does not delay the numbering of later requests.
   notifyNewRequest: onDocumentCreated(
-    { document: 'submissionResults/{requestId}', secrets: dependencies.pushSecrets },
+    { document: 'submissionResults/{requestId}', retry: true, secrets: dependencies.pushSecrets },
     (event) => notifyNewRequest(event.params.requestId, dependencies),
   ),
 });

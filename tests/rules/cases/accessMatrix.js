@@ -59,6 +59,7 @@ const ACCESS_BY_PATH = {
   'counters/catalog': { get: ANYONE },
   'counters/requests': {},
   'settings/company': { get: ANYONE },
+  'settings/companyAtUpgrade': { get: ANYONE },
   'settings/unlisted': {},
   'migrations/2': { get: STAFF },
   'prices/stored': { get: STAFF, list: STAFF },

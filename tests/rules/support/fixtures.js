@@ -81,6 +81,7 @@ export const STORED_DOCUMENTS = {
   'counters/catalog': { revision: 1 },
   'counters/requests': { lastNumber: 1 },
   'settings/company': { vatPercent: 14 },
+  'settings/companyAtUpgrade': { name: 'مرمر' },
   'settings/unlisted': { value: 1 },
   'migrations/2': { isComplete: true },
   'prices/stored': { pricesPerM2: { 20: 650 } },

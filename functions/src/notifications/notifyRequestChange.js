@@ -1,0 +1,49 @@
+/**
+ * Announces what a write appended to a request's `statusHistory` and `offerResponses`. The callable
+ * does so after its commit, and the request's update trigger repeats it until it succeeds.
+ */
+import { getStepName, migrateRequest, STATUS_LABELS } from '@marmar/domain';
+
+import { notifyCustomer, notifyStaff } from './notifyUsers.js';
+
+const DECISION_LABELS = {
+  accepted: 'قبل العميل العرض',
+  change_requested: 'طلب العميل تعديل العرض',
+  declined: 'رفض العميل العرض',
+};
+
+function notifyStatusChange(request, dependencies) {
+  const index = request.statusHistory.length - 1;
+  const { at, byStaffId } = request.statusHistory[index];
+  const step = getStepName(request, index);
+  const event = { request, key: `status-${index}`, step, at };
+  const label =
+    step === 'replaced' ? `حلّ محله الطلب ${request.replacedByNumber}` : STATUS_LABELS[step];
+  const cancellation = { request, key: 'cancelled', type: 'customer_cancelled', at };
+  return Promise.all([
+    notifyCustomer({ ...event, label }, dependencies),
+    !byStaffId && notifyStaff({ ...cancellation, label: 'ألغاه العميل' }, dependencies),
+  ]);
+}
+
+function notifyResponse(request, dependencies) {
+  const index = request.offerResponses.length - 1;
+  const { decision, at } = request.offerResponses[index];
+  const event = { request, key: `response-${index}`, type: 'offer_response', at };
+  return notifyStaff({ ...event, label: DECISION_LABELS[decision] }, dependencies);
+}
+
+/** `before` and `after` are the request around one write, which appends one entry at most. */
+export async function notifyRequestChange({ before, after }, dependencies) {
+  const hasNewEntry = (fieldName) => after[fieldName]?.length > (before[fieldName]?.length ?? 0);
+  if (hasNewEntry('statusHistory')) await notifyStatusChange(after, dependencies);
+  if (hasNewEntry('offerResponses')) await notifyResponse(after, dependencies);
+}
+
+/** Handler of the update trigger of `requests/{requestId}`. Numbering has `notifyNewRequest`. */
+export async function handleRequestUpdate({ data: { before, after } }, dependencies) {
+  if (!before.get('number')) return;
+  const convertSnapshot = (snapshot) => migrateRequest({ ...snapshot.data(), id: snapshot.id });
+  const change = { before: convertSnapshot(before), after: convertSnapshot(after) };
+  await notifyRequestChange(change, dependencies);
+}

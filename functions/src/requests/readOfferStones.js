@@ -1,0 +1,12 @@
+const STONE_FIELD_NAMES = ['type', 'finish', 'origin', 'slabLengthCm', 'slabWidthCm'];
+
+/** Returns the catalog's current details of each stone in `lines`, by product id. */
+export async function readOfferStones(transaction, lines, { firestore }) {
+  const productIds = [...new Set(lines.flatMap((line) => line.productId ?? []))];
+  if (productIds.length === 0) return {};
+  const snapshots = await transaction.getAll(
+    ...productIds.map((productId) => firestore.doc(`products/${productId}`)),
+    { fieldMask: STONE_FIELD_NAMES },
+  );
+  return Object.fromEntries(snapshots.map((snapshot) => [snapshot.id, snapshot.data() ?? {}]));
+}
