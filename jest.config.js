@@ -7,11 +7,22 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+// These ship as ES modules only. All but the first are file-type and its dependencies.
+const NODE_ESM_PACKAGES = [
+  '@exodus/bytes',
+  '@borewit/text-codec',
+  '@tokenizer/inflate',
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+];
+
 const createNodeProject = (layer) => ({
   displayName: layer,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/tests/${layer}/**/*.test.js`],
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${NODE_ESM_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
 });
 

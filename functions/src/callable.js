@@ -10,6 +10,8 @@ const HTTPS_STATUS_BY_CODE = {
   'stale-revision': 'aborted',
 };
 
+const GUEST_CALLER = { uid: null, role: 'guest', profile: null };
+
 /** A staff role counts only when the token claim and the profile agree: a claim outlives a demotion. */
 async function resolveCaller(firestore, auth) {
   if (!auth) throw new DomainError('unauthenticated', 'request.auth is missing');
@@ -42,12 +44,16 @@ export function parseArguments(schema, data) {
 
 /**
  * Returns `handler(request, dependencies)`, which tests call directly. `execute` receives
- * `({ caller, data }, dependencies)` and reports a refusal by throwing a DomainError.
+ * `({ caller, data }, dependencies)` and reports a refusal by throwing a DomainError. The role
+ * `guest` admits a caller who is not signed in.
  */
 export function defineCallable({ roles, schema, execute }) {
   return async function handleCall(request, dependencies) {
     try {
-      const caller = await resolveCaller(dependencies.firestore, request.auth);
+      const caller =
+        !request.auth && roles.includes('guest')
+          ? GUEST_CALLER
+          : await resolveCaller(dependencies.firestore, request.auth);
       if (!roles.includes(caller.role)) {
         throw new DomainError(
           'permission-denied',

@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createAccountFunctions } from './accounts/index.js';
+import { createAttachmentFunctions } from './attachments/index.js';
 import { createCatalogFunctions } from './catalog/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createRequestFunctions } from './requests/index.js';
@@ -27,5 +28,6 @@ export function createFunctions({ sendPush, pushSecrets = [] }) {
     ...createStaffFunctions(dependencies),
     ...createCatalogFunctions(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createAttachmentFunctions(dependencies),
   };
 }

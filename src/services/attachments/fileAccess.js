@@ -1,0 +1,26 @@
+/** Reads a picked file, and opens a downloaded one. Base64 is converted in native code. */
+import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+export function readBase64(asset) {
+  return new File(asset.uri).base64();
+}
+
+/** The share sheet saves a file, and on iOS also lists the apps that open it. */
+export async function openFile({ fileName, mimeType, base64 }) {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+  const shareFile = () => shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  if (Platform.OS !== 'android') return shareFile();
+  // It rejects when no installed app opens the type, which is usual for DWG.
+  return startActivityAsync('android.intent.action.VIEW', {
+    data: file.contentUri,
+    type: mimeType,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  }).catch(shareFile);
+}
