@@ -75,6 +75,7 @@ service cloud.firestore {
     function isGuestSubmission(data) {
       return data.userId == null
         && !('contactOverrides' in data)
+        && (!('claimTokenHash' in data) || data.claimTokenHash.matches('[0-9a-f]{64}'))
         && isValidGuest(data.guest);
     }
 
@@ -88,17 +89,26 @@ service cloud.firestore {
 
     function isCustomerSubmission(data) {
       return data.guest == null
+        && !('claimTokenHash' in data)
         && isValidContactOverrides(data.get('contactOverrides', {}))
         && isActiveOwner(data.userId);
     }
 
+    // A past date is valid, because a stored submission may be resent after it.
+    function isValidDelivery(data) {
+      return isOptionalText(data, 'siteAddress', 300)
+        && (!('neededByDate' in data) || data.neededByDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+        && (!('installation' in data) || data.installation in ['supply_only', 'with_installation', 'both']);
+    }
+
     // The numberRequest trigger checks the contents of items, which exceed the expression limit.
     function isValidSubmission(data) {
-      return data.keys().hasOnly(['userId', 'guest', 'contactOverrides', 'contactMethod', 'projectName', 'projectCity', 'notes', 'items', 'status', 'createdAt', 'updatedAt'])
+      return data.keys().hasOnly(['userId', 'guest', 'contactOverrides', 'claimTokenHash', 'contactMethod', 'projectName', 'projectCity', 'neededByDate', 'siteAddress', 'installation', 'notes', 'items', 'status', 'createdAt', 'updatedAt'])
         && data.contactMethod in ['whatsapp', 'call', 'email']
         && isOptionalText(data, 'projectName', 100)
         && isOptionalText(data, 'projectCity', 100)
         && isOptionalText(data, 'notes', 1000)
+        && isValidDelivery(data)
         && data.items is list
         && data.items.size() >= 1
         && data.items.size() <= 30

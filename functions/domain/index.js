@@ -5,6 +5,7 @@ export * from './attachmentLimits.js';
 export * from './attachments.js';
 export * from './catalogLimits.js';
 export * from './catalogSchemas.js';
+export * from './claims.js';
 export * from './constants.js';
 export * from './dates.js';
 export * from './decimal.js';

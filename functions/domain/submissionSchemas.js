@@ -1,9 +1,16 @@
 /** Schemas of the Checkout form and of the request document that a client creates. */
 import * as z from 'zod';
 
-import { CONTACT_METHODS, MAX_CART_LINES } from './constants.js';
+import {
+  CONTACT_METHODS,
+  INSTALLATION_OPTIONS,
+  MAX_ADDRESS_LENGTH,
+  MAX_CART_LINES,
+} from './constants.js';
+import { getCairoDate } from './dates.js';
 import {
   citySchema,
+  createRequiredTextSchema,
   documentIdSchema,
   emailSchema,
   labelSchema,
@@ -41,11 +48,35 @@ export function selectContactOverrides(typedContact, profile) {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+const neededByDateSchema = z.iso.date('needed-by-invalid');
+
+const siteAddressSchema = createRequiredTextSchema().refine(
+  (address) => address.length <= MAX_ADDRESS_LENGTH,
+  'address-too-long',
+);
+
 const projectFields = {
   contactMethod: z.enum(CONTACT_METHODS, 'required'),
   projectName: makeOptional(labelSchema),
   projectCity: makeOptional(citySchema),
   notes: makeOptional(noteSchema),
+  neededByDate: makeOptional(neededByDateSchema),
+  siteAddress: makeOptional(siteAddressSchema),
+  installation: makeOptional(z.enum(INSTALLATION_OPTIONS, 'required')),
+};
+
+/** Returns what the sender of `request` entered, apart from contact details and lines. */
+export const selectProjectFields = (request) =>
+  omitUndefined(
+    Object.fromEntries(Object.keys(projectFields).map((name) => [name, request[name]])),
+  );
+
+// Only a form refuses a past date. A stored submission may be resent after its date.
+const projectFormFields = {
+  ...projectFields,
+  neededByDate: makeOptional(
+    neededByDateSchema.refine((date) => date >= getCairoDate(new Date()), 'needed-by-past'),
+  ),
 };
 
 const guestEmailCheck = z.refine(
@@ -62,12 +93,12 @@ export const requestLinesSchema = requireLineIds(
 );
 
 export const guestCheckoutSchema = z
-  .object({ guest: guestSchema, ...projectFields })
+  .object({ guest: guestSchema, ...projectFormFields })
   .check(guestEmailCheck)
   .transform(omitUndefined);
 
 export const customerCheckoutSchema = z
-  .object({ ...projectFields, projectCity: citySchema })
+  .object({ ...projectFormFields, projectCity: citySchema })
   .transform(omitUndefined);
 
 /** The client-owned fields of `requests/{id}`. Exactly one of `userId` and `guest` is set. */
@@ -77,6 +108,7 @@ export const submissionSchema = z
     guest: guestSchema.nullable(),
     ...projectFields,
     contactOverrides: makeOptional(contactOverridesSchema),
+    claimTokenHash: makeOptional(z.hash('sha256')),
     items: requestLinesSchema,
   })
   .refine(({ userId, guest }) => (userId === null) !== (guest === null), 'sender-invalid')

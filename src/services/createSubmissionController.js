@@ -1,6 +1,6 @@
 /** Sends each submission of the outbox exactly once: it is stored with its id before it is sent. */
 import { createStore } from '../utils/createStore';
-import { getCartList, switchUser } from '../utils/quoteCart/lists';
+import { getCartList, isListEmpty, switchUser } from '../utils/quoteCart/lists';
 import {
   enqueueSubmission,
   findCartSubmission,
@@ -80,16 +80,17 @@ export function createSubmissionController({ cartStore, submissionApi }) {
 
   /** `details` is the output of a Checkout schema. Does nothing while the cart is being sent. */
   async function submitCart(details) {
-    if (getCartList(getQuoteCart()).lines.length === 0) return;
+    if (isListEmpty(getCartList(getQuoteCart()))) return;
     if (findCartSubmission(getQuoteCart(), userId)) return;
     const id = submissionApi.createRequestId();
+    const claimToken = userId ? undefined : submissionApi.createClaimToken();
     activity.setState({
       sendingIds: [...activity.getState().sendingIds, id],
       lastGuest: details.guest,
     });
     unstoredIds.add(id);
     const isStored = await cartStore.update((quoteCart) =>
-      enqueueSubmission(quoteCart, { id, userId, details }),
+      enqueueSubmission(quoteCart, { id, userId, details, sentAt: Date.now(), claimToken }),
     );
     unstoredIds.delete(id);
     // Without a stored id, a restart would offer the same cart again and duplicate the request.

@@ -53,6 +53,7 @@ function renderShop({ url = '/cart', storage = createCartStorage(), isSignedIn }
     },
     submissionApi: {
       createRequestId: () => 'request-1',
+      createClaimToken: () => 'claim-token',
       createRequest: jest.fn(async () => {}),
       watchResult: (id, onData) => results.subscribe(onData),
     },

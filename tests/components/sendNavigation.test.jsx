@@ -56,6 +56,7 @@ function renderWithModel() {
     storage: createCartStorage(CART_LINES.slice(0, 1)),
     submissionApi: {
       createRequestId: () => `request-${model.requests.length}`,
+      createClaimToken: () => 'claim-token',
       createRequest: async (id, { items }) =>
         model.requests.push({ id, names: items.map((line) => line.productName) }),
       watchResult(id, onData) {

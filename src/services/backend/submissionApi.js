@@ -1,15 +1,18 @@
-/** Creates a request and reads its public result. */
+/** Creates a request, reads its public result, and claims a guest's for an account. */
 import { getRandomValues } from 'expo-crypto';
 import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 import { v4 as createUuid } from 'uuid';
 
 import { convertDocument, watchDocument } from './documents';
 
-export function createSubmissionApi({ firestore }) {
+// A browser has no randomUUID on a plain HTTP origin, such as a local network address.
+const createRandomUuid = () => createUuid({ random: getRandomValues(new Uint8Array(16)) });
+
+export function createSubmissionApi({ firestore, callFunction }) {
   const getResultReference = (id) => doc(firestore, 'submissionResults', id);
   return {
-    // A browser has no randomUUID on a plain HTTP origin, such as a local network address.
-    createRequestId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
+    createRequestId: createRandomUuid,
+    createClaimToken: createRandomUuid,
     createRequest: (id, payload) =>
       setDoc(doc(firestore, 'requests', id), {
         ...payload,
@@ -19,5 +22,7 @@ export function createSubmissionApi({ firestore }) {
       }),
     watchResult: (id, onData, onError) => watchDocument(getResultReference(id), onData, onError),
     fetchResult: async (id) => convertDocument(await getDocFromServer(getResultReference(id))),
+    /** `{ claims }` -> `{ claimedIds, refusals: [{ requestId, errorCode }] }` */
+    claimRequests: (data) => callFunction('claimRequests', data),
   };
 }

@@ -14,7 +14,8 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
   // Updates made before the stored value was read; null afterwards. They are replayed on top of it.
   let earlyUpdaters = [];
   let operationQueue = Promise.resolve();
-  let queuedWriteCount = 0;
+  // A write that has not started. It stores the latest value, so later updates share it.
+  let queuedWrite = null;
   let isOversized = false;
 
   /** Serializes storage access. Resolves to the result of `operation`, or to false if it throws. */
@@ -53,7 +54,7 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
   async function hydrateValue() {
     const storedValue = await readValue();
     const updaters = earlyUpdaters;
-    if (updaters === null && queuedWriteCount > 0) return;
+    if (updaters === null && queuedWrite) return;
     earlyUpdaters = null;
     store.setState({ value: (updaters ?? []).reduce(replayUpdater, storedValue) });
     if (updaters?.length > 0) writeValue();
@@ -79,13 +80,13 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
   }
 
   function writeValue() {
-    queuedWriteCount += 1;
-    return enqueueOperation(async () => {
-      queuedWriteCount -= 1;
+    queuedWrite ??= enqueueOperation(async () => {
+      queuedWrite = null;
       // After a failed read, writing without reading again would overwrite the stored value.
       if (earlyUpdaters) await hydrateValue();
       return writeEntry(JSON.stringify({ version: format.version, value: store.getState().value }));
     }, 'storage-write-failed');
+    return queuedWrite;
   }
 
   return {

@@ -23,7 +23,7 @@ function subtractSentLine(line, sentLines) {
 }
 
 function convertToCheckout({ errorCode, payload: { userId, items, guest, ...values } }) {
-  return { errorCode, values: guest ? { ...values, guest } : values };
+  return { errorCode, values };
 }
 
 /** Version 1 is `{ items, submissions }`, where a submission has a `phase`. */
@@ -48,8 +48,16 @@ export function migrateQuoteCartToVersion2({ items, submissions }) {
     }));
   const sentLines = outbox.flatMap(({ lines }) => lines);
   const unnumberedSubmission = submissions.findLast(({ number }) => !number);
+  const receipts = submissions
+    .filter(({ number }) => number)
+    .map(({ phase, ...receipt }) => ({
+      ...receipt,
+      listId: cartListId,
+      isSeen: phase === 'acknowledged',
+    }));
   return {
     userId: unnumberedSubmission?.userId ?? null,
+    guest: unnumberedSubmission?.payload.guest ?? undefined,
     cartListId,
     lists: [
       {
@@ -59,9 +67,10 @@ export function migrateQuoteCartToVersion2({ items, submissions }) {
       },
     ],
     outbox,
-    receipts: submissions
-      .filter(({ number }) => number)
-      .map(({ phase, ...receipt }) => ({ ...receipt, isSeen: phase === 'acknowledged' })),
+    receipts,
+    guestRequests: receipts
+      .filter(({ userId }) => userId === null)
+      .map(({ id, number }) => ({ id, number, lines: [] })),
   };
 }
 

@@ -32,6 +32,9 @@ const storedLinesSchema = z.array(
 
 const userIdSchema = z.string().nullable();
 
+// Version 1 recorded neither.
+const claimFields = { sentAt: z.number().optional(), claimToken: z.string().optional() };
+
 const quoteCartSchema = z.object({
   userId: userIdSchema,
   cartListId: z.string(),
@@ -39,6 +42,7 @@ const quoteCartSchema = z.object({
     .array(
       z.object({
         id: z.string(),
+        name: z.string().optional(),
         lines: storedLinesSchema,
         checkout: z
           .object({ values: z.looseObject({}), errorCode: z.string().optional() })
@@ -46,6 +50,7 @@ const quoteCartSchema = z.object({
       }),
     )
     .min(1),
+  guest: z.looseObject({}).optional(),
   outbox: z.array(
     z.object({
       id: z.string(),
@@ -53,11 +58,23 @@ const quoteCartSchema = z.object({
       listId: z.string(),
       lines: storedLinesSchema,
       payload: z.looseObject({}),
+      ...claimFields,
     }),
   ),
   receipts: z.array(
-    z.object({ id: z.string(), userId: userIdSchema, number: z.string(), isSeen: z.boolean() }),
+    z.object({
+      id: z.string(),
+      userId: userIdSchema,
+      listId: z.string(),
+      number: z.string(),
+      isSeen: z.boolean(),
+    }),
   ),
+  guestRequests: z
+    .array(
+      z.object({ id: z.string(), number: z.string(), lines: storedLinesSchema, ...claimFields }),
+    )
+    .default([]),
 });
 
 const stringListFormat = defineFormat(z.array(z.string()));

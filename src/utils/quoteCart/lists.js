@@ -1,9 +1,10 @@
 /**
  * The device's `quoteCart`. Its parts share one stored entry, so that a line moves between them in
  * one atomic write:
- * - `lists`: `{ id, lines, checkout? }`, one of them the cart. `checkout` holds the `values` typed
- *   at Checkout and the `errorCode` of a refused send.
- * - `outbox` and `receipts`: see submissions.js.
+ * - `lists`: `{ id, name?, lines, checkout? }`, one for each project, and one of them the cart.
+ *   `checkout` holds the `values` typed at Checkout and the `errorCode` of a refused send.
+ * - `guest`: the contact details typed at Checkout, which every list shares.
+ * - `outbox` and `receipts`: see submissions.js. `guestRequests`: see guestRequests.js.
  * - `userId`: who was last signed in, and so owns what was typed.
  */
 export const EMPTY_QUOTE_CART = {
@@ -12,9 +13,13 @@ export const EMPTY_QUOTE_CART = {
   lists: [{ id: 'first', lines: [] }],
   outbox: [],
   receipts: [],
+  guestRequests: [],
 };
 
 export const getCartList = ({ lists, cartListId }) => lists.find(({ id }) => id === cartListId);
+
+/** True when `list` holds nothing to send. */
+export const isListEmpty = (list) => list.lines.length === 0;
 
 /** Merges `getChanges(list)` into the list of `listId`. */
 export function updateList(quoteCart, listId, getChanges) {
@@ -31,15 +36,18 @@ export const updateCartLines = (quoteCart, updateLines) =>
     checkout: checkout && { values: checkout.values },
   }));
 
-/** Merges `getChanges(values)` into the values typed at Checkout. */
-export const updateCheckoutValues = (quoteCart, getChanges) =>
-  updateList(quoteCart, quoteCart.cartListId, ({ checkout = { values: {} } }) => ({
-    checkout: { ...checkout, values: { ...checkout.values, ...getChanges(checkout.values) } },
-  }));
+/** Merges `getChanges(values)` into the values typed at Checkout, which include `guest`. */
+export function updateCheckoutValues(quoteCart, getChanges) {
+  const { id, checkout } = getCartList(quoteCart);
+  const typedValues = { ...checkout?.values, guest: quoteCart.guest };
+  const { guest, ...values } = { ...typedValues, ...getChanges(typedValues) };
+  return updateList({ ...quoteCart, guest }, id, () => ({ checkout: { ...checkout, values } }));
+}
 
-/** Signing in keeps everything. After a sign-out only the lines and unsettled submissions stay. */
+/** Signing in keeps everything. After a sign-out only the lists and unsettled submissions stay. */
 export function switchUser(quoteCart, userId) {
   if ([null, userId].includes(quoteCart.userId)) return { ...quoteCart, userId };
+  const { cartListId, outbox } = quoteCart;
   const lists = quoteCart.lists.map(({ checkout, ...list }) => list);
-  return { ...quoteCart, userId, lists, receipts: [] };
+  return { ...EMPTY_QUOTE_CART, userId, cartListId, lists, outbox };
 }

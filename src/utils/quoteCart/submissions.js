@@ -1,58 +1,80 @@
 /**
  * Sending moves a list's lines to the `outbox`, where nothing can edit them. A number turns the
- * submission into a receipt, and a refusal moves its lines back.
+ * submission into that list's receipt, and a refusal moves its lines back.
  */
-import { concatenateLines, omitUndefined, selectRequestFields } from '@marmar/domain';
+import {
+  concatenateLines,
+  hashClaimToken,
+  omitUndefined,
+  selectRequestFields,
+} from '@marmar/domain';
 
-import { getCartList, updateList } from './lists';
+import { addGuestRequest } from './guestRequests';
+import { getCartList, isListEmpty, updateList } from './lists';
 
 const CATALOG_ERROR_CODES = ['product-unavailable', 'thickness-unavailable'];
 
 /** A guest's submission or receipt stays visible after sign-in. */
 export const isVisibleTo = (record, userId) => record.userId === null || record.userId === userId;
 
-/** Returns the cart's unsettled submission that `userId` (null for a guest) may see. */
+const isListRecord = (record, listId, userId) =>
+  record.listId === listId && isVisibleTo(record, userId);
+
+/** Returns the list's last submission or receipt that `userId` (null for a guest) may see. */
+export const findListRecord = (records, listId, userId) =>
+  records.findLast((record) => isListRecord(record, listId, userId));
+
 export const findCartSubmission = ({ outbox, cartListId }, userId) =>
-  outbox.find((submission) => submission.listId === cartListId && isVisibleTo(submission, userId));
+  findListRecord(outbox, cartListId, userId);
 
-export const findLastReceipt = ({ receipts }, userId) =>
-  receipts.findLast((receipt) => isVisibleTo(receipt, userId));
+export const findLastReceipt = ({ receipts, cartListId }, userId) =>
+  findListRecord(receipts, cartListId, userId);
 
-/** `details` is the output of a Checkout schema. `payload` is the document that every attempt writes. */
-export function enqueueSubmission(quoteCart, { id, userId, details }) {
+/**
+ * `details` is the output of a Checkout schema, and only a guest has a `claimToken`. `payload` is
+ * the document that every attempt writes.
+ */
+export function enqueueSubmission(quoteCart, { id, userId, details, sentAt, claimToken }) {
   const { id: listId, lines, checkout } = getCartList(quoteCart);
   const payload = omitUndefined({
     userId,
     guest: null,
     ...details,
+    claimTokenHash: claimToken && hashClaimToken(claimToken),
     items: lines.map(selectRequestFields),
   });
-  const values = omitUndefined({ guest: details.guest, ...checkout?.values });
   return {
-    ...updateList(quoteCart, listId, () => ({ lines: [], checkout: { values } })),
-    outbox: [...quoteCart.outbox, { id, userId, listId, lines, payload }],
+    ...updateList(quoteCart, listId, () => ({
+      lines: [],
+      checkout: { values: { ...checkout?.values } },
+    })),
+    guest: quoteCart.guest ?? details.guest,
+    outbox: [...quoteCart.outbox, { id, userId, listId, lines, payload, sentAt, claimToken }],
     // An earlier number would read as the confirmation of this submission.
-    receipts: quoteCart.receipts.filter((receipt) => !isVisibleTo(receipt, userId)),
+    receipts: quoteCart.receipts.filter((receipt) => !isListRecord(receipt, listId, userId)),
   };
 }
 
-/** Applies the `{ number }` or `{ errorCode }` of submission `id`, unless it is already settled. */
-export function settleSubmission(quoteCart, id, { number, errorCode }) {
-  const submission = quoteCart.outbox.find((candidate) => candidate.id === id);
-  if (!submission) return quoteCart;
-  const { userId, listId } = submission;
-  const outbox = quoteCart.outbox.filter((candidate) => candidate !== submission);
-  if (number) {
-    const receipts = [
-      ...quoteCart.receipts.filter((receipt) => receipt.userId !== userId),
-      { id, userId, number, isSeen: false },
-    ];
-    return updateList({ ...quoteCart, outbox, receipts }, listId, ({ checkout }) => ({
-      checkout: isVisibleTo(submission, quoteCart.userId) ? undefined : checkout,
-    }));
-  }
+function applyNumber(quoteCart, submission, number) {
+  const { id, userId, listId } = submission;
+  const { lists, outbox, receipts, guest, guestRequests } = quoteCart;
+  const numberedCart = {
+    ...quoteCart,
+    receipts: [...receipts, { id, userId, listId, number, isSeen: false }],
+    guestRequests: userId ? guestRequests : addGuestRequest(guestRequests, submission, number),
+  };
+  // After the sender's sign-out, whatever is typed is another person's.
+  if (!isVisibleTo(submission, quoteCart.userId)) return numberedCart;
+  const hasUnsentList = outbox.length > 0 || !lists.every(isListEmpty);
+  return {
+    ...updateList(numberedCart, listId, () => ({ checkout: undefined })),
+    guest: !userId && hasUnsentList ? guest : undefined,
+  };
+}
+
+function applyRefusal(quoteCart, submission, errorCode) {
   const refusalCode = CATALOG_ERROR_CODES.includes(errorCode) ? 'catalog-changed' : errorCode;
-  return updateList({ ...quoteCart, outbox }, listId, ({ lines, checkout }) => ({
+  return updateList(quoteCart, submission.listId, ({ lines, checkout }) => ({
     lines: concatenateLines(submission.lines, lines),
     // After the sender's sign-out, `checkout` is absent or another person's.
     checkout:
@@ -60,6 +82,16 @@ export function settleSubmission(quoteCart, id, { number, errorCode }) {
         ? { ...checkout, errorCode: refusalCode }
         : checkout,
   }));
+}
+
+/** Applies the `{ number }` or `{ errorCode }` of submission `id`, unless it is already settled. */
+export function settleSubmission(quoteCart, id, { number, errorCode }) {
+  const submission = quoteCart.outbox.find((candidate) => candidate.id === id);
+  if (!submission) return quoteCart;
+  const outbox = quoteCart.outbox.filter((candidate) => candidate !== submission);
+  return number
+    ? applyNumber({ ...quoteCart, outbox }, submission, number)
+    : applyRefusal({ ...quoteCart, outbox }, submission, errorCode);
 }
 
 export function markReceiptSeen(quoteCart, id) {

@@ -11,7 +11,7 @@ import {
 const generateText = (length) => 'م'.repeat(length);
 const generateDigits = (length) => '1'.repeat(length);
 
-function createRows(key, rows) {
+export function createRows(key, rows) {
   return rows.map(([description, allowedValue, deniedValue]) => [
     `${key} ${description}`,
     { [key]: allowedValue },

@@ -1,6 +1,9 @@
 /** Creating, resending and querying requests. */
 import {
   CONTACT_METHODS,
+  hashClaimToken,
+  INSTALLATION_OPTIONS,
+  MAX_ADDRESS_LENGTH,
   MAX_CART_LINES,
   MAX_EMAIL_LENGTH,
   MAX_LABEL_LENGTH,
@@ -11,7 +14,9 @@ import { orderBy, serverTimestamp, where } from 'firebase/firestore';
 
 import { buildCustomerRequest, buildGuestRequest, GUEST, LINE } from '../support/fixtures.js';
 import { pairCases } from '../support/pairCases.js';
-import { CONTACT_FIELD_ROWS, createTextRows } from './fieldRows.js';
+import { CONTACT_FIELD_ROWS, createRows, createTextRows } from './fieldRows.js';
+
+const CLAIM_TOKEN_HASH = hashClaimToken('token');
 
 const SERVER_FIELDS = {
   number: 'Q-000009',
@@ -52,6 +57,22 @@ const FIELD_ROWS = [
   ...createTextRows('projectName', MAX_LABEL_LENGTH),
   ...createTextRows('projectCity', MAX_LABEL_LENGTH),
   ...createTextRows('notes', MAX_NOTE_LENGTH),
+  ...createTextRows('siteAddress', MAX_ADDRESS_LENGTH),
+  ...createRows('neededByDate', [
+    ['in another format', '2020-01-31', '31/01/2020'],
+    ['with a time', '2020-01-31', '2020-01-31T00:00'],
+    ['as a timestamp', '2020-01-31', new Date(0)],
+  ]),
+  ...createRows(
+    'installation',
+    INSTALLATION_OPTIONS.map((option) => [`${option} in upper case`, option, option.toUpperCase()]),
+  ),
+  ...createRows('claimTokenHash', [
+    ['of 63 digits', CLAIM_TOKEN_HASH, CLAIM_TOKEN_HASH.slice(1)],
+    ['of 65 digits', CLAIM_TOKEN_HASH, `${CLAIM_TOKEN_HASH}0`],
+    ['in upper case', CLAIM_TOKEN_HASH, CLAIM_TOKEN_HASH.toUpperCase()],
+    ['as null', CLAIM_TOKEN_HASH, null],
+  ]),
   ...createMissingFieldRows(buildGuestRequest()),
   ...Object.entries(SERVER_FIELDS).map(([key, value]) => [`a forged ${key}`, {}, { [key]: value }]),
   ...CONTACT_METHODS.map((contactMethod) => [
@@ -101,6 +122,11 @@ const createScenarios = [
     buildSenderCase('newUser'),
     buildSenderCase('deletedUser'),
   ],
+  [
+    "a customer's claimTokenHash",
+    buildSenderCase('owner'),
+    buildSenderCase('owner', { claimTokenHash: CLAIM_TOKEN_HASH }),
+  ],
   ['an id that has a result', {}, { path: 'requests/refused' }],
   ['an id with a space', {}, { path: 'requests/new id' }],
   [
@@ -117,6 +143,11 @@ const OWNER_RESEND_CASE = { ...buildSenderCase('owner'), path: 'requests/pending
 
 const resendScenarios = [
   ['changed items', {}, { data: buildGuestRequest({ items: [LINE, LINE] }) }],
+  [
+    'an added claimTokenHash',
+    {},
+    { data: buildGuestRequest({ claimTokenHash: CLAIM_TOKEN_HASH }) },
+  ],
   ["a takeover of a guest's request", { caller: 'owner' }, buildSenderCase('owner')],
   ["an overwrite of a guest's numbered request", {}, { path: 'requests/guest-numbered' }],
   [

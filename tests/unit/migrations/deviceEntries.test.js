@@ -41,9 +41,10 @@ test.each(['guestPending', 'customerPending'])(
   (scenario) => {
     const { value } = openEntry(scenario);
     const [{ id, payload }] = value.outbox;
-    const { checkout } = getCartList(settleSubmission(value, id, { errorCode: 'rate-limited' }));
+    const refusedCart = settleSubmission(value, id, { errorCode: 'rate-limited' });
+    const { checkout } = getCartList(refusedCart);
     expect(checkout).toMatchObject({ errorCode: 'rate-limited', values: { notes: payload.notes } });
-    expect(checkout.values.guest?.phone).toBe(payload.guest?.phone);
+    expect(refusedCart.guest?.phone).toBe(payload.guest?.phone);
     expect(value.userId).toBe(payload.userId);
   },
 );
@@ -62,8 +63,9 @@ test('a refused submission becomes the Checkout values and their error', () => {
   const { guest, projectName, notes } = storedValue.submissions[0].payload;
   expect(getCartList(value)).toMatchObject({
     lines: storedValue.items.map(renameSnapshot),
-    checkout: { errorCode: 'catalog-changed', values: { guest, projectName, notes } },
+    checkout: { errorCode: 'catalog-changed', values: { projectName, notes } },
   });
+  expect(value.guest).toEqual(guest);
 });
 
 test.each([
@@ -73,6 +75,21 @@ test.each([
   const { storedValue, value } = openEntry(scenario);
   const [{ id, userId, number }] = storedValue.submissions;
   expect(value.receipts).toMatchObject([{ id, userId, number, isSeen }]);
+});
+
+test("a guest's receipt is listed among the device's requests, and a customer's is not", () => {
+  expect(openEntry('guestNumbered').value.guestRequests).toEqual([
+    { id: expect.any(String), number: 'Q-000021', lines: [] },
+  ]);
+  expect(openEntry('customerSent').value.guestRequests).toEqual([]);
+});
+
+test("a guest's pending submission is listed once it is numbered, without a claim token", () => {
+  const { value } = openEntry('guestPending');
+  const [{ id, lines }] = value.outbox;
+  const [guestRequest] = settleSubmission(value, id, { number: 'Q-000022' }).guestRequests;
+  expect(guestRequest).toMatchObject({ id, number: 'Q-000022', claimToken: undefined });
+  expect(guestRequest.lines).toHaveLength(lines.length);
 });
 
 test('an invalid line costs none of the others, and is kept too', () => {

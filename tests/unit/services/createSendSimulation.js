@@ -39,6 +39,7 @@ function createSimulation() {
     };
     const submissionApi = {
       createRequestId: () => `request-${(device.idCount += 1)}`,
+      createClaimToken: () => `secret-${device.idCount}`,
       createRequest: (id, payload) =>
         callServer(() => {
           if (server.results.has(id))

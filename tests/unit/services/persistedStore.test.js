@@ -35,6 +35,15 @@ test('keeps both the stored value and one added before it has loaded', async () 
   expect(readStoredValue()).toEqual(['stored', 'before', 'during']);
 });
 
+test('updates that wait for storage share one write', async () => {
+  const { store, storage, appendValue, readStoredValue } = createFixture();
+  await store.load(FORMAT);
+  const setItem = jest.spyOn(storage, 'setItem');
+  expect(await Promise.all(['a', 'b', 'c'].map(appendValue))).toEqual([true, true, true]);
+  expect(setItem).toHaveBeenCalledTimes(1);
+  expect(readStoredValue()).toEqual(['stored', 'a', 'b', 'c']);
+});
+
 test('does not overwrite a value that it failed to read', async () => {
   const { store, storage, errorCodes, appendValue, readStoredValue } = createFixture();
   jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
