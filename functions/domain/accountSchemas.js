@@ -1,4 +1,4 @@
-/** Schemas of the account forms and of the `releasePushToken` callable. */
+/** Schemas of the account forms and callables. */
 import * as z from 'zod';
 
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './constants.js';
@@ -30,12 +30,20 @@ export const profileSchema = z.object({
   city: makeOptional(citySchema),
 });
 
+/** Lists the fields of `profileSchema` that differ. An empty field equals an absent one. */
+export const listChangedProfileFields = (profile, otherProfile) =>
+  Object.keys(profileSchema.shape).filter(
+    (name) => (profile[name] ?? '') !== (otherProfile[name] ?? ''),
+  );
+
 export const registrationSchema = profileSchema.extend({
   email: emailSchema,
   password: passwordSchema
     .min(MIN_PASSWORD_LENGTH, 'password-too-short')
     .max(MAX_PASSWORD_LENGTH, 'password-too-long'),
 });
+
+export const listPendingInvitationsSchema = z.strictObject({}).nullish();
 
 export const pushRegistrationSchema = z.object({
   userId: documentIdSchema,

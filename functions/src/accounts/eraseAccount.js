@@ -1,6 +1,7 @@
 /** Handler of the Auth delete trigger, so that deletion from the Firebase console works too. */
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { removeStaffMember } from '../staff/removeStaffMember.js';
 import { anonymizeRequest } from './anonymizeRequest.js';
 
 /**
@@ -22,10 +23,12 @@ export async function eraseAccount(user, dependencies) {
   await firestore.doc(`deletedUsers/${user.uid}`).set({ deletedAt: Timestamp.fromDate(getNow()) });
 
   const profileSnapshot = await firestore.doc(`users/${user.uid}`).get();
+  const formerContacts = await profileSnapshot.ref.collection('formerContacts').get();
   const requestSnapshots = await findRequests(user, dependencies);
   const contacts = [
     { email: user.email },
     profileSnapshot.data(),
+    ...formerContacts.docs.map((snapshot) => snapshot.data()),
     ...requestSnapshots.map(
       (snapshot) => snapshot.get('guest') ?? snapshot.get('customerSnapshot'),
     ),
@@ -35,7 +38,9 @@ export async function eraseAccount(user, dependencies) {
     if (snapshot.get('number')) await anonymizeRequest(snapshot.id, contacts, dependencies);
   }
 
-  await firestore.doc(`staffProfiles/${user.uid}`).delete();
+  await firestore.runTransaction((transaction) =>
+    removeStaffMember(transaction, user.uid, dependencies),
+  );
   // Deleted last, because a redelivery after a failure needs its contact details.
   await firestore.recursiveDelete(profileSnapshot.ref);
 }

@@ -13,7 +13,12 @@ export const createAccountFunctions = (dependencies) => ({
     .onDelete((user) => eraseAccount(user, dependencies)),
   syncProfile: onDocumentWritten({ document: 'users/{uid}', retry: true }, ({ params, data }) =>
     syncProfile(
-      { uid: params.uid, before: data.before.data(), after: data.after.data() },
+      {
+        uid: params.uid,
+        before: data.before.data(),
+        after: data.after.data(),
+        changedAt: data.after.updateTime,
+      },
       dependencies,
     ),
   ),

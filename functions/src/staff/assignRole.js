@@ -4,6 +4,9 @@ import { randomBytes } from 'node:crypto';
 import { DomainError, MAX_NAME_LENGTH, omitUndefined, STAFF_ROLES } from '@marmar/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { fetchMemberState } from './invitations.js';
+import { removeStaffMember } from './removeStaffMember.js';
+
 async function findUser(auth, email) {
   const { users } = await auth.getUsers([{ email }]);
   return users[0];
@@ -22,15 +25,20 @@ function createInvitedUser(auth, email) {
  * Marks an admin as leaving before the claim changes, which no transaction can cover. Of two admins
  * who demote each other, the second therefore sees the first's mark and is refused.
  */
-function reserveDemotion(firestore, uid) {
+function reserveDemotion(uid, dependencies) {
+  const { firestore } = dependencies;
   return firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(
       firestore.collection('staffProfiles').where('role', '==', 'admin'),
     );
     const target = docs.find(({ id }) => id === uid);
     if (!target) return;
-    if (docs.every((admin) => admin === target || admin.get('isDemotionPending'))) {
-      throw new DomainError('last-admin', `user ${uid} is the last admin`);
+    const otherAdmins = docs.filter((admin) => admin !== target && !admin.get('isDemotionPending'));
+    const states = await Promise.all(
+      otherAdmins.map(({ id }) => fetchMemberState(id, dependencies)),
+    );
+    if (!states.includes('active')) {
+      throw new DomainError('last-admin', `user ${uid} is the last active admin`);
     }
     transaction.update(target.ref, { isDemotionPending: true });
   });
@@ -41,14 +49,14 @@ function writeClaim(auth, { uid, customClaims }, role) {
   return auth.setCustomUserClaims(uid, omitUndefined({ ...customClaims, role: roleClaim }));
 }
 
-function writeProfiles({ uid, email, role, name }, { firestore, getNow }) {
+function writeProfiles({ uid, email, role, name }, dependencies) {
+  const { firestore, getNow } = dependencies;
   return firestore.runTransaction(async (transaction) => {
     const profileSnapshot = await transaction.get(firestore.doc(`users/${uid}`));
-    const staffReference = firestore.doc(`staffProfiles/${uid}`);
     if (!STAFF_ROLES.includes(role)) {
+      await removeStaffMember(transaction, uid, dependencies);
       if (profileSnapshot.exists)
         transaction.update(profileSnapshot.ref, { role: FieldValue.delete() });
-      transaction.delete(staffReference);
       return;
     }
     const profile = profileSnapshot.data() ?? {
@@ -59,7 +67,7 @@ function writeProfiles({ uid, email, role, name }, { firestore, getNow }) {
       createdAt: Timestamp.fromDate(getNow()),
     };
     transaction.set(profileSnapshot.ref, { ...profile, role });
-    transaction.set(staffReference, { name: profile.name, email, role });
+    transaction.set(firestore.doc(`staffProfiles/${uid}`), { name: profile.name, email, role });
   });
 }
 
@@ -75,7 +83,7 @@ export async function assignRole({ email, role, name }, dependencies) {
   const user = existingUser ?? (await createInvitedUser(auth, email));
   const { uid } = user;
 
-  if (role !== 'admin') await reserveDemotion(firestore, uid);
+  if (role !== 'admin') await reserveDemotion(uid, dependencies);
   // The app refreshes its token when the profile changes, so the claim is written first.
   await writeClaim(auth, user, role);
   try {

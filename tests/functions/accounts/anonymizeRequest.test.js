@@ -50,8 +50,8 @@ test("erases the customer's text from a request and its copy, and changes nothin
   await changeStatus(request, 'offer_sent', { offer });
   await sendResponse(2);
   const copies = [{ id: 'drafted-copy' }, { id: 'won-copy' }];
-  for (const copy of copies)
-    await workflow.callAction(createStaffRequest, copy, { sourceRequestId: request.id });
+  await workflow.callAction(createStaffRequest, copies[0], { sourceRequestId: request.id });
+  await workflow.callAction(createStaffRequest, copies[1], { sourceRequestId: copies[0].id });
   await changeStatus(copies[1], 'offer_sent');
   await changeStatus(copies[1], 'closed', { saleOutcome: { result: 'won' } });
   const initialDocuments = await readDocuments([request, ...copies]);
@@ -59,7 +59,8 @@ test("erases the customer's text from a request and its copy, and changes nothin
   await eraseAccount(user, backend);
 
   const documents = await readDocuments([request, ...copies]);
-  const pickRecord = ({ revision, updatedAt, ...document }) => omitPersonalFields(document);
+  const pickRecord = ({ revision, erasedRevision, updatedAt, ...document }) =>
+    omitPersonalFields(document);
   expect(documents.map(pickRecord)).toEqual(initialDocuments.map(pickRecord));
   const otherSnapshots = await Promise.all(
     ['users', 'notifications'].map((id) => backend.firestore.collectionGroup(id).get()),
@@ -82,4 +83,6 @@ test("masks a guest's own details in staff's text", async () => {
     guest: null,
     offer: { total: offer.total, notes: 'يستلم *** على ***' },
   });
+  const { revision, erasedRevision } = await readInternal(request);
+  expect(erasedRevision).toBe(revision);
 });
