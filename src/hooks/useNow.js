@@ -1,15 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
-const TICK_INTERVAL_MS = 30_000;
+import { useServices } from '../context/ServicesContext';
 
-/** Epoch milliseconds, updated often enough for ages in minutes and for an offer's expiry. */
+/** The server's time in epoch ms, or null until it has answered. An offer's validity depends on it. */
+export function useServerNow() {
+  const { subscribe, getNow } = useServices().serverClock;
+  return useSyncExternalStore(subscribe, getNow);
+}
+
+/** For ages and calendars, which show the device's time until the server has answered. */
 export function useNow() {
-  const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  return nowMs;
+  const [mountTimeMs] = useState(Date.now);
+  return useServerNow() ?? mountTimeMs;
 }

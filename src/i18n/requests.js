@@ -6,7 +6,6 @@ export const requests = {
   timeline: 'مراحل الطلب',
   lines: 'البنود',
   newStatus: 'جديد',
-  revisionStep: 'سُحب العرض لتعديله',
   detailTitle: 'تفاصيل الطلب',
   signInTitle: 'سجّل الدخول لعرض هذا الطلب',
   signInHint: 'ادخل بالحساب الذي أرسلت منه الطلب، ونعيدك إلى هنا.',
@@ -37,6 +36,7 @@ export const requests = {
 
 export const offer = {
   title: 'عرض السعر',
+  firstTitle: 'العرض الأول',
   revisedTitle: 'عرض السعر المعدّل',
   history: 'العروض السابقة',
   breakdown: 'تفاصيل العرض',
@@ -44,10 +44,13 @@ export const offer = {
   expiredOn: (dateText) => `كان ساريًا حتى ${dateText}`,
   sentOn: (dateText) => `أُرسل في ${dateText}`,
   states: {
+    accepted: 'مقبول',
     expired: 'منتهي الصلاحية',
     withdrawn: 'مسحوب',
     superseded: 'حلّ محله عرض أحدث',
     cancelled: 'أُلغي الطلب',
+    replaced: 'حلّ محله طلب جديد',
+    closed: 'أُغلق الطلب',
   },
   changes: {
     unavailable: 'غير متاح',
@@ -57,6 +60,7 @@ export const offer = {
     finishing: 'تشطيب معدّل',
   },
   requested: (lineText) => `المطلوب: ${lineText}`,
+  area: (areaText) => `المساحة ${areaText}`,
   pricePerUnit: (priceText, unitText) => `${priceText} / ${unitText}`,
   serviceQuantity: (quantityText, priceText) => `${quantityText} × ${priceText}`,
   subtotal: 'المجموع',
@@ -68,12 +72,15 @@ export const offer = {
     change_requested: 'طُلب تعديل العرض',
     declined: 'تم رفض العرض',
   },
-  earlierOfferResponse: 'رد على العرض السابق',
+  earlierResponses: 'الردود السابقة',
+  showAllResponses: (count) => `عرض كل الردود (${count})`,
+  acceptedWarning: 'تنبيه: العميل قبل هذا العرض.',
   documentButton: 'ملف PDF',
   shortDocumentButton: 'PDF',
   decisionActions: { accepted: 'قبول العرض', change_requested: 'طلب تعديل', declined: 'رفض العرض' },
   decisionHints: {
-    accepted: 'لا دفع داخل التطبيق. سنتواصل معك للاتفاق على الدفع والتوريد.',
+    accepted:
+      'لا يمكن التراجع عن القبول من التطبيق، ولا دفع داخله. سنتواصل معك للاتفاق على الدفع والتوريد.',
     change_requested: 'اكتب ما تريد تغييره في الخامات أو الكميات أو السعر.',
     declined: 'يهمّنا أن نعرف السبب لنقدّم لك عرضًا أنسب.',
   },
@@ -86,6 +93,19 @@ export const offer = {
   responseSent: 'وصل ردّك إلى فريق المبيعات',
 };
 
+export const replacement = {
+  replacedBy: (number) => `حلّ محل هذا الطلب الطلب ${number}.`,
+  replaces: (number) => `هذا الطلب يحلّ محل الطلب ${number}.`,
+  open: 'فتح الطلب',
+  confirmMessage: (number) =>
+    `يحلّ طلب برقم جديد محل ${number}، وتنتقل إليه البنود والأسعار والملاحظة الداخلية وردود العميل. ينتهي العرض الحالي ولا يمكن قبوله بعد ذلك.`,
+};
+
+export const sale = {
+  amount: 'قيمة البيع',
+  amountHint: 'لا يوجد عرض قائم. اكتب المبلغ المتفق عليه شاملًا الضريبة.',
+};
+
 export const offerDocument = {
   title: 'عرض سعر',
   revisedTitle: 'عرض سعر معدّل',
@@ -94,6 +114,7 @@ export const offerDocument = {
   project: 'المشروع',
   date: 'تاريخ العرض',
   validUntil: 'سارٍ حتى',
+  endDate: 'تاريخ الانتهاء',
   notValid: 'هذا العرض غير سارٍ',
   phone: 'هاتف',
   lineNumber: 'م',

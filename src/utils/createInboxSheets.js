@@ -1,5 +1,5 @@
 /** The inbox export: one sheet of requests, and one of their lines with the offered prices. */
-import { findLine, getCairoDateParts, getRequestContact } from '@marmar/domain';
+import { findLine, getCairoDateParts, getDisplayStatus, getRequestContact } from '@marmar/domain';
 
 import { strings } from '../i18n';
 import { formatStatus } from '../i18n/format';
@@ -22,7 +22,9 @@ function getOfferedName({ offerLine }) {
 const IDENTITY_COLUMNS = [
   createColumn(strings.inboxExport.number, 12, ({ number }) => number),
   createColumn(strings.inboxExport.date, 18, ({ createdAt }) => convertToCairoClock(createdAt)),
-  createColumn(strings.inboxExport.status, 16, ({ status }) => formatStatus(status, true)),
+  createColumn(strings.inboxExport.status, 16, (request) =>
+    formatStatus(getDisplayStatus(request), true),
+  ),
   createColumn(strings.common.fields.name, 24, ({ contact }) => contact?.name),
 ];
 

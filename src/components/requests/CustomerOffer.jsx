@@ -1,10 +1,10 @@
 /** The current offer with the customer's actions, or a notice while it is being revised. */
+import { getCurrentResponse } from '@marmar/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../i18n';
-import { getCurrentDecision } from '../../utils/offer/describeOffer';
 import { AppButton, Column, Notice, Row } from '../ui';
 import { OfferCard } from './OfferCard';
 import { OfferDocumentButton } from './OfferDocumentButton';
@@ -40,11 +40,11 @@ function DecisionButtons({ request, onSelect }) {
   );
 }
 
-/** `errorCode` is the reason that the offer takes no response, or null. */
-export function CustomerOffer({ request, errorCode }) {
+/** `errorCode` is the reason that the offer takes no response, or null. `needsContact` shows it. */
+export function CustomerOffer({ request, errorCode, needsContact }) {
   const styles = useThemedStyles(createStyles);
   const { offer, offerHistory } = request;
-  const decision = getCurrentDecision(request);
+  const response = getCurrentResponse(request);
   // The sheet keeps the offer that it opened on, so a response never applies to an unseen revision.
   const [sheetProps, setSheetProps] = useState(null);
   const openSheet = (initialDecision) => setSheetProps({ offer, initialDecision });
@@ -54,20 +54,18 @@ export function CustomerOffer({ request, errorCode }) {
       {errorCode === 'offer-withdrawn' && offerHistory?.length > 0 && (
         <Notice tone="info" message={strings.requests.offerWithdrawn} />
       )}
-      {offer ? (
+      {offer && (
         <OfferCard request={request} offer={offer} hasBreakdown={false}>
-          {decision && <OfferResponseNotice request={request} />}
-          {errorCode === 'offer-expired' && decision !== 'accepted' && (
-            <Notice tone="warning" message={getErrorText(errorCode)} />
-          )}
-          {errorCode || decision ? (
+          <OfferResponseNotice response={response} />
+          {needsContact && <Notice tone="warning" message={getErrorText(errorCode)} />}
+          {errorCode || response ? (
             <Row isWrapping>
               <OfferDocumentButton request={request} offer={offer} style={styles.flexibleButton} />
               {!errorCode && (
                 <AppButton
                   variant="secondary"
                   label={strings.offer.changeResponse}
-                  onPress={() => openSheet(decision)}
+                  onPress={() => openSheet(response.decision)}
                   style={styles.flexibleButton}
                 />
               )}
@@ -76,8 +74,6 @@ export function CustomerOffer({ request, errorCode }) {
             <DecisionButtons request={request} onSelect={openSheet} />
           )}
         </OfferCard>
-      ) : (
-        <OfferResponseNotice request={request} />
       )}
       {sheetProps && (
         <OfferResponseSheet request={request} {...sheetProps} onClose={() => setSheetProps(null)} />

@@ -1,13 +1,16 @@
 /** The sections of a request as its owner sees it. */
 import { getOfferResponseErrorCode } from '@marmar/domain';
 
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
+import { describeOfferLines } from '../../utils/offer/describeOffer';
 import { AppText, Card, DetailTable, SectionHeader } from '../ui';
 import { CancelRequestButton } from './CancelRequestButton';
 import { CustomerOffer } from './CustomerOffer';
 import { OfferBreakdown } from './OfferBreakdown';
 import { OfferHistory } from './OfferHistory';
+import { OfferResponseHistory } from './OfferResponseHistory';
+import { ReplacementNotice } from './ReplacementNotice';
 import { RequestAgainButton } from './RequestAgainButton';
 import { RequestContactCard } from './RequestContactCard';
 import { RequestLineList } from './RequestLineList';
@@ -15,14 +18,16 @@ import { StatusTimeline } from './StatusTimeline';
 
 export function CustomerRequest({ request }) {
   const { offer, items, projectName, projectCity, contactMethod, notes } = request;
-  const responseErrorCode = getOfferResponseErrorCode(request, offer?.version, useNow());
-  const needsRenewal = responseErrorCode === 'offer-expired';
+  const responseErrorCode = getOfferResponseErrorCode(request, offer?.version, useServerNow());
+  const needsContact = ['offer-expired', 'response-limit'].includes(responseErrorCode);
   const contactCard = <RequestContactCard request={request} />;
 
   return (
     <>
-      <CustomerOffer request={request} errorCode={responseErrorCode} />
-      {needsRenewal && contactCard}
+      <ReplacementNotice request={request} basePath="/request" />
+      <CustomerOffer request={request} errorCode={responseErrorCode} needsContact={needsContact} />
+      {needsContact && contactCard}
+      <OfferResponseHistory request={request} />
       <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
       <SectionHeader title={strings.requests.lines} />
       {offer?.lines ? (
@@ -30,7 +35,7 @@ export function CustomerRequest({ request }) {
           <OfferBreakdown request={request} offer={offer} />
         </Card>
       ) : (
-        <RequestLineList lines={items} />
+        <RequestLineList lines={offer ? describeOfferLines(request, offer) : items} />
       )}
       <OfferHistory request={request} />
       <SectionHeader title={strings.requests.detailTitle} />
@@ -50,7 +55,7 @@ export function CustomerRequest({ request }) {
           <AppText isVerbatim>{notes}</AppText>
         </Card>
       )}
-      {!needsRenewal && contactCard}
+      {!needsContact && contactCard}
       <RequestAgainButton request={request} />
       <CancelRequestButton request={request} />
     </>

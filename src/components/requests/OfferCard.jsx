@@ -2,23 +2,27 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow, useServerNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDate, formatDateTime, formatMoney } from '../../i18n/format';
-import { getOfferState } from '../../utils/offer/describeOffer';
+import { getOfferState, isVoidState } from '../../utils/offer/describeOffer';
 import { AppIcon, AppText, Caption, Card, Column, PressableScale, Row, Tag } from '../ui';
 import { OfferBreakdown } from './OfferBreakdown';
+
+const STATE_TONES = { accepted: 'success', expired: 'error' };
 
 /** `hasBreakdown` is false where the screen lists the offer's lines itself. */
 export function OfferCard({ request, offer, hasBreakdown = true, children }) {
   const styles = useThemedStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
-  const state = getOfferState(request, offer, useNow());
+  const nowMs = useNow();
+  const state = getOfferState(request, offer, useServerNow());
+  const isVoid = isVoidState(state);
   const isValid = state === 'valid';
   const title = offer.version > 1 ? strings.offer.revisedTitle : strings.offer.title;
   return (
-    <Card isDivided role="group" aria-label={title} style={isValid && styles.validCard}>
+    <Card isDivided role="group" aria-label={title} style={!isVoid && styles.activeCard}>
       <Column gap="gutter" style={styles.summary}>
         <Column>
           <Row justify="space-between" isWrapping>
@@ -26,20 +30,17 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
             {isValid ? (
               <Caption>{strings.offer.validUntil(formatDate(offer.validUntil))}</Caption>
             ) : (
-              <Tag
-                tone={state === 'expired' ? 'error' : 'muted'}
-                label={strings.offer.states[state]}
-              />
+              <Tag tone={STATE_TONES[state] ?? 'muted'} label={strings.offer.states[state]} />
             )}
           </Row>
-          <AppText variant={isValid ? 'display' : 'title'} color={isValid ? 'gold' : 'muted'}>
+          <AppText variant={isVoid ? 'title' : 'display'} color={isVoid ? 'muted' : 'gold'}>
             {formatMoney(offer.total)}
           </AppText>
           {!isValid && (
             <Caption>
               {state === 'expired'
                 ? strings.offer.expiredOn(formatDate(offer.validUntil))
-                : strings.offer.sentOn(formatDateTime(offer.sentAt))}
+                : strings.offer.sentOn(formatDateTime(offer.sentAt, nowMs))}
             </Caption>
           )}
           <Caption isVerbatim>{offer.notes}</Caption>
@@ -66,7 +67,7 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
 
 const createStyles = ({ colors, sizes, spacing }) =>
   StyleSheet.create({
-    validCard: { borderColor: colors.goldBorder },
+    activeCard: { borderColor: colors.goldBorder },
     summary: { padding: spacing.md },
     toggle: {
       minHeight: sizes.touchTarget,

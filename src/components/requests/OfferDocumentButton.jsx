@@ -2,26 +2,22 @@
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCompanySettings } from '../../hooks/useCompanySettings';
 import { strings } from '../../i18n';
 import { createOfferDocument } from '../../utils/offer/createOfferDocument';
 import { AppButton } from '../ui';
 
 /** Other props, such as `label`, `variant` or `style`, go to the AppButton. */
 export function OfferDocumentButton({ request, offer, ...buttonProps }) {
-  const { exportPdf } = useServices();
+  const { exportPdf, requestApi, serverClock } = useServices();
   const { showError } = useToast();
-  const settings = useCompanySettings();
-  const exportAction = useAsyncAction(() =>
-    exportPdf(
-      createOfferDocument({ request, offer, companySettings: settings.data, nowMs: Date.now() }),
-    ),
-  );
+  const exportAction = useAsyncAction(async () => {
+    const company = offer.company ?? (await requestApi.fetchCompanyAtUpgrade());
+    const nowMs = await serverClock.fetchNow();
+    await exportPdf(createOfferDocument({ request, offer: { ...offer, company }, nowMs }));
+  });
 
   async function exportDocument() {
-    // Without the settings the document would lack the company's terms.
-    if (settings.error) settings.retry();
-    if (settings.error || !(await exportAction.run())) showError('document-failed');
+    if (!(await exportAction.run())) showError('document-failed');
   }
 
   return (
@@ -29,7 +25,6 @@ export function OfferDocumentButton({ request, offer, ...buttonProps }) {
       variant="secondary"
       icon="document-text-outline"
       label={strings.offer.documentButton}
-      isDisabled={settings.isLoading}
       isLoading={exportAction.isPending}
       onPress={exportDocument}
       {...buttonProps}

@@ -1,11 +1,11 @@
-/** The customer's latest response to an offer, with its comment, or nothing. */
+/** One of the customer's responses, with its comment. `offerText` names the offer that it answers. */
 import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
+import { useNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatDateTime, joinDetails } from '../../i18n/format';
-import { getCurrentDecision } from '../../utils/offer/describeOffer';
+import { formatDateTime } from '../../i18n/format';
 import { AppIcon, AppText, Caption, Column, Row } from '../ui';
 
 export const DECISION_ICONS = {
@@ -14,11 +14,12 @@ export const DECISION_ICONS = {
   declined: { name: 'close-circle', color: 'error' },
 };
 
-export function OfferResponseNotice({ request }) {
+export function OfferResponseNotice({ response, offerText }) {
   const { tones } = useAppTheme();
   const styles = useThemedStyles(createStyles);
-  if (!request.offerResponse) return null;
-  const { decision, comment, at } = request.offerResponse;
+  const nowMs = useNow();
+  if (!response) return null;
+  const { decision, comment, at } = response;
   const icon = DECISION_ICONS[decision];
   return (
     <Row align="flex-start" style={[styles.notice, { backgroundColor: tones[icon.color] }]}>
@@ -28,13 +29,9 @@ export function OfferResponseNotice({ request }) {
           <AppText variant="strong" color={icon.color}>
             {strings.offer.decisions[decision]}
           </AppText>
-          <Caption>
-            {joinDetails([
-              !getCurrentDecision(request) && strings.offer.earlierOfferResponse,
-              formatDateTime(at),
-            ])}
-          </Caption>
+          <Caption>{formatDateTime(at, nowMs)}</Caption>
         </Row>
+        <Caption>{offerText}</Caption>
         {Boolean(comment) && (
           <AppText variant="caption" isVerbatim>
             {comment}

@@ -1,5 +1,6 @@
 /** The customer's decision on `offer`, with an optional comment. */
 import { OFFER_DECISIONS, offerResponseFormSchema } from '@marmar/domain';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useServices } from '../../context/ServicesContext';
@@ -14,7 +15,9 @@ import { Sheet } from '../sheet';
 import { AppButton, ErrorNotice } from '../ui';
 
 export function OfferResponseSheet({ request, offer, initialDecision, onClose }) {
-  const { requestActionsApi } = useServices();
+  const { requestActionsApi, submissionApi } = useServices();
+  // A retry reuses the id, so a call that arrives late adds no second response.
+  const [responseId] = useState(submissionApi.createRequestId);
   const { showToast } = useToast();
   const { control, handleSubmit } = useSchemaForm(offerResponseFormSchema, {
     decision: initialDecision,
@@ -26,6 +29,7 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
       ...values,
       requestId: request.id,
       offerVersion: offer.version,
+      responseId,
     });
     showToast(strings.offer.responseSent);
     onClose();

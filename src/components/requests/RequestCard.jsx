@@ -1,13 +1,15 @@
 /** A row of My Requests, with the offer's total once there is one. */
+import { getDisplayStatus } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
+import { useServerNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../i18n/format';
-import { getCurrentDecision, getOfferState } from '../../utils/offer/describeOffer';
+import { getCurrentDecision, getOfferState, isVoidState } from '../../utils/offer/describeOffer';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Caption, Card, Column, Row } from '../ui';
 import { StatusTag } from './StatusTag';
@@ -31,22 +33,21 @@ function StoneSwatches({ lines }) {
   );
 }
 
-function OfferSummary({ request, nowMs }) {
+function OfferSummary({ request }) {
   const styles = useThemedStyles(createStyles);
-  const state = getOfferState(request, request.offer, nowMs);
+  const state = getOfferState(request, request.offer, useServerNow());
   const outcomeText =
-    strings.offer.decisions[getCurrentDecision(request)] ?? strings.offer.states[state];
-  const isAwaitingResponse = !outcomeText && request.status === 'offer_sent';
+    strings.offer.states[state] ?? strings.offer.decisions[getCurrentDecision(request)];
   return (
     <Row justify="space-between" isWrapping style={styles.offer}>
-      {isAwaitingResponse ? (
+      {outcomeText ? (
+        <Caption>{outcomeText}</Caption>
+      ) : (
         <AppText variant="label" color="gold">
           {strings.offer.awaitingResponse}
         </AppText>
-      ) : (
-        <Caption>{outcomeText ?? strings.offer.title}</Caption>
       )}
-      <AppText variant="heading" color={state === 'valid' ? 'gold' : 'muted'}>
+      <AppText variant="heading" color={isVoidState(state) ? 'muted' : 'gold'}>
         {formatMoney(request.offer.total)}
       </AppText>
     </Row>
@@ -64,7 +65,7 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
         <Column isFlexible>
           <Row justify="space-between" isWrapping>
             <AppText variant="strong">{number}</AppText>
-            <StatusTag status={status} />
+            <StatusTag status={getDisplayStatus(request)} />
           </Row>
           <AppText variant="caption" numberOfLines={1} isVerbatim>
             {projectName ?? productNames.join('، ')}
@@ -77,7 +78,7 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
           </Caption>
         </Column>
       </Row>
-      {offer && status !== 'cancelled' && <OfferSummary request={request} nowMs={nowMs} />}
+      {offer && status !== 'cancelled' && <OfferSummary request={request} />}
     </Card>
   );
 });

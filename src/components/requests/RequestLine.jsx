@@ -46,6 +46,7 @@ export function RequestLine({ line, titleEnd = <LineAmount amount={line.amount} 
         <ServiceSummary line={line} />
       ) : (
         <LineSummary line={line} titleEnd={titleEnd}>
+          <Caption>{line.areaText}</Caption>
           {line.unitPrice !== undefined && (
             <Caption>
               {strings.offer.pricePerUnit(

@@ -1,7 +1,8 @@
 /** The steps that a request has been through. `hint` appears under the current step. */
-import { isRevisionStep } from '@marmar/domain';
+import { getStepName } from '@marmar/domain';
 import { StyleSheet, View } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDateTime, formatStatus } from '../../i18n/format';
@@ -9,11 +10,16 @@ import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 
 const COMPLETED_ICON = { name: 'checkmark-circle', color: 'success' };
 const CURRENT_ICON = { name: 'radio-button-on', color: 'primary' };
-const FINAL_ICONS = { closed: COMPLETED_ICON, cancelled: { name: 'close-circle', color: 'error' } };
+const FINAL_ICONS = {
+  closed: COMPLETED_ICON,
+  cancelled: { name: 'close-circle', color: 'error' },
+  replaced: { name: 'swap-horizontal-outline', color: 'muted' },
+};
 
-function TimelineStep({ step, caption, isCurrent, getStaffName }) {
+function TimelineStep({ step, stepName, hint, isCurrent, getStaffName }) {
+  const nowMs = useNow();
   const styles = useThemedStyles(createStyles);
-  const icon = isCurrent ? (FINAL_ICONS[step.status] ?? CURRENT_ICON) : COMPLETED_ICON;
+  const icon = isCurrent ? (FINAL_ICONS[stepName] ?? CURRENT_ICON) : COMPLETED_ICON;
   return (
     <Row role="listitem" gap="gutter" align="stretch">
       <Column align="center">
@@ -23,11 +29,11 @@ function TimelineStep({ step, caption, isCurrent, getStaffName }) {
       <Column isFlexible style={!isCurrent && styles.completedStep}>
         <Row gap="none" justify="space-between" isWrapping>
           <AppText variant={isCurrent ? 'strong' : 'body'}>
-            {formatStatus(step.status, Boolean(getStaffName))}
+            {formatStatus(stepName, Boolean(getStaffName))}
           </AppText>
-          <Caption>{formatDateTime(step.at)}</Caption>
+          <Caption>{formatDateTime(step.at, nowMs)}</Caption>
         </Row>
-        <Caption>{caption}</Caption>
+        {isCurrent && <Caption>{hint}</Caption>}
         {getStaffName && step.byStaffId && (
           <Caption isVerbatim>
             {strings.staffRequest.changedBy(getStaffName(step.byStaffId))}
@@ -39,15 +45,17 @@ function TimelineStep({ step, caption, isCurrent, getStaffName }) {
 }
 
 /** The staff view passes `getStaffName`, and shows who took each step. */
-export function StatusTimeline({ request: { statusHistory }, hint, getStaffName }) {
+export function StatusTimeline({ request, hint, getStaffName }) {
+  const { statusHistory } = request;
   return (
     <Card>
       <Column role="list" aria-label={strings.requests.timeline}>
         {statusHistory.map((step, index) => {
           const isCurrent = index === statusHistory.length - 1;
-          const isRevision = isRevisionStep(statusHistory[index - 1]?.status, step.status);
-          const caption = isRevision ? strings.requests.revisionStep : isCurrent && hint;
-          return <TimelineStep key={index} {...{ step, caption, isCurrent, getStaffName }} />;
+          const stepName = getStepName(request, index);
+          return (
+            <TimelineStep key={index} {...{ step, stepName, hint, isCurrent, getStaffName }} />
+          );
         })}
       </Column>
     </Card>

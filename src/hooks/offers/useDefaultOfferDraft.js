@@ -10,7 +10,7 @@ import { useCompanySettings } from '../useCompanySettings';
  * computed once, so that a later change of a price or setting does not alter an open form.
  */
 export function useDefaultOfferDraft(request) {
-  const { priceApi } = useServices();
+  const { priceApi, serverClock } = useServices();
   const settings = useCompanySettings();
   const { productsById, revision, syncError } = useCatalog();
   const retrySync = useCatalogRetry();
@@ -18,14 +18,17 @@ export function useDefaultOfferDraft(request) {
 
   const draft = useFetch(areInputsLoaded && request.id, async () => {
     const productIds = canSendOffer(request) ? request.items.map((line) => line.productId) : [];
-    const prices = await priceApi.fetchPrices(productIds);
+    const [prices, now] = await Promise.all([
+      priceApi.fetchPrices(productIds),
+      serverClock.fetchNow(),
+    ]);
     const getUnitPrice = (line) =>
       getListUnitPrice(line, productsById.get(line.productId), prices.get(line.productId));
     return createOfferDraft({
       requestedLines: request.items,
       getUnitPrice,
       companySettings: settings.data,
-      now: Date.now(),
+      now,
     });
   });
 

@@ -1,4 +1,5 @@
 /** One of the customer's own requests. */
+import { getDisplayStatus } from '@marmar/domain';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 
 import { SignInInvitation } from '../../components/account/SignInInvitation';
@@ -54,7 +55,7 @@ export function RequestDetailScreen() {
     <Screen
       title={request?.number ?? strings.requests.detailTitle}
       backHref="/requests"
-      headerEnd={request && <StatusTag status={request.status} />}
+      headerEnd={request && <StatusTag status={getDisplayStatus(request)} />}
     >
       {renderContent()}
     </Screen>

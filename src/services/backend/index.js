@@ -1,4 +1,5 @@
 /** The services that talk to Firebase. Screens reach them through `useServices()`. */
+import { createServerClock } from '../createServerClock';
 import { createAdminApi } from './adminApi';
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
@@ -31,6 +32,7 @@ export function createBackend(options) {
     reportApi: createReportApi(client),
     requestActionsApi: createRequestActionsApi(client),
     requestApi: createRequestApi(client),
+    serverClock: createServerClock(async () => (await client.callFunction('getServerTime')).nowMs),
     submissionApi: createSubmissionApi(client),
   };
 }

@@ -17,11 +17,11 @@ export function createRequestActionsApi({ callFunction }) {
     /** `{ requestId, assigneeId | null, expectedRevision? }` -> `{ revision }` */
     assignRequest: (data) => callFunction('assignRequest', data),
     /**
-     * `{ requestId, checkout, items }` or `{ requestId, sourceRequestId }` -> `{ requestId, number,
+     * `{ requestId, checkout, items }` or `{ requestId, sourceRequestId, expectedRevision? }` -> `{ requestId, number,
      * revision }`. `requestId` is a new client id; a retry with the same id creates nothing.
      */
     createStaffRequest: (data) => callFunction('createStaffRequest', data),
-    /** `{ requestId, offerVersion, decision, comment? }` -> `{ revision }` */
+    /** `{ requestId, offerVersion, decision, comment?, responseId? }` -> `{ revision }` */
     respondToOffer: (data) => callFunction('respondToOffer', data),
   };
 }

@@ -1,6 +1,6 @@
 /** Live reads of numbered requests, for their owner and for staff. */
 import { documentIdSchema, migrateRequest } from '@marmar/domain';
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, getDocFromServer, orderBy, query, where } from 'firebase/firestore';
 
 import { createPageConstraints, watchDocument, watchQuery } from './documents';
 
@@ -30,6 +30,13 @@ export function createRequestApi({ auth, firestore }) {
         onError,
         (snapshot) => auth.currentUser !== null && snapshot.get('userId') === auth.currentUser.uid,
       );
+    },
+    /** The `company` of an offer that version 1.1.0 sent, until the migration has stored it. */
+    async fetchCompanyAtUpgrade() {
+      // In this order, because the save that changes the first document creates the second.
+      const settings = await getDocFromServer(doc(firestore, 'settings/company'));
+      const upgradeCopy = await getDocFromServer(doc(firestore, 'settings/companyAtUpgrade'));
+      return upgradeCopy.data() ?? settings.data() ?? {};
     },
     watchRequestPage(filter, range, onData, onError) {
       const constraints = createPageConstraints(range);

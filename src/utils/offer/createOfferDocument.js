@@ -11,7 +11,12 @@ import {
   formatSize,
 } from '../../i18n/format';
 import { formatFixedAmount, formatNumber } from '../../i18n/numbers';
-import { describeOfferLines, describeOfferTotals, getOfferState } from './describeOffer';
+import {
+  describeOfferLines,
+  describeOfferTotals,
+  getOfferState,
+  isVoidState,
+} from './describeOffer';
 import { OFFER_DOCUMENT_TEMPLATE } from './offerDocumentTemplate';
 
 const formatOptionalAmount = (amount) => (amount === undefined ? '—' : formatFixedAmount(amount));
@@ -27,6 +32,7 @@ function createLineView(line, index) {
     size: formatSize(line.lengthCm, line.widthCm),
     thickness: line.thicknessMm && formatMeasure(line.thicknessMm, 'mm'),
     quantity: line.unit ? formatQuantity(line) : formatNumber(line.quantity),
+    areaText: line.areaText,
     unitPrice: formatOptionalAmount(line.unitPrice),
     amount: formatOptionalAmount(line.amount),
   };
@@ -48,23 +54,25 @@ function createCompanyView({ name, address, phone, whatsappPhone, email, taxNumb
 
 /**
  * Returns `{ html, baseName }`, the latter being the file name without its extension. An offer
- * that is only a total lists the requested lines without prices. `companySettings` may be null.
+ * that is only a total lists the requested lines without prices.
  */
-export function createOfferDocument({ request, offer, companySettings, nowMs }) {
+export function createOfferDocument({ request, offer, nowMs }) {
   const contact = getRequestContact(request);
   const project = { name: request.projectName, city: request.projectCity ?? contact?.city };
   const isRevised = offer.version > 1;
+  const state = getOfferState(request, offer, nowMs);
   const html = Mustache.render(OFFER_DOCUMENT_TEMPLATE, {
-    ...createCompanyView(companySettings ?? {}),
+    ...createCompanyView(offer.company),
     title: isRevised ? strings.offerDocument.revisedTitle : strings.offerDocument.title,
     number: request.number,
-    stateText: strings.offer.states[getOfferState(request, offer, nowMs)],
+    voidReason: isVoidState(state) && strings.offer.states[state],
+    isAccepted: state === 'accepted',
     contact,
     project: (project.name || project.city) && project,
     sentDate: formatDate(getCairoDate(new Date(offer.sentAt))),
     validUntil: formatDate(offer.validUntil),
     isItemized: Boolean(offer.lines),
-    lines: (offer.lines ? describeOfferLines(request, offer) : request.items).map(createLineView),
+    lines: describeOfferLines(request, offer).map(createLineView),
     totalRows: describeOfferTotals(offer).map(({ label, amount }) => ({
       label,
       amount: formatFixedAmount(amount),

@@ -1,21 +1,49 @@
 /** An offer's state, lines and totals as the screens and the offer document present them. */
-import { findLine, isOfferExpired, listChangedAspects } from '@marmar/domain';
+import {
+  findLine,
+  getCurrentResponse,
+  getDisplayStatus,
+  isOfferExpired,
+  listChangedAspects,
+  measureLine,
+} from '@marmar/domain';
 
 import { strings } from '../../i18n';
+import { formatMeasure, joinDetails } from '../../i18n/format';
 import { formatLineAspects } from '../../i18n/lineText';
 import { formatNumber, isolateLtr } from '../../i18n/numbers';
 
-/** Returns valid, expired, withdrawn, superseded or cancelled. */
+/** The customer's decision on the current offer, or null. */
+export const getCurrentDecision = (request) => getCurrentResponse(request)?.decision ?? null;
+
+/**
+ * Returns valid, accepted, or the reason that `offer` is void: withdrawn, superseded, cancelled,
+ * replaced, closed or expired. `nowMs` is the server's time, or null while that is unknown.
+ */
 export function getOfferState(request, offer, nowMs) {
   if (!request.offer) return 'withdrawn';
   if (request.offer.version !== offer.version) return 'superseded';
-  if (request.status === 'cancelled') return 'cancelled';
+  if (request.status === 'cancelled') return getDisplayStatus(request);
+  // The outcome that staff recorded overrides the response: a guest accepts outside the app.
+  if (request.isSold ?? getCurrentDecision(request) === 'accepted') return 'accepted';
+  if (request.status === 'closed') return 'closed';
   return isOfferExpired(offer, nowMs) ? 'expired' : 'valid';
 }
 
-/** The customer's decision on the current offer, or null. */
-export function getCurrentDecision({ offer, offerResponse }) {
-  return offer && offerResponse?.offerVersion === offer.version ? offerResponse.decision : null;
+export const isVoidState = (state) => state !== 'valid' && state !== 'accepted';
+
+/** Gives a slab line its `areaText`, and the stone's slab size unless it has a size of its own. */
+function describeSlabs(line, { stones }) {
+  if (line.unit !== 'slab') return line;
+  const stone = stones?.[line.productId];
+  const { areaM2 } = measureLine(line, stone);
+  if (!areaM2) return line;
+  return {
+    ...line,
+    lengthCm: line.lengthCm ?? stone.slabLengthCm,
+    widthCm: line.widthCm ?? stone.slabWidthCm,
+    areaText: strings.offer.area(formatMeasure(areaM2, strings.units.m2)),
+  };
 }
 
 /** Returns `{ change, requestedText }` when `line` departs from `requestedLine`, else `{}`. */
@@ -24,19 +52,25 @@ export function describeChange(line, requestedLine) {
   if (aspects.length === 0) return {};
   return {
     change: aspects[0],
-    requestedText: strings.offer.requested(formatLineAspects(requestedLine, aspects)),
+    requestedText: strings.offer.requested(
+      joinDetails([formatLineAspects(requestedLine, aspects), requestedLine.areaText]),
+    ),
   };
 }
 
 /**
- * Returns the offer's lines. One that departs from the request has `change`, a key of
- * `strings.offer.changes`, and unless it is unavailable, `requestedText`.
+ * Returns the offer's lines, or the requested ones if it is only a total. One that departs from the
+ * request has `change`, a key of `strings.offer.changes`, and unless it is unavailable,
+ * `requestedText`.
  */
 export function describeOfferLines(request, offer) {
+  if (!offer.lines) return request.items.map((line) => describeSlabs(line, offer));
   return offer.lines.map((line) => {
     if (line.kind === 'service') return line;
     if (line.kind === 'unavailable') return { ...line, change: 'unavailable' };
-    return { ...line, ...describeChange(line, findLine(request.items, line.id)) };
+    const offeredLine = describeSlabs(line, offer);
+    const requestedLine = describeSlabs(findLine(request.items, line.id), offer);
+    return { ...offeredLine, ...describeChange(offeredLine, requestedLine) };
   });
 }
 

@@ -32,6 +32,7 @@ header h1, .company-name { font-size: 19pt; }
 .reference { flex: none; text-align: end; }
 .reference strong { font-size: 12pt; color: ${colors.gold}; }
 .state { margin-top: 12pt; padding: 6pt; border-radius: 6pt; text-align: center; color: ${colors.error}; background: ${tones.error}; }
+.state.accepted { color: ${colors.success}; background: ${tones.success}; }
 .summary { display: flex; gap: 16pt; align-items: flex-start; margin: 14pt 0; }
 .summary section { flex: 1; }
 .summary strong { font-size: 11pt; }
@@ -73,7 +74,8 @@ const HEADER = `
   </div>
   <div class="reference"><h1>{{title}}</h1><strong dir="ltr">{{number}}</strong></div>
 </header>
-{{#stateText}}<p class="state"><strong>${strings.offerDocument.notValid}: {{.}}</strong></p>{{/stateText}}
+{{#voidReason}}<p class="state"><strong>${strings.offerDocument.notValid}: {{.}}</strong></p>{{/voidReason}}
+{{#isAccepted}}<p class="state accepted"><strong>${strings.offer.decisions.accepted}</strong></p>{{/isAccepted}}
 <div class="summary">
   <section>
     {{#contact}}
@@ -93,7 +95,7 @@ const HEADER = `
   {{/project}}
   <dl>
     <div><dt>${strings.offerDocument.date}</dt><dd>{{sentDate}}</dd></div>
-    <div><dt>${strings.offerDocument.validUntil}</dt><dd>{{validUntil}}</dd></div>
+    <div><dt>{{#voidReason}}${strings.offerDocument.endDate}{{/voidReason}}{{^voidReason}}${strings.offerDocument.validUntil}{{/voidReason}}</dt><dd>{{validUntil}}</dd></div>
     <div><dt>${strings.offer.total}</dt><dd><strong>{{total}}</strong></dd></div>
   </dl>
 </div>`;
@@ -122,7 +124,7 @@ const LINE_TABLE = `
         {{#changeText}}<p class="caption"><span class="tag">{{.}}</span> {{requestedText}}</p>{{/changeText}}
       </td>
       <td class="size"><p>{{size}}</p><p class="caption">{{thickness}}</p></td>
-      <td class="quantity">{{quantity}}</td>
+      <td class="quantity">{{quantity}}{{#areaText}}<p class="caption">{{.}}</p>{{/areaText}}</td>
       {{#isItemized}}
       <td class="price">{{unitPrice}}</td>
       <td class="amount"><strong>{{amount}}</strong></td>
@@ -134,7 +136,7 @@ const LINE_TABLE = `
 
 const FOOTER = `
 <div class="totals">
-  <p class="caption">${strings.offerDocument.validityNote('{{validUntil}}')}</p>
+  <p class="caption">{{^voidReason}}${strings.offerDocument.validityNote('{{validUntil}}')}{{/voidReason}}</p>
   <dl>
     {{#totalRows}}<div><dt>{{label}}</dt><dd class="amount"><bdi dir="ltr">{{amount}}</bdi></dd></div>{{/totalRows}}
     <div class="total"><dt><strong>${strings.offer.total}</strong></dt><dd><strong>{{total}}</strong></dd></div>
@@ -156,5 +158,5 @@ export const OFFER_DOCUMENT_TEMPLATE = `<!DOCTYPE html>
 <title>{{title}} {{number}}</title>
 <style>${STYLES}</style>
 </head>
-<body>${HEADER}${LINE_TABLE}${FOOTER}</body>
+<body>${HEADER}{{#lines.length}}${LINE_TABLE}{{/lines.length}}${FOOTER}</body>
 </html>`;

@@ -20,6 +20,12 @@ export const createConstantWatcher =
     return () => {};
   };
 
+export const createFixedClock = (nowMs) => ({
+  getNow: () => nowMs,
+  fetchNow: async () => nowMs,
+  subscribe: () => () => {},
+});
+
 function createGuestBackend() {
   const resultEmitter = createEmitter();
   return {
@@ -29,6 +35,7 @@ function createGuestBackend() {
       watchCompanySettings: createConstantWatcher(null),
       fetchChanges: async () => sampleCatalog,
     },
+    serverClock: createFixedClock(Date.now()),
     submissionApi: {
       createRequestId: () => 'request-1',
       createRequest: jest.fn(() =>

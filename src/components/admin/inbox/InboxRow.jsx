@@ -1,8 +1,9 @@
 /** One request in the inbox. */
-import { getRequestContact, isFinalStatus } from '@marmar/domain';
+import { getDisplayStatus, getRequestContact, isFinalStatus } from '@marmar/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServerNow } from '../../../hooks/useNow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatAge, formatCount, formatMoney, joinDetails } from '../../../i18n/format';
@@ -11,7 +12,8 @@ import { DECISION_ICONS } from '../../requests/OfferResponseNotice';
 import { StatusTag } from '../../requests/StatusTag';
 import { AppIcon, AppText, Caption, Card, Row } from '../../ui';
 
-function OfferSummary({ request, nowMs }) {
+function OfferSummary({ request }) {
+  const nowMs = useServerNow();
   const styles = useThemedStyles(createStyles);
   const decision = getCurrentDecision(request);
   const icon = DECISION_ICONS[decision];
@@ -55,7 +57,7 @@ export const InboxRow = memo(function InboxRow({
         )}
         <AppText variant="strong">{number}</AppText>
         <Caption style={styles.lineCount}>{formatCount(items.length, strings.counts.line)}</Caption>
-        <StatusTag status={status} isStaffView />
+        <StatusTag status={getDisplayStatus(request)} isStaffView />
       </Row>
       <Row>
         <Caption numberOfLines={1} isVerbatim style={styles.flexibleText}>
@@ -71,7 +73,7 @@ export const InboxRow = memo(function InboxRow({
           </Caption>
         </Row>
       )}
-      {offer && status === 'offer_sent' && <OfferSummary request={request} nowMs={nowMs} />}
+      {offer && status === 'offer_sent' && <OfferSummary request={request} />}
     </Card>
   );
 });

@@ -1,5 +1,5 @@
-/** Copies a request's customer, lines and prices to a new request, and opens it. */
-import { getRequestContact } from '@marmar/domain';
+/** Copies a request to a new one and opens that. The copy of an open request replaces it. */
+import { getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
@@ -9,8 +9,15 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
 import { OnlineButton, useConfirmation } from '../../ui';
+import { addAcceptanceWarning } from './addAcceptanceWarning';
 
-export function CopyRequestButton({ request, style }) {
+function getConfirmationMessage(request) {
+  if (isFinalStatus(request.status)) return strings.staffRequest.copyMessage;
+  const message = strings.replacement.confirmMessage(isolateLtr(request.number));
+  return addAcceptanceWarning(message, request);
+}
+
+export function CopyRequestButton({ request, session, style }) {
   const router = useRouter();
   const { requestActionsApi, submissionApi } = useServices();
   const { showToast, showError } = useToast();
@@ -26,16 +33,22 @@ export function CopyRequestButton({ request, style }) {
   const copyAction = useAsyncAction(async () => {
     const isConfirmed = await confirmAction({
       title: strings.staffRequest.copy,
-      message: strings.staffRequest.copyMessage,
+      message: getConfirmationMessage(request),
       confirmLabel: strings.staffRequest.copyConfirm,
     });
-    if (isConfirmed)
-      await requestActionsApi
-        .createStaffRequest({ requestId, sourceRequestId: request.id })
-        .then(openCopy, showError);
+    if (!isConfirmed) return;
+    // The copy takes the stored note, so a pending autosave goes first.
+    await session.saveEdits();
+    await requestActionsApi
+      .createStaffRequest({
+        requestId,
+        sourceRequestId: request.id,
+        expectedRevision: request.revision,
+      })
+      .then(openCopy, showError);
   });
 
-  if (!getRequestContact(request)) return null;
+  if (!getRequestContact(request) || request.replacedByRequestId) return null;
   return (
     <>
       <OnlineButton

@@ -3,7 +3,7 @@ import { getRequestContact } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
 import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
-import { useNow } from '../../../hooks/useNow';
+import { useServerNow } from '../../../hooks/useNow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
@@ -15,7 +15,7 @@ import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
 export function CustomerCard({ request }) {
   const styles = useThemedStyles(createStyles);
   const isWidePane = useIsWideRequestPane();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const { number, guest, projectName, projectCity, contactMethod, notes } = request;
   const contact = getRequestContact(request);
   const {

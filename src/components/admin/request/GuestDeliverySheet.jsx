@@ -1,6 +1,6 @@
 /** Follows an offer to a guest, whom only WhatsApp and the document reach. */
 import { useOpenUrl } from '../../../hooks/navigation/useOpenUrl';
-import { useNow } from '../../../hooks/useNow';
+import { useServerNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
 import { createWhatsAppUrl } from '../../../utils/contactLinks';
 import { createCustomerMessage } from '../../../utils/offer/createCustomerMessage';
@@ -10,7 +10,7 @@ import { AppButton, AppText, Card } from '../../ui';
 
 export function GuestDeliverySheet({ request, onClose }) {
   const openUrl = useOpenUrl();
-  const message = createCustomerMessage(request, useNow());
+  const message = createCustomerMessage(request, useServerNow());
   return (
     <Sheet
       title={strings.staffRequest.deliveryTitle}

@@ -1,20 +1,37 @@
-/** Asks whether a request that is being closed was won, or lost and why. */
-import { LOSS_REASONS, saleOutcomeSchema } from '@marmar/domain';
+/** Asks whether a request that is being closed was won and for how much, or lost and why. */
+import { createSaleOutcomeFormSchema, LOSS_REASONS } from '@marmar/domain';
 import { useWatch } from 'react-hook-form';
 
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { strings } from '../../../i18n';
+import { formatMoney } from '../../../i18n/format';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
-import { createOptions, FormChoiceField } from '../../form';
-import { AppButton, Notice } from '../../ui';
+import { createOptions, FormChoiceField, FormTextField } from '../../form';
+import { AppButton, DetailTable, Notice } from '../../ui';
 
 const RESULT_OPTIONS = createOptions(['won', 'lost'], strings.staffRequest.outcomes);
 const REASON_OPTIONS = createOptions(LOSS_REASONS, strings.lossReasons);
 export const RESULTS_BY_DECISION = { accepted: 'won', declined: 'lost' };
 
+function SaleAmount({ control, offer }) {
+  if (offer)
+    return <DetailTable rows={[{ label: strings.sale.amount, value: formatMoney(offer.total) }]} />;
+  return (
+    <FormTextField
+      control={control}
+      name="amount"
+      kind="decimal"
+      label={strings.sale.amount}
+      hint={strings.sale.amountHint}
+      suffix={strings.common.currency}
+    />
+  );
+}
+
 export function SaleOutcomeForm({ request, isPending, onSubmit }) {
-  const { control, handleSubmit } = useSchemaForm(saleOutcomeSchema, {
+  const { control, handleSubmit } = useSchemaForm(createSaleOutcomeFormSchema(request), {
     result: RESULTS_BY_DECISION[getCurrentDecision(request)],
+    amount: '',
   });
   const result = useWatch({ control, name: 'result' });
   return (
@@ -25,6 +42,7 @@ export function SaleOutcomeForm({ request, isPending, onSubmit }) {
         label={strings.staffRequest.outcome}
         options={RESULT_OPTIONS}
       />
+      {result === 'won' && <SaleAmount control={control} offer={request.offer} />}
       {result === 'lost' && (
         <FormChoiceField
           control={control}

@@ -1,5 +1,5 @@
 /** The current offer, the customer's reply, and the action for a further offer: a revision or a copy. */
-import { getAllowedStatuses } from '@marmar/domain';
+import { getAllowedStatuses, getCurrentResponse } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
 import { strings } from '../../../i18n';
@@ -14,7 +14,7 @@ export function SentOffer({ request, session }) {
   const statusChange = useStatusChange({ request, session });
   return (
     <OfferCard request={request} offer={request.offer}>
-      <OfferResponseNotice request={request} />
+      <OfferResponseNotice response={getCurrentResponse(request)} />
       <ErrorNotice error={statusChange.error} />
       <Row isWrapping>
         <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
@@ -30,7 +30,7 @@ export function SentOffer({ request, session }) {
             style={styles.button}
           />
         ) : (
-          <CopyRequestButton request={request} style={styles.button} />
+          <CopyRequestButton request={request} session={session} style={styles.button} />
         )}
       </Row>
       {statusChange.confirmationDialog}

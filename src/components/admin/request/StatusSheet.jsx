@@ -1,5 +1,5 @@
 /** Offers the statuses that a request may move to. Choosing offer_sent submits the offer form. */
-import { getAllowedStatuses, isRevisionStep } from '@marmar/domain';
+import { getAllowedStatuses, getDisplayStatus, isRevisionStep } from '@marmar/domain';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -66,7 +66,7 @@ export function StatusSheet({ request, session, isInitiallyClosing, onSendOffer,
         statusChange.isPending ? (
           <ActivityIndicator color={colors.primary} aria-label={strings.common.loading} />
         ) : (
-          <StatusTag status={request.status} isStaffView />
+          <StatusTag status={getDisplayStatus(request)} isStaffView />
         )
       }
       onClose={onClose}

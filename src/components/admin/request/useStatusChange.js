@@ -4,12 +4,13 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
 import { useConfirmation } from '../../ui';
+import { addAcceptanceWarning } from './addAcceptanceWarning';
 
 function getConfirmation(request, status) {
   if (status === 'cancelled') {
     return {
       title: strings.requests.cancelTitle(isolateLtr(request.number)),
-      message: strings.staffRequest.finalHint,
+      message: addAcceptanceWarning(strings.staffRequest.finalHint, request),
       confirmLabel: strings.requests.cancel,
       isDestructive: true,
     };
@@ -17,7 +18,7 @@ function getConfirmation(request, status) {
   if (!isRevisionStep(request.status, status)) return null;
   return {
     title: strings.staffRequest.reviseTitle,
-    message: strings.staffRequest.reviseMessage,
+    message: addAcceptanceWarning(strings.staffRequest.reviseMessage, request),
     confirmLabel: strings.staffRequest.revise,
   };
 }
