@@ -7,13 +7,17 @@ import { ctx } from 'expo-router/_ctx';
 import { App } from './src/App';
 import { createServices } from './src/createServices';
 import { createCrashReporter } from './src/services/crashReporting/createCrashReporter';
-import { createMediaStore, getImageEndpoint } from './src/services/createMediaStore';
+import { createMediaStore } from './src/services/createMediaStore';
 import { createPushService } from './src/services/createPushService';
+
+// The default region, which the Functions client also assumes.
+const functionsBaseUrl = `https://us-central1-${Constants.expoConfig.extra.firebase.projectId}.cloudfunctions.net`;
 
 const services = createServices({
   settings: Constants.expoConfig.extra,
+  functionsBaseUrl,
   mediaStore: createMediaStore({
-    imageEndpoint: getImageEndpoint(Constants.expoConfig.extra.firebase.projectId),
+    imageEndpoint: `${functionsBaseUrl}/getImage`,
     loadMediaApi: async () => (await services.loadDeferred()).services.mediaApi,
   }),
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),

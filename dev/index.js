@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
 import { createCrashReporter } from '../src/services/crashReporting/createCrashReporter';
-import { connectEmulators } from './emulators';
+import { connectEmulators, functionsBaseUrl } from './emulators';
 import { createFakeMediaStore } from './fakes/createFakeMediaStore';
 import { createFakePushService } from './fakes/createFakePushService';
 
@@ -18,6 +18,7 @@ const webBaseUrl =
 
 const services = createServices({
   settings: { ...Constants.expoConfig.extra, webBaseUrl },
+  functionsBaseUrl,
   configureFirebase: connectEmulators,
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createFakePushService(),

@@ -6,13 +6,18 @@ import { createPageExit } from './services/pageExit';
 import { storage } from './services/storage/deviceStorage';
 
 /** `configureFirebase` receives the Firebase clients before their first use. */
-export function createServices({ settings, configureFirebase, ...entryServices }) {
+export function createServices({
+  settings,
+  functionsBaseUrl,
+  configureFirebase,
+  ...entryServices
+}) {
   let deferredPromise = null;
 
   function loadDeferred() {
     deferredPromise ??= import('./deferred').then(
       ({ createDeferred }) =>
-        createDeferred({ firebaseOptions: settings.firebase, configureFirebase }),
+        createDeferred({ firebaseOptions: settings.firebase, functionsBaseUrl, configureFirebase }),
       (error) => {
         deferredPromise = null;
         // Any other failure is an exception thrown by the chunk's code.

@@ -3,6 +3,8 @@
  * chunk because Metro moves any module that two chunks share into a file that loads at start.
  */
 import * as screens from './screens';
+import { attachmentFiles } from './services/attachments/attachmentFiles';
+import { createAttachmentUploader } from './services/attachments/createAttachmentUploader';
 import { createBackend } from './services/backend';
 import { createSubmissionController } from './services/createSubmissionController';
 import { exportPdf } from './services/documents/exportPdf';
@@ -18,9 +20,17 @@ import { runInNewTask } from './utils/runInNewTask';
 export async function createDeferred(backendOptions) {
   const deviceModules = await runInNewTask(() => ({ storedFormats, createSubmissionController }));
   const backend = await runInNewTask(() => createBackend(backendOptions));
+  const attachmentUploader = createAttachmentUploader({ ...backend, attachmentFiles });
   return {
     screens,
     ...deviceModules,
-    services: { ...backend, exportPdf, photoLibrary, spreadsheets },
+    services: {
+      ...backend,
+      attachmentFiles,
+      attachmentUploader,
+      exportPdf,
+      photoLibrary,
+      spreadsheets,
+    },
   };
 }

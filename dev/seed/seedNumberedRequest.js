@@ -1,3 +1,4 @@
+import { bindAttachments } from '../../functions/src/attachments/bindAttachments.js';
 import { validateSubmission } from '../../functions/src/submissions/numberRequest.js';
 import { writeNumberedRequest } from '../../functions/src/submissions/writeNumberedRequest.js';
 
@@ -8,6 +9,8 @@ import { writeNumberedRequest } from '../../functions/src/submissions/writeNumbe
 export function seedNumberedRequest(dependencies, requestId, submission) {
   return dependencies.firestore.runTransaction(async (transaction) => {
     const fields = await validateSubmission(transaction, submission, dependencies);
-    return writeNumberedRequest(transaction, { requestId, fields }, dependencies);
+    const request = await writeNumberedRequest(transaction, { requestId, fields }, dependencies);
+    bindAttachments(transaction, request, dependencies);
+    return request;
   });
 }

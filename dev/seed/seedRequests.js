@@ -1,5 +1,6 @@
 import { createStaffRequest } from '../../functions/src/requests/createStaffRequest.js';
 import { SAMPLE_REQUESTS } from './sampleRequests.js';
+import { seedAttachment } from './seedAttachment.js';
 import { seedNumberedRequest } from './seedNumberedRequest.js';
 import { TEST_LOGINS } from './testLogins.js';
 import { callAsUser } from './workflowSteps.js';
@@ -20,8 +21,9 @@ async function readPricing({ firestore }) {
   return { productsById, companySettings: companySnapshot.data() };
 }
 
-function createRequest({ id, isTakenByPhone, ...fields }, dependencies) {
+async function createRequest({ id, isTakenByPhone, hasPlan, ...fields }, dependencies) {
   const submission = { userId: null, guest: null, contactMethod: 'whatsapp', ...fields };
+  if (hasPlan) submission.attachmentIds = [await seedAttachment(dependencies)];
   if (!isTakenByPhone) return seedNumberedRequest(dependencies, id, submission);
   const data = { requestId: id, checkout: submission, items: submission.items };
   return callAsUser(createStaffRequest, TEST_LOGINS.staff, data, dependencies);

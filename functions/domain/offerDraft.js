@@ -67,14 +67,14 @@ export function createDraftLine({ amount, ...line }, unitPrice = line.unitPrice)
  * return null.
  */
 export function createOfferDraft({ requestedLines, offer, getUnitPrice, companySettings, now }) {
-  const isPlain = Boolean(offer && !offer.lines);
+  const isPlain = offer ? !offer.lines : requestedLines.length === 0;
   const validityDays = companySettings?.offerValidityDays ?? DEFAULT_OFFER_VALIDITY_DAYS;
   return {
     mode: isPlain ? 'plain' : 'itemized',
     lines: (offer?.lines ?? requestedLines).map((line) =>
       createDraftLine(line, getUnitPrice?.(line)),
     ),
-    total: isPlain ? convertToText(offer.total) : '',
+    total: isPlain ? convertToText(offer?.total) : '',
     discountAmount: convertToText(offer?.discountAmount || null),
     vatPercent: convertToText(offer?.vatPercent ?? companySettings?.vatPercent),
     validUntil: addCalendarDays(getCairoDate(new Date(now)), validityDays),

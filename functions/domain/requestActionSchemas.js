@@ -1,12 +1,17 @@
 /** Argument schemas of the request callables. */
 import * as z from 'zod';
 
+import { attachmentIdsSchema } from './attachments.js';
 import { REQUEST_STATUSES } from './constants.js';
 import { documentIdSchema, makeOptional, noteSchema } from './fieldSchemas.js';
 import { offerDraftSchema } from './offerDraft.js';
 import { createTotalSchema, offerSchema } from './offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
-import { guestCheckoutSchema, requestLinesSchema } from './submissionSchemas.js';
+import {
+  guestCheckoutSchema,
+  requestContentCheck,
+  requestLinesSchema,
+} from './submissionSchemas.js';
 
 const editFields = { requestId: documentIdSchema, expectedRevision: makeOptional(z.int().min(0)) };
 
@@ -65,9 +70,11 @@ export const createStaffRequestSchema = z
     sourceRequestId: makeOptional(documentIdSchema),
     checkout: makeOptional(guestCheckoutSchema),
     items: makeOptional(requestLinesSchema),
+    attachmentIds: makeOptional(attachmentIdsSchema),
   })
-  .refine(({ sourceRequestId, checkout, items }) =>
-    sourceRequestId ? !checkout && !items : checkout && items,
+  .check(requestContentCheck)
+  .refine(({ sourceRequestId, checkout, items, attachmentIds }) =>
+    sourceRequestId ? !checkout && !items && !attachmentIds : checkout && items,
   );
 
 export const offerResponseFormSchema = z.object({

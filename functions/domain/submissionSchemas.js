@@ -1,6 +1,7 @@
 /** Schemas of the Checkout form and of the request document that a client creates. */
 import * as z from 'zod';
 
+import { attachmentIdsSchema } from './attachments.js';
 import {
   CONTACT_METHODS,
   INSTALLATION_OPTIONS,
@@ -89,7 +90,13 @@ const guestEmailCheck = z.refine(
 );
 
 export const requestLinesSchema = requireLineIds(
-  z.array(lineSchema).min(1, 'cart-empty').max(MAX_CART_LINES, 'cart-full'),
+  z.array(lineSchema).max(MAX_CART_LINES, 'cart-full'),
+);
+
+/** A request may be files alone. */
+export const requestContentCheck = z.refine(
+  ({ items, attachmentIds }) => items?.length !== 0 || attachmentIds?.length > 0,
+  { path: ['items'], error: 'cart-empty' },
 );
 
 export const guestCheckoutSchema = z
@@ -110,7 +117,9 @@ export const submissionSchema = z
     contactOverrides: makeOptional(contactOverridesSchema),
     claimTokenHash: makeOptional(z.hash('sha256')),
     items: requestLinesSchema,
+    attachmentIds: makeOptional(attachmentIdsSchema),
   })
   .refine(({ userId, guest }) => (userId === null) !== (guest === null), 'sender-invalid')
+  .check(requestContentCheck)
   .check(guestEmailCheck)
   .transform(omitUndefined);

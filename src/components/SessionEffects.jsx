@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { useAttachmentSession } from '../hooks/attachments/useAttachmentSession';
 import { useSearchIndexPreload } from '../hooks/catalog/useSearchIndex';
 import { usePushMessages } from '../hooks/notifications/usePushMessages';
 import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
@@ -13,6 +14,7 @@ export function SessionEffects() {
   usePushRegistration();
   usePushMessages();
   useReadMarks();
+  useAttachmentSession();
   useSearchIndexPreload();
   useLibraryPreload();
 

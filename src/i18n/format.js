@@ -21,6 +21,14 @@ export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The line count and the attachment count of a request, each only when it is above 0. */
+export function formatRequestContent({ items, attachmentIds = [] }) {
+  return joinDetails([
+    items.length > 0 && formatCount(items.length, strings.counts.line),
+    attachmentIds.length > 0 && formatCount(attachmentIds.length, strings.attachments.count),
+  ]);
+}
+
 export function formatMoney(amount) {
   return `${formatAmount(amount)} ${strings.common.currency}`;
 }

@@ -1,6 +1,7 @@
 /** Each export of these files is a group of `strings`. */
 export * from './account';
 export * from './admin';
+export * from './attachments';
 export * from './billImport';
 export * from './cart';
 export * from './catalog';

@@ -7,8 +7,3 @@ export function createMediaStore({ imageEndpoint, loadMediaApi }) {
       `${imageEndpoint}?key=${encodeURIComponent(imageKey)}&rendition=${rendition}`,
   };
 }
-
-/** The URL of `getImage` in the default region, which the Functions client also assumes. */
-export function getImageEndpoint(projectId) {
-  return `https://us-central1-${projectId}.cloudfunctions.net/getImage`;
-}

@@ -53,6 +53,9 @@ const REQUEST_COLUMNS = [
     (request) => strings.offer.decisions[getCurrentDecision(request)],
   ),
   createColumn(strings.common.fields.notes, 50, ({ notes }) => notes),
+  createColumn(strings.attachments.title, 40, ({ attachments }) =>
+    attachments?.map(({ fileName }) => fileName).join('، '),
+  ),
 ];
 
 const LINE_COLUMNS = [

@@ -30,7 +30,7 @@ function createFile(fileName, bytes, { ext, mime }) {
   const baseName = stripInvisibleControls(fileName)
     .replace(/\.[a-z]{2,4}$/i, '')
     .slice(0, MAX_BASE_NAME_LENGTH)
-    .replace(/[\s\p{Cc}\p{Cs}/\\:*?"<>|]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}/\\:*?"<>|[\]^]+/gu, ' ')
     .replace(/^[. ]+|[. ]+$/g, '');
   return { fileName: `${baseName || 'file'}.${ext}`, mimeType: mime, bytes };
 }

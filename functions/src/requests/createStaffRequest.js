@@ -9,6 +9,7 @@ import {
   STAFF_ROLES,
 } from '@marmar/domain';
 
+import { bindAttachments, resolveAttachments } from '../attachments/bindAttachments.js';
 import { assertRevision, defineCallable } from '../callable.js';
 import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
 import { logDeliveryFailure } from '../notifications/pushNotification.js';
@@ -19,7 +20,16 @@ import { createRevisionDraft } from './createRevisionDraft.js';
 import { createReplacementFields, replaceRequest } from './replaceRequest.js';
 import { readRequest, updateInternal } from './requestDocuments.js';
 
-const pickEnteredFields = ({ guest, contactMethod, projectName, projectCity, notes, items }) => ({
+const pickEnteredFields = ({
+  guest,
+  contactMethod,
+  projectName,
+  projectCity,
+  notes,
+  items,
+  attachmentIds = [],
+}) => ({
+  attachmentIds,
   guest,
   contactMethod,
   projectName,
@@ -29,8 +39,8 @@ const pickEnteredFields = ({ guest, contactMethod, projectName, projectCity, not
 });
 
 /** A reply with the stored number would hide that the edits made since the first call are not saved. */
-function assertSameContent(request, { requestId, checkout, items }) {
-  if (isDeepStrictEqual(pickEnteredFields(request), pickEnteredFields({ ...checkout, items })))
+function assertSameContent(request, { requestId, checkout, ...content }) {
+  if (isDeepStrictEqual(pickEnteredFields(request), pickEnteredFields({ ...checkout, ...content })))
     return;
   throw new DomainError(
     'request-already-created',
@@ -55,9 +65,26 @@ async function findCreatedRequest(transaction, { caller, data }, { firestore }) 
   return request;
 }
 
-async function preparePhoneRequest(transaction, { checkout, items }, dependencies) {
+async function preparePhoneRequest(
+  transaction,
+  { checkout, items, attachmentIds, senderId },
+  dependencies,
+) {
   const resolvedLines = await resolveRequestLines(transaction, items, dependencies);
-  return { fields: { ...checkout, userId: null, items: resolvedLines } };
+  const attachments = await resolveAttachments(
+    transaction,
+    { attachmentIds, senderId },
+    dependencies,
+  );
+  return {
+    fields: omitUndefined({
+      ...checkout,
+      userId: null,
+      items: resolvedLines,
+      attachmentIds,
+      attachments,
+    }),
+  };
 }
 
 /** The lines stay as the customer sent them, archived stones included: the offer substitutes those. */
@@ -91,6 +118,8 @@ async function prepareCopy(transaction, { sourceRequestId, expectedRevision }, d
       guest,
       customerSnapshot: userId && (await readCustomerSnapshot(transaction, request, dependencies)),
       contactOverrides: request.contactOverrides,
+      attachmentIds: request.attachmentIds,
+      attachments: request.attachments,
       contactMethod,
       projectName,
       projectCity,
@@ -109,7 +138,7 @@ async function createRequest(transaction, { caller, data }, dependencies) {
   const prepareRequest = sourceRequestId ? prepareCopy : preparePhoneRequest;
   const { fields, offerDraft, internalNote, replacedSource } = await prepareRequest(
     transaction,
-    data,
+    { ...data, senderId: caller.uid },
     dependencies,
   );
   const request = await writeNumberedRequest(
@@ -117,6 +146,7 @@ async function createRequest(transaction, { caller, data }, dependencies) {
     { requestId, fields: { ...fields, assigneeId: caller.uid }, byStaffId: caller.uid },
     dependencies,
   );
+  if (!sourceRequestId) bindAttachments(transaction, request, dependencies);
   if (offerDraft || internalNote) {
     const changes = { offerDraft, internalNote };
     updateInternal(transaction, { requestId, revision: 0 }, changes, dependencies);

@@ -4,6 +4,7 @@ import { getOfferResponseErrorCode } from '@marmar/domain';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
 import { describeOfferLines } from '../../utils/offer/describeOffer';
+import { RequestAttachments } from '../attachments/RequestAttachments';
 import { AppText, Card, DetailTable, SectionHeader } from '../ui';
 import { CancelRequestButton } from './CancelRequestButton';
 import { CustomerOffer } from './CustomerOffer';
@@ -29,7 +30,7 @@ export function CustomerRequest({ request }) {
       {needsContact && contactCard}
       <OfferResponseHistory request={request} />
       <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
-      <SectionHeader title={strings.requests.lines} />
+      {(offer?.lines ?? items).length > 0 && <SectionHeader title={strings.requests.lines} />}
       {offer?.lines ? (
         <Card isPadded={false}>
           <OfferBreakdown request={request} offer={offer} />
@@ -37,6 +38,7 @@ export function CustomerRequest({ request }) {
       ) : (
         <RequestLineList lines={offer ? describeOfferLines(request, offer) : items} />
       )}
+      <RequestAttachments request={request} />
       <OfferHistory request={request} />
       <SectionHeader title={strings.requests.detailTitle} />
       <DetailTable
@@ -56,7 +58,7 @@ export function CustomerRequest({ request }) {
         </Card>
       )}
       {!needsContact && contactCard}
-      <RequestAgainButton request={request} />
+      {items.length > 0 && <RequestAgainButton request={request} />}
       <CancelRequestButton request={request} />
     </>
   );

@@ -8,10 +8,10 @@ import { useCatalog } from '../../context/CatalogContext';
 import { useServerNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../i18n/format';
+import { formatDateTime, formatMoney, formatRequestContent, joinDetails } from '../../i18n/format';
 import { getCurrentDecision, getOfferState, isVoidState } from '../../utils/offer/describeOffer';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppText, Caption, Card, Column, Row } from '../ui';
+import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 import { StatusTag } from './StatusTag';
 
 const MAX_SWATCH_COUNT = 3;
@@ -20,6 +20,13 @@ function StoneSwatches({ lines }) {
   const styles = useThemedStyles(createStyles);
   const productsById = useCatalog((catalog) => catalog.productsById);
   const productIds = [...new Set(lines.map((line) => line.productId))];
+  if (lines.length === 0) {
+    return (
+      <View style={[styles.swatches, styles.fileIcon]}>
+        <AppIcon name="attach" size={30} color="primary" />
+      </View>
+    );
+  }
   return (
     <View style={styles.swatches}>
       {productIds.slice(0, MAX_SWATCH_COUNT).map((productId) => (
@@ -68,13 +75,10 @@ export const RequestCard = memo(function RequestCard({ request, nowMs }) {
             <StatusTag status={getDisplayStatus(request)} />
           </Row>
           <AppText variant="caption" numberOfLines={1} isVerbatim>
-            {projectName ?? productNames.join('، ')}
+            {projectName ?? (productNames.join('، ') || request.attachments?.[0].fileName)}
           </AppText>
           <Caption>
-            {joinDetails([
-              formatCount(items.length, strings.counts.line),
-              formatDateTime(createdAt, nowMs),
-            ])}
+            {joinDetails([formatRequestContent(request), formatDateTime(createdAt, nowMs)])}
           </Caption>
         </Column>
       </Row>
@@ -94,6 +98,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       borderRadius: radii.sm,
     },
     swatch: { flex: 1 },
+    fileIcon: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
     offer: {
       marginTop: spacing.xs,
       marginBottom: -spacing.xs,

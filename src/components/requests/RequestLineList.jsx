@@ -9,6 +9,7 @@ export function RequestLineList({
   titleEnd,
   renderDetails,
 }) {
+  if (lines.length === 0) return null;
   return (
     <Card isDivided role="list" aria-label={label}>
       {lines.map((line) => (

@@ -1,9 +1,12 @@
 /** Entry of a request that a customer gives staff by phone. */
 import { guestCheckoutSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhoneRequestLines } from '../../components/admin/PhoneRequestLines';
+import { AttachmentEditor } from '../../components/attachments/AttachmentEditor';
+import { AttachmentNotice } from '../../components/attachments/AttachmentNotice';
 import { EMPTY_GUEST, GuestFields } from '../../components/checkout/GuestFields';
 import { EMPTY_PROJECT, ProjectFields } from '../../components/checkout/ProjectFields';
 import { useUnsavedChangesGuard } from '../../components/form';
@@ -19,6 +22,7 @@ import {
 } from '../../components/ui';
 import { LineListContext } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
+import { useAttachmentStatus } from '../../hooks/attachments/useAttachmentStatus';
 import { useListErrorCode } from '../../hooks/cart/useLineErrors';
 import { useTemporaryLineList } from '../../hooks/cart/useTemporaryLineList';
 import { usePhoneRequestCreation } from '../../hooks/dashboard/usePhoneRequestCreation';
@@ -32,10 +36,12 @@ export function PhoneRequestScreen() {
   const router = useRouter();
   const { lineList, lines } = useTemporaryLineList();
   const listErrorCode = useListErrorCode(lines);
+  const [attachments, setAttachments] = useState([]);
+  const attachmentErrorCode = useAttachmentStatus(attachments).errorCode;
   const { showToast } = useToast();
   const form = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
   const { formState, handleSubmit } = form;
-  const isListEmpty = lines.length === 0;
+  const isListEmpty = lines.length + attachments.length === 0;
   const { confirmationDialog, allowExit } = useUnsavedChangesGuard(
     formState.isDirty || !isListEmpty,
   );
@@ -44,7 +50,9 @@ export function PhoneRequestScreen() {
     allowExit();
     router.replace(`/admin/requests/${requestId}`);
   });
-  const submitForm = handleSubmit((checkout) => !isListEmpty && createAction.run(checkout, lines));
+  const submitForm = handleSubmit(
+    (checkout) => !isListEmpty && createAction.run(checkout, lines, attachments),
+  );
 
   return (
     <Screen
@@ -62,9 +70,10 @@ export function PhoneRequestScreen() {
                 : (listErrorCode ?? createAction.error)
             }
           />
+          <AttachmentNotice errorCode={attachmentErrorCode} />
           <OnlineButton
             label={strings.phoneRequest.create}
-            isDisabled={Boolean(listErrorCode)}
+            isDisabled={Boolean(listErrorCode || attachmentErrorCode)}
             isLoading={createAction.isPending}
             onPress={submitForm}
           />
@@ -77,6 +86,11 @@ export function PhoneRequestScreen() {
           <LineListContext value={lineList}>
             <PhoneRequestLines lines={lines} />
           </LineListContext>
+          <AttachmentEditor
+            attachments={attachments}
+            updateAttachments={setAttachments}
+            collapsedLabel={strings.attachments.staffAttach}
+          />
         </Column>
         <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.phoneRequest.customer} />

@@ -1,6 +1,7 @@
 /** The services that talk to Firebase. Screens reach them through `useServices()`. */
 import { createServerClock } from '../createServerClock';
 import { createAdminApi } from './adminApi';
+import { createAttachmentApi } from './attachmentApi';
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createCatalogImportApi } from './catalogImportApi';
@@ -20,6 +21,7 @@ export function createBackend(options) {
   const client = createFirebaseClient(options);
   return {
     adminApi: createAdminApi(client),
+    attachmentApi: createAttachmentApi(client, options.functionsBaseUrl),
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
     catalogImportApi: createCatalogImportApi(client),

@@ -6,6 +6,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import * as screens from '../../../src/screens';
+import { createAttachmentUploader } from '../../../src/services/attachments/createAttachmentUploader';
 import { createSubmissionController } from '../../../src/services/createSubmissionController';
 import { createPageExit } from '../../../src/services/pageExit';
 import { storedFormats } from '../../../src/services/storage/storedFormats';
@@ -85,6 +86,7 @@ export function renderApp(initialUrl, overrides) {
       dismissAll: async () => {},
     },
     loadDeferred: async () => ({ screens, storedFormats, createSubmissionController }),
+    attachmentUploader: createAttachmentUploader({ ...overrides }),
     ...createGuestBackend(),
     ...overrides,
   };

@@ -30,7 +30,7 @@ function listLibraryPermissions() {
     .map(([, name]) => name);
 }
 
-test('Android requests only the network, notification and vibration permissions', () => {
+test('Android requests only the camera, network, notification and vibration permissions', () => {
   const entries = nativeConfig.android.manifest.manifest['uses-permission'].map(({ $ }) => $);
   const permissions = new Set(listLibraryPermissions());
   for (const { 'android:name': name, 'tools:node': mergeRule } of entries) {
@@ -39,6 +39,7 @@ test('Android requests only the network, notification and vibration permissions'
   }
   expect([...permissions].sort()).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.CAMERA',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.VIBRATE',
@@ -50,15 +51,22 @@ test('an Android backup does not copy the session and the push token to another 
   expect(application.$['android:allowBackup']).toBe('false');
 });
 
-test('iOS has Arabic as its only language, and one usage text, for photos', () => {
+test('iOS has Arabic as its only language, and usage texts for photos and the camera', () => {
   const { infoPlist } = nativeConfig.ios;
   expect(infoPlist).toMatchObject({
     CFBundleDevelopmentRegion: 'ar',
     CFBundleLocalizations: ['ar'],
   });
-  expect(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'))).toEqual([
-    ['NSPhotoLibraryUsageDescription', expect.stringMatching(/^[\p{Script=Arabic} .،]+$/u)],
-  ]);
+  expect(
+    Object.entries(infoPlist)
+      .filter(([key]) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual(
+    ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'].map((key) => [
+      key,
+      expect.stringMatching(/^[\p{Script=Arabic} .،]+$/u),
+    ]),
+  );
 });
 
 test('the layout is right to left on Android, on iOS and in Expo Go', () => {

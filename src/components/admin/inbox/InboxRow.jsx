@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServerNow } from '../../../hooks/useNow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatAge, formatCount, formatMoney, joinDetails } from '../../../i18n/format';
+import { formatAge, formatMoney, formatRequestContent, joinDetails } from '../../../i18n/format';
 import { getCurrentDecision, getOfferState } from '../../../utils/offer/describeOffer';
 import { DECISION_ICONS } from '../../requests/OfferResponseNotice';
 import { StatusTag } from '../../requests/StatusTag';
@@ -41,7 +41,7 @@ export const InboxRow = memo(function InboxRow({
   onOpen,
 }) {
   const styles = useThemedStyles(createStyles);
-  const { id, number, status, projectName, items, createdAt, offer } = request;
+  const { id, number, status, projectName, createdAt, offer } = request;
   const customerName = getRequestContact(request)?.name ?? strings.staffRequest.deletedCustomer;
   return (
     <Card
@@ -56,7 +56,7 @@ export const InboxRow = memo(function InboxRow({
           <View role="img" aria-label={strings.notifications.unread} style={styles.unreadMark} />
         )}
         <AppText variant="strong">{number}</AppText>
-        <Caption style={styles.lineCount}>{formatCount(items.length, strings.counts.line)}</Caption>
+        <Caption style={styles.lineCount}>{formatRequestContent(request)}</Caption>
         <StatusTag status={getDisplayStatus(request)} isStaffView />
       </Row>
       <Row>

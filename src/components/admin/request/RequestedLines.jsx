@@ -6,6 +6,7 @@ import { RequestLineList } from '../../requests/RequestLineList';
 import { SectionHeader } from '../../ui';
 
 export function RequestedLines({ lines }) {
+  if (lines.length === 0) return null;
   return (
     <>
       <SectionHeader title={strings.staffRequest.requestedLines} />
