@@ -178,6 +178,10 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    match /settings/companyAtUpgrade {
+      allow get: if true;
+    }
+
     match /prices/{productId} {
       allow read: if isStaff();
     }

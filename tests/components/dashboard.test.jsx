@@ -5,6 +5,7 @@ import { Dimensions, Modal } from 'react-native';
 import { createEmitter } from '../../src/utils/createEmitter';
 import {
   createConstantWatcher,
+  createFixedClock,
   createNotificationApi,
   createStaffServices,
   renderApp,
@@ -97,16 +98,41 @@ test('names who sent an accepted offer, and closes it as won from the action bar
       status: 'offer_sent',
       statusHistory: [{ status: 'offer_sent', at: 0, byStaffId: 'colleague' }],
       offer: { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 0 },
-      offerResponse: { offerVersion: 1, decision: 'accepted', at: 0 },
+      offerResponses: [{ offerVersion: 1, decision: 'accepted', at: 0 }],
     },
   });
   await screen.findByText('بواسطة زميل');
   await pressControl('button', 'إغلاق الطلب');
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText(/^1,000\sج\.م$/)).toBeOnTheScreen();
   await pressControl('button', 'إغلاق الطلب', within(screen.UNSAFE_getByType(Modal)));
 
   expect(requestActionsApi.changeRequestStatus.mock.calls).toEqual([
     [{ requestId: 'r1', status: 'closed', saleOutcome: { result: 'won' }, expectedRevision: 1 }],
   ]);
+});
+
+test('asks for the amount of a sale that has no current offer', async () => {
+  const { requestActionsApi } = renderDashboard('/admin/requests/r1');
+  await pressControl('button', 'تغيير الحالة');
+  await pressControl('button', 'إغلاق الطلب');
+  await pressControl('radio', 'تم البيع');
+  await pressControl('button', 'إغلاق الطلب');
+  expect(screen.getByText('أدخل قيمة البيع')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText(/^قيمة البيع/), '٣٨٬٠٠٠');
+  await pressControl('button', 'إغلاق الطلب');
+  expect(requestActionsApi.changeRequestStatus.mock.calls).toMatchObject([
+    [{ saleOutcome: { result: 'won', amount: 38_000 } }],
+  ]);
+});
+
+test("dates and validates an offer by the server's clock", async () => {
+  renderDashboard('/admin/requests/r1', {
+    request: { ...REQUEST, items: [{ ...REQUEST.items[0], id: 'line-0' }] },
+    serverClock: createFixedClock(Date.parse('2020-03-01T10:00Z')),
+  });
+  await pressControl('button', 'إرسال العرض');
+  expect(await screen.findByText(/عميل تجريبي · سارٍ حتى 15\sمارس\s2020/)).toBeOnTheScreen();
 });
 
 test('marks an unread request with its assignee, and keeps the filter across sections', async () => {

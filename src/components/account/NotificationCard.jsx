@@ -9,7 +9,8 @@ import { formatAge, joinDetails } from '../../i18n/format';
 import { getNotificationPath } from '../../utils/appPaths';
 import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 
-// Keyed by a staff notification's type, or else by the request's status.
+// Keyed by a staff notification's type, or else by the request's step.
+// Version 1.1.0 stored only its status.
 const APPEARANCES = {
   new_request: { icon: 'file-tray-outline', tone: 'primary' },
   offer_response: { icon: 'chatbubble-ellipses-outline', tone: 'gold' },
@@ -17,6 +18,9 @@ const APPEARANCES = {
   under_review: { icon: 'search-outline', tone: 'info' },
   contacted: { icon: 'call-outline', tone: 'info' },
   offer_sent: { icon: 'pricetag-outline', tone: 'gold' },
+  offer_withdrawn: { icon: 'create-outline', tone: 'warning' },
+  offer_revised: { icon: 'pricetags-outline', tone: 'gold' },
+  replaced: { icon: 'swap-horizontal-outline', tone: 'info' },
   closed: { icon: 'checkmark-done-outline', tone: 'success' },
   cancelled: { icon: 'close-outline', tone: 'error' },
 };
@@ -25,13 +29,18 @@ export function NotificationCard({ notification, nowMs }) {
   const router = useRouter();
   const { tones } = useAppTheme();
   const styles = useThemedStyles(createStyles);
-  const { type, status, text, createdAt, readAt } = notification;
-  const { icon, tone } = APPEARANCES[type] ?? APPEARANCES[status];
+  const { type, step, status, text, projectName, createdAt, readAt } = notification;
+  const { icon, tone } = APPEARANCES[type] ?? APPEARANCES[step ?? status];
   const isUnread = readAt === null;
   const ageText = formatAge(createdAt, nowMs);
   return (
     <Card
-      aria-label={joinDetails([text, ageText, isUnread && strings.notifications.unread])}
+      aria-label={joinDetails([
+        text,
+        projectName,
+        ageText,
+        isUnread && strings.notifications.unread,
+      ])}
       onPress={() => router.navigate(getNotificationPath(notification))}
       style={styles.card}
     >
@@ -41,6 +50,11 @@ export function NotificationCard({ notification, nowMs }) {
         </View>
         <Column isFlexible>
           <AppText variant={isUnread ? 'strong' : 'body'}>{text}</AppText>
+          {Boolean(projectName) && (
+            <AppText variant="caption" numberOfLines={1} isVerbatim>
+              {projectName}
+            </AppText>
+          )}
           <Caption>{ageText}</Caption>
         </Column>
         {isUnread && <View style={styles.unreadDot} />}

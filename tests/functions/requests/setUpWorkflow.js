@@ -1,4 +1,5 @@
 import { changeRequestStatus } from '../../../functions/src/requests/changeRequestStatus.js';
+import { respondToOffer } from '../../../functions/src/requests/respondToOffer.js';
 import { createIsolatedBackend } from '../../support/backend.js';
 import { buildRequestLine } from '../../support/factories.js';
 
@@ -32,6 +33,14 @@ export function setUpWorkflow() {
       workflow.callAction(changeRequestStatus, request, {
         status,
         offer: status === 'offer_sent' ? PLAIN_OFFER : null,
+        ...options,
+      }),
+    /** By default, the owner accepts the first offer. */
+    sendResponse: (request, options) =>
+      workflow.callAction(respondToOffer, request, {
+        caller: workflow.users.owner,
+        offerVersion: 1,
+        decision: 'accepted',
         ...options,
       }),
   };

@@ -29,7 +29,10 @@ const SERVER_FIELDS = {
   assigneeId: 'staff',
   offer: { total: 1 },
   offerHistory: [],
-  offerResponse: {},
+  offerResponses: [],
+  isSold: true,
+  replacedByRequestId: 'numbered',
+  replacesRequestId: 'numbered',
   internalNote: 'ملاحظة',
 };
 

@@ -1,8 +1,8 @@
 import {
   createOfferDraft,
+  createOfferFormSchema,
   isOfferExpired,
   offerDraftSchema,
-  offerFormSchema,
   offerSchema,
 } from '@marmar/domain';
 
@@ -76,7 +76,9 @@ describe('offerSchema', () => {
   });
 
   test('reports a past date beside the other errors in a form', () => {
-    expect(listIssues(offerFormSchema, { total: '', validUntil: '2020-01-01' })).toEqual([
+    const schema = createOfferFormSchema(() => Date.parse('2020-01-02T10:00Z'));
+    expect(schema.safeParse({ total: '1', validUntil: '2020-01-02' }).success).toBe(true);
+    expect(listIssues(schema, { total: '', validUntil: '2020-01-01' })).toEqual([
       'total: offer-total-required',
       'validUntil: valid-until-past',
     ]);

@@ -108,6 +108,15 @@ test('declares exactly the composite and collection group indexes that the queri
   expect([...declaredIndexes, ...singleFieldIndexes].sort()).toEqual(listRequiredIndexes(queries));
 });
 
+test('declares the TTL policy of notifications', () => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup: 'notifications',
+    fieldPath: 'expiresAt',
+    ttl: true,
+    indexes: [],
+  });
+});
+
 test('queries no field that is exempt from indexing', () => {
   const exemptions = fieldOverrides.filter((override) => override.indexes.length === 0);
   const usesExemptField = (query) =>
