@@ -3,7 +3,12 @@
  * only, so that a stricter business rule never makes a stored value unreadable. Changing a released
  * shape needs a migration, tested on tests/fixtures/stored.
  */
-import { applyMigrations, createLineId, pushRegistrationSchema } from '@marmar/domain';
+import {
+  applyMigrations,
+  createLineId,
+  MAX_WORKTOP_RUNS,
+  pushRegistrationSchema,
+} from '@marmar/domain';
 import * as z from 'zod';
 
 import { migrateQuoteCartToVersion2, migrateRequestEditsToVersion2 } from './deviceMigrations';
@@ -26,6 +31,16 @@ const storedLinesSchema = z.array(
       id: z.string().catch(createLineId),
       productName: z.string().catch(''),
       note: z.string().optional().catch(undefined),
+      worktop: z
+        .looseObject({
+          runLengthsCm: z.array(z.number()).min(1).max(MAX_WORKTOP_RUNS),
+          depthCm: z.number(),
+          cutouts: z.array(z.looseObject({})),
+        })
+        .optional()
+        .catch(undefined),
+      alternativeProductIds: z.array(z.string()).optional().catch(undefined),
+      alternativeProductNames: z.array(z.string()).optional().catch(undefined),
     }),
   ),
 );
@@ -107,7 +122,19 @@ const billRowSchema = billSourceSchema.extend({
   decision: z.enum(['include', 'postpone', 'skip']),
 });
 
+const lineDraftSchema = z.object({
+  key: z.number(),
+  launchId: z.string(),
+  productId: z.string(),
+  isNew: z.boolean(),
+  isCalculating: z.boolean(),
+  initialLine: z.looseObject({}),
+  lineValues: z.looseObject({}),
+  roomValues: z.looseObject({}),
+});
+
 export const storedFormats = {
+  lineDrafts: defineFormat(z.array(lineDraftSchema)),
   billImport: defineFormat(
     z.object({ rows: z.array(billRowSchema), ignoredRows: z.array(billSourceSchema) }),
   ),
