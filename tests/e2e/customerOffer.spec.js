@@ -1,4 +1,4 @@
-import { assignLineIds } from '@marmar/domain';
+import { addCalendarDays, assignLineIds, getCairoDate } from '@marmar/domain';
 
 import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
 import { buildRequestLine } from '../support/factories.js';
@@ -6,7 +6,8 @@ import { buildOffer, buildOfferLine } from '../support/offers.js';
 import { expect, signIn, test } from './support/index.js';
 import { clickButton } from './support/locators.js';
 
-const VALID_UNTIL = '2099-01-21';
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const VALID_UNTIL = addCalendarDays(getCairoDate(new Date()), 14);
 const REQUESTED_LINES = assignLineIds([
   buildRequestLine({ id: 'bianco-carrara', nameAr: 'كرارة إيطالي' }, { quantity: 30 }),
   buildRequestLine({ id: 'galala', nameAr: 'جلالة' }, { quantity: 85 }),
@@ -19,7 +20,7 @@ const REVISED_LINES = [
   { id: 'delivery', kind: 'service', label: 'نقل', unitPrice: 1500 },
 ];
 
-test('a customer asks for a change, then declines and accepts the revised offer', async ({
+test('a customer asks for a change, then declines and accepts the revised offer, on a device a year ahead', async ({
   page,
   backend,
   consoleMonitor,
@@ -32,16 +33,20 @@ test('a customer asks for a change, then declines and accepts the revised offer'
     backend.callHandler(changeRequestStatus, staff, { requestId, status, offer });
   const commentField = page.getByRole('textbox', { name: 'تعليق' });
 
-  async function sendResponse(offerResponse) {
+  const offerResponses = [];
+
+  async function sendResponse(expectedResponse) {
+    offerResponses.push(expectedResponse);
     await clickButton(page, 'إرسال الرد');
     await expect(commentField).toBeHidden();
     expect(await backend.readDocument(`requests/${requestId}`)).toMatchObject({
       status: 'offer_sent',
-      offerResponse,
+      offerResponses,
     });
   }
 
   await changeStatus('offer_sent', { total: 145000, validUntil: VALID_UNTIL });
+  await page.clock.setSystemTime(Date.now() + YEAR_MS);
   await signIn(page, user, `/request/${requestId}`);
   await clickButton(page, 'طلب تعديل');
   await commentField.fill('أريد بديلًا أرخص');
@@ -87,6 +92,10 @@ test('a customer asks for a change, then declines and accepts the revised offer'
   await page.getByRole('radio', { name: 'قبول العرض' }).click();
   await sendResponse({ offerVersion: 2, decision: 'accepted' });
   await expect(page.getByText('تم قبول العرض')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'تغيير الرد' })).toBeHidden();
+  await expect(page.getByRole('group', { name: 'الردود السابقة' })).toHaveText(
+    /تم رفض العرض.*طُلب تعديل العرض.*العرض الأول.*أريد بديلًا أرخص/,
+  );
 
   const notifications = backend.firestore.collection(`users/${user.uid}/notifications`);
   await expect
@@ -96,7 +105,7 @@ test('a customer asks for a change, then declines and accepts the revised offer'
     .toEqual([true, true, true]);
 });
 
-test('an expired offer takes no response, but can be asked about and printed', async ({
+test('an expired offer takes no response on a device set before its date, but can be asked about and printed', async ({
   page,
   consoleMonitor,
   createUser,
@@ -123,6 +132,7 @@ test('an expired offer takes no response, but can be asked about and printed', a
     };
     document.addEventListener('load', recordPrint, true);
   });
+  await page.clock.setSystemTime('2019-12-01');
   await signIn(page, user, `/request/${request.id}`);
   await expect(page.getByRole('group', { name: 'عرض السعر' })).toContainText('منتهي الصلاحية');
   await expect(page.getByRole('button', { name: 'قبول العرض' })).toBeHidden();

@@ -1,4 +1,7 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
+import { STATUS_LABELS } from '@marmar/domain';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { notifyCustomer } from '../../functions/src/notifications/notifyUsers.js';
 import { createClient } from '../support/client.js';
@@ -80,9 +83,19 @@ test('the list and the badge work without push permission, and a tap opens the r
   createRequest,
 }) => {
   const user = await createUser();
-  const request = await createRequest({ user });
-  const notifyOfEarlierRequest = (status) =>
-    notifyCustomer({ request: { ...request, id: 'earlier-request' }, status }, backend);
+  const request = await createRequest({ user, projectName: 'فيلا تجريبية' });
+  const notifyOfStep = (step, id = request.id) =>
+    notifyCustomer(
+      {
+        request: { ...request, id },
+        key: randomUUID(),
+        step,
+        label: STATUS_LABELS[step],
+        at: Timestamp.now(),
+      },
+      backend,
+    );
+  const notifyOfEarlierRequest = (step) => notifyOfStep(step, `earlier-${request.id}`);
   for (const status of ['under_review', ...Array(20).fill('contacted')])
     await notifyOfEarlierRequest(status);
   // Version 1.0.0 stored notifications without this field.
@@ -96,9 +109,9 @@ test('the list and the badge work without push permission, and a tap opens the r
   await page.getByRole('button', { name: 'تفعيل' }).click();
   await expect(page.getByText('التنبيهات محظورة')).toBeVisible();
 
-  await notifyCustomer({ request, status: 'offer_sent' }, backend);
+  await notifyOfStep('offer_sent');
   const offerNotification = page.getByRole('button', { name: 'تم إرسال العرض' });
-  await expect(offerNotification).toHaveAccessibleName(/غير مقروء/);
+  await expect(offerNotification).toHaveAccessibleName(/فيلا تجريبية.*غير مقروء/);
   await offerNotification.click();
   await expect(page).toHaveURL(`/request/${request.id}`);
   await page.getByRole('button', { name: 'رجوع' }).click();

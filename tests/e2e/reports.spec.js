@@ -9,7 +9,7 @@ test('staff read the live report of a chosen period', async ({
   createUser,
   createRequest,
 }) => {
-  // The browser's clock is in a year of its own, so requests of other tests are out of the period.
+  // The report is in a year of its own, so requests of other tests are out of the period.
   // The year is past, because the inbox recounts when the last updated requests change.
   const receivedAt = new Date('2021-03-10T10:00Z');
   // An earlier run on the same database has added to this day's counters.
@@ -32,7 +32,9 @@ test('staff read the live report of a chosen period', async ({
   await changeStatus(requests[0], 'closed', { saleOutcome: { result: 'won' } });
   const getGroup = (name) => page.getByRole('group', { name, exact: true });
 
-  await page.clock.setSystemTime(new Date('2021-03-12T10:00Z'));
+  await page.route('**/getServerTime', (route) =>
+    route.fulfill({ json: { result: { nowMs: Date.parse('2021-03-12T10:00Z') } } }),
+  );
   await signIn(page, staff);
   await page.goto('/admin/reports');
   await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');

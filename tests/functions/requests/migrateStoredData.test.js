@@ -1,6 +1,9 @@
 import { REQUEST_FORMAT_VERSION } from '@marmar/domain';
 
+import { saveCompanySettings } from '../../../functions/src/catalog/saveCompanySettings.js';
+import { handleRequestUpdate } from '../../../functions/src/notifications/notifyRequestChange.js';
 import { changeRequestStatus } from '../../../functions/src/requests/changeRequestStatus.js';
+import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import {
   migrateStoredData,
   MIGRATION_PAGE_SIZE,
@@ -48,7 +51,8 @@ test('rewrites every numbered request by pages, keeps its fields, and changes no
 
   const documents = await readRequestDocuments();
   for (const [path, document] of Object.entries(documents)) {
-    const { offer, offerHistory, offerDraft, ...keptFields } = storedDocuments[path] ?? {};
+    const { offer, offerHistory, offerDraft, offerResponse, ...keptFields } =
+      storedDocuments[path] ?? {};
     const isUnnumbered = document.items && !document.number;
     const isAnonymized = path === 'requests/anonymized';
     expect(document).toMatchObject(isAnonymized ? omitPersonalFields(keptFields) : keptFields);
@@ -73,3 +77,72 @@ test('an offer that is not yet migrated can be withdrawn and sent again with the
   expect(request.offer.total).toBe(storedDocuments[path].offer.total);
   expect(listAmounts(request.offer)).toEqual(listAmounts(request.offerHistory[0]));
 });
+
+test('offers take the settings of the upgrade, whatever is saved before or during the migration', async () => {
+  const { revision, vatPercent, offerValidityDays, ...expectedCompany } =
+    storedDocuments['settings/company'];
+  const admin = await backend.createUser({ role: 'admin' });
+  const saveName = (name, expectedRevision) =>
+    backend.callHandler(saveCompanySettings, admin, {
+      expectedRevision,
+      settings: { name, vatPercent, offerValidityDays },
+    });
+  await saveName('اسم جديد', revision);
+  await backend.callHandler(changeRequestStatus, staff, {
+    requestId: 'itemized-offer',
+    status: 'contacted',
+  });
+  await Promise.all([saveName('اسم أحدث', revision + 1), migratePage()]);
+
+  const offers = Object.values(await readRequestDocuments())
+    .flatMap(({ offer, offerHistory = [] }) => [offer, ...offerHistory])
+    .filter(Boolean);
+  expect(offers.map(({ company }) => company)).toEqual(Array(15).fill(expectedCompany));
+});
+
+test('keeps responses and sale amounts, announces nothing, and lets notifications expire', async () => {
+  const before = await backend.firestore.doc('requests/closed-won').get();
+  await migratePage();
+  const after = await before.ref.get();
+  await handleRequestUpdate({ data: { before, after } }, backend);
+
+  expect(after.data()).not.toHaveProperty('offerResponse');
+  expect(await readRequestDocuments()).toMatchObject({
+    'requests/closed-won': {
+      isSold: true,
+      offerResponses: [{ ...before.get('offerResponse'), total: 142_472.41 }],
+    },
+    'requests/closed-won/internal/staff': { saleOutcome: { result: 'won', amount: 142_472.41 } },
+    'requests/closed-lost': { isSold: false },
+  });
+  const { docs } = await backend.firestore.collectionGroup('notifications').get();
+  expect(
+    docs
+      .filter((snapshot) => snapshot.get('expiresAt'))
+      .map(({ ref }) => ref.path)
+      .sort(),
+  ).toEqual(
+    Object.keys(storedDocuments)
+      .filter((path) => path.includes('/notifications/'))
+      .sort(),
+  );
+});
+
+test.each([
+  ['cancelled', changeRequestStatus, { requestId: 'superseded-source', status: 'cancelled' }],
+  ['replaced', createStaffRequest, { requestId: 'copy', sourceRequestId: 'superseded-source' }],
+])(
+  'a superseded request that is %s has its offer subtracted only once',
+  async (outcome, handler, data) => {
+    const path = 'dailyStats/2027-01-08';
+    const { offeredCount, offeredPiastres, wonCount, wonPiastres } = storedDocuments[path];
+    await migratePage();
+    await backend.callHandler(handler, staff, data);
+    expect(await backend.readDocument(path)).toMatchObject({
+      offeredCount,
+      offeredPiastres,
+      wonCount,
+      wonPiastres,
+    });
+  },
+);

@@ -1,10 +1,9 @@
-import { respondToOffer } from '../../../functions/src/requests/respondToOffer.js';
 import { notifyNewRequest } from '../../../functions/src/submissions/notifyNewRequest.js';
 import { setUpWorkflow } from './setUpWorkflow.js';
 
 jest.mock('firebase-functions/logger');
 
-const { backend, users, createRequest, readRequest, callAction, changeStatus } = setUpWorkflow();
+const { backend, users, createRequest, readRequest, changeStatus, sendResponse } = setUpWorkflow();
 
 const OWNER_TOKEN = 'android:owner';
 const STAFF_TOKEN = 'ios:staff';
@@ -23,11 +22,11 @@ beforeAll(async () => {
 
 test('pushes every committed status change to the customer', async () => {
   const request = await createRequest();
-  for (const status of ['under_review', 'offer_sent', 'contacted', 'closed'])
+  for (const status of ['under_review', 'offer_sent', 'contacted', 'offer_sent', 'closed'])
     await changeStatus(request, status);
   await expect(changeStatus(request, 'cancelled')).rejects.toThrow('final status');
   expect(listPushTexts(request, OWNER_TOKEN)).toEqual(
-    ['قيد المراجعة', 'تم إرسال العرض', 'تم التواصل', 'مغلق'].map(
+    ['قيد المراجعة', 'تم إرسال العرض', 'سُحب العرض لتعديله', 'تم إرسال العرض المعدّل', 'مغلق'].map(
       (label) => `الطلب ${request.number}: ${label}`,
     ),
   );
@@ -79,9 +78,8 @@ test('tells staff of neither a refused request nor one that staff entered', asyn
 test('tells staff once of a response that is sent twice', async () => {
   const request = await createRequest();
   await changeStatus(request, 'offer_sent');
-  const response = { caller: users.owner, offerVersion: 1, decision: 'accepted' };
-  await callAction(respondToOffer, request, response);
-  await callAction(respondToOffer, request, response);
+  await sendResponse(request);
+  await sendResponse(request);
   expect(listPushTexts(request, STAFF_TOKEN)).toEqual([
     `الطلب ${request.number}: قبل العميل العرض`,
   ]);

@@ -9,6 +9,7 @@ const workflow = setUpWorkflow();
 const { backend, users, createRequest, readRequest, readInternal, changeStatus } = workflow;
 
 const HOUR_MS = 3_600_000;
+const TYPED_SALE_AMOUNT = 777;
 const RANKS = {
   submitted: 0,
   under_review: 1,
@@ -32,7 +33,7 @@ const commandArbitrary = fc.record({
   totalPiastres: fc.integer({ min: 1, max: 1e11 }),
   saleOutcome: fc.oneof(
     fc.constant(null),
-    fc.constant({ result: 'won' }),
+    fc.constant({ result: 'won', amount: TYPED_SALE_AMOUNT }),
     fc.constantFrom(...LOSS_REASONS).map((reason) => ({ result: 'lost', reason })),
   ),
 });
@@ -73,7 +74,7 @@ function recountStats(documents) {
     if (saleOutcome?.reason) addCount(`lossReasonCounts.${saleOutcome.reason}`);
     if (saleOutcome?.result === 'won') {
       addCount('wonCount');
-      addCount('wonPiastres', piastres);
+      addCount('wonPiastres', document.offer ? piastres : TYPED_SALE_AMOUNT * 100);
     }
   }
   return counts;

@@ -45,8 +45,7 @@ function renderDocument({
       offer,
       ...request,
     },
-    offer,
-    companySettings,
+    offer: { ...offer, company: companySettings },
     nowMs: Date.parse('2027-01-07T22:30Z'),
   });
   const rows = html.match(/<tr class.*?<\/tr>/gs).map(extractText);
@@ -115,8 +114,35 @@ test.each([
   ['مسحوب', { request: { status: 'contacted', offer: null } }],
   ['حلّ محله عرض أحدث', { request: { offer: buildOffer({ version: 2 }) } }],
   ['أُلغي الطلب', { request: { status: 'cancelled' } }],
+  ['حلّ محله طلب جديد', { request: { status: 'cancelled', replacedByRequestId: 'copy' } }],
+  ['أُغلق الطلب', { request: { status: 'closed', isSold: false } }],
 ])('marks an offer that is no longer valid: %s', (stateText, options) => {
-  expect(renderDocument(options).text).toContain(`هذا العرض غير سارٍ: ${stateText}`);
+  const { text } = renderDocument(options);
+  expect(text).toContain(`هذا العرض غير سارٍ: ${stateText}`);
+  expect(text).not.toMatch(/سارٍ حتى|تسري حتى/);
+});
+
+test('marks a won offer as accepted after its date', () => {
+  const { text } = renderDocument({
+    offer: buildOffer({ validUntil: '2027-01-07' }),
+    request: { status: 'closed', isSold: true },
+  });
+  expect(text).toContain('تم قبول العرض');
+  expect(text).not.toContain('غير سارٍ');
+});
+
+test('states the size and area of the offered and the requested slabs', () => {
+  const line = { ...REQUESTED_LINES[2], quantity: 4 };
+  const stones = {
+    c: { slabLengthCm: 280, slabWidthCm: 170 },
+    e: { slabLengthCm: 250, slabWidthCm: 150 },
+  };
+  const renderRow = (lines) =>
+    renderDocument({ offer: buildOffer({ lines, stones }), request: { items: [line] } }).rows[0];
+  expect(renderRow([buildOfferLine(line, { productId: 'e', productName: 'فولاكس' })])).toContain(
+    'المطلوب: أسوان · 280 × 170 cm · المساحة 19.04 m² 250 × 150 cm 4 ألواح المساحة 15 m²',
+  );
+  expect(renderRow()).toBe('1 أسوان 280 × 170 cm 4 ألواح المساحة 19.04 m²');
 });
 
 test('escapes every typed field and keeps its line breaks', () => {
@@ -141,7 +167,7 @@ test('escapes every typed field and keeps its line breaks', () => {
 });
 
 test('renders without company settings and after the account was deleted', () => {
-  const { text } = renderDocument({ companySettings: null, request: { guest: null } });
+  const { text } = renderDocument({ companySettings: {}, request: { guest: null } });
   expect(text).toMatch(/^مرمر عرض سعر Q-000123 تاريخ العرض/);
   expect(text).not.toMatch(/undefined|null|NaN|الشروط/);
 });
