@@ -1,6 +1,9 @@
 /** The editing sessions of the dashboard. A session outlives its screen, so its last save completes. */
+import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 
+import { strings } from '../i18n';
+import { isolateLtr } from '../i18n/numbers';
 import { createRequestSession } from '../services/createRequestSession';
 import { useStoreSelector } from '../state/useStoreSelector';
 import { useSubscription } from '../state/useSubscription';
@@ -8,46 +11,72 @@ import { useAccount } from './AccountContext';
 import { useIsOnline } from './ConnectivityContext';
 import { createEditKey, useRequestEditStore } from './RequestEditsContext';
 import { useServices } from './ServicesContext';
+import { useToast } from './ToastContext';
 
 const RequestSessionContext = createContext(null);
 
-function createSessionRegistry(dependencies) {
-  const sessions = {};
+function createSessionRegistry({ editStore, requestActionsApi, showToast }) {
+  const sessionsByUserId = {};
+  const getUserSessions = (userId) => (sessionsByUserId[userId] ??= {});
+  const createSession = (userId, requestId) =>
+    createRequestSession({
+      requestId,
+      storageKey: createEditKey(userId, requestId),
+      editStore,
+      requestActionsApi,
+      onEditUnsaved: ({ number }) =>
+        showToast(strings.edits.unsaved(isolateLtr(number)), {
+          tone: 'error',
+          action: {
+            label: strings.edits.openRequest,
+            onPress: () => router.navigate(`/admin/requests/${requestId}`),
+          },
+        }),
+      onEditErased: ({ number }) =>
+        showToast(strings.edits.erased(isolateLtr(number)), { tone: 'info' }),
+    });
   return {
-    editStore: dependencies.editStore,
-    getSession(userId, requestId) {
-      const storageKey = createEditKey(userId, requestId);
-      sessions[storageKey] ??= createRequestSession({ ...dependencies, requestId, storageKey });
-      return sessions[storageKey];
-    },
+    getSession: (userId, requestId) =>
+      (getUserSessions(userId)[requestId] ??= createSession(userId, requestId)),
+    saveEdits: (userId) =>
+      Object.values(getUserSessions(userId)).forEach((session) => session.saveEdits()),
   };
 }
 
 export function RequestSessionProvider({ children }) {
   const { requestActionsApi } = useServices();
+  const { showToast } = useToast();
   const editStore = useRequestEditStore();
-  const [registry] = useState(() => createSessionRegistry({ editStore, requestActionsApi }));
+  const isOnline = useIsOnline();
+  const userId = useAccount().user?.uid;
+  const [registry] = useState(() =>
+    createSessionRegistry({ editStore, requestActionsApi, showToast }),
+  );
+
+  useEffect(() => {
+    if (isOnline && userId) registry.saveEdits(userId);
+  }, [isOnline, registry, userId]);
+
   return <RequestSessionContext value={registry}>{children}</RequestSessionContext>;
 }
 
-/** A resource whose `data` is the session of `request`, once its internal document has loaded. */
-export function useRequestSession(request) {
+/**
+ * A resource whose `data` is the session of `request`, once its internal document and its
+ * `defaultDraft` have loaded.
+ */
+export function useRequestSession(request, defaultDraft) {
   const { inboxApi } = useServices();
-  const { editStore, getSession } = useContext(RequestSessionContext);
-  const isStoreLoaded = useStoreSelector(editStore, (state) => state.isLoaded);
-  const isOnline = useIsOnline();
-  const session = getSession(useAccount().user.uid, request.id);
+  const isStoreLoaded = useStoreSelector(useRequestEditStore(), (state) => state.isLoaded);
+  const session = useContext(RequestSessionContext).getSession(useAccount().user.uid, request.id);
+  const isReady = useStoreSelector(session.store, ({ internal }) => internal !== null);
+
+  useEffect(() => session.openScreen(), [session]);
 
   useEffect(() => session.receiveRequest(request), [request, session]);
 
   useEffect(() => {
-    session.resetSavedEdits();
-    return () => void session.saveEdits();
-  }, [session]);
-
-  useEffect(() => {
-    if (isOnline) session.saveEdits();
-  }, [isOnline, session]);
+    if (defaultDraft) session.receiveDefaultDraft(defaultDraft);
+  }, [defaultDraft, session]);
 
   const watchSession = useCallback(
     (onData, onError) =>
@@ -61,5 +90,6 @@ export function useRequestSession(request) {
       ),
     [inboxApi, request.id, session],
   );
-  return useSubscription(isStoreLoaded ? watchSession : null);
+  const resource = useSubscription(isStoreLoaded ? watchSession : null);
+  return resource.data && !isReady ? { ...resource, data: undefined, isLoading: true } : resource;
 }

@@ -7,6 +7,7 @@ export * from './cart';
 export * from './catalog';
 export * from './common';
 export * from './dashboard';
+export * from './edits';
 export * from './delivery';
 export * from './home';
 export * from './legal';

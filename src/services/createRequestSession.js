@@ -1,87 +1,38 @@
 /**
- * One staff member's work on one request. It autosaves `internalNote` and `offerDraft`, and runs
- * every call in sequence, so that the member's own writes never conflict with each other.
- *
- * An edit is `{ value, baseValue, sentValue? }`, where `baseValue` is the server's value that it
- * started from. When the server holds anything else, the edit is in conflict: it is kept, and is
- * not saved until the member chooses a version. Unsaved edits are kept in `editStore`.
+ * One staff member's work on one request. It autosaves the edits of a `createRequestEditor`, and
+ * runs every call in sequence, so that the member's own writes never conflict with each other.
+ * `onEditUnsaved(request)` reports a save that failed after the member left the screen, and
+ * `onEditErased(request)` an edit that was discarded with the customer's data.
  */
-import {
-  canSendOffer,
-  DomainError,
-  isFinalStatus,
-  noteSchema,
-  offerDraftSchema,
-  omitUndefined,
-} from '@marmar/domain';
+import { canSendOffer, DomainError, isFinalStatus, offerSchema } from '@marmar/domain';
 import isEqual from 'fast-deep-equal';
 
-import { createStore } from '../utils/createStore';
+import { createRequestEditor } from './createRequestEditor';
+import { FIELD_SCHEMAS, FIELDS } from './fieldEdits';
 
 const AUTOSAVE_DELAY_MS = 800;
-const FIELD_SCHEMAS = { internalNote: noteSchema, offerDraft: offerDraftSchema };
-const FIELDS = Object.keys(FIELD_SCHEMAS);
+const MAX_ATTEMPT_COUNT = 5;
 
-/** Compares two values as the server would store them. */
-function isSameValue(field, firstValue, secondValue) {
-  const normalizeValue = (value) => (FIELD_SCHEMAS[field].safeParse(value).data ?? value) || null;
-  return isEqual(normalizeValue(firstValue), normalizeValue(secondValue));
-}
-
-/** Returns untouched, conflict, saved or saving. */
-function getEditStatus(field, { edits, internal }) {
-  const edit = edits[field];
-  if (!edit) return 'untouched';
-  if (!isSameValue(field, edit.baseValue, internal[field])) return 'conflict';
-  return isSameValue(field, edit.baseValue, edit.value) ? 'saved' : 'saving';
-}
-
-const mapFields = (getValue) =>
-  omitUndefined(Object.fromEntries(FIELDS.map((field) => [field, getValue(field)])));
-
-export function createRequestSession({ requestId, storageKey, editStore, requestActionsApi }) {
-  const store = createStore({ internal: null, edits: {}, statuses: {}, errors: {} });
-  let request = null;
+export function createRequestSession({
+  requestId,
+  storageKey,
+  editStore,
+  requestActionsApi,
+  onEditUnsaved,
+  onEditErased,
+  timers = globalThis,
+}) {
+  const editor = createRequestEditor({
+    storageKey,
+    editStore,
+    onEditErased: () => onEditErased(editor.getRequest()),
+  });
+  const { store } = editor;
   // The request revision on which the member began to edit the offer; null before that.
   let offerBaseRevision = null;
+  let openScreenCount = 0;
   let operationQueue = Promise.resolve();
   let autosaveTimer;
-
-  function updateState(changes) {
-    const state = { ...store.getState(), ...changes };
-    const statuses = mapFields((field) => getEditStatus(field, state));
-    store.setState({ ...changes, statuses });
-    const unsavedEdits = mapFields((field) =>
-      statuses[field] === 'saved' ? undefined : state.edits[field],
-    );
-    const entry =
-      Object.keys(unsavedEdits).length > 0
-        ? { requestNumber: request.number, ...unsavedEdits }
-        : undefined;
-    if (!isEqual(entry, editStore.getState().value[storageKey]))
-      editStore.update((entries) => omitUndefined({ ...entries, [storageKey]: entry }));
-  }
-
-  function setEdit(field, edit, error) {
-    const { edits, errors } = store.getState();
-    updateState({ edits: { ...edits, [field]: edit }, errors: { ...errors, [field]: error } });
-  }
-
-  function receiveInternal(internal) {
-    const state = store.getState();
-    if (internal.revision < state.internal?.revision) return;
-    const previousEdits = state.internal ? state.edits : editStore.getState().value[storageKey];
-    const edits = mapFields((field) => {
-      const edit = previousEdits?.[field];
-      // The listener can report a save before its reply arrives, or after the reply was lost.
-      const isOwnValue = [edit?.value, edit?.sentValue].some(
-        (value) => value !== undefined && isSameValue(field, value, internal[field]),
-      );
-      return isOwnValue ? { ...edit, baseValue: internal[field] ?? null } : edit;
-    });
-    updateState({ internal, edits });
-    scheduleAutosave();
-  }
 
   function enqueueOperation(operation) {
     const result = operationQueue.then(operation);
@@ -89,42 +40,69 @@ export function createRequestSession({ requestId, storageKey, editStore, request
     return result;
   }
 
-  async function saveField(field) {
-    const { internal, edits, statuses } = store.getState();
-    const isDraft = field === 'offerDraft';
-    if (statuses[field] !== 'saving' || (isDraft && !canSendOffer(request))) return;
-    const { value } = edits[field];
-    const saveValue = isDraft
-      ? requestActionsApi.saveOfferDraft
-      : requestActionsApi.saveInternalNote;
-    setEdit(field, { ...edits[field], sentValue: value });
+  /** Merges the staff document that a stale refusal returns, and runs `operation` again. */
+  async function retryWhenStale(operation, attemptCount = 1) {
     try {
-      const { internalRevision } = await saveValue({
-        requestId,
-        [field]: value,
-        expectedRevision: internal.revision,
-      });
-      receiveInternal({ ...internal, [field]: value, revision: internalRevision });
+      return await operation();
     } catch (error) {
-      // After stale-revision, the listener's next document shows a conflict or repeats the save.
-      if (error.code !== 'stale-revision') setEdit(field, store.getState().edits[field], error);
+      if (!error.details?.internal) throw error;
+      editor.receiveInternal({ ...store.getState().internal, ...error.details.internal });
+      if (attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      return retryWhenStale(operation, attemptCount + 1);
     }
   }
 
-  function saveEdits() {
-    clearTimeout(autosaveTimer);
-    return Promise.all(FIELDS.map((field) => enqueueOperation(() => saveField(field))));
+  async function saveField(field) {
+    const { internal, edits, statuses } = store.getState();
+    if (statuses[field] !== 'saving') return;
+    // A save without a reply is repeated unchanged, so that only one value can have been stored.
+    const { data: value, error } = FIELD_SCHEMAS[field].safeParse(
+      edits[field].sentValue ?? edits[field].value,
+    );
+    if (error) throw new DomainError(error.issues[0].message, `${field} does not fit its schema`);
+    editor.setEdit(field, { ...edits[field], sentValue: value });
+    const { saveOfferDraft, saveInternalNote } = requestActionsApi;
+    const saveValue = field === 'offerDraft' ? saveOfferDraft : saveInternalNote;
+    const { internalRevision } = await saveValue({
+      requestId,
+      [field]: value,
+      expectedRevision: internal.revision,
+    });
+    editor.receiveInternal({ ...internal, [field]: value, revision: internalRevision });
+    scheduleAutosave();
+  }
+
+  async function saveEdits() {
+    timers.clearTimeout(autosaveTimer);
+    await enqueueOperation(async () => {
+      for (const field of FIELDS) {
+        await retryWhenStale(() => saveField(field)).catch((error) =>
+          editor.setEdit(field, store.getState().edits[field], error),
+        );
+      }
+    });
+    const { statuses, errors } = store.getState();
+    const isBlocked = (field) =>
+      statuses[field] === 'conflict' || (statuses[field] === 'saving' && errors[field]);
+    if (openScreenCount === 0 && FIELDS.some(isBlocked)) onEditUnsaved(editor.getRequest());
   }
 
   function scheduleAutosave() {
-    clearTimeout(autosaveTimer);
+    timers.clearTimeout(autosaveTimer);
     if (Object.values(store.getState().statuses).includes('saving'))
-      autosaveTimer = setTimeout(saveEdits, AUTOSAVE_DELAY_MS);
+      autosaveTimer = timers.setTimeout(saveEdits, AUTOSAVE_DELAY_MS);
   }
+
+  const withAutosave =
+    (changeState) =>
+    (...parameters) => {
+      changeState(...parameters);
+      scheduleAutosave();
+    };
 
   function discardEdit(field) {
     if (field === 'offerDraft') offerBaseRevision = null;
-    setEdit(field, undefined);
+    editor.setEdit(field, undefined);
   }
 
   async function callWithRevision(callAction, data) {
@@ -133,56 +111,67 @@ export function createRequestSession({ requestId, storageKey, editStore, request
     if (isFinalStatus(data.status)) discardEdit('offerDraft');
   }
 
-  async function sendOffer(offer, displayedRevision) {
-    if (store.getState().statuses.offerDraft === 'conflict')
-      throw new DomainError('stale-revision', `offerDraft of request ${requestId} is in conflict`);
-    const expectedRevision = offerBaseRevision ?? displayedRevision;
+  async function sendDraft(draft, expectedRevision) {
+    const { internal, statuses, values } = store.getState();
+    if (statuses.offerDraft === 'conflict' || !isEqual(values.offerDraft, draft)) {
+      if (internal.offerDraft && canSendOffer(editor.getRequest()))
+        editor.showReplacements('offerDraft', draft);
+      throw new DomainError('draft-changed', `offerDraft of request ${requestId} has changed`);
+    }
+    await requestActionsApi.changeRequestStatus({
+      requestId,
+      status: 'offer_sent',
+      offer: offerSchema.parse(draft),
+      expectedRevision,
+      expectedInternalRevision: internal.revision,
+    });
+  }
+
+  async function sendOffer(draft, displayedRevision) {
     try {
-      await requestActionsApi.changeRequestStatus({
-        requestId,
-        status: 'offer_sent',
-        offer,
-        expectedRevision,
-      });
+      await retryWhenStale(() => sendDraft(draft, offerBaseRevision ?? displayedRevision));
     } catch (error) {
       // The member is told about the change, so the next attempt uses the displayed revision.
       if (error.code === 'stale-revision') offerBaseRevision = null;
       throw error;
     }
-    discardEdit('offerDraft');
+    editor.dismissReplacements('offerDraft');
+    // What was typed during the call stays, as an unsent draft.
+    if (isEqual(store.getState().values.offerDraft, draft)) discardEdit('offerDraft');
   }
 
   return {
     store,
-    receiveInternal,
     saveEdits,
     discardEdit,
-    receiveRequest(liveRequest) {
-      request = liveRequest;
-    },
-    editField(field, value) {
-      const { edits, internal } = store.getState();
-      if (field === 'offerDraft') offerBaseRevision ??= request.revision;
-      setEdit(field, { baseValue: internal[field] ?? null, ...edits[field], value });
-      scheduleAutosave();
-    },
-    /** Resolves a conflict by saving the member's value over the server's. */
-    keepEdit(field) {
-      const { edits, internal } = store.getState();
-      setEdit(field, { value: edits[field].value, baseValue: internal[field] ?? null });
-      return saveEdits();
-    },
-    /** Starts a visit to the screen: a field whose edit was saved follows the server again. */
-    resetSavedEdits() {
+    dismissReplacements: editor.dismissReplacements,
+    resolveConflicts: withAutosave(editor.resolveConflicts),
+    receiveInternal: withAutosave(editor.receiveInternal),
+    receiveDefaultDraft: withAutosave(editor.receiveDefaultDraft),
+    receiveRequest: withAutosave((request) => {
+      if (!canSendOffer(request)) offerBaseRevision = null;
+      editor.receiveRequest(request);
+    }),
+    editField: withAutosave((field, value) => {
+      if (field === 'offerDraft') offerBaseRevision ??= editor.getRequest().revision;
+      editor.editField(field, value);
+    }),
+    /** Starts a visit to the screen. The returned function ends it and saves. */
+    openScreen() {
+      openScreenCount += 1;
       offerBaseRevision = null;
-      FIELDS.filter((field) => store.getState().statuses[field] === 'saved').forEach(discardEdit);
+      return function closeScreen() {
+        openScreenCount -= 1;
+        saveEdits();
+      };
     },
     /** `data.expectedRevision` is the revision that was displayed when the member began the action. */
     changeStatus: (data) =>
       enqueueOperation(() => callWithRevision(requestActionsApi.changeRequestStatus, data)),
     assignRequest: (data) =>
       enqueueOperation(() => callWithRevision(requestActionsApi.assignRequest, data)),
-    sendOffer: (offer, displayedRevision) =>
-      enqueueOperation(() => sendOffer(offer, displayedRevision)),
+    /** Sends exactly `draft`, or rejects with draft-changed if the shared draft now differs from it. */
+    sendOffer: (draft, displayedRevision) =>
+      enqueueOperation(() => sendOffer(draft, displayedRevision)),
   };
 }

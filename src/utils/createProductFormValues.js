@@ -16,6 +16,7 @@ export function createProductFormValues(product = NEW_PRODUCT, pricesPerM2 = {})
   return {
     ...values,
     thicknessRows: thicknessesMm.map((thicknessMm) => ({
+      id: String(thicknessMm),
       thicknessMm: String(thicknessMm),
       price: String(pricesPerM2[thicknessMm] ?? ''),
     })),

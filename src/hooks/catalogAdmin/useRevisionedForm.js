@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { mergeEdits } from '../../utils/mergeEdits';
+import { copyPathValues, hasOverlappingPath } from '../../utils/valuePaths';
 import { useAsyncAction } from '../useAsyncAction';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -16,7 +17,8 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     storedValues,
   );
   const { defaultValues: baseValues, errors, isDirty } = formState;
-  const [conflictingFields, setConflictingFields] = useState(null);
+  // Null until a merge, and again after a save.
+  const [conflictPaths, setConflictPaths] = useState(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -30,7 +32,7 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     const merge = mergeEdits(previousBaseValues, getValues(), nextBaseValues);
     reset(nextBaseValues);
     reset(merge.values, { keepDefaultValues: true });
-    return merge.conflictingFields;
+    return merge.conflictPaths;
   }
 
   const saveAction = useAsyncAction(async (data, onSaved) => {
@@ -38,7 +40,7 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     const submittedValues = structuredClone(getValues());
     const { revision } = await save(data, submittedValues.revision);
     rebaseEdits(submittedValues, { ...submittedValues, revision });
-    setConflictingFields(null);
+    setConflictPaths(null);
     // `onSaved` may navigate, which must not happen to a screen that the user has opened since.
     if (isMountedRef.current) onSaved();
   });
@@ -57,10 +59,17 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     isDirty,
     isOutdated: isOutdated && isDirty,
     hasFieldErrors: Object.keys(errors).length > 0,
-    conflictingFields,
+    baseValues,
+    conflictPaths,
     isSaving: saveAction.isPending,
     saveError: isRefusalResolved ? null : saveAction.error,
     submitForm: (onSaved) => handleSubmit((data) => saveAction.run(data, onSaved))(),
-    mergeStoredValues: () => setConflictingFields(rebaseEdits(baseValues, storedValues)),
+    mergeStoredValues: () =>
+      setConflictPaths([...(conflictPaths ?? []), ...rebaseEdits(baseValues, storedValues)]),
+    resolveConflicts(paths, isOwnKept) {
+      if (!isOwnKept)
+        reset(copyPathValues(baseValues, getValues(), paths), { keepDefaultValues: true });
+      setConflictPaths(conflictPaths.filter((path) => !hasOverlappingPath(paths, path)));
+    },
   };
 }

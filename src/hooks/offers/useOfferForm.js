@@ -1,42 +1,55 @@
-import { offerFormSchema } from '@marmar/domain';
+import { createOfferFormSchema } from '@marmar/domain';
 import isEqual from 'fast-deep-equal';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useStoreSelector } from '../../state/useStoreSelector';
+import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../useSchemaForm';
 
-function getDraft(session, defaultDraft) {
-  const { edits, internal } = session.store.getState();
-  return edits.offerDraft?.value ?? internal.offerDraft ?? defaultDraft;
-}
+const getDraft = (session) => session.store.getState().values.offerDraft;
 
 // react-hook-form mutates its values in place, and may hold undefined ones.
 const copyValues = (values) => JSON.parse(JSON.stringify(values));
 
-/** The offer form. It follows the server's draft until it is edited, and then feeds `session`. */
-export function useOfferForm(session, defaultDraft) {
-  const form = useSchemaForm(offerFormSchema, getDraft(session, defaultDraft));
-  const { getValues, reset, subscribe } = form;
-  const followedDraft = useStoreSelector(session.store, ({ edits, internal }) =>
-    edits.offerDraft ? null : (internal.offerDraft ?? defaultDraft),
-  );
+/** The offer form. It feeds `session`, and shows what the session merges in from colleagues. */
+export function useOfferForm(session) {
+  const { serverClock } = useServices();
+  const [schema] = useState(() => createOfferFormSchema(serverClock.getNow));
+  const form = useSchemaForm(schema, getDraft(session));
+  const { getValues, setValue, subscribe, trigger } = form;
+  const { isSubmitted } = form.formState;
 
   useEffect(() => {
-    if (followedDraft && !isEqual(followedDraft, copyValues(getValues()))) reset(followedDraft);
-  }, [followedDraft, getValues, reset]);
+    let formDraft = copyValues(getValues());
+    let isApplyingDraft = false;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const draft = copyValues(values);
-          if (!isEqual(draft, getDraft(session, defaultDraft)))
-            session.editField('offerDraft', draft);
-        },
-      }),
-    [defaultDraft, session, subscribe],
-  );
+    // Runs inside the session's update, so that no keystroke falls between a merge and the form.
+    function applyDraft() {
+      const draft = getDraft(session);
+      const changedFields = Object.keys({ ...formDraft, ...draft }).filter(
+        (field) => !isEqual(formDraft[field], draft[field]),
+      );
+      formDraft = draft;
+      isApplyingDraft = true;
+      changedFields.forEach((field) => setValue(field, draft[field]));
+      isApplyingDraft = false;
+      if (isSubmitted && changedFields.length > 0) trigger();
+    }
+
+    applyDraft();
+    const unsubscribeFromSession = session.store.subscribe(applyDraft);
+    const unsubscribeFromForm = subscribe({
+      formState: { values: true },
+      callback() {
+        if (isApplyingDraft) return;
+        formDraft = copyValues(getValues());
+        if (!isEqual(formDraft, getDraft(session))) session.editField('offerDraft', formDraft);
+      },
+    });
+    return () => {
+      unsubscribeFromSession();
+      unsubscribeFromForm();
+    };
+  }, [getValues, isSubmitted, session, setValue, subscribe, trigger]);
 
   return form;
 }

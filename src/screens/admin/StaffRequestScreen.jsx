@@ -33,12 +33,12 @@ function RequestFallback({ title = strings.requests.detailTitle, resource }) {
 }
 
 function LoadedRequest({ request }) {
-  const session = useRequestSession(request);
   const defaultDraft = useDefaultOfferDraft(request);
+  const session = useRequestSession(request, defaultDraft.data);
 
-  const pendingResource = [session, defaultDraft].find(({ data }) => !data);
+  const pendingResource = [defaultDraft, session].find(({ data }) => !data);
   if (pendingResource) return <RequestFallback title={request.number} resource={pendingResource} />;
-  return <StaffRequest request={request} session={session.data} defaultDraft={defaultDraft.data} />;
+  return <StaffRequest request={request} session={session.data} />;
 }
 
 export function StaffRequestScreen() {

@@ -23,6 +23,8 @@ const FIELD_LABELS = {
   active: strings.categoryAdmin.active,
 };
 
+const describeValue = ({ imageKey }, [field]) => (field === 'imageKey' ? { imageKey } : {});
+
 function createFormValues({ revision = 0, nameAr = '', imageKey = '', active = true } = {}) {
   return { revision, nameAr, imageKey, active };
 }
@@ -64,6 +66,7 @@ export function CategorySheet({ categoryId, onClose }) {
         <SaveControls
           form={form}
           fieldLabels={FIELD_LABELS}
+          describeValue={describeValue}
           uploads={uploads}
           onSaved={handleSaved}
         />

@@ -1,11 +1,9 @@
-/** Substitutes a line's stone or thickness at its list price, marks it unavailable, or restores it. */
-import { createDraftLine, getListUnitPrice } from '@marmar/domain';
+/** Substitutes a line's stone, changes its thickness, marks it unavailable, or restores it. */
+import { createDraftLine } from '@marmar/domain';
 import { useState } from 'react';
 
 import { useProduct } from '../../../context/CatalogContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { formatMeasure } from '../../../i18n/format';
 import { formatLineSize } from '../../../i18n/lineText';
@@ -14,6 +12,7 @@ import { StoneImage } from '../../catalog/StoneImage';
 import { ChoiceField } from '../../form';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow } from '../../ui';
+import { useLineRepricing } from './useLineRepricing';
 
 function findNearestThickness({ thicknessesMm }, thicknessMm) {
   const getDistance = (candidate) => Math.abs(candidate - thicknessMm);
@@ -33,16 +32,11 @@ function SubstitutePicker({ product, ...pickerProps }) {
 }
 
 export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
-  const { priceApi } = useServices();
   const product = useProduct(line.productId);
   const requestedProduct = useProduct(requestedLine.productId);
   const [isPicking, setIsPicking] = useState(false);
   const isAvailable = line.kind === 'item';
-  const repriceAction = useAsyncAction(async (nextLine, nextProduct) => {
-    const prices = await priceApi.fetchPrices([nextLine.productId]);
-    const unitPrice = getListUnitPrice(nextLine, nextProduct, prices.get(nextLine.productId));
-    onChange({ ...nextLine, unitPrice: String(unitPrice ?? '') });
-  });
+  const repriceAction = useLineRepricing(line, onChange);
 
   function substituteProduct(substitute, thicknessMm = line.thicknessMm) {
     setIsPicking(false);
@@ -55,6 +49,7 @@ export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
         thicknessMm: thicknessMm && findNearestThickness(substitute, thicknessMm),
       },
       substitute,
+      { isTypedPriceKept: substitute.id === line.productId },
     );
   }
 

@@ -4,18 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatCount, formatDate, formatMoney, joinDetails } from '../../../i18n/format';
+import { formatCount, formatMoney } from '../../../i18n/format';
 import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { ActionBar, AppText, Caption, Column, ErrorNotice, OnlineButton, Row } from '../../ui';
-import { AutosaveErrorNotice, SaveIndicator } from '../request/EditFeedback';
+import { EditNotices, SaveIndicator } from '../request/EditFeedback';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
-
-const describeDraft = (draft) =>
-  joinDetails([
-    formatMoney(previewDraftTotals(draft).total),
-    strings.offer.validUntil(formatDate(draft.validUntil)),
-  ]);
 
 function describeIncompleteDraft({ mode, lines }) {
   const unpricedLines = lines.filter(
@@ -37,7 +31,7 @@ export function OfferActionBar({ control, session, submission }) {
     draft.mode === 'itemized' && !isComplete && errors.total?.message === 'offer-total-range';
   return (
     <ActionBar>
-      <AutosaveErrorNotice session={session} field="offerDraft" describeValue={describeDraft} />
+      <EditNotices session={session} field="offerDraft" />
       <ErrorNotice error={isTotalOutOfRange ? errors.total.message : submission.error} />
       <Row isWrapping>
         <Column style={styles.summary}>

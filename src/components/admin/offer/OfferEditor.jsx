@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
-import { previewDraftTotals } from '../../../utils/offer/previewDraft';
+import { previewDraftTotals, previewOfferedStones } from '../../../utils/offer/previewDraft';
 import { createOptions, FieldRow, FormChoiceField, FormDateField, FormTextField } from '../../form';
 import { MeasureTotals } from '../../lines/MeasureTotals';
 import { OfferTotals } from '../../requests/OfferBreakdown';
@@ -18,6 +18,10 @@ const MODE_OPTIONS = createOptions(['itemized', 'plain'], strings.offerEditor.mo
 
 function DraftTotals({ control }) {
   return <OfferTotals totals={previewDraftTotals(useWatch({ control }))} style={styles.totals} />;
+}
+
+function DraftMeasures({ control }) {
+  return <MeasureTotals lines={previewOfferedStones(useWatch({ control, name: 'lines' }))} />;
 }
 
 function OfferTerms({ control, children }) {
@@ -64,7 +68,7 @@ function ItemizedFields({ form: { control, getValues, setFocus }, requestedLines
   return (
     <>
       <OfferLines {...{ control, getValues, setFocus, requestedLines }} />
-      <MeasureTotals lines={requestedLines} />
+      <DraftMeasures control={control} />
       <PaneColumns>
         <Card style={styles.card}>
           <FieldRow>

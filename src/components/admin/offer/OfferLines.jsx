@@ -1,4 +1,4 @@
-/** The lines of an itemized offer. Typing in one line renders no other. */
+/** The lines of an itemized offer. Typing in one renders no other, and a merge remounts none. */
 import { createLineId, findLine, MAX_SERVICE_LINES } from '@marmar/domain';
 import { memo, useCallback, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -6,6 +6,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { getErrorText, strings } from '../../../i18n';
+import { mergeEdits } from '../../../utils/mergeEdits';
 import { FormTextField } from '../../form';
 import { AppText, Card, Chip, RoundButton, Row } from '../../ui';
 import { LineFields, LineHeader, LineLayout } from './LineLayout';
@@ -86,8 +87,8 @@ export const OfferLines = memo(function OfferLines({
     name: 'lines',
     keyName: 'fieldKey',
   });
-  const [optionsIndex, setOptionsIndex] = useState(null);
-  const optionsLine = optionsIndex !== null && getValues(`lines.${optionsIndex}`);
+  // A copy of the line as it was when its options opened.
+  const [optionsLine, setOptionsLine] = useState(null);
   const hasHeader = !useIsSingleColumn();
 
   const focusNextPrice = useCallback(
@@ -100,6 +101,11 @@ export const OfferLines = memo(function OfferLines({
     [getValues, setFocus],
   );
 
+  const openOptions = useCallback(
+    (lineId) => setOptionsLine({ ...findLine(getValues('lines'), lineId) }),
+    [getValues],
+  );
+
   function addService(label) {
     append(
       { id: createLineId(), kind: 'service', label, quantity: '1', unitPrice: '' },
@@ -107,19 +113,22 @@ export const OfferLines = memo(function OfferLines({
     );
   }
 
+  /** Keeps what a colleague changed in the line's other fields while its options were open. */
   function replaceLine(line) {
-    update(optionsIndex, line);
-    setOptionsIndex(null);
+    const lines = getValues('lines');
+    const index = lines.findIndex(({ id }) => id === line.id);
+    if (index !== -1) update(index, mergeEdits(optionsLine, line, lines[index]).values);
+    setOptionsLine(null);
   }
 
   return (
     <>
       <Card isDivided>
         {hasHeader && <LineHeader />}
-        {fields.map((line, index) =>
+        {fields.map(({ fieldKey, ...line }, index) =>
           line.kind === 'service' ? (
             <ServiceLine
-              key={line.fieldKey}
+              key={line.id}
               control={control}
               index={index}
               onRemove={remove}
@@ -127,10 +136,10 @@ export const OfferLines = memo(function OfferLines({
             />
           ) : (
             <StoneLine
-              key={line.fieldKey}
+              key={line.id}
               {...{ control, index, line }}
               requestedLine={findLine(requestedLines, line.id)}
-              onOpenOptions={setOptionsIndex}
+              onOpenOptions={openOptions}
               onSubmitPrice={focusNextPrice}
             />
           ),
@@ -145,7 +154,7 @@ export const OfferLines = memo(function OfferLines({
           line={optionsLine}
           requestedLine={findLine(requestedLines, optionsLine.id)}
           onChange={replaceLine}
-          onClose={() => setOptionsIndex(null)}
+          onClose={() => setOptionsLine(null)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 /** The offer line of one requested stone. */
-import { parseDecimal } from '@marmar/domain';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,6 +7,7 @@ import { useProduct } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
 import { formatLineTitle } from '../../../i18n/lineText';
 import { describeChange } from '../../../utils/offer/describeOffer';
+import { parseLineQuantity } from '../../../utils/offer/previewDraft';
 import { StockTag } from '../../catalog/StockTag';
 import { LineMeasures } from '../../lines/LineMeasures';
 import { LineSummary } from '../../lines/LineSummary';
@@ -16,7 +17,7 @@ import { LineFields, LineLayout } from './LineLayout';
 /** The measures of the typed quantity, and what the customer requested if the line differs. */
 function QuantityDetails({ control, index, line, requestedLine }) {
   const quantityText = useWatch({ control, name: `lines.${index}.quantity` });
-  const typedLine = { ...line, quantity: Math.max(0, parseDecimal(quantityText) ?? 0) };
+  const typedLine = parseLineQuantity({ ...line, quantity: quantityText });
   const { requestedText } = describeChange(typedLine, requestedLine);
   return (
     <>
@@ -35,6 +36,7 @@ function AvailabilityTag({ product }) {
   return product?.inStock === false ? <StockTag product={product} /> : null;
 }
 
+// Compared by value, because a change to the list copies every line.
 export const StoneLine = memo(function StoneLine({
   control,
   index,
@@ -64,7 +66,7 @@ export const StoneLine = memo(function StoneLine({
                   name,
                 )}
                 endIcon="chevron-down"
-                onPress={() => onOpenOptions(index)}
+                onPress={() => onOpenOptions(line.id)}
               />
             </Row>
           )}
@@ -81,9 +83,9 @@ export const StoneLine = memo(function StoneLine({
           icon="ellipsis-vertical"
           color="muted"
           label={strings.offerEditor.lineField(strings.offerEditor.lineOptions, name)}
-          onPress={() => onOpenOptions(index)}
+          onPress={() => onOpenOptions(line.id)}
         />
       }
     />
   );
-});
+}, isEqual);

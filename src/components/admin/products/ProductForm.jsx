@@ -1,6 +1,7 @@
 /** The form that creates or edits the product `productId`. */
 import { productFormSchema } from '@marmar/domain';
 
+import { useCatalog } from '../../../context/CatalogContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useImageUploads } from '../../../hooks/catalogAdmin/useImageUploads';
@@ -12,6 +13,7 @@ import { createProductFormValues } from '../../../utils/createProductFormValues'
 import { useUnsavedChangesGuard } from '../../form';
 import { ActionBar, Column, Screen } from '../../ui';
 import { SaveControls } from '../editing/SaveControls';
+import { describeProductValue } from './describeProductValue';
 import { PRODUCT_FIELD_LABELS, ProductBasics, ProductSpecs, ProductState } from './ProductFields';
 import { ProductImages } from './ProductImages';
 import { ThicknessPrices } from './ThicknessPrices';
@@ -19,6 +21,7 @@ import { ThicknessPrices } from './ThicknessPrices';
 export function ProductForm({ title, productId, product, pricesPerM2 }) {
   const { adminApi } = useServices();
   const { showToast } = useToast();
+  const categoriesById = useCatalog((catalog) => catalog.categoriesById);
   const isWide = useIsWideLayout();
   const width = isWide ? 'wide' : 'form';
   const goBack = useGoBack('/admin/products');
@@ -53,6 +56,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
           <SaveControls
             form={form}
             fieldLabels={PRODUCT_FIELD_LABELS}
+            describeValue={(values, path) => describeProductValue(values, path, categoriesById)}
             uploads={uploads}
             onSaved={handleSaved}
           />

@@ -1,5 +1,5 @@
 /** A product's thicknesses, each with its staff-only list price. */
-import { MAX_THICKNESS_COUNT } from '@marmar/domain';
+import { createLineId, MAX_THICKNESS_COUNT } from '@marmar/domain';
 import { useFieldArray } from 'react-hook-form';
 
 import { useAppTheme } from '../../../context/ThemeContext';
@@ -11,7 +11,11 @@ import { FormSection } from '../editing/FormSection';
 
 export function ThicknessPrices({ control }) {
   const { sizes } = useAppTheme();
-  const { fields, append, remove } = useFieldArray({ control, name: 'thicknessRows' });
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'thicknessRows',
+    keyName: 'fieldKey',
+  });
   const isStacked = useIsSingleColumn();
   return (
     <FormSection title={strings.productAdmin.prices} hint={strings.productAdmin.pricesHint}>
@@ -63,7 +67,7 @@ export function ThicknessPrices({ control }) {
             icon="add"
             label={strings.productAdmin.addThickness}
             isDisabled={fields.length >= MAX_THICKNESS_COUNT}
-            onPress={() => append({ thicknessMm: '', price: '' })}
+            onPress={() => append({ id: createLineId(), thicknessMm: '', price: '' })}
           />
         </Row>
       </Column>

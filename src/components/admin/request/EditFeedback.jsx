@@ -1,11 +1,27 @@
-/** The autosave state of a session's `field`, and the choice between two versions in a conflict. */
+/** The autosave state of a session's `field`, and what colleagues changed in it. */
 import { useIsOnline } from '../../../context/ConnectivityContext';
-import { useAppTheme } from '../../../context/ThemeContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getErrorText, strings } from '../../../i18n';
+import { formatEditValue } from '../../../i18n/editText';
 import { useErrorReport } from '../../../state/errorReporting';
 import { useStoreSelector } from '../../../state/useStoreSelector';
-import { AppButton, AppIcon, AppText, Caption, Card, Column, Notice, Row } from '../../ui';
+import { describeDraftValue } from '../../../utils/offer/describeDraftValue';
+import { AppIcon, Caption, Notice, RoundButton, Row } from '../../ui';
+import { ConflictCard } from '../editing/ConflictCard';
+import { DifferenceCard } from '../editing/DifferenceCard';
+
+const VALUE_DESCRIBERS = {
+  internalNote: (note) => ({ text: formatEditValue(note) }),
+  offerDraft: describeDraftValue,
+};
+
+const isExtendedNote = ({ ownVersion, otherVersion }) =>
+  typeof ownVersion === 'string' && otherVersion.includes(ownVersion.trim());
+
+/** Returns null for an empty list, so that a keystroke renders no notice. */
+const useDifferences = (session, listName, field) =>
+  useStoreSelector(session.store, (state) =>
+    state[listName][field].length > 0 ? state[listName][field] : null,
+  );
 
 export function SaveIndicator({ session, field }) {
   const status = useStoreSelector(
@@ -26,52 +42,35 @@ export function SaveIndicator({ session, field }) {
   );
 }
 
-function ConflictNotice({ session, field, describeValue }) {
-  const { colors, tones } = useAppTheme();
-  const serverValue = useStoreSelector(session.store, ({ internal }) => internal[field]);
-  useAnnouncement(strings.staffRequest.conflictTitle);
-  const buttonProps = { variant: 'secondary', isCompact: true, style: { flexGrow: 1 } };
+export function ColleagueChangeNotice({ session, field }) {
+  const differences = useDifferences(session, 'replacements', field);
+  if (!differences || differences.every(isExtendedNote)) return null;
   return (
-    <Card style={{ backgroundColor: tones.warning, borderColor: colors.warning }}>
-      <Column role="alert">
-        <AppText variant="strong" color="warning">
-          {strings.staffRequest.conflictTitle}
-        </AppText>
-        <AppText variant="caption">{strings.staffRequest.conflictHint}</AppText>
-        <AppText variant="label" isVerbatim={typeof serverValue === 'string'} selectable>
-          {serverValue ? describeValue(serverValue) : strings.staffRequest.emptyVersion}
-        </AppText>
-      </Column>
-      <Row isWrapping>
-        <AppButton
-          {...buttonProps}
-          label={strings.staffRequest.keepMine}
-          onPress={() => session.keepEdit(field)}
+    <DifferenceCard
+      title={strings.edits.replacedTitle}
+      titleEnd={
+        <RoundButton
+          variant="plain"
+          icon="close"
+          color="muted"
+          label={strings.edits.dismiss}
+          onPress={() => session.dismissReplacements(field)}
         />
-        <AppButton
-          {...buttonProps}
-          label={strings.staffRequest.takeTheirs}
-          onPress={() => session.discardEdit(field)}
-        />
-      </Row>
-    </Card>
+      }
+      differences={differences}
+      describeValue={VALUE_DESCRIBERS[field]}
+      versionLabels={strings.edits.replacedVersions}
+    />
   );
 }
 
-/** `describeValue` turns the colleague's version into text. */
-export function AutosaveErrorNotice({ session, field, describeValue = String }) {
+function SaveErrorNotice({ session, field }) {
   const isOnline = useIsOnline();
-  const isInConflict = useStoreSelector(
-    session.store,
-    ({ statuses }) => statuses[field] === 'conflict',
-  );
   const error = useStoreSelector(
     session.store,
     ({ statuses, errors }) => statuses[field] === 'saving' && errors[field],
   );
   useErrorReport(error);
-  if (isInConflict)
-    return <ConflictNotice session={session} field={field} describeValue={describeValue} />;
   if (!error) return null;
   return (
     <Notice
@@ -82,5 +81,25 @@ export function AutosaveErrorNotice({ session, field, describeValue = String }) 
       )}
       action={isOnline && { label: strings.common.retry, onPress: session.saveEdits }}
     />
+  );
+}
+
+export function EditNotices({ session, field }) {
+  const conflicts = useDifferences(session, 'conflicts', field);
+  if (conflicts) {
+    return (
+      <ConflictCard
+        title={strings.edits.conflictTitle}
+        conflicts={conflicts}
+        describeValue={VALUE_DESCRIBERS[field]}
+        onResolve={(paths, isOwnKept) => session.resolveConflicts(field, paths, isOwnKept)}
+      />
+    );
+  }
+  return (
+    <>
+      <ColleagueChangeNotice session={session} field={field} />
+      <SaveErrorNotice session={session} field={field} />
+    </>
   );
 }

@@ -4,13 +4,10 @@ import { noteSchema } from '@marmar/domain';
 import { getErrorText, strings } from '../../../i18n';
 import { useStoreSelector } from '../../../state/useStoreSelector';
 import { AppIcon, Caption, Card, Row, TextField } from '../../ui';
-import { AutosaveErrorNotice, SaveIndicator } from './EditFeedback';
+import { EditNotices, SaveIndicator } from './EditFeedback';
 
 export function InternalNote({ session }) {
-  const note = useStoreSelector(
-    session.store,
-    ({ edits, internal }) => edits.internalNote?.value ?? internal.internalNote ?? '',
-  );
+  const note = useStoreSelector(session.store, ({ values }) => values.internalNote);
   const errorCode = noteSchema.safeParse(note).error?.issues[0].message;
   return (
     <Card>
@@ -28,7 +25,7 @@ export function InternalNote({ session }) {
         errorText={errorCode && getErrorText(errorCode)}
         onChangeText={(text) => session.editField('internalNote', text)}
       />
-      <AutosaveErrorNotice session={session} field="internalNote" />
+      <EditNotices session={session} field="internalNote" />
     </Card>
   );
 }

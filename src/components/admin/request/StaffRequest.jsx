@@ -1,19 +1,19 @@
 /** A request as staff work on it: the customer, the offer or its editor, the note and the timeline. */
-import { canSendOffer, getRequestContact, isFinalStatus } from '@marmar/domain';
+import { canSendOffer, getDisplayStatus, getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useState } from 'react';
 
 import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
 import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
 import { useOfferForm } from '../../../hooks/offers/useOfferForm';
 import { strings } from '../../../i18n';
-import { joinDetails } from '../../../i18n/format';
 import { useStoreSelector } from '../../../state/useStoreSelector';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
 import { OfferHistory } from '../../requests/OfferHistory';
-import { OfferResponseNotice } from '../../requests/OfferResponseNotice';
+import { OfferResponseHistory } from '../../requests/OfferResponseHistory';
+import { ReplacementNotice } from '../../requests/ReplacementNotice';
 import { StatusTag } from '../../requests/StatusTag';
 import { StatusTimeline } from '../../requests/StatusTimeline';
-import { ActionBar, AppButton, Chip, Notice, Row, Screen } from '../../ui';
+import { ActionBar, AppButton, Chip, Row, Screen } from '../../ui';
 import { INBOX_HREF } from '../adminSections';
 import { OfferActionBar } from '../offer/OfferActionBar';
 import { OfferEditor } from '../offer/OfferEditor';
@@ -22,25 +22,15 @@ import { useOfferSubmission } from '../offer/useOfferSubmission';
 import { AssigneeChip } from './AssigneeChip';
 import { CopyRequestButton } from './CopyRequestButton';
 import { CustomerCard } from './CustomerCard';
+import { ColleagueChangeNotice } from './EditFeedback';
 import { GuestDeliverySheet } from './GuestDeliverySheet';
 import { InternalNote } from './InternalNote';
 import { PaneColumns } from './PaneColumns';
 import { RequestedLines } from './RequestedLines';
 import { RESULTS_BY_DECISION } from './SaleOutcomeForm';
+import { SaleOutcomeNotice } from './SaleOutcomeNotice';
 import { SentOffer } from './SentOffer';
 import { StatusSheet } from './StatusSheet';
-
-function SaleOutcomeNotice({ session }) {
-  const saleOutcome = useStoreSelector(session.store, ({ internal }) => internal.saleOutcome);
-  if (!saleOutcome) return null;
-  const { result, reason } = saleOutcome;
-  return (
-    <Notice
-      tone={result === 'won' ? 'success' : 'info'}
-      message={joinDetails([strings.staffRequest.outcomes[result], strings.lossReasons[reason]])}
-    />
-  );
-}
 
 function StaffTimeline({ request }) {
   return <StatusTimeline request={request} getStaffName={useStaffNames()} />;
@@ -52,21 +42,23 @@ function isAwaitingClosure(request) {
   return getCurrentDecision(request) in RESULTS_BY_DECISION || !getRequestContact(request);
 }
 
-export function StaffRequest({ request, session, defaultDraft }) {
+export function StaffRequest({ request, session }) {
   const isWide = useIsWideLayout();
   const isWidePane = useIsWideRequestPane();
   const [sheetName, setSheetName] = useState(null);
-  const form = useOfferForm(session, defaultDraft);
+  const form = useOfferForm(session);
   const submission = useOfferSubmission({
     request,
     session,
     form,
     onGuestOfferSent: () => setSheetName('delivery'),
   });
-  const hasEditedDraft = useStoreSelector(session.store, ({ edits }) => Boolean(edits.offerDraft));
+  const isDraftOutdated = useStoreSelector(
+    session.store,
+    ({ statuses }) => statuses.offerDraft === 'unsent',
+  );
   const isEditable = canSendOffer(request);
   const isFinal = isFinalStatus(request.status);
-  const isDraftOutdated = !isEditable && hasEditedDraft && !submission.isPending;
   const closeSheet = () => setSheetName(null);
 
   const actionChips = (
@@ -99,7 +91,7 @@ export function StaffRequest({ request, session, defaultDraft }) {
       footerWidth="wide"
       headerEnd={
         <>
-          <StatusTag status={request.status} isStaffView />
+          <StatusTag status={getDisplayStatus(request)} isStaffView />
           {isWidePane && actionChips}
         </>
       }
@@ -113,13 +105,14 @@ export function StaffRequest({ request, session, defaultDraft }) {
     >
       {!isWidePane && actionChips}
       <SaleOutcomeNotice session={session} />
+      <ReplacementNotice request={request} basePath="/admin/requests" />
       <CustomerCard request={request} />
-      {request.offer ? (
-        <SentOffer request={request} session={session} />
-      ) : (
-        <OfferResponseNotice request={request} />
+      {request.offer && <SentOffer request={request} session={session} />}
+      <OfferResponseHistory request={request} />
+      {!isEditable && <ColleagueChangeNotice session={session} field="offerDraft" />}
+      {isDraftOutdated && (
+        <OutdatedDraftNotice status={getDisplayStatus(request)} session={session} />
       )}
-      {isDraftOutdated && <OutdatedDraftNotice status={request.status} session={session} />}
       {isEditable || isDraftOutdated ? (
         <OfferEditor form={form} requestedLines={request.items} />
       ) : (
@@ -130,7 +123,7 @@ export function StaffRequest({ request, session, defaultDraft }) {
         <StaffTimeline request={request} />
       </PaneColumns>
       <OfferHistory request={request} />
-      {isFinal && !request.offer && <CopyRequestButton request={request} />}
+      {isFinal && !request.offer && <CopyRequestButton request={request} session={session} />}
       {['status', 'closure'].includes(sheetName) && (
         <StatusSheet
           request={request}

@@ -1,0 +1,24 @@
+export const edits = {
+  conflictTitle: 'حفظ زميل نسخة أخرى أثناء عملك',
+  conflictVersions: ['نسختي', 'نسخة الزميل'],
+  remainingConflicts: (count) => `تعارضات أخرى بعد هذا: ${count}`,
+  keepOwn: 'اعتماد نسختي',
+  takeOther: 'اعتماد نسخة الزميل',
+  replacedTitle: 'غيّر زميل ما يلي',
+  replacedVersions: ['كان', 'صار'],
+  dismiss: 'إخفاء التغييرات',
+  emptyValue: '(فارغ)',
+  absentElement: '(غير موجود)',
+  checkedValue: 'نعم',
+  uncheckedValue: 'لا',
+  unsaved: (requestNumber) => `لم يُحفظ تعديلك على الطلب ${requestNumber}.`,
+  openRequest: 'فتح الطلب',
+  erased: (requestNumber) =>
+    `حُذفت بيانات عميل الطلب ${requestNumber}، وحُذف معها تعديلك الذي لم يُحفظ.`,
+  sentByColleague: 'لم يُرسل عرضك، لأن زميلًا أرسل عرضًا آخر قبلك.',
+  typedPriceKept: (priceText) => `بقي السعر المكتوب. سعر القائمة لهذا السُمك ${priceText}.`,
+};
+
+export const editErrors = {
+  'draft-changed': 'لم يُرسل العرض لأن المسودة تغيّرت. راجعها ثم أرسله.',
+};

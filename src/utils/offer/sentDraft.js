@@ -1,0 +1,17 @@
+/** Compares a draft with a sent offer, whichever way its numbers were typed. */
+import { createOfferDraft, offerSchema } from '@marmar/domain';
+import isEqual from 'fast-deep-equal';
+
+import { copyPathValues } from '../valuePaths';
+
+/** True when `offer` has the mode of `draft`, and what `draft` holds at `paths`: by default, all. */
+export function isDraftInOffer(draft, offer, paths = [[]]) {
+  if (!offer) return false;
+  const sentDraft = {
+    ...createOfferDraft({ requestedLines: [], offer, now: 0 }),
+    validUntil: offer.validUntil,
+  };
+  const editedDraft = copyPathValues(draft, sentDraft, [['mode'], ...paths]);
+  const { success, data } = offerSchema.safeParse(editedDraft);
+  return success && isEqual(data, offerSchema.safeParse(sentDraft).data);
+}
