@@ -101,17 +101,24 @@ service cloud.firestore {
         && (!('installation' in data) || data.installation in ['supply_only', 'with_installation', 'both']);
     }
 
+    // The numberRequest trigger checks that each id is an unsent upload.
+    function isAttachmentIdList(value) {
+      return value is list
+        && value.size() <= 5;
+    }
+
     // The numberRequest trigger checks the contents of items, which exceed the expression limit.
     function isValidSubmission(data) {
-      return data.keys().hasOnly(['userId', 'guest', 'contactOverrides', 'claimTokenHash', 'contactMethod', 'projectName', 'projectCity', 'neededByDate', 'siteAddress', 'installation', 'notes', 'items', 'status', 'createdAt', 'updatedAt'])
+      return data.keys().hasOnly(['userId', 'guest', 'contactOverrides', 'claimTokenHash', 'contactMethod', 'projectName', 'projectCity', 'neededByDate', 'siteAddress', 'installation', 'notes', 'items', 'attachmentIds', 'status', 'createdAt', 'updatedAt'])
         && data.contactMethod in ['whatsapp', 'call', 'email']
         && isOptionalText(data, 'projectName', 100)
         && isOptionalText(data, 'projectCity', 100)
         && isOptionalText(data, 'notes', 1000)
         && isValidDelivery(data)
         && data.items is list
-        && data.items.size() >= 1
+        && (data.items.size() >= 1 || data.attachmentIds.size() >= 1)
         && data.items.size() <= 30
+        && isAttachmentIdList(data.get('attachmentIds', []))
         && data.status == 'submitted'
         && data.createdAt == request.time
         && data.updatedAt == request.time

@@ -80,7 +80,8 @@ export function createSubmissionController({ cartStore, submissionApi }) {
 
   /** `details` is the output of a Checkout schema. Does nothing while the cart is being sent. */
   async function submitCart(details) {
-    if (isListEmpty(getCartList(getQuoteCart()))) return;
+    const list = getCartList(getQuoteCart());
+    if (isListEmpty(list) || list.attachments?.some(({ attachmentId }) => !attachmentId)) return;
     if (findCartSubmission(getQuoteCart(), userId)) return;
     const id = submissionApi.createRequestId();
     const claimToken = userId ? undefined : submissionApi.createClaimToken();

@@ -1,12 +1,14 @@
 /** Erases the sender of a request, guest or account. `domain/anonymization.js` lists what stays. */
 import { createAnonymousInternal, createAnonymousRequest, getRequestContact } from '@marmar/domain';
 
+import { deleteAttachments } from '../attachments/attachmentStorage.js';
 import { eraseProjectName } from '../notifications/requestNotifications.js';
 import { readRequest, updateInternal, updateRequest } from '../requests/requestDocuments.js';
 import { createRedactor } from './createRedactor.js';
 
 async function anonymizeDocuments(transaction, requestId, otherContacts, dependencies) {
   const { request, internal } = await readRequest(transaction, requestId, dependencies);
+  await deleteAttachments(request.attachmentIds, dependencies);
   const redactText = createRedactor([getRequestContact(request), ...otherContacts]);
   updateRequest(transaction, createAnonymousRequest(request, redactText), {}, dependencies);
   // Staff's devices discard an unsaved note or draft that is based on an earlier revision.

@@ -1,6 +1,7 @@
 /** Handler of the Auth delete trigger, so that deletion from the Firebase console works too. */
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { deleteUnsentAttachments } from '../attachments/attachmentStorage.js';
 import { removeStaffMember } from '../staff/removeStaffMember.js';
 import { anonymizeRequest } from './anonymizeRequest.js';
 
@@ -41,6 +42,7 @@ export async function eraseAccount(user, dependencies) {
   await firestore.runTransaction((transaction) =>
     removeStaffMember(transaction, user.uid, dependencies),
   );
+  await deleteUnsentAttachments(user.uid, dependencies);
   // Deleted last, because a redelivery after a failure needs its contact details.
   await firestore.recursiveDelete(profileSnapshot.ref);
 }

@@ -3,9 +3,13 @@ import { useRouter } from 'expo-router';
 
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
+import { useAttachmentStatus } from '../../hooks/attachments/useAttachmentStatus';
+import { useCartAttachments } from '../../hooks/attachments/useCartAttachments';
 import { useListErrorCode } from '../../hooks/cart/useLineErrors';
 import { useCheckoutForm } from '../../hooks/checkout/useCheckoutForm';
 import { strings } from '../../i18n';
+import { AttachmentNotice } from '../attachments/AttachmentNotice';
+import { CartAttachments } from '../attachments/CartAttachments';
 import { ReceiptNotice } from '../cart/ReceiptNotice';
 import { createNextFieldProps, FormTextField } from '../form';
 import { ActionBar, AppButton, ErrorNotice, Notice, OfflineNotice, Screen } from '../ui';
@@ -21,8 +25,10 @@ export function CheckoutForm({ lines, errorCode }) {
   const { user, profile } = useAccount();
   const isOnline = useIsOnline();
   const listErrorCode = useListErrorCode(lines);
+  const attachmentErrorCode = useAttachmentStatus(useCartAttachments().attachments).errorCode;
   const { form, contactOverrides, submitForm } = useCheckoutForm(EMPTY_VALUES);
-  const canSend = isOnline && !listErrorCode && (!user || Boolean(profile?.phone));
+  const canSend =
+    isOnline && !listErrorCode && !attachmentErrorCode && (!user || Boolean(profile?.phone));
 
   return (
     <Screen
@@ -42,6 +48,7 @@ export function CheckoutForm({ lines, errorCode }) {
           ) : (
             <ErrorNotice error={errorCode} />
           )}
+          {!errorCode && <AttachmentNotice errorCode={attachmentErrorCode} />}
           <AppButton label={strings.checkout.send} isDisabled={!canSend} onPress={submitForm} />
         </ActionBar>
       }
@@ -70,6 +77,7 @@ export function CheckoutForm({ lines, errorCode }) {
         </>
       )}
       <ProjectFields form={form} />
+      <CartAttachments />
       <LinesSummary lines={lines} />
     </Screen>
   );

@@ -3,15 +3,17 @@ import { sumLineMeasures } from '@marmar/domain';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
-import { formatCount, formatMeasure, joinDetails } from '../../i18n/format';
+import { formatMeasure, formatRequestContent, joinDetails } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
 import { Caption, Card, Column, Row } from '../ui';
 
 const MAX_THUMBNAIL_COUNT = 4;
 
-export function LinesSummary({ lines }) {
+export function LinesSummary({ lines, attachmentIds }) {
   const productsById = useCatalog((catalog) => catalog.productsById);
   const { areaM2 } = sumLineMeasures(lines, productsById);
+  const contentText = formatRequestContent({ items: lines, attachmentIds });
+  if (!contentText) return null;
   return (
     <Card>
       <Row>
@@ -25,8 +27,10 @@ export function LinesSummary({ lines }) {
         <Column isFlexible>
           <Caption align="end">
             {joinDetails([
-              formatCount(lines.length, strings.counts.line),
-              areaM2.omittedLineCount === 0 && formatMeasure(areaM2.total, strings.units.m2),
+              contentText,
+              areaM2.total > 0 &&
+                areaM2.omittedLineCount === 0 &&
+                formatMeasure(areaM2.total, strings.units.m2),
             ])}
           </Caption>
         </Column>

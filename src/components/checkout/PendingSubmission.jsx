@@ -41,7 +41,7 @@ export function PendingSubmission({ submission }) {
           hint={strings.checkout.pendingHint}
         />
       )}
-      <LinesSummary lines={submission.lines} />
+      <LinesSummary lines={submission.lines} attachmentIds={submission.payload.attachmentIds} />
     </Screen>
   );
 }

@@ -45,6 +45,10 @@ const storedLinesSchema = z.array(
   ),
 );
 
+const storedAttachmentsSchema = z
+  .array(z.looseObject({ uploadId: z.string(), fileName: z.string() }))
+  .optional();
+
 const userIdSchema = z.string().nullable();
 
 // Version 1 recorded neither.
@@ -59,6 +63,7 @@ const quoteCartSchema = z.object({
         id: z.string(),
         name: z.string().optional(),
         lines: storedLinesSchema,
+        attachments: storedAttachmentsSchema,
         checkout: z
           .object({ values: z.looseObject({}), errorCode: z.string().optional() })
           .optional(),
@@ -72,6 +77,7 @@ const quoteCartSchema = z.object({
       userId: userIdSchema,
       listId: z.string(),
       lines: storedLinesSchema,
+      attachments: storedAttachmentsSchema,
       payload: z.looseObject({}),
       ...claimFields,
     }),

@@ -12,9 +12,13 @@ export const updateListAttachments = (quoteCart, listId, updateAttachments) =>
 export const listAttachmentIds = (attachments) =>
   attachments?.length > 0 ? attachments.map(({ attachmentId }) => attachmentId) : undefined;
 
-export const markExpiredAttachments = (attachments = [], expiredAttachmentIds = []) =>
-  attachments.map((attachment) =>
+/** Returns the `attachments` of `list` once a refused `submission` has given its own back. */
+export function restoreAttachments(list, submission, expiredAttachmentIds = []) {
+  if (!submission.attachments) return list.attachments;
+  const sentAttachments = submission.attachments.map((attachment) =>
     expiredAttachmentIds.includes(attachment.attachmentId)
       ? { ...attachment, expiresAt: 0 }
       : attachment,
   );
+  return [...sentAttachments, ...(list.attachments ?? [])];
+}

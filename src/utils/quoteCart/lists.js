@@ -3,6 +3,7 @@
  * one atomic write:
  * - `lists`: `{ id, name?, lines, checkout? }`, one for each project, and one of them the cart.
  *   `checkout` holds the `values` typed at Checkout and the `errorCode` of a refused send.
+ *   A list may also have `attachments`: see attachments.js.
  * - `guest`: the contact details typed at Checkout, which every list shares.
  * - `outbox` and `receipts`: see submissions.js. `guestRequests`: see guestRequests.js.
  * - `userId`: who was last signed in, and so owns what was typed.
@@ -19,7 +20,7 @@ export const EMPTY_QUOTE_CART = {
 export const getCartList = ({ lists, cartListId }) => lists.find(({ id }) => id === cartListId);
 
 /** True when `list` holds nothing to send. */
-export const isListEmpty = (list) => list.lines.length === 0;
+export const isListEmpty = ({ lines, attachments }) => lines.length === 0 && !attachments?.length;
 
 /** Merges `getChanges(list)` into the list of `listId`. */
 export function updateList(quoteCart, listId, getChanges) {
@@ -44,10 +45,14 @@ export function updateCheckoutValues(quoteCart, getChanges) {
   return updateList({ ...quoteCart, guest }, id, () => ({ checkout: { ...checkout, values } }));
 }
 
-/** Signing in keeps everything. After a sign-out only the lists and unsettled submissions stay. */
+/**
+ * Signing in keeps everything. After a sign-out only the lists and unsettled submissions stay, both
+ * without their files.
+ */
 export function switchUser(quoteCart, userId) {
   if ([null, userId].includes(quoteCart.userId)) return { ...quoteCart, userId };
-  const { cartListId, outbox } = quoteCart;
-  const lists = quoteCart.lists.map(({ checkout, ...list }) => list);
+  const { cartListId } = quoteCart;
+  const outbox = quoteCart.outbox.map(({ attachments, ...submission }) => submission);
+  const lists = quoteCart.lists.map(({ checkout, attachments, ...list }) => list);
   return { ...EMPTY_QUOTE_CART, userId, cartListId, lists, outbox };
 }

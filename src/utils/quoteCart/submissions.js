@@ -9,6 +9,7 @@ import {
   selectRequestFields,
 } from '@marmar/domain';
 
+import { listAttachmentIds, restoreAttachments } from './attachments';
 import { addGuestRequest } from './guestRequests';
 import { getCartList, isListEmpty, updateList } from './lists';
 
@@ -35,21 +36,26 @@ export const findLastReceipt = ({ receipts, cartListId }, userId) =>
  * the document that every attempt writes.
  */
 export function enqueueSubmission(quoteCart, { id, userId, details, sentAt, claimToken }) {
-  const { id: listId, lines, checkout } = getCartList(quoteCart);
+  const { id: listId, lines, attachments, checkout } = getCartList(quoteCart);
   const payload = omitUndefined({
     userId,
     guest: null,
     ...details,
     claimTokenHash: claimToken && hashClaimToken(claimToken),
     items: lines.map(selectRequestFields),
+    attachmentIds: listAttachmentIds(attachments),
   });
   return {
     ...updateList(quoteCart, listId, () => ({
       lines: [],
+      attachments: undefined,
       checkout: { values: { ...checkout?.values } },
     })),
     guest: quoteCart.guest ?? details.guest,
-    outbox: [...quoteCart.outbox, { id, userId, listId, lines, payload, sentAt, claimToken }],
+    outbox: [
+      ...quoteCart.outbox,
+      { id, userId, listId, lines, attachments, payload, sentAt, claimToken },
+    ],
     // An earlier number would read as the confirmation of this submission.
     receipts: quoteCart.receipts.filter((receipt) => !isListRecord(receipt, listId, userId)),
   };
@@ -72,10 +78,11 @@ function applyNumber(quoteCart, submission, number) {
   };
 }
 
-function applyRefusal(quoteCart, submission, errorCode) {
+function applyRefusal(quoteCart, submission, { errorCode, expiredAttachmentIds }) {
   const refusalCode = CATALOG_ERROR_CODES.includes(errorCode) ? 'catalog-changed' : errorCode;
-  return updateList(quoteCart, submission.listId, ({ lines, checkout }) => ({
+  return updateList(quoteCart, submission.listId, ({ lines, checkout, ...list }) => ({
     lines: concatenateLines(submission.lines, lines),
+    attachments: restoreAttachments(list, submission, expiredAttachmentIds),
     // After the sender's sign-out, `checkout` is absent or another person's.
     checkout:
       checkout && isVisibleTo(submission, quoteCart.userId)
@@ -85,13 +92,13 @@ function applyRefusal(quoteCart, submission, errorCode) {
 }
 
 /** Applies the `{ number }` or `{ errorCode }` of submission `id`, unless it is already settled. */
-export function settleSubmission(quoteCart, id, { number, errorCode }) {
+export function settleSubmission(quoteCart, id, { number, ...refusal }) {
   const submission = quoteCart.outbox.find((candidate) => candidate.id === id);
   if (!submission) return quoteCart;
   const outbox = quoteCart.outbox.filter((candidate) => candidate !== submission);
   return number
     ? applyNumber({ ...quoteCart, outbox }, submission, number)
-    : applyRefusal({ ...quoteCart, outbox }, submission, errorCode);
+    : applyRefusal({ ...quoteCart, outbox }, submission, refusal);
 }
 
 export function markReceiptSeen(quoteCart, id) {

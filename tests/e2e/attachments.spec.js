@@ -1,0 +1,48 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { createRotatedPhoto, readHalfColors } from '../support/images.js';
+import { attachFiles, PLAN_FILE } from './support/attachments.js';
+import { fillGuestDetails, readConfirmedNumber } from './support/cart.js';
+import { expect, signIn, test } from './support/index.js';
+import { clickButton } from './support/locators.js';
+
+async function downloadFile(page, fileName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, `فتح ${fileName}`),
+  ]);
+  return readFile(await download.path());
+}
+
+test('a guest sends a plan alone, and staff open it and add a photo', async ({
+  page,
+  backend,
+  createUser,
+}) => {
+  await page.goto('/cart');
+  await clickButton(page, 'أرسل المخططات');
+  await attachFiles(page);
+  await clickButton(page, 'إتمام الطلب');
+  await fillGuestDetails(page);
+  await clickButton(page, 'إرسال الطلب');
+  const number = await readConfirmedNumber(page);
+
+  const [request] = (
+    await backend.firestore.collection('requests').where('number', '==', number).get()
+  ).docs;
+  await expect
+    .poll(() => backend.readDocument(`attachments/${request.get('attachmentIds')[0]}/chunks/0`))
+    .toEqual({ bytes: PLAN_FILE.buffer });
+
+  await signIn(page, await createUser({ role: 'staff' }), `/admin/requests/${request.id}`);
+  expect(await downloadFile(page, PLAN_FILE.name)).toEqual(PLAN_FILE.buffer);
+
+  const photo = { name: 'site.jpg', mimeType: 'image/jpeg', buffer: await createRotatedPhoto() };
+  await attachFiles(page, [photo], 'أرفق صورة');
+  const photoBytes = await downloadFile(page, photo.name);
+  const { width, height, exif } = await sharp(photoBytes).metadata();
+  expect({ width, height, exif }).toEqual({ width: 3000, height: 4000 });
+  expect(await readHalfColors(photoBytes)).toEqual(['red', 'blue']);
+});
