@@ -80,6 +80,9 @@ const projectFormFields = {
   ),
 };
 
+/** The name of a list on a device, which becomes its request's `projectName`. */
+export const listNameSchema = z.object({ name: labelSchema });
+
 const guestEmailCheck = z.refine(
   ({ guest, contactMethod }) => contactMethod !== 'email' || Boolean(guest.email),
   {

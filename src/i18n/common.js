@@ -11,6 +11,8 @@ export const common = {
   appName: 'مرمر',
   back: 'رجوع',
   cancel: 'تراجع',
+  chooseDate: 'اختر تاريخًا',
+  clearField: (label) => `مسح ${label}`,
   clearSearch: 'مسح البحث',
   close: 'إغلاق',
   currency: 'ج.م',

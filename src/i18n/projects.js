@@ -23,6 +23,7 @@ export const projects = {
 
 export const guestRequests = {
   title: 'أُرسلت من هذا الجهاز',
+  accountTitle: 'طلبات حسابك',
   limitHint: `يحتفظ الجهاز بآخر ${MAX_CLAIM_COUNT} طلبًا.`,
   signInHint: 'ادخل بحساب له رقم الهاتف نفسه، لتتابع هذه الطلبات وتستلم عروضها.',
   claimTitle: 'طلبات أرسلتها قبل تسجيل الدخول',

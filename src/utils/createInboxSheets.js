@@ -40,6 +40,13 @@ const REQUEST_COLUMNS = [
   ),
   createColumn(strings.common.fields.projectName, 24, ({ projectName }) => projectName),
   createColumn(
+    strings.delivery.installation,
+    16,
+    ({ installation }) => strings.installationOptions[installation],
+  ),
+  createColumn(strings.delivery.neededByDate, 13, ({ neededByDate }) => neededByDate),
+  createColumn(strings.delivery.siteAddress, 36, ({ siteAddress }) => siteAddress),
+  createColumn(
     strings.common.fields.contactMethod,
     15,
     ({ contactMethod }) => strings.contactMethods[contactMethod],

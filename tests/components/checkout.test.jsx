@@ -67,7 +67,7 @@ function renderShop({ url = '/cart', storage = createCartStorage(), isSignedIn }
 }
 
 async function fillCheckout() {
-  await pressControl('متابعة الطلب');
+  await pressControl('إتمام الطلب');
   for (const [label, text] of TYPED_FIELDS) await typeText(label, text);
 }
 
@@ -106,7 +106,7 @@ test('Checkout shows the form for a stone added after a request arrived unseen',
   await pressControl('أضف إلى طلب السعر');
   await typeText('الكمية', '12');
   await pressControl('أضف إلى السلة');
-  await pressControl('متابعة الطلب');
+  await pressControl('إتمام الطلب');
   expect(await screen.findByLabelText('رقم الهاتف')).toHaveDisplayValue('01000000001');
   expect(screen.getByLabelText(/^ملاحظات/)).toHaveDisplayValue('');
   expect(screen).toHavePathname('/checkout');
@@ -180,5 +180,5 @@ test('a stored line that cannot be sent is kept and marked, with its quantity', 
   expect(await screen.findByText('لم تعد متاحة')).toBeOnTheScreen();
   expect(screen.getByText(/77 m²/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^حذف /)).toHaveLength(4);
-  expect(screen.getByRole('button', { name: 'متابعة الطلب' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'إتمام الطلب' })).toBeDisabled();
 });

@@ -19,7 +19,7 @@ async function pressLabel(label, pressCount = 1) {
 
 test('a double tap opens Checkout once', async () => {
   renderCart();
-  await pressLabel('متابعة الطلب', 2);
+  await pressLabel('إتمام الطلب', 2);
   await pressLabel('رجوع');
   expect(screen).toHavePathname('/cart');
 });
@@ -64,7 +64,7 @@ test('Browse on an empty Checkout returns to the existing tabs', async () => {
 
 test('registration after a guest request starts from the details that were sent', async () => {
   renderCart();
-  await pressLabel('متابعة الطلب');
+  await pressLabel('إتمام الطلب');
   await typeText('الاسم', 'عميل تجريبي');
   await typeText('رقم الهاتف', '01000000001');
   await typeText('المدينة', 'القاهرة');

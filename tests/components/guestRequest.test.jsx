@@ -26,7 +26,7 @@ test('a guest browses, adds a stone and sends the request', async () => {
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
 
   await pressControl('السلة، 1', 'tab');
-  await pressControl('متابعة الطلب');
+  await pressControl('إتمام الطلب');
   await typeText('الاسم', 'عميل تجريبي');
   await typeText('المدينة', 'القاهرة');
   await pressControl('إرسال الطلب');

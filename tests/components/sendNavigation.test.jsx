@@ -105,7 +105,7 @@ test.each([
   [['refuseRequest', 'numberRequest'], 30],
 ])('every screen shows what was and was not sent with %j and seed %d', async (replyNames, seed) => {
   const model = renderWithModel();
-  await screen.findByRole('button', { name: 'متابعة الطلب' });
+  await screen.findByRole('button', { name: 'إتمام الطلب' });
   const actionNames = replyNames.flatMap((name, index) => generateRound(name, seed + index));
   for (const name of [...actionNames, 'openCheckout', 'openCart']) {
     await ACTIONS[name](model);

@@ -46,7 +46,7 @@ test("a guest's cart, checkout and account screens have no serious axe violation
   await page.goto('/cart');
   await expectAccessible(page.getByText('لم تعد متاحة'));
   await getButton(page, 'حذف خامة مؤرشفة').click();
-  await getButton(page, 'متابعة الطلب').click();
+  await getButton(page, 'إتمام الطلب').click();
   await auditAfterPress('إرسال الطلب', page.getByText('أدخل المدينة'));
   await fillGuestDetails(page);
   await auditAfterPress('إرسال الطلب', getHeading(page, 'وصلنا طلبك'));

@@ -93,7 +93,7 @@ test('a clean 30-row bill goes from the empty cart to Checkout in four taps', as
   await page.getByRole('button', { name: 'استيراد جدول كميات' }).click();
   await pasteText(page, createBillText(30));
   await confirmImport(page);
-  await page.getByRole('button', { name: 'متابعة الطلب' }).click();
+  await page.getByRole('button', { name: 'إتمام الطلب' }).click();
   await expect(page).toHaveURL('/checkout');
   await expect(page.getByText(/^30 بندًا.*300 m²/)).toBeVisible();
 });

@@ -29,7 +29,7 @@ test('Enter walks the Checkout fields, and Back from the confirmation skips the 
 }) => {
   await seedCart(page);
   await page.goto('/cart');
-  await getButton(page, 'متابعة الطلب').click();
+  await getButton(page, 'إتمام الطلب').click();
   await fillGuestDetails(page);
   await expect.poll(() => isUnloadGuarded(page)).toBe(true);
   await page.getByRole('textbox', { name: 'الاسم', exact: true }).focus();

@@ -55,7 +55,7 @@ test('a guest sends three stones, sees the number, and staff see the request wit
     await expect(page).toHaveURL(/\/catalog/);
   }
   await page.getByRole('tab', { name: 'السلة، 3' }).click();
-  await page.getByRole('button', { name: 'متابعة الطلب' }).click();
+  await page.getByRole('button', { name: 'إتمام الطلب' }).click();
   await fillGuestDetails(page);
   await getSendButton(page).click();
 

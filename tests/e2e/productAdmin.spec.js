@@ -24,14 +24,14 @@ test('archiving a product that is in a cart marks the line and blocks sending un
   await seedCart(customerPage, [buildCartLine(product), buildCartLine()]);
   await customerPage.goto('/cart');
   await openProductList(page, createUser, product.nameAr);
-  await expect(getButton(customerPage, 'متابعة الطلب')).toBeEnabled();
+  await expect(getButton(customerPage, 'إتمام الطلب')).toBeEnabled();
 
   await getButton(page, `أرشفة ${product.nameAr}`).click();
   await getButton(page, 'أرشفة').click();
   await expect(customerPage.getByText('لم تعد متاحة')).toBeVisible();
-  await expect(getButton(customerPage, 'متابعة الطلب')).toBeDisabled();
+  await expect(getButton(customerPage, 'إتمام الطلب')).toBeDisabled();
   await getButton(customerPage, `حذف ${product.nameAr}`).click();
-  await getButton(customerPage, 'متابعة الطلب').click();
+  await getButton(customerPage, 'إتمام الطلب').click();
   await expect(getButton(customerPage, 'إرسال الطلب')).toBeEnabled();
 
   await page.getByRole('radio', { name: 'المؤرشفة' }).click();

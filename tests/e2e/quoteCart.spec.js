@@ -100,10 +100,10 @@ test('a withdrawn thickness marks its line and blocks Checkout until the line is
   await expect(getButton(page, `تعديل ${product.nameAr}`)).toBeVisible();
   await backend.updateProduct(product.id, { thicknessesMm: [30] });
   await expect(page.getByRole('listitem')).toContainText('هذا السُمك غير متاح');
-  await expect(getButton(page, 'متابعة الطلب')).toBeDisabled();
+  await expect(getButton(page, 'إتمام الطلب')).toBeDisabled();
 
   await getButton(page, `تعديل ${product.nameAr}`).click();
   await page.getByRole('radio', { name: /30 mm/ }).click();
   await submitLineForm(page, {});
-  await expect(getButton(page, 'متابعة الطلب')).toBeEnabled();
+  await expect(getButton(page, 'إتمام الطلب')).toBeEnabled();
 });

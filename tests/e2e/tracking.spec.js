@@ -17,7 +17,7 @@ test('a signed-in submission appears in My Requests as submitted', async ({ page
   await expect(page.getByRole('heading', { name: 'لا توجد طلبات بعد' })).toBeVisible();
 
   await page.getByRole('tab', { name: 'السلة' }).click();
-  await getButton(page, 'متابعة الطلب').click();
+  await getButton(page, 'إتمام الطلب').click();
   const notes = '<b>x</b>\n=1+1\na&b#c';
   await page.getByRole('textbox', { name: 'ملاحظات' }).fill(notes);
   await getButton(page, 'إرسال الطلب').click();
@@ -98,7 +98,7 @@ test('Request again fills the cart and names the lines that it leaves out', asyn
   await getButton(page, 'أضف إلى السلة').click();
   await expect(page).toHaveURL('/cart');
   await expect(page.getByRole('listitem')).toHaveText([/جلالة.*60 × 60 cm.*الغرف والممر/]);
-  await expect(getButton(page, 'متابعة الطلب')).toBeEnabled();
+  await expect(getButton(page, 'إتمام الطلب')).toBeEnabled();
 });
 
 test('My Requests loads older pages on scroll, keeps them live and opens one offline', async ({

@@ -6,6 +6,7 @@ import {
   DomainError,
   isFinalStatus,
   omitUndefined,
+  selectProjectFields,
   STAFF_ROLES,
 } from '@marmar/domain';
 
@@ -20,21 +21,10 @@ import { createRevisionDraft } from './createRevisionDraft.js';
 import { createReplacementFields, replaceRequest } from './replaceRequest.js';
 import { readRequest, updateInternal } from './requestDocuments.js';
 
-const pickEnteredFields = ({
-  guest,
-  contactMethod,
-  projectName,
-  projectCity,
-  notes,
-  items,
-  attachmentIds = [],
-}) => ({
+const pickEnteredFields = ({ guest, items, attachmentIds = [], ...fields }) => ({
   attachmentIds,
   guest,
-  contactMethod,
-  projectName,
-  projectCity,
-  notes,
+  ...selectProjectFields(fields),
   items: items.map((line) => ({ ...line, productName: undefined })),
 });
 
@@ -98,15 +88,7 @@ async function prepareCopy(transaction, { sourceRequestId, expectedRevision }, d
   }
   assertRevision(expectedRevision, request.revision);
   const isReplacement = !isFinalStatus(request.status);
-  const {
-    userId = null,
-    guest = null,
-    contactMethod,
-    projectName,
-    projectCity,
-    notes,
-    items,
-  } = request;
+  const { userId = null, guest = null, items } = request;
   if (!userId && !guest) {
     throw new DomainError('request-contact-missing', `request ${sourceRequestId} is anonymized`);
   }
@@ -120,10 +102,7 @@ async function prepareCopy(transaction, { sourceRequestId, expectedRevision }, d
       contactOverrides: request.contactOverrides,
       attachmentIds: request.attachmentIds,
       attachments: request.attachments,
-      contactMethod,
-      projectName,
-      projectCity,
-      notes,
+      ...selectProjectFields(request),
       items,
     }),
     internalNote: internal.internalNote,

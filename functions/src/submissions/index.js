@@ -1,5 +1,7 @@
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
+import { bindCallable } from '../callable.js';
+import { claimRequests } from './claimRequests.js';
 import { notifyNewRequest } from './notifyNewRequest.js';
 import { numberRequest } from './numberRequest.js';
 
@@ -12,6 +14,7 @@ const TRIGGER_OPTIONS = {
 };
 
 export const createSubmissionFunctions = (dependencies) => ({
+  claimRequests: bindCallable(claimRequests, dependencies),
   numberRequest: onDocumentCreated(TRIGGER_OPTIONS, (event) =>
     numberRequest(event.params.requestId, dependencies),
   ),

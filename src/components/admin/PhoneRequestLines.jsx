@@ -1,45 +1,23 @@
-/** The lines of a request taken by phone, with a picker that adds stones without leaving the screen. */
-import { useState } from 'react';
-
+/** The lines of a request taken by phone. */
 import { useLineList } from '../../context/LineListContext';
 import { useCartList } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
-import { AddToQuoteSheet } from '../cart/AddToQuoteSheet';
-import { CartLine } from '../cart/CartLine';
+import { AddLineButton } from '../cart/AddLineButton';
+import { CartLineGroups } from '../cart/CartLineGroups';
 import { CatalogGate } from '../catalog/CatalogGate';
-import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { MeasureTotals } from '../lines/MeasureTotals';
-import { AppButton, AppText, Column, SkeletonList } from '../ui';
+import { AppButton, AppText, SkeletonList } from '../ui';
 
 export function PhoneRequestLines({ lines }) {
   const cartLines = useCartList((list) => list.lines);
   const { updateLines } = useLineList();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [selectedProduct, setSelectedProduct] = useState(null);
-
-  function selectProduct(product) {
-    setIsPickerOpen(false);
-    setSelectedProduct(product);
-  }
 
   return (
     <CatalogGate skeleton={<SkeletonList rowCount={1} />}>
-      {lines.length === 0 ? (
-        <AppText color="muted">{strings.phoneRequest.emptyHint}</AppText>
-      ) : (
-        <Column gap="gutter" role="list">
-          {lines.map((line) => (
-            <CartLine key={line.id} line={line} />
-          ))}
-        </Column>
-      )}
-      <AppButton
-        variant="secondary"
-        icon="add"
-        label={strings.phoneRequest.addLine}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      {lines.length === 0 && <AppText color="muted">{strings.phoneRequest.emptyHint}</AppText>}
+      <CartLineGroups lines={lines} />
+      <AddLineButton label={strings.phoneRequest.addLine} />
       {lines.length === 0 && cartLines.length > 0 && (
         <AppButton
           variant="text"
@@ -49,16 +27,6 @@ export function PhoneRequestLines({ lines }) {
         />
       )}
       <MeasureTotals lines={lines} />
-      {isPickerOpen && (
-        <ProductPickerSheet
-          title={strings.phoneRequest.chooseProduct}
-          onSelect={selectProduct}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-      {selectedProduct && (
-        <AddToQuoteSheet product={selectedProduct} onClose={() => setSelectedProduct(null)} />
-      )}
     </CatalogGate>
   );
 }

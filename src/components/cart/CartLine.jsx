@@ -1,55 +1,68 @@
 /** One editable line of a list. It renders again only when its own line or product changes. */
-import { replaceLine } from '@marmar/domain';
 import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useProduct } from '../../context/CatalogContext';
 import { useLineList } from '../../context/LineListContext';
-import { useToast } from '../../context/ToastContext';
 import { useLineErrorCode } from '../../hooks/cart/useLineErrors';
 import { useLineRemoval } from '../../hooks/cart/useLineRemoval';
 import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
+import { formatQuantity } from '../../i18n/format';
 import { formatLineTitle } from '../../i18n/lineText';
-import { LineMeasures } from '../lines/LineMeasures';
-import { LineSheet } from '../lines/LineSheet';
+import { getInvalidQuantityText, setTypedQuantity } from '../../utils/quoteCart/lineEdits';
+import { EditLineSheet } from '../lines/EditLineSheet';
 import { LineSummary } from '../lines/LineSummary';
-import { AppButton, Card, ErrorNotice, RoundButton, Row } from '../ui';
-import { QuantityStepper } from './QuantityStepper';
+import { AppText, Column, ErrorNotice, RoundButton, Row } from '../ui';
+import { LineActionsSheet } from './LineActionsSheet';
+import { QuantityField } from './QuantityField';
 
 export const CartLine = memo(function CartLine({ line: storedLine }) {
+  const styles = useThemedStyles(createStyles);
   const product = useProduct(storedLine.productId);
   const line = { ...storedLine, productName: product?.nameAr ?? storedLine.productName };
-  const errorCode = useLineErrorCode(storedLine);
-  const { getLines, updateLines } = useLineList();
-  const { showToast } = useToast();
+  const invalidText = getInvalidQuantityText(line);
+  // QuantityField shows the error of `invalidText`, so this is that of the other fields.
+  const errorCode = useLineErrorCode(
+    invalidText === undefined ? storedLine : { ...storedLine, quantity: 1 },
+  );
+  const { updateLines } = useLineList();
   const openProduct = useOpenProduct();
   const removeWithUndo = useLineRemoval();
-  const [isEditing, setIsEditing] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   const title = formatLineTitle(line);
 
-  function saveLine(editedLine) {
-    const previousLineCount = getLines().length;
-    updateLines((lines) => replaceLine(lines, line.id, editedLine));
-    setIsEditing(false);
-    if (getLines().length < previousLineCount) showToast(strings.cart.merged, { tone: 'info' });
-  }
-
-  const setQuantity = (quantity) =>
-    updateLines((lines) =>
-      lines.map((other) => (other.id === line.id ? { ...other, quantity } : other)),
-    );
+  const buttons = product?.active && (
+    <Row gap="none">
+      <RoundButton
+        variant="plain"
+        icon="create-outline"
+        color="primary"
+        label={strings.cart.editLine(title)}
+        onPress={() => setSheetName('edit')}
+      />
+      {!errorCode && (
+        <RoundButton
+          variant="plain"
+          icon="ellipsis-vertical"
+          color="muted"
+          label={strings.cart.lineActions(title)}
+          onPress={() => setSheetName('actions')}
+        />
+      )}
+    </Row>
+  );
 
   return (
-    <Card role="listitem" aria-label={title}>
-      <Row gap="xs" align="flex-start">
+    <Column gap="xs" role="listitem" aria-label={title} style={styles.line}>
+      <Row gap="none" align="flex-start">
         <LineSummary
           line={line}
-          hasQuantity={Boolean(errorCode)}
-          imageSize={72}
+          hasQuantity={false}
           onPressImage={() => openProduct({ id: line.productId })}
-        >
-          <LineMeasures line={line} />
-        </LineSummary>
+        />
         <RoundButton
           variant="plain"
           icon="trash-outline"
@@ -58,31 +71,36 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
           onPress={() => removeWithUndo(line.id, title)}
         />
       </Row>
-      <ErrorNotice error={errorCode} />
-      {errorCode !== 'product-unavailable' && (
-        <Row justify={errorCode ? 'flex-end' : 'space-between'} isWrapping>
-          {!errorCode && <QuantityStepper line={line} onChange={setQuantity} />}
-          {product && (
-            <AppButton
-              variant="text"
-              isCompact
-              icon="create-outline"
-              label={strings.common.edit}
-              aria-label={strings.cart.editLine(title)}
-              onPress={() => setIsEditing(true)}
-            />
-          )}
+      <ErrorNotice error={errorCode} style={styles.notice} />
+      {errorCode || line.worktop ? (
+        <Row justify="space-between">
+          <AppText variant="strong">{formatQuantity(line)}</AppText>
+          {buttons}
         </Row>
+      ) : (
+        <QuantityField
+          line={line}
+          onChangeText={(text) => updateLines((lines) => setTypedQuantity(lines, line.id, text))}
+        >
+          {buttons}
+        </QuantityField>
       )}
-      {isEditing && product && (
-        <LineSheet
+      {sheetName === 'edit' && product && (
+        <EditLineSheet
+          line={{ ...line, quantity: invalidText ?? line.quantity }}
           product={product}
-          initialLine={line}
-          submitLabel={strings.cart.saveLine}
-          onSubmit={saveLine}
-          onClose={() => setIsEditing(false)}
+          onClose={closeSheet}
         />
       )}
-    </Card>
+      {sheetName === 'actions' && product && (
+        <LineActionsSheet line={line} product={product} onClose={closeSheet} />
+      )}
+    </Column>
   );
 });
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    line: { paddingVertical: spacing.gutter, paddingStart: spacing.gutter, paddingEnd: spacing.xs },
+    notice: { marginEnd: spacing.sm },
+  });

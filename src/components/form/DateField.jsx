@@ -1,16 +1,25 @@
-/** A calendar date, shown in Arabic. `value` and `minimumDate` are YYYY-MM-DD strings. */
+/** A calendar date, shown in Arabic. `minimumDate` is YYYY-MM-DD, and so is `value` unless empty. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDate } from '../../i18n/format';
-import { AppIcon, AppText, FieldFrame, PressableScale } from '../ui';
+import { AppIcon, AppText, FieldFrame, PressableScale, RoundButton } from '../ui';
 import { DatePicker } from './DatePicker';
 
-export function DateField({ ref, label, value, minimumDate, onChange, ...frameProps }) {
+export function DateField({
+  ref,
+  label,
+  value,
+  minimumDate,
+  isClearable = false,
+  onChange,
+  ...frameProps
+}) {
   const styles = useThemedStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
+  const dateText = value ? formatDate(value) : strings.common.chooseDate;
 
   function selectDate(date) {
     setIsOpen(false);
@@ -21,13 +30,22 @@ export function DateField({ ref, label, value, minimumDate, onChange, ...framePr
     <FieldFrame label={label} isFocused={isOpen} {...frameProps}>
       <PressableScale
         ref={ref}
-        aria-label={strings.calendar.fieldName(label, formatDate(value))}
+        aria-label={strings.calendar.fieldName(label, dateText)}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText>{formatDate(value)}</AppText>
+        <AppText color={value ? 'text' : 'muted'}>{dateText}</AppText>
         <AppIcon name="calendar-outline" size={20} color="muted" />
       </PressableScale>
+      {isClearable && Boolean(value) && (
+        <RoundButton
+          variant="plain"
+          icon="close"
+          color="muted"
+          label={strings.common.clearField(label)}
+          onPress={() => onChange('')}
+        />
+      )}
       {isOpen && (
         <DatePicker
           title={label}

@@ -6,9 +6,18 @@ import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount, formatMeasure } from '../../i18n/format';
+import { formatNumber } from '../../i18n/numbers';
 import { AppText, Caption, Column, Row } from '../ui';
 
-function MeasureTotal({ label, totalText, omittedLineCount }) {
+// Two decimals of a tonne are too coarse for less.
+const MIN_TONNE_WEIGHT_KG = 100;
+
+const formatWeight = (weightKg) =>
+  weightKg < MIN_TONNE_WEIGHT_KG
+    ? formatMeasure(Math.round(weightKg), 'kg')
+    : strings.cart.tonnes(formatNumber(weightKg / 1000));
+
+function MeasureTotal({ label, totalText, omittedLineCount, formatOmission }) {
   return (
     <Column isFlexible>
       <Caption>{label}</Caption>
@@ -16,9 +25,7 @@ function MeasureTotal({ label, totalText, omittedLineCount }) {
         {omittedLineCount > 0 ? strings.cart.atLeast(totalText) : totalText}
       </AppText>
       {omittedLineCount > 0 && (
-        <AppText variant="micro" color="muted">
-          {strings.cart.omittedLines(formatCount(omittedLineCount, strings.counts.line))}
-        </AppText>
+        <Caption>{formatOmission(formatCount(omittedLineCount, strings.counts.line))}</Caption>
       )}
     </Column>
   );
@@ -32,22 +39,31 @@ export function MeasureTotals({ lines }) {
   );
   if (areaM2.total === 0) return null;
   return (
-    <Row align="flex-start" style={styles.totals}>
+    <Row gap="gutter" align="flex-start" style={styles.totals}>
       <MeasureTotal
         label={strings.cart.totalArea}
         totalText={formatMeasure(areaM2.total, strings.units.m2)}
         omittedLineCount={areaM2.omittedLineCount}
+        formatOmission={strings.cart.linesWithoutArea}
       />
-      {weightKg.total > 0 && (
+      {weightKg.total >= 1 && (
         <MeasureTotal
           label={strings.cart.totalWeight}
-          totalText={formatMeasure(Math.round(weightKg.total), 'kg')}
+          totalText={formatWeight(weightKg.total)}
           omittedLineCount={weightKg.omittedLineCount}
+          formatOmission={strings.cart.linesWithoutWeight}
         />
       )}
     </Row>
   );
 }
 
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({ totals: { paddingHorizontal: spacing.sm } });
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    totals: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.gutter,
+      borderRadius: radii.lg,
+      backgroundColor: colors.tint,
+    },
+  });

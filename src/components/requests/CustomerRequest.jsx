@@ -3,6 +3,7 @@ import { getOfferResponseErrorCode } from '@marmar/domain';
 
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
+import { listDeliveryRows } from '../../i18n/deliveryText';
 import { describeOfferLines } from '../../utils/offer/describeOffer';
 import { RequestAttachments } from '../attachments/RequestAttachments';
 import { AppText, Card, DetailTable, SectionHeader } from '../ui';
@@ -45,6 +46,7 @@ export function CustomerRequest({ request }) {
         rows={[
           { label: strings.common.fields.projectName, value: projectName, isVerbatim: true },
           { label: strings.common.fields.city, value: projectCity, isVerbatim: true },
+          ...listDeliveryRows(request),
           {
             label: strings.common.fields.contactMethod,
             value: strings.contactMethods[contactMethod],

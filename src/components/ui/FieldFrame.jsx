@@ -6,6 +6,17 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppText, Caption } from './AppText';
 
+/** The error under a field. Renders nothing without `text`. */
+export function FieldError({ id, text }) {
+  useAnnouncement(text);
+  if (!text) return null;
+  return (
+    <AppText id={id} role="alert" variant="caption" color="error">
+      {text}
+    </AppText>
+  );
+}
+
 export function FieldFrame({
   label,
   isLabelHidden = false,
@@ -15,30 +26,20 @@ export function FieldFrame({
   hint,
   errorText,
   errorId,
+  isInvalid = Boolean(errorText),
   style,
   children,
 }) {
   const styles = useThemedStyles(createStyles);
-  useAnnouncement(errorText);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Caption>{isOptional ? strings.common.optional(label) : label}</Caption>}
       <View
-        style={
-          hasBorder && [
-            styles.box,
-            isFocused && styles.focused,
-            Boolean(errorText) && styles.invalid,
-          ]
-        }
+        style={hasBorder && [styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}
       >
         {children}
       </View>
-      {Boolean(errorText) && (
-        <AppText id={errorId} role="alert" variant="caption" color="error">
-          {errorText}
-        </AppText>
-      )}
+      <FieldError id={errorId} text={errorText} />
       {!errorText && <Caption>{hint}</Caption>}
     </View>
   );

@@ -31,6 +31,7 @@ export function TextField({
   isOptional,
   hint,
   errorText,
+  isInvalid = Boolean(errorText),
   icon,
   suffix,
   endElement,
@@ -46,7 +47,17 @@ export function TextField({
   const errorId = useId();
   return (
     <FieldFrame
-      {...{ label, isLabelHidden, isOptional, isFocused, hint, errorText, errorId, style }}
+      {...{
+        label,
+        isLabelHidden,
+        isOptional,
+        isFocused,
+        hint,
+        errorText,
+        errorId,
+        isInvalid,
+        style,
+      }}
     >
       {icon && (
         <View style={styles.icon}>
@@ -55,7 +66,7 @@ export function TextField({
       )}
       <Input
         aria-label={label}
-        aria-invalid={Boolean(errorText)}
+        aria-invalid={isInvalid}
         aria-describedby={errorText ? errorId : undefined}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}

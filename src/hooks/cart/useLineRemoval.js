@@ -1,4 +1,4 @@
-import { concatenateLines, removeLine } from '@marmar/domain';
+import { removeLine } from '@marmar/domain';
 
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
@@ -20,7 +20,7 @@ export function useLineRemoval() {
   const { store: toastStore, showToast } = useToast();
 
   function restoreLines(removals) {
-    updateLines((lines) => concatenateLines([], removals.reduceRight(insertLine, lines)));
+    updateLines((lines) => removals.reduceRight(insertLine, lines));
   }
 
   return function removeWithUndo(lineId, name) {

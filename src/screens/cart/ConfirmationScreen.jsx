@@ -69,7 +69,7 @@ export function ConfirmationScreen() {
             variant="secondary"
             isCompact
             label={strings.common.register}
-            onPress={() => router.navigate('/account/register')}
+            onPress={() => router.navigate('/account/register?returnTo=/requests')}
           />
         </Card>
       )}

@@ -1,78 +1,57 @@
-/** The quote cart. */
-import { useRouter } from 'expo-router';
+/** The quote cart: the lines of the current project. */
+import { Fragment } from 'react';
 
 import { BillImportLink } from '../../components/billImport/BillImportLink';
-import { CartLine } from '../../components/cart/CartLine';
+import { CartActionBar } from '../../components/cart/CartActionBar';
+import { CartLineGroups } from '../../components/cart/CartLineGroups';
 import { EmptyCart } from '../../components/cart/EmptyCart';
 import { SubmissionStatus } from '../../components/cart/SubmissionStatus';
 import { MeasureTotals } from '../../components/lines/MeasureTotals';
-import {
-  ActionBar,
-  AppButton,
-  Caption,
-  Column,
-  ErrorNotice,
-  Screen,
-  SkeletonList,
-} from '../../components/ui';
+import { UnfinishedLineNotices } from '../../components/lines/UnfinishedLineNotices';
+import { ProjectSwitcher } from '../../components/projects/ProjectSwitcher';
+import { RefusedProjectNotice } from '../../components/projects/RefusedProjectNotice';
+import { Caption, Screen, SkeletonList } from '../../components/ui';
 import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
-import { useListErrorCode } from '../../hooks/cart/useLineErrors';
 import { useSubmission } from '../../hooks/checkout/useSubmission';
-import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { isListEmpty } from '../../utils/quoteCart/lists';
 
 export function QuoteCartScreen() {
-  const router = useRouter();
+  const listId = useCartList((list) => list.id);
   const lines = useCartList((list) => list.lines);
+  const isEmpty = useCartList(isListEmpty);
   const isLoaded = useIsQuoteCartLoaded();
-  const listErrorCode = useListErrorCode(lines);
   const { submission } = useSubmission();
-  // Under large text the totals scroll with the lines, because in the footer they would hide them.
-  const isSingleColumn = useIsSingleColumn();
+  const emptyContent = isLoaded ? (
+    !submission && <EmptyCart isTab />
+  ) : (
+    <SkeletonList rowCount={4} rowHeight={124} />
+  );
 
-  if (lines.length === 0) {
-    return (
-      <Screen isTab title={strings.cart.title}>
-        <SubmissionStatus isCartEmpty />
-        {isLoaded ? (
-          !submission && <EmptyCart isTab />
-        ) : (
-          <SkeletonList rowCount={3} rowHeight={148} />
-        )}
-      </Screen>
-    );
-  }
   return (
     <Screen
       isTab
       title={strings.cart.title}
-      headerEnd={
-        <Caption>{strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}</Caption>
-      }
-      footer={
-        <ActionBar>
-          {listErrorCode ? (
-            <ErrorNotice error={listErrorCode} />
-          ) : (
-            !isSingleColumn && <MeasureTotals lines={lines} />
-          )}
-          <AppButton
-            label={strings.cart.goToCheckout}
-            isDisabled={Boolean(listErrorCode)}
-            onPress={() => router.navigate('/checkout')}
-          />
-        </ActionBar>
-      }
+      headerEnd={isLoaded && <ProjectSwitcher />}
+      footer={!isEmpty && <CartActionBar lines={lines} />}
     >
-      <SubmissionStatus isCartEmpty={false} />
-      <Column gap="gutter" role="list">
-        {lines.map((line) => (
-          <CartLine key={line.id} line={line} />
-        ))}
-      </Column>
-      {isSingleColumn && <MeasureTotals lines={lines} />}
-      <BillImportLink />
+      {isLoaded && <RefusedProjectNotice />}
+      <SubmissionStatus isCartEmpty={isEmpty} />
+      <UnfinishedLineNotices />
+      {isEmpty ? (
+        emptyContent
+      ) : (
+        <Fragment key={listId}>
+          <CartLineGroups lines={lines} />
+          <MeasureTotals lines={lines} />
+          <Caption align="center">
+            {lines.length > 0 &&
+              strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}
+          </Caption>
+          <BillImportLink />
+        </Fragment>
+      )}
     </Screen>
   );
 }

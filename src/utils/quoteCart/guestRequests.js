@@ -11,6 +11,11 @@ export function addGuestRequest(guestRequests, { id, lines, sentAt, claimToken }
 }
 
 export function removeGuestRequests(quoteCart, requestIds) {
-  const guestRequests = quoteCart.guestRequests.filter(({ id }) => !requestIds.includes(id));
-  return { ...quoteCart, guestRequests };
+  const isKept = ({ id }) => !requestIds.includes(id);
+  const { guestRequests, receipts } = quoteCart;
+  return {
+    ...quoteCart,
+    guestRequests: guestRequests.filter(isKept),
+    receipts: receipts.filter(isKept),
+  };
 }

@@ -1,10 +1,13 @@
 /** Creating, naming, selecting and deleting the lists of `quoteCart`, which users call projects. */
 import { DomainError, MAX_LIST_COUNT } from '@marmar/domain';
 
+import { strings } from '../../i18n';
 import { isListEmpty, updateList } from './lists';
 
 /** A list without a name of its own has the one typed at its Checkout, if any. */
 export const getListName = ({ name, checkout }) => name ?? checkout?.values.projectName?.trim();
+
+export const formatListName = (list) => getListName(list) || strings.projects.unnamed;
 
 export const selectList = (quoteCart, listId) => ({ ...quoteCart, cartListId: listId });
 

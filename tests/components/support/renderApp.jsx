@@ -39,6 +39,7 @@ function createGuestBackend() {
     serverClock: createFixedClock(Date.now()),
     submissionApi: {
       createRequestId: () => 'request-1',
+      createClaimToken: () => 'claim-token',
       createRequest: jest.fn(() =>
         Promise.resolve({ number: 'Q-000123' }).then(resultEmitter.emit),
       ),

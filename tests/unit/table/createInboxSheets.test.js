@@ -35,6 +35,20 @@ describe('createInboxSheets', () => {
     expect(strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
   });
 
+  test('has the delivery fields', async () => {
+    const delivery = {
+      installation: 'supply_only',
+      neededByDate: '2027-02-01',
+      siteAddress: 'فيلا 12',
+    };
+    const [[request]] = await readWorkbookRecords(await writeRequests({ ...REQUEST, ...delivery }));
+    expect(request).toMatchObject({
+      'نطاق العمل': 'توريد فقط',
+      'موعد التوريد': '2027-02-01',
+      'عنوان الموقع': 'فيلا 12',
+    });
+  });
+
   test('dates a request in Cairo time', async () => {
     const [[request]] = await readWorkbookRecords(await writeRequests(REQUEST));
     expect(request['التاريخ'].getTime()).toBeCloseTo(Date.parse('2027-01-08T00:30Z'), -3);

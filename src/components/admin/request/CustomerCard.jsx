@@ -11,6 +11,7 @@ import { isolateLtr } from '../../../i18n/numbers';
 import { createCustomerMessage } from '../../../utils/offer/createCustomerMessage';
 import { ContactButtons } from '../../requests/ContactButtons';
 import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
+import { DeliveryDetails } from './DeliveryDetails';
 
 export function CustomerCard({ request }) {
   const styles = useThemedStyles(createStyles);
@@ -63,6 +64,7 @@ export function CustomerCard({ request }) {
           />
         )}
       </Column>
+      <DeliveryDetails request={request} />
       {Boolean(notes) && (
         <Column style={styles.notes}>
           <AppText variant="micro" color="primary">

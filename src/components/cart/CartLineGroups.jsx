@@ -1,0 +1,35 @@
+/** The editable lines of a list, in one card for each purpose. */
+import { StyleSheet } from 'react-native';
+
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+import { groupByKey } from '../../utils/groupByKey';
+import { Caption, Card, Column, Heading, Row } from '../ui';
+import { CartLine } from './CartLine';
+
+export function CartLineGroups({ lines }) {
+  const styles = useThemedStyles(createStyles);
+  const groups = groupByKey(lines, (line) => strings.purposes[line.purpose] ?? '');
+  return [...groups].map(([purposeText, groupLines]) => (
+    <Column key={purposeText} gap="xs">
+      {/* A single line needs no heading, since its title begins with the purpose. */}
+      {purposeText !== '' && groupLines.length > 1 && (
+        <Row style={styles.heading}>
+          <Heading variant="label" color="primary">
+            {purposeText}
+          </Heading>
+          <Caption>{formatCount(groupLines.length, strings.counts.line)}</Caption>
+        </Row>
+      )}
+      <Card isDivided role="list" aria-label={purposeText || strings.requests.lines}>
+        {groupLines.map((line) => (
+          <CartLine key={line.id} line={line} />
+        ))}
+      </Card>
+    </Column>
+  ));
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({ heading: { paddingHorizontal: spacing.gutter } });
