@@ -94,7 +94,7 @@ export const offer = {
 };
 
 export const replacement = {
-  replacedBy: (number) => `حلّ محل هذا الطلب الطلب ${number}.`,
+  replacedBy: (number) => `حلّ الطلب ${number} محل هذا الطلب.`,
   replaces: (number) => `هذا الطلب يحلّ محل الطلب ${number}.`,
   open: 'فتح الطلب',
   confirmMessage: (number) =>

@@ -6,10 +6,12 @@ import { getOfferState, isVoidState } from './describeOffer';
 
 /** The text that staff send by WhatsApp or email: the request number, and its offer unless void. */
 export function createCustomerMessage(request, nowMs) {
-  const { number, offer } = request;
+  const { number, offer, replacesNumber, replacedByNumber } = request;
   const lines = [
     strings.staffRequest.greeting(getRequestContact(request).name),
     strings.staffRequest.requestMessage(number),
+    replacesNumber && strings.replacement.replaces(replacesNumber),
+    replacedByNumber && strings.replacement.replacedBy(replacedByNumber),
   ];
   const state = offer && getOfferState(request, offer, nowMs);
   if (offer && !isVoidState(state)) {

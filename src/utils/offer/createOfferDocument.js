@@ -65,6 +65,8 @@ export function createOfferDocument({ request, offer, nowMs }) {
     ...createCompanyView(offer.company),
     title: isRevised ? strings.offerDocument.revisedTitle : strings.offerDocument.title,
     number: request.number,
+    replacesNumber: request.replacesNumber,
+    replacedByNumber: request.replacedByNumber,
     voidReason: isVoidState(state) && strings.offer.states[state],
     isAccepted: state === 'accepted',
     contact,

@@ -72,7 +72,11 @@ const HEADER = `
     <p class="caption contacts">{{#companyContacts}}<span>{{label}} <bdi dir="ltr">{{value}}</bdi></span>{{/companyContacts}}</p>
     {{#taxNumber}}<p class="caption">${strings.offerDocument.taxNumber} <bdi dir="ltr">{{.}}</bdi></p>{{/taxNumber}}
   </div>
-  <div class="reference"><h1>{{title}}</h1><strong dir="ltr">{{number}}</strong></div>
+  <div class="reference">
+    <h1>{{title}}</h1><strong dir="ltr">{{number}}</strong>
+    {{#replacesNumber}}<p class="caption">${strings.replacement.replaces('<bdi>{{.}}</bdi>')}</p>{{/replacesNumber}}
+    {{#replacedByNumber}}<p class="caption">${strings.replacement.replacedBy('<bdi>{{.}}</bdi>')}</p>{{/replacedByNumber}}
+  </div>
 </header>
 {{#voidReason}}<p class="state"><strong>${strings.offerDocument.notValid}: {{.}}</strong></p>{{/voidReason}}
 {{#isAccepted}}<p class="state accepted"><strong>${strings.offer.decisions.accepted}</strong></p>{{/isAccepted}}

@@ -1,4 +1,5 @@
 import { createCustomerMessage } from '../../../src/utils/offer/createCustomerMessage.js';
+import { createOfferDocument } from '../../../src/utils/offer/createOfferDocument.js';
 import { getOfferState } from '../../../src/utils/offer/describeOffer.js';
 import { buildOffer } from '../../support/offers.js';
 
@@ -34,4 +35,15 @@ test.each([
   expect(getOfferState(request, request.offer, nowMs)).toBe(expectedState);
   const messageLines = createCustomerMessage(request, nowMs).replaceAll('\u00a0', ' ').split('\n');
   expect(messageLines.slice(2)).toEqual(EXPECTED_MESSAGE_LINES[expectedState] ?? []);
+});
+
+test.each([
+  [{ replacesNumber: 'Q-000122' }, 'هذا الطلب يحلّ محل الطلب Q-000122.'],
+  [{ replacedByNumber: 'Q-000124' }, 'حلّ الطلب Q-000124 محل هذا الطلب.'],
+])("a guest's message and document name the linked request of %j", (fields, expectedText) => {
+  const offer = buildOffer({ company: {} });
+  const request = { number: 'Q-000123', guest: { name: 'عميل' }, items: [], offer, ...fields };
+  const { html } = createOfferDocument({ request, offer, nowMs: BEFORE_EXPIRY_MS });
+  expect(html.replace(/<\/?bdi>/g, '')).toContain(expectedText);
+  expect(createCustomerMessage(request, BEFORE_EXPIRY_MS)).toContain(expectedText);
 });
