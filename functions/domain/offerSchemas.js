@@ -114,10 +114,3 @@ export const createOfferFormSchema = (getServerNow) =>
       'valid-until-past',
     ),
   );
-
-export const offerFormSchema = createOfferSchema(
-  validUntilSchema.refine(
-    (validUntil) => !isOfferExpired({ validUntil }, Date.now()),
-    'valid-until-past',
-  ),
-);
