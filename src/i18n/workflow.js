@@ -13,7 +13,6 @@ export const phoneRequest = {
   lines: 'البنود',
   copyCart: (lineCountText) => `نسخ بنود سلتي (${lineCountText})`,
   addLine: 'إضافة خامة',
-  chooseProduct: 'اختر الخامة',
   emptyHint: 'أضف الخامات والكميات التي يطلبها العميل.',
   create: 'تسجيل الطلب',
   created: (number) => `سُجّل الطلب ${number}`,
