@@ -1,4 +1,5 @@
 import { strings } from '../../i18n';
+import { CartAttachments } from '../attachments/CartAttachments';
 import { BillImportLink } from '../billImport/BillImportLink';
 import { BrowsePrompt } from '../catalog/BrowsePrompt';
 
@@ -11,6 +12,7 @@ export function EmptyCart({ isTab }) {
       hint={strings.cart.emptyHint}
     >
       <BillImportLink />
+      <CartAttachments collapsedLabel={strings.attachments.sendPlans} />
     </BrowsePrompt>
   );
 }

@@ -1,6 +1,7 @@
 /** The quote cart: the lines of the current project. */
 import { Fragment } from 'react';
 
+import { CartAttachments } from '../../components/attachments/CartAttachments';
 import { BillImportLink } from '../../components/billImport/BillImportLink';
 import { CartActionBar } from '../../components/cart/CartActionBar';
 import { CartLineGroups } from '../../components/cart/CartLineGroups';
@@ -49,6 +50,7 @@ export function QuoteCartScreen() {
             {lines.length > 0 &&
               strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}
           </Caption>
+          <CartAttachments collapsedLabel={strings.attachments.attach} />
           <BillImportLink />
         </Fragment>
       )}

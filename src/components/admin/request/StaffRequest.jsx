@@ -8,6 +8,7 @@ import { useOfferForm } from '../../../hooks/offers/useOfferForm';
 import { strings } from '../../../i18n';
 import { useStoreSelector } from '../../../state/useStoreSelector';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
+import { StaffAttachments } from '../../attachments/StaffAttachments';
 import { OfferHistory } from '../../requests/OfferHistory';
 import { OfferResponseHistory } from '../../requests/OfferResponseHistory';
 import { ReplacementNotice } from '../../requests/ReplacementNotice';
@@ -107,6 +108,7 @@ export function StaffRequest({ request, session }) {
       <SaleOutcomeNotice session={session} />
       <ReplacementNotice request={request} basePath="/admin/requests" />
       <CustomerCard request={request} />
+      <StaffAttachments request={request} />
       {request.offer && <SentOffer request={request} session={session} />}
       <OfferResponseHistory request={request} />
       {!isEditable && <ColleagueChangeNotice session={session} field="offerDraft" />}
