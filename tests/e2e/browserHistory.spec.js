@@ -30,8 +30,8 @@ test('Enter walks the Checkout fields, and Back from the confirmation skips the 
   await seedCart(page);
   await page.goto('/cart');
   await getButton(page, 'إتمام الطلب').click();
-  await fillGuestDetails(page);
-  await expect.poll(() => isUnloadGuarded(page)).toBe(true);
+  const phone = await fillGuestDetails(page);
+  await expect.poll(() => page.evaluate(() => localStorage['marmar.quoteCart'])).toContain(phone);
   await page.getByRole('textbox', { name: 'الاسم', exact: true }).focus();
   for (const name of [
     'رقم الهاتف',

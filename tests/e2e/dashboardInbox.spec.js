@@ -42,7 +42,7 @@ test("shows a guest's request without a reload, and finds it by number, phone an
   await guestRow.press('Enter');
   await expect
     .poll(async () => {
-      await rows.last().scrollIntoViewIfNeeded();
+      await rows.last().evaluate((row) => row.scrollIntoView());
       return rows.count();
     })
     .toBeGreaterThan(20);
