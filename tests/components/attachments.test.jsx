@@ -9,7 +9,7 @@ import { advanceTime, pressControl } from './support/interactions';
 import { createConstantWatcher, createNotificationApi, renderApp } from './support/renderApp';
 
 const USER = { uid: 'customer', email: 'customer@marmar.test', emailVerified: true };
-const PROFILE = { id: USER.uid, name: 'اسم الحساب', phone: '01000000009', city: 'الجيزة' };
+const PROFILE = { ...USER, id: USER.uid, name: 'اسم الحساب', phone: '01000000009', city: 'الجيزة' };
 
 /** Renders Checkout over a server whose `uploads` and `results` the test settles. */
 function renderCheckout({ storage = createCartStorage(), user = USER } = {}) {
@@ -97,9 +97,10 @@ test('a restart keeps an uploaded file until it expires, and reports an interrup
   expect(screen.getByText('تم الرفع')).toBeOnTheScreen();
   expect(getSendButton()).toBeDisabled();
 
-  jest.setSystemTime(Date.now() + UNSENT_ATTACHMENT_RETENTION_MS);
-  await advanceTime(60_000);
-  expect(screen.getByText(getErrorText('attachment-expired'))).toBeOnTheScreen();
+  screen.unmount();
+  renderCheckout({ storage });
+  jest.setSystemTime(Date.now() + 2 * UNSENT_ATTACHMENT_RETENTION_MS);
+  expect(await screen.findByText(getErrorText('attachment-expired'))).toBeOnTheScreen();
 });
 
 test('a refusal marks only the expired file, which a new selection replaces', async () => {

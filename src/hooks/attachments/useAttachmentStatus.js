@@ -1,8 +1,8 @@
 import { MAX_ATTACHMENT_COUNT } from '@marmar/domain';
+import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStoreSelector } from '../../state/useStoreSelector';
-import { useNow } from '../useNow';
 
 function describeAttachment(attachment, entries, nowMs) {
   if (attachment.attachmentId) {
@@ -28,7 +28,8 @@ function getErrorCode(rows) {
 export function useAttachmentStatus(attachments) {
   const { queue } = useServices().attachmentUploader;
   const entries = useStoreSelector(queue, (state) => state.entries);
-  const nowMs = useNow();
+  // A file that expires while the screen is open is marked by the server's refusal.
+  const [nowMs] = useState(Date.now);
   const rows = attachments.map((attachment) => describeAttachment(attachment, entries, nowMs));
   return { rows, errorCode: getErrorCode(rows) };
 }
