@@ -94,8 +94,8 @@ export const offer = {
 };
 
 export const replacement = {
-  replacedBy: (number) => `حلّ الطلب ${number} محل هذا الطلب.`,
-  replaces: (number) => `هذا الطلب يحلّ محل الطلب ${number}.`,
+  replacedBy: (number) => `حلّ الطلب ${number} محل هذا الطلب`,
+  replaces: (number) => `يحلّ محل الطلب ${number}`,
   open: 'فتح الطلب',
   confirmMessage: (number) =>
     `يحلّ طلب برقم جديد محل ${number}، وتنتقل إليه البنود والأسعار والملاحظة الداخلية وردود العميل. ينتهي العرض الحالي ولا يمكن قبوله بعد ذلك.`,

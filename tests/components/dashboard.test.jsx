@@ -12,6 +12,7 @@ import {
 } from './support/renderApp';
 
 const buildLine = (productName, fields) => ({
+  id: fields.unit,
   productId: 'galala',
   productName,
   quantity: 10,
@@ -128,7 +129,7 @@ test('asks for the amount of a sale that has no current offer', async () => {
 
 test("dates and validates an offer by the server's clock", async () => {
   renderDashboard('/admin/requests/r1', {
-    request: { ...REQUEST, items: [{ ...REQUEST.items[0], id: 'line-0' }] },
+    request: { ...REQUEST, items: [REQUEST.items[0]] },
     serverClock: createFixedClock(Date.parse('2020-03-01T10:00Z')),
   });
   await pressControl('button', 'إرسال العرض');

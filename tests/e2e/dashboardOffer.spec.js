@@ -171,7 +171,7 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   await getButton(page, 'نسخ').click();
   await expect(page).not.toHaveURL(new RegExp(request.id));
   await expect(getTextbox(page, 'الخصم')).toHaveValue('750');
-  await expect(page.getByText('هذا الطلب يحلّ محل')).toContainText(request.number);
+  await expect(page.getByText('يحلّ محل الطلب')).toContainText(request.number);
   await expect(getNoteField(page)).toHaveValue('يريد معاينة الألواح');
   await expect(page.getByRole('group', { name: 'الردود السابقة' })).toContainText(
     'طُلب تعديل العرض',

@@ -17,8 +17,7 @@ function notifyStatusChange(request, dependencies) {
   const { at, byStaffId } = request.statusHistory[index];
   const step = getStepName(request, index);
   const event = { request, key: `status-${index}`, step, at };
-  const label =
-    step === 'replaced' ? `حلّ محله الطلب ${request.replacedByNumber}` : STATUS_LABELS[step];
+  const label = step === 'replaced' ? `حلّ محله ${request.replacedByNumber}` : STATUS_LABELS[step];
   const cancellation = { request, key: 'cancelled', type: 'customer_cancelled', at };
   return Promise.all([
     notifyCustomer({ ...event, label }, dependencies),

@@ -27,7 +27,7 @@ function TimelineStep({ step, stepName, hint, isCurrent, getStaffName }) {
         {!isCurrent && <View style={styles.connector} />}
       </Column>
       <Column isFlexible style={!isCurrent && styles.completedStep}>
-        <Row gap="none" justify="space-between" isWrapping>
+        <Row justify="space-between" isWrapping style={styles.heading}>
           <AppText variant={isCurrent ? 'strong' : 'body'}>
             {formatStatus(stepName, Boolean(getStaffName))}
           </AppText>
@@ -65,5 +65,6 @@ export function StatusTimeline({ request, hint, getStaffName }) {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     connector: { flex: 1, width: 2, borderRadius: radii.round, backgroundColor: colors.border },
+    heading: { rowGap: 0 },
     completedStep: { paddingBottom: spacing.gutter },
   });

@@ -41,7 +41,7 @@ test('links both requests, carries the note and responses, and counts one offer'
   });
   expect((await readInternal(copy)).internalNote).toBe('يريد معاينة الألواح');
   expect((await backend.readDocument(`users/${users.owner.uid}`)).latestNotification.text).toBe(
-    `الطلب ${source.number}: حلّ محله الطلب ${copy.number}`,
+    `الطلب ${source.number}: حلّ محله ${copy.number}`,
   );
 
   await changeStatus(copy, 'offer_sent', { offer: { ...PLAIN_OFFER, total: 40_000 } });

@@ -38,8 +38,8 @@ test.each([
 });
 
 test.each([
-  [{ replacesNumber: 'Q-000122' }, 'هذا الطلب يحلّ محل الطلب Q-000122.'],
-  [{ replacedByNumber: 'Q-000124' }, 'حلّ الطلب Q-000124 محل هذا الطلب.'],
+  [{ replacesNumber: 'Q-000122' }, 'يحلّ محل الطلب Q-000122'],
+  [{ replacedByNumber: 'Q-000124' }, 'حلّ الطلب Q-000124 محل هذا الطلب'],
 ])("a guest's message and document name the linked request of %j", (fields, expectedText) => {
   const offer = buildOffer({ company: {} });
   const request = { number: 'Q-000123', guest: { name: 'عميل' }, items: [], offer, ...fields };

@@ -1,0 +1,63 @@
+import { fireEventAsync } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
+
+import { buildOffer } from '../support/offers';
+import { createConstantWatcher, createNotificationApi, renderApp } from './support/renderApp';
+
+const CUSTOMER = { uid: 'customer', id: 'customer', name: 'عميل تجريبي', phone: '01000000001' };
+
+function renderRequest(fields) {
+  return renderApp('/request/r1', {
+    authApi: { watchUser: createConstantWatcher(CUSTOMER), fetchRoleClaim: async () => 'customer' },
+    profileApi: { watchProfile: createConstantWatcher(CUSTOMER) },
+    notificationApi: createNotificationApi(),
+    exportPdf: jest.fn(async () => {}),
+    requestApi: {
+      fetchCompanyAtUpgrade: async () => ({ offerTerms: 'شروط وقت الترقية' }),
+      watchRequest: createConstantWatcher({
+        id: 'r1',
+        number: 'Q-000001',
+        userId: CUSTOMER.uid,
+        status: 'offer_sent',
+        statusHistory: [{ status: 'offer_sent', at: 0 }],
+        items: [
+          { id: 'line-0', productId: 'galala', productName: 'جلالة', unit: 'slab', quantity: 4 },
+        ],
+        offer: buildOffer(),
+        ...fields,
+      }),
+    },
+  });
+}
+
+test.each([
+  ['its own terms', { offerTerms: 'شروط وقت الإرسال' }, 'شروط وقت الإرسال'],
+  ['the terms of the upgrade when it is not yet migrated', undefined, 'شروط وقت الترقية'],
+])('prints an offer with %s', async (description, company, expectedTerms) => {
+  const { exportPdf } = renderRequest({ offer: buildOffer({ company }) });
+  await fireEventAsync.press(await screen.findByLabelText('ملف PDF'));
+  expect(exportPdf.mock.calls[0][0].html).toContain(expectedTerms);
+});
+
+test("shows the offer's slab size and area, and not the catalog's", async () => {
+  const stones = { galala: { slabLengthCm: 250, slabWidthCm: 150 } };
+  renderRequest({ offer: buildOffer({ stones }) });
+  expect(await screen.findByText(/4 ألواح.*250 × 150 cm/)).toBeOnTheScreen();
+  expect(screen.getByText(/المساحة .15 m²/)).toBeOnTheScreen();
+});
+
+test('names the response limit, and lists the earlier responses on request', async () => {
+  renderRequest({
+    offerResponses: Array.from({ length: 10 }, (_, index) => ({
+      offerVersion: 1,
+      decision: 'change_requested',
+      comment: `تعليق ${index}`,
+      at: index,
+    })),
+  });
+  expect(await screen.findByText(/أرسلت 10 ردود/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('تغيير الرد')).toBeNull();
+  expect(screen.getAllByText(/^تعليق /)).toHaveLength(4);
+  await fireEventAsync.press(screen.getByLabelText(/^عرض كل الردود/));
+  expect(screen.getAllByText(/^تعليق /)).toHaveLength(10);
+});
