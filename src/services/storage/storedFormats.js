@@ -123,8 +123,10 @@ const billRowSchema = billSourceSchema.extend({
   productId: z.string().nullable(),
   stoneErrorCode: z.string().nullable(),
   candidateIds: z.array(z.string()),
-  line: z.record(z.string(), z.union([z.string(), z.number()])),
+  line: z.looseObject({}),
   isSizeAmbiguous: z.boolean(),
+  unusedRanges: z.array(z.tuple([z.number(), z.number()])).default([]),
+  isConfirmed: z.boolean().default(false),
   decision: z.enum(['include', 'postpone', 'skip']),
 });
 
@@ -142,7 +144,11 @@ const lineDraftSchema = z.object({
 export const storedFormats = {
   lineDrafts: defineFormat(z.array(lineDraftSchema)),
   billImport: defineFormat(
-    z.object({ rows: z.array(billRowSchema), ignoredRows: z.array(billSourceSchema) }),
+    z.object({
+      rows: z.array(billRowSchema),
+      ignoredRows: z.array(billSourceSchema),
+      hiddenCounts: z.record(z.string(), z.number()).optional(),
+    }),
   ),
   requestEdits: defineFormat(z.record(z.string(), requestEditsSchema), [
     migrateRequestEditsToVersion2,
