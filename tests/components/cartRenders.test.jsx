@@ -6,15 +6,16 @@ import { renderApp } from './support/renderApp';
 
 const mockRenderedNames = new Set();
 
-// A line's root is a Card, so the Profiler reports a render of the line or of any part of it.
-jest.mock('../../src/components/ui/Card', () => {
+// A line's root is a Column, so the Profiler reports a render of the line or of any part of it.
+jest.mock('../../src/components/ui/Layout', () => {
   const { Profiler } = jest.requireActual('react');
-  const actual = jest.requireActual('../../src/components/ui/Card');
+  const actual = jest.requireActual('../../src/components/ui/Layout');
   const recordRender = (name) => name && mockRenderedNames.add(name);
   return {
-    Card: (props) => (
+    ...actual,
+    Column: (props) => (
       <Profiler id={props.role === 'listitem' ? props['aria-label'] : ''} onRender={recordRender}>
-        <actual.Card {...props} />
+        <actual.Column {...props} />
       </Profiler>
     ),
   };
@@ -37,7 +38,7 @@ test('stepping, editing or removing a cart line renders no other line', async ()
   expect(await listRenderedLines(`تعديل ${name}`)).toEqual([name]);
   await fireEventAsync.changeText(screen.getByLabelText('الكمية'), '35');
   expect(await listRenderedLines('حفظ التعديل')).toEqual([name]);
-  expect(screen.getByText(/35/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`كمية ${name}`)).toHaveDisplayValue('35');
   expect(await listRenderedLines(`حذف ${name}`)).toEqual([]);
   expect(screen.queryByText(name)).toBeNull();
 });

@@ -122,6 +122,24 @@ test('what was typed at Checkout survives a restart', async () => {
     expect(await screen.findByLabelText(label)).toHaveDisplayValue(text);
 });
 
+test('the delivery fields open on request, and stay open and filled after a restart', async () => {
+  const { storage } = renderShop();
+  await fillCheckout();
+  expect(screen.queryByLabelText('عنوان الموقع')).toBeNull();
+  await pressControl(/^التوريد والتركيب/);
+  await pressControl('توريد وتركيب', 'radio');
+  await typeText('عنوان الموقع', 'الحي الخامس');
+  await advanceTime();
+  screen.unmount();
+  const { getPayload } = renderShop({ url: '/checkout', storage });
+  expect(await screen.findByLabelText('عنوان الموقع')).toHaveDisplayValue('الحي الخامس');
+  await pressControl('إرسال الطلب');
+  expect(getPayload()).toMatchObject({
+    installation: 'with_installation',
+    siteAddress: 'الحي الخامس',
+  });
+});
+
 test('a city changed through Edit is shown and sent, in place of a typed one too', async () => {
   const { getPayload } = renderShop({ url: '/checkout', isSignedIn: true });
   await typeText('المدينة', 'بنها');

@@ -56,7 +56,7 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
   );
 
   return (
-    <Column gap="xs" role="listitem" aria-label={title} style={styles.line}>
+    <Column gap="sm" role="listitem" aria-label={title} style={styles.line}>
       <Row gap="none" align="flex-start">
         <LineSummary
           line={line}
@@ -101,6 +101,11 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    line: { paddingVertical: spacing.gutter, paddingStart: spacing.gutter, paddingEnd: spacing.xs },
+    line: {
+      paddingTop: spacing.gutter,
+      paddingBottom: spacing.sm,
+      paddingStart: spacing.gutter,
+      paddingEnd: spacing.xs,
+    },
     notice: { marginEnd: spacing.sm },
   });

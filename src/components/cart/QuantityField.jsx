@@ -8,16 +8,17 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../i18n';
 import { formatLineTitle } from '../../i18n/lineText';
 import { getInvalidQuantityText, parseQuantity } from '../../utils/quoteCart/lineEdits';
-import { Column, RoundButton, Row, TextField } from '../ui';
+import { Column, RoundButton, Row } from '../ui';
 import { FieldError } from '../ui/FieldFrame';
+import { QuantityInput } from './QuantityInput';
 
 const MIN_STEPPER_WINDOW_WIDTH = 360;
-const INPUT_WIDTH = 148;
 
 /** `children` end the row, so that the error under it has the full width. */
 export function QuantityField({ line, onChangeText, children }) {
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
+  const hasStepButtons = width / fontScale >= MIN_STEPPER_WINDOW_WIDTH;
   const errorId = useId();
   // While it has the line's value, "12.50" or "١٢" is shown as it was typed.
   const [typedText, setTypedText] = useState('');
@@ -29,7 +30,7 @@ export function QuantityField({ line, onChangeText, children }) {
   const title = formatLineTitle(line);
 
   function renderStepButton(step, icon, label) {
-    if (width / fontScale < MIN_STEPPER_WINDOW_WIDTH) return null;
+    if (!hasStepButtons) return null;
     const quantity = roundToHundredths(line.quantity + step);
     return (
       <RoundButton
@@ -45,15 +46,12 @@ export function QuantityField({ line, onChangeText, children }) {
 
   return (
     <Column gap="xs">
-      <Row gap="xs" justify="space-between">
-        <Row gap="none" style={styles.stepper}>
+      <Row gap="none" justify="space-between" isWrapping>
+        <Row gap="none" style={hasStepButtons && styles.stepper}>
           {renderStepButton(1, 'add', strings.cart.increase(title))}
-          <TextField
-            kind="decimal"
-            label={strings.cart.lineQuantity(title)}
-            isLabelHidden
-            suffix={strings.units[line.unit]}
-            enterKeyHint="done"
+          <QuantityInput
+            aria-label={strings.cart.lineQuantity(title)}
+            unit={line.unit}
             value={text}
             isInvalid={Boolean(errorCode)}
             aria-describedby={errorCode && errorId}
@@ -62,7 +60,6 @@ export function QuantityField({ line, onChangeText, children }) {
               onChangeText(nextText);
             }}
             onBlur={() => setTypedText('')}
-            style={{ width: INPUT_WIDTH * fontScale, flexShrink: 1 }}
           />
           {renderStepButton(-1, 'remove', strings.cart.decrease(title))}
         </Row>
@@ -75,5 +72,5 @@ export function QuantityField({ line, onChangeText, children }) {
 
 const createStyles = ({ colors, radii }) =>
   StyleSheet.create({
-    stepper: { flexShrink: 1, borderRadius: radii.md, backgroundColor: colors.tint },
+    stepper: { borderRadius: radii.md, backgroundColor: colors.tint },
   });

@@ -17,19 +17,17 @@ const formatWeight = (weightKg) =>
     ? formatMeasure(Math.round(weightKg), 'kg')
     : strings.cart.tonnes(formatNumber(weightKg / 1000));
 
-function MeasureTotal({ label, totalText, omittedLineCount, formatOmission }) {
+function MeasureTotal({ label, totalText, isPartial }) {
   return (
     <Column isFlexible>
       <Caption>{label}</Caption>
-      <AppText variant="strong">
-        {omittedLineCount > 0 ? strings.cart.atLeast(totalText) : totalText}
-      </AppText>
-      {omittedLineCount > 0 && (
-        <Caption>{formatOmission(formatCount(omittedLineCount, strings.counts.line))}</Caption>
-      )}
+      <AppText variant="strong">{isPartial ? strings.cart.atLeast(totalText) : totalText}</AppText>
     </Column>
   );
 }
+
+const formatOmission = (formatText, lineCount) =>
+  lineCount > 0 && formatText(formatCount(lineCount, strings.counts.line));
 
 export function MeasureTotals({ lines }) {
   const styles = useThemedStyles(createStyles);
@@ -38,23 +36,32 @@ export function MeasureTotals({ lines }) {
     useCatalog((catalog) => catalog.productsById),
   );
   if (areaM2.total === 0) return null;
+  const hasWeight = weightKg.total >= 1;
   return (
-    <Row gap="gutter" align="flex-start" style={styles.totals}>
-      <MeasureTotal
-        label={strings.cart.totalArea}
-        totalText={formatMeasure(areaM2.total, strings.units.m2)}
-        omittedLineCount={areaM2.omittedLineCount}
-        formatOmission={strings.cart.linesWithoutArea}
-      />
-      {weightKg.total >= 1 && (
+    <Column gap="xs" style={styles.totals}>
+      <Row gap="gutter" align="flex-start">
         <MeasureTotal
-          label={strings.cart.totalWeight}
-          totalText={formatWeight(weightKg.total)}
-          omittedLineCount={weightKg.omittedLineCount}
-          formatOmission={strings.cart.linesWithoutWeight}
+          label={strings.cart.totalArea}
+          totalText={formatMeasure(areaM2.total, strings.units.m2)}
+          isPartial={areaM2.omittedLineCount > 0}
         />
-      )}
-    </Row>
+        {hasWeight && (
+          <MeasureTotal
+            label={strings.cart.totalWeight}
+            totalText={formatWeight(weightKg.total)}
+            isPartial={weightKg.omittedLineCount > 0}
+          />
+        )}
+      </Row>
+      <Caption>{formatOmission(strings.cart.linesWithoutArea, areaM2.omittedLineCount)}</Caption>
+      <Caption>
+        {hasWeight &&
+          formatOmission(
+            strings.cart.linesWithoutWeight,
+            weightKg.omittedLineCount - areaM2.omittedLineCount,
+          )}
+      </Caption>
+    </Column>
   );
 }
 

@@ -26,7 +26,6 @@ export function FieldFrame({
   hint,
   errorText,
   errorId,
-  isInvalid = Boolean(errorText),
   style,
   children,
 }) {
@@ -35,7 +34,13 @@ export function FieldFrame({
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Caption>{isOptional ? strings.common.optional(label) : label}</Caption>}
       <View
-        style={hasBorder && [styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}
+        style={
+          hasBorder && [
+            styles.box,
+            isFocused && styles.focused,
+            Boolean(errorText) && styles.invalid,
+          ]
+        }
       >
         {children}
       </View>

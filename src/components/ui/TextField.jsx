@@ -31,7 +31,6 @@ export function TextField({
   isOptional,
   hint,
   errorText,
-  isInvalid = Boolean(errorText),
   icon,
   suffix,
   endElement,
@@ -55,7 +54,7 @@ export function TextField({
         hint,
         errorText,
         errorId,
-        isInvalid,
+
         style,
       }}
     >
@@ -66,7 +65,7 @@ export function TextField({
       )}
       <Input
         aria-label={label}
-        aria-invalid={isInvalid}
+        aria-invalid={Boolean(errorText)}
         aria-describedby={errorText ? errorId : undefined}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}

@@ -22,11 +22,16 @@ export const setTypedQuantity = (lines, lineId, text) =>
 export const getInvalidQuantityText = (line) =>
   line.quantity === 0 ? line.quantityText : undefined;
 
+/** The skirting of a floor's rooms stays the original's, so that an edit of the copy leaves it. */
+const copyLine = ({ roomPlan, ...line }) => ({
+  ...line,
+  id: createLineId(),
+  roomPlan: roomPlan && { ...roomPlan, skirting: undefined },
+});
+
 /** Inserts a copy after the line of `lineId`. Throws a DomainError when `lines` is full. */
 export function duplicateLine(lines, lineId) {
   if (lines.length >= MAX_CART_LINES)
     throw new DomainError('cart-full', `lines already has the maximum of ${MAX_CART_LINES}`);
-  return lines.flatMap((line) =>
-    line.id === lineId ? [line, { ...line, id: createLineId() }] : [line],
-  );
+  return lines.flatMap((line) => (line.id === lineId ? [line, copyLine(line)] : [line]));
 }
