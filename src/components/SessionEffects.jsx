@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useAttachmentSession } from '../hooks/attachments/useAttachmentSession';
 import { useSearchIndexPreload } from '../hooks/catalog/useSearchIndex';
+import { useUnfinishedDraftReminder } from '../hooks/lines/useUnfinishedDrafts';
 import { usePushMessages } from '../hooks/notifications/usePushMessages';
 import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
 import { useReadMarks } from '../hooks/notifications/useReadMarks';
@@ -15,6 +16,7 @@ export function SessionEffects() {
   usePushMessages();
   useReadMarks();
   useAttachmentSession();
+  useUnfinishedDraftReminder();
   useSearchIndexPreload();
   useLibraryPreload();
 

@@ -5,6 +5,7 @@ import { BillImportProvider } from './BillImportContext';
 import { BrowsingListsProvider } from './BrowsingListsContext';
 import { CatalogProvider } from './CatalogContext';
 import { ConnectivityProvider } from './ConnectivityContext';
+import { LineDraftsProvider } from './LineDraftsContext';
 import { NotificationsProvider } from './NotificationsContext';
 import { PreferencesProvider } from './PreferencesContext';
 import { PushProvider } from './PushContext';
@@ -25,6 +26,7 @@ const PROVIDERS = [
   NotificationsProvider,
   PushProvider,
   QuoteCartProvider,
+  LineDraftsProvider,
   BillImportProvider,
   RequestEditsProvider,
 ];

@@ -1,7 +1,12 @@
 /** Display text for a line, wherever it appears. */
-import { formatMeasure, formatQuantity, formatSize, joinDetails } from './format';
+import { exceedsSlab, listJointedRunIndexes, measureLine, measureWorktop } from '@marmar/domain';
+
+import { formatCount, formatMeasure, formatQuantity, formatSize, joinDetails } from './format';
 import { strings } from './index';
 import { isolateLtr } from './numbers';
+
+// A left-to-right size that wraps inside an Arabic sentence reads out of order.
+const preventWrapping = (text) => text.replaceAll(' ', '\u00A0');
 
 export function formatLineSize({ lengthCm, widthCm, thicknessMm }) {
   return joinDetails([
@@ -20,22 +25,25 @@ function formatFinishing({ finish, edgeProfile }) {
   ]);
 }
 
-function formatCutout({ type, runIndex }, runCount) {
+export function formatCutout({ type, runIndex }, runCount) {
   const cutoutText = strings.worktop.cutout(strings.worktop.cutoutTypes[type]);
   return runCount > 1 ? strings.worktop.cutoutOnRun(cutoutText, runIndex + 1) : cutoutText;
 }
 
 /** Everything that the worktop's drawing shows. */
-function formatWorktop({ worktop }) {
-  if (!worktop) return '';
+export function formatWorktop(worktop) {
   const { runLengthsCm, depthCm, splashHeightCm, exposedEndCount, cutouts } = worktop;
   return joinDetails([
     strings.worktop.shapes[runLengthsCm.length - 1],
-    isolateLtr(`${runLengthsCm.join(' + ')} cm`),
-    strings.worktop.depthDetail(formatMeasure(depthCm, 'cm')),
-    splashHeightCm > 0 && strings.worktop.splashDetail(formatMeasure(splashHeightCm, 'cm')),
-    exposedEndCount > 0 && strings.worktop.exposedEnds[exposedEndCount],
+    preventWrapping(isolateLtr(`${runLengthsCm.join(' + ')} cm`)),
+    preventWrapping(strings.worktop.depthDetail(formatMeasure(depthCm, 'cm'))),
+    splashHeightCm > 0 &&
+      preventWrapping(strings.worktop.splashDetail(formatMeasure(splashHeightCm, 'cm'))),
+    strings.worktop.exposedEnds[exposedEndCount],
     ...cutouts.map((cutout) => formatCutout(cutout, runLengthsCm.length)),
+    strings.worktop.edgeLength(
+      preventWrapping(formatMeasure(measureWorktop(worktop).edgeLengthM, 'm')),
+    ),
   ]);
 }
 
@@ -43,7 +51,7 @@ function formatWorktop({ worktop }) {
 export const ASPECT_FORMATTERS = {
   substitute: formatLineTitle,
   quantity: formatQuantity,
-  size: (line) => joinDetails([formatLineSize(line), formatWorktop(line)]),
+  size: (line) => joinDetails([formatLineSize(line), line.worktop && formatWorktop(line.worktop)]),
   finishing: formatFinishing,
 };
 
@@ -51,12 +59,39 @@ export const formatLineAspects = (line, aspects) =>
   joinDetails(aspects.map((aspect) => ASPECT_FORMATTERS[aspect](line)));
 
 /** Everything that the title does not say. */
-export function formatLineDetails(line, { hasQuantity = true } = {}) {
+export function formatLineDetails(line, { hasQuantity = true, hasAlternatives = true } = {}) {
   const aspects = Object.keys(ASPECT_FORMATTERS).filter(
     (aspect) => aspect !== 'substitute' && (hasQuantity || aspect !== 'quantity'),
   );
   return joinDetails([
     formatLineAspects(line, aspects),
-    line.alternativeProductNames && strings.lines.alternativeDetail(line.alternativeProductNames),
+    hasAlternatives &&
+      line.alternativeProductNames &&
+      strings.lines.alternativeDetail(line.alternativeProductNames),
   ]);
+}
+
+/** The pieces, area and weight of `line`, or an empty string when its data gives none. */
+export function formatLineMeasures(line, product) {
+  const { areaM2, pieceCount, weightKg } = measureLine(line, product);
+  const measuresText = joinDetails([
+    pieceCount && formatCount(pieceCount, strings.counts.piece),
+    areaM2 && line.unit !== 'm2' && formatMeasure(areaM2, strings.units.m2),
+    weightKg >= 1 && formatMeasure(Math.round(weightKg), 'kg'),
+  ]);
+  return measuresText && strings.cart.approximately(measuresText);
+}
+
+/** Says what of `line` is larger than the slab of `product`, or returns an empty string. */
+export function formatSlabWarning(line, product) {
+  const slabText = strings.lines.slab(
+    product.nameAr,
+    preventWrapping(formatSize(product.slabLengthCm, product.slabWidthCm)),
+  );
+  if (!line.worktop) return exceedsSlab(line, product) ? strings.lines.exceedsSlab(slabText) : '';
+  const runNumbers = listJointedRunIndexes(line.worktop, product).map((runIndex) => runIndex + 1);
+  if (runNumbers.length === 0) return '';
+  return line.worktop.runLengthsCm.length > 1
+    ? strings.worktop.runsNeedJoint(runNumbers, slabText)
+    : strings.worktop.needsJoint(slabText);
 }

@@ -4,6 +4,7 @@ import { DomainError } from '../errors.js';
 import { omitUndefined } from '../objects.js';
 import { canMergeLines, mapLineFields } from './lineFields.js';
 import { createLineId, findLine } from './lineIds.js';
+import { mergeRoomPlans } from './rooms.js';
 
 /** A line has a `finish` only when it differs from its product's. */
 export function omitProductFinish({ finish, ...line }, product) {
@@ -52,6 +53,7 @@ function mergeIntoList(lines, addedLine) {
     ...mapLineFields(({ merge }, name) =>
       merge ? merge(equalLine[name], addedLine[name]) : equalLine[name],
     ),
+    roomPlan: mergeRoomPlans(equalLine.roomPlan, addedLine.roomPlan),
   });
   assertLineLimits(mergedLine);
   return lines.map((line) => (line === equalLine ? mergedLine : line));
@@ -77,9 +79,12 @@ export function removeLine(lines, lineId) {
 
 /** Replaces the line of `lineId`; an edit that makes it equal to another line merges the two. */
 export function replaceLine(lines, lineId, editedLine) {
-  if (!findLine(lines, lineId)) return addCartItem(lines, editedLine);
+  const previousLine = findLine(lines, lineId);
+  if (!previousLine) return addCartItem(lines, editedLine);
+  // A duplicate was equal to its original before the edit, and stays apart.
+  const otherLines = canMergeLines(previousLine, editedLine) ? [] : removeLine(lines, lineId);
   return (
-    mergeIntoList(removeLine(lines, lineId), editedLine) ??
+    mergeIntoList(otherLines, editedLine) ??
     lines.map((line) => (line.id === lineId ? { ...editedLine, id: lineId } : line))
   );
 }

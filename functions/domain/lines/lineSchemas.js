@@ -74,11 +74,3 @@ export function listUnavailableAlternativeIds(line, productsById) {
     getLineErrorCode(line, productsById.get(productId)),
   );
 }
-
-/** `lineFormSchema` restricted to what `product` offers. */
-export function createProductLineSchema(product) {
-  return lineFormSchema.superRefine((line, context) => {
-    const message = getLineErrorCode(line, product);
-    if (message) context.addIssue({ code: 'custom', path: ['thicknessMm'], message });
-  });
-}

@@ -41,9 +41,11 @@ export function measureLine(line, product) {
   };
 }
 
-/** Returns `{ areaM2, weightKg }`, each as `{ total, omittedLineCount }`. */
+/** Returns `{ areaM2, weightKg }`, each as `{ total, omittedLineCount }`. Samples do not count. */
 export function sumLineMeasures(lines, productsById) {
-  const measures = lines.map((line) => measureLine(line, productsById.get(line.productId)));
+  const measures = lines
+    .filter((line) => line.purpose !== 'sample')
+    .map((line) => measureLine(line, productsById.get(line.productId)));
   const sumMeasure = (name) => ({
     total: measures.reduce((total, measure) => total.plus(measure[name] ?? 0), Big(0)).toNumber(),
     omittedLineCount: measures.filter((measure) => measure[name] === null).length,
@@ -51,12 +53,18 @@ export function sumLineMeasures(lines, productsById) {
   return { areaM2: sumMeasure('areaM2'), weightKg: sumMeasure('weightKg') };
 }
 
-/** Returns the m² to order for `rooms` plus waste, rounded up to 2 decimals. */
-export function calculateRoomsAreaM2({ rooms, wastePercent = 0 }) {
-  return rooms
-    .reduce((area, { lengthM, widthM }) => area.plus(Big(lengthM).times(widthM)), Big(0))
-    .times(Big(wastePercent).plus(100))
-    .div(100)
-    .round(2, Big.roundUp)
-    .toNumber();
+/** True when a piece cannot be cut from one slab, whichever way it is turned. Unknown sizes fit. */
+export function exceedsSlab({ lengthCm = 0, widthCm = 0 }, { slabLengthCm, slabWidthCm }) {
+  if (!slabLengthCm || !slabWidthCm) return false;
+  return (
+    Math.max(lengthCm, widthCm) > Math.max(slabLengthCm, slabWidthCm) ||
+    Math.min(lengthCm, widthCm) > Math.min(slabLengthCm, slabWidthCm)
+  );
+}
+
+/** Lists the indexes of the runs of `worktop` that need a joint in `product`. */
+export function listJointedRunIndexes({ runLengthsCm, depthCm }, product) {
+  return runLengthsCm.flatMap((lengthCm, runIndex) =>
+    exceedsSlab({ lengthCm, widthCm: depthCm }, product) ? runIndex : [],
+  );
 }

@@ -1,29 +1,79 @@
-/** Adds `product` to the current list, with a toast and haptic feedback. */
-import { addCartItem } from '@marmar/domain';
+/** Adds lines to the current list, one stone after another, with a toast and haptic feedback. */
+import { addCartItem, createSkirtingLine } from '@marmar/domain';
+import { useState } from 'react';
 
+import { useActiveProducts, useProduct } from '../../context/CatalogContext';
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
+import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { LineSheet } from '../lines/LineSheet';
 
-export function AddToQuoteSheet({ product, onAdded, onClose }) {
-  const { updateLines } = useLineList();
-  const { showToast } = useToast();
+/** Suggests the stones of `lines`, the latest first. */
+function NextStoneSheet({ lines, ...sheetProps }) {
+  const usedProducts = useActiveProducts([
+    ...new Set(lines.map((line) => line.productId).reverse()),
+  ]);
+  return (
+    <ProductPickerSheet
+      title={strings.lines.chooseStone}
+      subtitle={
+        lines.length > 0 && strings.lines.addedSoFar(formatCount(lines.length, strings.counts.line))
+      }
+      suggestedProducts={usedProducts}
+      {...sheetProps}
+    />
+  );
+}
 
-  function addLine(line) {
-    updateLines((lines) => addCartItem(lines, line));
+/**
+ * Without a `product`, the user chooses one first. `template` holds line fields that the first form
+ * starts from. `onAdded` follows `onClose` when the user saves a last line.
+ */
+export function AddToQuoteSheet({ product: firstProduct, template = {}, onAdded, onClose }) {
+  const { getLines, updateLines } = useLineList();
+  const { showToast } = useToast();
+  const [initialLine, setInitialLine] = useState({ ...template, productId: firstProduct?.id });
+  const product = useProduct(initialLine.productId);
+
+  function addLines(formLines) {
+    const addedLines = [...formLines, ...formLines.map(createSkirtingLine)].filter(Boolean);
+    updateLines((lines) => addedLines.reduce(addCartItem, lines));
     playSuccessHaptic();
+  }
+
+  function addAndClose(...formLines) {
+    addLines(formLines);
     showToast(strings.cart.added(product.nameAr));
     onClose();
     onAdded?.();
   }
 
+  function addAndContinue(...formLines) {
+    addLines(formLines);
+    setInitialLine({});
+  }
+
+  if (!product) {
+    return (
+      <NextStoneSheet
+        lines={getLines()}
+        onSelect={({ id }) => setInitialLine({ productId: id })}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <LineSheet
       product={product}
+      initialLine={initialLine}
+      isNew
+      hasSkirtingOption
       submitLabel={strings.cart.addToCart}
-      onSubmit={addLine}
+      onSubmit={addAndClose}
+      onSubmitAndContinue={addAndContinue}
       onClose={onClose}
     />
   );

@@ -48,11 +48,12 @@ function ProductOptions({ title, products, onSelect }) {
   );
 }
 
-/** `suggestedProducts` are listed first while the query is empty. */
+/** `suggestedProducts` are listed first while the query is empty. `isOffered` filters both. */
 export function ProductPickerSheet({
   title,
-
+  subtitle,
   suggestedProducts = [],
+  isOffered = () => true,
   onSelect,
   onClose,
 }) {
@@ -60,11 +61,13 @@ export function ProductPickerSheet({
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => queryCatalog(searchIndex, query), [query, searchIndex]);
-  const suggestions = query === '' ? suggestedProducts : [];
+  const suggestions = query === '' ? suggestedProducts.filter(isOffered) : [];
   const suggestedIds = new Set(suggestions.map((product) => product.id));
-  const otherMatches = matches.filter((product) => !suggestedIds.has(product.id));
+  const otherMatches = matches.filter(
+    (product) => !suggestedIds.has(product.id) && isOffered(product),
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       {/* The minimum height keeps the field in place while the results change. */}
       <Column gap="gutter" style={{ minHeight: height }}>
         <SearchField label={strings.catalog.searchLabel} value={query} onChangeText={setQuery} />

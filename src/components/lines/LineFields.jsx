@@ -1,109 +1,67 @@
-/** The fields of a line, with the pieces and weight that follow from what is typed. */
-import { lineFormSchema, UNITS } from '@marmar/domain';
+/** The fields of a line: its purpose, the sizes that the purpose calls for, options and a note. */
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useActiveProducts } from '../../context/CatalogContext';
+import { useDeferredFocus } from '../../hooks/lines/useDeferredFocus';
 import { strings } from '../../i18n';
-import { formatMeasure } from '../../i18n/format';
-import {
-  createNextFieldProps,
-  createOptions,
-  FieldRow,
-  FormChoiceField,
-  FormSelectField,
-  FormTextField,
-} from '../form';
-import { AppButton, Caption, Column, Row } from '../ui';
-import { LineMeasures } from './LineMeasures';
+import { getPurposeChanges } from '../../utils/lineForm/lineSheetValues';
+import { FormTextField } from '../form';
+import { Notice } from '../ui';
+import { FinishField } from './FinishingFields';
+import { LineOptionFields } from './LineOptionFields';
+import { PurposeField } from './PurposeField';
+import { QuantityFields } from './QuantityFields';
+import { SlabFitNotice } from './SlabFitNotice';
+import { StairsFields } from './StairsFields';
+import { WorktopFields } from './WorktopFields';
 
-const UNIT_OPTIONS = createOptions(UNITS, strings.units);
-// An imported row can lack a unit. A picker whose value is not an option would select the first.
-const UNSET_UNIT_OPTIONS = [{ value: '', label: '—' }, ...UNIT_OPTIONS];
-
-function TypedLineMeasures({ control, productId }) {
-  const { data: line } = lineFormSchema.safeParse(useWatch({ control }));
-  if (line) return <LineMeasures line={{ ...line, productId }} />;
-  return <Caption>{strings.cart.calculatorPrompt}</Caption>;
-}
-
-export function LineFields({ form, product, onOpenCalculator, onSubmit }) {
-  const { control } = form;
-  const styles = useThemedStyles(createStyles);
-  const unit = useWatch({ control, name: 'unit' });
-  const thicknessOptions = [
-    ...product.thicknessesMm.map((thickness) => ({
-      value: String(thickness),
-      label: formatMeasure(thickness, 'mm'),
-    })),
-    { value: '', label: strings.cart.anyThickness },
-  ];
+function SampleFields({ form, product }) {
   return (
     <>
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="quantity"
-          kind="decimal"
-          label={strings.cart.quantity}
-          onSubmitEditing={onSubmit}
-        />
-        <FormSelectField
-          control={control}
-          name="unit"
-          label={strings.cart.unit}
-          options={unit ? UNIT_OPTIONS : UNSET_UNIT_OPTIONS}
-        />
-      </FieldRow>
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="lengthCm"
-          {...createNextFieldProps(form, 'widthCm')}
-          kind="integer"
-          label={strings.cart.length}
-          suffix="cm"
-          isOptional
-        />
-        <FormTextField
-          control={control}
-          name="widthCm"
-          onSubmitEditing={onSubmit}
-          kind="integer"
-          label={strings.cart.width}
-          suffix="cm"
-          isOptional
-        />
-      </FieldRow>
-      <FormChoiceField
-        control={control}
-        name="thicknessMm"
-        label={strings.cart.thickness}
-        options={thicknessOptions}
-      />
-      <Row style={styles.measures}>
-        <Column isFlexible>
-          <TypedLineMeasures control={control} productId={product.id} />
-        </Column>
-        <AppButton
-          variant="text"
-          isCompact
-          icon="calculator-outline"
-          label={strings.cart.calculateArea}
-          onPress={onOpenCalculator}
-        />
-      </Row>
-      <FormTextField control={control} name="note" label={strings.cart.note} multiline isOptional />
+      <Notice icon="layers-outline" message={strings.samples.hint} />
+      <FinishField control={form.control} product={product} />
     </>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
-  StyleSheet.create({
-    measures: {
-      paddingStart: spacing.gutter,
-      paddingEnd: spacing.xs,
-      borderRadius: radii.md,
-      backgroundColor: colors.tint,
-    },
-  });
+/** `firstName` is the field that a purpose leaves for the user to type. */
+const MODES = {
+  quantity: { Fields: QuantityFields, firstName: 'quantity' },
+  stairs: { Fields: StairsFields, firstName: 'stairs.stepCount' },
+  worktop: { Fields: WorktopFields, firstName: 'worktop.runLengthsCm.0' },
+  sample: { Fields: SampleFields },
+};
+
+export function LineFields({ form, schema, product, isNew, onOpenCalculator, onSubmit }) {
+  const values = useWatch({ control: form.control });
+  const products = [product, ...useActiveProducts(values.alternativeProductIds)];
+  const focusIfEmpty = useDeferredFocus(form);
+  const lines = schema.safeParse(values).data?.lines ?? [];
+  const { Fields } = MODES[values.mode];
+
+  function selectPurpose(purpose) {
+    const changes = getPurposeChanges(values, purpose, { products, isNew });
+    for (const [name, value] of Object.entries(changes)) form.setValue(name, value);
+    form.clearErrors();
+    const { firstName } = MODES[changes.mode];
+    if (purpose && firstName) focusIfEmpty(firstName);
+  }
+
+  return (
+    <>
+      <PurposeField value={values.purpose} hasStairs={isNew} onChange={selectPurpose} />
+      <Fields
+        {...{ form, values, lines, product, onOpenCalculator, onSubmit }}
+        sizeNotice={<SlabFitNotice line={lines[0]} products={products} />}
+      />
+      {values.mode !== 'sample' && <LineOptionFields {...{ form, values, product }} />}
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={strings.cart.note}
+        multiline
+        isOptional
+      />
+    </>
+  );
+}

@@ -1,49 +1,68 @@
 /** The form for a line, and the area calculator that fills in its quantity. */
-import {
-  calculateRoomsAreaM2,
-  createLine,
-  createLineFormValues,
-  createProductLineSchema,
-  roomsSchema,
-} from '@marmar/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { calculateRoomsAreaM2 } from '@marmar/domain';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 
+import { useLineForms } from '../../hooks/lines/useLineForms';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { FieldRow } from '../form';
 import { Sheet } from '../sheet';
 import { AppButton, ErrorNotice } from '../ui';
 import { LineFields } from './LineFields';
-import { DEFAULT_ROOM_VALUES, RoomFields } from './RoomFields';
+import { RoomFields } from './RoomFields';
 
-/** `onSubmit` receives a line; an error that it throws is shown and the form is kept. */
-export function LineSheet({ product, initialLine, submitLabel, onSubmit, onClose }) {
-  const schema = useMemo(() => createProductLineSchema(product), [product]);
-  const lineForm = useSchemaForm(
+/**
+ * `onSubmit` receives a line; an error that it throws is shown and the form is kept. A form that
+ * `isNew` also offers stairs, whose riser line is a second argument. `onSubmitAndContinue` is the
+ * same for a second button, which appears once the line has a purpose.
+ */
+export function LineSheet({
+  product,
+  initialLine,
+  isNew = false,
+  hasSkirtingOption = false,
+  submitLabel,
+  onSubmit,
+  onSubmitAndContinue,
+  onClose,
+}) {
+  const {
     schema,
-    createLineFormValues(initialLine ?? { unit: 'm2', thicknessMm: product.thicknessesMm[0] }),
-  );
-  const { handleSubmit, formState, setValue, trigger } = lineForm;
-  const roomsForm = useSchemaForm(roomsSchema, DEFAULT_ROOM_VALUES);
-  const [isCalculating, setIsCalculating] = useState(false);
-  const saveAction = useAsyncAction((lineValues) => onSubmit(createLine(product, lineValues)));
-  const submitLine = handleSubmit(saveAction.run);
-  const isEditing = Boolean(initialLine);
+    lineForm,
+    roomsForm,
+    isCalculating,
+    setIsCalculating,
+    isDirty,
+    isRestored,
+    removeDraft,
+  } = useLineForms({ product, initialLine, isNew });
+  const { control, handleSubmit, setValue, trigger } = lineForm;
+  const hasPurpose = Boolean(useWatch({ control, name: 'purpose' }));
+  const saveAction = useAsyncAction(async (saveLines, lines) => {
+    await saveLines(...lines);
+    removeDraft();
+  });
+  const createSubmitHandler = (saveLines) =>
+    handleSubmit(({ lines }) => saveAction.run(saveLines, lines));
+  const submitLine = createSubmitHandler(onSubmit);
 
   useEffect(() => {
-    if (isEditing) trigger();
-  }, [isEditing, trigger]);
+    if (!isNew) trigger();
+  }, [isNew, trigger]);
 
-  const applyArea = roomsForm.handleSubmit((roomValues) => {
-    setValue('unit', 'm2', { shouldDirty: true });
-    setValue('quantity', String(calculateRoomsAreaM2(roomValues)), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+  const applyRoomPlan = roomsForm.handleSubmit((roomPlan) => {
+    setValue('roomPlan', roomPlan);
+    setValue('unit', 'm2');
+    setValue('quantity', String(calculateRoomsAreaM2(roomPlan)), { shouldValidate: true });
     setIsCalculating(false);
   });
+
+  function discardAndClose() {
+    removeDraft();
+    onClose();
+  }
 
   const calculatorFooter = (
     <FieldRow>
@@ -52,31 +71,46 @@ export function LineSheet({ product, initialLine, submitLabel, onSubmit, onClose
         label={strings.common.back}
         onPress={() => setIsCalculating(false)}
       />
-      <AppButton label={strings.cart.applyArea} onPress={applyArea} />
+      <AppButton label={strings.cart.applyArea} onPress={applyRoomPlan} />
     </FieldRow>
   );
   const lineFooter = (
     <>
       <ErrorNotice error={saveAction.error} />
-      <AppButton label={submitLabel} onPress={submitLine} />
+      <FieldRow>
+        {onSubmitAndContinue && hasPurpose && (
+          <AppButton
+            variant="secondary"
+            label={strings.lines.addAndContinue}
+            onPress={createSubmitHandler(onSubmitAndContinue)}
+          />
+        )}
+        <AppButton label={submitLabel} onPress={submitLine} />
+      </FieldRow>
     </>
   );
+  const lineHint = isRestored ? strings.lines.restored : strings.cart.lineFormHint;
 
   return (
     <Sheet
       title={isCalculating ? strings.cart.calculatorTitle : product.nameAr}
-      subtitle={isCalculating ? strings.cart.calculatorHint : strings.cart.lineFormHint}
+      subtitle={isCalculating ? strings.cart.calculatorHint : lineHint}
       headerStart={<StoneImage imageKey={product.imageKeys[0]} size={48} />}
-      isDirty={[formState.isDirty, roomsForm.formState.isDirty].includes(true)}
-      onClose={onClose}
+      isDirty={isDirty}
+      onClose={discardAndClose}
       footer={isCalculating ? calculatorFooter : lineFooter}
     >
       {isCalculating ? (
-        <RoomFields form={roomsForm} onSubmit={applyArea} />
+        <RoomFields
+          form={roomsForm}
+          lineValues={lineForm.getValues()}
+          hasSkirtingOption={hasSkirtingOption}
+          onSubmit={applyRoomPlan}
+        />
       ) : (
         <LineFields
           form={lineForm}
-          product={product}
+          {...{ schema, product, isNew }}
           onOpenCalculator={() => setIsCalculating(true)}
           onSubmit={submitLine}
         />

@@ -4,9 +4,18 @@ import { StyleSheet } from 'react-native';
 import { useProduct } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatLineDetails, formatLineTitle } from '../../i18n/lineText';
+import { joinDetails } from '../../i18n/format';
+import {
+  formatLineDetails,
+  formatLineTitle,
+  formatSlabWarning,
+  formatWorktop,
+} from '../../i18n/lineText';
+import { createWorktopDrawing } from '../../utils/drawings/createWorktopDrawing';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Caption, Column, PressableScale, Row, Tag } from '../ui';
+import { AlternativeList } from './AlternativeList';
+import { Drawing } from './Drawing';
 
 /** `titleEnd` follows the title and `children` the details. `hasQuantity` is false beside its input. */
 export function LineSummary({
@@ -21,7 +30,7 @@ export function LineSummary({
   const product = useProduct(line.productId);
   const isUnavailable = line.kind === 'unavailable';
   const title = formatLineTitle(line);
-  const detailsText = formatLineDetails(line, { hasQuantity });
+  const detailsText = formatLineDetails(line, { hasQuantity, hasAlternatives: false });
   const image = (
     <StoneImage
       imageKey={product?.imageKeys[0] ?? line.snapshotImageKey}
@@ -53,6 +62,18 @@ export function LineSummary({
         </Row>
         <Caption>{detailsText}</Caption>
         {children}
+        {line.worktop && (
+          <Drawing
+            createDrawing={createWorktopDrawing}
+            subject={line.worktop}
+            label={joinDetails([strings.worktop.drawing, formatWorktop(line.worktop)])}
+          />
+        )}
+        <Caption color="warning">{product && formatSlabWarning(line, product)}</Caption>
+        <AlternativeList
+          productIds={line.alternativeProductIds}
+          productNames={line.alternativeProductNames}
+        />
         <Caption isVerbatim style={styles.note}>
           {line.note}
         </Caption>

@@ -1,29 +1,54 @@
-/** The area calculator's rooms and waste, with the resulting area. */
-import { calculateRoomsAreaM2, roomsSchema } from '@marmar/domain';
+/** The area calculator's rooms, waste and skirting, with the resulting quantities. */
+import {
+  calculateRoomsAreaM2,
+  calculateSkirtingLengthM,
+  MAX_ROOMS,
+  parseDecimal,
+  roomsSchema,
+} from '@marmar/domain';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { useAppTheme } from '../../context/ThemeContext';
-import { strings } from '../../i18n';
-import { formatMeasure } from '../../i18n/format';
+import { useDeferredFocus } from '../../hooks/lines/useDeferredFocus';
+import { getErrorText, strings } from '../../i18n';
+import { formatMeasure, formatQuantity } from '../../i18n/format';
+import { EMPTY_ROOM } from '../../utils/lineForm/lineSheetValues';
 import { createNextFieldProps, FieldRow, FormTextField } from '../form';
-import { AppButton, Column, DetailTable, RoundButton, Row } from '../ui';
+import { AppButton, Caption, Column, DetailTable, Notice, RoundButton, Row } from '../ui';
+import { SkirtingFields } from './SkirtingFields';
 
-const EMPTY_ROOM = { lengthM: '', widthM: '' };
-
-export const DEFAULT_ROOM_VALUES = { rooms: [EMPTY_ROOM], wastePercent: '10' };
-
-function RoomsArea({ control }) {
-  const { data } = roomsSchema.safeParse(useWatch({ control }));
-  const value = data ? formatMeasure(calculateRoomsAreaM2(data), strings.units.m2) : '—';
-  return <DetailTable rows={[{ label: strings.cart.areaWithWaste, value }]} />;
+function RoomTotals({ control }) {
+  const { data: roomPlan } = roomsSchema.safeParse(useWatch({ control }));
+  const rows = [
+    {
+      label: strings.cart.areaWithWaste,
+      value: roomPlan ? formatMeasure(calculateRoomsAreaM2(roomPlan), strings.units.m2) : '—',
+    },
+    {
+      label: strings.rooms.skirtingLength,
+      value:
+        roomPlan?.skirting &&
+        formatQuantity({ unit: 'linear_m', quantity: calculateSkirtingLengthM(roomPlan) }),
+    },
+  ];
+  return <DetailTable rows={rows} />;
 }
 
-export function RoomFields({ form, onSubmit }) {
+/** True when the quantity was typed over, or merged with another line's, since the last calculation. */
+function isQuantityOverridden({ roomPlan, quantity }) {
+  return Boolean(roomPlan && quantity) && parseDecimal(quantity) !== calculateRoomsAreaM2(roomPlan);
+}
+
+export function RoomFields({ form, lineValues, hasSkirtingOption, onSubmit }) {
   const { control } = form;
   const { spacing } = useAppTheme();
   const { fields: rooms, append, remove } = useFieldArray({ control, name: 'rooms' });
+  useDeferredFocus(form, 'rooms.0.lengthM');
   return (
     <>
+      {isQuantityOverridden(lineValues) && (
+        <Notice tone="warning" message={strings.rooms.quantityOverridden(lineValues.quantity)} />
+      )}
       {rooms.map((room, index) => (
         <Row key={room.id} gap="xs" align="flex-start">
           <Column isFlexible>
@@ -61,12 +86,16 @@ export function RoomFields({ form, onSubmit }) {
           )}
         </Row>
       ))}
-      <AppButton
-        variant="text"
-        icon="add"
-        label={strings.cart.addRoom}
-        onPress={() => append(EMPTY_ROOM)}
-      />
+      {rooms.length < MAX_ROOMS ? (
+        <AppButton
+          variant="text"
+          icon="add"
+          label={strings.cart.addRoom}
+          onPress={() => append(EMPTY_ROOM, { focusName: `rooms.${rooms.length}.lengthM` })}
+        />
+      ) : (
+        <Caption align="center">{getErrorText('room-limit')}</Caption>
+      )}
       <FormTextField
         control={control}
         name="wastePercent"
@@ -76,7 +105,10 @@ export function RoomFields({ form, onSubmit }) {
         hint={strings.cart.wasteHint}
         onSubmitEditing={onSubmit}
       />
-      <RoomsArea control={control} />
+      {hasSkirtingOption && (
+        <SkirtingFields form={form} roomCount={rooms.length} onSubmit={onSubmit} />
+      )}
+      <RoomTotals control={control} />
     </>
   );
 }

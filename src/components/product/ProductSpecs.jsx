@@ -1,9 +1,10 @@
-/** A product's name, stock, description and spec table. */
+/** A product's name, stock, description, sample and spec table. */
 import { memo } from 'react';
 
 import { listProductSpecs } from '../../i18n/productText';
 import { StockTag } from '../catalog/StockTag';
 import { AppText, Column, DetailTable, Row } from '../ui';
+import { SampleNotice } from './SampleNotice';
 
 export const ProductSpecs = memo(function ProductSpecs({ product }) {
   return (
@@ -17,6 +18,7 @@ export const ProductSpecs = memo(function ProductSpecs({ product }) {
         <StockTag product={product} />
       </Row>
       {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
+      <SampleNotice product={product} />
       <DetailTable rows={listProductSpecs(product)} />
     </Column>
   );

@@ -1,4 +1,4 @@
-/** The ticked products side by side, each with its own Add to quote button. */
+/** The ticked products side by side, each with its own Add to quote button, and one for all. */
 import { useState } from 'react';
 
 import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
@@ -24,7 +24,8 @@ function ComparePickerSheet({ products, ...sheetProps }) {
 
 export function CompareScreen() {
   const { products, isLoaded, addProduct, removeProduct } = useCompareSelection();
-  const [quotedProductId, setQuotedProductId] = useState(null);
+  // The stone of the open line form, then its alternatives.
+  const [[quotedProductId, ...alternativeProductIds], setQuotedProductIds] = useState([]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const quotedProduct = products.find((product) => product.id === quotedProductId);
 
@@ -70,22 +71,33 @@ export function CompareScreen() {
             {products.map(({ id, nameAr }) => (
               <Column key={id} isFlexible>
                 <AppButton
+                  variant={products.length > 1 ? 'secondary' : 'primary'}
                   isCompact
                   icon="cart-outline"
                   label={strings.compare.add}
                   aria-label={strings.compare.addToQuote(nameAr)}
-                  onPress={() => setQuotedProductId(id)}
+                  onPress={() => setQuotedProductIds([id])}
                 />
               </Column>
             ))}
           </Row>
+          {products.length > 1 && (
+            <AppButton
+              label={strings.lines.priceInAll(products.length)}
+              onPress={() => setQuotedProductIds(products.map(({ id }) => id))}
+            />
+          )}
         </ActionBar>
       }
     >
       {products.length === 1 && <Notice tone="info" message={strings.compare.pickAnother} />}
       <CompareTable products={products} onRemove={removeProduct} />
       {quotedProduct && (
-        <AddToQuoteSheet product={quotedProduct} onClose={() => setQuotedProductId(null)} />
+        <AddToQuoteSheet
+          product={quotedProduct}
+          template={{ alternativeProductIds }}
+          onClose={() => setQuotedProductIds([])}
+        />
       )}
       {isPickerOpen && (
         <ComparePickerSheet

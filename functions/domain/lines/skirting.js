@@ -1,0 +1,49 @@
+/** The skirting line that follows from the `roomPlan` of a floor line. */
+import isEqual from 'fast-deep-equal';
+
+import { roundToHundredths } from '../decimal.js';
+import { omitUndefined } from '../objects.js';
+import { canMergeLines } from './lineFields.js';
+import { addCartItem, replaceLine } from './lineList.js';
+import { calculateSkirtingLengthM } from './rooms.js';
+
+/** Returns a line in the floor's stones, finish and thickness, or null when it has no skirting. */
+export function createSkirtingLine({ id, lengthCm, edgeProfile, note, roomPlan, ...floorLine }) {
+  if (!roomPlan?.skirting) return null;
+  return {
+    ...floorLine,
+    purpose: 'skirting',
+    unit: 'linear_m',
+    quantity: calculateSkirtingLengthM(roomPlan),
+    widthCm: roomPlan.skirting.heightCm,
+  };
+}
+
+/** Returns `line` without its skirting once that has been removed from `lines` or redefined. */
+export function detachMissingSkirting(lines, line) {
+  const skirtingLine = createSkirtingLine(line);
+  if (!skirtingLine || lines.some((other) => canMergeLines(other, skirtingLine))) return line;
+  return { ...line, roomPlan: omitUndefined({ ...line.roomPlan, skirting: undefined }) };
+}
+
+function subtractLine(lines, subtractedLine) {
+  const equalLine = lines.find((line) => canMergeLines(line, subtractedLine));
+  return lines.flatMap((line) => {
+    if (line !== equalLine) return line;
+    const quantity = roundToHundredths(line.quantity - subtractedLine.quantity);
+    return quantity > 0 ? { ...line, quantity } : [];
+  });
+}
+
+/**
+ * Replaces `line` with `editedLine`, and its share of a skirting line with the edited one's. The
+ * rest of that skirting line, which other floors or the user added, stays.
+ */
+export function replaceLineAndSkirting(lines, line, editedLine) {
+  const [previousSkirting, skirting] = [line, editedLine].map(createSkirtingLine);
+  let result = replaceLine(lines, line.id, editedLine);
+  if (isEqual(previousSkirting, skirting)) return result;
+  // Adding first keeps the position, id and note of a skirting line whose length alone changes.
+  if (skirting) result = addCartItem(result, skirting);
+  return previousSkirting ? subtractLine(result, previousSkirting) : result;
+}
