@@ -18,6 +18,7 @@ export const attachments = {
   sourceActions: { documents: 'أرفق ملفًا', library: 'أرفق صورة', camera: 'صوّر بالكاميرا' },
   photoName: 'صورة.jpg',
   count: { one: 'مرفق واحد', two: 'مرفقان', few: 'مرفقات', many: 'مرفقًا', other: 'مرفق' },
+  filesOnly: 'مخططات وملفات',
   uploaded: 'تم الرفع',
   uploading: 'جارٍ الرفع',
   pickAgain: 'اختره من جديد',

@@ -30,12 +30,14 @@ export function FileSummary({ file: { fileName, byteCount }, detail, tone = 'pri
       <View style={[styles.icon, { backgroundColor: tones[tone] }]}>
         <AppIcon name={getFileIcon(fileName)} color={tone} />
       </View>
-      <Column isFlexible>
-        {/* A first-strong isolate keeps an Arabic or a Latin name in its own order. */}
-        <AppText variant="label" isVerbatim numberOfLines={2}>
-          {`\u2068${stripInvisibleControls(fileName)}\u2069`}
-        </AppText>
-        <Caption>{joinDetails([byteCount > 0 && formatByteCount(byteCount), detail])}</Caption>
+      <Column gap="xs" isFlexible>
+        <Column>
+          {/* A first-strong isolate keeps an Arabic or a Latin name in its own order. */}
+          <AppText variant="label" isVerbatim>
+            {`\u2068${stripInvisibleControls(fileName)}\u2069`}
+          </AppText>
+          <Caption>{joinDetails([byteCount > 0 && formatByteCount(byteCount), detail])}</Caption>
+        </Column>
         {children}
       </Column>
     </Row>

@@ -11,13 +11,14 @@ import { findListRecord } from '../../utils/quoteCart/submissions';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppIcon, AppText, Caption, Column, PressableScale, RoundButton, Row } from '../ui';
 
-function formatListState({ outbox, receipts, userId }, { id, lines, checkout }) {
+function formatListState({ outbox, receipts, userId }, { id, lines, attachments, checkout }) {
   const receipt = findListRecord(receipts, id, userId);
   return (
     joinDetails([
       findListRecord(outbox, id, userId) && strings.cart.sendingTag,
       checkout?.errorCode && strings.projects.refused,
       lines.length > 0 && formatCount(lines.length, strings.counts.line),
+      attachments?.length > 0 && formatCount(attachments.length, strings.attachments.count),
     ]) || (receipt ? strings.projects.sent(isolateLtr(receipt.number)) : strings.projects.empty)
   );
 }

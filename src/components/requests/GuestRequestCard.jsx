@@ -19,7 +19,9 @@ export function GuestRequestCard({ guestRequest, isInitiallyOpen }) {
         <AppText variant="heading">{number}</AppText>
         <Caption>
           {joinDetails([
-            hasLines && formatCount(lines.length, strings.counts.line),
+            hasLines
+              ? formatCount(lines.length, strings.counts.line)
+              : strings.attachments.filesOnly,
             sentAt && formatDateTime(sentAt),
           ])}
         </Caption>
