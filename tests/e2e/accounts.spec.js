@@ -24,6 +24,7 @@ test('a guest registers, verifies the email and edits the profile', async ({
   await getTextbox(page, 'البريد الإلكتروني').fill(email);
   await getTextbox(page, 'كلمة المرور').press('Enter');
 
+  await expect.poll(() => fetchEmailLink(email, 'VERIFY_EMAIL')).toBeDefined();
   await clickButton(page, 'إرسال رابط التأكيد');
   const verificationNotice = page.getByText('أرسلنا رابط التأكيد');
   await expect(verificationNotice).toBeVisible();
@@ -129,6 +130,40 @@ test('the user stays signed in after a reload, also with no connection to the se
   await page.reload();
   await expect(page.getByText('لا يوجد اتصال')).toBeVisible();
   await expect(page.getByText(user.name)).toBeVisible();
+});
+
+test('a failed profile save is not sent later, and one whose reply is lost reads as saved', async ({
+  page,
+  backend,
+  createUser,
+  createRequest,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowNetworkFailures();
+  const user = await createUser();
+  const request = await createRequest({ user });
+  await signIn(page, user, '/profile');
+  await clickButton(page, 'تعديل البيانات');
+  await getTextbox(page, 'الاسم').fill('اسم لم يُحفظ');
+  await page.route(/documents:(batchGet|commit)|Firestore\/Write/, (route) => route.abort());
+  await clickButton(page, 'حفظ');
+  await expect(page.getByText('لم تُحفظ بياناتك')).toBeVisible();
+  await clickButton(page, 'رجوع');
+  await clickButton(page, 'تجاهل');
+  await page.unrouteAll();
+
+  await page.route(/documents:commit/, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await clickButton(page, 'تعديل البيانات');
+  await getTextbox(page, 'رقم الهاتف').fill('01233334444');
+  await clickButton(page, 'حفظ');
+  await expect(page.getByText('تم حفظ بياناتك')).toBeVisible();
+  await expect(page).toHaveURL('/profile');
+  await expect
+    .poll(() => backend.readDocument(`requests/${request.id}`))
+    .toMatchObject({ customerSnapshot: { name: user.name, phone: '01233334444' } });
 });
 
 test('deletion needs the password, then erases the account on the server and the device', async ({

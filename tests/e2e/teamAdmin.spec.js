@@ -32,6 +32,7 @@ test('an invited member sets a password, and a promotion and a removal take effe
   await expect(page.getByText('تمت إضافة العضو وإرسال رابط')).toBeVisible();
 
   await completePasswordReset(member);
+  await expect(getButton(page, `${member.name}، موظف، دعوة معلّقة`)).toBeVisible();
   const memberPage = await openContext({ viewport: DESKTOP_VIEWPORT });
   await signIn(memberPage, member);
   await expect(getButton(memberPage, 'الخامات')).toBeVisible();

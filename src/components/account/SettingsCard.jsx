@@ -1,14 +1,12 @@
 /** The account's notification setting and this device's display preferences. */
 import { useAccount } from '../../context/AccountContext';
-import { useIsOnline } from '../../context/ConnectivityContext';
 import { THEME_MODES, usePreferences } from '../../context/PreferencesContext';
-import { useServices } from '../../context/ServicesContext';
 import { useAppTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
 import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, MenuRow } from '../ui';
+import { NotificationSwitch } from './NotificationSwitch';
 import { SwitchRow } from './SwitchRow';
 
 function ThemeRow() {
@@ -36,25 +34,11 @@ function ThemeRow() {
 }
 
 export function SettingsCard() {
-  const { profileApi } = useServices();
-  const { user, profile, isProfileLoading } = useAccount();
+  const { profile } = useAccount();
   const { hasArabicDigits, updatePreferences } = usePreferences();
-  const { showError } = useToast();
-  const isOnline = useIsOnline();
   return (
     <Card isDivided>
-      {profile && (
-        <SwitchRow
-          icon="notifications-outline"
-          label={strings.notifications.toggle}
-          hint={isOnline ? strings.notifications.toggleHint : strings.common.offline}
-          isOn={profile.notifyEnabled !== false}
-          isDisabled={!isOnline || isProfileLoading}
-          onChange={(notifyEnabled) =>
-            profileApi.updateProfile(user.uid, { notifyEnabled }).catch(showError)
-          }
-        />
-      )}
+      {profile && <NotificationSwitch />}
       <SwitchRow
         icon="calculator-outline"
         label={strings.profile.arabicDigits}

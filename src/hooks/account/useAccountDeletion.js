@@ -5,7 +5,7 @@ import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAccountAction } from './useAccountAction';
 
 /** The action that deletes the account, given `{ password }`, and then its traces on the device. */
 export function useAccountDeletion() {
@@ -15,10 +15,11 @@ export function useAccountDeletion() {
   const { submissionController } = useQuoteCartActions();
   const { showToast } = useToast();
 
-  return useAsyncAction(async ({ password }) => {
-    await authApi.deleteAccount(password);
+  function completeDeletion() {
     submissionController.abandonSubmissions(user.uid);
     showToast(strings.account.deleted);
     router.dismissTo('/');
-  });
+  }
+
+  return useAccountAction(({ password }) => authApi.deleteAccount(password, completeDeletion));
 }

@@ -5,12 +5,13 @@ import { PasswordField } from '../../components/account/AccountFields';
 import { AccountGate } from '../../components/account/AccountGate';
 import {
   ActionBar,
-  AppButton,
   Card,
   EmptyState,
   ErrorNotice,
   MenuRow,
   Notice,
+  OfflineNotice,
+  OnlineButton,
   Screen,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
@@ -20,15 +21,17 @@ import { strings } from '../../i18n';
 
 function DeletionForm() {
   const { control, handleSubmit } = useSchemaForm(reauthenticationSchema, { password: '' });
-  const { run, isPending, error } = useAccountDeletion();
+  const { run, isPending, isSlow, error } = useAccountDeletion();
   return (
     <Screen
       title={strings.account.deleteTitle}
       backHref="/profile"
       footer={
         <ActionBar>
+          <OfflineNotice />
           <ErrorNotice error={error} />
-          <AppButton
+          {isSlow && <Notice isAlert tone="info" message={strings.account.deletionSlow} />}
+          <OnlineButton
             variant="danger"
             label={strings.account.deleteConfirm}
             isLoading={isPending}
@@ -65,6 +68,7 @@ function DeletionForm() {
   );
 }
 
+/** A member gives up the role first, which the server refuses to the last active admin. */
 export function DeleteAccountScreen() {
   const { profile } = useAccount();
   if (STAFF_ROLES.includes(profile?.role)) {
@@ -73,7 +77,7 @@ export function DeleteAccountScreen() {
         <EmptyState
           icon="briefcase-outline"
           title={strings.account.staffDeleteTitle}
-          hint={strings.account.staffDeleteHint}
+          hint={strings.account.staffDeleteHints[profile.role]}
         />
       </Screen>
     );

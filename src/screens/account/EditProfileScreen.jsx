@@ -16,35 +16,25 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
-import { useCheckoutValues } from '../../hooks/checkout/useCheckoutValues';
+import { useProfileSave } from '../../hooks/account/useProfileSave';
 import { useGoBack } from '../../hooks/navigation/useGoBack';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
 import { isolateLtr } from '../../i18n/numbers';
 
 function ProfileForm() {
-  const { profileApi } = useServices();
   const { user, profile } = useAccount();
-  const { showToast } = useToast();
   const isOnline = useIsOnline();
   const goBack = useGoBack('/profile');
   const { name = '', phone = '', company = '', city = '' } = profile ?? {};
   const form = useSchemaForm(profileSchema, { name, phone, company, city });
   const { dirtyFields, isDirty } = form.formState;
-  const { discardTypedContact } = useCheckoutValues();
-  const { confirmationDialog, allowExit } = useUnsavedChangesGuard(isDirty);
-  const { run, isPending, error } = useAsyncAction(async (details) => {
-    await (profile
-      ? profileApi.updateDetails(user.uid, details)
-      : profileApi.createProfile(user, details));
-    discardTypedContact(Object.keys(dirtyFields));
-    showToast(strings.account.profileSaved);
-    allowExit();
-    goBack();
+  const { run, isPending, isSlow, isSaved, error } = useProfileSave({
+    editedFieldNames: Object.keys(dirtyFields),
+    onSaved: goBack,
   });
+  // A save in flight cannot be discarded. A toast reports its outcome.
+  const { confirmationDialog } = useUnsavedChangesGuard(isDirty && !isPending && !isSaved);
   const submitForm = form.handleSubmit(run);
 
   return (
@@ -55,6 +45,7 @@ function ProfileForm() {
         <ActionBar>
           <OfflineNotice />
           <ErrorNotice error={error} />
+          {isSlow && <Notice isAlert tone="info" message={strings.account.saveSlow} />}
           <OnlineButton label={strings.common.save} isLoading={isPending} onPress={submitForm} />
         </ActionBar>
       }

@@ -62,13 +62,18 @@ function RegisterForm() {
   const { values, discardTypedContact } = useCheckoutValues();
   const [guest] = useState({ ...EMPTY_GUEST, ...values.guest });
   const form = useSchemaForm(user ? profileSchema : registrationSchema, { ...guest, password: '' });
-  const { run, isPending, error } = useAsyncAction(async ({ email, password, ...details }) => {
+  const [isProfileSaved, setIsProfileSaved] = useState(false);
+  const action = useAsyncAction(async ({ email, password, ...details }) => {
     await profileApi.createProfile(
       user ?? (await authApi.registerUser({ email, password })),
       details,
     );
     discardTypedContact(Object.keys(guest));
+    setIsProfileSaved(true);
   });
+  const { run, error } = action;
+  // The profile's listener reports a save after its reply.
+  const isPending = action.isPending || (isProfileSaved && !profile);
   const submitForm = form.handleSubmit(run);
   // The credentials stay on screen until the attempt that created the account has ended.
   const isCompleting = Boolean(user) && !(isPending && form.getValues('password'));
@@ -93,7 +98,11 @@ function RegisterForm() {
       />
       {!isCompleting && (
         <>
-          <EmailField control={form.control} {...createNextFieldProps(form, 'password')} />
+          <EmailField
+            control={form.control}
+            hint={strings.account.registerEmailHint}
+            {...createNextFieldProps(form, 'password')}
+          />
           <PasswordField
             control={form.control}
             autoComplete="new-password"

@@ -5,13 +5,18 @@ import { SettingsScreen } from '../../components/admin/editing/SettingsScreen';
 import { AddMemberSheet } from '../../components/admin/team/AddMemberSheet';
 import { MemberCard } from '../../components/admin/team/MemberCard';
 import { MemberSheet } from '../../components/admin/team/MemberSheet';
-import { AsyncContent } from '../../components/ui';
+import { AsyncContent, ErrorNotice } from '../../components/ui';
+import { useInvitedIds } from '../../hooks/dashboard/useInvitedIds';
 import { useStaffProfiles } from '../../hooks/dashboard/useStaffProfiles';
 import { strings } from '../../i18n';
 
 export function TeamScreen() {
   const resource = useStaffProfiles();
-  const members = resource.data ?? [];
+  const invitedIds = useInvitedIds(resource.data);
+  const members = (resource.data ?? []).map((member) => ({
+    ...member,
+    isInvited: invitedIds.data?.includes(member.id),
+  }));
   const [isAdding, setIsAdding] = useState(false);
   const [selectedId, setSelectedId] = useState(null);
   const selectedMember = members.find((member) => member.id === selectedId);
@@ -20,6 +25,10 @@ export function TeamScreen() {
       title={strings.dashboard.team}
       headerEnd={<CreateButton label={strings.team.add} onPress={() => setIsAdding(true)} />}
     >
+      <ErrorNotice
+        error={invitedIds.error}
+        action={{ label: strings.common.retry, onPress: invitedIds.retry }}
+      />
       <AsyncContent resource={resource}>
         {() =>
           members.map((member) => (

@@ -14,6 +14,8 @@ export function createAdminApi({ firestore, callFunction }) {
     saveCategory: (data) => callFunction('saveCategory', data),
     saveCompanySettings: (data) => callFunction('saveCompanySettings', data),
     setUserRole: (data) => callFunction('setUserRole', data),
+    /** Returns the ids of the members who have never signed in. */
+    fetchInvitedIds: async () => (await callFunction('listPendingInvitations', {})).userIds,
     /** Applies `changes` to a stored product and keeps its prices. */
     updateProduct: (product, changes) =>
       callFunction('saveProduct', {

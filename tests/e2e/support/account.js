@@ -10,7 +10,7 @@ export async function fetchEmailLink(email, requestType) {
   );
   const { oobCodes } = await response.json();
   return oobCodes.findLast((code) => code.email === email && code.requestType === requestType)
-    .oobLink;
+    ?.oobLink;
 }
 
 export async function signOut(page) {

@@ -87,6 +87,11 @@ export const CALLABLE_CASES = {
     allowedCallers: STAFF_NAMES,
     buildArguments: async (workflow) => ({ products: [await buildProductEdit(workflow)] }),
   },
+  listPendingInvitations: {
+    allowedCallers: ['admin'],
+    isReadOnly: true,
+    buildArguments: () => ({}),
+  },
   migrateStoredData: {
     allowedCallers: STAFF_NAMES,
     async buildArguments({ backend: { firestore } }) {

@@ -64,7 +64,7 @@ test('binds the push secret to exactly the functions that push', () => {
 
 describe.each(Object.entries(CALLABLE_CASES))(
   '%s',
-  (name, { allowedCallers, refusalCodes, buildArguments }) => {
+  (name, { allowedCallers, refusalCodes, isReadOnly, buildArguments }) => {
     const expectedCodes = { guest: 'unauthenticated', ...refusalCodes };
 
     test.each(
@@ -82,7 +82,7 @@ describe.each(Object.entries(CALLABLE_CASES))(
         expect(await getRefusalCode(callFunction(name, users[callerName], data))).toBe(
           expectedCode,
         );
-        if (expectedCode) expect(await readBackendState()).toEqual(initialState);
+        if (expectedCode || isReadOnly) expect(await readBackendState()).toEqual(initialState);
         else expect(await readBackendState()).not.toEqual(initialState);
       },
     );

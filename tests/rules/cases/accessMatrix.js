@@ -65,6 +65,7 @@ const ACCESS_BY_PATH = {
   'prices/stored': { get: STAFF, list: STAFF },
   'staffProfiles/staff': { get: STAFF, list: STAFF },
   'dailyStats/2026-01-01': { get: STAFF, list: STAFF },
+  'users/owner/formerContacts/stored': {},
   'deletedUsers/deletedUser': {},
   'images/stored': {},
   'images/stored/renditions/zoom': {},

@@ -66,6 +66,7 @@ export const STORED_DOCUMENTS = {
   // As setUserRole creates it, without a phone.
   'users/staff': { role: 'staff', name: 'موظف تجريبي', email: getEmail('staff') },
   'users/owner/notifications/stored': { requestId: 'numbered', readAt: null },
+  'users/owner/formerContacts/stored': { name: 'عميل تجريبي' },
   'deletedUsers/deletedUser': { deletedAt: PAST_DATE },
   'deletedUsers/deletedUserWithProfile': { deletedAt: PAST_DATE },
   'requests/numbered': buildCustomerRequest('owner', NUMBERED_FIELDS),

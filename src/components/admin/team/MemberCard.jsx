@@ -12,8 +12,9 @@ export function MemberCard({ member, onPress }) {
   const isSelf = useAccount().user?.uid === member.id;
   const isAdmin = member.role === 'admin';
   const roleName = strings.team.roles[member.role];
+  const labels = [member.name, roleName, member.isInvited && strings.team.invitationPending];
   return (
-    <Card aria-label={`${member.name}، ${roleName}`} onPress={onPress}>
+    <Card aria-label={labels.filter(Boolean).join('، ')} onPress={onPress}>
       <Row gap="gutter">
         <View style={styles.avatar}>
           <AppIcon name={isAdmin ? 'shield-checkmark-outline' : 'person-outline'} color="primary" />
@@ -23,6 +24,9 @@ export function MemberCard({ member, onPress }) {
             {member.name}
           </AppText>
           <Caption isVerbatim>{isolateLtr(member.email)}</Caption>
+          {member.isInvited && (
+            <Tag tone="warning" label={strings.team.invitationPending} style={styles.invitation} />
+          )}
         </Column>
         <Tag
           tone={isAdmin ? 'primary' : 'muted'}
@@ -33,7 +37,7 @@ export function MemberCard({ member, onPress }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     avatar: {
       width: sizes.touchTarget,
@@ -43,4 +47,5 @@ const createStyles = ({ colors, radii, sizes }) =>
       borderRadius: radii.round,
       backgroundColor: colors.tint,
     },
+    invitation: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });

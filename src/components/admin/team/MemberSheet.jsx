@@ -73,6 +73,7 @@ export function MemberSheet({ member, onClose }) {
         </>
       }
     >
+      {member.isInvited && <Notice tone="warning" message={strings.team.invitationPendingHint} />}
       <RoleField value={role} onChange={setRole} />
       <Card isDivided>
         <MenuRow
