@@ -24,8 +24,7 @@ export const editForm = {
   outdated: 'عدّل شخص آخر هذه البيانات وأنت تكتب.',
   merge: 'دمج التعديلات',
   merged: 'أضفنا التعديلات الأحدث إلى ما كتبته. راجعها ثم احفظ.',
-  conflicts: (labels) =>
-    `عدّلتما معًا: ${labels.join('، ')}. أبقينا ما كتبته، والحفظ يستبدل به القيمة الأخرى.`,
+  conflicts: (labels) => `عدّلتما معًا: ${labels.join('، ')}. الحفظ الآن يعتمد نسختك.`,
 };
 
 export const productAdmin = {
