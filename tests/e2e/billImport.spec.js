@@ -4,10 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from './support/index.js';
 
 const EXPECTED_LINES = [
-  /كرارة إيطالي.*60 × 60 cm.*20 mm.*30 m²/s,
-  /جلالة.*80 × 40 cm.*20 mm.*85\.5 m²/s,
-  /أحمر أسوان.*30 mm.*12 لوحًا/s,
+  /كرارة إيطالي.*60 × 60 cm.*20 mm.*m²/s,
+  /جلالة.*80 × 40 cm.*20 mm.*m²/s,
+  /أحمر أسوان.*30 mm.*لوح/s,
 ];
+const EXPECTED_QUANTITIES = ['30', '85.5', '12'];
 
 const getFixturePath = (fileName) =>
   fileURLToPath(new URL(`../fixtures/bills/${fileName}`, import.meta.url));
@@ -54,6 +55,8 @@ test('each sample file gives the same three lines, offline', async ({
     else await pasteText(page, readFileSync(getFixturePath(fileName), 'utf8'));
     await confirmImport(page);
     await expect(page.getByRole('listitem')).toHaveText(EXPECTED_LINES);
+    for (const [index, quantity] of EXPECTED_QUANTITIES.entries())
+      await expect(page.getByRole('textbox').nth(index)).toHaveValue(quantity);
     for (const name of ['أحمر أسوان', 'جلالة', 'كرارة إيطالي']) {
       await page.getByRole('button', { name: `حذف ${name}` }).click();
     }

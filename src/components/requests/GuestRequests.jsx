@@ -19,6 +19,8 @@ import {
 } from '../ui';
 import { GuestRequestCard } from './GuestRequestCard';
 
+const PROFILE_ERROR_CODES = ['claim-phone-mismatch', 'profile-incomplete'];
+
 function SignInCard({ canClaim }) {
   const router = useRouter();
   return (
@@ -43,6 +45,7 @@ function SignInCard({ canClaim }) {
 }
 
 function ClaimCard({ guestRequests }) {
+  const router = useRouter();
   const { run, isPending, error } = useRequestClaim();
   return (
     <Card isSelected>
@@ -50,6 +53,13 @@ function ClaimCard({ guestRequests }) {
       <Caption>{strings.guestRequests.claimHint}</Caption>
       <OfflineNotice />
       <ErrorNotice error={error} />
+      {PROFILE_ERROR_CODES.includes(error?.code) && (
+        <AppButton
+          variant="secondary"
+          label={strings.checkout.editProfile}
+          onPress={() => router.navigate('/account/edit')}
+        />
+      )}
       <OnlineButton
         label={strings.guestRequests.claim}
         isLoading={isPending}

@@ -6,7 +6,6 @@ import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { GuestRequests } from '../../components/requests/GuestRequests';
 import { PagedList } from '../../components/requests/PagedList';
 import { RequestCard } from '../../components/requests/RequestCard';
-import { RequestContactCard } from '../../components/requests/RequestContactCard';
 import { Column, Screen, SectionHeader, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsQuoteCartLoaded, useQuoteCart } from '../../context/QuoteCartContext';
@@ -34,10 +33,7 @@ export function MyRequestsScreen() {
     return (
       <Screen isTab title={strings.tabs.requests}>
         {hasGuestRequests ? (
-          <>
-            <GuestRequests guestRequests={guestRequests} />
-            <RequestContactCard request={guestRequests[0]} />
-          </>
+          <GuestRequests guestRequests={guestRequests} />
         ) : (
           <SignInInvitation
             icon="receipt-outline"

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { buildRequestLine, generateEmail } from '../../support/factories.js';
 import { PLAIN_OFFER } from '../requests/setUpWorkflow.js';
+import { createClaim } from '../submissions/createClaim.js';
 
 export const CALLER_NAMES = ['guest', 'owner', 'otherCustomer', 'demotedStaff', 'staff', 'admin'];
 
@@ -70,6 +71,16 @@ export const CALLABLE_CASES = {
     refusalCodes: { owner: 'status-not-allowed' },
     buildArguments: (workflow) =>
       buildRequestEdit(workflow, { status: 'offer_sent', offer: buildDraft(workflow) }),
+  },
+  claimRequests: {
+    allowedCallers: ['owner'],
+    refusalCodes: Object.fromEntries(
+      ['otherCustomer', 'demotedStaff', ...STAFF_NAMES].map((name) => [
+        name,
+        'claim-phone-mismatch',
+      ]),
+    ),
+    buildArguments: async (workflow) => ({ claims: [await createClaim(workflow)] }),
   },
   createStaffRequest: {
     allowedCallers: STAFF_NAMES,

@@ -19,6 +19,19 @@ import { CONTACT_FIELD_ROWS, createRows, createTextRows } from './fieldRows.js';
 
 const CLAIM_TOKEN_HASH = hashClaimToken('token');
 
+// Together they come nearest to the limit on evaluated expressions.
+const OPTIONAL_FIELDS = {
+  guest: { ...GUEST, email: 'guest@marmar.test', company: 'شركة' },
+  projectName: 'فيلا',
+  projectCity: 'طنطا',
+  notes: 'ملاحظة',
+  neededByDate: '2020-01-31',
+  siteAddress: 'الحي الخامس',
+  installation: 'both',
+  claimTokenHash: CLAIM_TOKEN_HASH,
+  attachmentIds: ['attachment'],
+};
+
 const SERVER_FIELDS = {
   number: 'Q-000009',
   sequenceNumber: 9,
@@ -78,6 +91,11 @@ const FIELD_ROWS = [
     ['in upper case', CLAIM_TOKEN_HASH, CLAIM_TOKEN_HASH.toUpperCase()],
     ['as null', CLAIM_TOKEN_HASH, null],
   ]),
+  [
+    'an unknown field beside every optional one',
+    OPTIONAL_FIELDS,
+    { ...OPTIONAL_FIELDS, claimToken: 'token' },
+  ],
   ...createMissingFieldRows(buildGuestRequest()),
   ...Object.entries(SERVER_FIELDS).map(([key, value]) => [`a forged ${key}`, {}, { [key]: value }]),
   ...CONTACT_METHODS.map((contactMethod) => [
