@@ -8,7 +8,7 @@ export function useServerNow() {
   return useSyncExternalStore(subscribe, getNow);
 }
 
-/** For ages and calendars, which show the device's time until the server has answered. */
+/** For calendars and date formats, which use the device's time until the server has answered. */
 export function useNow() {
   const [mountTimeMs] = useState(Date.now);
   return useServerNow() ?? mountTimeMs;

@@ -81,7 +81,9 @@ export function formatDuration(durationMs) {
   return formatCount(Math.floor(minuteCount / MINUTES_PER_DAY), strings.counts.day);
 }
 
+/** Gives the date instead while `nowMs`, the server's time, is null. */
 export function formatAge(timeMs, nowMs) {
+  if (nowMs === null) return formatDateTime(timeMs);
   return nowMs - timeMs < MINUTE_MS
     ? strings.time.now
     : strings.time.ago(formatDuration(nowMs - timeMs));

@@ -12,7 +12,7 @@ import { useUnreadCount, useUnreadRecount } from '../../context/NotificationsCon
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
 import { usePagedSubscription } from '../../state/usePagedSubscription';
 
@@ -31,7 +31,7 @@ function NotificationList() {
     notificationApi.markAllRead(uid).catch(showError).finally(recountUnread),
   );
   const contentStyle = useScreenContentStyle();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
 
   return (
     <Screen

@@ -94,6 +94,7 @@ export const CALLABLE_CASES = {
       items: [buildRequestLine(product)],
     }),
   },
+  getServerTime: { allowedCallers: CALLER_NAMES, isReadOnly: true, buildArguments: () => ({}) },
   importProducts: {
     allowedCallers: STAFF_NAMES,
     buildArguments: async (workflow) => ({ products: [await buildProductEdit(workflow)] }),

@@ -57,9 +57,17 @@ test('has a case for every deployed callable', () => {
 test('binds the push secret to exactly the functions that push', () => {
   expect(listFunctionNames((endpoint) => endpoint.secretEnvironmentVariables?.length)).toEqual([
     'changeRequestStatus',
+    'createStaffRequest',
     'notifyNewRequest',
+    'notifyRequestChange',
     'respondToOffer',
   ]);
+});
+
+test('the notification triggers are redelivered after a failure', () => {
+  expect(listFunctionNames(({ eventTrigger }) => eventTrigger?.retry)).toEqual(
+    expect.arrayContaining(['notifyNewRequest', 'notifyRequestChange']),
+  );
 });
 
 describe.each(Object.entries(CALLABLE_CASES))(

@@ -11,7 +11,8 @@ function generateInvalidValue(validValue, key) {
     fc.string({ unit: 'binary' }).map((text) => `${text}?`.repeat(10_000)),
     ...(typeof validValue === 'boolean' ? [] : [fc.boolean()]),
     ...(key?.endsWith('Id') ? [fc.constantFrom('a/b', '..', '__id__')] : []),
-    ...(key ? [] : [fc.constantFrom(null, undefined)]),
+    // A call without arguments sends null, which is valid for a callable that takes none.
+    ...(key || Object.keys(validValue).length === 0 ? [] : [fc.constantFrom(null, undefined)]),
   );
 }
 

@@ -95,3 +95,7 @@ test.each([
 ])('converts the numbers of %s to Arabic digits and keeps their order', (text, expected) => {
   expect(convertToArabicDigits(text)).toBe(expected);
 });
+
+test("formatAge gives the date while the server's time is unknown", () => {
+  expect(formatAge(Date.parse('2020-01-08T06:05Z'), null)).toBe('8 يناير 2020، 8:05 ص');
+});

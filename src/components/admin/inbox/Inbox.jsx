@@ -8,7 +8,7 @@ import { useInbox } from '../../../hooks/dashboard/useInbox';
 import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { useUnreadNotifications } from '../../../hooks/notifications/useUnreadNotifications';
-import { useNow } from '../../../hooks/useNow';
+import { useServerNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
 import { EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
@@ -46,7 +46,7 @@ export function Inbox({ criteriaStore, selectedId }) {
   const unreadRequestIds = new Set(useUnreadNotifications()?.map(({ requestId }) => requestId));
   const getStaffName = useStaffNames(strings.staffRequest.me);
   const inbox = useInbox(criteriaStore);
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const navigate = selectedId ? router.replace : router.push;
   const openRequest = useCallback((id) => navigate(`/admin/requests/${id}`), [navigate]);
 
