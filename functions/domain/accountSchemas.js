@@ -1,4 +1,4 @@
-/** Schemas of the account forms and callables. */
+/** Schemas of the account forms and of the `releasePushToken` callable. */
 import * as z from 'zod';
 
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './constants.js';
@@ -42,8 +42,6 @@ export const registrationSchema = profileSchema.extend({
     .min(MIN_PASSWORD_LENGTH, 'password-too-short')
     .max(MAX_PASSWORD_LENGTH, 'password-too-long'),
 });
-
-export const listPendingInvitationsSchema = z.strictObject({}).nullish();
 
 export const pushRegistrationSchema = z.object({
   userId: documentIdSchema,

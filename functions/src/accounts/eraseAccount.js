@@ -4,6 +4,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { deleteUnsentAttachments } from '../attachments/attachmentStorage.js';
 import { removeStaffMember } from '../staff/removeStaffMember.js';
 import { anonymizeRequest } from './anonymizeRequest.js';
+import { readFormerContacts } from './formerContacts.js';
 
 /**
  * A guest's request counts as the account's only by a verified email. Anyone can register another
@@ -24,12 +25,11 @@ export async function eraseAccount(user, dependencies) {
   await firestore.doc(`deletedUsers/${user.uid}`).set({ deletedAt: Timestamp.fromDate(getNow()) });
 
   const profileSnapshot = await firestore.doc(`users/${user.uid}`).get();
-  const formerContacts = await profileSnapshot.ref.collection('formerContacts').get();
   const requestSnapshots = await findRequests(user, dependencies);
   const contacts = [
     { email: user.email },
     profileSnapshot.data(),
-    ...formerContacts.docs.map((snapshot) => snapshot.data()),
+    ...(await readFormerContacts(user.uid, dependencies)),
     ...requestSnapshots.map(
       (snapshot) => snapshot.get('guest') ?? snapshot.get('customerSnapshot'),
     ),

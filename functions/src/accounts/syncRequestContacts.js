@@ -5,6 +5,7 @@ import { getPhoneKey, isFinalStatus, listChangedProfileFields } from '@marmar/do
 
 import { readRequest, writeRequest } from '../requests/requestDocuments.js';
 import { readCustomerSnapshot } from '../submissions/readCustomerSnapshot.js';
+import { recordFormerContact } from './formerContacts.js';
 
 /** What was typed for one request yields only to a later change of the same field. */
 function selectRemainingOverrides({ contactOverrides, createdAt }, { fieldNames, changedAt }) {
@@ -33,11 +34,8 @@ async function syncRequestContact(transaction, requestId, change, dependencies) 
     { ...request, contactOverrides, customerSnapshot, phoneKey },
     dependencies,
   );
-  // Staff's text may quote the replaced details, which the account's erasure must still mask.
-  if (!isSnapshotCurrent) {
-    const formerContacts = firestore.collection(`users/${change.uid}/formerContacts`);
-    transaction.create(formerContacts.doc(), request.customerSnapshot);
-  }
+  if (!isSnapshotCurrent)
+    recordFormerContact(transaction, change.uid, request.customerSnapshot, dependencies);
 }
 
 /** `changedAt` is the Timestamp of the write that turned `before` into `after`. Idempotent. */

@@ -1,5 +1,5 @@
 /** Auth records whether an account has been used, so an invitation needs no stored state. */
-import { listPendingInvitationsSchema } from '@marmar/domain';
+import { emptyArgumentsSchema } from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
 
@@ -16,7 +16,7 @@ export async function fetchMemberState(uid, { auth, firestore }) {
 /** Returns `{ userIds }`, the members who have never signed in. */
 export const listPendingInvitations = defineCallable({
   roles: ['admin'],
-  schema: listPendingInvitationsSchema,
+  schema: emptyArgumentsSchema,
   async execute(call, dependencies) {
     const { docs } = await dependencies.firestore.collection('staffProfiles').select().get();
     const memberIds = docs.map(({ id }) => id);

@@ -7,6 +7,7 @@ import {
   ROLES,
 } from '@marmar/domain';
 
+import { recordFormerContact } from '../accounts/formerContacts.js';
 import { defineCallable } from '../callable.js';
 import { readRequest, updateRequest } from '../requests/requestDocuments.js';
 import { readCustomerSnapshot } from './readCustomerSnapshot.js';
@@ -46,6 +47,7 @@ async function claimRequest(transaction, { requestId, claimToken, userId }, depe
       claimTokenHash: undefined,
     };
     updateRequest(transaction, request, changes, dependencies);
+    recordFormerContact(transaction, userId, request.guest, dependencies);
   }
 }
 

@@ -1,14 +1,30 @@
 /** The documents come from the callables, so a field that they gain must be classified here. */
+import { hashClaimToken, INSTALLATION_OPTIONS } from '@marmar/domain';
+
 import { anonymizeRequest } from '../../../functions/src/accounts/anonymizeRequest.js';
 import { eraseAccount } from '../../../functions/src/accounts/eraseAccount.js';
 import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import { respondToOffer } from '../../../functions/src/requests/respondToOffer.js';
+import { claimRequests } from '../../../functions/src/submissions/claimRequests.js';
 import { buildRequestLine } from '../../support/factories.js';
 import { omitPersonalFields } from '../../support/personalFields.js';
 import { PLAIN_OFFER, setUpWorkflow } from '../requests/setUpWorkflow.js';
 
 const CUSTOMER_TEXT = 'شارع تجريبي 01233334444';
 const STAFF_TEXT = 'توريد رخام والتركيب على الأرضيات';
+const WORKTOP_FIELDS = {
+  purpose: 'worktop',
+  edgeProfile: 'bevel',
+  lengthCm: undefined,
+  widthCm: undefined,
+  worktop: {
+    runLengthsCm: [320, 210],
+    depthCm: 60,
+    splashHeightCm: 10,
+    exposedEndCount: 1,
+    cutouts: [{ type: 'sink', runIndex: 0 }],
+  },
+};
 
 const workflow = setUpWorkflow();
 const { backend, changeStatus, readInternal, readRequest } = workflow;
@@ -24,16 +40,22 @@ test("erases the customer's text from a request and its copy, and changes nothin
   const request = await workflow.createRequest({
     user,
     contactOverrides: { name: CUSTOMER_TEXT },
-    items: [buildRequestLine(workflow.product, { unit: 'slab', note: CUSTOMER_TEXT })],
+    items: [
+      buildRequestLine(workflow.product, { unit: 'slab', note: CUSTOMER_TEXT }),
+      buildRequestLine(workflow.product, WORKTOP_FIELDS),
+    ],
     projectName: CUSTOMER_TEXT,
     projectCity: CUSTOMER_TEXT,
+    siteAddress: CUSTOMER_TEXT,
+    neededByDate: '2099-02-01',
+    installation: INSTALLATION_OPTIONS[0],
     notes: CUSTOMER_TEXT,
   });
   const offer = {
     validUntil: PLAIN_OFFER.validUntil,
     notes: STAFF_TEXT,
     lines: [
-      { ...request.items[0], kind: 'item', unitPrice: 650 },
+      ...request.items.map((line) => ({ ...line, kind: 'item', unitPrice: 650 })),
       { kind: 'service', label: STAFF_TEXT, unitPrice: 500 },
     ],
   };
@@ -85,4 +107,22 @@ test("masks a guest's own details in staff's text", async () => {
   });
   const { revision, erasedRevision } = await readInternal(request);
   expect(erasedRevision).toBe(revision);
+});
+
+test('masks the guest name that a claim replaced', async () => {
+  const claimToken = 'a'.repeat(64);
+  const request = await workflow.createRequest({
+    user: null,
+    claimTokenHash: hashClaimToken(claimToken),
+  });
+  const { name, phone } = request.guest;
+  await changeStatus(request, 'offer_sent', { offer: { ...PLAIN_OFFER, notes: `إلى ${name}` } });
+  const user = await backend.createUser({ phone });
+  await backend.callHandler(claimRequests, user, {
+    claims: [{ requestId: request.id, claimToken }],
+  });
+
+  await eraseAccount(user, backend);
+
+  expect((await readRequest(request)).offer.notes).toBe('إلى ***');
 });
