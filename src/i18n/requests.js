@@ -60,7 +60,8 @@ export const offer = {
     finishing: 'تشطيب معدّل',
   },
   requested: (lineText) => `المطلوب: ${lineText}`,
-  area: (areaText) => `المساحة ${areaText}`,
+  // The no-break space keeps the unit beside its number in the document's narrow column.
+  area: (areaText) => `المساحة ${areaText.replace(' ', '\u00a0')}`,
   pricePerUnit: (priceText, unitText) => `${priceText} / ${unitText}`,
   serviceQuantity: (quantityText, priceText) => `${quantityText} × ${priceText}`,
   subtotal: 'المجموع',
