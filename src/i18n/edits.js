@@ -4,6 +4,7 @@ export const edits = {
   remainingConflicts: (count) => `تعارضات أخرى بعد هذا: ${count}`,
   keepOwn: 'اعتماد نسختي',
   takeOther: 'اعتماد نسخة الزميل',
+  keepBoth: 'الاحتفاظ بالنسختين',
   replacedTitle: 'غيّر زميل ما يلي',
   replacedVersions: ['كان', 'صار'],
   dismiss: 'إخفاء التغييرات',

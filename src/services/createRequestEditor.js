@@ -15,11 +15,11 @@ import { createStore } from '../utils/createStore';
 import { isDraftInOffer } from '../utils/offer/sentDraft';
 import { hasOverlappingPath, listChangedPaths, listDifferences } from '../utils/valuePaths';
 import {
-  FIELD_SCHEMAS,
   FIELDS,
   isEditSaved,
   listEditConflicts,
   listEditedPaths,
+  normalizeValue,
   rebaseEdit,
   resolveEditConflicts,
 } from './fieldEdits';
@@ -133,7 +133,7 @@ export function createRequestEditor({ storageKey, editStore, onEditErased }) {
     receiveRequest: (request) => receiveSources({ request }),
     /** `draft` is shown while the server holds none. */
     receiveDefaultDraft: (draft) =>
-      receiveSources({ defaultDraft: FIELD_SCHEMAS.offerDraft.parse(draft) }),
+      receiveSources({ defaultDraft: normalizeValue('offerDraft', draft) }),
     receiveInternal(internal) {
       if (!(internal.revision < sources.internal?.revision)) receiveSources({ internal });
     },
@@ -147,9 +147,14 @@ export function createRequestEditor({ storageKey, editStore, onEditErased }) {
     },
     resolveConflicts: (field, paths, isOwnKept) =>
       setEdit(field, resolveEditConflicts(edits[field], paths, isOwnKept)),
-    /** Lists under `replacements` how the field now differs from `ownVersion`. */
+    /** Lists under `replacements` what colleagues have changed since `ownVersion`. */
     showReplacements(field, ownVersion) {
-      addReplacements(field, listChangedPaths(ownVersion, getValue(field)), ownVersion);
+      // A change at an edited path is the member's own, or was listed when it was merged.
+      const editedPaths = edits[field] ? listEditedPaths(field, edits[field]) : [];
+      const paths = listChangedPaths(ownVersion, getValue(field)).filter(
+        (path) => !hasOverlappingPath(editedPaths, path),
+      );
+      addReplacements(field, paths, ownVersion);
       publishState();
     },
     dismissReplacements(field) {

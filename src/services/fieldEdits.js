@@ -20,8 +20,8 @@ import {
 export const FIELD_SCHEMAS = { internalNote: noteSchema, offerDraft: offerDraftSchema };
 export const FIELDS = Object.keys(FIELD_SCHEMAS);
 
-/** Returns `value` as the server would store it. */
-const normalizeValue = (field, value) => FIELD_SCHEMAS[field].safeParse(value).data ?? value;
+/** Returns `value` as the server would store it, or unchanged if the server would refuse it. */
+export const normalizeValue = (field, value) => FIELD_SCHEMAS[field].safeParse(value).data ?? value;
 
 export const isEditSaved = (field, { value, baseValue, sentValue }) =>
   sentValue === undefined && isEqual(normalizeValue(field, value), baseValue);
@@ -49,12 +49,14 @@ function getCommonBase({ baseValue, sentValue = baseValue }, storedValue) {
 
 /**
  * Merges the `storedValue` of `revision` into `edit`. Returns the new `edit`, and the
- * `replacedPaths` at which a colleague changed what the member had saved.
+ * `replacedPaths` at which a colleague changed what the member had saved, or the rest of a line
+ * that is in conflict: a price that the member keeps may now belong to another thickness.
  */
 export function rebaseEdit(field, edit, storedValue, revision) {
   const ownValue = normalizeValue(field, edit.value);
   const merge = mergeEdits(getCommonBase(edit, storedValue), ownValue, storedValue);
   const editedPaths = listEditedPaths(field, edit);
+  const watchedPaths = [...editedPaths, ...merge.conflictPaths.map((path) => path.slice(0, 2))];
   const isSaveUnresolved = revision === edit.baseRevision && !isEqual(edit.sentValue, storedValue);
   return {
     edit: {
@@ -67,7 +69,7 @@ export function rebaseEdit(field, edit, storedValue, revision) {
       editedPaths,
     },
     replacedPaths: listChangedPaths(ownValue, merge.values).filter((path) =>
-      hasOverlappingPath(editedPaths, path),
+      hasOverlappingPath(watchedPaths, path),
     ),
   };
 }

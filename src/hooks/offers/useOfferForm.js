@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { mergeEdits } from '../../utils/mergeEdits';
 import { useSchemaForm } from '../useSchemaForm';
 
 const getDraft = (session) => session.store.getState().values.offerDraft;
@@ -25,14 +26,16 @@ export function useOfferForm(session) {
     // Runs inside the session's update, so that no keystroke falls between a merge and the form.
     function applyDraft() {
       const draft = getDraft(session);
-      const changedFields = Object.keys({ ...formDraft, ...draft }).filter(
-        (field) => !isEqual(formDraft[field], draft[field]),
-      );
+      if (isEqual(draft, formDraft)) return;
+      // The form reports an added or replaced line only after it has rendered it.
+      const formValues = copyValues(getValues());
+      const { values } = mergeEdits(formDraft, formValues, draft);
       formDraft = draft;
       isApplyingDraft = true;
-      changedFields.forEach((field) => setValue(field, draft[field]));
+      for (const field of Object.keys({ ...formValues, ...values }))
+        if (!isEqual(formValues[field], values[field])) setValue(field, values[field]);
       isApplyingDraft = false;
-      if (isSubmitted && changedFields.length > 0) trigger();
+      if (isSubmitted) trigger();
     }
 
     applyDraft();

@@ -4,7 +4,7 @@ import { findLine, LINE_FIELDS } from '@marmar/domain';
 import { strings } from '../../i18n';
 import { formatEditValue } from '../../i18n/editText';
 import { formatDate, joinDetails } from '../../i18n/format';
-import { formatLineAspects, formatLineTitle } from '../../i18n/lineText';
+import { formatLineAspects, formatLineSize, formatLineTitle } from '../../i18n/lineText';
 import { getPathValue } from '../valuePaths';
 import { parseLineQuantity } from './previewDraft';
 
@@ -46,7 +46,10 @@ export function describeDraftValue(draft, path) {
   if (field !== 'lines') return describeField(getPathValue(draft, path), FIELD_TEXTS[field]);
   const line = findLine(draft.lines, lineId);
   if (!line) return { text: strings.edits.absentElement };
-  const title = formatLineTitle(line) || strings.offerEditor.otherService;
+  const title = joinDetails([
+    formatLineTitle(line) || strings.offerEditor.otherService,
+    formatLineSize(line),
+  ]);
   if (!lineField) {
     const parts = ['quantity', 'unitPrice'].map((name) => describeLineField(line, name));
     return { label: title, text: joinDetails(parts.map(({ label, text }) => `${label} ${text}`)) };

@@ -37,15 +37,19 @@ test('a repeated thickness is an error on its row, so that no price is dropped',
   ).toEqual(['thicknessRows.1.thicknessMm thickness-repeated']);
 });
 
-test('a merge keeps edited fields, takes the others from storage and names the conflicts', () => {
-  expect(
-    mergeEdits(
-      { edited: 0, stored: [0], both: 0, agreed: 0 },
-      { edited: 1, stored: [0], both: 1, agreed: 3 },
-      { edited: 0, stored: [2], both: 2, agreed: 3 },
+test("a merge keeps each side's price and photo, although a thickness was added before them", () => {
+  const product = { ...sampleCatalog.products[0], thicknessesMm: [20, 30], imageKeys: ['base'] };
+  const { values, conflictPaths } = mergeEdits(
+    createProductFormValues(product, { 20: 650, 30: 900 }),
+    createProductFormValues({ ...product, imageKeys: ['base', 'own'] }, { 20: 700, 30: 900 }),
+    createProductFormValues(
+      { ...product, thicknessesMm: [10, 20, 30], imageKeys: ['base', 'other'] },
+      { 20: 650, 30: 950 },
     ),
-  ).toEqual({
-    values: { edited: 1, stored: [2], both: 1, agreed: 3 },
-    conflictingFields: ['both'],
+  );
+  expect(conflictPaths).toEqual([]);
+  expect(productFormSchema.parse(values)).toMatchObject({
+    product: { thicknessesMm: [10, 20, 30], imageKeys: ['base', 'other', 'own'] },
+    pricesPerM2: { 20: 700, 30: 950 },
   });
 });

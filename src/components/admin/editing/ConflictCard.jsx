@@ -4,8 +4,8 @@ import { groupByKey } from '../../../utils/groupByKey';
 import { AppButton, Caption, Row } from '../../ui';
 import { DifferenceCard } from './DifferenceCard';
 
-/** `onResolve(paths, isOwnKept)` receives the choice. */
-export function ConflictCard({ title, conflicts, describeValue, onResolve }) {
+/** `onResolve(paths, isOwnKept)` receives the choice. `onKeepBoth` adds a third one. */
+export function ConflictCard({ title, conflicts, describeValue, onResolve, onKeepBoth }) {
   const groups = groupByKey(conflicts, ({ path }) => JSON.stringify(path.slice(0, 2)));
   const [differences] = groups.values();
   const paths = differences.map(({ path }) => path);
@@ -26,6 +26,9 @@ export function ConflictCard({ title, conflicts, describeValue, onResolve }) {
           label={strings.edits.takeOther}
           onPress={() => onResolve(paths, false)}
         />
+        {onKeepBoth && (
+          <AppButton {...buttonProps} label={strings.edits.keepBoth} onPress={onKeepBoth} />
+        )}
       </Row>
       {groups.size > 1 && <Caption>{strings.edits.remainingConflicts(groups.size - 1)}</Caption>}
     </DifferenceCard>

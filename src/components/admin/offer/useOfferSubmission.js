@@ -31,6 +31,16 @@ export function useOfferSubmission({ request, session, form, onGuestOfferSent })
     if (hasOutcome) announceOutcome();
   }, [hasOutcome]);
 
+  // The request to review a changed draft ends when the member edits it.
+  const { subscribe } = form;
+  useEffect(() => {
+    if (error?.code !== 'draft-changed') return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && setAttempt(null),
+    });
+  }, [error, subscribe]);
+
   const submitOffer = form.handleSubmit(async () => {
     const draft = session.store.getState().values.offerDraft;
     const isConfirmed = await confirmAction({

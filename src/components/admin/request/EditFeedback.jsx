@@ -84,6 +84,11 @@ function SaveErrorNotice({ session, field }) {
   );
 }
 
+function joinNotes(session, [{ path, ownVersion, otherVersion }]) {
+  session.editField('internalNote', `${otherVersion}\n${ownVersion}`.trim());
+  session.resolveConflicts('internalNote', [path], true);
+}
+
 export function EditNotices({ session, field }) {
   const conflicts = useDifferences(session, 'conflicts', field);
   if (conflicts) {
@@ -93,6 +98,7 @@ export function EditNotices({ session, field }) {
         conflicts={conflicts}
         describeValue={VALUE_DESCRIBERS[field]}
         onResolve={(paths, isOwnKept) => session.resolveConflicts(field, paths, isOwnKept)}
+        onKeepBoth={field === 'internalNote' && (() => joinNotes(session, conflicts))}
       />
     );
   }
