@@ -1,5 +1,5 @@
 import { DomainError, UNSENT_ATTACHMENT_RETENTION_MS } from '@marmar/domain';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getErrorText } from '../../src/i18n';
 import { createEmitter } from '../../src/utils/createEmitter';
@@ -73,7 +73,9 @@ test('Send waits until each file is uploaded or cancelled, and a retry repeats t
   await failUpload(app.uploads[0], 'unreachable');
   expect(getSendButton()).toBeDisabled();
 
-  await pressControl('إعادة المحاولة');
+  // `pressControl` would await the upload itself.
+  fireEvent.press(screen.getByRole('button', { name: 'إعادة المحاولة' }));
+  await advanceTime();
   expect(app.uploads[2].data).toEqual(app.uploads[0].data);
   await completeUpload(app.uploads[2]);
   expect(await sendRequest(app)).toEqual(['a']);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildUpload, seedAttachment } from '../../../dev/seed/seedAttachment.js';
 import { buildRequestLine, generateEmail } from '../../support/factories.js';
 import { PLAIN_OFFER } from '../requests/setUpWorkflow.js';
 import { createClaim } from '../submissions/createClaim.js';
@@ -14,6 +15,14 @@ const IMAGE_PATH = path.join(__dirname, '../../../dev/sample-catalog/images/gala
 
 async function buildRequestEdit({ createRequest }, fields) {
   return { requestId: (await createRequest()).id, expectedRevision: 1, ...fields };
+}
+
+async function buildAttachmentReference({ backend, users, createRequest }) {
+  const { id: requestId } = await createRequest();
+  return {
+    requestId,
+    attachmentId: await seedAttachment(backend, { user: users.staff, requestId }),
+  };
 }
 
 const buildDraft = ({ product }) => ({
@@ -95,6 +104,11 @@ export const CALLABLE_CASES = {
     }),
   },
   getServerTime: { allowedCallers: CALLER_NAMES, isReadOnly: true, buildArguments: () => ({}) },
+  getAttachment: {
+    allowedCallers: ['owner', ...STAFF_NAMES],
+    isReadOnly: true,
+    buildArguments: buildAttachmentReference,
+  },
   importProducts: {
     allowedCallers: STAFF_NAMES,
     buildArguments: async (workflow) => ({ products: [await buildProductEdit(workflow)] }),
@@ -121,6 +135,7 @@ export const CALLABLE_CASES = {
       return { userId: users.owner.uid, token: 'ios:device' };
     },
   },
+  removeAttachment: { allowedCallers: STAFF_NAMES, buildArguments: buildAttachmentReference },
   respondToOffer: {
     allowedCallers: ['owner'],
     async buildArguments({ createRequest, changeStatus }) {
@@ -165,6 +180,7 @@ export const CALLABLE_CASES = {
     allowedCallers: ['admin'],
     buildArguments: () => ({ email: generateEmail(), role: 'staff', name: 'موظف تجريبي' }),
   },
+  uploadAttachment: { allowedCallers: CALLER_NAMES, buildArguments: () => buildUpload() },
   uploadImage: {
     allowedCallers: STAFF_NAMES,
     // Trailing bytes give each upload its own content hash.
