@@ -11,6 +11,7 @@ import {
 import { ROLES } from './constants.js';
 import {
   createNumberSchema,
+  createRequiredTextSchema,
   emailSchema,
   labelSchema,
   makeOptional,
@@ -20,6 +21,7 @@ import {
 } from './fieldSchemas.js';
 import { omitUndefined } from './objects.js';
 import { vatPercentSchema } from './offerSchemas.js';
+import { normalizeCompanyPhone } from './phone.js';
 
 const thicknessRowsSchema = z
   .array(z.object({ thicknessMm: productThicknessSchema, price: makeOptional(listPriceSchema) }))
@@ -45,9 +47,13 @@ export const productFormSchema = z
     ),
   }));
 
+const companyPhoneSchema = createRequiredTextSchema()
+  .refine((text) => normalizeCompanyPhone(text) !== null, 'company-phone-invalid')
+  .transform(normalizeCompanyPhone);
+
 export const companyFieldSchemas = {
   name: labelSchema,
-  phone: makeOptional(phoneSchema),
+  phone: makeOptional(companyPhoneSchema),
   whatsappPhone: makeOptional(phoneSchema),
   email: makeOptional(emailSchema),
   address: makeOptional(noteSchema),

@@ -5,6 +5,7 @@ import { MAX_PHONE_DIGITS, MIN_PHONE_DIGITS } from './constants.js';
 import { normalizeCharacters } from './text.js';
 
 const PHONE_PATTERN = new RegExp(`^\\+?\\d{${MIN_PHONE_DIGITS},${MAX_PHONE_DIGITS}}$`);
+const HOTLINE_PATTERN = /^[1-9]\d{4}$/;
 const PHONE_PUNCTUATION = /[\s().\u2010-\u2015-]/g;
 // Fewer digits without a prefix are a landline without its area code, or a hotline.
 const MIN_FOREIGN_DIGITS = 10;
@@ -27,6 +28,11 @@ export function normalizePhone(text) {
   if (typeof text !== 'string') return null;
   const phone = stripFormatting(text);
   return PHONE_PATTERN.test(phone) ? phone : null;
+}
+
+/** Like `normalizePhone`, and also accepts a five-digit hotline. */
+export function normalizeCompanyPhone(text) {
+  return HOTLINE_PATTERN.exec(stripFormatting(text))?.[0] ?? normalizePhone(text);
 }
 
 /** Returns the E.164 form with Egypt as the default country, else the bare digits, else null. */

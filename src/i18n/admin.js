@@ -19,6 +19,7 @@ const MAX_IMAGE_MEGAPIXELS = MAX_IMAGE_PIXEL_COUNT / 1e6;
 
 export const editForm = {
   choose: 'اختر…',
+  inArchive: 'في الأرشيف',
   archiveHint: 'ألغِ التحديد للأرشفة.',
   hasErrors: 'راجع الحقول المحددة بالأحمر.',
   outdated: 'عدّل شخص آخر هذه البيانات وأنت تكتب.',
@@ -43,6 +44,7 @@ export const productAdmin = {
   noMatches: 'لا توجد خامات هنا',
   noMatchesHint: 'جرّب كلمة أخرى أو قائمة أخرى.',
   showAll: 'عرض كل الخامات',
+  duplicateName: (productText) => `توجد خامة بهذا الاسم: ${productText}. تأكد أنك لا تكررها.`,
   archivedTag: 'مؤرشفة',
   editNamed: (name) => `تعديل ${name}`,
   archive: 'أرشفة',
@@ -106,6 +108,7 @@ export const photoUpload = {
     'سمِّ كل ملف باسم الخامة أو أحد أسمائها الأخرى أو معرّفها، وللصور التالية أضف رقمًا: «جلالة»، «جلالة\u00A02». تراجع المطابقة قبل الرفع.',
   pick: 'اختيار الصور',
   unassignedHint: (countText) => `بلا خامة: ${countText}. لن تُرفع صورة قبل أن تختار خامتها.`,
+  skippedFiles: (namesText) => `تخطّينا ملفات ليست صورًا: ${namesText}`,
   ambiguous: 'الاسم يطابق أكثر من خامة',
   unmatched: 'لا توجد خامة بهذا الاسم',
   chooseProduct: 'اختر الخامة',
@@ -120,6 +123,7 @@ export const categoryAdmin = {
   editTitle: 'تعديل القسم',
   createFirst: 'إضافة أول قسم',
   name: 'اسم القسم',
+  duplicateName: (categoryText) => `يوجد قسم بهذا الاسم: ${categoryText}. اختر اسمًا آخر.`,
   image: 'صورة القسم',
   hint: 'تظهر الأقسام للعملاء بهذا الترتيب.',
   emptyTitle: 'لا توجد أقسام بعد',
@@ -197,6 +201,7 @@ export const adminErrors = {
   'image-heic-unsupported':
     'لا تُقرأ صور HEIC هنا. ارفعها من تطبيق الهاتف أو سفاري، أو احفظها بصيغة JPEG.',
   'photo-selection-failed': 'تعذّر فتح ما اخترته. تأكد أن كل الملفات صور.',
+  'company-phone-invalid': 'أدخل رقم هاتف كاملًا، أو خطًا ساخنًا من 5 أرقام',
   'validity-days-range': `عدد صحيح من 1 إلى ${MAX_OFFER_VALIDITY_DAYS}`,
   'email-unverified':
     'لهذا البريد حساب لم يؤكَّد بعد. اطلب من صاحبه تأكيد بريده من صفحة «حسابي»، ثم أضفه.',

@@ -24,6 +24,8 @@ export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
   const store = createStore({ entries: [], progress: null });
   const queue = createPhotoQueue({ mediaStore, photoLibrary }, UPLOAD_CONCURRENCY);
   const getEntries = () => store.getState().entries;
+  // The queue forgets a cancelled photo, which must keep its position when it is started again.
+  const startedPhotos = new Set();
   let lastEntryId = 0;
 
   function updateEntries(targets, changes) {
@@ -50,7 +52,7 @@ export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
     let { imageKeys } = product;
     const excessEntries = [];
     for (const entry of entries) {
-      const extendedKeys = queue.insertResult(imageKeys, entry.photo);
+      const extendedKeys = queue.insertResult(imageKeys, entry.photo, [...startedPhotos]);
       if (extendedKeys.length > MAX_PRODUCT_IMAGE_COUNT) excessEntries.push(entry);
       else imageKeys = extendedKeys;
     }
@@ -64,6 +66,7 @@ export function createPhotoBatch({ adminApi, mediaStore, photoLibrary }) {
   async function startUpload() {
     if (store.getState().progress) return;
     const groups = groupByProduct(getEntries().filter(isUploadable));
+    groups.flat().forEach(({ photo }) => startedPhotos.add(photo));
     const uploads = new Map(groups.flat().map((entry) => [entry, queue.enqueueFile(entry.photo)]));
     const setDoneCount = (doneCount) =>
       store.setState({ progress: { doneCount, totalCount: uploads.size } });

@@ -63,12 +63,12 @@ export function createUploadQueue({ upload, concurrency = 1 }) {
     advanceQueue();
   }
 
-  /** Returns `results` with that of `file`, before the results of the files enqueued after it. */
-  function insertResult(results, file) {
-    const entries = [...entriesByFile.values()];
-    const [{ result }, ...laterEntries] = entries.slice(entries.indexOf(entriesByFile.get(file)));
+  /** Returns `results` with that of `file`, before the results of the later `orderedFiles`. */
+  function insertResult(results, file, orderedFiles = [...entriesByFile.keys()]) {
+    const [result, ...laterResults] = orderedFiles
+      .slice(orderedFiles.indexOf(file))
+      .map((orderedFile) => entriesByFile.get(orderedFile)?.result);
     if (results.includes(result)) return results;
-    const laterResults = laterEntries.map((entry) => entry.result);
     const index = results.findIndex((other) => laterResults.includes(other));
     if (index < 0) return [...results, result];
     return [...results.slice(0, index), result, ...results.slice(index)];

@@ -1,6 +1,7 @@
 /** Matches photo file names to products by id, name or alias. Only whole names match. */
 import { groupByKey } from './groupByKey';
-import { getNameKey, tokenizeText } from './search/tokenize';
+import { TYPE_BY_TOKEN } from './quantityTable/vocabulary';
+import { tokenizeText } from './search/tokenize';
 
 const EXTENSION_PATTERN = /(?:\.(?:jpe?g|jfif|png|webp|hei[cf]|avif|gif|bmp|tiff?))+$/i;
 // A longer number is more likely part of a trade name, such as G603.
@@ -16,6 +17,8 @@ const OTHER_VIEW_WORDS = new Set(
 const isSuffixWord = (word) =>
   SEQUENCE_NUMBER_PATTERN.test(word) || MAIN_VIEW_WORDS.has(word) || OTHER_VIEW_WORDS.has(word);
 
+const isNameWord = (word) => !TYPE_BY_TOKEN.has(word);
+
 /** Main views come first, each kind in the order of its numbers. */
 function getSortRank(suffixWords) {
   const sequenceNumber = Number(
@@ -27,23 +30,26 @@ function getSortRank(suffixWords) {
 /**
  * Returns `matchFileName(fileName) -> { candidates, sortRank }`. The candidates are every product
  * that the name can mean, with or without its suffixes, so "galala-2" is ambiguous in a catalog
- * that has both "Galala" and "Galala 2".
+ * that has both "Galala" and "Galala 2". A stone type in either name is optional, but must agree.
  */
 export function createPhotoMatcher(products) {
   const entriesByNameKey = groupByKey(
     products.flatMap((product) =>
       [product.id, product.nameAr, ...(product.aliases ?? [])].map((name) => ({ name, product })),
     ),
-    ({ name }) => getNameKey(name),
+    ({ name }) => tokenizeText(name).filter(isNameWord).join(' '),
   );
 
   return function matchFileName(fileName) {
-    const words = tokenizeText(fileName.replace(EXTENSION_PATTERN, ''));
+    const allWords = tokenizeText(fileName.replace(EXTENSION_PATTERN, ''));
+    const words = allWords.filter(isNameWord);
+    const type = TYPE_BY_TOKEN.get(allWords.find((word) => !isNameWord(word)));
     const candidates = new Set();
     let sortRank = 0;
     for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
       const matches = entriesByNameKey.get(words.slice(0, wordCount).join(' '));
-      matches?.forEach(({ product }) => candidates.add(product));
+      for (const { product } of matches ?? [])
+        if (!type || product.type === type) candidates.add(product);
       if (matches) sortRank = getSortRank(words.slice(wordCount));
       if (!isSuffixWord(words[wordCount - 1])) break;
     }

@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 
 import { CreateButton } from '../../components/admin/editing/CreateButton';
+import { NameListNotice } from '../../components/admin/editing/NameListNotice';
 import { RowList } from '../../components/admin/editing/RowList';
 import { PhotoBatchActions } from '../../components/admin/photos/PhotoBatchActions';
 import { PhotoRow } from '../../components/admin/photos/PhotoRow';
@@ -11,6 +12,7 @@ import { useUnsavedChangesGuard } from '../../components/form';
 import { Caption, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { createPhotoBatch } from '../../services/createPhotoBatch';
@@ -21,20 +23,23 @@ const getReviewRank = ({ error, candidates }) => (error ? 0 : 1 + Number(candida
 
 export function PhotoUploadScreen() {
   const services = useServices();
+  const { spacing } = useAppTheme();
   const { showError } = useToast();
   const products = useCatalog((catalog) => catalog.products);
   const [batch] = useState(() => createPhotoBatch(services));
   const { entries, progress } = useStoreSelector(batch);
   const [chosenEntry, setChosenEntry] = useState(null);
+  const [skippedNames, setSkippedNames] = useState([]);
   const { confirmationDialog } = useUnsavedChangesGuard(entries.some((entry) => !entry.isAttached));
   const hasEntries = entries.length > 0;
 
   useEffect(() => batch.stopUpload, [batch]);
 
   const pickPhotos = () =>
-    services.photoLibrary
-      .pickPhotos()
-      .then((photos) => batch.addPhotos(photos, products), showError);
+    services.photoLibrary.pickNamedPhotos().then((selection) => {
+      batch.addPhotos(selection.photos, products);
+      setSkippedNames(selection.skippedNames);
+    }, showError);
 
   return (
     <Screen
@@ -70,6 +75,14 @@ export function PhotoUploadScreen() {
             onRemove={batch.removeEntry}
           />
         )}
+        ListHeaderComponent={
+          <NameListNotice
+            isAlert
+            names={skippedNames}
+            formatMessage={strings.photoUpload.skippedFiles}
+            style={{ marginBottom: spacing.sm }}
+          />
+        }
         ListEmptyComponent={
           <CatalogGate>
             <EmptyState

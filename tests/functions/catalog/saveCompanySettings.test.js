@@ -38,10 +38,17 @@ test('creates and edits the settings, accepts a repeated save and refuses a stal
   });
 });
 
+test('accepts a five-digit hotline as the phone', async () => {
+  const storedSettings = await backend.readDocument('settings/company');
+  await callSaveSettings(storedSettings?.revision ?? 0, { phone: '١٩ ٨٧٦' });
+  expect((await backend.readDocument('settings/company')).phone).toBe('19876');
+});
+
 test.each([
   ['vat-percent-range', { vatPercent: 101 }],
   ['validity-days-range', { offerValidityDays: 0 }],
-  ['phone-invalid', { whatsappPhone: '123' }],
+  ['phone-invalid', { whatsappPhone: '19876' }],
+  ['company-phone-invalid', { phone: '198765' }],
 ])('refuses with %s', async (code, changes) => {
   await expect(callSaveSettings(0, changes)).rejects.toMatchObject({ details: { code } });
 });

@@ -1,6 +1,7 @@
 import { DomainError } from '@marmar/domain';
 
 import { createPhotoBatch } from '../../../src/services/createPhotoBatch.js';
+import { flushPromises } from '../../support/flushPromises.js';
 
 const NETWORK_ERROR = new DomainError('unreachable', 'connection lost');
 
@@ -72,6 +73,18 @@ test('a stopped batch sends nothing more, and can be started again', async () =>
   expect(upload).not.toHaveBeenCalled();
   await batch.startUpload();
   expect(readOutcomes()).toEqual([true, true]);
+});
+
+test('a photo that was cancelled goes before a later one that had finished', async () => {
+  const { batch, product, upload } = createFixture(['galala-1', 'galala-2']);
+  upload.mockReturnValueOnce(new Promise(() => {}));
+  const stoppedUpload = batch.startUpload();
+  await flushPromises();
+  batch.stopUpload();
+  await stoppedUpload;
+  expect(product.imageKeys).toEqual(['galala-2']);
+  await batch.startUpload();
+  expect(product.imageKeys).toEqual(['galala-1', 'galala-2']);
 });
 
 test('adds no image twice and reports those past the limit', async () => {

@@ -14,6 +14,8 @@ test.each([
   ['galala slab 2 - Copy.jpg.png', 'galala'],
   ['الجلاله ٢.jpg', 'galala'],
   ['galala-extra-1.jpg', 'galala-extra'],
+  ['رخام جلالة.jpg', 'galala'],
+  ['Red Aswan granite 2.jpg', 'red-aswan'],
   ['Sinai Pearl Dark.jpg', 'triesta-grey'],
   ['احمر_اسوان_لوح.webp', 'red-aswan'],
   ['أحمر أسوان.jpg'.normalize('NFD'), 'red-aswan'],
@@ -33,6 +35,8 @@ test.each([
   'galala cream.jpg',
   'galala 603.jpg',
   'galal.jpg',
+  'جرانيت جلالة.jpg',
+  'رخام.jpg',
   'slab-1.jpg',
   '.jpg',
   '',
@@ -50,4 +54,15 @@ test('lists every product that a name or its suffix can mean', () => {
   expect(findIds('صني-2.jpg', products)).toEqual(['a', 'b']);
   expect(findIds('صني-3.jpg', products)).toEqual(['a']);
   expect(findIds('جلالة.jpg', products)).toEqual(['c', 'd']);
+});
+
+test('the stone type may be in the file name or in the product name alone', () => {
+  const products = [
+    { id: 'a', nameAr: 'ستاتوريو', type: 'marble' },
+    { id: 'b', nameAr: 'رخام أخضر هندي', type: 'marble' },
+    { id: 'c', nameAr: 'جرانيت أخضر هندي', type: 'granite' },
+  ];
+  expect(findIds('رخام ستاتوريو.jpg', products)).toEqual(['a']);
+  expect(findIds('جرانيت أخضر هندي.jpg', products)).toEqual(['c']);
+  expect(findIds('أخضر هندي.jpg', products)).toEqual(['b', 'c']);
 });

@@ -13,6 +13,7 @@ import { StoneImage } from '../../catalog/StoneImage';
 import { FormTextField, useUnsavedChangesGuard } from '../../form';
 import { Sheet } from '../../sheet';
 import { AppButton, FieldFrame, RoundButton, Row } from '../../ui';
+import { DuplicateNameNotice } from '../editing/DuplicateNameNotice';
 import { FormCheckbox } from '../editing/FormCheckbox';
 import { SaveControls } from '../editing/SaveControls';
 import { UploadStatus } from '../editing/UploadStatus';
@@ -73,6 +74,12 @@ export function CategorySheet({ categoryId, onClose }) {
       }
     >
       <FormTextField control={control} name="nameAr" label={FIELD_LABELS.nameAr} />
+      <DuplicateNameNotice
+        control={control}
+        catalogKey="categoriesById"
+        documentId={categoryId}
+        formatMessage={strings.categoryAdmin.duplicateName}
+      />
       <FieldFrame label={FIELD_LABELS.imageKey} isOptional hasBorder={false}>
         <Row gap="gutter">
           <StoneImage imageKey={imageKey} size={88} />

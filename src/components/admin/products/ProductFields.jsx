@@ -3,10 +3,11 @@ import { strings } from '../../../i18n';
 import { LABELED_FIELDS } from '../../../i18n/productFields';
 import { FieldRow } from '../../form';
 import { Column } from '../../ui';
+import { DuplicateNameNotice } from '../editing/DuplicateNameNotice';
 import { FormSection } from '../editing/FormSection';
 import { ProductField } from './ProductField';
 
-const BASIC_NAMES = ['nameAr', 'categoryId', 'aliases', 'description'];
+const BASIC_NAMES = ['categoryId', 'aliases', 'description'];
 const STATE_NAMES = ['inStock', 'active'];
 const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys'];
 const SPEC_PAIRS = [
@@ -14,7 +15,13 @@ const SPEC_PAIRS = [
   ['colorFamily', 'origin'],
   ['slabLengthCm', 'slabWidthCm'],
 ];
-const POSITIONED_NAMES = [BASIC_NAMES, STATE_NAMES, OWN_SECTION_NAMES, ...SPEC_PAIRS].flat();
+const POSITIONED_NAMES = [
+  'nameAr',
+  BASIC_NAMES,
+  STATE_NAMES,
+  OWN_SECTION_NAMES,
+  ...SPEC_PAIRS,
+].flat();
 const OTHER_NAMES = Object.keys(LABELED_FIELDS).filter((name) => !POSITIONED_NAMES.includes(name));
 
 export const PRODUCT_FIELD_LABELS = {
@@ -25,9 +32,16 @@ export const PRODUCT_FIELD_LABELS = {
 const renderFields = (control, names) =>
   names.map((name) => <ProductField key={name} control={control} name={name} />);
 
-export function ProductBasics({ control }) {
+export function ProductBasics({ control, productId }) {
   return (
     <FormSection title={strings.productAdmin.basics}>
+      <ProductField control={control} name="nameAr" />
+      <DuplicateNameNotice
+        control={control}
+        catalogKey="productsById"
+        documentId={productId}
+        formatMessage={strings.productAdmin.duplicateName}
+      />
       {renderFields(control, BASIC_NAMES)}
     </FormSection>
   );

@@ -65,7 +65,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
     >
       <Column gap="gutter" style={isWide && { flexDirection: 'row' }}>
         <Column gap="gutter" isFlexible={isWide}>
-          <ProductBasics control={control} />
+          <ProductBasics control={control} productId={productId} />
           <ProductSpecs control={control} />
         </Column>
         <Column gap="gutter" isFlexible={isWide}>
