@@ -1,16 +1,18 @@
-/** What is typed in each open line sheet. It outlasts a restart. */
-import { createContext, useContext } from 'react';
+/** What is typed in each line sheet until it is saved or discarded. It outlasts a restart. */
+import { createContext, useContext, useState } from 'react';
 
+import { createStore } from '../utils/createStore';
 import { usePersistedStore } from './usePersistedStore';
 
 const LineDraftsContext = createContext(null);
 
 export function LineDraftsProvider({ children }) {
-  return (
-    <LineDraftsContext value={usePersistedStore('lineDrafts', [])}>{children}</LineDraftsContext>
-  );
+  const draftStore = usePersistedStore('lineDrafts', []);
+  const [stores] = useState(() => ({ draftStore, sheetStore: createStore({ openKey: null }) }));
+  return <LineDraftsContext value={stores}>{children}</LineDraftsContext>;
 }
 
-export function useLineDraftStore() {
+/** Returns `{ draftStore, sheetStore }`. The latter's `openKey` is the open sheet's draft key. */
+export function useLineDraftStores() {
   return useContext(LineDraftsContext);
 }

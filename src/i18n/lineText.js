@@ -58,6 +58,9 @@ export const ASPECT_FORMATTERS = {
 export const formatLineAspects = (line, aspects) =>
   joinDetails(aspects.map((aspect) => ASPECT_FORMATTERS[aspect](line)));
 
+export const formatAlternatives = ({ alternativeProductNames: names }) =>
+  names && strings.lines.alternativeDetail(names);
+
 /** Everything that the title does not say. */
 export function formatLineDetails(line, { hasQuantity = true, hasAlternatives = true } = {}) {
   const aspects = Object.keys(ASPECT_FORMATTERS).filter(
@@ -65,9 +68,7 @@ export function formatLineDetails(line, { hasQuantity = true, hasAlternatives = 
   );
   return joinDetails([
     formatLineAspects(line, aspects),
-    hasAlternatives &&
-      line.alternativeProductNames &&
-      strings.lines.alternativeDetail(line.alternativeProductNames),
+    hasAlternatives && formatAlternatives(line),
   ]);
 }
 

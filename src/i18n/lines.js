@@ -49,6 +49,8 @@ export const lines = {
   remove: (name) => `حذف ${name}`,
   slab: (productName, sizeText) => `لوح ${productName} (${sizeText})`,
   exceedsSlab: (slabText) => `المقاس أكبر من ${slabText}، ولا يُقص قطعة واحدة.`,
+  alternatives: 'الخامات البديلة',
+  addAlternativeHint: 'الكمية نفسها، بسعر لكل خامة',
   addAlternative: 'سعّر خامة بديلة',
   chooseAlternative: 'سعّر هذا البند بخامة أخرى أيضًا',
   availableIn: (thicknessTexts) => `الخامات المتاحة بسُمك ${thicknessTexts.join(' و')}`,
@@ -98,6 +100,7 @@ export const stairs = {
 
 export const worktop = {
   drawing: 'رسم الرخامة',
+  details: 'تفاصيل الرخامة',
   draw: 'ارسم الرخامة',
   skipDrawing: 'كمية بلا رسم',
   measuringHint: 'قِس كل ضلع على الحائط',

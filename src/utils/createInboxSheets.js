@@ -1,8 +1,15 @@
 /** The inbox export: one sheet of requests, and one of their lines with the offered prices. */
-import { findLine, getCairoDateParts, getDisplayStatus, getRequestContact } from '@marmar/domain';
+import {
+  findLine,
+  getCairoDateParts,
+  getDisplayStatus,
+  getRequestContact,
+  stripInvisibleControls,
+} from '@marmar/domain';
 
 import { strings } from '../i18n';
 import { formatStatus } from '../i18n/format';
+import { formatWorktop } from '../i18n/lineText';
 import { getCurrentDecision } from './offer/describeOffer';
 
 const createColumn = (header, width, getValue) => ({ header, width, getValue });
@@ -78,6 +85,17 @@ const LINE_COLUMNS = [
   createColumn(strings.offerDocument.unitPrice, 13, ({ offerLine }) => offerLine?.unitPrice),
   createColumn(strings.offerDocument.amount, 13, ({ offerLine }) => offerLine?.amount),
   createColumn(strings.common.fields.notes, 50, ({ line }) => line.note),
+  createColumn(strings.lines.purpose, 13, ({ line }) => strings.purposes[line.purpose]),
+  createColumn(strings.lines.finish, 10, ({ line }) => strings.finishes[line.finish]),
+  createColumn(strings.lines.edge, 12, ({ line }) => strings.edgeProfiles[line.edgeProfile]),
+  createColumn(strings.lines.alternatives, 26, ({ line }) =>
+    line.alternativeProductNames?.join('، '),
+  ),
+  createColumn(
+    strings.worktop.details,
+    60,
+    ({ line }) => line.worktop && stripInvisibleControls(formatWorktop(line.worktop)),
+  ),
 ];
 
 /** Returns the sheets for `writeWorkbook`. */

@@ -51,6 +51,8 @@ async function resolveLine(transaction, { line, lineIndex, requestedLine }, depe
   return omitUndefined({
     ...pricedLine,
     note: requestedLine.note,
+    alternativeProductIds: requestedLine.alternativeProductIds,
+    alternativeProductNames: requestedLine.alternativeProductNames,
     productName: await resolveProductName(
       transaction,
       { line, lineIndex, requestedLine },

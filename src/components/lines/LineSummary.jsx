@@ -63,11 +63,14 @@ export function LineSummary({
         <Caption>{detailsText}</Caption>
         {children}
         {line.worktop && (
-          <Drawing
-            createDrawing={createWorktopDrawing}
-            subject={line.worktop}
-            label={joinDetails([strings.worktop.drawing, formatWorktop(line.worktop)])}
-          />
+          // The drawing also takes the room under the image, which keeps its figures readable.
+          <Column style={{ marginStart: -imageSize }}>
+            <Drawing
+              createDrawing={createWorktopDrawing}
+              subject={line.worktop}
+              label={joinDetails([strings.worktop.drawing, formatWorktop(line.worktop)])}
+            />
+          </Column>
         )}
         <Caption color="warning">{product && formatSlabWarning(line, product)}</Caption>
         <AlternativeList

@@ -1,11 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useLineDraftStore } from '../../context/LineDraftsContext';
+import { useLineDraftStores } from '../../context/LineDraftsContext';
 
 const MAX_DRAFT_COUNT = 10;
-
-/** Tells the draft of a sheet that is open now from one that an earlier launch left. */
-export const LAUNCH_ID = Math.random().toString(36).slice(2);
 
 function openDraft(store, identity) {
   const findDraft = () => store.getState().value.find(({ key }) => key === identity.key);
@@ -16,7 +13,7 @@ function openDraft(store, identity) {
     store.update((drafts) =>
       drafts
         .filter(({ key }) => key !== identity.key)
-        .concat(fields ? { ...identity, ...fields, launchId: LAUNCH_ID } : [])
+        .concat(fields ? { ...identity, ...fields } : [])
         .slice(-MAX_DRAFT_COUNT),
     );
   }
@@ -26,7 +23,7 @@ function openDraft(store, identity) {
     isRemoved = true;
   }
 
-  return { restoredDraft: findDraft(), saveDraft, removeDraft };
+  return { key: identity.key, restoredDraft: findDraft(), saveDraft, removeDraft };
 }
 
 /**
@@ -34,7 +31,13 @@ function openDraft(store, identity) {
  * `restoredDraft` is what an earlier sheet with that key left. `saveDraft(null)` stores no draft.
  */
 export function useLineDraft(createIdentity) {
-  const store = useLineDraftStore();
-  const [draft] = useState(() => openDraft(store, createIdentity()));
+  const { draftStore, sheetStore } = useLineDraftStores();
+  const [draft] = useState(() => openDraft(draftStore, createIdentity()));
+
+  useEffect(() => {
+    sheetStore.setState({ openKey: draft.key });
+    return () => sheetStore.setState({ openKey: null });
+  }, [draft, sheetStore]);
+
   return draft;
 }

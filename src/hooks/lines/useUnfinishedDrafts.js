@@ -1,28 +1,29 @@
-/** The line forms that were open when the app last stopped. */
+/** The line forms that were neither saved nor discarded, as after a restart. */
 import { createLineFormValues } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCatalog, useIsCatalogKnown } from '../../context/CatalogContext';
-import { useLineDraftStore } from '../../context/LineDraftsContext';
+import { useLineDraftStores } from '../../context/LineDraftsContext';
 import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { useStoreSelector } from '../../state/useStoreSelector';
-import { LAUNCH_ID } from './useLineDraft';
 
 const isSameLine = (line, otherLine) =>
   line.id === otherLine.id && isEqual(createLineFormValues(line), createLineFormValues(otherLine));
 
 /** An edit counts only while the cart holds its line as the edit found it. */
 export function useUnfinishedDrafts() {
-  const drafts = useStoreSelector(useLineDraftStore(), (state) => state.value);
+  const { draftStore, sheetStore } = useLineDraftStores();
+  const drafts = useStoreSelector(draftStore, (state) => state.value);
+  const { openKey } = useStoreSelector(sheetStore);
   const lines = useCartList((list) => list.lines);
   const productsById = useCatalog((catalog) => catalog.productsById);
   return drafts.filter(
-    ({ launchId, productId, isNew, initialLine }) =>
-      launchId !== LAUNCH_ID &&
+    ({ key, productId, isNew, initialLine }) =>
+      key !== openKey &&
       productsById.get(productId)?.active &&
       (isNew || lines.some((line) => isSameLine(line, initialLine))),
   );
@@ -34,7 +35,7 @@ export function useUnfinishedDraftReminder() {
   const { showToast } = useToast();
   const hasDrafts = useUnfinishedDrafts().length > 0;
   const isLoaded = [
-    useStoreSelector(useLineDraftStore(), (state) => state.isLoaded),
+    useStoreSelector(useLineDraftStores().draftStore, (state) => state.isLoaded),
     useIsQuoteCartLoaded(),
     useIsCatalogKnown(),
   ].every(Boolean);

@@ -132,7 +132,6 @@ const billRowSchema = billSourceSchema.extend({
 
 const lineDraftSchema = z.object({
   key: z.number(),
-  launchId: z.string(),
   productId: z.string(),
   isNew: z.boolean(),
   isCalculating: z.boolean(),

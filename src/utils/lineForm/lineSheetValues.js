@@ -25,9 +25,13 @@ function selectThickness(purpose, products) {
   return String(nearestMm);
 }
 
-function getMode({ worktop, purpose }) {
+/** A saved line opens in a mode that shows all its figures. */
+function getMode({ worktop, purpose, quantity, lengthCm, widthCm, thicknessMm }, isNew) {
   if (worktop) return 'worktop';
-  return purpose === 'sample' ? 'sample' : 'quantity';
+  if (isNew) return getPurposePreset(purpose).mode;
+  const isPlainSample =
+    purpose === 'sample' && quantity === 1 && !lengthCm && !widthCm && !thicknessMm;
+  return isPlainSample ? 'sample' : 'quantity';
 }
 
 /** `products` are the line's stone and its alternatives. `isNew` fills in a line without a unit. */
@@ -37,7 +41,7 @@ export function createLineSheetValues(line, products, isNew) {
   const [tread, riser] = ['tread', 'riser'].map(getPurposePreset);
   return {
     ...createLineFormValues({ ...defaults, ...line, productId: products[0].id }),
-    mode: getMode(line),
+    mode: getMode(line, isNew),
     alternativeProductIds: line.alternativeProductIds ?? [],
     roomPlan: (!isNew && line.roomPlan) || null,
     worktop: createWorktopValues(line.worktop),

@@ -10,7 +10,15 @@ import {
   formatQuantity,
   formatSize,
 } from '../../i18n/format';
+import {
+  formatAlternatives,
+  formatLineAspects,
+  formatLineTitle,
+  formatWorktop,
+} from '../../i18n/lineText';
 import { formatFixedAmount, formatNumber } from '../../i18n/numbers';
+import { LIGHT_THEME } from '../../theme/tokens';
+import { createWorktopDrawing } from '../drawings/createWorktopDrawing';
 import {
   describeOfferLines,
   describeOfferTotals,
@@ -25,7 +33,13 @@ function createLineView(line, index) {
   return {
     kind: line.kind,
     lineNumber: index + 1,
-    name: line.productName ?? line.label,
+    name: formatLineTitle(line),
+    details: [
+      line.worktop && formatWorktop(line.worktop),
+      formatLineAspects(line, ['finishing']),
+      formatAlternatives(line),
+    ].filter(Boolean),
+    drawingSvg: line.worktop && createWorktopDrawing(line.worktop, LIGHT_THEME).svg,
     note: line.note,
     changeText: strings.offer.changes[line.change],
     requestedText: line.requestedText,

@@ -1,4 +1,4 @@
-/** The Mustache template of the offer document. Double braces escape every value. */
+/** The Mustache template of the offer document. Double braces escape every typed value. */
 import { strings } from '../../i18n';
 import { PRINT_PAGE } from '../../theme/printPage';
 import { LIGHT_THEME } from '../../theme/tokens';
@@ -45,6 +45,7 @@ th, td { padding: 5pt 6pt; text-align: start; vertical-align: baseline; }
 thead tr { font-size: 8.5pt; color: ${colors.onPrimary}; background: ${colors.primary}; }
 tbody tr:nth-of-type(even) { background: ${colors.background}; }
 td { border-bottom: 0.75pt solid ${colors.border}; }
+td svg { display: block; max-width: 100%; height: auto; margin-top: 2pt; }
 .index { width: 5%; }
 .size { width: 17%; }
 .quantity { width: 14%; }
@@ -124,6 +125,8 @@ const LINE_TABLE = `
       <td class="index">{{lineNumber}}</td>
       <td>
         <strong><bdi>{{name}}</bdi></strong>
+        {{#details}}<p class="caption">{{.}}</p>{{/details}}
+        {{{drawingSvg}}}
         {{#note}}<p class="caption multiline">{{.}}</p>{{/note}}
         {{#changeText}}<p class="caption"><span class="tag">{{.}}</span> {{requestedText}}</p>{{/changeText}}
       </td>

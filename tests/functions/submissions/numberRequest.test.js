@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_REQUESTS_PER_HOUR } from '@marmar/domain';
+import { assignLineIds, MAX_REQUESTS_PER_HOUR } from '@marmar/domain';
 import * as fc from 'fast-check';
 import { GeoPoint, Timestamp } from 'firebase-admin/firestore';
 
@@ -86,7 +86,7 @@ describe('a valid request', () => {
     const { request } = await submitRequest({
       items: items.map((line) => ({ ...line, productName: 'اسم آخر', unitPrice: 1 })),
     });
-    expect(request.items).toEqual(items);
+    expect(request.items).toEqual(assignLineIds(items));
   });
 
   test('copies only the contact details of a signed-in sender', async () => {

@@ -92,6 +92,11 @@ test.each(['skirting', 'worktop'])('purpose %s changes no figure of a saved line
   expect(selectPurpose(values, purpose, false)).toEqual({ ...values, purpose });
 });
 
+test('an edit keeps the quantity of several samples', () => {
+  const line = { purpose: 'sample', unit: 'piece', quantity: 3 };
+  expect(schema.parse(createLineSheetValues(line, [PRODUCT], false)).lines).toMatchObject([line]);
+});
+
 test('a new line starts from a thickness that all its stones come in', () => {
   expect(createLineSheetValues({}, [PRODUCT, THICK_PRODUCT], true).thicknessMm).toBe('30');
   expect(createLineSheetValues({}, [PRODUCT, buildProduct('c', [40])], true).thicknessMm).toBe('');

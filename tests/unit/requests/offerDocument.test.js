@@ -171,3 +171,21 @@ test('renders without company settings and after the account was deleted', () =>
   expect(text).toMatch(/^مرمر عرض سعر Q-000123 تاريخ العرض/);
   expect(text).not.toMatch(/undefined|null|NaN|الشروط/);
 });
+
+test('prints every detail of a line, with the drawing of its worktop', () => {
+  const items = [
+    {
+      ...REQUESTED_LINES[1],
+      purpose: 'vanity',
+      finish: 'honed',
+      edgeProfile: 'bevel',
+      alternativeProductNames: ['صني', 'سيلفيا'],
+      worktop: { runLengthsCm: [120], depthCm: 55, cutouts: [{ type: 'sink', runIndex: 0 }] },
+    },
+  ];
+  const { html } = renderDocument({ request: { items } });
+  expect(extractText(html)).toContain(
+    'رخامة حوض · جلالة مستقيمة · 120 cm · عمق 55 cm · فتحة حوض · طول الحرف 1.2 m تشطيب مطفي · مشطوف بديل مطلوب: صني، سيلفيا',
+  );
+  expect(html).toMatch(/<svg .*>120<\/text>.*<\/svg>/);
+});

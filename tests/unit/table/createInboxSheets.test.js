@@ -49,6 +49,27 @@ describe('createInboxSheets', () => {
     });
   });
 
+  test('has a column for each detail of a line', async () => {
+    const items = [
+      {
+        ...REQUEST.items[0],
+        purpose: 'vanity',
+        finish: 'honed',
+        edgeProfile: 'bevel',
+        alternativeProductNames: ['صني', 'سيلفيا'],
+        worktop: { runLengthsCm: [120], depthCm: 55, cutouts: [{ type: 'sink', runIndex: 0 }] },
+      },
+    ];
+    const [, [line]] = await readWorkbookRecords(await writeRequests({ ...REQUEST, items }));
+    expect(line).toMatchObject({
+      الاستخدام: 'رخامة حوض',
+      التشطيب: 'مطفي',
+      الحرف: 'مشطوف',
+      'الخامات البديلة': 'صني، سيلفيا',
+      'تفاصيل الرخامة': expect.stringMatching(/^مستقيمة · 120\scm · عمق\s55\scm · فتحة حوض/),
+    });
+  });
+
   test('dates a request in Cairo time', async () => {
     const [[request]] = await readWorkbookRecords(await writeRequests(REQUEST));
     expect(request['التاريخ'].getTime()).toBeCloseTo(Date.parse('2027-01-08T00:30Z'), -3);

@@ -6,7 +6,7 @@ import { useProduct } from '../../../context/CatalogContext';
 import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
 import { strings } from '../../../i18n';
 import { formatMeasure } from '../../../i18n/format';
-import { formatLineSize } from '../../../i18n/lineText';
+import { formatLineSize, formatLineTitle } from '../../../i18n/lineText';
 import { ProductPickerSheet } from '../../catalog/ProductPickerSheet';
 import { StoneImage } from '../../catalog/StoneImage';
 import { ChoiceField } from '../../form';
@@ -55,7 +55,7 @@ export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
 
   return (
     <Sheet
-      title={line.productName}
+      title={formatLineTitle(line)}
       subtitle={formatLineSize(line)}
       headerStart={<StoneImage imageKey={product?.imageKeys[0]} size={48} />}
       onClose={onClose}

@@ -57,7 +57,7 @@ export const StoneLine = memo(function StoneLine({
           titleEnd={isAvailable && <AvailabilityTag product={product} />}
         >
           {isAvailable && <QuantityDetails {...{ control, index, line, requestedLine }} />}
-          {isAvailable && !line.thicknessMm && product?.active && (
+          {isAvailable && !line.thicknessMm && line.purpose !== 'sample' && product?.active && (
             <Row>
               <Chip
                 label={strings.offerEditor.chooseThickness}
