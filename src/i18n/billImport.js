@@ -15,7 +15,7 @@ export const billImport = {
   textLabel: 'أو الصق الجدول أو اكتبه هنا',
   textPlaceholder: 'جلالة 60×60 سمك 2 سم، 85 متر مربع',
   limits: (rowCountText, megabyteCount) =>
-    `ملف XLSX أو CSV حتى ${rowCountText} و${megabyteCount} ميجابايت.`,
+    `ملف Excel أو ODS أو CSV حتى ${rowCountText} و${megabyteCount} ميجابايت.`,
   review: 'مراجعة الصفوف',
   reviewTitle: 'مراجعة الجدول',
   discard: 'حذف الجدول',
@@ -43,6 +43,13 @@ export const billImport = {
   changeStone: 'تغيير الخامة',
   skip: 'تخطي',
   restore: 'استرجاع',
+  restoreIgnored: 'استرجاع كبند',
+  acceptRow: 'القراءة صحيحة',
+  counts: {
+    sheet: { one: 'ورقة واحدة', two: 'ورقتان', few: 'أوراق', many: 'ورقة', other: 'ورقة' },
+    column: { one: 'عمود واحد', two: 'عمودان', few: 'أعمدة', many: 'عمودًا', other: 'عمود' },
+  },
+  hiddenContent: (countTexts) => `لم نستورد ما هو مخفي في الملف: ${countTexts.join('، ')}.`,
   includeRow: 'في هذا الطلب',
   overflow: `يتسع الطلب لـ ${MAX_CART_LINES} بندًا. اختر ما يدخل الآن، ونحفظ الباقي للطلب التالي.`,
   missingUnits: (rowCountText) => `بلا وحدة واضحة: ${rowCountText}. اختر وحدتها:`,
@@ -59,5 +66,7 @@ export const billImportErrors = {
   'stone-unknown': 'لم نجد هذه الخامة في الكتالوج',
   'stone-ambiguous': 'أكثر من خامة تطابق هذا الاسم',
   'stone-unconfirmed': 'الاسم لا يطابق خامة بعينها. أكّد الخامة المقصودة.',
-  'size-ambiguous': 'في الصف أكثر من مقاس أو سُمك، أو وحدته غير واضحة. راجعه.',
+  'size-ambiguous': 'المقاس أو السُمك المظلَّل يحتمل أكثر من قراءة. راجعه.',
+  'text-unused': 'لم نحسب النص المظلَّل، وقد يغيّر الكمية أو المقاس. راجعه.',
+  'piece-exceeds-slab': 'المقاس أكبر من لوح هذه الخامة. إن كان مقاس المكان فامسحه من «تعديل».',
 };

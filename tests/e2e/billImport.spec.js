@@ -91,6 +91,20 @@ test('invalid rows are fixed or skipped in the review', async ({ page }) => {
   ]);
 });
 
+test('unread text is highlighted and accepted, a unit is chosen, and an ignored row is restored', async ({
+  page,
+}) => {
+  await page.goto('/import');
+  await pasteText(page, 'جلالة 4 شقق 90 م2\nسيلفيا 120 متر\nإجمالي سماحة 30 م2');
+  await expect(getRow(page, 1).getByTestId('unused-text')).toHaveText('4 شقق');
+  await getRow(page, 1).getByRole('button', { name: 'القراءة صحيحة' }).click();
+  await page.getByRole('radio', { name: 'متر طولي' }).click();
+  await page.getByRole('radio', { name: 'عناوين وإجماليات' }).click();
+  await getRow(page, 3).getByRole('button', { name: 'استرجاع كبند' }).click();
+  await confirmImport(page);
+  await expect(page.getByRole('listitem')).toHaveText([/جلالة/, /سيلفيا/, /سماحة/]);
+});
+
 test('a clean 30-row bill goes from the empty cart to Checkout in four taps', async ({ page }) => {
   await page.goto('/cart');
   await page.getByRole('button', { name: 'استيراد جدول كميات' }).click();

@@ -1,4 +1,4 @@
-/** What concerns many rows at once: the cart's line limit, and rows without a unit. */
+/** What concerns many rows at once: hidden content, the cart's line limit, and rows without a unit. */
 import { UNITS } from '@marmar/domain';
 
 import { strings } from '../../i18n';
@@ -6,9 +6,17 @@ import { formatCount } from '../../i18n/format';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, Notice } from '../ui';
 
-export function BillNotices({ hasOverflow, missingUnitCount, onSelectUnit }) {
+const HIDDEN_COUNT_FORMS = { ...strings.billImport.counts, row: strings.counts.row };
+
+export function BillNotices({ hiddenCounts = {}, hasOverflow, missingUnitCount, onSelectUnit }) {
+  const hiddenTexts = Object.entries(hiddenCounts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => formatCount(count, HIDDEN_COUNT_FORMS[kind]));
   return (
     <Column gap="gutter">
+      {hiddenTexts.length > 0 && (
+        <Notice tone="info" message={strings.billImport.hiddenContent(hiddenTexts)} />
+      )}
       {hasOverflow && <Notice tone="warning" message={strings.billImport.overflow} />}
       {missingUnitCount > 0 && (
         <Card>

@@ -36,8 +36,16 @@ export function BillReview() {
   const router = useRouter();
   const { showToast } = useToast();
   const billStore = useBillStore();
-  const { plan, ignoredRows, updateRow, setRowIncluded, fillMissingUnits, confirmImport } =
-    useBillReview();
+  const {
+    plan,
+    ignoredRows,
+    hiddenCounts,
+    updateRow,
+    restoreRow,
+    setRowIncluded,
+    fillMissingUnits,
+    confirmImport,
+  } = useBillReview();
   const { confirmAction, confirmationDialog } = useConfirmation();
   const contentStyle = useScreenContentStyle({ hasFooter: true });
   const [selectedFilter, setSelectedFilter] = useState('all');
@@ -117,6 +125,7 @@ export function BillReview() {
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <BillNotices
+            hiddenCounts={hiddenCounts}
             hasOverflow={hasOverflow}
             missingUnitCount={groups.invalid.filter(({ row }) => !row.line.unit).length}
             onSelectUnit={fillMissingUnits}
@@ -129,6 +138,7 @@ export function BillReview() {
             onUpdate={updateRow}
             onSetIncluded={setRowIncluded}
             onOpenSheet={setSheetProps}
+            onRestore={restoreRow}
           />
         )}
       />

@@ -5,22 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useActiveProducts, useProduct } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
-import { formatLineDetails } from '../../i18n/lineText';
-import { resolveBillRow } from '../../utils/quantityTable';
+import { formatQuantity, joinDetails } from '../../i18n/format';
+import { formatLineDetails, formatLineSize, formatLineTitle } from '../../i18n/lineText';
+import { resolveBillRow, ROW_CONFIRMATION } from '../../utils/quantityTable';
 import { StoneImage } from '../catalog/StoneImage';
 import { Checkbox } from '../form';
-import {
-  AppButton,
-  AppText,
-  Caption,
-  Card,
-  Column,
-  ErrorNotice,
-  PressableScale,
-  Row,
-  Tag,
-} from '../ui';
+import { AppButton, AppText, Card, Column, ErrorNotice, PressableScale, Row, Tag } from '../ui';
+import { BillSourceText } from './BillSourceText';
 
 const STATUS_TONES = {
   included: 'success',
@@ -29,6 +20,16 @@ const STATUS_TONES = {
   skipped: 'muted',
   ignored: 'muted',
 };
+
+/** The values that were read from a row that is not ready. */
+function formatPartialLine(line) {
+  const { quantity, lengthCm, widthCm, thicknessMm } = line;
+  const hasText = [lengthCm, widthCm, thicknessMm].some((value) => typeof value === 'string');
+  return joinDetails([
+    typeof quantity === 'number' && formatQuantity(line),
+    !hasText && formatLineSize(line),
+  ]);
+}
 
 function StoneCandidates({ candidateIds, onSelect }) {
   const styles = useThemedStyles(createStyles);
@@ -58,18 +59,21 @@ export const BillRowCard = memo(function BillRowCard({
   row,
   status,
   errorCode,
+  isConfirmable,
   isSelectable,
   onUpdate,
   onSetIncluded,
   onOpenSheet,
+  onRestore,
 }) {
   const styles = useThemedStyles(createStyles);
   const product = useProduct(row.productId);
   const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
-  // U+200F between cells keeps a Latin cell from reordering the numbers after it.
-  const cellsText = row.sourceText.replaceAll('\t', ' \u200F| ');
   const isValid = status === 'included' || status === 'postponed';
-  const line = isValid ? resolveBillRow(row, product).item : null;
+  const title = product ? formatLineTitle({ ...row.line, productName: product.nameAr }) : rowLabel;
+  const details = isValid
+    ? formatLineDetails(resolveBillRow(row, product).item)
+    : formatPartialLine(row.line ?? {});
   const renderAction = (label, onPress) => (
     <AppButton variant="text" isCompact label={label} onPress={onPress} />
   );
@@ -81,51 +85,59 @@ export const BillRowCard = memo(function BillRowCard({
         <Column isFlexible>
           <Row justify="space-between" align="flex-start">
             <Column isFlexible>
-              <AppText variant="strong">{product?.nameAr ?? rowLabel}</AppText>
+              <AppText variant="strong">{title}</AppText>
             </Column>
             <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
           </Row>
-          {line && <AppText variant="label">{formatLineDetails(line)}</AppText>}
-          <Caption numberOfLines={isValid ? 2 : undefined} isVerbatim>
-            {product ? `${rowLabel}: ${cellsText}` : cellsText}
-          </Caption>
+          {details !== '' && <AppText variant="label">{details}</AppText>}
+          <BillSourceText
+            row={row}
+            label={product && rowLabel}
+            numberOfLines={isValid ? 2 : undefined}
+          />
         </Column>
       </Row>
       <ErrorNotice error={errorCode} isAlert={false} />
+      {isConfirmable && (
+        <AppButton
+          variant="secondary"
+          isCompact
+          label={strings.billImport.acceptRow}
+          onPress={() => onUpdate(row.id, ROW_CONFIRMATION)}
+        />
+      )}
       {status === 'invalid' && !product && row.candidateIds.length > 0 && (
         <StoneCandidates
           candidateIds={row.candidateIds}
           onSelect={(productId) => onUpdate(row.id, { productId })}
         />
       )}
-      {status !== 'ignored' && (
-        <Row gap="none" justify="flex-end" isWrapping style={styles.actions}>
-          {isValid && isSelectable && (
-            <Checkbox
-              isCompact
-              label={strings.billImport.includeRow}
-              isChecked={status === 'included'}
-              onChange={(isIncluded) => onSetIncluded(row.id, isIncluded)}
-              style={{ flexGrow: 1 }}
-            />
-          )}
-          {status === 'skipped' ? (
-            renderAction(strings.billImport.restore, () =>
-              onUpdate(row.id, { decision: 'include' }),
-            )
-          ) : (
-            <>
-              {renderAction(
-                product ? strings.billImport.changeStone : strings.billImport.chooseStone,
-                () => onOpenSheet({ row }),
-              )}
-              {product?.active &&
-                renderAction(strings.common.edit, () => onOpenSheet({ row, product }))}
-              {renderAction(strings.billImport.skip, () => onUpdate(row.id, { decision: 'skip' }))}
-            </>
-          )}
-        </Row>
-      )}
+      <Row gap="none" justify="flex-end" isWrapping style={styles.actions}>
+        {isValid && isSelectable && (
+          <Checkbox
+            isCompact
+            label={strings.billImport.includeRow}
+            isChecked={status === 'included'}
+            onChange={(isIncluded) => onSetIncluded(row.id, isIncluded)}
+            style={{ flexGrow: 1 }}
+          />
+        )}
+        {status === 'ignored' &&
+          renderAction(strings.billImport.restoreIgnored, () => onRestore(row))}
+        {status === 'skipped' &&
+          renderAction(strings.billImport.restore, () => onUpdate(row.id, { decision: 'include' }))}
+        {(isValid || status === 'invalid') && (
+          <>
+            {renderAction(
+              product ? strings.billImport.changeStone : strings.billImport.chooseStone,
+              () => onOpenSheet({ row }),
+            )}
+            {product?.active &&
+              renderAction(strings.common.edit, () => onOpenSheet({ row, product }))}
+            {renderAction(strings.billImport.skip, () => onUpdate(row.id, { decision: 'skip' }))}
+          </>
+        )}
+      </Row>
     </Card>
   );
 });

@@ -1,6 +1,7 @@
 /** Edits a bill's row: its line when `product` is given, else its stone. */
 import { useActiveProducts } from '../../context/CatalogContext';
 import { strings } from '../../i18n';
+import { ROW_CONFIRMATION } from '../../utils/quantityTable';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { LineSheet } from '../lines/LineSheet';
 
@@ -18,7 +19,7 @@ export function BillRowSheet({ row, product, onUpdate, onClose }) {
         product={product}
         initialLine={row.line}
         submitLabel={strings.cart.saveLine}
-        onSubmit={(line) => saveChanges({ line, isSizeAmbiguous: false })}
+        onSubmit={(line) => saveChanges({ line, ...ROW_CONFIRMATION })}
         onClose={onClose}
       />
     );

@@ -6,7 +6,8 @@ import { useLineList } from '../../context/LineListContext';
 import { useCartList } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { useStoreSelector } from '../../state/useStoreSelector';
-import { planImport, selectRows } from '../../utils/quantityTable';
+import { planImport, restoreIgnoredRow, selectRows } from '../../utils/quantityTable';
+import { useSearchIndex } from '../catalog/useSearchIndex';
 
 const changeRow = (rows, rowId, changes) =>
   rows.map((row) => (row.id === rowId ? { ...row, ...changes } : row));
@@ -14,7 +15,8 @@ const changeRow = (rows, rowId, changes) =>
 /** The stored bill's import plan, and the edits that the review screen makes to it. */
 export function useBillReview() {
   const billStore = useBillStore();
-  const { rows, ignoredRows } = useStoreSelector(billStore, (state) => state.value);
+  const { rows, ignoredRows, hiddenCounts } = useStoreSelector(billStore, (state) => state.value);
+  const searchIndex = useSearchIndex();
   const productsById = useCatalog((catalog) => catalog.productsById);
   const cartLines = useCartList((list) => list.lines);
   const { getLines, updateLines } = useLineList();
@@ -28,6 +30,11 @@ export function useBillReview() {
     (rowId, changes) =>
       billStore.update((bill) => ({ ...bill, rows: changeRow(bill.rows, rowId, changes) })),
     [billStore],
+  );
+
+  const restoreRow = useCallback(
+    (row) => billStore.update((bill) => restoreIgnoredRow(bill, row, searchIndex)),
+    [billStore, searchIndex],
   );
 
   // Rows that did not fit are postponed explicitly, so a freed line waits for the user's choice.
@@ -68,5 +75,14 @@ export function useBillReview() {
     billStore.update(() => ({ rows: remainingRows, ignoredRows: [] }));
   }
 
-  return { plan, ignoredRows, updateRow, setRowIncluded, fillMissingUnits, confirmImport };
+  return {
+    plan,
+    ignoredRows,
+    hiddenCounts,
+    updateRow,
+    restoreRow,
+    setRowIncluded,
+    fillMissingUnits,
+    confirmImport,
+  };
 }

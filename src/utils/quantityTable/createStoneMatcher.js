@@ -6,6 +6,7 @@ import { groupByKey } from '../groupByKey';
 import { queryCatalog } from '../search';
 import { stripArticle, tokenizeText } from '../search/tokenize';
 import {
+  COMMON_NAME_TOKENS,
   CONTEXT_TOKENS,
   FILLER_TOKENS,
   FINISH_BY_TOKEN,
@@ -71,6 +72,7 @@ export function createStoneMatcher(searchIndex) {
     if (isContextToken(token)) return null;
     if (
       !termPostings.has(token) &&
+      !GENERIC_TOKENS.has(token) &&
       (CONTEXT_TOKENS.has(stripParticle(token)) || token.startsWith('لل'))
     )
       return null;
@@ -150,7 +152,9 @@ export function createStoneMatcher(searchIndex) {
     return {
       productIndexes,
       nameLength: maxNameLength,
-      isFullyMatched: run.slice(nameStartIndex).every((word) => word.isKnown),
+      isFullyMatched:
+        run.slice(nameStartIndex).every((word) => word.isKnown) &&
+        (maxNameLength > 0 || !run.every(({ token }) => COMMON_NAME_TOKENS.has(token))),
     };
   }
 
@@ -165,10 +169,11 @@ export function createStoneMatcher(searchIndex) {
       .filter((index) => index !== productIndex && measureFullName(index, terms) > nameLength);
   }
 
-  function createFailure(errorCode, candidates, hasName = true) {
+  function createFailure(errorCode, candidates, fields) {
     return {
       errorCode,
-      hasName,
+      hasName: true,
+      ...fields,
       candidates: [...new Set(candidates)].slice(0, MAX_CANDIDATE_COUNT),
     };
   }
@@ -176,7 +181,7 @@ export function createStoneMatcher(searchIndex) {
   function matchText(text) {
     const tokens = tokenizeText(text);
     if (tokens.some((token) => OTHER_MATERIAL_TOKENS.has(token)))
-      return createFailure('stone-unknown', []);
+      return createFailure('stone-unknown', [], { isOtherMaterial: true });
     const runs = splitNameRuns(text);
     const words = runs.flat();
     const contextWords = tokens.filter(isContextToken).map((token) => ({ terms: [token] }));
@@ -191,7 +196,7 @@ export function createStoneMatcher(searchIndex) {
       return createFailure(
         'stone-unknown',
         runs.length > 0 ? queryCatalog(searchIndex, query) : [],
-        query !== '',
+        { hasName: query !== '', hasUnknownWords: runs.length > 0 },
       );
     }
 

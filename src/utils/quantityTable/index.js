@@ -6,8 +6,8 @@ import { assertByteCount, parseTableText } from '../table';
 import { resolveBillRow } from './planImport';
 import { BILL_LIMITS, readBill } from './readBill';
 
-export { planImport, resolveBillRow, selectRows } from './planImport';
-export { BILL_LIMITS, readBill };
+export { planImport, resolveBillRow, ROW_CONFIRMATION, selectRows } from './planImport';
+export { BILL_LIMITS, readBill, restoreIgnoredRow } from './readBill';
 
 /** Reads pasted cells or CSV text. Throws a DomainError only past BILL_LIMITS. */
 export function readBillText(text, searchIndex) {

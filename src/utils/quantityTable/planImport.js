@@ -1,5 +1,13 @@
 /** Decides what confirming a reviewed bill would do to the cart. */
-import { addCartItem, createLine, getLineErrorCode, lineFormSchema } from '@marmar/domain';
+import {
+  addCartItem,
+  createLine,
+  exceedsSlab,
+  getLineErrorCode,
+  lineFormSchema,
+} from '@marmar/domain';
+
+import { LARGEST_SLAB } from './lines/readDimensions';
 
 const parsedLines = new WeakMap();
 
@@ -8,15 +16,32 @@ function parseLine(line) {
   return parsedLines.get(line);
 }
 
-/** Returns `{ item }` in the cart's shape, or the `{ errorCode }` that the user must fix first. */
+/** Returns why a valid `line` still needs the user's confirmation, or null. */
+function getDoubtCode(row, line, product) {
+  if (row.isConfirmed) return null;
+  if (row.isSizeAmbiguous) return 'size-ambiguous';
+  if (row.unusedRanges.length > 0) return 'text-unused';
+  const hasSlabSize = product.slabLengthCm && product.slabWidthCm;
+  return exceedsSlab(line, hasSlabSize ? product : LARGEST_SLAB) ? 'piece-exceeds-slab' : null;
+}
+
+/** The changes to a row whose line the user has edited or accepted. */
+export const ROW_CONFIRMATION = { isConfirmed: true, unusedRanges: [] };
+
+/**
+ * Returns `{ item }` in the cart's shape, or the `{ errorCode }` that the user must fix first. With
+ * `isConfirmable`, the user may instead accept the line as it was read.
+ */
 export function resolveBillRow(row, product) {
   if (row.productId === null) return { errorCode: row.stoneErrorCode };
   if (!product?.active) return { errorCode: 'product-unavailable' };
   const { data: line, error } = parseLine(row.line);
-  const errorCode =
-    error?.issues[0].message ??
-    (row.isSizeAmbiguous ? 'size-ambiguous' : getLineErrorCode(line, product));
-  return errorCode ? { errorCode } : { item: createLine(product, line) };
+  const errorCode = error?.issues[0].message ?? getLineErrorCode(line, product);
+  if (errorCode) return { errorCode };
+  const doubtCode = getDoubtCode(row, line, product);
+  return doubtCode
+    ? { errorCode: doubtCode, isConfirmable: true }
+    : { item: createLine(product, line) };
 }
 
 /**
@@ -27,8 +52,8 @@ export function planImport(cartLines, rows, productsById) {
   let items = cartLines;
   const entries = rows.map((row) => {
     if (row.decision === 'skip') return { row, status: 'skipped' };
-    const { item, errorCode } = resolveBillRow(row, productsById.get(row.productId));
-    if (errorCode) return { row, status: 'invalid', errorCode };
+    const { item, ...failure } = resolveBillRow(row, productsById.get(row.productId));
+    if (!item) return { row, status: 'invalid', ...failure };
     if (row.decision === 'postpone') return { row, status: 'postponed' };
     try {
       items = addCartItem(items, item);

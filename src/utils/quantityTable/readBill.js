@@ -1,13 +1,12 @@
 /** Reads the sheets of a bill of quantities into rows for review. No row is dropped unreported. */
-import { omitUndefined } from '@marmar/domain/objects';
-
-import { tokenizeText } from '../search/tokenize';
-import { MAX_HEADER_ROW_COUNT } from '../table/findHeaderRow';
-import { assertRowCount } from '../table/rows';
+import { assertRowCount, MAX_HEADER_ROW_COUNT } from '../table';
+import { createBillRow, createIgnoredRow } from './createBillRow';
 import { createStoneMatcher } from './createStoneMatcher';
-import { readHeader } from './findColumns';
-import { readColumnRecords, readSentenceRecord } from './readRecords';
-import { DITTO_PATTERN, SECTION_TOKENS, TOTAL_TOKENS } from './vocabulary';
+import { readLine } from './lines/readLine';
+import { sumValues } from './mentions/numbers';
+import { createCell, createCellMention } from './mentions/scanCell';
+import { readSheetRows } from './readSheetRows';
+import { isStoneNamed, readRecords, splitTables } from './records/readRecords';
 
 export const BILL_LIMITS = {
   maxRowCount: 2000,
@@ -15,118 +14,91 @@ export const BILL_LIMITS = {
   maxByteCount: 5 * 1024 * 1024,
 };
 
-// Twice the longest note, so that a cut cell still fails as too long instead of passing cut.
-const MAX_CELL_LENGTH = 2000;
-const MAX_SOURCE_TEXT_LENGTH = 240;
+const SUMMARY_SHEET_PATTERN = /ملخص|اجمالي|تجميع|summary|total/;
 
-const truncateCells = (row) => ({
-  ...row,
-  cells: row.cells.map((cell) =>
-    typeof cell === 'string' ? cell.slice(0, MAX_CELL_LENGTH) : cell,
-  ),
-});
-
-/** Splits a sheet at each header. The first table holds the rows above any header. */
-function splitTables({ name: sheetName, rows }) {
-  const tables = [{ sheetName, columns: null, rows: [] }];
-  const truncatedRows = rows.map(truncateCells);
-  for (let rowIndex = 0; rowIndex < truncatedRows.length;) {
-    const header = readHeader(truncatedRows[rowIndex], truncatedRows[rowIndex + 1]);
-    if (header) tables.push({ sheetName, columns: header.columns, rows: [] });
-    else tables.at(-1).rows.push(truncatedRows[rowIndex]);
-    rowIndex += header?.rowCount ?? 1;
-  }
-  return tables;
+/** In a bill that has a header, a row outside every table is an item only with a stone and a quantity. */
+function markTitle(record) {
+  const hasQuantity = record.mentions.some(
+    ({ type, unit, isMetres, isColumn }) => type === 'quantity' && (unit || isMetres || isColumn),
+  );
+  return { ...record, isTitle: !hasQuantity || !isStoneNamed(record.match) };
 }
 
-function describeSource(sheetName, { rowNumber, cells }) {
+/** A summary sheet repeats the other sheets' quantities, so its name sends its rows to review. */
+function flagSummarySheets(sheets) {
+  const itemSheets = sheets.filter(({ items }) => items.length > 0);
+  for (const { name, items } of itemSheets.length > 1 ? itemSheets : []) {
+    const mention = createCellMention(createCell(name), { type: 'unknown' });
+    if (SUMMARY_SHEET_PATTERN.test(mention.cell.text))
+      items.forEach(({ reading }) => reading.unusedMentions.push(mention));
+  }
+}
+
+/**
+ * Returns `{ rows, ignoredRows, hiddenCounts }`: the rows to review, the titles, sections and
+ * totals, and how many hidden sheets, rows and columns were left out.
+ */
+export function readBill(sheets, searchIndex) {
+  const matchStone = createStoneMatcher(searchIndex);
+  const visibleSheets = sheets.filter(({ isHidden }) => !isHidden);
+  const sheetTables = visibleSheets.map(({ rows }) => splitTables(rows, matchStone));
+  const hasHeader = sheetTables.flat().some(({ columns }) => columns);
+  const isDataTable = ({ columns }) => !hasHeader || columns !== null;
+  assertRowCount(
+    sumValues(
+      sheetTables
+        .flat()
+        .filter(isDataTable)
+        .map(({ rows }) => rows.length),
+    ),
+    {
+      maxRowCount: BILL_LIMITS.maxRowCount,
+    },
+  );
+
+  const readSheets = sheetTables.map((tables, sheetIndex) => ({
+    name: visibleSheets.length > 1 ? visibleSheets[sheetIndex].name : '',
+    ...readSheetRows(
+      tables.flatMap((table) => {
+        const records = readRecords(table, matchStone);
+        return isDataTable(table) ? records : records.map(markTitle);
+      }),
+    ),
+  }));
+  flagSummarySheets(readSheets);
   return {
-    sheetName,
-    rowNumber,
-    sourceText: cells
-      .filter((cell) => cell !== '')
-      .join('\t')
-      .slice(0, MAX_SOURCE_TEXT_LENGTH),
+    rows: readSheets
+      .flatMap(({ name, items }) => items.map((item) => [name, item]))
+      .map(([name, item], id) => createBillRow(id, name, item)),
+    ignoredRows: readSheets.flatMap(({ name, ignoredRecords }) =>
+      ignoredRecords.map((record) => createIgnoredRow(name, record)),
+    ),
+    hiddenCounts: {
+      sheet: sheets.length - visibleSheets.length,
+      row: sumValues(visibleSheets.map(({ hiddenRowCount = 0 }) => hiddenRowCount)),
+      column: sumValues(visibleSheets.map(({ hiddenColumnCount = 0 }) => hiddenColumnCount)),
+    },
   };
 }
 
-function isTotalRow({ row, nameText, sentence }) {
-  const labels = nameText || sentence ? [nameText || sentence] : row.cells;
-  return labels.some((label) => TOTAL_TOKENS.has(tokenizeText(String(label))[0]));
-}
-
-/** The name columns decide, unless only the sentence names a stone or it names another. */
-function matchRecord({ nameText, sentence }, matchStone) {
-  if (!nameText || !sentence) return matchStone(nameText || sentence);
-  const [nameMatch, sentenceMatch] = [matchStone(nameText), matchStone(sentence)];
-  const hasConflict = sentenceMatch.product && sentenceMatch.product !== nameMatch.product;
-  return nameMatch.product && !hasConflict ? nameMatch : matchStone(`${nameText};${sentence}`);
-}
-
-/** A row without a name takes its heading's stone, or after a ditto mark the previous row's. */
-function inheritMatch(record, match, { headingMatch, previousMatch }) {
-  if (match.hasName) return match;
-  if (previousMatch && DITTO_PATTERN.test(record.nameText || record.sentence)) return previousMatch;
-  if (headingMatch) return headingMatch;
-  return previousMatch?.product
-    ? { errorCode: 'stone-unconfirmed', candidates: [previousMatch.product] }
-    : match;
-}
-
-function readTable({ sheetName, columns, rows }, matchStone, bill) {
-  const records = columns ? readColumnRecords(rows, columns) : rows.map(readSentenceRecord);
-  const matches = records.map((record) => matchRecord(record, matchStone));
-  const context = { headingMatch: null, previousMatch: null };
-
-  records.forEach((record, index) => {
-    const source = describeSource(sheetName, record.row);
-    const ownMatch = matches[index];
-    const isStoneNamed = Boolean(ownMatch.product) || ownMatch.errorCode !== 'stone-unknown';
-    const isHeading =
-      !record.hasAmount &&
-      (!isStoneNamed ||
-        (records[index + 1]?.hasAmount && !matches[index + 1].hasName) ||
-        tokenizeText(source.sourceText)
-          .slice(0, 2)
-          .some((token) => SECTION_TOKENS.has(token)));
-    if (isHeading || isTotalRow(record)) {
-      context.headingMatch = isHeading && isStoneNamed ? ownMatch : null;
-      bill.ignoredRows.push(source);
-      return;
-    }
-    const match = inheritMatch(record, ownMatch, context);
-    if (ownMatch.hasName) context.headingMatch = null;
-    context.previousMatch = match;
-    bill.rows.push({
-      ...source,
-      id: bill.rows.length,
-      productId: match.product?.id ?? null,
-      stoneErrorCode: match.errorCode ?? null,
-      candidateIds: match.candidates.map((product) => product.id),
-      line: omitUndefined(record.line),
-      isSizeAmbiguous: record.isSizeAmbiguous,
-      decision: 'include',
-    });
-  });
-}
-
-/** Returns `{ rows, ignoredRows }`: the rows to review, and the titles, sections and totals. */
-export function readBill(sheets, searchIndex) {
-  const tables = sheets.flatMap((sheet) =>
-    splitTables(sheets.length > 1 ? sheet : { ...sheet, name: '' }),
+/** Returns `bill` with one of its `ignoredRows` read as a sentence and placed among its rows. */
+export function restoreIgnoredRow(bill, ignoredRow, searchIndex) {
+  const { sheetName, rowNumber, sourceText } = ignoredRow;
+  const isOtherRow = (row) => row.sheetName !== sheetName || row.rowNumber !== rowNumber;
+  if (bill.ignoredRows.every(isOtherRow)) return bill;
+  const [record] = readRecords(
+    { rows: [{ rowNumber, cells: sourceText.split('\t') }] },
+    createStoneMatcher(searchIndex),
   );
-  const hasHeader = tables.some((table) => table.columns);
-  const isDataTable = (table) => !hasHeader || table.columns !== null;
-  assertRowCount(
-    tables.filter(isDataTable).reduce((rowCount, table) => rowCount + table.rows.length, 0),
-    { maxRowCount: BILL_LIMITS.maxRowCount },
+  const id = Math.max(-1, ...bill.rows.map((row) => row.id)) + 1;
+  const nextIndex = bill.rows.findIndex(
+    (row) => row.sheetName === sheetName && row.rowNumber > rowNumber,
   );
-
-  const matchStone = createStoneMatcher(searchIndex);
-  const bill = { rows: [], ignoredRows: [] };
-  for (const table of tables) {
-    if (isDataTable(table)) readTable(table, matchStone, bill);
-    else bill.ignoredRows.push(...table.rows.map((row) => describeSource(table.sheetName, row)));
-  }
-  return bill;
+  const rows = [...bill.rows];
+  rows.splice(
+    nextIndex === -1 ? rows.length : nextIndex,
+    0,
+    createBillRow(id, sheetName, { record, match: record.match, reading: readLine(record) }),
+  );
+  return { ...bill, rows, ignoredRows: bill.ignoredRows.filter(isOtherRow) };
 }

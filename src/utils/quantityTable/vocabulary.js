@@ -63,6 +63,9 @@ export const OTHER_MATERIAL_TOKENS =
   createTokenSet(`سيراميك بورسلين بورسيلين كوارتز صناعي كوريان باركيه فينيل موزايكو
   ceramic porcelain quartz artificial engineered corian parquet vinyl terrazzo laminate`);
 
+/** Parts of names that are also ordinary words or places, as in «مدخل الشركة». */
+export const COMMON_NAME_TOKENS = createTokenSet('شركة نصر قصير سيناء منيا سلسلة sinai pearl nasr');
+
 /** May stand inside a name without belonging to it. */
 export const FILLER_TOKENS = createTokenSet(
   'لون بلون باللون نوع منشأ طبيعي مستورد حجر color colour type origin natural imported stone limestone جيري',
@@ -84,6 +87,13 @@ export const CONTEXT_TOKENS = createTokenSet(`
   سمك سماكة تخانة مقاس مقاسات قياس أبعاد طول عرض عمق ارتفاع مساحة كمية عدد متر أمتار مربع طولي سم مم ملم ملي حوالي تقريبا
   من في على إلى مع عن أو ما حسب طبقا وفقا شامل شاملا يشمل كامل حول عند أمام زوم لزوم خاص بند خامة صنف يماثله يعادله
   مطلوب محتاج عايز أريد نحتاج مثله شرحه كالسابق سابق نفس ولكن لكن
+  عاوز عاوزين عايزين عايزة محتاجين محتاجة ابعت ابعتلي ابعتلنا هات هاتلي زود ضيف كمان برضه أيضا لو سمحت فضلك ياريت ممكن يا ريت باشا هندسة بشمهندس باشمهندس حاج معلم
+  ضروري مستعجل بكرة النهاردة شكرا فقط بس عشان علشان بتاع بتاعة اللي ده دي كده حدود كل كله كلها جميع تسليم توصيل سعر جنيه رقم نموذج وحدة مكان موقع استخدام ملاحظات ملحوظة
+  بدون غير مثل زي زيه كسابقه كالبند مواصفات مواصفة رسومات عينة إجمالي صافي هالك محلي بلدي ربع نص نصف لفة كاملة دوران عدل سوكة فتحة فتحات مثبت يثبت تثبيت مونة شاملة مشطوفة ملفوفة مطفية محروقة
+  بدروم ميزانين طابق ثالث رابع خامس تاني تالت متكرر متكررة علوي سفلي أخير أمامي أمامية خلفي خلفية جانبي جانبية بحري بحرية قبلي قبلية شرقية غربية شمالية جنوبية يمين شمال كبير كبيرة صغير صغيرة
+  أوضة أوض ليفنج ماستر ضيوف أطفال دريسنج أوفيس بلكونات بلكون تراسات روف منور مخزن جنينة بسين ممشى فناء حوش برج شاليه مسجد مصلى عيادة مطعم بار جزيرة داير حيطة وش سلمة نايم قايم رخامات تجاليد تبليطات
+  please need needed want required send also about approx only each price rate no nos item unit material location notes use area areas level basement mezzanine second third typical upper lower
+  master guest powder foyer hallway atrium porch patio deck walkway driveway front rear side north south east west elevation elevations bar pantry wc half bevel beveled bevelled bullnosed chamfered laid fixed
   supply supplying install installing installation fix fixing lay laying provide furnish deliver cut cutting work works
   floor floors flooring wall walls cladding facade facades paving skirting skirtings stair stairs staircase step steps tread treads riser risers
   landing landings threshold thresholds sill sills window windows door doors column columns coping border borders strip strips feature
@@ -96,12 +106,12 @@ export const CONTEXT_TOKENS = createTokenSet(`
   thick thickness thk size sizes length width height high wide long area qty quantity depth deep mm cm sqm lm
   an the and or of to in on for with at as per by from all incl including complete ditto same above but`);
 
+/** These two match the start of a cell's normalized text. */
 export const DITTO_PATTERN =
-  /^\s*(?:["'〃”“]+\s*$|\/\/|مثله|شرحه|كالسابق|(?:مثل|نفس) (?:البند|السابق|الخامة)|ditto\b|(?:same )?as above\b)/i;
+  /^(?:["'〃”“]+(?: |$)|\/\/|و?(?:مثله|شرحه|زيه|كالسابق|كسابقه|كالبند|(?:مثل|نفس|شرح) (?:البند|السابق|الخامه|النوع|ما قبله))|ditto\b|(?:same |all )?as (?:above|item)\b)/;
 
-export const TOTAL_TOKENS = createTokenSet(
-  'إجمالي إجماليات مجموع جملة منقول total totals subtotal grand sub sum carried brought',
-);
+export const TOTAL_PATTERN =
+  /^[^a-z\u0621-\u064A]*(?:(?:ال)?(?:اجمالي|اجماليات|مجموع|جمله|منقول)|(?:grand |sub[ -]?)?totals?|sum|carried|brought)(?![a-z\u0621-\u064A])/;
 
 export const SECTION_TOKENS = createTokenSet(
   'أولا ثانيا ثالثا رابعا خامسا سادسا أعمال قسم باب section division part works',

@@ -30,6 +30,9 @@ function areInSeparateRows(text, openingIndex, closingIndex, { delimiter, column
 function findQuotedCellEnd(text, openingIndex, dialect) {
   const closingIndex = findClosingQuote(text, openingIndex);
   if (closingIndex === -1) return -1;
+  // Two cells that are each a ditto mark.
+  if ([openingIndex + 1, closingIndex - 1].every((index) => text[index] === dialect.delimiter))
+    return -1;
   const endIndex = findTerminator(text, closingIndex, `${dialect.delimiter}\n`);
   if (text.slice(closingIndex + 1, endIndex).trim() !== '') return -1;
   return areInSeparateRows(text, openingIndex, closingIndex, dialect) ? -1 : endIndex;

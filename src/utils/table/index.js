@@ -1,5 +1,5 @@
-export { findHeaderRow, MAX_HEADER_ROW_COUNT } from './findHeaderRow';
 export { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT, UNIT_MM_BY_TOKEN } from './lengthUnits';
+export { matchColumns, tokenizeAliases } from './matchColumns';
 export { parseTableText } from './parseTableText';
 export { readNumberColumn } from './readNumberColumn';
 export { assertByteCount, readTableBytes } from './readTableBytes';
@@ -8,6 +8,7 @@ export {
   getCell,
   isErrorCell,
   isNumericCell,
+  MAX_HEADER_ROW_COUNT,
   normalizeCell,
   UNCOMPUTED_FORMULA,
 } from './rows';

@@ -1,10 +1,10 @@
 /** Reads a column of numbers, resolving `2,500` and `2.500` by the column's other cells. */
 import { normalizeNumberText, parseDecimal } from '@marmar/domain/decimal';
 
-const AMBIGUOUS_PATTERN = /^(-?[1-9]\d{0,2})([.,])(\d{3})$/;
+export const AMBIGUOUS_PATTERN = /^(-?[1-9]\d{0,2})([.,])(\d{3})$/;
 
 /** Returns the decimal separator that `text` proves its writer uses, or null. */
-function inferDecimalSeparator(text) {
+export function inferDecimalSeparator(text) {
   if (AMBIGUOUS_PATTERN.test(text) || parseDecimal(text) === null) return null;
   const [lastSeparator = null, previousSeparator] = (text.match(/[.,٫]/g) ?? []).reverse();
   if (lastSeparator === '٫') return null;

@@ -10,6 +10,7 @@ import { parseDecimal } from '@marmar/domain/decimal';
 import { DomainError } from '@marmar/domain/errors';
 import { stripInvisibleControls } from '@marmar/domain/text';
 
+export const MAX_HEADER_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 256;
 // Excel's limit of 32,767 characters, with room for CSV or XML escapes.
 const MAX_ENCODED_CELL_LENGTH = 100_000;

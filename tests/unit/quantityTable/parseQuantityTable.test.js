@@ -1,10 +1,6 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { lineSchema, selectRequestFields } from '@marmar/domain';
 import * as fc from 'fast-check';
 
-import catalog from '../../../dev/sample-catalog/catalog.json';
 import { storedFormats } from '../../../src/services/storage/storedFormats.js';
 import {
   BILL_LIMITS,
@@ -13,23 +9,15 @@ import {
   readBill,
   readBillText,
 } from '../../../src/utils/quantityTable/index.js';
-import { createSearchIndex } from '../../../src/utils/search/index.js';
 import { readTableBytes } from '../../../src/utils/table/index.js';
-
-const { products } = catalog;
-const searchIndex = createSearchIndex(products);
-const productsById = new Map(products.map((product) => [product.id, product]));
-
-const readFixture = (fileName) =>
-  readFileSync(path.join(__dirname, '../../fixtures/bills', fileName));
-const summarizeItem = (item) =>
-  [item.productId, item.quantity, item.unit, item.lengthCm, item.widthCm, item.thicknessMm].join();
-
-/** Rows use `|` between cells. Returns the items' summaries followed by the errors' codes. */
-function parseRows(...rows) {
-  const { items, errors } = parseQuantityTable(rows.join('\n').replaceAll('|', '\t'), products);
-  return [...items.map(summarizeItem), ...errors.map((error) => error.code)];
-}
+import {
+  parseRows,
+  products,
+  productsById,
+  readFixture,
+  searchIndex,
+  summarizeItem,
+} from '../../support/bills.js';
 
 describe('sample files', () => {
   test.each(['boq-clean.csv', 'boq-windows-1256.csv', 'boq-pasted.tsv', 'boq-descriptions.tsv'])(

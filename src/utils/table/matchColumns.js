@@ -1,10 +1,8 @@
-/** Locates a table's header below any titles, and maps its cells to column keys. */
+/** Maps the cells of a header to column keys. */
 
 import { tokenizeText } from '../search/tokenize';
 import { UNIT_MM_BY_TOKEN } from './lengthUnits';
-import { isNumericCell } from './rows';
 
-export const MAX_HEADER_ROW_COUNT = 50;
 const MAX_HEADER_LENGTH = 80;
 const MAX_EXTRA_TOKEN_COUNT = 3;
 const BRACKETED_TEXT_PATTERN = /[([].*?[)\]]/g;
@@ -43,11 +41,21 @@ function getMatchRank({ tokens, label }, aliasTokens) {
   return isOtherColumn ? Infinity : MATCH_RANKS.partial;
 }
 
-function matchColumns(cells, aliases, maxRank) {
+/** `columnAliases` maps each column key to its header texts, the preferred one first. */
+export const tokenizeAliases = (columnAliases) =>
+  Object.entries(columnAliases).flatMap(([key, texts]) =>
+    texts.map((text, aliasIndex) => ({ key, aliasIndex, tokens: tokenizeText(text) })),
+  );
+
+/**
+ * Returns the column index of each key of `aliases` (see `tokenizeAliases`). A key takes one column:
+ * the header that equals an alias, else equals it apart from a unit, else contains it.
+ */
+export function matchColumns(cells, aliases) {
   const matches = cells.map(parseHeader).flatMap((header, columnIndex) =>
     (header ? aliases : []).flatMap((alias) => {
       const rank = getMatchRank(header, alias.tokens);
-      return rank <= maxRank ? [{ ...alias, rank, columnIndex }] : [];
+      return rank < Infinity ? [{ ...alias, rank, columnIndex }] : [];
     }),
   );
   matches.sort(
@@ -61,35 +69,4 @@ function matchColumns(cells, aliases, maxRank) {
     if (!Object.values(columnIndexes).includes(columnIndex)) columnIndexes[key] ??= columnIndex;
   }
   return columnIndexes;
-}
-
-/**
- * Returns `{ rowIndex, columnIndexes }` for the first header for which `isSufficient(columnIndexes)`
- * holds, or null. `columnAliases` maps each column key to its header texts, the preferred one first.
- * A key takes one column: the header that equals an alias, else equals it apart from a unit, else
- * (unless `isPartialMatchAllowed` is false) contains it.
- */
-export function findHeaderRow(
-  rows,
-  columnAliases,
-  isSufficient,
-  { isPartialMatchAllowed = true } = {},
-) {
-  const aliases = Object.entries(columnAliases).flatMap(([key, texts]) =>
-    texts.map((text, aliasIndex) => ({ key, aliasIndex, tokens: tokenizeText(text) })),
-  );
-  const maxRank = isPartialMatchAllowed ? MATCH_RANKS.partial : MATCH_RANKS.withoutUnit;
-  let header = null;
-  let headerColumnCount = 0;
-  for (const [rowIndex, { cells }] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
-    // A title can resemble a header, so a match with more columns replaces it until the data begins.
-    if (header && cells.some(isNumericCell)) break;
-    const columnIndexes = matchColumns(cells, aliases, maxRank);
-    const columnCount = Object.keys(columnIndexes).length;
-    if (columnCount > headerColumnCount && isSufficient(columnIndexes)) {
-      header = { rowIndex, columnIndexes };
-      headerColumnCount = columnCount;
-    }
-  }
-  return header;
 }
