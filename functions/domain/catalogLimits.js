@@ -8,6 +8,7 @@ export const MAX_THICKNESS_MM = 300;
 export const MIN_DENSITY_KG_M3 = 1000;
 export const MAX_DENSITY_KG_M3 = 4000;
 export const MAX_LIST_PRICE = 1_000_000;
+export const MAX_EXCHANGE_RATE = 1000;
 export const MAX_PRODUCT_IMAGE_COUNT = 10;
 export const MAX_OFFER_VALIDITY_DAYS = 365;
 export const MAX_IMAGE_BYTE_COUNT = 20_000_000;

@@ -1,9 +1,13 @@
 /** Limits and arguments of the catalog import. */
 import * as z from 'zod';
 
+import { MAX_EXCHANGE_RATE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
 import { saveProductSchema } from './catalogSchemas.js';
+import { createNumberSchema, makeOptional } from './fieldSchemas.js';
+import { vatPercentSchema } from './offerSchemas.js';
 
-export const MAX_IMPORT_ROW_COUNT = 5000;
+/** The export of a full catalog can be imported again. */
+export const MAX_IMPORT_ROW_COUNT = MAX_PRODUCT_COUNT;
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 /** One commit. With the longest texts that a product may have, it is under 3 MB. */
 export const IMPORT_BATCH_SIZE = 200;
@@ -17,4 +21,15 @@ export const importProductsSchema = z.object({
       (edits) => new Set(edits.map(({ productId }) => productId)).size === edits.length,
       'invalid-argument',
     ),
+});
+
+const exchangeRateSchema = createNumberSchema(
+  z.number().min(1, 'exchange-rate-range').max(MAX_EXCHANGE_RATE, 'exchange-rate-range'),
+);
+
+/** The VAT that a supplier's prices include, and the EGP in one unit of their currency. */
+export const priceConversionsSchema = z.object({
+  vatPercent: makeOptional(vatPercentSchema),
+  USD: makeOptional(exchangeRateSchema),
+  EUR: makeOptional(exchangeRateSchema),
 });

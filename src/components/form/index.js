@@ -4,5 +4,5 @@ export { ChoiceField } from './ChoiceField';
 export { createNextFieldProps } from './createNextFieldProps';
 export { FieldRow } from './FieldRow';
 export { FormChoiceField, FormDateField, FormSelectField, FormTextField } from './FormFields';
-export { createOptions } from './SelectField';
+export { createOptions, SelectField } from './SelectField';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -9,10 +9,11 @@ import {
   CATALOG_FILE_LIMITS,
   createCatalogSheets,
   listPlannedEdits,
-  planCatalogImport,
+  splitCatalogSheets,
 } from '../../utils/catalogSheet';
 import { useUnloadGuard } from '../navigation/useUnloadGuard';
 import { useAsyncAction } from '../useAsyncAction';
+import { useImportPlan } from './useImportPlan';
 
 const INITIAL_PROGRESS = { isStarted: false, sentCount: 0, rejections: [] };
 
@@ -22,10 +23,10 @@ const mergeChanges = (documentsById, changedDocuments) =>
 export function useCatalogTransfer() {
   const { catalogApi, catalogImportApi, priceApi, spreadsheets } = useServices();
   const localCatalog = useCatalog((catalog) => catalog);
-  const [plan, setPlan] = useState(null);
+  const { rows: plannedRows, preview, openFile } = useImportPlan();
   const [{ isStarted, sentCount, rejections }, setProgress] = useState(INITIAL_PROGRESS);
-  const edits = useMemo(() => listPlannedEdits(plan?.rows ?? []), [plan]);
-  const rows = useMemo(() => applyRejections(plan?.rows ?? [], rejections), [plan, rejections]);
+  const edits = useMemo(() => listPlannedEdits(plannedRows), [plannedRows]);
+  const rows = useMemo(() => applyRejections(plannedRows, rejections), [plannedRows, rejections]);
 
   /** Prices are read last, so they are never older than the revision that an edit expects. */
   async function fetchCatalog() {
@@ -37,18 +38,18 @@ export function useCatalogTransfer() {
     };
   }
 
-  const exportAction = useAsyncAction(async () =>
-    spreadsheets.saveWorkbook('marmar-catalog', createCatalogSheets(await fetchCatalog())),
-  );
+  const exportAction = useAsyncAction(async () => {
+    const parts = splitCatalogSheets(createCatalogSheets(await fetchCatalog()));
+    for (const [index, sheets] of parts.entries()) {
+      const partSuffix = parts.length > 1 ? `-${index + 1}-of-${parts.length}` : '';
+      await spreadsheets.saveWorkbook(`marmar-catalog${partSuffix}`, sheets);
+    }
+  });
 
   const pickAction = useAsyncAction(async () => {
     const file = await spreadsheets.pickTableFile(CATALOG_FILE_LIMITS);
     if (!file) return;
-    setPlan({
-      planNumber: (plan?.planNumber ?? 0) + 1,
-      fileName: file.fileName,
-      ...planCatalogImport(file.sheets, await fetchCatalog()),
-    });
+    openFile(file, await fetchCatalog());
     setProgress(INITIAL_PROGRESS);
   });
 
@@ -70,8 +71,8 @@ export function useCatalogTransfer() {
     exportAction,
     pickAction,
     importAction,
-    preview: plan && {
-      ...plan,
+    preview: preview && {
+      ...preview,
       rows,
       sentCount,
       editCount: edits.length,

@@ -1,5 +1,4 @@
 /** Import of the catalog from a spreadsheet, and its export to one. */
-import { ImportActions } from '../../components/admin/catalogImport/ImportActions';
 import { ImportPreview } from '../../components/admin/catalogImport/ImportPreview';
 import { TransferOptions } from '../../components/admin/catalogImport/TransferOptions';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
@@ -9,24 +8,19 @@ import { strings } from '../../i18n';
 
 export function CatalogImportScreen() {
   const { preview, exportAction, pickAction, importAction } = useCatalogTransfer();
+  const screenProps = { title: strings.catalogImport.title, backHref: '/admin/products' };
+  if (preview)
+    return (
+      <ImportPreview
+        key={preview.fileNumber}
+        {...{ preview, pickAction, importAction, screenProps }}
+      />
+    );
   return (
-    <Screen
-      title={strings.catalogImport.title}
-      backHref="/admin/products"
-      isScrollable={!preview}
-      footer={
-        preview && (
-          <ImportActions preview={preview} pickAction={pickAction} importAction={importAction} />
-        )
-      }
-    >
-      {preview ? (
-        <ImportPreview key={preview.planNumber} preview={preview} />
-      ) : (
-        <CatalogGate>
-          <TransferOptions pickAction={pickAction} exportAction={exportAction} />
-        </CatalogGate>
-      )}
+    <Screen {...screenProps}>
+      <CatalogGate>
+        <TransferOptions pickAction={pickAction} exportAction={exportAction} />
+      </CatalogGate>
     </Screen>
   );
 }

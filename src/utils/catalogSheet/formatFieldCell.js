@@ -10,3 +10,7 @@ export function formatFieldCell({ name, kind, list, valueLabels }, product, cate
   if (!list) return formatValue(product[name] ?? '');
   return (product[name] ?? []).map(formatValue).join(strings.catalogImport.listSeparator);
 }
+
+export function formatPriceCell(thicknessMm, { id, thicknessesMm }, pricesById) {
+  return (thicknessesMm.includes(thicknessMm) && pricesById.get(id)?.[thicknessMm]) || '';
+}

@@ -6,12 +6,11 @@ import {
   MAX_PRODUCT_COUNT,
 } from '@marmar/domain';
 
-import { strings } from '../../i18n';
-import { groupByKey } from '../groupByKey';
 import { assertRowCount, MAX_HEADER_ROW_COUNT } from '../table';
-import { createNameLookup } from './createNameLookup';
-import { findCatalogTable } from './findCatalogTable';
-import { planProductRow } from './planProductRow';
+import { findTables } from './layout/findTables';
+import { indexCatalog } from './plan/indexCatalog';
+import { planRows } from './plan/planRows';
+import { readRecords } from './records/readRecords';
 
 export const CATALOG_FILE_LIMITS = {
   maxRowCount: MAX_IMPORT_ROW_COUNT,
@@ -19,35 +18,10 @@ export const CATALOG_FILE_LIMITS = {
   maxByteCount: MAX_IMPORT_BYTE_COUNT,
 };
 
-function addRowError({ edit, changes, errors = [], ...row }, error) {
+const SERIAL_HEADER_PATTERN = /^(?:م|مسلسل|رقم|#|no|s\/?n|sr)?\.?$/i;
+
+function addRowError({ edit, changes, removals, withRemovals, errors = [], ...row }, error) {
   return { ...row, status: 'invalid', errors: [error, ...errors] };
-}
-
-function planTableRows({ sheet, table }, catalog, hasSeveralTables) {
-  return table.rows.map((row, rowIndex) => {
-    const plannedRow = {
-      rowNumber: row.rowNumber,
-      sheetName: hasSeveralTables ? sheet.name : '',
-      ...planProductRow({ table, row, rowIndex, catalog }),
-    };
-    // In a CSV file, which has no sheet name, an unquoted delimiter shifts the cells after it.
-    const isShifted = sheet.name === '' && row.cells.length > table.columnCount;
-    return isShifted ? addRowError(plannedRow, { code: 'sheet-extra-cells' }) : plannedRow;
-  });
-}
-
-/** Refuses every row of a product that appears twice, since either could be the intended one. */
-function markDuplicateRows(rows) {
-  const rowsByProductId = groupByKey(rows, ({ productId }) => productId);
-  return rows.map((row) => {
-    const duplicate =
-      row.productId && rowsByProductId.get(row.productId).find((other) => other !== row);
-    if (!duplicate) return row;
-    return addRowError(row, {
-      code: 'sheet-duplicate-row',
-      details: { rowNumber: duplicate.rowNumber },
-    });
-  });
 }
 
 /** Refuses the new products that would take a catalog of `productCount` past its limit. */
@@ -59,36 +33,69 @@ function markExcessRows(rows, productCount) {
   );
 }
 
-/**
- * Returns `{ rows, ignoredHeaders, ignoredSheetNames }` for the `sheets` of `readTableBytes`.
- * `catalog` is `{ productsById, categoriesById, pricesById }`. A row's `status` is new, changed,
- * unchanged or invalid. Throws a DomainError when the file as a whole is unusable.
- */
-export function planCatalogImport(sheets, catalog) {
-  const sheetTables = sheets
-    .filter(({ name, rows }) => rows.length > 0 && name !== strings.catalogSheet.valuesSheet)
-    .map((sheet) => ({ sheet, table: findCatalogTable(sheet.rows) }));
-  const foundTables = sheetTables.filter(({ table }) => table);
-  if (foundTables.length === 0 && sheetTables.length > 0) {
-    throw new DomainError('sheet-header-missing', 'no sheet has a name or an id column');
-  }
-  const rowCount = foundTables.reduce((count, { table }) => count + table.rows.length, 0);
-  if (rowCount === 0) throw new DomainError('sheet-empty', 'file has no product rows');
-  assertRowCount(rowCount, { maxRowCount: MAX_IMPORT_ROW_COUNT });
+function listIgnoredHeaders({ columns, priceColumns }) {
+  const minPenalty = Math.min(...priceColumns.map(({ price }) => price.penalty));
+  return columns
+    .filter(
+      ({ header, role, price }) =>
+        !SERIAL_HEADER_PATTERN.test(header) && (role === 'ignored' || price?.penalty > minPenalty),
+    )
+    .map(({ header }) => header);
+}
 
-  const indexedCatalog = {
-    ...catalog,
-    findProducts: createNameLookup(catalog.productsById.values()),
-    findCategories: createNameLookup(catalog.categoriesById.values()),
-  };
-  const rows = foundTables.flatMap((entry) =>
-    planTableRows(entry, indexedCatalog, foundTables.length > 1),
+/**
+ * Plans the import of the `sheets` of `readTableBytes` into `catalog`, which is `{ productsById,
+ * categoriesById, pricesById }`. Throws a DomainError when the file as a whole is unusable.
+ *
+ * The third argument holds the user's corrections: `columnRoles` (see `createTable`); `fills`, which
+ * maps a key of a row's `recordKeys` to field values or a `productId`; and `conversions` (see
+ * `priceConversionsSchema`).
+ *
+ * Each of the returned `rows` is one product (see `planProduct`), with the `status` new, changed,
+ * unchanged or invalid. `conversionNames` are the conversions that the file's prices need.
+ */
+export function planCatalogImport(
+  sheets,
+  catalog,
+  { columnRoles = {}, fills = {}, conversions = {} } = {},
+) {
+  const indexedCatalog = indexCatalog(catalog);
+  const { tables, workbookNotes, ...findings } = findTables(sheets, indexedCatalog, columnRoles);
+  if (tables.length === 0 && findings.ignoredSheetNames.length > 0)
+    throw new DomainError('sheet-header-missing', 'no sheet has a name or an id column');
+  if (tables.every(({ rows }) => rows.length === 0))
+    throw new DomainError('sheet-empty', 'file has no product rows');
+  assertRowCount(
+    tables.reduce((count, { rows }) => count + rows.length, 0),
+    { maxRowCount: MAX_IMPORT_ROW_COUNT },
   );
+
+  const usedConversions = new Set();
+  const options = { catalog: indexedCatalog, workbookNotes, fills, conversions, usedConversions };
+  const records = tables.flatMap((table) => readRecords(table, options));
   return {
-    rows: markExcessRows(markDuplicateRows(rows), catalog.productsById.size),
-    ignoredHeaders: [...new Set(foundTables.flatMap(({ table }) => table.ignoredHeaders))],
-    ignoredSheetNames: sheetTables.filter(({ table }) => !table).map(({ sheet }) => sheet.name),
+    ...findings,
+    rows: markExcessRows(planRows(records, indexedCatalog), catalog.productsById.size),
+    tables: tables.map(({ key, sheetName, rowNumber, columns, isInferred }) => ({
+      key,
+      sheetName,
+      rowNumber,
+      columns,
+      isInferred,
+    })),
+    ignoredHeaders: [...new Set(tables.flatMap(listIgnoredHeaders))],
+    conversionNames: [...usedConversions],
+    isBaselineMissing: records.some(
+      ({ storedProduct, hasBaseline }) => storedProduct && !hasBaseline,
+    ),
   };
+}
+
+/** Returns `rows` as they are once the user has confirmed their removals. */
+export function applyRemovals(rows) {
+  return rows.map((row) =>
+    row.withRemovals ? { ...row, ...row.withRemovals, status: 'changed' } : row,
+  );
 }
 
 /** Returns the `importProducts` entries of the rows that change the catalog. */
@@ -102,7 +109,7 @@ export function listPlannedEdits(rows) {
 export function applyRejections(rows, rejections) {
   const codesByProductId = new Map(rejections.map(({ productId, code }) => [productId, code]));
   return rows.map((row) => {
-    const code = codesByProductId.get(row.productId);
+    const code = row.edit && codesByProductId.get(row.productId);
     if (!code) return row;
     return addRowError(row, { code: code === 'stale-revision' ? 'sheet-product-edited' : code });
   });

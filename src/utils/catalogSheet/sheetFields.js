@@ -13,3 +13,6 @@ export const SHEET_FIELDS = PRODUCT_FIELDS.filter(isSheetField).map(({ name, uni
 
 /** With the id, which identifies a row's product and is never imported. */
 export const COLUMN_FIELDS = [...SHEET_FIELDS, ID_FIELD];
+
+/** The thicknesses that the preview offers for a price column or a row that names none. */
+export const STANDARD_THICKNESSES_MM = [10, 12, 15, 16, 18, 20, 25, 28, 30, 40, 50, 60, 80, 100];

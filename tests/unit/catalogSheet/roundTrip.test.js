@@ -70,7 +70,11 @@ test('the export of an empty catalog is a right-to-left template that lists the 
   const bytes = await writeWorkbook(createCatalogSheets(buildPricedCatalog(CATEGORIES)));
   const [productsSheet, valuesSheet] = await readTableBytes(bytes);
   expect(productsSheet.rows).toEqual([
-    { rowNumber: 1, cells: expect.arrayContaining(['الاسم', 'سعر المتر (20 مم)']) },
+    {
+      rowNumber: 1,
+      cells: expect.arrayContaining(['الاسم', 'سعر المتر (20 مم)']),
+      hiddenCells: expect.any(Object),
+    },
   ]);
   expect(valuesSheet.rows[1].cells).toEqual(['رخام مصري', 'رخام', 'أبيض', 'لامع', 'مصر']);
   expect(strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml'])).toContain('rightToLeft="1"');

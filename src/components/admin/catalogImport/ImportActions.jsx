@@ -1,4 +1,4 @@
-/** The preview's action bar: confirm, progress, retry after a failure, and the link to the products. */
+/** The preview's action bar: fill, confirm, progress, retry after a failure, and the link to the products. */
 import { useRouter } from 'expo-router';
 
 import { strings } from '../../../i18n';
@@ -6,10 +6,11 @@ import { formatCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { ActionBar, AppButton, AppText, ErrorNotice, OnlineButton, ProgressBar } from '../../ui';
 
-export function ImportActions({ preview, pickAction, importAction }) {
+export function ImportActions({ preview, pickAction, importAction, fillAction }) {
   const router = useRouter();
   const { sentCount, editCount, isStarted, isComplete } = preview;
   const importError = isStarted ? importAction.error : null;
+  const hasMainAction = editCount > 0 || Boolean(fillAction);
   return (
     <ActionBar>
       <ErrorNotice error={pickAction.error} />
@@ -24,6 +25,9 @@ export function ImportActions({ preview, pickAction, importAction }) {
             label={strings.catalogImport.progressLabel}
           />
         </>
+      )}
+      {fillAction && (
+        <AppButton variant={editCount > 0 ? 'secondary' : 'primary'} {...fillAction} />
       )}
       {sentCount < editCount && (
         <OnlineButton
@@ -45,8 +49,8 @@ export function ImportActions({ preview, pickAction, importAction }) {
       )}
       {!importAction.isPending && (
         <OnlineButton
-          variant={editCount === 0 ? 'primary' : 'text'}
-          isCompact={editCount > 0}
+          variant={hasMainAction ? 'text' : 'primary'}
+          isCompact={hasMainAction}
           label={strings.catalogImport.pickAnotherFile}
           isLoading={pickAction.isPending}
           onPress={pickAction.run}

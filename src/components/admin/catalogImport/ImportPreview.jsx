@@ -4,111 +4,119 @@ import { FlatList } from 'react-native';
 
 import { strings } from '../../../i18n';
 import { formatNumber } from '../../../i18n/numbers';
-import { AppIcon, AppText, Column, EmptyState, Notice, Row, useScreenContentStyle } from '../../ui';
+import { hasGaps, updateFills } from '../../../utils/catalogSheet';
+import { ProductPickerSheet } from '../../catalog/ProductPickerSheet';
+import { useUnsavedChangesGuard } from '../../form';
+import { AppText, Screen, useScreenContentStyle } from '../../ui';
+import { FillSheet } from './FillSheet';
+import { ImportActions } from './ImportActions';
+import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
-import { StatusFilter } from './StatusFilter';
 
 const STATUS_PRIORITY = ['invalid', 'changed', 'new', 'unchanged'];
-const MAX_LISTED_NAME_COUNT = 12;
 
-const renderRow = ({ item }) => <PreviewRow row={item} />;
-const getRowKey = ({ sheetName, rowNumber }) => `${sheetName}:${rowNumber}`;
-
-function IgnoredNotice({ names, formatMessage }) {
-  if (names.length === 0) return null;
-  const namesText = names.slice(0, MAX_LISTED_NAME_COUNT).join(strings.catalogImport.listSeparator);
-  const ellipsis = names.length > MAX_LISTED_NAME_COUNT ? '…' : '';
-  return <Notice tone="warning" message={formatMessage(namesText + ellipsis)} />;
-}
-
-function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus }) {
-  const hasInvalidRows = rowsByStatus.invalid.length > 0;
-  return (
-    <Column gap="gutter">
-      <Row>
-        <AppIcon name="document-text-outline" color="primary" />
-        <Column isFlexible>
-          <AppText variant="strong" isVerbatim numberOfLines={1}>
-            {preview.fileName}
-          </AppText>
-        </Column>
-      </Row>
-      <StatusFilter rowsByStatus={rowsByStatus} selectedStatus={status} onSelect={onSelectStatus} />
-      <IgnoredNotice
-        names={preview.ignoredHeaders}
-        formatMessage={strings.catalogImport.ignoredColumns}
-      />
-      <IgnoredNotice
-        names={preview.ignoredSheetNames}
-        formatMessage={strings.catalogImport.ignoredSheets}
-      />
-      {hasInvalidRows && status === 'invalid' && (
-        <Notice tone="info" message={strings.catalogImport.invalidRowsSkipped} />
-      )}
-      {!hasInvalidRows && preview.editCount === 0 && (
-        <Notice isAlert tone="success" message={strings.catalogImport.nothingToImport} />
-      )}
-    </Column>
+const groupByStatus = (rows) =>
+  Object.fromEntries(
+    STATUS_PRIORITY.map((status) => [status, rows.filter((row) => row.status === status)]),
   );
-}
 
-export function ImportPreview({ preview }) {
-  const { rows, isComplete } = preview;
+export function ImportPreview({ preview, pickAction, importAction, screenProps }) {
+  const { rows, tables, fills, columnRoles, isStarted, isComplete, applyCorrections } = preview;
   const contentStyle = useScreenContentStyle({ hasFooter: true });
   const [selectedStatus, setSelectedStatus] = useState(null);
-  const rowsByStatus = useMemo(
-    () =>
-      Object.fromEntries(
-        STATUS_PRIORITY.map((status) => [status, rows.filter((row) => row.status === status)]),
-      ),
-    [rows],
+  const [selection, setSelection] = useState({});
+  const [rowsToFill, setRowsToFill] = useState(null);
+  const [rowToLink, setRowToLink] = useState(null);
+  const { confirmationDialog } = useUnsavedChangesGuard(
+    !isStarted &&
+      [fills, columnRoles].some((corrections) => Object.values(corrections).some(Boolean)),
   );
+  const rowsByStatus = useMemo(() => groupByStatus(rows), [rows]);
   const defaultStatus = STATUS_PRIORITY.find((status) => rowsByStatus[status].length > 0);
-  const status = isComplete ? 'invalid' : (selectedStatus ?? defaultStatus);
-  const summary = strings.catalogImport.doneSummary(
-    formatNumber(rowsByStatus.new.length),
-    formatNumber(rowsByStatus.changed.length),
+  const status = (!isComplete && (selectedStatus ?? defaultStatus)) || 'invalid';
+  const incompleteRows = isStarted ? [] : rowsByStatus.invalid.filter(hasGaps);
+  const selectedRows = incompleteRows.filter(({ key }) => selection[key]);
+  const hasSeveralSheets = tables.some(({ sheetName }) => sheetName !== tables[0].sheetName);
+  const [targetRows, formatFillLabel] =
+    selectedRows.length > 0
+      ? [selectedRows, strings.importFill.fillSelected]
+      : [incompleteRows, strings.importFill.fillAll];
+  const fillAction = targetRows.length > 0 && {
+    label: formatFillLabel(formatNumber(targetRows.length)),
+    onPress: () => setRowsToFill(targetRows),
+  };
+
+  function applyFills(nextFills) {
+    applyCorrections({ fills: nextFills });
+    setSelection({});
+    setRowsToFill(null);
+    setRowToLink(null);
+  }
+
+  const renderRow = ({ item: row }) => (
+    <PreviewRow
+      row={row}
+      categoriesById={preview.categoriesById}
+      isSheetNamed={hasSeveralSheets}
+      isEditable={!isStarted}
+      isFilled={row.recordKeys.some((key) => fills[key])}
+      isSelected={Boolean(selection[row.key])}
+      onSelect={(isSelected) => setSelection({ ...selection, [row.key]: isSelected })}
+      onFill={() => setRowsToFill([row])}
+      onLink={() => setRowToLink(row)}
+      onUndo={() => applyFills(updateFills(fills, [row], () => undefined))}
+    />
   );
 
   return (
-    <FlatList
-      // A new key returns the list to its top, where the result is.
-      key={String(isComplete)}
-      tabIndex={0}
-      data={rowsByStatus[status]}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      windowSize={7}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={
-        isComplete ? (
-          <Column gap="gutter" role="status">
-            <EmptyState
-              icon="checkmark-done-outline"
-              tone="success"
-              title={strings.catalogImport.doneTitle}
-              hint={summary}
-            />
-            {rowsByStatus.invalid.length > 0 && (
-              <Notice isAlert tone="warning" message={strings.catalogImport.remainingRows} />
-            )}
-          </Column>
-        ) : (
+    <Screen
+      {...screenProps}
+      isScrollable={false}
+      footer={<ImportActions {...{ preview, pickAction, importAction, fillAction }} />}
+    >
+      <FlatList
+        // A new key returns the list to its top, where the result is.
+        key={String(isComplete)}
+        tabIndex={0}
+        data={rowsByStatus[status]}
+        renderItem={renderRow}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
           <PreviewHeader
             preview={preview}
             rowsByStatus={rowsByStatus}
             status={status}
             onSelectStatus={setSelectedStatus}
           />
-        )
-      }
-      ListEmptyComponent={
-        isComplete ? null : (
-          <AppText color="muted" align="center">
-            {strings.catalogImport.emptyFilter}
-          </AppText>
-        )
-      }
-    />
+        }
+        ListEmptyComponent={
+          isComplete ? null : (
+            <AppText color="muted" align="center">
+              {strings.catalogImport.emptyFilter}
+            </AppText>
+          )
+        }
+      />
+      {rowsToFill && (
+        <FillSheet
+          rows={rowsToFill}
+          preview={preview}
+          onApply={applyFills}
+          onClose={() => setRowsToFill(null)}
+        />
+      )}
+      {rowToLink && (
+        <ProductPickerSheet
+          title={strings.importFill.linkTitle(rowToLink.name)}
+          onSelect={({ id }) =>
+            applyFills(updateFills(fills, [rowToLink], (fill) => ({ ...fill, productId: id })))
+          }
+          onClose={() => setRowToLink(null)}
+        />
+      )}
+      {confirmationDialog}
+    </Screen>
   );
 }

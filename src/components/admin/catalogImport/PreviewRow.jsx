@@ -1,28 +1,43 @@
 /** One row of the import preview: the new product, its changed fields, or its errors. */
-import { memo } from 'react';
-
-import { useCatalog } from '../../../context/CatalogContext';
 import { getErrorText, strings } from '../../../i18n';
 import { formatMeasure, formatMoney, joinDetails } from '../../../i18n/format';
-import { formatNumber } from '../../../i18n/numbers';
 import { formatProductSummary } from '../../../i18n/productText';
-import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
+import { hasGaps } from '../../../utils/catalogSheet';
+import { Checkbox } from '../../form';
+import { AppButton, AppText, Caption, Card, Column, Row, Tag } from '../../ui';
+import { FieldChange, formatCell } from './FieldChange';
 import { STATUS_TONES } from './StatusFilter';
 
-const MAX_CELL_LENGTH = 120;
+const MAX_LISTED_ROW_COUNT = 3;
 
-function formatCell(cell = '') {
-  if (typeof cell === 'number') return formatNumber(cell);
-  return cell.length > MAX_CELL_LENGTH ? `${cell.slice(0, MAX_CELL_LENGTH)}…` : cell;
+function formatRowNumbers({ rowNumbers }) {
+  if (rowNumbers.length === 1) return strings.catalogImport.rowNumber(rowNumbers[0]);
+  const numbersText = rowNumbers
+    .slice(0, MAX_LISTED_ROW_COUNT)
+    .join(strings.catalogImport.listSeparator);
+  return strings.catalogImport.rowNumbers(
+    numbersText + (rowNumbers.length > MAX_LISTED_ROW_COUNT ? '…' : ''),
+  );
 }
 
-function NewProductDetails({ product, pricesPerM2 }) {
-  const category = useCatalog((catalog) => catalog.categoriesById.get(product.categoryId));
+/** Returns `errors` with the missing fields in one error. */
+function joinMissingFields(errors = []) {
+  const isMissing = ({ code }) => code === 'sheet-value-required';
+  const header = errors
+    .filter(isMissing)
+    .map((error) => error.header)
+    .join(strings.catalogImport.listSeparator);
+  return errors
+    .filter((error) => !isMissing(error))
+    .concat(header ? { ...errors.find(isMissing), header } : []);
+}
+
+function NewProductDetails({ product, pricesPerM2, categoriesById }) {
   return (
     <>
       <AppText variant="caption">
         {joinDetails([
-          category?.nameAr,
+          categoriesById.get(product.categoryId)?.nameAr,
           strings.colorFamilies[product.colorFamily],
           formatProductSummary(product),
         ])}
@@ -42,17 +57,6 @@ function NewProductDetails({ product, pricesPerM2 }) {
   );
 }
 
-function FieldChange({ header, previousCell, nextCell }) {
-  const cells = [previousCell, nextCell];
-  const texts = cells.map((cell) => formatCell(cell) || strings.catalogImport.emptyValue);
-  return (
-    <AppText variant="caption" isVerbatim={cells.every((cell) => typeof cell === 'string')}>
-      <AppText variant="label">{header}: </AppText>
-      {strings.catalogImport.change(...texts)}
-    </AppText>
-  );
-}
-
 function RowError({ error }) {
   return (
     <AppText variant="caption" color="error">
@@ -66,30 +70,79 @@ function RowError({ error }) {
   );
 }
 
-export const PreviewRow = memo(function PreviewRow({ row }) {
+function RowActions({ row, isFilled, onFill, onLink, onUndo }) {
+  const actions = [
+    hasGaps(row) && { label: strings.importFill.fillRow, onPress: onFill },
+    !row.isStored &&
+      (row.status === 'new' || hasGaps(row) || row.errors[0].code === 'sheet-stone-mismatch') && {
+        label: strings.importFill.link,
+        onPress: onLink,
+      },
+    isFilled && { label: strings.importFill.undo, onPress: onUndo },
+  ].filter(Boolean);
   return (
-    <Card role="group" aria-label={strings.catalogImport.rowNumber(row.rowNumber)}>
+    actions.length > 0 && (
+      <Row isWrapping>
+        {actions.map((action) => (
+          <AppButton key={action.label} variant="text" isCompact {...action} />
+        ))}
+      </Row>
+    )
+  );
+}
+
+export function PreviewRow({
+  row,
+  categoriesById,
+  isSheetNamed,
+  isEditable,
+  isSelected,
+  onSelect,
+  ...actionProps
+}) {
+  const name = formatCell(row.name) || strings.catalogImport.unnamed;
+  return (
+    <Card role="group" aria-label={formatRowNumbers(row)}>
       <Column gap="xs">
-        <Row>
+        <Row gap="xs">
+          {isEditable && hasGaps(row) && (
+            <Checkbox
+              accessibleName={strings.importFill.selectRow(name)}
+              isChecked={isSelected}
+              onChange={onSelect}
+            />
+          )}
           <Column isFlexible>
             <AppText variant="strong" isVerbatim numberOfLines={2}>
-              {formatCell(row.name) || strings.catalogImport.unnamed}
+              {name}
             </AppText>
+            <Caption isVerbatim>
+              {joinDetails([
+                row.status !== 'new' && strings.finishes[row.finish],
+                isSheetNamed && row.sheetName,
+              ])}
+            </Caption>
           </Column>
-          <Tag
-            tone={STATUS_TONES[row.status]}
-            label={strings.catalogImport.rowNumber(row.rowNumber)}
-          />
+          <Tag tone={STATUS_TONES[row.status]} label={formatRowNumbers(row)} />
         </Row>
-        <Caption isVerbatim>{row.sheetName}</Caption>
-        {row.status === 'new' && <NewProductDetails {...row.edit} />}
+        {row.status === 'new' && (
+          <NewProductDetails {...row.edit} categoriesById={categoriesById} />
+        )}
         {row.changes?.map((change) => (
           <FieldChange key={change.header} {...change} />
         ))}
-        {row.errors?.map((error, index) => (
+        {row.skippedHeaders?.length > 0 && (
+          <Caption>
+            {strings.catalogImport.skippedFields(
+              row.skippedHeaders.join(strings.catalogImport.listSeparator),
+            )}
+          </Caption>
+        )}
+        {joinMissingFields(row.errors).map((error, index) => (
           <RowError key={index} error={error} />
         ))}
+        {isEditable && <RowActions row={row} {...actionProps} />}
       </Column>
     </Card>
   );
-});
+}

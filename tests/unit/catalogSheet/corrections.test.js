@@ -1,0 +1,44 @@
+import { readFile } from 'node:fs/promises';
+
+import { fillGaps, listGaps, updateFills } from '../../../src/utils/catalogSheet/index.js';
+import { planPriceList, summarizePlan } from './support.js';
+
+test('a list with sections asks only for the colors, which one choice fills', async () => {
+  const bytes = await readFile('tests/fixtures/priceLists/price-list-sections.xlsx');
+  const gaps = listGaps((await planPriceList(bytes)).rows);
+  expect(gaps.map(({ field, rows }) => [field.name, rows.length])).toEqual([['colorFamily', 4]]);
+  const fills = fillGaps({}, gaps, { [gaps[0].key]: 'beige' });
+  expect(summarizePlan(await planPriceList(bytes, { fills }))).toEqual([
+    'new جلالة فص polished egyptian-marble 20=520 40=900',
+    'new صني ميديم polished egyptian-marble 20=410',
+    'new أحمر نفرتاري polished egyptian-granite 20=1100',
+    'new أحمر نفرتاري flamed egyptian-granite 20=1200',
+  ]);
+});
+
+test('a filled thickness applies only to the rows that lack one', async () => {
+  const text = 'الصنف|السعر\nجلالة|560\nسيلفيا|500\nحلايب 3 سم|1100';
+  const gaps = listGaps((await planPriceList(text)).rows.filter(({ errors }) => errors));
+  const fills = fillGaps({}, gaps, { [gaps[0].key]: '20' });
+  expect(summarizePlan(await planPriceList(text, { fills }))).toEqual([
+    'galala 20=560',
+    'silvia 20=500',
+    'halayeb 30=1100',
+  ]);
+});
+
+test('a row that is linked to a stored product prices it without renaming it', async () => {
+  const text = 'الصنف|2 سم\nجلالة السويس|560';
+  const fills = updateFills({}, (await planPriceList(text)).rows, () => ({ productId: 'galala' }));
+  const plan = await planPriceList(text, { fills });
+  expect(summarizePlan(plan)).toEqual(['galala 20=560']);
+  expect(plan.rows[0].edit.product.nameAr).toBe('جلالة');
+});
+
+test('the user chooses the role of a column that no header explains', async () => {
+  const text = 'الحاجة|تجار|أهالي\nجلالة|500|560';
+  const plan = await planPriceList(text);
+  expect(summarizePlan(plan)).toEqual(['sheet-price-column-unknown']);
+  const columnRoles = { [plan.tables[0].columns[2].key]: 'price:30' };
+  expect(summarizePlan(await planPriceList(text, { columnRoles }))).toEqual(['galala 30=560']);
+});
