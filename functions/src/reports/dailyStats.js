@@ -17,15 +17,11 @@ function listResponseCounters([creation, firstChange]) {
 
 const convertToPiastres = (amount) => Math.round(amount * 100);
 
-/**
- * A replaced request's offer is counted on its copy. Version 1.1.0 left such a request open, and
- * marked it `isSuperseded`.
- */
-function listSaleCounters(offer, { saleOutcome, replacedByRequestId, isSuperseded }) {
-  const isReplaced = replacedByRequestId || isSuperseded;
+/** Version 1.1.0 left a copied request open, marked it `isSuperseded`, and counted the copy's offer. */
+function listSaleCounters(offer, { saleOutcome, isSuperseded }) {
   const isWon = saleOutcome?.result === 'won';
   const counters = [];
-  if (offer && (isWon || !isReplaced))
+  if (offer && (isWon || !isSuperseded))
     counters.push(['offeredCount', 1], ['offeredPiastres', convertToPiastres(offer.total)]);
   if (isWon) counters.push(['wonCount', 1], ['wonPiastres', convertToPiastres(saleOutcome.amount)]);
   if (saleOutcome?.result === 'lost') counters.push([`lossReasonCounts.${saleOutcome.reason}`, 1]);
@@ -34,6 +30,9 @@ function listSaleCounters(offer, { saleOutcome, replacedByRequestId, isSupersede
 
 /** Returns what one request contributes, as `[fieldPath, value]` pairs. */
 function listCounters(request) {
+  if (request.isSpam) return [];
+  // The copy is counted in its place. Staff entered that, so it has no response time of its own.
+  if (request.replacedByRequestId) return listResponseCounters(request.statusHistory);
   const productIds = new Set(request.items.map((line) => line.productId));
   return [
     ['requestCount', 1],

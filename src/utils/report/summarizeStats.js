@@ -4,7 +4,7 @@ const TOP_PRODUCT_COUNT = 8;
 
 const sumField = (records, field) => records.reduce((sum, record) => sum + (record[field] ?? 0), 0);
 
-/** Sums a map field over all days into `[{ key, count }]`, highest count first. */
+/** Sums a map field over all days into `[{ key, count }]`, highest count first and none of 0. */
 function rankCounts(dailyStats, field) {
   const counts = new Map();
   for (const stats of dailyStats) {
@@ -12,9 +12,9 @@ function rankCounts(dailyStats, field) {
       counts.set(key, (counts.get(key) ?? 0) + count);
     }
   }
-  return Array.from(counts, ([key, count]) => ({ key, count })).sort(
-    (first, second) => second.count - first.count,
-  );
+  return Array.from(counts, ([key, count]) => ({ key, count }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
 }
 
 /** Computes the report from the `dailyStats` documents of `period`. A ratio without data is null. */

@@ -20,7 +20,7 @@ async function copyRequest(source, options, id = randomUUID()) {
   return { id, ...(await callAction(createStaffRequest, { id }, data)) };
 }
 
-test('links both requests, carries the note and responses, and counts one offer', async () => {
+test('links both requests, carries the note and responses, and counts them as one', async () => {
   const now = new Date('2026-05-05T10:00Z');
   const source = await createRequest({ now });
   await changeStatus(source, 'offer_sent');
@@ -51,7 +51,12 @@ test('links both requests, carries the note and responses, and counts one offer'
     { total: 45_000 },
     { total: 40_000 },
   ]);
-  expect(await backend.readDocument('dailyStats/2026-05-05')).toMatchObject({
+  const stats = await backend.readDocument('dailyStats/2026-05-05');
+  expect(stats.statusCounts).toEqual({ submitted: 0, contacted: 0, offer_sent: 1 });
+  expect(Object.values(stats.productCounts)).toEqual([1]);
+  expect(stats).toMatchObject({
+    requestCount: 1,
+    respondedCount: 1,
     offeredCount: 1,
     offeredPiastres: 4_000_000,
   });

@@ -56,7 +56,7 @@ describe('summarizeStats', () => {
           lossReasonCounts: { price: 1 },
           respondedCount: 1,
           responseTimeMs: 5000,
-          productCounts: { galala: 2 },
+          productCounts: { galala: 2, volakas: 0 },
         },
       ],
       period,
