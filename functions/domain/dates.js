@@ -30,3 +30,8 @@ export function addCalendarDays(isoDate, dayCount) {
 export function getMonthStart(isoDate) {
   return `${isoDate.slice(0, 7)}-01`;
 }
+
+/** True once `date` has ended in Cairo. `now` is a Date or epoch ms, or null while it is unknown. */
+export function isPastDate(date, now) {
+  return now !== null && date < getCairoDate(new Date(now));
+}

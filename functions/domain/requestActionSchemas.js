@@ -8,7 +8,7 @@ import { offerDraftSchema } from './offerDraft.js';
 import { createTotalSchema, offerSchema } from './offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
 import {
-  guestCheckoutSchema,
+  createGuestCheckoutSchema,
   requestContentCheck,
   requestLinesSchema,
 } from './submissionSchemas.js';
@@ -68,7 +68,7 @@ export const createStaffRequestSchema = z
   .object({
     ...editFields,
     sourceRequestId: makeOptional(documentIdSchema),
-    checkout: makeOptional(guestCheckoutSchema),
+    checkout: makeOptional(createGuestCheckoutSchema(() => null)),
     items: makeOptional(requestLinesSchema),
     attachmentIds: makeOptional(attachmentIdsSchema),
   })

@@ -1,6 +1,6 @@
 /** The status machine of a request, and what follows from its stored fields. */
 import { STAFF_ROLES } from './constants.js';
-import { getCairoDate } from './dates.js';
+import { isPastDate } from './dates.js';
 import { MAX_OFFER_RESPONSES } from './offerLimits.js';
 
 const FORWARD_STATUSES = ['submitted', 'under_review', 'contacted', 'offer_sent', 'closed'];
@@ -78,7 +78,7 @@ export function getLatestOffer({ offer, offerHistory }) {
  * or epoch ms. A client that has not received it passes null, which leaves the check to the server.
  */
 export function isOfferExpired({ validUntil }, now) {
-  return now !== null && validUntil < getCairoDate(new Date(now));
+  return isPastDate(validUntil, now);
 }
 
 /** Oldest first. An entry with a `requestNumber` answers an offer of that replaced request. */

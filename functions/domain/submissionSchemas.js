@@ -8,7 +8,7 @@ import {
   MAX_ADDRESS_LENGTH,
   MAX_CART_LINES,
 } from './constants.js';
-import { getCairoDate } from './dates.js';
+import { isPastDate } from './dates.js';
 import {
   citySchema,
   createRequiredTextSchema,
@@ -72,13 +72,16 @@ export const selectProjectFields = (request) =>
     Object.fromEntries(Object.keys(projectFields).map((name) => [name, request[name]])),
   );
 
-// Only a form refuses a past date. A stored submission may be resent after its date.
-const projectFormFields = {
+/**
+ * Only a form refuses a past date, since a stored submission may be resent after it.
+ * `getServerNow()` returns the server's time, or null to skip the check.
+ */
+const createProjectFormFields = (getServerNow) => ({
   ...projectFields,
   neededByDate: makeOptional(
-    neededByDateSchema.refine((date) => date >= getCairoDate(new Date()), 'needed-by-past'),
+    neededByDateSchema.refine((date) => !isPastDate(date, getServerNow()), 'needed-by-past'),
   ),
-};
+});
 
 /** The name of a list on a device, which becomes its request's `projectName`. */
 export const listNameSchema = z.object({ name: labelSchema });
@@ -102,14 +105,16 @@ export const requestContentCheck = z.refine(
   { path: ['items'], error: 'cart-empty' },
 );
 
-export const guestCheckoutSchema = z
-  .object({ guest: guestSchema, ...projectFormFields })
-  .check(guestEmailCheck)
-  .transform(omitUndefined);
+export const createGuestCheckoutSchema = (getServerNow) =>
+  z
+    .object({ guest: guestSchema, ...createProjectFormFields(getServerNow) })
+    .check(guestEmailCheck)
+    .transform(omitUndefined);
 
-export const customerCheckoutSchema = z
-  .object({ ...projectFormFields, projectCity: citySchema })
-  .transform(omitUndefined);
+export const createCustomerCheckoutSchema = (getServerNow) =>
+  z
+    .object({ ...createProjectFormFields(getServerNow), projectCity: citySchema })
+    .transform(omitUndefined);
 
 /** The client-owned fields of `requests/{id}`. Exactly one of `userId` and `guest` is set. */
 export const submissionSchema = z

@@ -1,9 +1,9 @@
 import {
-  customerCheckoutSchema,
-  guestCheckoutSchema,
+  createCustomerCheckoutSchema,
+  createGuestCheckoutSchema,
   selectContactOverrides,
 } from '@marmar/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
 import { useQuoteCartActions } from '../../context/QuoteCartContext';
@@ -13,7 +13,7 @@ import { useCheckoutValues } from './useCheckoutValues';
 
 /** The Checkout form. A typed value is stored at once, and takes precedence over the profile's. */
 export function useCheckoutForm(emptyValues) {
-  const { profileApi } = useServices();
+  const { profileApi, serverClock } = useServices();
   const { user, profile } = useAccount();
   const { submissionController } = useQuoteCartActions();
   const { values, updateValues } = useCheckoutValues();
@@ -21,7 +21,9 @@ export function useCheckoutForm(emptyValues) {
     ? (values.projectCity ?? (values.guest?.city || profile?.city || ''))
     : '';
   const contactOverrides = profile ? selectContactOverrides(values.guest, profile) : undefined;
-  const form = useSchemaForm(user ? customerCheckoutSchema : guestCheckoutSchema, {
+  const createSchema = user ? createCustomerCheckoutSchema : createGuestCheckoutSchema;
+  const schema = useMemo(() => createSchema(serverClock.getNow), [createSchema, serverClock]);
+  const form = useSchemaForm(schema, {
     ...emptyValues,
     ...values,
     guest: { ...emptyValues.guest, ...values.guest },

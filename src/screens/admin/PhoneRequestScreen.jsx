@@ -1,5 +1,5 @@
 /** Entry of a request that a customer gives staff by phone. */
-import { guestCheckoutSchema } from '@marmar/domain';
+import { createGuestCheckoutSchema } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,6 +21,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { LineListContext } from '../../context/LineListContext';
+import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAttachmentStatus } from '../../hooks/attachments/useAttachmentStatus';
 import { useListErrorCode } from '../../hooks/cart/useLineErrors';
@@ -39,7 +40,9 @@ export function PhoneRequestScreen() {
   const [attachments, setAttachments] = useState([]);
   const attachmentErrorCode = useAttachmentStatus(attachments).errorCode;
   const { showToast } = useToast();
-  const form = useSchemaForm(guestCheckoutSchema, EMPTY_VALUES);
+  const { serverClock } = useServices();
+  const [schema] = useState(() => createGuestCheckoutSchema(serverClock.getNow));
+  const form = useSchemaForm(schema, EMPTY_VALUES);
   const { formState, handleSubmit } = form;
   const isListEmpty = lines.length + attachments.length === 0;
   const { confirmationDialog, allowExit } = useUnsavedChangesGuard(

@@ -1,6 +1,6 @@
 import {
-  customerCheckoutSchema,
-  guestCheckoutSchema,
+  createCustomerCheckoutSchema,
+  createGuestCheckoutSchema,
   lineFormSchema,
   submissionSchema,
 } from '@marmar/domain';
@@ -84,7 +84,8 @@ describe('lineFormSchema', () => {
   );
 });
 
-describe('guestCheckoutSchema', () => {
+describe('createGuestCheckoutSchema', () => {
+  const guestCheckoutSchema = createGuestCheckoutSchema(Date.now);
   const getErrors = (guestFields, fields) =>
     getFieldErrors(guestCheckoutSchema, {
       guest: { ...GUEST, ...guestFields },
@@ -151,9 +152,12 @@ describe('guestCheckoutSchema', () => {
   });
 });
 
-test('customerCheckoutSchema requires the project city', () => {
+test('createCustomerCheckoutSchema requires the project city', () => {
   expect(
-    getFieldErrors(customerCheckoutSchema, { contactMethod: 'email', projectCity: '' }),
+    getFieldErrors(createCustomerCheckoutSchema(Date.now), {
+      contactMethod: 'email',
+      projectCity: '',
+    }),
   ).toEqual({
     projectCity: 'city-required',
   });
