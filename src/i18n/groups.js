@@ -12,6 +12,7 @@ export * from './delivery';
 export * from './home';
 export * from './legal';
 export * from './lines';
+export * from './prices';
 export * from './projects';
 export * from './reports';
 export * from './requests';

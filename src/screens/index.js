@@ -21,6 +21,7 @@ export { DashboardLayout } from './admin/DashboardLayout';
 export { InboxScreen } from './admin/InboxScreen';
 export { PhoneRequestScreen } from './admin/PhoneRequestScreen';
 export { PhotoUploadScreen } from './admin/PhotoUploadScreen';
+export { PriceAdjustmentScreen } from './admin/PriceAdjustmentScreen';
 export { ProductEditScreen } from './admin/ProductEditScreen';
 export { ReportsScreen } from './admin/ReportsScreen';
 export { StaffRequestScreen } from './admin/StaffRequestScreen';
