@@ -161,6 +161,10 @@ service cloud.firestore {
       }
     }
 
+    match /inboxEntries/{entryId} {
+      allow read: if isStaff();
+    }
+
     match /submissionResults/{requestId} {
       allow get: if true;
     }

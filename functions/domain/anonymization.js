@@ -45,6 +45,8 @@ const REQUEST_RULES = {
 /** The staff-only document of a request. */
 const INTERNAL_RULES = {
   ...keepFields('requestId', 'revision', 'formatVersion', 'isSuperseded'),
+  isSpam: keepValue,
+  followUp: keepFields('date', 'setAt'),
   offerDraft: OFFER_RULES,
   saleOutcome: keepFields('result', 'reason', 'amount'),
 };

@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAccountFunctions } from './accounts/index.js';
 import { createAttachmentFunctions } from './attachments/index.js';
 import { createCatalogFunctions } from './catalog/index.js';
+import { createInboxFunctions } from './inbox/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createRequestFunctions } from './requests/index.js';
 import { createStaffFunctions } from './staff/index.js';
@@ -24,6 +25,7 @@ export function createFunctions({ sendPush, pushSecrets = [] }) {
   return {
     ...createSubmissionFunctions(dependencies),
     ...createRequestFunctions(dependencies),
+    ...createInboxFunctions(dependencies),
     ...createAccountFunctions(dependencies),
     ...createStaffFunctions(dependencies),
     ...createCatalogFunctions(dependencies),

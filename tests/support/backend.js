@@ -23,6 +23,8 @@ export function createIsolatedBackend() {
 function createBackend(connection) {
   const backend = {
     ...connection,
+    /** Tests send faster than any customers do. */
+    guestLimits: { burstThresholds: [], maxRequestsPerDay: Infinity },
     /** What handlers that were called directly passed to `sendPush`. */
     pushMessages: [],
     async sendPush(tokens, text, data) {

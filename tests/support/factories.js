@@ -8,6 +8,7 @@ import { writeCatalogDocuments } from '../../dev/seed/seedCatalog.js';
 import { seedNumberedRequest } from '../../dev/seed/seedNumberedRequest.js';
 import { seedUser } from '../../dev/seed/seedUser.js';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins.js';
+import { writeRequest } from '../../functions/src/requests/requestDocuments.js';
 
 const generateDigits = () => String(randomInt(10_000_000, 100_000_000));
 
@@ -111,6 +112,9 @@ export async function createRequest(dependencies, { now, overrides, ...fields } 
     randomUUID(),
     buildSubmission({ ...fields, items }),
   );
-  if (overrides) await dependencies.firestore.doc(`requests/${request.id}`).update(overrides);
+  if (!overrides) return request;
+  const batch = dependencies.firestore.batch();
+  writeRequest(batch, { ...request, ...overrides }, dependencies);
+  await batch.commit();
   return { ...request, ...overrides };
 }

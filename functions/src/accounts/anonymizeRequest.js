@@ -10,7 +10,8 @@ async function anonymizeDocuments(transaction, requestId, otherContacts, depende
   const { request, internal } = await readRequest(transaction, requestId, dependencies);
   await deleteAttachments(request.attachmentIds, dependencies);
   const redactText = createRedactor([getRequestContact(request), ...otherContacts]);
-  updateRequest(transaction, createAnonymousRequest(request, redactText), {}, dependencies);
+  const anonymousRequest = createAnonymousRequest(request, redactText);
+  updateRequest(transaction, anonymousRequest, { staffMarks: request.staffMarks }, dependencies);
   // Staff's devices discard an unsaved note or draft that is based on an earlier revision.
   const changes = { erasedRevision: internal.revision + 1 };
   updateInternal(transaction, createAnonymousInternal(internal, redactText), changes, dependencies);

@@ -4,6 +4,7 @@
  */
 import { getStepName, migrateRequest, STATUS_LABELS } from '@marmar/domain';
 
+import { getInternalPath } from '../requests/requestDocuments.js';
 import { notifyCustomer, notifyStaff } from './notifyUsers.js';
 
 const DECISION_LABELS = {
@@ -39,9 +40,14 @@ export async function notifyRequestChange({ before, after }, dependencies) {
   if (hasNewEntry('offerResponses')) await notifyResponse(after, dependencies);
 }
 
+async function isSpam(snapshot, { firestore }) {
+  if (snapshot.get('status') !== 'cancelled') return false;
+  return (await firestore.doc(getInternalPath(snapshot.id)).get()).get('isSpam');
+}
+
 /** Handler of the update trigger of `requests/{requestId}`. Numbering has `notifyNewRequest`. */
 export async function handleRequestUpdate({ data: { before, after } }, dependencies) {
-  if (!before.get('number')) return;
+  if (!before.get('number') || (await isSpam(after, dependencies))) return;
   const convertSnapshot = (snapshot) => migrateRequest({ ...snapshot.data(), id: snapshot.id });
   const change = { before: convertSnapshot(before), after: convertSnapshot(after) };
   await notifyRequestChange(change, dependencies);

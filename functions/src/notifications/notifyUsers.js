@@ -1,7 +1,8 @@
 /**
  * Delivers an event, `{ request, key, type, label, at, step? }`, as a notification and a push. `key`
  * is unique within the request and fixes the notification's id, so a repeated call only completes
- * what is missing. Both functions reject when Firestore fails, which makes a trigger retry.
+ * what is missing. A `text` replaces the number and `label`. Both functions reject when Firestore
+ * fails, which makes a trigger retry.
  */
 import { omitUndefined, STAFF_ROLES } from '@marmar/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
@@ -46,7 +47,7 @@ async function notifyProfiles(profileSnapshots, event, dependencies) {
     status: request.status,
     requestId: request.id,
     projectName: request.projectName,
-    text: `الطلب ${request.number}: ${label}`,
+    text: event.text ?? `الطلب ${request.number}: ${label}`,
     createdAt: at,
     expiresAt: getNotificationExpiry(at),
     readAt: null,

@@ -1,13 +1,20 @@
 import { assignRequestSchema, DomainError, STAFF_ROLES } from '@marmar/domain';
 
 import { assertRevision, defineCallable } from '../callable.js';
+import { updateDailyStats } from '../reports/dailyStats.js';
 import { assertNotFinal, readRequest, updateRequest } from './requestDocuments.js';
 
-async function assertStaffMember(transaction, assigneeId, { firestore }) {
-  const snapshot = await transaction.get(firestore.doc(`staffProfiles/${assigneeId}`));
-  if (!snapshot.exists) {
+export async function assertAssignable(transaction, request, assigneeId, { firestore }) {
+  assertNotFinal(request);
+  if (assigneeId && !(await transaction.get(firestore.doc(`staffProfiles/${assigneeId}`))).exists)
     throw new DomainError('assignee-not-staff', `assigneeId ${assigneeId} has no staff profile`);
-  }
+}
+
+/** Returns the updated request. Only writes. */
+export function applyAssignment(transaction, { request, internal }, assigneeId, dependencies) {
+  const before = { ...internal, ...request };
+  updateDailyStats(transaction, { before, after: { ...before, assigneeId } }, dependencies);
+  return updateRequest(transaction, request, { assigneeId }, dependencies);
 }
 
 export const assignRequest = defineCallable({
@@ -15,11 +22,10 @@ export const assignRequest = defineCallable({
   schema: assignRequestSchema,
   execute: ({ data: { requestId, assigneeId, expectedRevision } }, dependencies) =>
     dependencies.firestore.runTransaction(async (transaction) => {
-      const { request } = await readRequest(transaction, requestId, dependencies);
-      assertNotFinal(request);
-      assertRevision(expectedRevision, request.revision);
-      if (assigneeId) await assertStaffMember(transaction, assigneeId, dependencies);
-      const { revision } = updateRequest(transaction, request, { assigneeId }, dependencies);
+      const documents = await readRequest(transaction, requestId, dependencies);
+      await assertAssignable(transaction, documents.request, assigneeId, dependencies);
+      assertRevision(expectedRevision, documents.request.revision);
+      const { revision } = applyAssignment(transaction, documents, assigneeId, dependencies);
       return { revision };
     }),
 });

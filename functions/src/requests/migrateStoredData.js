@@ -2,6 +2,7 @@
 import { emptyArgumentsSchema, REQUEST_FORMAT_VERSION, STAFF_ROLES } from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
+import { readLineSummary } from '../inbox/readLineSummary.js';
 import { addMissingExpiry } from '../notifications/requestNotifications.js';
 import { readCompanyAtUpgrade } from './offerCompany.js';
 import { readRequest, writeInternal, writeRequest } from './requestDocuments.js';
@@ -22,7 +23,8 @@ function addMissingCompany(request, company) {
 async function rewriteRequest(requestId, company, dependencies) {
   await dependencies.firestore.runTransaction(async (transaction) => {
     const { request, internal } = await readRequest(transaction, requestId, dependencies);
-    writeRequest(transaction, addMissingCompany(request, company), dependencies);
+    const lineSummary = await readLineSummary(transaction, request.items, dependencies);
+    writeRequest(transaction, addMissingCompany(request, company), dependencies, lineSummary);
     if (internal.revision > 0) writeInternal(transaction, internal, dependencies);
   });
   await addMissingExpiry(requestId, dependencies);

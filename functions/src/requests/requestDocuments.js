@@ -1,4 +1,4 @@
-/** Transactional reads and writes of a request and of its staff-only document. */
+/** Transactional reads and writes of a request and of its staff-only documents. */
 import {
   DomainError,
   isFinalStatus,
@@ -10,9 +10,17 @@ import {
 } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
-const getInternalPath = (requestId) => `requests/${requestId}/internal/staff`;
+import { deriveEntryFields, writeEntryFields } from '../inbox/inboxEntries.js';
 
-/** Returns `{ request, internal }` in the current format. An unnumbered request does not exist. */
+/** A commit may apply 500 increments to a day's counters, and one request needs up to 50. */
+export const REQUESTS_PER_TRANSACTION = 10;
+
+export const getInternalPath = (requestId) => `requests/${requestId}/internal/staff`;
+
+/**
+ * Returns `{ request, internal }` in the current format. An unnumbered request does not exist.
+ * `request.staffMarks` carries what the inbox entry needs of `internal`, and is never stored.
+ */
 export async function readRequest(transaction, requestId, { firestore }) {
   const [requestSnapshot, internalSnapshot] = await transaction.getAll(
     firestore.doc(`requests/${requestId}`),
@@ -21,8 +29,10 @@ export async function readRequest(transaction, requestId, { firestore }) {
   if (!requestSnapshot.get('number')) {
     throw new DomainError('not-found', `request ${requestId} does not exist or has no number`);
   }
+  const request = migrateRequest({ ...requestSnapshot.data(), id: requestId });
+  const { isSpam, followUp } = internalSnapshot.data() ?? {};
   return migrateSaleOutcome({
-    request: migrateRequest({ ...requestSnapshot.data(), id: requestId }),
+    request: { ...request, staffMarks: { isSpam, followUp } },
     internal: migrateInternal({ revision: 0, ...internalSnapshot.data(), requestId }),
   });
 }
@@ -32,8 +42,12 @@ function writeDocument(transaction, reference, fields) {
   transaction.set(reference, omitUndefined({ ...fields, formatVersion: REQUEST_FORMAT_VERSION }));
 }
 
-export function writeRequest(transaction, { id, ...fields }, { firestore }) {
+/** Every write of a numbered request goes through here, so that its inbox entry follows it. */
+export function writeRequest(transaction, request, { firestore }, entryFields) {
+  const { id, staffMarks, ...fields } = request;
   writeDocument(transaction, firestore.doc(`requests/${id}`), fields);
+  const entry = { ...deriveEntryFields(request), ...entryFields };
+  writeEntryFields(transaction, request, entry, { firestore });
 }
 
 export function writeInternal(transaction, { requestId, ...fields }, { firestore }) {

@@ -1,5 +1,7 @@
 import { isFinalStatus, REQUEST_STATUSES } from '@marmar/domain';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+
+import { applyAssignment } from '../requests/assignRequest.js';
+import { readRequest } from '../requests/requestDocuments.js';
 
 const OPEN_STATUSES = REQUEST_STATUSES.filter((status) => !isFinalStatus(status));
 
@@ -7,7 +9,8 @@ const OPEN_STATUSES = REQUEST_STATUSES.filter((status) => !isFinalStatus(status)
  * Deletes the staff profile of `uid` and unassigns its open requests. It reads, so call it before
  * any write of `transaction`.
  */
-export async function removeStaffMember(transaction, uid, { firestore, getNow }) {
+export async function removeStaffMember(transaction, uid, dependencies) {
+  const { firestore } = dependencies;
   const { docs } = await transaction.get(
     firestore
       .collection('requests')
@@ -15,8 +18,9 @@ export async function removeStaffMember(transaction, uid, { firestore, getNow })
       .where('status', 'in', OPEN_STATUSES)
       .select(),
   );
-  const updatedAt = Timestamp.fromDate(getNow());
-  for (const { ref } of docs)
-    transaction.update(ref, { assigneeId: null, revision: FieldValue.increment(1), updatedAt });
+  const results = await Promise.all(
+    docs.map(({ id }) => readRequest(transaction, id, dependencies)),
+  );
+  for (const documents of results) applyAssignment(transaction, documents, null, dependencies);
   transaction.delete(firestore.doc(`staffProfiles/${uid}`));
 }

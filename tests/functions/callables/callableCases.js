@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { addCalendarDays, getCairoDate } from '@marmar/domain';
 import { buildUpload, seedAttachment } from '../../../dev/seed/seedAttachment.js';
+
 import { buildRequestLine, generateEmail } from '../../support/factories.js';
 import { PLAIN_OFFER } from '../requests/setUpWorkflow.js';
 import { createClaim } from '../submissions/createClaim.js';
@@ -74,6 +76,13 @@ export const CALLABLE_CASES = {
     buildArguments: (workflow) =>
       buildRequestEdit(workflow, { assigneeId: workflow.users.staff.uid }),
   },
+  assignRequests: {
+    allowedCallers: STAFF_NAMES,
+    buildArguments: async ({ createRequest, users }) => ({
+      requestIds: [(await createRequest()).id],
+      assigneeId: users.staff.uid,
+    }),
+  },
   changeRequestStatus: {
     allowedCallers: STAFF_NAMES,
     // The owner may call it, but only to cancel.
@@ -103,6 +112,12 @@ export const CALLABLE_CASES = {
       items: [buildRequestLine(product)],
     }),
   },
+  eraseGuest: {
+    allowedCallers: ['admin'],
+    buildArguments: async ({ createRequest }) => ({
+      requestId: (await createRequest({ user: null })).id,
+    }),
+  },
   getServerTime: { allowedCallers: CALLER_NAMES, isReadOnly: true, buildArguments: () => ({}) },
   getAttachment: {
     allowedCallers: ['owner', ...STAFF_NAMES],
@@ -117,6 +132,10 @@ export const CALLABLE_CASES = {
     allowedCallers: ['admin'],
     isReadOnly: true,
     buildArguments: () => ({}),
+  },
+  markSpam: {
+    allowedCallers: STAFF_NAMES,
+    buildArguments: async ({ createRequest }) => ({ requestIds: [(await createRequest()).id] }),
   },
   migrateStoredData: {
     allowedCallers: STAFF_NAMES,
@@ -176,6 +195,13 @@ export const CALLABLE_CASES = {
       buildRequestEdit(workflow, { expectedRevision: 0, offerDraft: buildDraft(workflow) }),
   },
   saveProduct: { allowedCallers: STAFF_NAMES, buildArguments: buildProductEdit },
+  setFollowUpDate: {
+    allowedCallers: STAFF_NAMES,
+    buildArguments: async ({ createRequest }) => ({
+      requestId: (await createRequest()).id,
+      followUpDate: addCalendarDays(getCairoDate(new Date()), 2),
+    }),
+  },
   setUserRole: {
     allowedCallers: ['admin'],
     buildArguments: () => ({ email: generateEmail(), role: 'staff', name: 'موظف تجريبي' }),

@@ -58,6 +58,8 @@ const ACCESS_BY_PATH = {
   'productPages/stored': { get: ANYONE, list: ANYONE },
   'counters/catalog': { get: ANYONE },
   'counters/requests': {},
+  'counters/guestRequests': {},
+  'inboxEntries/stored': { get: STAFF, list: STAFF },
   'settings/company': { get: ANYONE },
   'settings/companyAtUpgrade': { get: ANYONE },
   'settings/unlisted': {},

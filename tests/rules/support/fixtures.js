@@ -81,6 +81,8 @@ export const STORED_DOCUMENTS = {
   'productPages/stored': { revision: 1, json: '[]' },
   'counters/catalog': { revision: 1 },
   'counters/requests': { lastNumber: 1 },
+  'counters/guestRequests': { requestCount: 1 },
+  'inboxEntries/stored': { requestId: 'numbered' },
   'settings/company': { vatPercent: 14 },
   'settings/companyAtUpgrade': { name: 'مرمر' },
   'settings/unlisted': { value: 1 },
