@@ -8,11 +8,11 @@ const LineDraftsContext = createContext(null);
 
 export function LineDraftsProvider({ children }) {
   const draftStore = usePersistedStore('lineDrafts', []);
-  const [stores] = useState(() => ({ draftStore, sheetStore: createStore({ openKey: null }) }));
+  const [stores] = useState(() => ({ draftStore, sheetStore: createStore({ openSheet: null }) }));
   return <LineDraftsContext value={stores}>{children}</LineDraftsContext>;
 }
 
-/** Returns `{ draftStore, sheetStore }`. The latter's `openKey` is the open sheet's draft key. */
+/** Returns `{ draftStore, sheetStore }`. The latter holds the `openSheet` of useLineDraft. */
 export function useLineDraftStores() {
   return useContext(LineDraftsContext);
 }

@@ -32,9 +32,13 @@ test('the catalog screens have no serious axe violation', async ({ page }) => {
   await auditRoute('/product/unknown', getHeading(page, 'لم نجد هذه الخامة'));
   await auditRoute('/product/galala', getHeading(page, 'خامات مشابهة'));
   await auditDialog(page, 'عرض بملء الشاشة');
-  await auditDialog(page, 'أضف إلى طلب السعر', () =>
-    auditAfterPress('احسب المساحة', getHeading(page, 'حاسبة المساحة')),
-  );
+  await auditDialog(page, 'أضف إلى طلب السعر', async () => {
+    const worktopChip = page.getByRole('radio', { name: 'رخامة مطبخ' });
+    await worktopChip.click();
+    await expectAccessible(page.getByRole('img', { name: 'رسم الرخامة' }));
+    await worktopChip.click();
+    await auditAfterPress('احسب المساحة', getHeading(page, 'حاسبة المساحة'));
+  });
   await page.setViewportSize({ width: 1440, height: 900 });
   await expectAccessible(getHeading(page, 'خامات مشابهة'));
 });

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useActiveProducts } from '../../context/CatalogContext';
 import { useDeferredFocus } from '../../hooks/lines/useDeferredFocus';
+import { useErrorRevalidation } from '../../hooks/lines/useErrorRevalidation';
 import { strings } from '../../i18n';
 import { getPurposeChanges } from '../../utils/lineForm/lineSheetValues';
 import { FormTextField } from '../form';
@@ -36,6 +37,7 @@ export function LineFields({ form, schema, product, isNew, onOpenCalculator, onS
   const values = useWatch({ control: form.control });
   const products = [product, ...useActiveProducts(values.alternativeProductIds)];
   const focusIfEmpty = useDeferredFocus(form);
+  useErrorRevalidation(form, values);
   const lines = schema.safeParse(values).data?.lines ?? [];
   const { Fields } = MODES[values.mode];
 

@@ -18,9 +18,9 @@ export function UnfinishedLineNotices() {
   };
   return (
     <>
-      {drafts.map((draft) => (
+      {drafts.map((draft, index) => (
         <Notice
-          key={draft.key}
+          key={index}
           icon="create-outline"
           message={strings.lines.unfinished(productsById.get(draft.productId).nameAr)}
           action={{ label: strings.lines.resume, onPress: () => setOpenDraft(draft) }}

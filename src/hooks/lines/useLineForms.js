@@ -2,7 +2,6 @@ import { roomsSchema } from '@marmar/domain';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useActiveProducts, useCatalog } from '../../context/CatalogContext';
-import { hashText } from '../../utils/hashText';
 import { createLineSheetSchema } from '../../utils/lineForm/createLineSheetSchema';
 import { createLineSheetValues, createRoomValues } from '../../utils/lineForm/lineSheetValues';
 import { useSchemaForm } from '../useSchemaForm';
@@ -16,13 +15,11 @@ export function useLineForms({ product, initialLine, isNew }) {
     const lineValues = createLineSheetValues(initialLine, [product, ...alternatives], isNew);
     return { lineValues, roomValues: createRoomValues(lineValues.roomPlan ?? undefined) };
   });
-  // The key covers the initial values, so that a draft never overwrites a later change of its line.
-  const { restoredDraft, saveDraft, removeDraft } = useLineDraft(() => ({
-    key: hashText(JSON.stringify([isNew, initialLine.id, initialValues])),
+  const { restoredDraft, saveDraft, removeDraft } = useLineDraft({
     productId: product.id,
-    initialLine,
     isNew,
-  }));
+    initialLine,
+  });
   const { lineValues, roomValues } = restoredDraft ?? initialValues;
   const schema = useMemo(
     () => createLineSheetSchema(product, productsById),

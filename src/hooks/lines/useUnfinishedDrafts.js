@@ -1,7 +1,5 @@
 /** The line forms that were neither saved nor discarded, as after a restart. */
-import { createLineFormValues } from '@marmar/domain';
-import { useRouter } from 'expo-router';
-import isEqual from 'fast-deep-equal';
+import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCatalog, useIsCatalogKnown } from '../../context/CatalogContext';
@@ -10,28 +8,28 @@ import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContex
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { useStoreSelector } from '../../state/useStoreSelector';
-
-const isSameLine = (line, otherLine) =>
-  line.id === otherLine.id && isEqual(createLineFormValues(line), createLineFormValues(otherLine));
+import { isDraftOfSheet } from './useLineDraft';
 
 /** An edit counts only while the cart holds its line as the edit found it. */
 export function useUnfinishedDrafts() {
   const { draftStore, sheetStore } = useLineDraftStores();
   const drafts = useStoreSelector(draftStore, (state) => state.value);
-  const { openKey } = useStoreSelector(sheetStore);
+  const { openSheet } = useStoreSelector(sheetStore);
   const lines = useCartList((list) => list.lines);
   const productsById = useCatalog((catalog) => catalog.productsById);
   return drafts.filter(
-    ({ key, productId, isNew, initialLine }) =>
-      key !== openKey &&
-      productsById.get(productId)?.active &&
-      (isNew || lines.some((line) => isSameLine(line, initialLine))),
+    (draft) =>
+      !(openSheet && isDraftOfSheet(draft, openSheet)) &&
+      productsById.get(draft.productId)?.active &&
+      (draft.isNew ||
+        lines.some((initialLine) => isDraftOfSheet(draft, { ...draft, initialLine }))),
   );
 }
 
 /** Points to the cart once after a start, since that is where an unfinished form is resumed. */
 export function useUnfinishedDraftReminder() {
   const router = useRouter();
+  const pathname = usePathname();
   const { showToast } = useToast();
   const hasDrafts = useUnfinishedDrafts().length > 0;
   const isLoaded = [
@@ -41,7 +39,7 @@ export function useUnfinishedDraftReminder() {
   ].every(Boolean);
 
   const showReminder = useEffectEvent(() => {
-    if (!hasDrafts) return;
+    if (!hasDrafts || pathname === '/cart') return;
     showToast(strings.lines.unfinishedReminder, {
       tone: 'info',
       action: { label: strings.lines.showCart, onPress: () => router.navigate('/cart') },

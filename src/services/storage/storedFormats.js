@@ -131,7 +131,6 @@ const billRowSchema = billSourceSchema.extend({
 });
 
 const lineDraftSchema = z.object({
-  key: z.number(),
   productId: z.string(),
   isNew: z.boolean(),
   isCalculating: z.boolean(),
