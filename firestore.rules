@@ -197,6 +197,14 @@ service cloud.firestore {
       allow read: if isStaff();
     }
 
+    match /priceAdjustments/{adjustmentId} {
+      allow read: if isStaff();
+    }
+
+    match /formerStaff/{uid} {
+      allow read: if isStaff();
+    }
+
     match /staffProfiles/{uid} {
       allow read: if isStaff();
     }

@@ -27,6 +27,22 @@ export function addCalendarDays(isoDate, dayCount) {
   return date.toISOString().slice(0, 10);
 }
 
+/** Cairo is 3 hours ahead of UTC in summer, and otherwise 2. */
+function getCairoDayStart(isoDate) {
+  const summerStart = new Date(`${isoDate}T00:00:00+03:00`);
+  return getCairoDate(summerStart) === isoDate
+    ? summerStart
+    : new Date(`${isoDate}T00:00:00+02:00`);
+}
+
+/** Returns the Dates that bound two inclusive Cairo dates. `endTime` is exclusive. */
+export function getCairoTimeRange({ startDate, endDate }) {
+  return {
+    startTime: getCairoDayStart(startDate),
+    endTime: getCairoDayStart(addCalendarDays(endDate, 1)),
+  };
+}
+
 export function getMonthStart(isoDate) {
   return `${isoDate.slice(0, 7)}-01`;
 }

@@ -36,6 +36,7 @@ export * from './offerLimits.js';
 export * from './offerSchemas.js';
 export * from './offerTotals.js';
 export * from './phone.js';
+export * from './priceAdjustment.js';
 export * from './productPages.js';
 export * from './requestActionSchemas.js';
 export * from './requestNumber.js';

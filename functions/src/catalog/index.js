@@ -1,6 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { bindCallable } from '../callable.js';
+import { adjustPrices } from './adjustPrices.js';
 import { importProducts } from './importProducts.js';
 import { refreshProductPages } from './refreshProductPages.js';
 import { saveCategory } from './saveCategory.js';
@@ -8,6 +9,8 @@ import { saveCompanySettings } from './saveCompanySettings.js';
 import { saveProduct } from './saveProduct.js';
 
 export const createCatalogFunctions = (dependencies) => ({
+  // A full catalog takes 40 commits.
+  adjustPrices: bindCallable(adjustPrices, dependencies, { timeoutSeconds: 300 }),
   importProducts: bindCallable(importProducts, dependencies),
   // Events are handled serially. A failed one is not retried, since the next write repeats its work.
   refreshProductPages: onDocumentWritten(

@@ -4,8 +4,11 @@ import { useCatalog } from '../../context/CatalogContext';
 import { createSearchIndex, queryCatalog } from '../../utils/search';
 import { useSearchIndex } from '../catalog/useSearchIndex';
 
-/** The products that match `query`, best match first, for each filter of the staff list. */
-export function useAdminProducts(query) {
+/** `filter` names one of the lists of `useAdminProducts`. An empty value matches every product. */
+export const DEFAULT_PRODUCT_CRITERIA = { query: '', categoryId: '', type: '', filter: 'active' };
+
+/** The products that match the criteria, best match first, for each filter of the staff list. */
+export function useAdminProducts({ query, categoryId, type }) {
   const activeIndex = useSearchIndex();
   const productsById = useCatalog((catalog) => catalog.productsById);
   const archivedIndex = useMemo(
@@ -13,12 +16,17 @@ export function useAdminProducts(query) {
     [productsById],
   );
   return useMemo(() => {
-    const active = queryCatalog(activeIndex, query);
+    const findProducts = (searchIndex) =>
+      queryCatalog(searchIndex, query).filter(
+        (product) =>
+          (!categoryId || product.categoryId === categoryId) && (!type || product.type === type),
+      );
+    const active = findProducts(activeIndex);
     return {
       active,
-      archived: queryCatalog(archivedIndex, query),
+      archived: findProducts(archivedIndex),
       withoutImages: active.filter((product) => product.imageKeys.length === 0),
       outOfStock: active.filter((product) => !product.inStock),
     };
-  }, [activeIndex, archivedIndex, query]);
+  }, [activeIndex, archivedIndex, categoryId, query, type]);
 }

@@ -3,23 +3,19 @@ import { useRouter } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
 import { CreateButton } from '../../components/admin/editing/CreateButton';
+import { ProductFilters } from '../../components/admin/products/ProductFilters';
 import { ProductList } from '../../components/admin/products/ProductList';
 import { SetupGuide } from '../../components/admin/products/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import {
-  AppButton,
-  Chip,
-  ChipRow,
-  EmptyState,
-  Row,
-  Screen,
-  SearchField,
-} from '../../components/ui';
+import { AppButton, Caption, EmptyState, Row, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
-import { useAdminProducts } from '../../hooks/catalogAdmin/useAdminProducts';
+import { useAppTheme } from '../../context/ThemeContext';
+import {
+  DEFAULT_PRODUCT_CRITERIA,
+  useAdminProducts,
+} from '../../hooks/catalogAdmin/useAdminProducts';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
-import { formatNumber } from '../../i18n/numbers';
 
 const BULK_ACTIONS = [
   {
@@ -34,15 +30,24 @@ export function AdminProductsScreen() {
   const router = useRouter();
   const isWide = useIsWideLayout();
   const hasProducts = useCatalog((catalog) => catalog.productsById.size > 0);
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('active');
-  const deferredQuery = useDeferredValue(query);
-  const productsByFilter = useAdminProducts(deferredQuery);
+  const { spacing } = useAppTheme();
+  const [criteria, setCriteria] = useState(DEFAULT_PRODUCT_CRITERIA);
+  const deferredCriteria = useDeferredValue(criteria);
+  const productsByFilter = useAdminProducts(deferredCriteria);
+  const products = productsByFilter[deferredCriteria.filter];
 
-  function clearSelection() {
-    setQuery('');
-    setFilter('active');
-  }
+  const priceBar = (
+    <Row isWrapping justify="space-between" style={{ paddingBottom: spacing.xs }}>
+      <Caption>{strings.listPrices.basis}</Caption>
+      <AppButton
+        variant="text"
+        isCompact
+        icon="pricetags-outline"
+        label={strings.priceAdjustment.title}
+        onPress={() => router.push({ pathname: '/admin/products/prices', params: criteria })}
+      />
+    </Row>
+  );
 
   const bulkButtons = BULK_ACTIONS.map(({ href, ...buttonProps }) => (
     <AppButton
@@ -74,29 +79,19 @@ export function AdminProductsScreen() {
         hasProducts && (
           <>
             {!isWide && <Row align="stretch">{bulkButtons}</Row>}
-            <SearchField
-              label={strings.productAdmin.search}
-              value={query}
-              onChangeText={setQuery}
+            <ProductFilters
+              criteria={criteria}
+              productsByFilter={productsByFilter}
+              onChange={(changes) => setCriteria({ ...criteria, ...changes })}
             />
-            <ChipRow role="radiogroup" aria-label={strings.productAdmin.filterLabel}>
-              {Object.entries(productsByFilter).map(([name, products]) => (
-                <Chip
-                  key={name}
-                  role="radio"
-                  label={`${strings.productAdmin.filters[name]} ${formatNumber(products.length)}`}
-                  isSelected={name === filter}
-                  onPress={() => setFilter(name)}
-                />
-              ))}
-            </ChipRow>
           </>
         )
       }
     >
       <ProductList
-        products={productsByFilter[filter]}
-        selectionKey={`${filter} ${deferredQuery}`}
+        products={products}
+        selectionKey={deferredCriteria}
+        header={products.length > 0 ? priceBar : null}
         emptyState={
           <CatalogGate>
             {hasProducts ? (
@@ -104,7 +99,10 @@ export function AdminProductsScreen() {
                 icon="search-outline"
                 title={strings.productAdmin.noMatches}
                 hint={strings.productAdmin.noMatchesHint}
-                action={{ label: strings.productAdmin.showAll, onPress: clearSelection }}
+                action={{
+                  label: strings.productAdmin.showAll,
+                  onPress: () => setCriteria(DEFAULT_PRODUCT_CRITERIA),
+                }}
               />
             ) : (
               <SetupGuide />

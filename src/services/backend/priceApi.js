@@ -1,5 +1,19 @@
-/** Staff-only list prices. Each method resolves to a Map of product id to `pricesPerM2`. */
-import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+/** Staff-only list prices. A fetch resolves to a Map of product id to `pricesPerM2`. */
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+} from 'firebase/firestore';
+
+import { watchQuery } from './documents';
+
+// Above this count, one query for the collection replaces a request per document.
+const MAX_DOCUMENT_FETCH_COUNT = 200;
+const ADJUSTMENT_TIMEOUT_MS = 300_000;
 
 const createPriceMap = (snapshots) =>
   new Map(
@@ -8,13 +22,24 @@ const createPriceMap = (snapshots) =>
       .map((snapshot) => [snapshot.id, snapshot.get('pricesPerM2')]),
   );
 
-export function createPriceApi({ firestore }) {
+export function createPriceApi({ firestore, callFunction }) {
   const prices = collection(firestore, 'prices');
+  const fetchAllPrices = async () => createPriceMap((await getDocsFromServer(prices)).docs);
   return {
-    fetchPrices: async (productIds) =>
-      createPriceMap(
-        await Promise.all([...new Set(productIds)].map((id) => getDocFromServer(doc(prices, id)))),
+    async fetchPrices(productIds) {
+      const ids = [...new Set(productIds)];
+      if (ids.length > MAX_DOCUMENT_FETCH_COUNT) return fetchAllPrices();
+      return createPriceMap(await Promise.all(ids.map((id) => getDocFromServer(doc(prices, id)))));
+    },
+    fetchAllPrices,
+    adjustPrices: (data) =>
+      callFunction('adjustPrices', data, { timeoutMs: ADJUSTMENT_TIMEOUT_MS }),
+    /** Reports null when there has been none. */
+    watchLatestAdjustment: (onData, onError) =>
+      watchQuery(
+        query(collection(firestore, 'priceAdjustments'), orderBy('createdAt', 'desc'), limit(1)),
+        ([adjustment = null]) => onData(adjustment),
+        onError,
       ),
-    fetchAllPrices: async () => createPriceMap((await getDocsFromServer(prices)).docs),
   };
 }

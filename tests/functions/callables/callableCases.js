@@ -71,6 +71,14 @@ const buildProductEdit = async ({ backend }) => ({
 });
 
 export const CALLABLE_CASES = {
+  adjustPrices: {
+    allowedCallers: STAFF_NAMES,
+    buildArguments: async ({ backend }) => ({
+      productIds: [(await backend.createProduct({ pricesPerM2: { 20: 650 } })).id],
+      percent: 10,
+      roundingStep: 5,
+    }),
+  },
   assignRequest: {
     allowedCallers: STAFF_NAMES,
     buildArguments: (workflow) =>

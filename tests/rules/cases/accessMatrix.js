@@ -65,6 +65,8 @@ const ACCESS_BY_PATH = {
   'settings/unlisted': {},
   'migrations/2': { get: STAFF },
   'prices/stored': { get: STAFF, list: STAFF },
+  'priceAdjustments/stored': { get: STAFF, list: STAFF },
+  'formerStaff/stored': { get: STAFF, list: STAFF },
   'staffProfiles/staff': { get: STAFF, list: STAFF },
   'dailyStats/2026-01-01': { get: STAFF, list: STAFF },
   'users/owner/formerContacts/stored': {},

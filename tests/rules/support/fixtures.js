@@ -88,6 +88,8 @@ export const STORED_DOCUMENTS = {
   'settings/unlisted': { value: 1 },
   'migrations/2': { isComplete: true },
   'prices/stored': { pricesPerM2: { 20: 650 } },
+  'priceAdjustments/stored': { percent: 10 },
+  'formerStaff/stored': { name: 'موظف تجريبي' },
   'staffProfiles/staff': { name: 'موظف تجريبي' },
   'dailyStats/2026-01-01': { requestCount: 1 },
   'attachments/stored': { uploaderId: 'owner', requestId: null },

@@ -2,16 +2,15 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePriceCache } from '../../../hooks/catalogAdmin/useListPrices';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { RowList } from '../editing/RowList';
 import { ProductRow } from './ProductRow';
 
-const renderRow = ({ item }) => <ProductRow product={item} />;
-const renderCell = ({ item }) => <ProductRow product={item} style={styles.cell} />;
-
 /** It returns to the top when `selectionKey` changes, and stays in place when a product does. */
-export function ProductList({ products, selectionKey, emptyState }) {
+export function ProductList({ products, selectionKey, header, emptyState }) {
   const isWide = useIsWideLayout();
+  const priceCache = usePriceCache();
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -24,9 +23,12 @@ export function ProductList({ products, selectionKey, emptyState }) {
       ref={listRef}
       screenOptions={{ width: 'wide', isTab: !isWide }}
       data={products}
-      renderItem={isWide ? renderCell : renderRow}
+      renderItem={({ item }) => (
+        <ProductRow product={item} priceCache={priceCache} style={isWide && styles.cell} />
+      )}
       numColumns={isWide ? 2 : 1}
       columnWrapperStyle={isWide && styles.columns}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />
   );

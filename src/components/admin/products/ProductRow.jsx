@@ -6,6 +6,7 @@ import { useCatalog } from '../../../context/CatalogContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useCatalogWrite } from '../../../hooks/catalogAdmin/useCatalogWrite';
+import { useListPrices } from '../../../hooks/catalogAdmin/useListPrices';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { formatAvailability, formatProductSummary } from '../../../i18n/productText';
@@ -13,6 +14,7 @@ import { StoneImage } from '../../catalog/StoneImage';
 import { AppText, Caption, RoundButton, useConfirmation } from '../../ui';
 import { ListRow } from '../editing/ListRow';
 import { RestoreButton } from '../editing/RestoreButton';
+import { ProductPrices } from './ProductPrices';
 
 function ArchiveButton({ product }) {
   const { adminApi } = useServices();
@@ -55,8 +57,9 @@ function ArchiveButton({ product }) {
   );
 }
 
-export const ProductRow = memo(function ProductRow({ product, style }) {
+export const ProductRow = memo(function ProductRow({ product, priceCache, style }) {
   const router = useRouter();
+  const prices = useListPrices(product, priceCache);
   const categoryName = useCatalog(
     (catalog) => catalog.categoriesById.get(product.categoryId)?.nameAr,
   );
@@ -79,6 +82,7 @@ export const ProductRow = memo(function ProductRow({ product, style }) {
       <AppText variant="caption" color={stateText ? 'warning' : 'muted'} numberOfLines={1}>
         {joinDetails([stateText, categoryName])}
       </AppText>
+      <ProductPrices product={product} {...prices} />
     </ListRow>
   );
 });
