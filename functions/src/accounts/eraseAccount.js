@@ -42,6 +42,7 @@ export async function eraseAccount(user, dependencies) {
   await firestore.runTransaction((transaction) =>
     removeStaffMember(transaction, user.uid, dependencies),
   );
+  await firestore.doc(`formerStaff/${user.uid}`).delete();
   await deleteUnsentAttachments(user.uid, dependencies);
   // Deleted last, because a redelivery after a failure needs its contact details.
   await firestore.recursiveDelete(profileSnapshot.ref);

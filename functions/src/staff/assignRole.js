@@ -55,6 +55,9 @@ function writeProfiles({ uid, email, role, name }, dependencies) {
     const profileSnapshot = await transaction.get(firestore.doc(`users/${uid}`));
     if (!STAFF_ROLES.includes(role)) {
       await removeStaffMember(transaction, uid, dependencies);
+      // The report still names the member beside their closed requests.
+      if (profileSnapshot.get('role'))
+        transaction.set(firestore.doc(`formerStaff/${uid}`), { name: profileSnapshot.get('name') });
       if (profileSnapshot.exists)
         transaction.update(profileSnapshot.ref, { role: FieldValue.delete() });
       return;
