@@ -60,8 +60,7 @@ export const offer = {
     finishing: 'تشطيب معدّل',
   },
   requested: (lineText) => `المطلوب: ${lineText}`,
-  // The no-break space keeps the unit beside its number in the document's narrow column.
-  area: (areaText) => `المساحة ${areaText.replace(' ', '\u00a0')}`,
+  area: (areaText) => `المساحة ${areaText}`,
   pricePerUnit: (priceText, unitText) => `${priceText} / ${unitText}`,
   serviceQuantity: (quantityText, priceText) => `${quantityText} × ${priceText}`,
   subtotal: 'المجموع',
@@ -73,6 +72,7 @@ export const offer = {
     change_requested: 'طُلب تعديل العرض',
     declined: 'تم رفض العرض',
   },
+  acceptanceVoid: 'لم يعد هذا القبول ساريًا',
   earlierResponses: 'الردود السابقة',
   showAllResponses: (count) => `عرض كل الردود (${count})`,
   acceptedWarning: 'تنبيه: العميل قبل هذا العرض.',

@@ -61,3 +61,22 @@ test('names the response limit, and lists the earlier responses on request', asy
   await fireEventAsync.press(screen.getByLabelText(/^عرض كل الردود/));
   expect(screen.getAllByText(/^تعليق /)).toHaveLength(10);
 });
+
+test.each([
+  ['open', {}, 0],
+  ['sold', { status: 'closed', isSold: true }, 0],
+  ['lost', { status: 'closed', isSold: false }, 1],
+  ['cancelled', { status: 'cancelled' }, 1],
+  ['withdrawn', { status: 'contacted', offer: null, offerHistory: [buildOffer()] }, 1],
+  ['revised', { offer: buildOffer({ version: 2 }), offerHistory: [buildOffer()] }, 1],
+])(
+  'says whether an acceptance still holds when its offer is %s',
+  async (state, fields, expectedCount) => {
+    renderRequest({
+      offerResponses: [{ offerVersion: 1, decision: 'accepted', at: 0 }],
+      ...fields,
+    });
+    await screen.findByText('تم قبول العرض');
+    expect(screen.queryAllByText('لم يعد هذا القبول ساريًا')).toHaveLength(expectedCount);
+  },
+);

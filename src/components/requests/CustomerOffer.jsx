@@ -56,7 +56,7 @@ export function CustomerOffer({ request, errorCode, needsContact }) {
       )}
       {offer && (
         <OfferCard request={request} offer={offer} hasBreakdown={false}>
-          <OfferResponseNotice response={response} />
+          <OfferResponseNotice request={request} response={response} />
           {needsContact && <Notice tone="warning" message={getErrorText(errorCode)} />}
           {errorCode || response ? (
             <Row isWrapping>

@@ -32,6 +32,7 @@ export function OfferResponseHistory({ request }) {
       {visibleResponses.map((response, index) => (
         <OfferResponseNotice
           key={index}
+          request={request}
           response={response}
           offerText={formatAnsweredOffer(response)}
         />

@@ -32,6 +32,11 @@ export function getOfferState(request, offer, nowMs) {
 
 export const isVoidState = (state) => state !== 'valid' && state !== 'accepted';
 
+/** True for the latest response to the current offer, unless the request ended without a sale. */
+export const isResponseInEffect = (request, response) =>
+  response === getCurrentResponse(request) &&
+  !isVoidState(getOfferState(request, request.offer, null));
+
 /** Gives a slab line its `areaText`, and the stone's slab size unless it has a size of its own. */
 function describeSlabs(line, { stones }) {
   if (line.unit !== 'slab') return line;

@@ -14,7 +14,7 @@ export function SentOffer({ request, session }) {
   const statusChange = useStatusChange({ request, session });
   return (
     <OfferCard request={request} offer={request.offer}>
-      <OfferResponseNotice response={getCurrentResponse(request)} />
+      <OfferResponseNotice request={request} response={getCurrentResponse(request)} />
       <ErrorNotice error={statusChange.error} />
       <Row isWrapping>
         <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
