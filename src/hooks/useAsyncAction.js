@@ -24,5 +24,7 @@ export function useAsyncAction(action) {
     return error === null;
   }
 
-  return { ...state, run };
+  const clearError = () => setState(({ isPending }) => ({ isPending, error: null }));
+
+  return { ...state, run, clearError };
 }

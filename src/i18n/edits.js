@@ -21,5 +21,6 @@ export const edits = {
 };
 
 export const editErrors = {
+  'note-unsaved': 'لم يُنسخ الطلب لأن ملاحظتك الداخلية لم تُحفظ بعد. راجعها ثم أعد النسخ.',
   'draft-changed': 'لم يُرسل العرض لأن المسودة تغيّرت. راجعها ثم أرسله.',
 };

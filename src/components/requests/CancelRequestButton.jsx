@@ -3,7 +3,7 @@ import { getAllowedStatuses } from '@marmar/domain';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useObservedAction } from '../../hooks/useObservedAction';
 import { strings } from '../../i18n';
 import { isolateLtr } from '../../i18n/numbers';
 import { OnlineButton, useConfirmation } from '../ui';
@@ -13,10 +13,13 @@ export function CancelRequestButton({ request }) {
   const { showToast, showError } = useToast();
   const { confirmAction, confirmationDialog } = useConfirmation();
   // The server checks the status itself, and a revision check would also refuse after an assignment.
-  const cancelAction = useAsyncAction(() =>
-    requestActionsApi
-      .changeRequestStatus({ requestId: request.id, status: 'cancelled' })
-      .then(() => showToast(strings.requests.cancelled), showError),
+  const cancelAction = useObservedAction(
+    () => requestActionsApi.changeRequestStatus({ requestId: request.id, status: 'cancelled' }),
+    {
+      isStored: () => request.status === 'cancelled',
+      onSuccess: () => showToast(strings.requests.cancelled),
+      onError: showError,
+    },
   );
 
   async function cancelRequest() {

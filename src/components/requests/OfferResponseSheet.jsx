@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useObservedAction } from '../../hooks/useObservedAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { strings } from '../../i18n';
 import { formatMoney, joinDetails } from '../../i18n/format';
@@ -24,16 +24,28 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
     comment: '',
   });
   const { decision, comment } = useWatch({ control });
-  const responseAction = useAsyncAction(async (values) => {
-    await requestActionsApi.respondToOffer({
-      ...values,
-      requestId: request.id,
-      offerVersion: offer.version,
-      responseId,
-    });
-    showToast(strings.offer.responseSent);
-    onClose();
-  });
+  const responseAction = useObservedAction(
+    (values) =>
+      requestActionsApi.respondToOffer({
+        ...values,
+        requestId: request.id,
+        offerVersion: offer.version,
+        responseId,
+      }),
+    {
+      isStored: (values) =>
+        request.offerResponses?.some(
+          (response) =>
+            response.id === responseId &&
+            response.decision === values.decision &&
+            response.comment === values.comment,
+        ),
+      onSuccess() {
+        showToast(strings.offer.responseSent);
+        onClose();
+      },
+    },
+  );
 
   return (
     <Sheet

@@ -1,8 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
 
 import { mergeEdits } from '../../utils/mergeEdits';
 import { copyPathValues, hasOverlappingPath } from '../../utils/valuePaths';
-import { useAsyncAction } from '../useAsyncAction';
+import { useObservedAction } from '../useObservedAction';
 import { useSchemaForm } from '../useSchemaForm';
 
 /**
@@ -35,15 +36,22 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     return merge.conflictPaths;
   }
 
-  const saveAction = useAsyncAction(async (data, onSaved) => {
-    // react-hook-form mutates nested values in place, and typing may continue during the call.
-    const submittedValues = structuredClone(getValues());
-    const { revision } = await save(data, submittedValues.revision);
-    rebaseEdits(submittedValues, { ...submittedValues, revision });
-    setConflictPaths(null);
-    // `onSaved` may navigate, which must not happen to a screen that the user has opened since.
-    if (isMountedRef.current) onSaved();
+  const saveAction = useObservedAction(({ data, values }) => save(data, values.revision), {
+    isStored: ({ data, values }) =>
+      storedValues.revision > values.revision && isEqual(schema.safeParse(storedValues).data, data),
+    onSuccess({ values, onSaved }, { revision } = storedValues) {
+      rebaseEdits(values, { ...values, revision });
+      setConflictPaths(null);
+      // `onSaved` may navigate, which must not happen to a screen that the user has opened since.
+      if (isMountedRef.current) onSaved();
+    },
   });
+
+  const submitForm = (onSaved) =>
+    // react-hook-form mutates nested values in place, and typing may continue during the call.
+    handleSubmit((data) =>
+      saveAction.run({ data, values: structuredClone(getValues()), onSaved }),
+    )();
 
   const isOutdated = storedValues.revision > baseValues.revision && !saveAction.isPending;
   const isRefusalResolved = saveAction.error?.details?.currentRevision <= baseValues.revision;
@@ -63,7 +71,7 @@ export function useRevisionedForm({ schema, storedValues, save }) {
     conflictPaths,
     isSaving: saveAction.isPending,
     saveError: isRefusalResolved ? null : saveAction.error,
-    submitForm: (onSaved) => handleSubmit((data) => saveAction.run(data, onSaved))(),
+    submitForm,
     mergeStoredValues: () =>
       setConflictPaths([...(conflictPaths ?? []), ...rebaseEdits(baseValues, storedValues)]),
     resolveConflicts(paths, isOwnKept) {

@@ -6,7 +6,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useToast } from '../../../context/ToastContext';
 import { useStaffNames, useStaffProfiles } from '../../../hooks/dashboard/useStaffProfiles';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useObservedAction } from '../../../hooks/useObservedAction';
 import { strings } from '../../../i18n';
 import { ChoiceField } from '../../form';
 import { Sheet } from '../../sheet';
@@ -20,13 +20,14 @@ export function AssigneeChip({ request, session }) {
   const getStaffName = useStaffNames(strings.staffRequest.me);
   // The request's revision when the sheet opened; null while it is closed.
   const [expectedRevision, setExpectedRevision] = useState(null);
-  const assignAction = useAsyncAction((assigneeId) => {
-    setExpectedRevision(null);
-    return session
-      .assignRequest({ assigneeId: assigneeId || null, expectedRevision })
-      .catch(showError);
-  });
   const selectedId = request.assigneeId ?? '';
+  const assignAction = useObservedAction(
+    (assigneeId) => {
+      setExpectedRevision(null);
+      return session.assignRequest({ assigneeId: assigneeId || null, expectedRevision });
+    },
+    { isStored: (assigneeId) => assigneeId === selectedId, onError: showError },
+  );
   const options = [
     { value: user.uid, label: strings.staffRequest.me },
     { value: '', label: strings.staffRequest.unassigned },

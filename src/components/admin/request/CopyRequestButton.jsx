@@ -1,11 +1,11 @@
 /** Copies a request to a new one and opens that. The copy of an open request replaces it. */
-import { getRequestContact, isFinalStatus } from '@marmar/domain';
+import { DomainError, getRequestContact, isFinalStatus } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useObservedAction } from '../../../hooks/useObservedAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
 import { OnlineButton, useConfirmation } from '../../ui';
@@ -25,28 +25,36 @@ export function CopyRequestButton({ request, session, style }) {
   // A retry reuses the id, so a lost reply creates no second copy.
   const [requestId] = useState(submissionApi.createRequestId);
 
-  function openCopy({ number }) {
-    showToast(strings.staffRequest.copied(isolateLtr(number)));
-    router.replace(`/admin/requests/${requestId}`);
+  async function createCopy(expectedRevision) {
+    // The copy takes the stored note, so a pending autosave goes first.
+    await session.saveEdits();
+    const { statuses } = session.store.getState();
+    if (['saving', 'conflict'].includes(statuses.internalNote))
+      throw new DomainError('note-unsaved', `internalNote of request ${request.id} is not stored`);
+    return requestActionsApi.createStaffRequest({
+      requestId,
+      sourceRequestId: request.id,
+      expectedRevision,
+    });
   }
 
-  const copyAction = useAsyncAction(async () => {
+  const copyAction = useObservedAction(createCopy, {
+    isStored: () => request.replacedByRequestId === requestId,
+    onSuccess(expectedRevision, reply) {
+      showToast(strings.staffRequest.copied(isolateLtr(reply?.number ?? request.replacedByNumber)));
+      router.replace(`/admin/requests/${requestId}`);
+    },
+    onError: showError,
+  });
+
+  async function confirmCopy() {
     const isConfirmed = await confirmAction({
       title: strings.staffRequest.copy,
       message: getConfirmationMessage(request),
       confirmLabel: strings.staffRequest.copyConfirm,
     });
-    if (!isConfirmed) return;
-    // The copy takes the stored note, so a pending autosave goes first.
-    await session.saveEdits();
-    await requestActionsApi
-      .createStaffRequest({
-        requestId,
-        sourceRequestId: request.id,
-        expectedRevision: request.revision,
-      })
-      .then(openCopy, showError);
-  });
+    if (isConfirmed) await copyAction.run(request.revision);
+  }
 
   if (!getRequestContact(request) || request.replacedByRequestId) return null;
   return (
@@ -56,7 +64,7 @@ export function CopyRequestButton({ request, session, style }) {
         icon="copy-outline"
         label={strings.staffRequest.copy}
         isLoading={copyAction.isPending}
-        onPress={copyAction.run}
+        onPress={confirmCopy}
         style={style}
       />
       {confirmationDialog}

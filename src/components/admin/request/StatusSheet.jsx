@@ -26,7 +26,7 @@ export function StatusSheet({ request, session, isInitiallyClosing, onSendOffer,
   const [hasFailed, setHasFailed] = useState(false);
   const [isClosing, setIsClosing] = useState(isInitiallyClosing);
   const baseRequest = hasFailed ? request : initialRequest;
-  const statusChange = useStatusChange({ request: baseRequest, session, onChanged: onClose });
+  const statusChange = useStatusChange({ request, session, onChanged: onClose });
   const statuses = getAllowedStatuses(baseRequest, 'staff');
 
   async function changeStatus(status, saleOutcome) {

@@ -1,6 +1,6 @@
 import { isRevisionStep } from '@marmar/domain';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useObservedAction } from '../../../hooks/useObservedAction';
 import { strings } from '../../../i18n';
 import { isolateLtr } from '../../../i18n/numbers';
 import { useConfirmation } from '../../ui';
@@ -23,14 +23,22 @@ function getConfirmation(request, status) {
   };
 }
 
-/** `run({ status, saleOutcome?, expectedRevision })` asks first when the change cannot be undone. */
+/**
+ * `run({ status, saleOutcome?, expectedRevision })` asks first when the change cannot be undone. It
+ * resolves to false when the call fails.
+ */
 export function useStatusChange({ request, session, onChanged }) {
   const { confirmAction, confirmationDialog } = useConfirmation();
-  const action = useAsyncAction(async (data) => {
-    const confirmation = getConfirmation(request, data.status);
-    if (confirmation && !(await confirmAction(confirmation))) return;
-    await session.changeStatus(data);
-    onChanged?.();
+  const action = useObservedAction(session.changeStatus, {
+    isStored: ({ status }) => request.status === status,
+    onSuccess: () => onChanged?.(),
   });
-  return { ...action, confirmationDialog };
+
+  async function run(data) {
+    const confirmation = getConfirmation(request, data.status);
+    if (confirmation && !(await confirmAction(confirmation))) return true;
+    return action.run(data);
+  }
+
+  return { ...action, run, confirmationDialog };
 }
