@@ -12,7 +12,7 @@ import { canSendOffer, omitUndefined } from '@marmar/domain';
 import isEqual from 'fast-deep-equal';
 
 import { createStore } from '../utils/createStore';
-import { isDraftInOffer } from '../utils/offer/sentDraft';
+import { createSentDraft, isDraftInOffer } from '../utils/offer/sentDraft';
 import { hasOverlappingPath, listChangedPaths, listDifferences } from '../utils/valuePaths';
 import {
   FIELDS,
@@ -37,6 +37,12 @@ export function createRequestEditor({ storageKey, editStore, onEditErased }) {
   const getStoredValue = (field) =>
     sources.internal[field] ?? (field === 'offerDraft' ? sources.defaultDraft : '');
   const getValue = (field) => edits[field]?.value ?? getStoredValue(field);
+
+  /** Sending clears the stored draft, so a replaced value is then compared with the offer. */
+  function getReplacingValue(field) {
+    const { offer } = sources.request;
+    return field === 'offerDraft' && offer ? createSentDraft(offer) : getValue(field);
+  }
 
   function persistEdits(unsavedEdits) {
     const entry =
@@ -68,7 +74,7 @@ export function createRequestEditor({ storageKey, editStore, onEditErased }) {
       conflicts,
       replacements: mapFields((field) =>
         replacements[field].flatMap(({ path, ownVersion }) =>
-          listDifferences([path], ownVersion, getValue(field)),
+          listDifferences([path], ownVersion, getReplacingValue(field)),
         ),
       ),
     });

@@ -118,6 +118,8 @@ export function createRequestSession({
         editor.showReplacements('offerDraft', draft);
       throw new DomainError('draft-changed', `offerDraft of request ${requestId} has changed`);
     }
+    // Before the call, whose reply may be lost: the member has confirmed the changed values.
+    editor.dismissReplacements('offerDraft');
     await requestActionsApi.changeRequestStatus({
       requestId,
       status: 'offer_sent',
@@ -135,7 +137,6 @@ export function createRequestSession({
       if (error.code === 'stale-revision') offerBaseRevision = null;
       throw error;
     }
-    editor.dismissReplacements('offerDraft');
     // What was typed during the call stays, as an unsent draft.
     if (isEqual(store.getState().values.offerDraft, draft)) discardEdit('offerDraft');
   }

@@ -210,6 +210,17 @@ test.each([
   },
 );
 
+test("shows the sent price, and not the list price, as a colleague's change", async () => {
+  await openRequest();
+  await typeText(FIRST_PRICE, '150');
+  await runAutosave();
+  await saveAsColleague(priceLine('line-0', '175'));
+  await sendAsColleague(readDraft());
+
+  await screen.findByRole('button', { name: 'تعديل العرض' });
+  expect(screen.getAllByText(/^1\d\d$/).map(({ props }) => props.children)).toEqual(['150', '175']);
+});
+
 test('a send whose reply is lost gives no warning and leads to WhatsApp', async () => {
   await openRequest();
   const { changeRequestStatus } = server.api;
