@@ -193,6 +193,10 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    match /settings/pricing {
+      allow get: if isStaff();
+    }
+
     match /prices/{productId} {
       allow read: if isStaff();
     }

@@ -14,6 +14,7 @@ const LINE_RULES = {
   ...keepFields('id', 'kind', 'productId', 'productName', 'unitPrice', 'amount'),
   ...keepFields('unit', 'quantity', 'lengthCm', 'widthCm', 'thicknessMm'),
   ...keepFields('purpose', 'finish', 'edgeProfile'),
+  ...keepFields('baseLineId', 'isOptional', 'serviceId', 'parentLineId'),
   ...keepFields('alternativeProductIds', 'alternativeProductNames'),
   worktop: {
     ...keepFields('runLengthsCm', 'depthCm', 'splashHeightCm', 'exposedEndCount'),
@@ -26,6 +27,8 @@ const LINE_RULES = {
 const OFFER_RULES = {
   ...keepFields('version', 'mode', 'sentAt', 'validUntil', 'currency', 'company', 'stones'),
   ...keepFields('subtotal', 'discountAmount', 'vatPercent', 'vatAmount', 'total'),
+  ...keepFields('discountPercent', 'installation'),
+  extensions: keepFields('previousValidUntil', 'validUntil', 'at', 'byStaffId'),
   lines: LINE_RULES,
   notes: maskText,
 };
@@ -33,13 +36,16 @@ const OFFER_RULES = {
 const REQUEST_RULES = {
   ...keepFields('id', 'number', 'sequenceNumber', 'revision', 'formatVersion'),
   ...keepFields('status', 'contactMethod', 'assigneeId', 'createdAt', 'updatedAt'),
-  ...keepFields('neededByDate', 'installation', 'isSold'),
+  ...keepFields('neededByDate', 'installation', 'isSold', 'saleSelectedLineIds'),
   ...keepFields('replacedByRequestId', 'replacedByNumber', 'replacesRequestId', 'replacesNumber'),
   statusHistory: keepFields('status', 'at', 'byStaffId'),
   items: LINE_RULES,
   offer: OFFER_RULES,
   offerHistory: OFFER_RULES,
-  offerResponses: keepFields('id', 'offerVersion', 'decision', 'at', 'total', 'requestNumber'),
+  offerResponses: {
+    ...keepFields('id', 'offerVersion', 'decision', 'at', 'requestNumber'),
+    ...keepFields('selectedLineIds', 'total'),
+  },
 };
 
 /** The staff-only document of a request. */
@@ -48,6 +54,7 @@ const INTERNAL_RULES = {
   isSpam: keepValue,
   followUp: keepFields('date', 'setAt'),
   offerDraft: OFFER_RULES,
+  listDiscountsByVersion: keepValue,
   saleOutcome: keepFields('result', 'reason', 'amount'),
 };
 

@@ -1,17 +1,20 @@
 /**
  * A draft is the offer form's values as typed: `{ mode: 'itemized' | 'plain', lines, total,
- * discountAmount, vatPercent, validUntil, notes }`. It holds the fields of both modes, and an
- * unavailable line keeps its other fields, so that switching back loses nothing.
+ * installation, discountAmount, discountPercent, vatPercent, validUntil, notes }`. It holds the
+ * fields of both modes, and an unavailable line keeps its other fields, so that switching back
+ * loses nothing. A line has a `note` only when it is not the customer's, which the request holds.
  */
 import * as z from 'zod';
 
-import { MAX_CART_LINES, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from './constants.js';
+import { INSTALLATION_OPTIONS, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from './constants.js';
 import { addCalendarDays, getCairoDate } from './dates.js';
 import { documentIdSchema, makeOptional } from './fieldSchemas.js';
 import { mapLineFields } from './lines/lineFields.js';
+import { findLine } from './lines/lineIds.js';
 import { lineIdSchema, requireLineIds } from './lines/lineSchemas.js';
 import { omitUndefined } from './objects.js';
-import { DEFAULT_OFFER_VALIDITY_DAYS, MAX_SERVICE_LINES } from './offerLimits.js';
+import { DEFAULT_OFFER_VALIDITY_DAYS, MAX_OFFER_LINES } from './offerLimits.js';
+import { choiceFields, serviceLinkFields } from './offerSchemas.js';
 
 const createTypedTextSchema = (maxLength, errorCode) =>
   z
@@ -30,6 +33,8 @@ const draftLineSchema = z
     ...mapLineFields(({ schema }) => z.union([typedTextSchema, schema]).optional()),
     productId: makeOptional(documentIdSchema),
     productName: typedTextSchema,
+    ...choiceFields,
+    ...serviceLinkFields,
     label: typedTextSchema,
     unitPrice: typedTextSchema,
   })
@@ -38,11 +43,11 @@ const draftLineSchema = z
 export const offerDraftSchema = z
   .object({
     mode: z.enum(['itemized', 'plain']),
-    lines: requireLineIds(
-      z.array(draftLineSchema).max(MAX_CART_LINES + MAX_SERVICE_LINES, 'service-line-limit'),
-    ),
+    lines: requireLineIds(z.array(draftLineSchema).max(MAX_OFFER_LINES, 'offer-line-limit')),
     total: typedTextSchema,
+    installation: makeOptional(z.enum(INSTALLATION_OPTIONS)),
     discountAmount: typedTextSchema,
+    discountPercent: typedTextSchema,
     vatPercent: typedTextSchema,
     validUntil: typedTextSchema,
     notes: createTypedTextSchema(MAX_NOTE_LENGTH, 'note-too-long'),
@@ -61,21 +66,36 @@ export function createDraftLine({ amount, ...line }, unitPrice = line.unitPrice)
   };
 }
 
+export function omitRequestedNote({ note, ...line }, requestedLine) {
+  return note && note !== requestedLine?.note ? { ...line, note } : line;
+}
+
 /**
  * Returns a draft that is valid for the company's usual period from `now`. It repeats `offer` when
  * one is given; otherwise each of `requestedLines` is priced by `getUnitPrice(line)`, which may
  * return null.
  */
-export function createOfferDraft({ requestedLines, offer, getUnitPrice, companySettings, now }) {
-  const isPlain = offer ? !offer.lines : requestedLines.length === 0;
+export function createOfferDraft({
+  requestedLines = [],
+  offer,
+  getUnitPrice,
+  companySettings,
+  now,
+}) {
+  const isPlain = offer && !offer.lines;
   const validityDays = companySettings?.offerValidityDays ?? DEFAULT_OFFER_VALIDITY_DAYS;
   return {
     mode: isPlain ? 'plain' : 'itemized',
     lines: (offer?.lines ?? requestedLines).map((line) =>
-      createDraftLine(line, getUnitPrice?.(line)),
+      createDraftLine(
+        omitRequestedNote(line, findLine(requestedLines, line.id)),
+        getUnitPrice?.(line),
+      ),
     ),
     total: isPlain ? convertToText(offer?.total) : '',
-    discountAmount: convertToText(offer?.discountAmount || null),
+    ...(offer?.installation && { installation: offer.installation }),
+    discountAmount: offer?.discountPercent ? '' : convertToText(offer?.discountAmount || null),
+    discountPercent: convertToText(offer?.discountPercent),
     vatPercent: convertToText(offer?.vatPercent ?? companySettings?.vatPercent),
     validUntil: addCalendarDays(getCairoDate(new Date(now)), validityDays),
     notes: offer?.notes ?? '',

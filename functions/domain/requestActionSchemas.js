@@ -5,7 +5,8 @@ import { attachmentIdsSchema } from './attachments.js';
 import { REQUEST_STATUSES } from './constants.js';
 import { documentIdSchema, makeOptional, noteSchema } from './fieldSchemas.js';
 import { offerDraftSchema } from './offerDraft.js';
-import { createTotalSchema, offerSchema } from './offerSchemas.js';
+import { MAX_OFFER_LINES } from './offerLimits.js';
+import { createTotalSchema, offerSchema, validUntilSchema } from './offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
 import {
   createGuestCheckoutSchema,
@@ -14,6 +15,10 @@ import {
 } from './submissionSchemas.js';
 
 const editFields = { requestId: documentIdSchema, expectedRevision: makeOptional(z.int().min(0)) };
+
+const selectedLineIdsSchema = makeOptional(
+  z.array(documentIdSchema).max(MAX_OFFER_LINES, 'selection-invalid'),
+);
 
 const saleAmountSchema = createTotalSchema({
   rangeCode: 'sale-amount-range',
@@ -30,7 +35,7 @@ const createSaleOutcomeSchema = (saleFields) =>
     'required',
   );
 
-/** A sale's amount is the current offer's total. Staff enter it only when there is no such offer. */
+/** A sale's amount comes from the current offer. Staff enter it only when there is no such offer. */
 export const createSaleOutcomeFormSchema = ({ offer }) =>
   createSaleOutcomeSchema(offer ? {} : { amount: saleAmountSchema });
 
@@ -40,7 +45,12 @@ export const changeRequestStatusSchema = z
     expectedInternalRevision: makeOptional(z.int().min(0)),
     status: z.enum(REQUEST_STATUSES),
     offer: makeOptional(offerSchema),
-    saleOutcome: makeOptional(createSaleOutcomeSchema({ amount: makeOptional(saleAmountSchema) })),
+    saleOutcome: makeOptional(
+      createSaleOutcomeSchema({
+        amount: makeOptional(saleAmountSchema),
+        selectedLineIds: selectedLineIdsSchema,
+      }),
+    ),
   })
   .refine(({ status, offer }) => status !== 'offer_sent' || offer, {
     path: ['offer', 'total'],
@@ -86,6 +96,12 @@ export const respondToOfferSchema = offerResponseFormSchema.extend({
   requestId: documentIdSchema,
   offerVersion: z.int().min(1),
   responseId: makeOptional(documentIdSchema),
+  selectedLineIds: selectedLineIdsSchema,
+});
+
+export const extendOfferSchema = z.object({
+  requestId: documentIdSchema,
+  validUntil: validUntilSchema,
 });
 
 export const emptyArgumentsSchema = z.strictObject({}).nullish();

@@ -8,5 +8,6 @@ export const STATUS_LABELS = {
   cancelled: 'ملغي',
   offer_withdrawn: 'سُحب العرض لتعديله',
   offer_revised: 'تم إرسال العرض المعدّل',
+  offer_extended: 'مُدّدت صلاحية العرض',
   replaced: 'حلّ محله طلب جديد',
 };

@@ -1,6 +1,7 @@
 /** What the inbox shows of a request. `inboxEntries` stores it, with null for an absent value. */
 import { getCairoDate, getCairoDateParts } from '../dates.js';
 import { measureLine, sumLineMeasures } from '../lines/measures.js';
+import { getEffectiveSelection } from '../offerSelection.js';
 import { getCurrentResponse, getRequestContact } from '../requestStatus.js';
 
 const ENTRY_ID_BASE = 1_000_000_000;
@@ -17,7 +18,7 @@ export const getDueHour = (date) => `${getCairoDate(date)}T${getCairoDateParts(d
 function summarizeOffer(request) {
   const response = getCurrentResponse(request);
   return {
-    total: response?.total ?? request.offer.total,
+    total: getEffectiveSelection(request).total,
     validUntil: request.offer.validUntil,
     decision: response?.decision ?? null,
   };

@@ -70,6 +70,14 @@ export async function notifyCustomer(event, dependencies) {
     await notifyProfiles([snapshot], { ...event, type: 'status_changed' }, dependencies);
 }
 
+export async function notifyAdmins(event, dependencies) {
+  const { docs } = await dependencies.firestore
+    .collection('users')
+    .where('role', '==', 'admin')
+    .get();
+  await notifyProfiles(docs, event, dependencies);
+}
+
 /** Notifies the request's assignee while they are on the staff, and otherwise all staff and admins. */
 export async function notifyStaff(event, dependencies) {
   const { docs } = await dependencies.firestore

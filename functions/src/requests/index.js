@@ -5,10 +5,12 @@ import { handleRequestUpdate } from '../notifications/notifyRequestChange.js';
 import { assignRequest } from './assignRequest.js';
 import { changeRequestStatus } from './changeRequestStatus.js';
 import { createStaffRequest } from './createStaffRequest.js';
+import { extendOffer } from './extendOffer.js';
 import { getServerTime } from './getServerTime.js';
 import { saveInternalNote, saveOfferDraft } from './internalEdits.js';
 import { migrateStoredData } from './migrateStoredData.js';
 import { respondToOffer } from './respondToOffer.js';
+import { savePricingSettings } from './savePricingSettings.js';
 
 export function createRequestFunctions(dependencies) {
   const pushOptions = { secrets: dependencies.pushSecrets };
@@ -16,6 +18,7 @@ export function createRequestFunctions(dependencies) {
     assignRequest: bindCallable(assignRequest, dependencies),
     changeRequestStatus: bindCallable(changeRequestStatus, dependencies, pushOptions),
     createStaffRequest: bindCallable(createStaffRequest, dependencies, pushOptions),
+    extendOffer: bindCallable(extendOffer, dependencies, pushOptions),
     getServerTime: bindCallable(getServerTime, dependencies),
     migrateStoredData: bindCallable(migrateStoredData, dependencies),
     notifyRequestChange: onDocumentUpdated(
@@ -25,5 +28,6 @@ export function createRequestFunctions(dependencies) {
     respondToOffer: bindCallable(respondToOffer, dependencies, pushOptions),
     saveInternalNote: bindCallable(saveInternalNote, dependencies),
     saveOfferDraft: bindCallable(saveOfferDraft, dependencies),
+    savePricingSettings: bindCallable(savePricingSettings, dependencies),
   };
 }

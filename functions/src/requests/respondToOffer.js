@@ -1,8 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   DomainError,
   getOfferResponseErrorCode,
   listOfferResponses,
   omitUndefined,
+  priceSelection,
+  resolveSelection,
   respondToOfferSchema,
   ROLES,
 } from '@marmar/domain';
@@ -11,23 +15,37 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { defineCallable } from '../callable.js';
 import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
 import { logDeliveryFailure } from '../notifications/pushNotification.js';
+import { updateDailyStats } from '../reports/dailyStats.js';
 import { assertOwner, readRequest, updateRequest } from './requestDocuments.js';
 
 /** A retry repeats the content of the offer's latest response, or of the one with its id. */
-function isRetry(request, { responseId, offerVersion, decision, comment }) {
+function isRetry(request, { responseId, offerVersion, decision, comment, selectedLineIds }) {
+  const hasSameSelection = (response) =>
+    decision !== 'accepted' ||
+    isDeepStrictEqual(new Set(response.selectedLineIds), new Set(selectedLineIds));
   const responses = listOfferResponses(request, offerVersion);
   return responses
     .filter(
       (response) => response === responses.at(-1) || (responseId && response.id === responseId),
     )
-    .some((response) => response.decision === decision && response.comment === comment);
+    .some(
+      (response) =>
+        response.decision === decision &&
+        response.comment === comment &&
+        hasSameSelection(response),
+    );
+}
+
+function createAcceptanceFields(offer, lineIds) {
+  const { selectedLineIds, total } = priceSelection(offer, resolveSelection(offer, lineIds));
+  return { total, ...(selectedLineIds.length > 0 && { selectedLineIds }) };
 }
 
 /** Returns the request as `{ before, after }`. */
 async function recordResponse(transaction, { caller, data }, dependencies) {
   const { requestId, responseId, offerVersion, decision, comment } = data;
   const now = dependencies.getNow();
-  const { request } = await readRequest(transaction, requestId, dependencies);
+  const { request, internal } = await readRequest(transaction, requestId, dependencies);
   assertOwner(request, caller);
   if (isRetry(request, data)) return { before: request, after: request };
   const errorCode = getOfferResponseErrorCode(request, offerVersion, now);
@@ -42,10 +60,12 @@ async function recordResponse(transaction, { caller, data }, dependencies) {
     offerVersion,
     decision,
     comment,
-    total: decision === 'accepted' ? request.offer.total : undefined,
+    ...(decision === 'accepted' && createAcceptanceFields(request.offer, data.selectedLineIds)),
     at: Timestamp.fromDate(now),
   });
   const changes = { offerResponses: [...(request.offerResponses ?? []), response] };
+  const before = { ...internal, ...request };
+  updateDailyStats(transaction, { before, after: { ...before, ...changes } }, dependencies);
   return { before: request, after: updateRequest(transaction, request, changes, dependencies) };
 }
 

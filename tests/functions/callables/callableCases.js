@@ -126,6 +126,14 @@ export const CALLABLE_CASES = {
       requestId: (await createRequest({ user: null })).id,
     }),
   },
+  extendOffer: {
+    allowedCallers: STAFF_NAMES,
+    async buildArguments({ createRequest, changeStatus }) {
+      const request = await createRequest();
+      await changeStatus(request, 'offer_sent');
+      return { requestId: request.id, validUntil: '2099-02-01' };
+    },
+  },
   getServerTime: { allowedCallers: CALLER_NAMES, isReadOnly: true, buildArguments: () => ({}) },
   getAttachment: {
     allowedCallers: ['owner', ...STAFF_NAMES],
@@ -201,6 +209,16 @@ export const CALLABLE_CASES = {
     allowedCallers: STAFF_NAMES,
     buildArguments: (workflow) =>
       buildRequestEdit(workflow, { expectedRevision: 0, offerDraft: buildDraft(workflow) }),
+  },
+  savePricingSettings: {
+    allowedCallers: ['admin'],
+    async buildArguments({ backend }) {
+      const revision = (await backend.readDocument('settings/pricing'))?.revision ?? 0;
+      return {
+        expectedRevision: revision,
+        settings: { servicePrices: { edge_bevel: 45 + revision }, discountThresholdPercent: 10 },
+      };
+    },
   },
   saveProduct: { allowedCallers: STAFF_NAMES, buildArguments: buildProductEdit },
   setFollowUpDate: {

@@ -58,6 +58,7 @@ test('binds the push secret to exactly the functions that push', () => {
   expect(listFunctionNames((endpoint) => endpoint.secretEnvironmentVariables?.length)).toEqual([
     'changeRequestStatus',
     'createStaffRequest',
+    'extendOffer',
     'notifyNewRequest',
     'notifyRequestChange',
     'respondToOffer',

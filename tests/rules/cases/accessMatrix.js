@@ -62,6 +62,7 @@ const ACCESS_BY_PATH = {
   'inboxEntries/stored': { get: STAFF, list: STAFF },
   'settings/company': { get: ANYONE },
   'settings/companyAtUpgrade': { get: ANYONE },
+  'settings/pricing': { get: STAFF },
   'settings/unlisted': {},
   'migrations/2': { get: STAFF },
   'prices/stored': { get: STAFF, list: STAFF },

@@ -85,6 +85,7 @@ export const STORED_DOCUMENTS = {
   'inboxEntries/stored': { requestId: 'numbered' },
   'settings/company': { vatPercent: 14 },
   'settings/companyAtUpgrade': { name: 'مرمر' },
+  'settings/pricing': { discountThresholdPercent: 10 },
   'settings/unlisted': { value: 1 },
   'migrations/2': { isComplete: true },
   'prices/stored': { pricesPerM2: { 20: 650 } },

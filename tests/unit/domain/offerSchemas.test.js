@@ -16,6 +16,7 @@ const REQUESTED_LINE = {
   thicknessMm: 20,
 };
 const LINE = { ...REQUESTED_LINE, kind: 'item', unitPrice: '650' };
+const ALTERNATIVE = { ...LINE, id: 'second', baseLineId: 'first', unitPrice: '100' };
 const SERVICE = { kind: 'service', label: 'نقل', unitPrice: '0' };
 
 const listIssues = (schema, offer) =>
@@ -48,7 +49,32 @@ describe('offerSchema', () => {
       { lines: [{ ...LINE, unit: 'slab', quantity: '2.5' }] },
     ],
     ['lines.1.label: required', { lines: [LINE, { ...SERVICE, label: ' ' }] }],
-    ['lines: service-line-limit', { lines: [LINE, ...Array(11).fill(SERVICE)] }],
+    ['lines: offer-line-limit', { lines: [LINE, ...Array(150).fill(SERVICE)] }],
+    [
+      'lines.1.quantity: quantity-required',
+      { lines: [LINE, { ...SERVICE, unit: 'm2', quantity: '' }] },
+    ],
+    ['total: line-link-invalid', { lines: [LINE, { ...ALTERNATIVE, baseLineId: 'absent' }] }],
+    [
+      'total: line-link-invalid',
+      { lines: [LINE, ALTERNATIVE, { ...LINE, id: 'third', baseLineId: 'second' }] },
+    ],
+    ['total: line-link-invalid', { lines: [LINE, { ...ALTERNATIVE, isOptional: true }] }],
+    [
+      'total: line-link-invalid',
+      { lines: [LINE, { ...SERVICE, isOptional: true, parentLineId: 'first' }] },
+    ],
+    [
+      'discountPercent: discount-conflict',
+      { lines: [LINE], discountAmount: 1, discountPercent: 1 },
+    ],
+    ['discountPercent: discount-percent-range', { lines: [LINE], discountPercent: '١٠٠' }],
+    ['discountAmount: discount-range', { lines: [LINE, ALTERNATIVE], discountAmount: 1000 }],
+    ['total: offer-total-range', { lines: [LINE, { ...ALTERNATIVE, unitPrice: 0 }] }],
+    [
+      'total: offer-total-range',
+      { lines: [LINE, { ...ALTERNATIVE, quantity: 10_000, unitPrice: 10_000_000 }] },
+    ],
     ['discountAmount: discount-range', { lines: [LINE], discountAmount: '6500' }],
     ['vatPercent: vat-percent-range', { lines: [LINE], vatPercent: '101' }],
     ['total: offer-total-range', { lines: [{ ...LINE, kind: 'unavailable' }] }],

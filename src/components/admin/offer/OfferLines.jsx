@@ -1,5 +1,5 @@
 /** The lines of an itemized offer. Typing in one renders no other, and a merge remounts none. */
-import { createLineId, findLine, MAX_SERVICE_LINES } from '@marmar/domain';
+import { createLineId, findLine, MAX_OFFER_LINES } from '@marmar/domain';
 import { memo, useCallback, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
@@ -55,7 +55,7 @@ function ServiceChips({ isAtLimit, onAdd }) {
         color={isAtLimit ? 'muted' : 'primary'}
         style={{ marginEnd: spacing.xs }}
       >
-        {isAtLimit ? getErrorText('service-line-limit') : strings.offerEditor.addService}
+        {isAtLimit ? getErrorText('offer-line-limit') : strings.offerEditor.addService}
       </AppText>
       {!isAtLimit && (
         <Row gap="xs" isWrapping style={{ flexShrink: 1 }}>
@@ -144,10 +144,7 @@ export const OfferLines = memo(function OfferLines({
             />
           ),
         )}
-        <ServiceChips
-          isAtLimit={fields.length - requestedLines.length >= MAX_SERVICE_LINES}
-          onAdd={addService}
-        />
+        <ServiceChips isAtLimit={fields.length >= MAX_OFFER_LINES} onAdd={addService} />
       </Card>
       {optionsLine && (
         <LineOptionsSheet

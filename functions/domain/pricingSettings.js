@@ -1,0 +1,26 @@
+/** `settings/pricing`, which only staff read: the service price list and the discount threshold. */
+import * as z from 'zod';
+
+import { makeOptional } from './fieldSchemas.js';
+import { omitUndefined } from './objects.js';
+import { DEFAULT_DISCOUNT_THRESHOLD_PERCENT } from './offerLimits.js';
+import { createPercentSchema, unitPriceSchema } from './offerSchemas.js';
+import { SERVICE_IDS } from './services.js';
+
+export const DEFAULT_PRICING_SETTINGS = {
+  servicePrices: {},
+  discountThresholdPercent: DEFAULT_DISCOUNT_THRESHOLD_PERCENT,
+  revision: 0,
+};
+
+export const pricingSettingsSchema = z.object({
+  servicePrices: z
+    .object(Object.fromEntries(SERVICE_IDS.map((id) => [id, makeOptional(unitPriceSchema)])))
+    .transform(omitUndefined),
+  discountThresholdPercent: createPercentSchema('discount-threshold-range'),
+});
+
+export const savePricingSettingsSchema = z.object({
+  settings: pricingSettingsSchema,
+  expectedRevision: makeOptional(z.int().min(0)),
+});
