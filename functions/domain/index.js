@@ -44,6 +44,7 @@ export * from './priceAdjustment.js';
 export * from './pricingSettings.js';
 export * from './productPages.js';
 export * from './requestActionSchemas.js';
+export * from './requestFigures.js';
 export * from './requestNumber.js';
 export * from './requestStatus.js';
 export * from './services.js';

@@ -1,9 +1,15 @@
 /** Rewrites the stored requests in the current format, one page per call. Idempotent. */
-import { emptyArgumentsSchema, REQUEST_FORMAT_VERSION, STAFF_ROLES } from '@marmar/domain';
+import {
+  emptyArgumentsSchema,
+  getCairoDate,
+  REQUEST_FORMAT_VERSION,
+  STAFF_ROLES,
+} from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
 import { readLineSummary } from '../inbox/readLineSummary.js';
 import { addMissingExpiry } from '../notifications/requestNotifications.js';
+import { recountDailyStats } from '../reports/recountDailyStats.js';
 import { readCompanyAtUpgrade } from './offerCompany.js';
 import { readRequest, writeInternal, writeRequest } from './requestDocuments.js';
 
@@ -37,20 +43,25 @@ export const migrateStoredData = defineCallable({
   async execute(call, dependencies) {
     const { firestore } = dependencies;
     const progressSnapshot = await firestore.doc(`migrations/${REQUEST_FORMAT_VERSION}`).get();
-    const { lastSequenceNumber = 0 } = progressSnapshot.data() ?? {};
+    const { lastSequenceNumber = 0, lastDate } = progressSnapshot.data() ?? {};
     if (progressSnapshot.get('isComplete')) return { isComplete: true };
     const { docs } = await firestore
       .collection('requests')
       .orderBy('sequenceNumber')
       .startAfter(lastSequenceNumber)
       .limit(MIGRATION_PAGE_SIZE)
-      .select('sequenceNumber')
+      .select('sequenceNumber', 'createdAt')
       .get();
     const company = await readCompanyAtUpgrade(dependencies);
     await Promise.all(docs.map(({ id }) => rewriteRequest(id, company, dependencies)));
+    const dates = docs.map((snapshot) => getCairoDate(snapshot.get('createdAt').toDate()));
+    const newDates = [...new Set(dates)].filter((date) => date !== lastDate);
+    await Promise.all(newDates.map((date) => recountDailyStats(date, dependencies)));
     const isComplete = docs.length < MIGRATION_PAGE_SIZE;
     await progressSnapshot.ref.set(
-      isComplete ? { isComplete } : { lastSequenceNumber: docs.at(-1).get('sequenceNumber') },
+      isComplete
+        ? { isComplete }
+        : { lastSequenceNumber: docs.at(-1).get('sequenceNumber'), lastDate: dates.at(-1) },
       { merge: true },
     );
     return { isComplete };
