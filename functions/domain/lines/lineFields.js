@@ -17,7 +17,7 @@ import {
 import { EDGE_PROFILES, MAX_ALTERNATIVES, PURPOSES } from './lineConstants.js';
 import { createCentimetersSchema, worktopSchema } from './worktopSchema.js';
 
-export const quantitySchema = createNumberSchema(
+const quantitySchema = createNumberSchema(
   z
     .number()
     .gt(0, 'quantity-range')
