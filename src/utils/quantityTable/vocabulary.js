@@ -92,7 +92,7 @@ export const CONTEXT_TOKENS = createTokenSet(`
   بدون غير مثل زي زيه كسابقه كالبند مواصفات مواصفة رسومات عينة إجمالي صافي هالك محلي بلدي ربع نص نصف لفة كاملة دوران عدل سوكة فتحة فتحات مثبت يثبت تثبيت مونة شاملة مشطوفة ملفوفة مطفية محروقة
   بدروم ميزانين طابق ثالث رابع خامس تاني تالت متكرر متكررة علوي سفلي أخير أمامي أمامية خلفي خلفية جانبي جانبية بحري بحرية قبلي قبلية شرقية غربية شمالية جنوبية يمين شمال كبير كبيرة صغير صغيرة
   أوضة أوض ليفنج ماستر ضيوف أطفال دريسنج أوفيس بلكونات بلكون تراسات روف منور مخزن جنينة بسين ممشى فناء حوش برج شاليه مسجد مصلى عيادة مطعم بار جزيرة داير حيطة وش سلمة نايم قايم رخامات تجاليد تبليطات
-  please need needed want required send also about approx only each price rate no nos item unit material location notes use area areas level basement mezzanine second third typical upper lower
+  not less than minimum please need needed want required send also about approx only each price rate no nos item unit material location notes use area areas level basement mezzanine second third typical upper lower
   master guest powder foyer hallway atrium porch patio deck walkway driveway front rear side north south east west elevation elevations bar pantry wc half bevel beveled bevelled bullnosed chamfered laid fixed
   supply supplying install installing installation fix fixing lay laying provide furnish deliver cut cutting work works
   floor floors flooring wall walls cladding facade facades paving skirting skirtings stair stairs staircase step steps tread treads riser risers

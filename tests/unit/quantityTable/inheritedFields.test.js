@@ -9,6 +9,16 @@ const HEADER = 'البيان|الوحدة|الكمية';
 
 test.each([
   [
+    'a ditto in plain metres asks for its unit',
+    [HEADER, 'Galala|m2|40', 'Ditto skirting|m|9'],
+    ['galala,40,m2,,,', 'unit-invalid'],
+  ],
+  [
+    'a heading gives its unit to floors, and not to skirting',
+    ['جلالة بالمتر المربع', 'الصالة 40', 'وزرة 30'],
+    ['galala,40,m2,,,', 'unit-invalid'],
+  ],
+  [
     'a heading gives its size and thickness, but no tile size to skirting or another stone',
     ['جلالة 60×60 سمك 2 سم', 'الصالة 40 م2', 'وزرة 30 م.ط', 'سيلفيا 20 م2'],
     ['galala,40,m2,60,60,20', 'galala,30,linear_m,,,20', 'silvia,20,m2,,,'],

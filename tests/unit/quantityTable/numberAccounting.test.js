@@ -9,6 +9,7 @@ const readRows = (...rows) => readBillText(joinRows(rows), searchIndex).rows;
 const resolveRow = (row) => resolveBillRow(row, productsById.get(row.productId));
 
 test.each([
+  ['جلالة 60 م2 للأدوار من 1 إلى 5 بمونة 350 كجم أسمنت لكل 1 م3 رمل', 'galala,60,m2,,,'],
   ['جندولا 20+15 م2', 'gandola,35,m2,,,'],
   ['حلايب 12 متر مربع ونص', 'halayeb,12.5,m2,,,'],
   ['سماحة 60/60 50 م2', 'samaha,50,m2,60,60,'],

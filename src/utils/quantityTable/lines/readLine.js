@@ -3,7 +3,7 @@ import { tokenizeText } from '../../search/tokenize';
 import { createWordPattern } from '../mentions/patterns';
 import { readDimensions } from './readDimensions';
 import { readQuantity, restatesQuantity } from './readQuantity';
-import { readTradeTerms, suitsUnit } from './readTradeTerms';
+import { readTradeTerms, suitsUnit, SURFACE_PURPOSES } from './readTradeTerms';
 
 const SLAB_PATTERN = createWordPattern('لوح|الواح|slabs?');
 const MIN_SLAB_LENGTH_CM = 200;
@@ -18,13 +18,23 @@ function isInName({ type, numberText }, product) {
   );
 }
 
+/** Skirting does not take a floor's unit, and «متر» after a ditto may name another one. */
+function findInheritedUnit(mentions, text, sources) {
+  const source = sources.find(({ amount }) => amount.unit);
+  if (!source || source.isDoubtful) return undefined;
+  if (source.isDitto && mentions.some(({ isMetres }) => isMetres)) return undefined;
+  const { purpose, purposeCount } = readTradeTerms(text);
+  const isSameKind =
+    purposeCount === 0 ||
+    (purpose && purpose === source.line.purpose) ||
+    (source.amount.unit === 'm2' && SURFACE_PURPOSES.includes(purpose));
+  return isSameKind ? source.amount : undefined;
+}
+
 function readOwnLine(record, sources) {
   const { mentions, match, noteCells, nameCells, remark = '', doubtfulMentions = [] } = record;
   const text = record.cells.map((cell) => cell.text).join(' ; ');
-  const amount = readQuantity(
-    mentions,
-    sources.map((source) => source.amount).find(({ unit }) => unit),
-  );
+  const amount = readQuantity(mentions, findInheritedUnit(mentions, text, sources));
   const { purposeCount, ...terms } = readTradeTerms(text, amount.unit);
   const otherAmounts = mentions.filter(
     (mention) =>

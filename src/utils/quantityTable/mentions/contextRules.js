@@ -9,7 +9,7 @@ const defineRules = (type, sources) =>
 
 const COUNT = `(?:${NUMBER}|(?<!${LETTER})${NUMBER_WORD})`;
 const ANY_UNIT = `(?:${QUANTITY_UNIT}|${METRE_UNIT}|[مm]³|متر مكعب)`;
-const PER_UNIT = `(?: ?(?:/|لكل|لل|في|per) ?${ANY_UNIT})?`;
+const PER_UNIT = `(?: ?(?:/|لكل|لل|في|per) ?(?:1 ?)?${ANY_UNIT})?`;
 const CURRENCY = `(?<!${LETTER})(?:جنيها?|ج\\.? ?م|ج|دولار|ريال|egp|l\\.?e|usd|\\$)(?!${LETTER})`;
 const MONTH =
   'يناير|فبراير|مارس|ابريل|مايو|يوني[وه]|يولي[وه]|اغسطس|سبتمبر|اكتوبر|نوفمبر|ديسمبر|رمضان|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sep|sept|oct|nov|dec)(?:ember|ober)?';
@@ -23,7 +23,7 @@ const LAYER = matchWord(
   'مونه|رمل|فرشه|خرسانه|لحام|لحامات|فواصل|فاصل|عراميس|شطفه?|بروز|انف|قطر|تفاوت|سماحيه|mortar|screed|bed|bedding|joints?|adhesive|grout|cavity|nosing|chamfer|bevel|radius|dia|diameter|tolerance',
 );
 const LAYER_WORD = matchWord(
-  'اسمنتيه|اسمنت|رمل|نظيفه?|تسويه|لصق|لاصقه|سمك|سماكه|تخانه|عرض|متوسط|لا|[يت]قل|[يت]زيد|عن|cement|sand|and|thick|thickness|wide|of|max|min',
+  'اسمنتيه|اسمنت|رمل|نظيفه?|تسويه|لصق|لاصقه|سمك|سماكه|تخانه|عرض|متوسط|لا|[يت]قل|[يت]زيد|عن|cement|sand|epoxy|and|thick|thickness|wide|of|max|min',
 );
 
 /** These precede the measure rules, which would take their numbers. */
@@ -39,7 +39,7 @@ export const LEADING_RULES = [
     `${matchWord('زاويه|شطف|mitred?|angle')} ?(?:45|90)(?: ?(?:°|درجه|deg(?:rees?)?)|(?!\\d)${NOT_MEASURE})|${NUMBER} ?°`,
     `${NUMBER} ?(?:كجم|كغم?|كيلو|kg|mpa)(?!${LETTER})(?: (?:اسمنت|cement))?(?:/(?:سم|cm)²|${PER_UNIT})`,
     // Work on a piece, which the note keeps.
-    `(?:${matchWord('عدد')} ?)?${COUNT}(?: no\\.?)? ?(?:(?:anchor|basin|sink|tap|anti-slip) )?(?:فتحه|فتحات|خطوط|مجاري|كانه|كانات|ثقوب|مسامير|اوجه|جوانب|جهات|طبقات|(?:hole|cut-? ?out|groove|anchor|coat|side|edge)s?)(?!${LETTER})${PER_UNIT}`,
+    `(?:${matchWord('عدد')} ?)?${COUNT}(?: no\\.?)? ?(?:(?:anchor|basin|sink|tap|anti-slip) )?(?:فتحه|فتحات|خطوط|مجاري|كانه|كانات|ثقوب|مسامير|اوجه|جوانب|جهات|طبقات|عينات|(?:hole|cut-? ?out|groove|anchor|coat|sample|side|edge)s?)(?!${LETTER})${PER_UNIT}`,
     `${matchWord('شامله?|شاملا|ضريبه|امتصاص|ميل|مقدم|incl\\.?|including|includes|vat|absorption|slope')}[^\\d;+]{0,25}(?<!(?:غير|not) [^\\d;+]{0,35})${NUMBER} ?[%٪]`,
   ]),
   defineRule(
@@ -57,8 +57,9 @@ export const TRAILING_RULES = [
   ...defineRules('irrelevant', [
     `(?:${NUMBER} ?${CURRENCY}|(?:${CURRENCY}|@|${matchWord(`(?:سعر|فيه)(?: ${ANY_UNIT})?|price|rate`)})[ :=]{0,3}${NUMBER}(?! ?${LENGTH_UNIT})(?: ?${CURRENCY})?)${PER_UNIT}`,
     `(?:${matchWord(
-      'رقم|بند|كود|نموذج|شقه|فيلا|عماره|دور|طابق|برج|مبني|بلوك|شاليه|مرحله|منطقه|حي|مجاوره|شارع|لوحه|رسم|اصدار|فرز|نخب|نمره|ساعه|يوم|ستانلس(?: ستيل)?|no|item|ref|code|type|villa|flat|apartment|apt|building|tower|block|level|zone|phase|plot|part|section|division|package|drawing|dwg|detail|rev|grade|class|steel|astm|bs|en|iso',
+      'رقم|بند|كود|نموذج|شقه|فيلا|عماره|دور|طابق|برج|مبني|بلوك|شاليه|مرحله|منطقه|حي|مجاوره|شارع|لوحه|رسم|اصدار|سنه|فرز|نخب|نمره|ساعه|يوم|ستانلس(?: ستيل)?|no|item|ref|code|type|villa|flat|apartment|apt|building|tower|block|level|zone|phase|plot|part|section|division|package|drawing|dwg|detail|rev|grade|class|steel|astm|bs|en|iso',
     )}|#)[ .:(]{0,2}${NUMBER}(?:[/-]\\d+)*(?!\\d)${NOT_MEASURE}`,
+    `${matchWord('ادوار|دور|floors|levels')} (?:من )?\\d\\d?(?: ?- ?| (?:الي|حتي|to) )\\d\\d?(?![.,]?\\d)${NOT_MEASURE}`,
     // A mark such as ST-01. H10, T30 and x4 may be measures.
     `(?<!${LETTER}|\\d)(?![thwl][1-9]\\d|x\\d)(?:[a-z]{1,3}|[اشبن])-?\\d+(?![.,]?\\d)${NOT_MEASURE}`,
     `${COUNT}[ -]?(?:${MONTH})(?!${LETTER})(?:[ -]20\\d\\d)?|${COUNT} ?(?:يوم|ايام|اسابيع|اسبوع|شهور|اشهر|سنوات|دفعات|(?:day|week|month|year)s?|st|nd|rd|th)(?!${LETTER})`,

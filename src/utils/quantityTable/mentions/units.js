@@ -18,11 +18,11 @@ const QUANTITY_UNITS = [
   {
     value: { unit: 'm2' },
     source: `(?:${METRE})[ .]?(?:(?:ال)?(?:مربع|مسطح)[ها]?|sq)|مسطح|مربع|م[./] ?م|(?:${METRE})[ ^]?²|s\\.?m|sq\\.? ?(?:${METRE})|square met(?:er|re)s?`,
-    cellSource: '2 ?م|م م',
+    cellSource: '2 ?م|م م|م[./]2',
   },
   {
     value: { unit: 'linear_m' },
-    source: `(?:${METRE})[ ./]{0,2}(?:ال)?(?:طولي[ها]?|ط)|طولي|[lr]\\.? ?m|m\\.?l|rmt|(?:lin\\.?|linear|running) ?(?:${METRE})|m run`,
+    source: `(?:${METRE})[ ./]{0,3}(?:ال)?(?:طولي[ها]?|ط)|طولي|[lr]\\.? ?m|m\\.?l|rmt|(?:lin\\.?|linear|running) ?(?:${METRE})|m run`,
   },
   { value: { unit: 'slab' }, source: 'الواح|لوحا?|طاوله|طاولات|سلاب|slabs?|slb|sheets?' },
   {

@@ -20,9 +20,9 @@ const OTHER_ROLE_PATTERNS = Object.entries({
   waste: createWordPattern('هالك|هدر|فاقد|waste|wastage'),
   otherQuantity: QUANTITY_PATTERN,
   reference: new RegExp(
-    `^(?:[مت#]|s\\.?/?n|no|sr|pos|line|(?:ال)?(?:دور|طابق|نموذج|مبني|عماره|شقه|فيلا|مرحله|بند)|item|floor|level|building|block|villa|phase)\\.?$|${
+    `^(?:[مت#]|s\\.?/?n|no|s[lr]|ser|ر\\.م|pos|line|(?:ال)?(?:دور|طابق|نموذج|مبني|عماره|شقه|فيلا|مرحله|بند)|item|floor|level|building|block|villa|phase)\\.?$|${
       createWordPattern(
-        'رقم|كود|رمز|مسلسل|مرجع|لوحه|تاريخ|موعد|مده|رصيد|وزن|هاتف|no(?!\\.? of)|serial|code|ref|id|sku|mark|drawing|dwg|rev|page|date|stock|weight|phone',
+        'رقم|كود|رمز|مسلسل|مرجع|لوحه|تاريخ|موعد|مده|رصيد|وزن|هاتف|اولويه|نسبه التنفيذ|priority|lead time|disc|discount|no(?!\\.? of)|serial|code|ref|id|sku|mark|drawing|dwg|rev|page|date|stock|weight|phone',
       ).source
     }`,
   ),

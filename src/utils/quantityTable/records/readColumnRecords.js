@@ -84,7 +84,7 @@ function createRecord(row, fields) {
       ...new Set([
         ...sentenceCells,
         ...selectCells(['area', 'location', 'finish', 'other']),
-        ...selectCells(['reference']).filter(({ text }) => !/\d/.test(text)),
+        ...selectCells(['reference', ...DIMENSION_COLUMNS]).filter(({ text }) => !/\d/.test(text)),
       ]),
     ],
     remark: selectFields(['note'])[0]?.cell.source,
