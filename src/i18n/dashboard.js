@@ -13,27 +13,11 @@ export const dashboard = {
   backToInbox: 'العودة إلى الطلبات',
 };
 
-export const inbox = {
-  search: 'رقم الطلب أو الهاتف',
-  searchScope: 'البحث يشمل كل الطلبات',
-  phoneRequest: 'طلب هاتفي',
-  statusFilter: 'حالة الطلب',
-  all: 'الكل',
-  mine: 'طلباتي',
-  emptyTitle: 'لا توجد طلبات بعد',
-  emptyHint: 'تظهر الطلبات الجديدة هنا فور وصولها.',
-  noMatches: 'لا توجد طلبات مطابقة',
-  searchHint: 'اكتب رقم الطلب، مثل 123، أو رقم الهاتف كاملًا.',
-  showAll: 'عرض كل الطلبات',
-  selectTitle: 'اختر طلبًا من القائمة',
-  selectHint: 'راجع بنوده، وتواصل مع العميل، وأرسل عرض السعر من هنا.',
-  customerReply: (decisionText) => `ردّ العميل: ${decisionText}`,
-};
-
 export const staffRequest = {
   notFound: 'هذا الطلب غير موجود',
-  deletedCustomer: 'حساب محذوف',
-  deletedCustomerHint: 'حذف العميل حسابه، فلا يمكن التواصل معه ولا إرسال عرض إليه.',
+  deletedCustomer: 'بيانات العميل ممحوّة',
+  deletedCustomerHint:
+    'حذف العميل حسابه أو طلب محو بياناته، فلا يمكن التواصل معه ولا إرسال عرض إليه.',
   guest: 'زائر',
   prefers: (methodText) => `يفضّل: ${methodText}`,
   customerNotes: 'ملاحظات العميل',

@@ -10,6 +10,7 @@ export * from './dashboard';
 export * from './edits';
 export * from './delivery';
 export * from './home';
+export * from './inbox';
 export * from './legal';
 export * from './lines';
 export * from './prices';

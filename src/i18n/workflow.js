@@ -37,7 +37,7 @@ export const workflowErrors = {
     `سُجّل الطلب برقم ${isolateLtr(number)} قبل تعديلك الأخير. لاعتماد التعديل اضغط «${phoneRequest.create}» مرة أخرى، ثم ألغِ الطلب السابق.`,
   'request-replaced': 'حلّ محل هذا الطلب طلب جديد. افتحه من أعلى الصفحة.',
   'request-id-taken': 'تعذّر إنشاء الطلب. أعد فتح الصفحة وحاول مرة أخرى.',
-  'request-contact-missing': 'حذف العميل حسابه، فلا يمكن نسخ طلبه.',
+  'request-contact-missing': 'مُحيت بيانات العميل، فلا يمكن نسخ طلبه.',
   'assignee-not-staff': 'هذا الشخص لم يعد ضمن فريق العمل.',
   'loss-reason-required': 'اختر سبب عدم إتمام البيع',
   'sale-amount-required': 'أدخل قيمة البيع',

@@ -2,6 +2,7 @@
 const APP_PATH_PATTERN = /^\/(?!\/)[\w/-]*(?:\?[\w%=&+.-]*)?$/;
 const CUSTOMER_REQUEST_PATH = '/request/';
 const STAFF_REQUEST_PATH = '/admin/requests/';
+const INBOX_PATH = '/admin';
 
 /** Returns `returnTo` when it is a path inside the app other than a sign-in screen, else undefined. */
 export function parseReturnPath(returnTo) {
@@ -12,12 +13,14 @@ export function parseReturnPath(returnTo) {
   return isAllowed ? returnTo : undefined;
 }
 
-/** The screen that a notification opens: the customer's view of the request, or the staff's. */
+/** The screen that a notification opens: the customer's or the staff's request, or the inbox. */
 export function getNotificationPath({ type, requestId }) {
+  if (type === 'request_burst') return INBOX_PATH;
   const basePath = type === 'status_changed' ? CUSTOMER_REQUEST_PATH : STAFF_REQUEST_PATH;
   return `${basePath}${encodeURIComponent(requestId)}`;
 }
 
 export function isNotificationPath(pathname) {
+  if (pathname === INBOX_PATH) return true;
   return pathname.startsWith(CUSTOMER_REQUEST_PATH) || pathname.startsWith(STAFF_REQUEST_PATH);
 }

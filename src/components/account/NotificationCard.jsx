@@ -13,6 +13,7 @@ import { AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 // Version 1.1.0 stored only its status.
 const APPEARANCES = {
   new_request: { icon: 'file-tray-outline', tone: 'primary' },
+  request_burst: { icon: 'warning-outline', tone: 'warning' },
   offer_response: { icon: 'chatbubble-ellipses-outline', tone: 'gold' },
   submitted: { icon: 'paper-plane-outline', tone: 'primary' },
   under_review: { icon: 'search-outline', tone: 'info' },

@@ -3,8 +3,9 @@ import { useRouter } from 'expo-router';
 
 import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
+import { RefusalNotice } from '../checkout/RefusalNotice';
 import { RequestLineList } from '../requests/RequestLineList';
-import { ErrorNotice, Notice, SectionHeader, Tag } from '../ui';
+import { Notice, SectionHeader, Tag } from '../ui';
 import { ReceiptNotice } from './ReceiptNotice';
 
 export function SubmissionStatus({ isCartEmpty }) {
@@ -31,6 +32,6 @@ export function SubmissionStatus({ isCartEmpty }) {
       </>
     );
   }
-  if (errorCode) return <ErrorNotice error={errorCode} />;
+  if (errorCode) return <RefusalNotice errorCode={errorCode} />;
   return <ReceiptNotice isCartEmpty={isCartEmpty} />;
 }

@@ -17,6 +17,7 @@ import { EMPTY_GUEST, GuestFields } from './GuestFields';
 import { LinesSummary } from './LinesSummary';
 import { ProfileSummary } from './ProfileSummary';
 import { EMPTY_PROJECT, ProjectFields } from './ProjectFields';
+import { RefusalNotice } from './RefusalNotice';
 
 const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST, projectCity: '' };
 
@@ -46,7 +47,7 @@ export function CheckoutForm({ lines, errorCode }) {
               }}
             />
           ) : (
-            <ErrorNotice error={errorCode} />
+            <RefusalNotice errorCode={errorCode} />
           )}
           {!errorCode && <AttachmentNotice errorCode={attachmentErrorCode} />}
           <AppButton label={strings.checkout.send} isDisabled={!canSend} onPress={submitForm} />

@@ -4,25 +4,33 @@ import { createNextFieldProps, FieldRow, FormTextField } from '../form';
 
 export const EMPTY_GUEST = { name: '', phone: '', city: '', company: '', email: '' };
 
-/** ProjectFields must follow, because the last field's return key moves there. */
-export function GuestFields({ form }) {
+/**
+ * ProjectFields must follow, because the last field's return key moves there. `phoneLookup` is an
+ * element that fills the other fields from the phone, which then comes first.
+ */
+export function GuestFields({ form, phoneLookup }) {
   const { control } = form;
+  const nameField = (
+    <FormTextField
+      control={control}
+      name="guest.name"
+      {...createNextFieldProps(form, phoneLookup ? 'guest.city' : 'guest.phone')}
+      label={strings.common.fields.name}
+      autoComplete="name"
+    />
+  );
   return (
     <>
-      <FormTextField
-        control={control}
-        name="guest.name"
-        {...createNextFieldProps(form, 'guest.phone')}
-        label={strings.common.fields.name}
-        autoComplete="name"
-      />
+      {!phoneLookup && nameField}
       <FormTextField
         control={control}
         name="guest.phone"
-        {...createNextFieldProps(form, 'guest.city')}
+        {...createNextFieldProps(form, phoneLookup ? 'guest.name' : 'guest.city')}
         kind="phone"
         label={strings.common.fields.phone}
       />
+      {phoneLookup}
+      {phoneLookup && nameField}
       <FieldRow>
         <FormTextField
           control={control}

@@ -1,23 +1,26 @@
-import { getPhoneKey, parseRequestNumber } from '@marmar/domain';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { getDueHour } from '@marmar/domain';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { usePagedSubscription } from '../../state/usePagedSubscription';
 import { useStoreSelector } from '../../state/useStoreSelector';
 import { useSubscription } from '../../state/useSubscription';
+import { createSearchSources, createViewSource } from '../../utils/createInboxSources';
 import { createStore } from '../../utils/createStore';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { useNow } from '../useNow';
+import { useInboxEntries } from './useInboxEntries';
 
-const SEARCH_DELAY_MS = 250;
-const DEFAULT_CRITERIA = { searchText: '', status: undefined, isMine: false };
+const DEFAULT_CRITERIA = { searchText: '', view: 'all', isMine: false };
 
-/** A search covers all requests. Text that is neither a phone nor a number matches number 0: none. */
-function createInboxQuery({ searchText, status, assigneeId }) {
-  if (!searchText) return { filter: { status, assigneeId } };
-  const phoneKey = getPhoneKey(searchText);
-  if (phoneKey) return { filter: { phoneKey } };
-  const sequenceNumber = parseRequestNumber(searchText) ?? 0;
-  return { filter: {}, range: { afterCursor: sequenceNumber + 1, endCursor: sequenceNumber } };
+const prependItems = (firstItems, items) => [
+  ...firstItems,
+  ...items.filter((item) => !firstItems.some(({ id }) => id === item.id)),
+];
+
+function prependResource(pinnedResource, resource) {
+  if (!pinnedResource.data) return pinnedResource;
+  return { ...resource, data: resource.data && prependItems(pinnedResource.data, resource.data) };
 }
 
 /** The search text and the filters last as long as the caller, which can outlive the inbox. */
@@ -25,47 +28,59 @@ export function useInboxCriteriaStore() {
   return useState(() => createStore(DEFAULT_CRITERIA))[0];
 }
 
-/** The inbox's criteria, its live pages and its counts by status. */
+/** The inbox's criteria, its live pages and the count of each view. */
 export function useInbox(criteriaStore) {
-  const { inboxApi, requestApi } = useServices();
+  const { inboxApi, inboxEntryApi, migrationApi } = useServices();
   const { user } = useAccount();
   const criteria = useStoreSelector(criteriaStore);
   const typedText = criteria.searchText.trim();
-  const [debouncedText, setDebouncedText] = useState(typedText);
+  const debouncedText = useDebouncedValue(typedText);
   const searchText = typedText && debouncedText;
-  const { status } = criteria;
+  const { view } = criteria;
   const assigneeId = criteria.isMine ? user.uid : undefined;
+  const isMigrated = useSubscription(migrationApi.watchIsComplete).data ?? true;
+  const dueHour = getDueHour(new Date(useNow()));
+  // No other list restarts when the hour changes.
+  const listDueHour = !searchText && view === 'followUp' ? dueHour : undefined;
 
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(typedText), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [typedText]);
-
-  const { filter, range } = useMemo(
-    () => createInboxQuery({ searchText, status, assigneeId }),
-    [assigneeId, searchText, status],
+  const { source, pinnedSource } = useMemo(
+    () =>
+      searchText
+        ? createSearchSources(searchText)
+        : { source: createViewSource({ view, assigneeId, dueHour: listDueHour }) },
+    [assigneeId, listDueHour, searchText, view],
   );
-  const requests = usePagedSubscription(
+  const listEntries = useInboxEntries(source, isMigrated);
+  const pinnedEntries = useInboxEntries(pinnedSource, isMigrated);
+  const entries = pinnedSource ? prependResource(pinnedEntries, listEntries) : listEntries;
+  const { data: viewCounts = {} } = useSubscription(
     useCallback(
-      (pageRange, onData, onError) =>
-        requestApi.watchRequestPage(filter, { ...pageRange, ...range }, onData, onError),
-      [filter, range, requestApi],
+      (onData, onError) =>
+        inboxEntryApi.watchViewCounts({ assigneeId, dueHour, isMigrated }, onData, onError),
+      [assigneeId, dueHour, inboxEntryApi, isMigrated],
     ),
   );
-  const { data: statusCounts } = useSubscription(
-    useCallback(
-      (onData, onError) => inboxApi.watchStatusCounts(assigneeId, onData, onError),
-      [assigneeId, inboxApi],
-    ),
-  );
+
+  async function fetchRequests() {
+    if (source.filter && !searchText) return inboxApi.fetchRequests(source.filter);
+    return inboxEntryApi.fetchRequests(await fetchEntries());
+  }
+
+  /** The loaded entries, and the others of the list up to `maxCount`. */
+  async function fetchEntries(maxCount) {
+    const otherEntries = await inboxEntryApi.fetchEntries(source.selector, maxCount);
+    return prependItems(entries.data ?? [], otherEntries);
+  }
 
   return {
     criteria,
     isSearching: Boolean(searchText),
-    requests,
-    statusCounts,
+    isMigrated,
+    entries,
+    viewCounts,
     updateCriteria: criteriaStore.setState,
     resetCriteria: () => criteriaStore.setState(DEFAULT_CRITERIA),
-    fetchRequests: async () => (range ? (requests.data ?? []) : inboxApi.fetchRequests(filter)),
+    fetchEntries,
+    fetchRequests,
   };
 }

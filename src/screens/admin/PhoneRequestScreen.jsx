@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CallerNotice } from '../../components/admin/CallerNotice';
 import { PhoneRequestLines } from '../../components/admin/PhoneRequestLines';
 import { AttachmentEditor } from '../../components/attachments/AttachmentEditor';
 import { AttachmentNotice } from '../../components/attachments/AttachmentNotice';
@@ -97,7 +98,7 @@ export function PhoneRequestScreen() {
         </Column>
         <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.phoneRequest.customer} />
-          <GuestFields form={form} />
+          <GuestFields form={form} phoneLookup={<CallerNotice form={form} />} />
           <ProjectFields form={form} />
         </Column>
       </Row>

@@ -5,8 +5,10 @@ import { createAttachmentApi } from './attachmentApi';
 import { createAuthApi } from './authApi';
 import { createCatalogApi } from './catalogApi';
 import { createCatalogImportApi } from './catalogImportApi';
+import { createCustomerApi } from './customerApi';
 import { createFirebaseClient } from './firebaseClient';
 import { createInboxApi } from './inboxApi';
+import { createInboxEntryApi } from './inboxEntryApi';
 import { createMediaApi } from './mediaApi';
 import { createMigrationApi } from './migrationApi';
 import { createNotificationApi } from './notificationApi';
@@ -25,7 +27,9 @@ export function createBackend(options) {
     authApi: createAuthApi(client),
     catalogApi: createCatalogApi(client),
     catalogImportApi: createCatalogImportApi(client),
+    customerApi: createCustomerApi(client),
     inboxApi: createInboxApi(client),
+    inboxEntryApi: createInboxEntryApi(client),
     mediaApi: createMediaApi(client),
     migrationApi: createMigrationApi(client),
     notificationApi: createNotificationApi(client),

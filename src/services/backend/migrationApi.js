@@ -2,13 +2,20 @@
 import { REQUEST_FORMAT_VERSION } from '@marmar/domain';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
+import { watchDocument } from './documents';
+
 export function createMigrationApi({ firestore, callFunction }) {
+  const progressReference = doc(firestore, `migrations/${REQUEST_FORMAT_VERSION}`);
   return {
+    watchIsComplete: (onData, onError) =>
+      watchDocument(
+        progressReference,
+        (progress) => onData(progress?.isComplete ?? false),
+        onError,
+      ),
     /** Migrates page by page, until none is left or `signal` is aborted. */
     async migrateStoredData(signal) {
-      const progress = await getDocFromServer(
-        doc(firestore, `migrations/${REQUEST_FORMAT_VERSION}`),
-      );
+      const progress = await getDocFromServer(progressReference);
       let isComplete = progress.get('isComplete');
       while (!isComplete && !signal.aborted)
         ({ isComplete } = await callFunction('migrateStoredData', {}));

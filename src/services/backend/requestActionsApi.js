@@ -16,6 +16,12 @@ export function createRequestActionsApi({ callFunction }) {
     saveOfferDraft: (data) => callFunction('saveOfferDraft', data),
     /** `{ requestId, assigneeId | null, expectedRevision? }` -> `{ revision }` */
     assignRequest: (data) => callFunction('assignRequest', data),
+    /** `{ requestIds, assigneeId | null }` -> `{ refusals: [{ requestId, errorCode }] }` */
+    assignRequests: (data) => callFunction('assignRequests', data),
+    /** `{ requestIds }` -> `{ refusals: [{ requestId, errorCode }] }` */
+    markSpam: (data) => callFunction('markSpam', data),
+    /** `{ requestId, followUpDate | null }` -> `{ internalRevision }` */
+    setFollowUpDate: (data) => callFunction('setFollowUpDate', data),
     /**
      * `{ requestId, checkout, items }` or `{ requestId, sourceRequestId, expectedRevision? }` -> `{ requestId, number,
      * revision }`. `requestId` is a new client id; a retry with the same id creates nothing.

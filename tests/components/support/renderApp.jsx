@@ -65,7 +65,15 @@ export function createStaffServices() {
   return {
     authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => 'staff' },
     profileApi: { watchProfile: createConstantWatcher(staff) },
-    migrationApi: { migrateStoredData: jest.fn(async () => {}) },
+    migrationApi: {
+      migrateStoredData: jest.fn(async () => {}),
+      watchIsComplete: createConstantWatcher(false),
+    },
+    inboxEntryApi: {
+      watchEntry: createConstantWatcher(null),
+      watchViewCounts: createConstantWatcher({}),
+    },
+    customerApi: { fetchHistory: async () => ({ requests: [], hasMore: false }) },
     notificationApi: createNotificationApi(),
   };
 }

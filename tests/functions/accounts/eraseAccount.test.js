@@ -49,7 +49,9 @@ test('leaves no name, phone, email or phone key in any document, and keeps lines
       offerHistory: [
         { ...offer, version: 1, lines: [{ kind: 'service', label: details, amount: 1 }] },
       ],
-      offerResponses: [{ offerVersion: 2, decision: 'accepted', comment: details }],
+      offerResponses: [
+        { offerVersion: 2, decision: 'accepted', comment: details, at: Timestamp.now() },
+      ],
     },
   });
   await backend.firestore

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { doc, getDoc, setLogLevel } from 'firebase/firestore';
 
+import { getEntryReference } from '../../../functions/src/inbox/inboxEntries.js';
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { connectToAppBackend } from '../../support/backend.js';
 import { createClient } from '../../support/client.js';
@@ -43,6 +44,7 @@ test('numbers a request whose create event was missed once, when it is resent', 
   await client.sendRequest(requestId, submission);
   const revertedResult = await waitForSubmissionResult(client, requestId);
   await client.close();
+  await getEntryReference(await backend.readDocument(`requests/${requestId}`), backend).delete();
   await backend.firestore
     .doc(`requests/${requestId}`)
     .set({ ...submission, status: 'submitted', createdAt: new Date(), updatedAt: new Date() });

@@ -10,11 +10,14 @@ export function traverseSource(source, visitor) {
 
 export const getCalleeName = ({ callee }) => (callee.property ?? callee).name;
 
+/** A template such as `map.${key}` stands for any field of that map. */
+const getLiteral = ({ value, quasis }) => (quasis ? `${quasis[0].value.cooked}*` : value);
+
 /** `values` holds the literal arguments, with undefined for a computed one. */
 function parseClause(node) {
   const kind = getCalleeName(node);
   if (!CLAUSE_KINDS.includes(kind)) return [];
-  return [{ kind, node, values: node.arguments.map(({ value }) => value) }];
+  return [{ kind, node, values: node.arguments.map(getLiteral) }];
 }
 
 function findReturnedPaths(functionPath) {

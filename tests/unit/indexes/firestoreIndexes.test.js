@@ -28,7 +28,7 @@ function readSources(directory, pattern) {
 /** `createRequestQuery` filters by the defined keys of an object, so every subset is a query. */
 function findRequestFilterFields() {
   const fieldSets = [];
-  for (const { source } of readSources('src', /\.watchRequestPage\(/)) {
+  for (const { source } of readSources('src', /\.watchRequestPage\(|\bfilter: \{/)) {
     traverseSource(source, {
       ObjectExpression({ node, parent, key }) {
         const isArgument =

@@ -5,86 +5,77 @@ import { useCallback } from 'react';
 import { useUnreadCount } from '../../../context/NotificationsContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useInbox } from '../../../hooks/dashboard/useInbox';
+import { useInboxSelection } from '../../../hooks/dashboard/useInboxSelection';
 import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { useUnreadNotifications } from '../../../hooks/notifications/useUnreadNotifications';
-import { useServerNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
 import { PagedList } from '../../requests/PagedList';
-import { EmptyState, RoundButton, Screen, useScreenContentStyle } from '../../ui';
+import { RoundButton, Screen, useScreenContentStyle } from '../../ui';
 import { CreateButton } from '../editing/CreateButton';
+import { EmptyInbox } from './EmptyInbox';
 import { InboxExportButton } from './InboxExportButton';
 import { InboxFilters } from './InboxFilters';
+import { InboxListHeader } from './InboxListHeader';
 import { InboxRow } from './InboxRow';
-
-function EmptyInbox({ inbox: { criteria, isSearching, resetCriteria } }) {
-  if (!isSearching && !criteria.status && !criteria.isMine) {
-    return (
-      <EmptyState
-        icon="file-tray-outline"
-        title={strings.inbox.emptyTitle}
-        hint={strings.inbox.emptyHint}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="search-outline"
-      title={strings.inbox.noMatches}
-      hint={isSearching && strings.inbox.searchHint}
-      action={{ label: strings.inbox.showAll, variant: 'secondary', onPress: resetCriteria }}
-    />
-  );
-}
+import { SelectionBar, SelectionButtons } from './InboxSelection';
 
 export function Inbox({ criteriaStore, selectedId }) {
   const router = useRouter();
   const { spacing } = useAppTheme();
   const isTab = !useIsWideLayout();
-  const contentStyle = useScreenContentStyle({ isTab });
   const unreadCount = useUnreadCount();
   const unreadRequestIds = new Set(useUnreadNotifications()?.map(({ requestId }) => requestId));
   const getStaffName = useStaffNames(strings.staffRequest.me);
   const inbox = useInbox(criteriaStore);
-  const nowMs = useServerNow();
+  const selection = useInboxSelection(criteriaStore, inbox.fetchEntries);
+  const checkedIds = selection.selectedEntries?.map(({ id }) => id);
+  const contentStyle = useScreenContentStyle({ isTab, hasFooter: Boolean(checkedIds) });
   const navigate = selectedId ? router.replace : router.push;
   const openRequest = useCallback((id) => navigate(`/admin/requests/${id}`), [navigate]);
 
+  const headerButtons = checkedIds ? (
+    <SelectionButtons selection={selection} loadedCount={inbox.entries.data?.length} />
+  ) : (
+    <>
+      <CreateButton
+        variant="text"
+        label={strings.inbox.phoneRequest}
+        onPress={() => openRequest('new')}
+      />
+      <InboxExportButton fetchRequests={inbox.fetchRequests} />
+      <RoundButton
+        icon="notifications-outline"
+        label={strings.notifications.title}
+        badgeCount={unreadCount}
+        onPress={() => router.push('/notifications')}
+      />
+    </>
+  );
+
   return (
     <Screen
-      title={strings.dashboard.inbox}
+      title={checkedIds ? strings.inboxSelection.title(checkedIds.length) : strings.dashboard.inbox}
       isTab={isTab}
       isScrollable={false}
-      headerEnd={
-        <>
-          <CreateButton
-            variant="text"
-            label={strings.inbox.phoneRequest}
-            onPress={() => openRequest('new')}
-          />
-          <InboxExportButton fetchRequests={inbox.fetchRequests} />
-          <RoundButton
-            icon="notifications-outline"
-            label={strings.notifications.title}
-            badgeCount={unreadCount}
-            onPress={() => router.push('/notifications')}
-          />
-        </>
-      }
+      headerEnd={headerButtons}
       header={<InboxFilters inbox={inbox} />}
+      footer={checkedIds && <SelectionBar selection={selection} />}
     >
       <PagedList
-        resource={inbox.requests}
+        resource={inbox.entries}
         emptyState={<EmptyInbox inbox={inbox} />}
         contentContainerStyle={[contentStyle, { gap: spacing.sm }]}
+        ListHeaderComponent={<InboxListHeader inbox={inbox} selection={selection} />}
         renderItem={({ item }) => (
           <InboxRow
-            request={item}
-            nowMs={nowMs}
+            entry={item}
             assigneeName={item.assigneeId && getStaffName(item.assigneeId)}
             isUnread={unreadRequestIds.has(item.id)}
-            isSelected={item.id === selectedId}
+            isOpen={item.id === selectedId}
+            isChecked={checkedIds?.includes(item.id)}
             onOpen={openRequest}
+            onToggle={selection.toggleEntry}
           />
         )}
       />

@@ -1,29 +1,35 @@
-/** The inbox's search field, "mine" toggle and status chips. */
+/** The inbox's search field, "assigned to me" toggle and view chips. */
 import { REQUEST_STATUSES } from '@marmar/domain';
+import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { strings } from '../../../i18n';
 import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
-import { Caption, Chip, ChipRow, Column, Row, SearchField } from '../../ui';
+import { Chip, ChipRow, Column, Row, SearchField } from '../../ui';
 
-function formatStatusLabel(status, { count, isCapped } = {}) {
-  const label = formatStatus(status, true);
+const PERMANENT_VIEWS = ['all', 'followUp', ...REQUEST_STATUSES];
+const OCCASIONAL_VIEWS = ['flagged', 'spam'];
+
+function formatViewLabel(view, { count, isCapped } = {}) {
+  const label = strings.inbox.views[view] ?? formatStatus(view, true);
   if (!count) return label;
   return `${label} ${isCapped ? isolateLtr(`${formatNumber(count)}+`) : count}`;
 }
 
-function StatusChips({ selectedStatus, statusCounts, onSelect }) {
+function ViewChips({ selectedView, viewCounts, onSelect }) {
   const { spacing } = useAppTheme();
-  const groupProps = { role: 'radiogroup', 'aria-label': strings.inbox.statusFilter };
-  const chips = [undefined, ...REQUEST_STATUSES].map((status) => (
+  const groupProps = { role: 'radiogroup', 'aria-label': strings.inbox.viewFilter };
+  const isInUse = (view) => view === selectedView || viewCounts[view]?.count > 0;
+  const chips = [...PERMANENT_VIEWS, ...OCCASIONAL_VIEWS.filter(isInUse)].map((view) => (
     <Chip
-      key={status ?? 'all'}
+      key={view}
       role="radio"
-      label={status ? formatStatusLabel(status, statusCounts?.[status]) : strings.inbox.all}
-      isSelected={status === selectedStatus}
-      onPress={() => onSelect(status)}
+      icon={view === 'followUp' ? 'time-outline' : undefined}
+      label={formatViewLabel(view, viewCounts[view])}
+      isSelected={view === selectedView}
+      onPress={() => onSelect(view)}
     />
   ));
   // A mouse cannot swipe a row, so the chips wrap at a desk.
@@ -36,11 +42,11 @@ function StatusChips({ selectedStatus, statusCounts, onSelect }) {
   );
 }
 
-export function InboxFilters({ inbox: { criteria, isSearching, statusCounts, updateCriteria } }) {
+export function InboxFilters({ inbox: { criteria, isSearching, viewCounts, updateCriteria } }) {
   return (
     <Column gap="xs">
-      <Row>
-        <Column isFlexible>
+      <Row isWrapping style={{ rowGap: 0 }}>
+        <Column style={styles.search}>
           <SearchField
             label={strings.inbox.search}
             value={criteria.searchText}
@@ -50,22 +56,21 @@ export function InboxFilters({ inbox: { criteria, isSearching, statusCounts, upd
         {!isSearching && (
           <Chip
             role="checkbox"
-            icon="person-outline"
             label={strings.inbox.mine}
             isSelected={criteria.isMine}
             onPress={() => updateCriteria({ isMine: !criteria.isMine })}
           />
         )}
       </Row>
-      {isSearching ? (
-        <Caption>{strings.inbox.searchScope}</Caption>
-      ) : (
-        <StatusChips
-          selectedStatus={criteria.status}
-          statusCounts={statusCounts}
-          onSelect={(status) => updateCriteria({ status })}
+      {!isSearching && (
+        <ViewChips
+          selectedView={criteria.view}
+          viewCounts={viewCounts}
+          onSelect={(view) => updateCriteria({ view })}
         />
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

@@ -11,6 +11,7 @@ import { isolateLtr } from '../../../i18n/numbers';
 import { createCustomerMessage } from '../../../utils/offer/createCustomerMessage';
 import { ContactButtons } from '../../requests/ContactButtons';
 import { AppText, Caption, Card, Column, Row, Tag } from '../../ui';
+import { CustomerHistory } from './CustomerHistory';
 import { DeliveryDetails } from './DeliveryDetails';
 
 export function CustomerCard({ request }) {
@@ -75,6 +76,7 @@ export function CustomerCard({ request }) {
           </AppText>
         </Column>
       )}
+      <CustomerHistory request={request} />
     </Card>
   );
 }

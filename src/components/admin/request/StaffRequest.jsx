@@ -24,13 +24,16 @@ import { AssigneeChip } from './AssigneeChip';
 import { CopyRequestButton } from './CopyRequestButton';
 import { CustomerCard } from './CustomerCard';
 import { ColleagueChangeNotice } from './EditFeedback';
+import { FollowUpChip } from './FollowUpChip';
 import { GuestDeliverySheet } from './GuestDeliverySheet';
 import { InternalNote } from './InternalNote';
 import { PaneColumns } from './PaneColumns';
 import { RequestedLines } from './RequestedLines';
+import { RequestMenu } from './RequestMenu';
 import { RESULTS_BY_DECISION } from './SaleOutcomeForm';
 import { SaleOutcomeNotice } from './SaleOutcomeNotice';
 import { SentOffer } from './SentOffer';
+import { SpamNotice } from './SpamNotice';
 import { StatusSheet } from './StatusSheet';
 
 function StaffTimeline({ request }) {
@@ -72,6 +75,7 @@ export function StaffRequest({ request, session }) {
         />
       )}
       <AssigneeChip request={request} session={session} />
+      {!isFinal && <FollowUpChip request={request} />}
     </Row>
   );
 
@@ -94,6 +98,7 @@ export function StaffRequest({ request, session }) {
         <>
           <StatusTag status={getDisplayStatus(request)} isStaffView />
           {isWidePane && actionChips}
+          <RequestMenu request={request} />
         </>
       }
       footer={
@@ -105,6 +110,7 @@ export function StaffRequest({ request, session }) {
       }
     >
       {!isWidePane && actionChips}
+      <SpamNotice request={request} />
       <SaleOutcomeNotice session={session} />
       <ReplacementNotice request={request} basePath="/admin/requests" />
       <CustomerCard request={request} />

@@ -1,0 +1,114 @@
+import { MAX_FOLLOW_UP_DAYS, MAX_SELECTED_REQUEST_COUNT } from '@marmar/domain/inbox/inboxLimits';
+
+export const inbox = {
+  search: 'اسم أو مشروع أو رقم',
+  phoneRequest: 'طلب هاتفي',
+  viewFilter: 'الطلبات المعروضة',
+  views: { all: 'الكل', followUp: 'للمتابعة', flagged: 'مشتبه فيها', spam: 'وهمية' },
+  hints: {
+    all: 'الأحدث أولًا. التقدير قبل الضريبة.',
+    search: 'البحث يشمل كل الطلبات',
+    followUp: 'ما يحتاج إلى أحد اليوم',
+    flagged: 'قد يكون بينها عميل حقيقي',
+    spam: 'ملغاة، وخارج التقارير',
+    migration: 'البحث بالاسم لا يشمل كل الطلبات القديمة بعد',
+  },
+  mine: 'المسندة إليّ',
+  emptyTitle: 'لا توجد طلبات بعد',
+  emptyHint: 'تظهر الطلبات الجديدة هنا فور وصولها.',
+  noFollowUps: 'لا شيء ينتظر المتابعة اليوم',
+  followUpHint:
+    'تظهر هنا الطلبات التي تأخر الرد عليها، وردود العملاء، والعروض التي توشك على الانتهاء، ومواعيد المتابعة.',
+  noMatches: 'لا توجد طلبات مطابقة',
+  searchHint: 'اكتب أول اسم العميل أو شركته أو مشروعه، أو رقم الطلب، أو آخر 4 أرقام من الهاتف.',
+  showAll: 'عرض كل الطلبات',
+  selectTitle: 'اختر طلبًا من القائمة',
+  selectHint: 'راجع بنوده، وتواصل مع العميل، وأرسل عرض السعر من هنا.',
+  burst: (countText) => `من زوار دفعةً واحدة: ${countText}`,
+  review: 'مراجعة',
+};
+
+export const inboxRow = {
+  filesOnly: 'مرفقات بلا بنود',
+  samples: 'عينات فقط',
+  about: (text) => `نحو ${text}`,
+  moreThan: (text) => `أكثر من ${text}`,
+  neededBy: (dayText) => `التوريد: ${dayText}`,
+  waiting: 'ينتظر أول رد',
+  customerReply: (decisionText) => `ردّ العميل: ${decisionText}`,
+  offerEnds: (dayText) => `آخر يوم للعرض: ${dayText}`,
+  offerExpired: 'انتهت صلاحية العرض',
+  flagged: 'مشتبه فيه',
+  spam: 'وهمي',
+};
+
+export const inboxSelection = {
+  start: 'تحديد',
+  stop: 'إنهاء التحديد',
+  title: (count) => (count > 0 ? `المحدد: ${count}` : 'حدّد الطلبات'),
+  selectAll: 'تحديد الكل',
+  clear: 'مسح التحديد',
+  limit: `يحدد «تحديد الكل» أحدث ${MAX_SELECTED_REQUEST_COUNT} طلب فقط.`,
+  assign: 'إسناد',
+  assignTitle: 'المسؤول عن الطلبات',
+  assigned: (countText) => `تغيّر المسؤول: ${countText}`,
+  skipped: (countText) => `بقي كما هو لأنه منتهٍ: ${countText}`,
+};
+
+export const spam = {
+  mark: 'إلغاء كوهمي',
+  markHint: 'يخرج من القائمة والتقارير بلا إشعار',
+  confirmTitle: (text) => `${text}: إلغاء كوهمي؟`,
+  confirmMessage: 'يخرج الطلب الوهمي من القائمة والتقارير، ولا يُبلَّغ أحد. لا رجوع في ذلك.',
+  handledWarning: (countText) => `تنبيه: بينها ما بدأ الفريق العمل عليه (${countText}).`,
+  confirm: 'نعم، وهمي',
+  keep: 'تراجع',
+  marked: (countText) => `أُلغي كوهمي: ${countText}`,
+  notice: 'أُلغي هذا الطلب كوهمي، فلا يُحسب في التقارير. إن كان حقيقيًا فانسخه إلى طلب جديد.',
+  flaggedNotice: 'وصل ضمن طلبات زوار كثيرة دفعةً واحدة. إن كان حقيقيًا فأسنده أو غيّر حالته.',
+};
+
+export const followUp = {
+  add: 'متابعة',
+  title: 'موعد المتابعة',
+  hint: 'يظهر الطلب يومها في «للمتابعة». لا يراه العميل.',
+  date: (dayText) => `المتابعة: ${dayText}`,
+  days: { '-1': 'أمس', 0: 'اليوم', 1: 'غدًا' },
+  laterDays: { 3: 'بعد 3 أيام', 7: 'بعد أسبوع' },
+  otherDate: 'أو اختر يومًا',
+  remove: 'إزالة الموعد',
+};
+
+export const customerHistory = {
+  title: 'طلبات العميل الأخرى',
+  open: 'السجل',
+  returning: 'عميل سابق',
+  latest: (countText) => `آخر ${countText}`,
+  won: (count, amountText) => `بيع منها ${count} بقيمة ${amountText}`,
+  noSales: 'بلا مبيعات بعد',
+  loadFailed: 'تعذّر تحميل طلبات العميل الأخرى.',
+  recognized: (name) => `عميل سابق: ${name}`,
+};
+
+export const guestErasure = {
+  menu: 'خيارات الطلب',
+  erase: 'محو بيانات الزائر',
+  eraseHint: 'إن طلب ذلك. يشمل كل طلباته.',
+  confirmTitle: (name) => `محو بيانات ${name}؟`,
+  confirmMessage: (phone) =>
+    `من كل طلب زائر بالرقم ${phone} تُمحى بيانات التواصل والمرفقات وما كتبه والملاحظات الداخلية. تبقى البنود والمبالغ، ولا يمكن إرسال عرض إليه بعدها. لا رجوع في ذلك.`,
+  confirm: 'محو نهائي',
+  erased: (countText) => `مُحيت بيانات الزائر: ${countText}`,
+};
+
+export const sendLimit = {
+  signIn: 'سجّل الدخول وأرسل',
+  whatsapp: 'أرسل عبر واتساب',
+  message: 'أريد عرض سعر لما يلي:',
+};
+
+export const inboxErrors = {
+  'follow-up-range': `اختر يومًا من اليوم وحتى ${MAX_FOLLOW_UP_DAYS} يومًا بعده`,
+  'sender-has-account': 'صار هذا الطلب في حساب عميل، وتُمحى بياناته بحذف الحساب.',
+  'guest-request-limit': 'لا نستطيع استقبال طلبات أخرى من الزوار اليوم. سلتك محفوظة.',
+};
