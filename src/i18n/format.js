@@ -2,7 +2,7 @@
 import { getCairoDate, getCairoDateParts } from '@marmar/domain/dates';
 
 import { strings } from './index';
-import { formatAmount, formatNumber, isolateLtr } from './numbers';
+import { formatAmount, formatNumber, isolateLtr, preventWrapping } from './numbers';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
@@ -35,7 +35,7 @@ export function formatMoney(amount) {
 
 /** A number with a Latin unit symbol, such as "2,680 kg/m³". */
 export function formatMeasure(value, unitSymbol) {
-  return isolateLtr(`${formatNumber(value)} ${unitSymbol}`);
+  return isolateLtr(preventWrapping(`${formatNumber(value)} ${unitSymbol}`));
 }
 
 export function formatQuantity({ quantity, unit }) {
@@ -46,7 +46,7 @@ export function formatQuantity({ quantity, unit }) {
 
 /** Returns "120 × 60 cm", a labelled single dimension, or an empty string. */
 export function formatSize(lengthCm, widthCm) {
-  if (lengthCm && widthCm) return isolateLtr(`${lengthCm} × ${widthCm} cm`);
+  if (lengthCm && widthCm) return isolateLtr(preventWrapping(`${lengthCm} × ${widthCm} cm`));
   if (lengthCm) return `${strings.cart.length} ${formatMeasure(lengthCm, 'cm')}`;
   return widthCm ? `${strings.cart.width} ${formatMeasure(widthCm, 'cm')}` : '';
 }

@@ -3,10 +3,7 @@ import { exceedsSlab, listJointedRunIndexes, measureLine, measureWorktop } from 
 
 import { formatCount, formatMeasure, formatQuantity, formatSize, joinDetails } from './format';
 import { strings } from './index';
-import { isolateLtr } from './numbers';
-
-// A left-to-right size that wraps inside an Arabic sentence reads out of order.
-const preventWrapping = (text) => text.replaceAll(' ', '\u00A0');
+import { isolateLtr, preventWrapping } from './numbers';
 
 export function formatLineSize({ lengthCm, widthCm, thicknessMm }) {
   return joinDetails([
@@ -41,9 +38,7 @@ export function formatWorktop(worktop) {
       preventWrapping(strings.worktop.splashDetail(formatMeasure(splashHeightCm, 'cm'))),
     strings.worktop.exposedEnds[exposedEndCount],
     ...cutouts.map((cutout) => formatCutout(cutout, runLengthsCm.length)),
-    strings.worktop.edgeLength(
-      preventWrapping(formatMeasure(measureWorktop(worktop).edgeLengthM, 'm')),
-    ),
+    strings.worktop.edgeLength(formatMeasure(measureWorktop(worktop).edgeLengthM, 'm')),
   ]);
 }
 
@@ -87,7 +82,7 @@ export function formatLineMeasures(line, product) {
 export function formatSlabWarning(line, product) {
   const slabText = strings.lines.slab(
     product.nameAr,
-    preventWrapping(formatSize(product.slabLengthCm, product.slabWidthCm)),
+    formatSize(product.slabLengthCm, product.slabWidthCm),
   );
   if (!line.worktop) return exceedsSlab(line, product) ? strings.lines.exceedsSlab(slabText) : '';
   const runNumbers = listJointedRunIndexes(line.worktop, product).map((runIndex) => runIndex + 1);

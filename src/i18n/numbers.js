@@ -28,6 +28,11 @@ export function isolateLtr(text) {
   return `\u2066${text}\u2069`;
 }
 
+/** A left-to-right measure that wraps inside an Arabic sentence reads out of order. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Converts numbers to Arabic-Indic digits. Identifiers such as Q-000123 and emails stay Latin. */
 export function convertToArabicDigits(text) {
   // The middle dot that separates details looks like the Arabic-Indic zero.

@@ -4,9 +4,9 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from './support/index.js';
 
 const EXPECTED_LINES = [
-  /كرارة إيطالي.*60 × 60 cm.*20 mm.*m²/s,
-  /جلالة.*80 × 40 cm.*20 mm.*m²/s,
-  /أحمر أسوان.*30 mm.*لوح/s,
+  /كرارة إيطالي.*60\s×\s60\scm.*20\smm.*m²/s,
+  /جلالة.*80\s×\s40\scm.*20\smm.*m²/s,
+  /أحمر أسوان.*30\smm.*لوح/s,
 ];
 const EXPECTED_QUANTITIES = ['30', '85.5', '12'];
 
@@ -77,7 +77,7 @@ test('invalid rows are fixed or skipped in the review', async ({ page }) => {
   await getRow(page, 3).getByRole('button', { name: 'كشمير جولد' }).click();
   await getRow(page, 4).getByRole('button', { name: 'تخطي' }).click();
   await getRow(page, 5).getByRole('button', { name: 'تعديل' }).click();
-  await page.getByRole('radio', { name: /30 mm/ }).click();
+  await page.getByRole('radio', { name: /30\smm/ }).click();
   await page.getByRole('button', { name: 'حفظ التعديل' }).click();
   await getRow(page, 6).getByRole('button', { name: 'تعديل' }).click();
   await page.getByRole('textbox', { name: 'الكمية' }).fill('7');
@@ -86,8 +86,8 @@ test('invalid rows are fixed or skipped in the review', async ({ page }) => {
   await expect(page.getByRole('listitem')).toHaveText([
     /جلالة/,
     /كشمير جولد/,
-    /كلاكتا.*30 mm/,
-    /سماحة.*7 m²/,
+    /كلاكتا.*30\smm/,
+    /سماحة.*7\sm²/,
   ]);
 });
 
@@ -112,7 +112,7 @@ test('a clean 30-row bill goes from the empty cart to Checkout in four taps', as
   await confirmImport(page);
   await page.getByRole('button', { name: 'إتمام الطلب' }).click();
   await expect(page).toHaveURL('/checkout');
-  await expect(page.getByText(/^30 بندًا.*300 m²/)).toBeVisible();
+  await expect(page.getByText(/^30 بندًا.*300\sm²/)).toBeVisible();
 });
 
 test('past 30 lines the user chooses the rows, and the rest survive a restart', async ({

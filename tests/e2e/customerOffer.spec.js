@@ -80,7 +80,7 @@ test('a customer asks for a change, then declines and accepts the revised offer,
   const breakdown = page.getByRole('group', { name: 'تفاصيل العرض' });
   await expect(breakdown.getByRole('listitem')).toHaveText([
     /60,000.*خامة بديلة.*كرارة إيطالي/,
-    /58,500.*90 m².*كمية معدّلة.*85 m²/,
+    /58,500.*90\sm².*كمية معدّلة.*85\sm²/,
     /أحمر أسوان.*غير متاح/,
     /نقل.*1,500/,
   ]);

@@ -25,12 +25,12 @@ test('adding the same stone and size twice gives one line with the sum, across r
 }) => {
   for (const quantity of ['20', '١٠']) {
     await openLineForm(page, 'bianco-carrara');
-    await page.getByRole('radio', { name: /20 mm/ }).click();
+    await page.getByRole('radio', { name: /20\smm/ }).click();
     await submitLineForm(page, { الكمية: quantity, الطول: '60', العرض: '60' });
     await expect(page.getByRole('alert')).toContainText('أُضيفت خامة «كرارة إيطالي» إلى السلة');
   }
   await page.goto('/cart');
-  await expect(page.getByRole('listitem')).toHaveText([/60 × 60 cm.*20 mm/]);
+  await expect(page.getByRole('listitem')).toHaveText([/60\s×\s60\scm.*20\smm/]);
   await expect(getTextbox(page, 'كمية كرارة إيطالي')).toHaveValue('30');
   await expect(page.getByText('1.61 طن')).toBeVisible();
 });
@@ -75,11 +75,11 @@ test('lines can be stepped, merged by an edit, removed and restored, in step wit
   await secondTab.goto('/cart');
   await expect(secondTab.getByRole('listitem')).toHaveCount(3);
   const lines = page.getByRole('listitem');
-  await expect(page.getByText(/40 m².? على الأقل/)).toBeVisible();
+  await expect(page.getByText(/40\sm².? على الأقل/)).toBeVisible();
 
   await lines.first().getByRole('button', { name: 'زيادة كمية' }).click();
   await lines.nth(1).getByRole('button', { name: 'تعديل' }).click();
-  await page.getByRole('radio', { name: /20 mm/ }).click();
+  await page.getByRole('radio', { name: /20\smm/ }).click();
   await submitLineForm(page, {});
   await expect(lines).toHaveText([/<b>x<\/b>\s=1\+1/, /متر طولي/]);
   await expect(getTextbox(page, 'كمية جلالة')).toHaveValue('41');
@@ -122,7 +122,7 @@ test('a withdrawn thickness marks its line and blocks Checkout until the line is
   await expect(getButton(page, 'إتمام الطلب')).toBeDisabled();
 
   await getButton(page, `تعديل ${product.nameAr}`).click();
-  await page.getByRole('radio', { name: /30 mm/ }).click();
+  await page.getByRole('radio', { name: /30\smm/ }).click();
   await submitLineForm(page, {});
   await expect(getButton(page, 'إتمام الطلب')).toBeEnabled();
 });

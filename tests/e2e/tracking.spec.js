@@ -97,7 +97,7 @@ test('Request again fills the cart and names the lines that it leaves out', asyn
   ]);
   await getButton(page, 'أضف إلى السلة').click();
   await expect(page).toHaveURL('/cart');
-  await expect(page.getByRole('listitem')).toHaveText([/جلالة.*60 × 60 cm.*الغرف والممر/]);
+  await expect(page.getByRole('listitem')).toHaveText([/جلالة.*60\s×\s60\scm.*الغرف والممر/]);
   await expect(getButton(page, 'إتمام الطلب')).toBeEnabled();
 });
 

@@ -31,6 +31,6 @@ test('shares the known specs, without isolates, when there is no web base URL', 
     'اللون: أبيض',
     'التشطيب: لامع',
     'السُمك المتاح: 20, 30 mm',
-    'مقاس اللوح: 280 × 170 cm',
+    'مقاس اللوح: 280\u00A0×\u00A0170\u00A0cm',
   ]);
 });

@@ -30,21 +30,24 @@ test.each([
   expect(formatCount(count, strings.counts.line)).toBe(expected);
 });
 
-test('isolates a size, length first, and a phone number as left-to-right runs', () => {
-  expect(formatSize(120, 60)).toBe('\u2066120 × 60 cm\u2069');
+test('isolates an unbreakable size, length first, and a phone number as left-to-right runs', () => {
+  expect(formatSize(120, 60)).toBe('\u2066120\u00A0×\u00A060\u00A0cm\u2069');
   expect(isolateLtr('+20 100 000 0001')).toBe('\u2066+20 100 000 0001\u2069');
 });
 
 test.each([
-  [{ lengthCm: 120 }, `الطول ${isolateLtr('120 cm')}`],
-  [{ widthCm: 60, thicknessMm: 20 }, `العرض ${isolateLtr('60 cm')} · ${isolateLtr('20 mm')}`],
+  [{ lengthCm: 120 }, `الطول ${isolateLtr('120\u00A0cm')}`],
+  [
+    { widthCm: 60, thicknessMm: 20 },
+    `العرض ${isolateLtr('60\u00A0cm')} · ${isolateLtr('20\u00A0mm')}`,
+  ],
   [{}, ''],
 ])('formats the partial size %j', (line, expected) => {
   expect(formatLineSize(line)).toBe(expected);
 });
 
 test.each([
-  [1234.5, 'm2', isolateLtr('1,234.5 m²')],
+  [1234.5, 'm2', isolateLtr('1,234.5\u00A0m²')],
   [2, 'slab', 'لوحان'],
   [12, 'slab', '12 لوحًا'],
   [7.5, 'linear_m', '7.5 متر طولي'],
@@ -88,7 +91,7 @@ test.each([
 
 test.each([
   ['1,234.50 ج.م', '١٬٢٣٤٫٥٠ ج.م'],
-  [formatSize(120, 60), isolateLtr('١٢٠\u200E × ٦٠\u200E cm')],
+  [formatSize(120, 60), isolateLtr('١٢٠\u200E\u00A0×\u00A0٦٠\u200E\u00A0cm')],
   [isolateLtr('+20 100'), isolateLtr('+٢٠\u200E ١٠٠\u200E')],
   ['Q-000123 user1@marmar.test', 'Q-000123 user1@marmar.test'],
   ['3 · 5', '٣ | ٥'],

@@ -9,11 +9,14 @@ import { readFirestoreFixture } from '../../support/storedFixtures.js';
 
 const documents = readFirestoreFixture();
 
+// Version 1.1.0 wrote a measure with ordinary spaces.
+const normalizeSpaces = (text) => text.replaceAll('\u00A0', ' ');
+
 const describeLine = (line) => ({
   ...line,
   name: formatLineTitle(line),
-  quantityText: line.unit && formatQuantity(line),
-  sizeText: formatLineSize(line),
+  quantityText: line.unit && normalizeSpaces(formatQuantity(line)),
+  sizeText: normalizeSpaces(formatLineSize(line)),
 });
 
 const expectedFigures = {

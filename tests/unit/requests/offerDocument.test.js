@@ -99,7 +99,7 @@ test('states the company, the customer, the dates in Cairo and the terms', () =>
   );
   expect(text).not.toContain('غير سارٍ');
   expect(html).toContain('<bdi dir="ltr">+201000000001</bdi>');
-  expect(html).toContain('\u2066120 × 60 cm\u2069');
+  expect(html).toContain('\u2066120\u00A0×\u00A060\u00A0cm\u2069');
   expect(baseName).toBe('Q-000123');
 });
 
