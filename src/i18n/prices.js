@@ -8,7 +8,7 @@ import {
 import { formatNumber } from './numbers';
 
 export const listPrices = {
-  basis: 'سعر المتر قبل الضريبة',
+  basis: 'سعر المتر بالجنيه قبل الضريبة',
   unpriced: 'بلا سعر',
   loadFailed: 'تعذّر تحميل السعر',
   categoryFilter: 'القسم',
@@ -46,7 +46,7 @@ export const priceAdjustment = {
   latest: (detailsText) => `آخر تعديل: ${detailsText}`,
   compounds: (detailsText) => `سبق اليوم تعديل آخر: ${detailsText}. النسبة الجديدة تُحسب فوقه.`,
   running: 'جارٍ تعديل الأسعار',
-  unfinished: 'تعديل لم يكتمل بعد',
+  unfinished: 'تعديل أسعار لم يكتمل بعد',
   progress: (doneText, totalText) => `تم ${doneText} من ${totalText}`,
   resume: 'إكمال التعديل',
   resumeHint: 'الإكمال يعدّل الخامات الباقية فقط.',
@@ -55,7 +55,7 @@ export const priceAdjustment = {
 };
 
 export const priceAdjustmentErrors = {
-  'price-percent-range': `اكتب نسبة فوق الصفر: حتى ${MAX_RAISE_PERCENT} للزيادة و${MAX_REDUCTION_PERCENT} للخفض، برقمين عشريين على الأكثر`,
+  'price-percent-range': `من 0.01 إلى ${MAX_RAISE_PERCENT} للزيادة و${MAX_REDUCTION_PERCENT} للخفض، بخانتين عشريتين`,
   'rounding-step-range': `التقريب من قرش إلى ${formatNumber(MAX_ROUNDING_STEP)} ج.م`,
   'adjustment-id-taken': 'وصل تعديلك السابق بالفعل. راجع الأسعار في قائمة الخامات قبل تعديل آخر.',
 };

@@ -23,7 +23,7 @@ function renderAsAdmin(url) {
         role: 'admin',
       }),
     },
-    priceApi: { fetchPrices: async () => new Map() },
+    priceApi: { fetchPrices: async () => new Map(), watchLatestAdjustment: () => {} },
     adminApi: { createDocumentId: () => 'created' },
     photoLibrary,
   });

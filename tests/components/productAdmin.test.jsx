@@ -28,7 +28,7 @@ const pressSystemBack = () =>
 async function openProductForm() {
   const services = renderApp('/admin/products', {
     ...createStaffServices(),
-    priceApi: { fetchPrices: async () => new Map() },
+    priceApi: { fetchPrices: async () => new Map(), watchLatestAdjustment: () => {} },
     adminApi: {},
     mediaStore: {
       urlFor: (key) => `https://images.test/${key}`,

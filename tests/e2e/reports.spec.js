@@ -1,9 +1,10 @@
 import { changeRequestStatus } from '../../functions/src/requests/changeRequestStatus.js';
+import { readWorkbookRecords } from '../support/spreadsheets.js';
 import { expect, signIn, test } from './support/index.js';
 
 const MINUTE_MS = 60_000;
 
-test('staff read the live report of a chosen period', async ({
+test('staff read the live report of a chosen period, and export it', async ({
   page,
   backend,
   createUser,
@@ -12,7 +13,12 @@ test('staff read the live report of a chosen period', async ({
   // The report is in a year of its own, so requests of other tests are out of the period.
   // The year is past, because the inbox recounts when the last updated requests change.
   const receivedAt = new Date('2021-03-10T10:00Z');
-  // An earlier run on the same database has added to this day's counters.
+  // An earlier run on the same database has left requests and counters on this day.
+  const { docs } = await backend.firestore
+    .collection('requests')
+    .where('createdAt', '==', receivedAt)
+    .get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ createdAt: new Date(0) })));
   await backend.firestore.doc('dailyStats/2021-03-10').delete();
   const staff = await createUser({ role: 'staff' });
   const changeStatus = (request, status, data) =>
@@ -48,6 +54,22 @@ test('staff read the live report of a chosen period', async ({
   await expect(getGroup('نسبة البيع')).toContainText('50%');
   await expect(page.getByRole('listitem', { name: 'مغلق، طلبان' })).toBeVisible();
   await expect(page.getByRole('listitem', { name: 'السعر مرتفع، طلب واحد' })).toBeVisible();
+
+  await expect(getGroup('المبيعات حسب المسؤول')).toContainText(
+    new RegExp(`${staff.name}.*60,000.*45,000`),
+  );
+
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'تصدير طلبات الفترة' }).click();
+  const [rows, , summaryRows] = await readWorkbookRecords(await (await downloadPromise).path());
+  expect(rows.map((row) => row['النتيجة']).sort()).toEqual(['تم البيع', 'لم يتم البيع']);
+  expect(summaryRows).toMatchObject(
+    [staff.name, 'الإجمالي'].map((name) => ({
+      المسؤول: name,
+      'قيمة العروض': 60000,
+      'قيمة المبيعات': 45000,
+    })),
+  );
 
   await page.getByRole('radio', { name: 'الشهر الماضي' }).click();
   await expect(page.getByRole('heading', { name: 'لا توجد طلبات في هذه الفترة' })).toBeVisible();

@@ -3,13 +3,13 @@ import { useRouter } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
 import { CreateButton } from '../../components/admin/editing/CreateButton';
+import { PriceBar } from '../../components/admin/products/PriceBar';
 import { ProductFilters } from '../../components/admin/products/ProductFilters';
 import { ProductList } from '../../components/admin/products/ProductList';
 import { SetupGuide } from '../../components/admin/products/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import { AppButton, Caption, EmptyState, Row, Screen } from '../../components/ui';
+import { AppButton, EmptyState, Row, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
-import { useAppTheme } from '../../context/ThemeContext';
 import {
   DEFAULT_PRODUCT_CRITERIA,
   useAdminProducts,
@@ -30,24 +30,10 @@ export function AdminProductsScreen() {
   const router = useRouter();
   const isWide = useIsWideLayout();
   const hasProducts = useCatalog((catalog) => catalog.productsById.size > 0);
-  const { spacing } = useAppTheme();
   const [criteria, setCriteria] = useState(DEFAULT_PRODUCT_CRITERIA);
   const deferredCriteria = useDeferredValue(criteria);
   const productsByFilter = useAdminProducts(deferredCriteria);
   const products = productsByFilter[deferredCriteria.filter];
-
-  const priceBar = (
-    <Row isWrapping justify="space-between" style={{ paddingBottom: spacing.xs }}>
-      <Caption>{strings.listPrices.basis}</Caption>
-      <AppButton
-        variant="text"
-        isCompact
-        icon="pricetags-outline"
-        label={strings.priceAdjustment.title}
-        onPress={() => router.push({ pathname: '/admin/products/prices', params: criteria })}
-      />
-    </Row>
-  );
 
   const bulkButtons = BULK_ACTIONS.map(({ href, ...buttonProps }) => (
     <AppButton
@@ -91,7 +77,7 @@ export function AdminProductsScreen() {
       <ProductList
         products={products}
         selectionKey={deferredCriteria}
-        header={products.length > 0 ? priceBar : null}
+        header={products.length > 0 ? <PriceBar criteria={criteria} /> : null}
         emptyState={
           <CatalogGate>
             {hasProducts ? (

@@ -1,8 +1,11 @@
 /** The sales report of the requests received in a chosen period. */
+import { InboxExportButton } from '../../components/admin/inbox/InboxExportButton';
 import { PeriodPicker } from '../../components/admin/reports/PeriodPicker';
 import { ReportCharts } from '../../components/admin/reports/ReportCharts';
 import { ReportMetrics } from '../../components/admin/reports/ReportMetrics';
+import { SalespersonTable } from '../../components/admin/reports/SalespersonTable';
 import { AsyncContent, Caption, EmptyState, Screen, SkeletonList } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { useReport } from '../../hooks/reports/useReport';
 import { useReportPeriod } from '../../hooks/reports/useReportPeriod';
@@ -25,6 +28,7 @@ function Report({ period }) {
           <>
             <Caption>{strings.reports.scope(formatPeriod(period))}</Caption>
             <ReportMetrics report={report} />
+            <SalespersonTable report={report} />
             <ReportCharts report={report} />
           </>
         )
@@ -34,6 +38,7 @@ function Report({ period }) {
 }
 
 export function ReportsScreen() {
+  const { reportApi } = useServices();
   const isWide = useIsWideLayout();
   const periodSelection = useReportPeriod();
   const { period } = periodSelection;
@@ -42,6 +47,15 @@ export function ReportsScreen() {
       isTab={!isWide}
       width="wide"
       title={strings.dashboard.reports}
+      headerEnd={
+        !isPeriodTooLong(period) && (
+          <InboxExportButton
+            label={strings.reports.exportPeriod}
+            baseName={`marmar-report-${period.startDate}-to-${period.endDate}-as-of`}
+            fetchRequests={() => reportApi.fetchPeriodRequests(period)}
+          />
+        )
+      }
       header={<PeriodPicker {...periodSelection} />}
       // The content has no control, so the keyboard can scroll it only if it takes focus itself.
       scrollProps={{ tabIndex: 0 }}

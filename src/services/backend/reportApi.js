@@ -1,9 +1,40 @@
-/** Report data: one document per day, whatever the number of requests. */
-import { collection, query, where } from 'firebase/firestore';
+/** The report, which reads one document per day, and the requests behind it for an export. */
+import {
+  getCairoTimeRange,
+  migrateInternal,
+  migrateRequest,
+  migrateSaleOutcome,
+} from '@marmar/domain';
+import { indexById } from '@marmar/domain/mergeById';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 
-import { watchQuery } from './documents';
+import { convertDocument, watchQuery } from './documents';
+
+const CONCURRENT_READ_COUNT = 100;
+
+const fetchDocuments = async (documentQuery) =>
+  (await getDocsFromServer(documentQuery)).docs.map(convertDocument);
 
 export function createReportApi({ firestore }) {
+  async function mergeStaffDocument(storedRequest) {
+    const snapshot = await getDocFromServer(
+      doc(firestore, 'requests', storedRequest.id, 'internal', 'staff'),
+    );
+    const { request, internal } = migrateSaleOutcome({
+      request: storedRequest,
+      internal: migrateInternal(convertDocument(snapshot) ?? {}),
+    });
+    return { ...internal, ...request };
+  }
+
   return {
     watchDailyStats: ({ startDate, endDate }, onData, onError) =>
       watchQuery(
@@ -15,5 +46,37 @@ export function createReportApi({ firestore }) {
         onData,
         onError,
       ),
+    /** Resolves to the numbered requests that the report of `period` covers, newest first. */
+    async fetchPeriodRequests(period) {
+      const { startTime, endTime } = getCairoTimeRange(period);
+      const requests = await fetchDocuments(
+        query(
+          collection(firestore, 'requests'),
+          where('createdAt', '>=', startTime),
+          where('createdAt', '<', endTime),
+          orderBy('createdAt', 'desc'),
+        ),
+      );
+      return requests.filter((request) => request.number).map(migrateRequest);
+    },
+    async mergeStaffDocuments(requests) {
+      const records = [];
+      for (let index = 0; index < requests.length; index += CONCURRENT_READ_COUNT) {
+        const batch = requests.slice(index, index + CONCURRENT_READ_COUNT);
+        records.push(...(await Promise.all(batch.map(mergeStaffDocument))));
+      }
+      return records;
+    },
+    /** Resolves to a Map of id to `{ name, isFormer }`, for current and removed staff. */
+    async fetchMembers() {
+      const [formerMembers, members] = await Promise.all([
+        fetchDocuments(collection(firestore, 'formerStaff')),
+        fetchDocuments(collection(firestore, 'staffProfiles')),
+      ]);
+      return indexById([
+        ...formerMembers.map((member) => ({ ...member, isFormer: true })),
+        ...members,
+      ]);
+    },
   };
 }

@@ -1,8 +1,7 @@
 import { splitPeriod } from './periods';
+import { sumField, summarizeSales, summarizeSalespeople } from './summarizeSales';
 
 const TOP_PRODUCT_COUNT = 8;
-
-const sumField = (records, field) => records.reduce((sum, record) => sum + (record[field] ?? 0), 0);
 
 /** Sums a map field over all days into `[{ key, count }]`, highest count first and none of 0. */
 function rankCounts(dailyStats, field) {
@@ -19,22 +18,20 @@ function rankCounts(dailyStats, field) {
 
 /** Computes the report from the `dailyStats` documents of `period`. A ratio without data is null. */
 export function summarizeStats(dailyStats, period) {
-  const wonCount = sumField(dailyStats, 'wonCount');
   const respondedCount = sumField(dailyStats, 'respondedCount');
   const lossReasons = rankCounts(dailyStats, 'lossReasonCounts');
-  const decidedCount = wonCount + sumField(lossReasons, 'count');
+  const sales = summarizeSales(dailyStats, sumField(lossReasons, 'count'));
+  const salespeople = summarizeSalespeople(
+    dailyStats.flatMap((stats) => Object.entries(stats.salesByAssignee ?? {})),
+  );
   const { interval, periods } = splitPeriod(period);
   return {
-    requestCount: sumField(dailyStats, 'requestCount'),
+    ...sales,
+    // Null until the migration has recounted the days that version 1.1.0 wrote.
+    salespeople: sumField(salespeople, 'requestCount') === sales.requestCount ? salespeople : null,
     statusCounts: Object.fromEntries(
       rankCounts(dailyStats, 'statusCounts').map(({ key, count }) => [key, count]),
     ),
-    offeredCount: sumField(dailyStats, 'offeredCount'),
-    offeredValue: sumField(dailyStats, 'offeredPiastres') / 100,
-    wonCount,
-    wonValue: sumField(dailyStats, 'wonPiastres') / 100,
-    decidedCount,
-    winRate: decidedCount > 0 ? wonCount / decidedCount : null,
     meanResponseTimeMs:
       respondedCount > 0 ? sumField(dailyStats, 'responseTimeMs') / respondedCount : null,
     lossReasons,

@@ -74,11 +74,14 @@ test('a retry after a failed batch changes only the remaining products', async (
   await writeCatalogDocuments(backend, { products });
   const countPrices = async (price) =>
     (
-      await backend.firestore.getAll(...products.map(({ id }) => firestore.doc(`prices/${id}`)))
+      await backend.firestore.getAll(
+        ...products.map(({ id }) => backend.firestore.doc(`prices/${id}`)),
+      )
     ).filter((snapshot) => snapshot.get('pricesPerM2')[20] === price).length;
   let transactionCount = 0;
   const firestore = {
     doc: (path) => backend.firestore.doc(path),
+    getAll: (...references) => backend.firestore.getAll(...references),
     async runTransaction(work) {
       transactionCount += 1;
       if (transactionCount === 3) throw new Error('instance terminated');

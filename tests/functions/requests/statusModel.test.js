@@ -80,7 +80,8 @@ function recountStats(documents) {
   return counts;
 }
 
-function flattenStats({ date, ...stats }) {
+/** tests/functions/reports checks `salesByAssignee`. */
+function flattenStats({ date, salesByAssignee, ...stats }) {
   const entries = Object.entries(stats).flatMap(([name, value]) =>
     typeof value === 'number'
       ? [[name, value]]

@@ -55,6 +55,14 @@ test.each([
   expect(await getRefusalCode(setRole(admin, 'customer'))).toBe('last-admin');
 });
 
+test("a removed member's name stays for the report until the account is deleted", async () => {
+  const member = await backend.createUser({ role: 'staff' });
+  await setRole(member, 'customer');
+  expect(await backend.readDocument(`formerStaff/${member.uid}`)).toEqual({ name: member.name });
+  await eraseAccount(member, backend);
+  expect(await backend.readDocument(`formerStaff/${member.uid}`)).toBeUndefined();
+});
+
 test.each([
   ['removal', (member) => setRole(member, 'customer')],
   ['account deletion', (member) => eraseAccount(member, backend)],

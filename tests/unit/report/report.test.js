@@ -1,3 +1,5 @@
+import { addCalendarDays, getCairoDate, getCairoTimeRange } from '@marmar/domain';
+
 import { isPeriodTooLong, PERIOD_PRESETS, splitPeriod } from '../../../src/utils/report/periods.js';
 import { summarizeStats } from '../../../src/utils/report/summarizeStats.js';
 
@@ -8,6 +10,15 @@ test.each([
   ['lastMonth', '2027-01-08', '2026-12-01', '2026-12-31'],
 ])('%s on %s runs from %s to %s', (presetName, today, startDate, endDate) => {
   expect(PERIOD_PRESETS[presetName](today)).toEqual({ startDate, endDate });
+});
+
+test('bounds every Cairo day of a year to the millisecond, across both clock changes', () => {
+  for (let date = '2027-01-01'; date < '2028'; date = addCalendarDays(date, 1)) {
+    const { startTime, endTime } = getCairoTimeRange({ startDate: date, endDate: date });
+    expect(
+      [startTime - 1, startTime, endTime - 1, endTime].map((time) => getCairoDate(new Date(time))),
+    ).toEqual([addCalendarDays(date, -1), date, date, addCalendarDays(date, 1)]);
+  }
 });
 
 test('allows a leap year and nothing longer', () => {

@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { createInboxSheets } from '../../../src/utils/createInboxSheets.js';
 import { writeWorkbook } from '../../../src/utils/table/index.js';
+import { buildOffer, buildOfferLine } from '../../support/offers.js';
 import { readWorkbookRecords } from '../../support/spreadsheets.js';
 
 const REQUEST = {
@@ -67,6 +68,80 @@ describe('createInboxSheets', () => {
       الحرف: 'مشطوف',
       'الخامات البديلة': 'صني، سيلفيا',
       'تفاصيل الرخامة': expect.stringMatching(/^مستقيمة · 120\scm · عمق\s55\scm · فتحة حوض/),
+    });
+  });
+
+  describe('with alternative, added and optional lines', () => {
+    const [line] = REQUEST.items;
+    const service = { kind: 'service', quantity: 1, unitPrice: 100, isOptional: true };
+    const offer = buildOffer({
+      discountPercent: 10,
+      vatPercent: 14,
+      lines: [
+        buildOfferLine(line, { unitPrice: 500 }),
+        buildOfferLine(line, { id: 'added', productName: 'صني', unitPrice: 150 }),
+        buildOfferLine(line, {
+          id: 'second',
+          baseLineId: line.id,
+          productName: 'سيلفيا',
+          unitPrice: 800,
+        }),
+        { ...service, id: 'fitting', label: 'تركيب' },
+        { ...service, id: 'delivery', label: 'نقل' },
+      ],
+    });
+    const request = { ...REQUEST, items: [line], offer };
+
+    test('has the figures of the sold selection, and the other lines outside them', async () => {
+      const [[row], lines] = await readWorkbookRecords(
+        await writeRequests({
+          ...request,
+          isSold: true,
+          saleSelectedLineIds: ['second', 'fitting'],
+          saleOutcome: { result: 'won', amount: 2052 },
+        }),
+      );
+      expect(row).toMatchObject({
+        المسؤول: 'بلا مسؤول',
+        'الخامات (ج.م)': 1900,
+        'الخدمات (ج.م)': 100,
+        'الخصم (ج.م)': 200,
+        'الضريبة (ج.م)': 252,
+        'إجمالي العرض (ج.م)': 2052,
+        النتيجة: 'تم البيع',
+        'قيمة البيع (ج.م)': 2052,
+      });
+      const headers = [
+        'نوع البند',
+        'الخامة في العرض',
+        'بديل عن',
+        'الكمية',
+        'القيمة',
+        'قيمة خارج الإجمالي',
+      ];
+      expect(lines.map((cells) => headers.map((header) => cells[header]))).toEqual([
+        ['مطلوب', 'جلالة', null, 2, null, 1000],
+        ['بديل', 'سيلفيا', 'جلالة', null, 1600, null],
+        ['مضاف', 'صني', null, null, 300, null],
+        ['خدمة · اختياري', 'تركيب', null, null, 100, null],
+        ['خدمة · اختياري', 'نقل', null, null, null, 100],
+      ]);
+    });
+
+    test('counts a withdrawn offer, lists a replaced request without figures, and omits spam', async () => {
+      const [rows] = await readWorkbookRecords(
+        await writeRequests(
+          { ...request, offer: null, offerHistory: [offer] },
+          { ...request, replacedByRequestId: 'copy' },
+          { ...request, isSpam: true },
+        ),
+      );
+      expect(
+        rows.map((row) => [row['آخر عرض'], row['يُحتسب في التقرير'], row['إجمالي العرض (ج.م)']]),
+      ).toEqual([
+        ['مسحوب', 1, 1333.8],
+        ['يُحتسب في نسخة الطلب', 0, null],
+      ]);
     });
   });
 

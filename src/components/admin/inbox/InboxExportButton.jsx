@@ -7,22 +7,30 @@ import { strings } from '../../../i18n';
 import { createInboxSheets } from '../../../utils/createInboxSheets';
 import { RoundButton } from '../../ui';
 
-export function InboxExportButton({ fetchRequests }) {
-  const { spreadsheets } = useServices();
+export function InboxExportButton({
+  fetchRequests,
+  label = strings.inboxExport.button,
+  baseName = 'marmar-requests',
+}) {
+  const { reportApi, spreadsheets } = useServices();
   const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
 
   async function exportRequests() {
-    const requests = await fetchRequests();
-    if (requests.length === 0) showToast(strings.inboxExport.empty, { tone: 'info' });
-    else await spreadsheets.saveWorkbook('marmar-requests', createInboxSheets(requests));
+    const [requests, membersById] = await Promise.all([
+      fetchRequests().then(reportApi.mergeStaffDocuments),
+      reportApi.fetchMembers(),
+    ]);
+    const sheets = createInboxSheets(requests, membersById);
+    if (sheets[0].records.length === 0) showToast(strings.inboxExport.empty, { tone: 'info' });
+    else await spreadsheets.saveWorkbook(baseName, sheets);
   }
 
   const { run, isPending } = useAsyncAction(() => exportRequests().catch(showError));
   return (
     <RoundButton
       icon={isPending ? 'hourglass-outline' : 'download-outline'}
-      label={strings.inboxExport.button}
+      label={label}
       aria-busy={isPending}
       isDisabled={!isOnline}
       onPress={run}

@@ -6,7 +6,8 @@ import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
 import { formatCount, formatDuration, formatMoney } from '../../../i18n/format';
-import { formatNumber, isolateLtr } from '../../../i18n/numbers';
+import { formatNumber } from '../../../i18n/numbers';
+import { formatWinRate } from '../../../i18n/reportText';
 import { AppIcon, AppText, Caption, Card, Column, Row } from '../../ui';
 
 const MINUTE_MS = 60_000;
@@ -21,8 +22,6 @@ function formatResponseTime(durationMs) {
     ? formatDuration(durationMs)
     : strings.reports.durationPair(formatDuration(durationMs), formatDuration(remainderMs));
 }
-
-const formatWholePounds = (amount) => formatMoney(Math.round(amount));
 
 function listMetrics(report) {
   const { winRate, meanResponseTimeMs, offeredCount, offeredValue, wonCount } = report;
@@ -39,7 +38,7 @@ function listMetrics(report) {
     {
       icon: 'trophy-outline',
       label: strings.reports.winRate,
-      value: winRate !== null && isolateLtr(`${Math.round(winRate * 100)}%`),
+      value: formatWinRate(winRate),
       detail: strings.reports.winRateDetail(
         formatNumber(wonCount),
         formatNumber(report.decidedCount),
@@ -54,21 +53,21 @@ function listMetrics(report) {
     {
       icon: 'calculator-outline',
       label: strings.reports.meanOfferValue,
-      value: offeredCount > 0 && formatWholePounds(offeredValue / offeredCount),
+      value: offeredCount > 0 && formatMoney(Math.round(offeredValue / offeredCount)),
       detail: strings.reports.meanOfferValueDetail,
     },
     {
       icon: 'pricetags-outline',
       color: 'gold',
       label: strings.reports.offeredValue,
-      value: formatWholePounds(offeredValue),
+      value: formatMoney(offeredValue),
       detail: formatCount(offeredCount, strings.counts.request),
     },
     {
       icon: 'checkmark-circle-outline',
       color: 'success',
       label: strings.reports.wonValue,
-      value: formatWholePounds(report.wonValue),
+      value: formatMoney(report.wonValue),
       detail: formatCount(wonCount, strings.counts.request),
     },
   ];
