@@ -12,6 +12,7 @@ import { ROLES } from './constants.js';
 import {
   createNumberSchema,
   createRequiredTextSchema,
+  documentIdSchema,
   emailSchema,
   labelSchema,
   makeOptional,
@@ -53,6 +54,7 @@ const companyPhoneSchema = createRequiredTextSchema()
 
 export const companyFieldSchemas = {
   name: labelSchema,
+  logoImageKey: makeOptional(documentIdSchema),
   phone: makeOptional(companyPhoneSchema),
   whatsappPhone: makeOptional(phoneSchema),
   email: makeOptional(emailSchema),

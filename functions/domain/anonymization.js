@@ -27,7 +27,7 @@ const LINE_RULES = {
 const OFFER_RULES = {
   ...keepFields('version', 'mode', 'sentAt', 'validUntil', 'currency', 'company', 'stones'),
   ...keepFields('subtotal', 'discountAmount', 'vatPercent', 'vatAmount', 'total'),
-  ...keepFields('discountPercent', 'installation'),
+  ...keepFields('discountPercent', 'installation', 'salesperson'),
   extensions: keepFields('previousValidUntil', 'validUntil', 'at', 'byStaffId'),
   lines: LINE_RULES,
   notes: maskText,

@@ -168,6 +168,8 @@ export const companyAdmin = {
   identity: 'الشركة',
   identityHint: 'تظهر للعملاء في صفحة التواصل وفي مستند العرض.',
   name: 'اسم الشركة',
+  logo: 'الشعار',
+  logoHint: 'يُطبع أعلى مستند العرض. الأفضل صورة PNG بخلفية شفافة أو بيضاء.',
   address: 'العنوان',
   taxNumber: 'رقم التسجيل الضريبي',
   phone: 'الهاتف',

@@ -41,7 +41,7 @@ async function resolveChanges(transaction, { request, internal, data, byStaffId 
     const { offer, listDiscount } = await resolveOffer(
       transaction,
       data.offer,
-      request,
+      { request, byStaffId },
       dependencies,
     );
     const listDiscountsByVersion = {

@@ -4,11 +4,21 @@
  */
 import { omitUndefined } from '@marmar/domain';
 
-function pickOfferCompany(settingsSnapshot) {
-  const { name, address, phone, whatsappPhone, email, taxNumber, offerTerms } =
-    settingsSnapshot.data() ?? {};
-  return omitUndefined({ name, address, phone, whatsappPhone, email, taxNumber, offerTerms });
-}
+const COMPANY_FIELD_NAMES = [
+  'name',
+  'logoImageKey',
+  'address',
+  'phone',
+  'whatsappPhone',
+  'email',
+  'taxNumber',
+  'offerTerms',
+];
+
+const pickOfferCompany = (settingsSnapshot) =>
+  omitUndefined(
+    Object.fromEntries(COMPANY_FIELD_NAMES.map((name) => [name, settingsSnapshot.get(name)])),
+  );
 
 export async function readOfferCompany(transaction, { firestore }) {
   return pickOfferCompany(await transaction.get(firestore.doc('settings/company')));

@@ -1,4 +1,10 @@
-const STONE_FIELD_NAMES = ['type', 'finish', 'origin', 'slabLengthCm', 'slabWidthCm'];
+import { omitUndefined } from '@marmar/domain';
+
+const STONE_FIELD_NAMES = ['type', 'finish', 'origin', 'slabLengthCm', 'slabWidthCm', 'imageKeys'];
+
+/** A stored image is never changed or deleted, so its key is as good as a copy. */
+const createOfferStone = ({ imageKeys, ...fields } = {}) =>
+  omitUndefined({ ...fields, imageKey: imageKeys?.[0] });
 
 /** Returns the catalog's current details of each stone in `lines`, by product id. */
 export async function readOfferStones(transaction, lines, { firestore }) {
@@ -8,5 +14,7 @@ export async function readOfferStones(transaction, lines, { firestore }) {
     ...productIds.map((productId) => firestore.doc(`products/${productId}`)),
     { fieldMask: STONE_FIELD_NAMES },
   );
-  return Object.fromEntries(snapshots.map((snapshot) => [snapshot.id, snapshot.data() ?? {}]));
+  return Object.fromEntries(
+    snapshots.map((snapshot) => [snapshot.id, createOfferStone(snapshot.data())]),
+  );
 }

@@ -10,6 +10,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { readOfferCompany } from './offerCompany.js';
+import { readOfferSalesperson } from './readOfferSalesperson.js';
 import { readOfferStones } from './readOfferStones.js';
 import { readPricing } from './readPricing.js';
 import { resolveOfferLines } from './resolveOfferLines.js';
@@ -39,7 +40,12 @@ function resolveItemizedFields(fields, request, { productsById }) {
 }
 
 /** Returns `{ offer, listDiscount }`. The latter is for staff only. */
-export async function resolveOffer(transaction, { mode, ...fields }, request, dependencies) {
+export async function resolveOffer(
+  transaction,
+  { mode, ...fields },
+  { request, byStaffId },
+  dependencies,
+) {
   const now = dependencies.getNow();
   assertNotExpired(fields, now, 'offer.validUntil');
   const allLines = [...request.items, ...(fields.lines ?? [])];
@@ -51,6 +57,7 @@ export async function resolveOffer(transaction, { mode, ...fields }, request, de
     currency: 'EGP',
     sentAt: Timestamp.fromDate(now),
     company: await readOfferCompany(transaction, dependencies),
+    salesperson: await readOfferSalesperson(transaction, { request, byStaffId }, dependencies),
     stones: await readOfferStones(transaction, allLines, dependencies),
   };
   assertOfferSize(offer);

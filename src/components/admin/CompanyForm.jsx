@@ -1,16 +1,22 @@
 /** The form over `settings/company`, which is null until it is first saved. */
 import { companySettingsSchema, DEFAULT_OFFER_VALIDITY_DAYS } from '@marmar/domain';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
+import { useImageUploads } from '../../hooks/catalogAdmin/useImageUploads';
 import { useRevisionedForm } from '../../hooks/catalogAdmin/useRevisionedForm';
 import { strings } from '../../i18n';
+import { LIGHT_THEME } from '../../theme/tokens';
 import { convertToTextFields } from '../../utils/convertToTextFields';
+import { StoneImage } from '../catalog/StoneImage';
 import { FieldRow, FormTextField, useUnsavedChangesGuard } from '../form';
 import { ActionBar } from '../ui';
 import { FormSection } from './editing/FormSection';
 import { SaveControls } from './editing/SaveControls';
 import { SettingsScreen } from './editing/SettingsScreen';
+import { SingleImageField } from './editing/SingleImageField';
 
 const INITIAL_SETTINGS = {
   revision: 0,
@@ -20,6 +26,7 @@ const INITIAL_SETTINGS = {
 
 const FIELD_LABELS = {
   name: strings.companyAdmin.name,
+  logoImageKey: strings.companyAdmin.logo,
   phone: strings.companyAdmin.phone,
   whatsappPhone: strings.contactMethods.whatsapp,
   email: strings.common.fields.email,
@@ -35,6 +42,9 @@ const createFormValues = (settings) => ({
   revision: settings.revision,
 });
 
+const describeValue = ({ logoImageKey }, [field]) =>
+  field === 'logoImageKey' ? { imageKey: logoImageKey } : {};
+
 export function CompanyForm({ storedSettings }) {
   const { adminApi } = useServices();
   const { showToast } = useToast();
@@ -44,7 +54,10 @@ export function CompanyForm({ storedSettings }) {
     save: (settings, expectedRevision) =>
       adminApi.saveCompanySettings({ settings, expectedRevision }),
   });
-  const { confirmationDialog } = useUnsavedChangesGuard(form.isDirty);
+  const logoImageKey = useWatch({ control: form.control, name: 'logoImageKey' });
+  const setLogoImageKey = (key) => form.setValue('logoImageKey', key, { shouldDirty: true });
+  const uploads = useImageUploads(setLogoImageKey);
+  const { confirmationDialog } = useUnsavedChangesGuard(form.isDirty || !uploads.isSettled);
   const bindField = (name) => ({ control: form.control, name, label: FIELD_LABELS[name] });
 
   return (
@@ -55,6 +68,8 @@ export function CompanyForm({ storedSettings }) {
           <SaveControls
             form={form}
             fieldLabels={FIELD_LABELS}
+            describeValue={describeValue}
+            uploads={uploads}
             onSaved={() => showToast(strings.companyAdmin.saved)}
           />
         </ActionBar>
@@ -62,6 +77,21 @@ export function CompanyForm({ storedSettings }) {
     >
       <FormSection title={strings.companyAdmin.identity} hint={strings.companyAdmin.identityHint}>
         <FormTextField {...bindField('name')} />
+        <SingleImageField
+          label={FIELD_LABELS.logoImageKey}
+          hint={strings.companyAdmin.logoHint}
+          hasImage={Boolean(logoImageKey)}
+          uploads={uploads}
+          onRemove={() => setLogoImageKey('')}
+        >
+          <StoneImage
+            imageKey={logoImageKey}
+            label={FIELD_LABELS.logoImageKey}
+            size={88}
+            contentFit="contain"
+            style={Boolean(logoImageKey) && styles.logo}
+          />
+        </SingleImageField>
         <FormTextField {...bindField('phone')} kind="phone" isOptional />
         <FormTextField {...bindField('whatsappPhone')} kind="phone" isOptional />
         <FormTextField {...bindField('email')} kind="email" isOptional />
@@ -89,3 +119,6 @@ export function CompanyForm({ storedSettings }) {
     </SettingsScreen>
   );
 }
+
+// The logo is printed on white, so its preview is white in both themes.
+const styles = StyleSheet.create({ logo: { backgroundColor: LIGHT_THEME.colors.card } });

@@ -40,6 +40,7 @@ export const StoneImage = memo(function StoneImage({
   imageKey,
   rendition = 'thumbnail',
   size,
+  contentFit = 'cover',
   label,
   hasFallbackIcon = true,
   onLoad,
@@ -53,12 +54,12 @@ export const StoneImage = memo(function StoneImage({
       <ImageLayer
         uri={getUri('thumbnail')}
         label={label}
-        contentFit="cover"
+        contentFit={contentFit}
         onLoad={onLoad}
         fallback={hasFallbackIcon && <AppIcon name="image-outline" color="fieldBorder" />}
       />
       {rendition === 'zoom' && (
-        <ImageLayer uri={getUri('zoom')} contentFit="cover" allowDownscaling={false} />
+        <ImageLayer uri={getUri('zoom')} contentFit={contentFit} allowDownscaling={false} />
       )}
     </View>
   );

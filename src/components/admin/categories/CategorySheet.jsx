@@ -12,11 +12,10 @@ import { strings } from '../../../i18n';
 import { StoneImage } from '../../catalog/StoneImage';
 import { FormTextField, useUnsavedChangesGuard } from '../../form';
 import { Sheet } from '../../sheet';
-import { AppButton, FieldFrame, RoundButton, Row } from '../../ui';
 import { DuplicateNameNotice } from '../editing/DuplicateNameNotice';
 import { FormCheckbox } from '../editing/FormCheckbox';
 import { SaveControls } from '../editing/SaveControls';
-import { UploadStatus } from '../editing/UploadStatus';
+import { SingleImageField } from '../editing/SingleImageField';
 
 const FIELD_LABELS = {
   nameAr: strings.categoryAdmin.name,
@@ -48,11 +47,6 @@ export function CategorySheet({ categoryId, onClose }) {
   const isDirty = form.isDirty || !uploads.isSettled;
   const { confirmationDialog } = useUnsavedChangesGuard(isDirty);
 
-  function replaceImage() {
-    uploads.failures.forEach(({ photo }) => uploads.dismissFailure(photo));
-    uploads.addPhotos(1);
-  }
-
   function handleSaved() {
     showToast(strings.categoryAdmin.saved);
     onClose();
@@ -80,29 +74,14 @@ export function CategorySheet({ categoryId, onClose }) {
         documentId={categoryId}
         formatMessage={strings.categoryAdmin.duplicateName}
       />
-      <FieldFrame label={FIELD_LABELS.imageKey} isOptional hasBorder={false}>
-        <Row gap="gutter">
-          <StoneImage imageKey={imageKey} size={88} />
-          <AppButton
-            variant="secondary"
-            isCompact
-            icon="image-outline"
-            label={strings.imageAdmin.addOne}
-            isLoading={uploads.progress !== null}
-            onPress={replaceImage}
-          />
-          {Boolean(imageKey) && (
-            <RoundButton
-              variant="plain"
-              icon="trash-outline"
-              color="muted"
-              label={strings.imageAdmin.remove(FIELD_LABELS.imageKey)}
-              onPress={() => setImageKey('')}
-            />
-          )}
-        </Row>
-      </FieldFrame>
-      <UploadStatus uploads={uploads} />
+      <SingleImageField
+        label={FIELD_LABELS.imageKey}
+        hasImage={Boolean(imageKey)}
+        uploads={uploads}
+        onRemove={() => setImageKey('')}
+      >
+        <StoneImage imageKey={imageKey} size={88} />
+      </SingleImageField>
       {!isNew && (
         <FormCheckbox
           control={control}
