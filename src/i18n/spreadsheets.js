@@ -71,7 +71,7 @@ export const catalogImport = {
 };
 
 export const importRemovals = {
-  title: (countText) => `ما سيحذفه الملف (${countText})`,
+  title: (countText) => `قيم يحذفها الملف (${countText})`,
   showMore: (countText) => `عرض المزيد (${countText})`,
   confirm: 'أوافق على حذف ما سبق',
   hint: 'بدون موافقتك تبقى هذه القيم، ويُستورد الباقي.',
@@ -103,7 +103,7 @@ export const importFill = {
   fillSelected: (countText) => `إكمال بيانات المحدد (${countText})`,
   fillRow: 'إكمال',
   selectRow: (name) => `تحديد ${name}`,
-  link: 'هي خامة موجودة',
+  link: 'ربط بخامة موجودة',
   linkTitle: (name) => `أي خامة هي ${quoteText(name)}؟`,
   undo: 'إلغاء ما أكملته',
   apply: 'تطبيق',

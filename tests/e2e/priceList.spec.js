@@ -48,7 +48,7 @@ test("an admin completes a supplier's price list in the preview, and confirms it
   await getButton(page, 'تطبيق').click();
 
   await page.getByRole('radio', { name: 'جديدة، 1' }).click();
-  const removals = page.getByRole('group', { name: 'ما سيحذفه الملف' });
+  const removals = page.getByRole('group', { name: 'قيم يحذفها الملف' });
   await expect(removals).toContainText('من «900» إلى «فارغ»');
   await removals.getByRole('checkbox').click();
   await getButton(page, 'تأكيد الاستيراد (خامتان)').click();

@@ -42,3 +42,16 @@ test('the user chooses the role of a column that no header explains', async () =
   const columnRoles = { [plan.tables[0].columns[2].key]: 'price:30' };
   expect(summarizePlan(await planPriceList(text, { columnRoles }))).toEqual(['galala 30=560']);
 });
+
+test('asks for an unknown value apart from a missing one, and for all of a row at once', async () => {
+  const { rows } = await planPriceList(
+    'الصنف|التشطيب|2 سم\nرخام مصري\nصني ميديم|ليذر|410\nجلالة فص||520',
+  );
+  expect(
+    listGaps(rows).map(({ field, text, rows: gapRows }) => [field.name, text, gapRows.length]),
+  ).toEqual([
+    ['finish', 'ليذر', 1],
+    ['colorFamily', '', 2],
+    ['finish', '', 1],
+  ]);
+});

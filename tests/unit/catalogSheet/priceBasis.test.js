@@ -94,6 +94,17 @@ test.each([
     ['galala 20=560', 'sheet-price-surcharge'],
   ],
   ['no riser as a list price', 'الصنف|نائمة 4 سم|قائمة 2 سم\nجلالة||150', ['sheet-price-unit']],
+  [
+    'a title beside a date',
+    'أسعار بالدولار||يناير\nم|الصنف|2 سم\n1|جلالة|65',
+    ['sheet-price-currency'],
+  ],
+  [
+    'a note above the last column',
+    '||الأسعار شاملة الضريبة\nالصنف|2 سم|3 سم\nجلالة|560|780',
+    ['sheet-price-vat'],
+  ],
+  ['no length as a price', 'الصنف|2 سم|3 سم\nجلالة|560 cm|780', ['number-invalid']],
 ])('applies %s', async (_, text, expectedRows) => {
   expect(summarizePlan(await planPriceList(text))).toEqual(expectedRows);
 });

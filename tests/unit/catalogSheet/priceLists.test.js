@@ -147,6 +147,11 @@ test.each([
       'new تان هندي polished imported-granite 20=1900',
     ],
   ],
+  [
+    'a name in a third script',
+    'الصنف|السمك|السعر\nجلالة|2|560\n白麻|3|780',
+    ['galala 20=560', 'sheet-value-required'],
+  ],
 ])('reads a list with %s', async (_, text, expectedRows) => {
   expect(summarizePlan(await planPriceList(text))).toEqual(expectedRows);
 });

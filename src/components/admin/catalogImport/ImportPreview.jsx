@@ -34,7 +34,7 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
   const rowsByStatus = useMemo(() => groupByStatus(rows), [rows]);
   const defaultStatus = STATUS_PRIORITY.find((status) => rowsByStatus[status].length > 0);
   const status = (!isComplete && (selectedStatus ?? defaultStatus)) || 'invalid';
-  const incompleteRows = isStarted ? [] : rowsByStatus.invalid.filter(hasGaps);
+  const incompleteRows = isStarted ? [] : rowsByStatus[status].filter(hasGaps);
   const selectedRows = incompleteRows.filter(({ key }) => selection[key]);
   const hasSeveralSheets = tables.some(({ sheetName }) => sheetName !== tables[0].sheetName);
   const [targetRows, formatFillLabel] =

@@ -62,13 +62,13 @@ export function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus })
         />
       )}
       <StatusFilter rowsByStatus={rowsByStatus} selectedStatus={status} onSelect={onSelectStatus} />
-      <PreviewNotices preview={preview} />
       {!preview.isStarted && (
         <>
           <ConversionNotice preview={preview} />
           <MissingCategories rows={rowsByStatus.invalid} onCreated={preview.addCategory} />
         </>
       )}
+      <PreviewNotices preview={preview} />
       {hasInvalidRows && status === 'invalid' && (
         <Notice tone="info" message={strings.catalogImport.invalidRowsSkipped} />
       )}

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import { strings } from '../../../i18n';
-import { formatCount, joinDetails } from '../../../i18n/format';
+import { joinDetails } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { Checkbox } from '../../form';
 import { AppButton, AppText, Caption, Card, Column, Heading } from '../../ui';
@@ -13,7 +13,9 @@ const PAGE_ROW_COUNT = 50;
 
 export function RemovalList({ rows, isConfirmed, onChange }) {
   const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
-  const title = strings.importRemovals.title(formatCount(rows.length, strings.counts.product));
+  const title = strings.importRemovals.title(
+    formatNumber(rows.flatMap(({ removals }) => removals).length),
+  );
   return (
     <Card role="group" aria-label={title}>
       <Column gap="sm">

@@ -37,16 +37,27 @@ function isHeaderRow({ cells }) {
   return thicknessCount >= 2 || (variants.length === 0 && texts.some(isPlainPriceHeader));
 }
 
-/** True when `row` adds a level to the adjacent header, whose name column is `nameIndex`. */
-function isHeaderLevel(row, nameIndex) {
-  if (!row || row.cells.some((cell) => isAmountCell(cell) || LETTERHEAD_PATTERN.test(cell)))
-    return false;
+/** True when `row` adds a level to the adjacent `headerRow`, and is no title, heading or note. */
+function isHeaderLevel(row, headerRow, nameIndex) {
+  if (!row || Math.abs(row.rowNumber - headerRow.rowNumber) > 1) return false;
+  if (row.cells.some((cell) => isAmountCell(cell) || LETTERHEAD_PATTERN.test(cell))) return false;
   const [firstCell, ...otherCells] = row.cells.filter((cell) => cell !== '');
   const nameCell = getCell(row, nameIndex);
-  if (otherCells.length > 0) return nameCell === '' || isNameHeader(nameCell);
-  // A single cell is a heading, unless it labels the columns after the name.
-  const { type, origin } = describeText(firstCell);
-  return row.cells.indexOf(firstCell) > nameIndex && !type && !origin;
+  if (otherCells.length > 0) {
+    const isLabel = (cell, index) =>
+      ['', getCell(headerRow, index)].includes(cell) || readHeader(getCell(headerRow, index)).price;
+    return nameCell === '' ? row.cells.slice(0, nameIndex).every(isLabel) : isNameHeader(nameCell);
+  }
+  // A single cell is a level only as the label of all price columns.
+  const { isPure, type, origin } = describeText(firstCell);
+  const priceIndex = headerRow.cells.findIndex((cell) => readHeader(cell).price);
+  return (
+    row.cells.indexOf(firstCell) === priceIndex &&
+    priceIndex > nameIndex &&
+    isPure &&
+    !type &&
+    !origin
+  );
 }
 
 /** A label in an upper level spans the columns up to the next label. */
@@ -87,8 +98,7 @@ export function findHeaderRows(rows) {
     const canExtend = (rowIndex, neighborIndex) =>
       endIndex - startIndex < MAX_LEVEL_COUNT &&
       rowIndex >= (ranges.at(-1)?.endIndex ?? 0) &&
-      isHeaderLevel(rows[rowIndex], nameIndex) &&
-      Math.abs(rows[rowIndex].rowNumber - rows[neighborIndex].rowNumber) === 1;
+      isHeaderLevel(rows[rowIndex], rows[neighborIndex], nameIndex);
     while (canExtend(endIndex, endIndex - 1)) endIndex += 1;
     while (canExtend(startIndex - 1, startIndex)) startIndex -= 1;
     ranges.push({ startIndex, endIndex, headers: joinLevels(rows.slice(startIndex, endIndex)) });

@@ -1,7 +1,7 @@
 /** Finds the product tables of a workbook. */
 import { strings } from '../../../i18n';
 import { preferMatching } from '../plan/indexCatalog';
-import { assignSections } from './assignSections';
+import { assignSections, classifyHeading, isNote } from './assignSections';
 import { createTable } from './createTable';
 import { joinCells, readEntries } from './readEntries';
 import { splitSheet } from './splitSheet';
@@ -41,7 +41,7 @@ function readTables(sheet, catalog, columnRoles) {
 
 /**
  * Returns `{ tables, lineTexts, workbookNotes, ignoredSheetNames, hiddenContent }`. `lineTexts` are
- * the rows inside tables that are no products, and `workbookNotes` the rows of the other sheets.
+ * the unexplained lines inside tables, and `workbookNotes` the rows of the other sheets.
  */
 export function findTables(workbookSheets, catalog, columnRoles) {
   const sheets = workbookSheets
@@ -61,7 +61,8 @@ export function findTables(workbookSheets, catalog, columnRoles) {
     tables: sheetTables.flatMap((tables) => assignSections(tables, catalog)),
     lineTexts: sheetTables
       .flat()
-      .flatMap(({ entries }) => entries.flatMap(({ text }) => text ?? [])),
+      .flatMap(({ entries }) => entries.flatMap(({ text }) => text ?? []))
+      .filter((text) => !isNote(text) && classifyHeading(text, catalog) === 'unknown'),
     workbookNotes: otherSheets.flatMap(({ sheet }) => sheet.rows.map(joinCells)),
     ignoredSheetNames: otherSheets.map(({ sheet }) => sheet.name),
     hiddenContent: {

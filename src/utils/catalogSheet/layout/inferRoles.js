@@ -38,17 +38,15 @@ function inferRoleFromCells(column) {
   return undefined;
 }
 
+/** A header such as «السعر لكل» or «2 سم» can also stand above units or check marks. */
 function inferPriceRole(column) {
   const { samples, header } = column;
   if (samples.some(isPriceCell)) return 'price';
   if (hasKind(describeText(header).terms, 'vat') && samples.length > 0) return 'notes';
-  const isBlank = samples.every((cell) => readPriceText(cell).noPriceReason);
-  return (
-    inferRoleFromCells(column) ??
-    (isBlank || readHeader(header).price.isExplicit || samples.some((cell) => /[\d#]/.test(cell))
-      ? 'price'
-      : undefined)
-  );
+  const cellRole = inferRoleFromCells(column);
+  if (cellRole === 'unit' || cellRole === 'notes') return cellRole;
+  const isCheckMark = (cell) => !/[\d#]/.test(cell) && !readPriceText(cell).noPriceReason;
+  return readHeader(header).price.isExplicit || !samples.some(isCheckMark) ? 'price' : undefined;
 }
 
 function inferRole(column, headerRoles) {
@@ -129,7 +127,7 @@ function addUnlabeledPrices(columns, catalog) {
     amountColumns.some(({ header }) => catalog.hasProductName(header));
   const isOnlyAmount = amountColumns.length === 1 && columns.every(({ header }) => header === '');
   if (!isTransposed && !isOnlyAmount) return;
-  for (const column of amountColumns)
+  for (const column of amountColumns.filter(({ header }) => isOnlyAmount || header !== ''))
     Object.assign(column, { role: 'price', isStoneColumn: isTransposed });
 }
 

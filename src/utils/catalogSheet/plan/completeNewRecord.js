@@ -22,7 +22,7 @@ function getName({ table, name, siblingProduct }) {
     ? describeText(siblingProduct.nameAr)
     : name;
   // The label has no diacritics, so a name with nothing to remove is kept as it was typed.
-  return hasMeasure || finish || /^[\d٠-٩*•-]|\*$/.test(text) ? label : text;
+  return hasMeasure || finish || /^(?:[\d٠-٩]+ ?[-.)]|[*•-])|\*$/.test(text) ? label : text;
 }
 
 /** Gives the record of a new product the values that its name, headings or other finishes state. */

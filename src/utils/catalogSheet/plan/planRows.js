@@ -47,11 +47,20 @@ function createRow(records, outcome) {
   };
 }
 
+/** A new stone with an unreadable field also lists its missing ones, so that one step fills all. */
+function listRecordErrors(record, catalog) {
+  const { storedProduct, isUnmatched, errors } = record;
+  const fieldNames = errors.map(({ fieldName }) => fieldName);
+  if (storedProduct || isUnmatched || fieldNames.includes(undefined)) return errors;
+  const { errors: productErrors = [] } = planProduct(record.key, [record], catalog);
+  return [...errors, ...productErrors.filter(({ fieldName }) => !fieldNames.includes(fieldName))];
+}
+
 /** Returns a row for each product, and one for each invalid record, in the order of the file. */
 export function planRows(sheetRecords, catalog) {
   const records = matchRecords(sheetRecords, catalog).map(resolvePrices).map(completeNewRecord);
   const createInvalidRow = (record) =>
-    createRow([record], { status: 'invalid', errors: record.errors });
+    createRow([record], { status: 'invalid', errors: listRecordErrors(record, catalog) });
   const rows = records.filter((record) => !isValid(record)).map(createInvalidRow);
   for (const [productKey, productRecords] of groupByKey(records.filter(isValid), getProductKey)) {
     const checkedRecords = markConflicts(productRecords);

@@ -37,6 +37,8 @@ const ATTRIBUTE_KINDS = [
   'unit',
   'per',
 ];
+// Only Arabic and Latin words become terms.
+const OTHER_SCRIPT_PATTERN = /(?![\0-\u024F\u0600-\u06FF])\p{L}/u;
 const MAX_TEXT_LENGTH = 1000;
 
 /** Returns ASCII digits, single spaces, no diacritics, and "sqm" or "cbm" for m² or m³. */
@@ -81,6 +83,7 @@ const isNameTerm = (term) =>
 function createLabel(text, terms) {
   const removeFinish = (word) => (tagTerms(word).some(isKnownFinish) ? '' : word);
   return (terms.some(isKnownFinish) ? text.replace(/[a-z\u0621-\u064A]+/gi, removeFinish) : text)
+    .replace(/ (?:sqm|cbm) /g, ' ')
     .replace(/\([\s\-–,،/]*\)/g, '')
     .replace(/\s+/g, ' ')
     .replace(EDGE_PUNCTUATION_PATTERN, '');
@@ -109,7 +112,7 @@ export const describeText = memoizeText((text) => {
       .filter(isNameTerm)
       .flatMap(({ tokens }) => tokens)
       .filter((word) => !FILLER_TOKENS.has(word)),
-    isPure: !hasKind(terms, 'word'),
+    isPure: !hasKind(terms, 'word') && !OTHER_SCRIPT_PATTERN.test(remainder),
     hasMeasure: remainder !== normalizedText,
     thicknessesMm: thicknessTexts.length > 0 ? readThicknesses(thicknessTexts) : undefined,
     finish: findValue('finish', 'other'),
