@@ -1,5 +1,6 @@
 /** Sample data for the emulators. */
 import { connectToEmulators } from './connectToEmulators.js';
+import { PRICING_SETTINGS } from './pricingSettings.js';
 import { seedCatalog } from './seedCatalog.js';
 import { seedRequests } from './seedRequests.js';
 import { seedUser } from './seedUser.js';
@@ -23,6 +24,7 @@ export async function seedDatabase(dependencies) {
   await seedCatalog(dependencies);
   await Promise.all(Object.values(TEST_LOGINS).map((user) => seedUser(dependencies, user)));
   await dependencies.firestore.doc('settings/company').set(COMPANY_SETTINGS);
+  await dependencies.firestore.doc('settings/pricing').set(PRICING_SETTINGS);
   await seedRequests(dependencies);
 }
 

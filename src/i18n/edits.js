@@ -17,7 +17,7 @@ export const edits = {
   erased: (requestNumber) =>
     `حُذفت بيانات عميل الطلب ${requestNumber}، وحُذف معها تعديلك الذي لم يُحفظ.`,
   sentByColleague: 'لم يُرسل عرضك، لأن زميلًا أرسل عرضًا آخر قبلك.',
-  typedPriceKept: (priceText) => `بقي السعر المكتوب. سعر القائمة لهذا السُمك ${priceText}.`,
+  typedPriceKept: (priceText) => `بقي السعر المكتوب. سعر القائمة بعد التعديل ${priceText}.`,
 };
 
 export const editErrors = {

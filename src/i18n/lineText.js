@@ -1,7 +1,14 @@
 /** Display text for a line, wherever it appears. */
 import { exceedsSlab, listJointedRunIndexes, measureLine, measureWorktop } from '@marmar/domain';
 
-import { formatCount, formatMeasure, formatQuantity, formatSize, joinDetails } from './format';
+import {
+  formatCount,
+  formatMeasure,
+  formatMoney,
+  formatQuantity,
+  formatSize,
+  joinDetails,
+} from './format';
 import { strings } from './index';
 import { isolateLtr, preventWrapping } from './numbers';
 
@@ -14,6 +21,9 @@ export function formatLineSize({ lengthCm, widthCm, thicknessMm }) {
 
 export const formatLineTitle = (line) =>
   joinDetails([strings.purposes[line.purpose], line.productName ?? line.label]);
+
+export const formatUnitPrice = ({ unitPrice, unit }) =>
+  strings.offer.pricePerUnit(formatMoney(unitPrice), isolateLtr(strings.units[unit]));
 
 function formatFinishing({ finish, edgeProfile }) {
   return joinDetails([

@@ -50,3 +50,5 @@ export function convertToArabicDigits(text) {
     })
     .join('');
 }
+
+export const formatPercent = (percent) => isolateLtr(`${formatNumber(percent)}%`);

@@ -54,6 +54,7 @@ export const offer = {
   },
   changes: {
     unavailable: 'غير متاح',
+    added: 'بند مضاف',
     substitute: 'خامة بديلة',
     size: 'مقاس معدّل',
     quantity: 'كمية معدّلة',

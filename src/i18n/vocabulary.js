@@ -63,7 +63,14 @@ export const origins = {
   GT: 'غواتيمالا',
 };
 
-export const units = { m2: 'm²', slab: 'لوح', linear_m: 'متر طولي', piece: 'قطعة' };
+export const units = {
+  m2: 'm²',
+  slab: 'لوح',
+  linear_m: 'متر طولي',
+  piece: 'قطعة',
+  cutout: 'فتحة',
+  trip: 'نقلة',
+};
 
 export const contactMethods = { whatsapp: 'واتساب', call: 'اتصال هاتفي', email: 'بريد إلكتروني' };
 
@@ -77,6 +84,8 @@ export const counts = {
   image: { one: 'صورة واحدة', two: 'صورتان', few: 'صور', many: 'صورة', other: 'صورة' },
   slab: { one: 'لوح واحد', two: 'لوحان', few: 'ألواح', many: 'لوحًا', other: 'لوح' },
   piece: { one: 'قطعة واحدة', two: 'قطعتان', few: 'قطع', many: 'قطعة', other: 'قطعة' },
+  cutout: { one: 'فتحة واحدة', two: 'فتحتان', few: 'فتحات', many: 'فتحة', other: 'فتحة' },
+  trip: { one: 'نقلة واحدة', two: 'نقلتان', few: 'نقلات', many: 'نقلة', other: 'نقلة' },
   minute: { one: 'دقيقة', two: 'دقيقتين', few: 'دقائق', many: 'دقيقة', other: 'دقيقة' },
   hour: { one: 'ساعة', two: 'ساعتين', few: 'ساعات', many: 'ساعة', other: 'ساعة' },
   day: { one: 'يوم', two: 'يومين', few: 'أيام', many: 'يومًا', other: 'يوم' },

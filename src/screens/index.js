@@ -24,6 +24,7 @@ export { PhotoUploadScreen } from './admin/PhotoUploadScreen';
 export { PriceAdjustmentScreen } from './admin/PriceAdjustmentScreen';
 export { ProductEditScreen } from './admin/ProductEditScreen';
 export { ReportsScreen } from './admin/ReportsScreen';
+export { ServicePricesScreen } from './admin/ServicePricesScreen';
 export { StaffRequestScreen } from './admin/StaffRequestScreen';
 export { TeamScreen } from './admin/TeamScreen';
 export { BillImportScreen } from './cart/BillImportScreen';

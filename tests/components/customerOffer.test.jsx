@@ -80,3 +80,29 @@ test.each([
     expect(screen.queryAllByText('لم يعد هذا القبول ساريًا')).toHaveLength(expectedCount);
   },
 );
+
+test('shows what a revised offer changes in the request and in the previous offer', async () => {
+  const line = {
+    id: 'line-0',
+    kind: 'item',
+    productId: 'galala',
+    productName: 'جلالة',
+    unit: 'slab',
+    quantity: 4,
+    unitPrice: 3000,
+  };
+  const delivery = { id: 'delivery', kind: 'service', label: 'نقل', quantity: 1, unitPrice: 500 };
+  const lines = [
+    { ...line, quantity: 5, unitPrice: 2800 },
+    { ...line, id: 'added', productName: 'صني' },
+  ];
+  renderRequest({
+    offerHistory: [buildOffer({ lines: [line, delivery] })],
+    offer: buildOffer({ version: 2, lines, discountPercent: 5 }),
+  });
+  expect(await screen.findByLabelText('ما تغيّر عن العرض السابق')).toHaveTextContent(
+    /كان: 4 ألواح.*3,000.*صار: 5 ألواح.*2,800.*صنيبند جديد.*نقلحُذف.*5%.*12,500.*24,700/,
+  );
+  expect(screen.getByText('المطلوب: 4 ألواح')).toBeOnTheScreen();
+  expect(screen.getByText('بند مضاف')).toBeOnTheScreen();
+});

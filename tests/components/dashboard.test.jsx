@@ -7,6 +7,7 @@ import {
   createConstantWatcher,
   createFixedClock,
   createNotificationApi,
+  createPriceApi,
   createStaffServices,
   renderApp,
 } from './support/renderApp';
@@ -59,7 +60,7 @@ function renderDashboard(
       watchStatusCounts: createConstantWatcher({}),
     },
     adminApi: { watchStaffProfiles: createConstantWatcher([{ id: 'colleague', name: 'زميل' }]) },
-    priceApi: { fetchPrices: async () => new Map([['galala', { 20: 100 }]]) },
+    priceApi: createPriceApi({ galala: { 20: 100 } }),
     requestActionsApi: {
       saveOfferDraft: async () => ({ internalRevision: 1 }),
       changeRequestStatus: jest.fn(async () => ({ revision: 2 })),

@@ -9,6 +9,7 @@ import { buildRequestedLines } from '../support/createMemoryRequestServer';
 import {
   createConstantWatcher,
   createNotificationApi,
+  createPriceApi,
   createStaffServices,
   renderApp,
 } from './support/renderApp';
@@ -18,7 +19,7 @@ jest.mock('../../src/components/ui/TextField', () => {
   return { ...actual, TextField: jest.fn(actual.TextField) };
 });
 
-const SENT_OFFER = { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 0 };
+const SENT_OFFER = { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 0, company: {} };
 
 const pressButton = async (name) =>
   fireEventAsync.press((await screen.findAllByRole('button', { name })).at(0));
@@ -47,7 +48,7 @@ async function openRequest(lineCount) {
     exportPdf: () => Promise.reject(new Error('printToFileAsync failed')),
     inboxApi: { watchInternalDocument: createConstantWatcher({ revision: 0 }) },
     adminApi: { watchStaffProfiles: createConstantWatcher([]) },
-    priceApi: { fetchPrices: async () => new Map([['galala', { 20: 100 }]]) },
+    priceApi: createPriceApi({ galala: { 20: 100 } }),
     requestActionsApi: {
       changeRequestStatus,
       saveOfferDraft: async () => ({ internalRevision: 1 }),
@@ -123,6 +124,31 @@ test('a signed-in customer accepts an offer, and the toast remains after the she
   expect(await screen.findByText('وصل ردّك إلى فريق المبيعات')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   expect(respondToOffer.mock.calls).toEqual([
-    [{ requestId: 'r1', offerVersion: 1, decision: 'accepted', responseId: expect.any(String) }],
+    [
+      {
+        requestId: 'r1',
+        offerVersion: 1,
+        decision: 'accepted',
+        selectedLineIds: [],
+        responseId: expect.any(String),
+      },
+    ],
   ]);
+});
+
+test('flags a missing price, and needs a price of 0 confirmed under the threshold warning', async () => {
+  await openRequest(2);
+  const typePrice = (text) =>
+    fireEventAsync.changeText(screen.getByLabelText('سعر الوحدة: خامة 1'), text);
+  await typePrice('');
+  await pressButton('إرسال العرض');
+  expect(screen.getByText('بلا سعر')).toBeOnTheScreen();
+  expect(screen.queryByText('تأكيد الإرسال')).toBeNull();
+
+  await typePrice('0');
+  await pressButton('إرسال العرض');
+  expect(await screen.findByText(/1,000 ج\.م.*50%.*حد الخصم/s)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'تأكيد الإرسال' })).toBeDisabled();
+  await fireEventAsync.press(screen.getByLabelText('أؤكد أن السعر 0 في: خامة 1'));
+  expect(screen.getByRole('button', { name: 'تأكيد الإرسال' })).toBeEnabled();
 });

@@ -9,7 +9,12 @@ import {
 } from '../support/createMemoryRequestServer';
 import { addDraftService, buildDefaultDraft, updateDraftLine } from '../support/requestSessions';
 import { advanceTime, pressControl, typeText } from './support/interactions';
-import { createConstantWatcher, createStaffServices, renderApp } from './support/renderApp';
+import {
+  createConstantWatcher,
+  createPriceApi,
+  createStaffServices,
+  renderApp,
+} from './support/renderApp';
 
 jest.mock('../../src/components/ui/TextField', () => {
   const actual = jest.requireActual('../../src/components/ui/TextField');
@@ -44,7 +49,7 @@ async function openRequest(requestFields) {
     requestApi: { watchRequest: server.watchRequest },
     inboxApi: { watchInternalDocument: server.watchInternalDocument },
     adminApi: { watchStaffProfiles: createConstantWatcher([]) },
-    priceApi: { fetchPrices: async () => new Map([['galala', { 20: 100, 30: 140 }]]) },
+    priceApi: createPriceApi({ galala: { 20: 100, 30: 140 } }),
     requestActionsApi: server.api,
   });
   await screen.findByLabelText(FIRST_PRICE);

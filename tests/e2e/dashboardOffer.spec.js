@@ -122,10 +122,12 @@ test('keeps an itemized draft, sends it, revises it once and copies it to a new 
   await expect(getTextbox(page, 'سعر الوحدة: أحمر أسوان')).toHaveValue('');
   await getTextbox(page, 'سعر الوحدة: كرارة إيطالي').fill('3,500');
   await getTextbox(page, 'سعر الوحدة: أحمر أسوان').fill('١٥٠٠');
-  await getButton(page, 'إضافة خدمة: تركيب').click();
+  await getButton(page, 'إضافة خدمة: من القائمة').click();
+  await getButton(page, 'تركيب الأرضيات').click();
   await getButton(page, 'إضافة خدمة: نقل').click();
   await getTextbox(page, 'سعر الوحدة: نقل').fill('3250');
-  await getButton(page, 'حذف الخدمة: تركيب').click();
+  await getButton(page, 'خيارات البند: تركيب الأرضيات').click();
+  await getButton(page, 'حذف البند').click();
   await getNoteField(page).fill('يريد معاينة الألواح');
   await page.getByRole('navigation').getByRole('button', { name: 'الطلبات' }).click();
   await expect

@@ -12,6 +12,12 @@ const ADMIN_SECTIONS = [
     label: strings.dashboard.categories,
     isAdminOnly: true,
   },
+  {
+    href: '/admin/services',
+    icon: 'construct',
+    label: strings.servicePrices.title,
+    isAdminOnly: true,
+  },
   { href: '/admin/reports', icon: 'stats-chart', label: strings.dashboard.reports },
   { href: '/admin/team', icon: 'people', label: strings.dashboard.team, isAdminOnly: true },
   { href: '/admin/company', icon: 'settings', label: strings.dashboard.company, isAdminOnly: true },

@@ -1,17 +1,37 @@
 /** The current offer with the customer's actions, or a notice while it is being revised. */
-import { getCurrentResponse } from '@marmar/domain';
+import { getCurrentResponse, isFinalStatus, listOfferChoices } from '@marmar/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../i18n';
-import { AppButton, Column, Notice, Row } from '../ui';
+import { formatMoney } from '../../i18n/format';
+import { AppButton, AppText, Column, Notice, Row } from '../ui';
 import { OfferCard } from './OfferCard';
+import { OfferChoices } from './OfferChoices';
 import { OfferDocumentButton } from './OfferDocumentButton';
 import { OfferResponseNotice } from './OfferResponseNotice';
 import { OfferResponseSheet } from './OfferResponseSheet';
+import { OfferTerms } from './OfferTerms';
 
-function DecisionButtons({ request, onSelect }) {
+/** The total is repeated, because several choices push the card's own out of view. */
+function ChoiceSection({ offer, total, ...choiceProps }) {
+  return (
+    <>
+      <OfferChoices offer={offer} {...choiceProps} />
+      {listOfferChoices(offer).length > 1 && (
+        <Row justify="space-between" isWrapping>
+          <AppText variant="strong">{strings.offerChoices.selectionTotal}</AppText>
+          <AppText variant="heading" color="gold">
+            {formatMoney(total)}
+          </AppText>
+        </Row>
+      )}
+    </>
+  );
+}
+
+function DecisionButtons({ documentProps, onSelect }) {
   const styles = useThemedStyles(createStyles);
   const getButtonProps = (decision) => ({
     label: strings.offer.decisionActions[decision],
@@ -23,8 +43,7 @@ function DecisionButtons({ request, onSelect }) {
         <AppButton {...getButtonProps('accepted')} style={styles.flexibleButton} />
         <AppButton {...getButtonProps('change_requested')} variant="secondary" />
         <OfferDocumentButton
-          request={request}
-          offer={request.offer}
+          {...documentProps}
           icon={null}
           label={strings.offer.shortDocumentButton}
           aria-label={strings.offer.documentButton}
@@ -40,14 +59,25 @@ function DecisionButtons({ request, onSelect }) {
   );
 }
 
-/** `errorCode` is the reason that the offer takes no response, or null. `needsContact` shows it. */
-export function CustomerOffer({ request, errorCode, needsContact }) {
+/**
+ * `errorCode` is the reason that the offer takes no response, or null. `needsContact` shows it. The
+ * other props are those of `useOfferSelection`.
+ */
+export function CustomerOffer({
+  request,
+  errorCode,
+  needsContact,
+  selection,
+  lineIds,
+  setLineIds,
+}) {
   const styles = useThemedStyles(createStyles);
   const { offer, offerHistory } = request;
   const response = getCurrentResponse(request);
   // The sheet keeps the offer that it opened on, so a response never applies to an unseen revision.
   const [sheetProps, setSheetProps] = useState(null);
-  const openSheet = (initialDecision) => setSheetProps({ offer, initialDecision });
+  const openSheet = (initialDecision) => setSheetProps({ offer, selection, initialDecision });
+  const documentProps = { request, offer, selectedLineIds: selection?.selectedLineIds };
 
   return (
     <>
@@ -55,12 +85,21 @@ export function CustomerOffer({ request, errorCode, needsContact }) {
         <Notice tone="info" message={strings.requests.offerWithdrawn} />
       )}
       {offer && (
-        <OfferCard request={request} offer={offer} hasBreakdown={false}>
+        <OfferCard {...{ request, offer, selection }} hasBreakdown={false}>
+          {!selection.isChosen && !isFinalStatus(request.status) && (
+            <ChoiceSection
+              offer={offer}
+              total={selection.total}
+              lineIds={lineIds}
+              onChange={setLineIds}
+            />
+          )}
+          {!errorCode && <OfferTerms offer={offer} />}
           <OfferResponseNotice request={request} response={response} />
           {needsContact && <Notice tone="warning" message={getErrorText(errorCode)} />}
           {errorCode || response ? (
             <Row isWrapping>
-              <OfferDocumentButton request={request} offer={offer} style={styles.flexibleButton} />
+              <OfferDocumentButton {...documentProps} style={styles.flexibleButton} />
               {!errorCode && (
                 <AppButton
                   variant="secondary"
@@ -71,7 +110,7 @@ export function CustomerOffer({ request, errorCode, needsContact }) {
               )}
             </Row>
           ) : (
-            <DecisionButtons request={request} onSelect={openSheet} />
+            <DecisionButtons documentProps={documentProps} onSelect={openSheet} />
           )}
         </OfferCard>
       )}

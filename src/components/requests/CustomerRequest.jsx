@@ -1,6 +1,7 @@
 /** The sections of a request as its owner sees it. */
 import { getOfferResponseErrorCode } from '@marmar/domain';
 
+import { useOfferSelection } from '../../hooks/offers/useOfferSelection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../i18n';
 import { listDeliveryRows } from '../../i18n/deliveryText';
@@ -16,25 +17,33 @@ import { ReplacementNotice } from './ReplacementNotice';
 import { RequestAgainButton } from './RequestAgainButton';
 import { RequestContactCard } from './RequestContactCard';
 import { RequestLineList } from './RequestLineList';
+import { RevisionChanges } from './RevisionChanges';
 import { StatusTimeline } from './StatusTimeline';
 
 export function CustomerRequest({ request }) {
   const { offer, items, projectName, projectCity, contactMethod, notes } = request;
   const responseErrorCode = getOfferResponseErrorCode(request, offer?.version, useServerNow());
   const needsContact = ['offer-expired', 'response-limit'].includes(responseErrorCode);
+  const selectionProps = useOfferSelection(request);
   const contactCard = <RequestContactCard request={request} />;
 
   return (
     <>
       <ReplacementNotice request={request} basePath="/request" />
-      <CustomerOffer request={request} errorCode={responseErrorCode} needsContact={needsContact} />
+      <CustomerOffer
+        request={request}
+        errorCode={responseErrorCode}
+        needsContact={needsContact}
+        {...selectionProps}
+      />
       {needsContact && contactCard}
+      <RevisionChanges request={request} />
       <OfferResponseHistory request={request} />
       <StatusTimeline request={request} hint={strings.requests.statusHints[request.status]} />
       {(offer?.lines ?? items).length > 0 && <SectionHeader title={strings.requests.lines} />}
       {offer?.lines ? (
         <Card isPadded={false}>
-          <OfferBreakdown request={request} offer={offer} />
+          <OfferBreakdown request={request} offer={offer} selection={selectionProps.selection} />
         </Card>
       ) : (
         <RequestLineList lines={offer ? describeOfferLines(request, offer) : items} />

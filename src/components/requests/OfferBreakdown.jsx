@@ -9,7 +9,7 @@ import { describeOfferLines, describeOfferTotals } from '../../utils/offer/descr
 import { AppText, Column, Row } from '../ui';
 import { RequestLine } from './RequestLine';
 
-/** `totals` is an offer, or the totals of a draft. */
+/** `totals` are those of a selection or of a draft. */
 export function OfferTotals({ totals, style }) {
   const styles = useThemedStyles(createStyles);
   return (
@@ -32,18 +32,19 @@ export function OfferTotals({ totals, style }) {
   );
 }
 
-export function OfferBreakdown({ request, offer }) {
+export function OfferBreakdown({ request, offer, selection }) {
   const styles = useThemedStyles(createStyles);
+  const countedIds = new Set(selection.countedLines.map(({ id }) => id));
   return (
     <View role="group" aria-label={strings.offer.breakdown}>
       <View role="list">
         {describeOfferLines(request, offer).map((line, index) => (
           <View key={index} style={styles.line}>
-            <RequestLine line={line} />
+            <RequestLine line={line} isCounted={countedIds.has(line.id)} />
           </View>
         ))}
       </View>
-      <OfferTotals totals={offer} style={styles.totals} />
+      <OfferTotals totals={selection} style={styles.totals} />
     </View>
   );
 }

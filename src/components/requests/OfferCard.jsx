@@ -1,4 +1,5 @@
 /** An offer's total, validity and notes, above its actions (`children`) and its breakdown. */
+import { getEffectiveSelection } from '@marmar/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,11 +10,18 @@ import { formatDate, formatDateTime, formatMoney } from '../../i18n/format';
 import { getOfferState, isVoidState } from '../../utils/offer/describeOffer';
 import { AppIcon, AppText, Caption, Card, Column, PressableScale, Row, Tag } from '../ui';
 import { OfferBreakdown } from './OfferBreakdown';
+import { SelectionSummary } from './SelectionSummary';
 
 const STATE_TONES = { accepted: 'success', expired: 'error' };
 
 /** `hasBreakdown` is false where the screen lists the offer's lines itself. */
-export function OfferCard({ request, offer, hasBreakdown = true, children }) {
+export function OfferCard({
+  request,
+  offer,
+  selection = getEffectiveSelection(request, offer),
+  hasBreakdown = true,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
   const nowMs = useNow();
@@ -33,8 +41,12 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
               <Tag tone={STATE_TONES[state] ?? 'muted'} label={strings.offer.states[state]} />
             )}
           </Row>
-          <AppText variant={isVoid ? 'title' : 'display'} color={isVoid ? 'muted' : 'gold'}>
-            {formatMoney(offer.total)}
+          <AppText
+            variant={isVoid ? 'title' : 'display'}
+            color={isVoid ? 'muted' : 'gold'}
+            aria-live="polite"
+          >
+            {formatMoney(selection.total)}
           </AppText>
           {!isValid && (
             <Caption>
@@ -43,8 +55,18 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
                 : strings.offer.sentOn(formatDateTime(offer.sentAt, nowMs))}
             </Caption>
           )}
+          <Caption>
+            {isValid &&
+              offer.extensions &&
+              strings.offerExtension.originalDate(
+                formatDate(offer.extensions[0].previousValidUntil),
+              )}
+          </Caption>
           <Caption isVerbatim>{offer.notes}</Caption>
         </Column>
+        {selection.isChosen && (
+          <SelectionSummary offer={offer} lineIds={selection.selectedLineIds} />
+        )}
         {children}
       </Column>
       {hasBreakdown && offer.lines && (
@@ -60,7 +82,7 @@ export function OfferCard({ request, offer, hasBreakdown = true, children }) {
           <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
         </PressableScale>
       )}
-      {isExpanded && offer.lines && <OfferBreakdown request={request} offer={offer} />}
+      {isExpanded && offer.lines && <OfferBreakdown {...{ request, offer, selection }} />}
     </Card>
   );
 }

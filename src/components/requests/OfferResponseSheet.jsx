@@ -1,4 +1,4 @@
-/** The customer's decision on `offer`, with an optional comment. */
+/** The customer's decision on `offer`, with an optional comment. It accepts exactly `selection`. */
 import { OFFER_DECISIONS, offerResponseFormSchema } from '@marmar/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,9 +12,12 @@ import { formatMoney, joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
 import { createOptions, FormChoiceField, FormTextField } from '../form';
 import { Sheet } from '../sheet';
-import { AppButton, ErrorNotice } from '../ui';
+import { AppButton, Card, ErrorNotice } from '../ui';
+import { OfferTotals } from './OfferBreakdown';
+import { OfferTerms } from './OfferTerms';
+import { SelectionSummary } from './SelectionSummary';
 
-export function OfferResponseSheet({ request, offer, initialDecision, onClose }) {
+export function OfferResponseSheet({ request, offer, selection, initialDecision, onClose }) {
   const { requestActionsApi, submissionApi } = useServices();
   // A retry reuses the id, so a call that arrives late adds no second response.
   const [responseId] = useState(submissionApi.createRequestId);
@@ -31,6 +34,7 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
         requestId: request.id,
         offerVersion: offer.version,
         responseId,
+        selectedLineIds: selection.selectedLineIds,
       }),
     {
       isStored: (values) =>
@@ -38,7 +42,8 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
           (response) =>
             response.id === responseId &&
             response.decision === values.decision &&
-            response.comment === values.comment,
+            response.comment === values.comment &&
+            (values.decision !== 'accepted' || response.total === selection.total),
         ),
       onSuccess() {
         showToast(strings.offer.responseSent);
@@ -50,7 +55,7 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
   return (
     <Sheet
       title={strings.offer.responseTitle}
-      subtitle={joinDetails([isolateLtr(request.number), formatMoney(offer.total)])}
+      subtitle={joinDetails([isolateLtr(request.number), formatMoney(selection.total)])}
       isDirty={comment.trim() !== ''}
       onClose={onClose}
       footer={
@@ -70,6 +75,15 @@ export function OfferResponseSheet({ request, offer, initialDecision, onClose })
         label={strings.offer.decision}
         options={createOptions(OFFER_DECISIONS, strings.offer.decisionActions)}
       />
+      {decision === 'accepted' && (
+        <>
+          <Card>
+            <SelectionSummary offer={offer} lineIds={selection.selectedLineIds} />
+            <OfferTotals totals={selection} />
+          </Card>
+          <OfferTerms offer={offer} />
+        </>
+      )}
       <FormTextField
         control={control}
         name="comment"

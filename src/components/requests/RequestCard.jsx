@@ -1,5 +1,5 @@
 /** A row of My Requests, with the offer's total once there is one. */
-import { getDisplayStatus } from '@marmar/domain';
+import { getDisplayStatus, getEffectiveSelection } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,7 +55,7 @@ function OfferSummary({ request }) {
         </AppText>
       )}
       <AppText variant="heading" color={isVoidState(state) ? 'muted' : 'gold'}>
-        {formatMoney(request.offer.total)}
+        {formatMoney(getEffectiveSelection(request).total)}
       </AppText>
     </Row>
   );

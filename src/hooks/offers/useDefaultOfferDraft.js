@@ -1,35 +1,33 @@
-import { canSendOffer, createOfferDraft, getListUnitPrice } from '@marmar/domain';
+import { canSendOffer, prefillOfferDraft } from '@marmar/domain';
 
 import { useCatalog, useCatalogRetry } from '../../context/CatalogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFetch } from '../../state/useFetch';
 import { useCompanySettings } from '../useCompanySettings';
+import { usePricingFetch } from './usePricingFetch';
 
 /**
- * A resource whose `data` is the draft that list prices and company settings give `request`. It is
- * computed once, so that a later change of a price or setting does not alter an open form.
+ * A resource whose `data` is the `draft` that list prices and company settings give `request`, and
+ * the `servicePrices` for its edits. It is computed once, so that a later change of a price or
+ * setting does not alter an open form.
  */
 export function useDefaultOfferDraft(request) {
-  const { priceApi, serverClock } = useServices();
+  const { serverClock } = useServices();
+  const fetchPricing = usePricingFetch();
   const settings = useCompanySettings();
-  const { productsById, revision, syncError } = useCatalog();
+  const { revision, syncError } = useCatalog();
   const retrySync = useCatalogRetry();
   const areInputsLoaded = revision !== null && settings.data !== undefined;
 
   const draft = useFetch(areInputsLoaded && request.id, async () => {
-    const productIds = canSendOffer(request) ? request.items.map((line) => line.productId) : [];
-    const [prices, now] = await Promise.all([
-      priceApi.fetchPrices(productIds),
+    const [pricing, now] = await Promise.all([
+      fetchPricing(canSendOffer(request) ? request.items : []),
       serverClock.fetchNow(),
     ]);
-    const getUnitPrice = (line) =>
-      getListUnitPrice(line, productsById.get(line.productId), prices.get(line.productId));
-    return createOfferDraft({
-      requestedLines: request.items,
-      getUnitPrice,
-      companySettings: settings.data,
-      now,
-    });
+    return {
+      draft: prefillOfferDraft({ request, pricing, companySettings: settings.data, now }),
+      servicePrices: pricing.servicePrices,
+    };
   });
 
   if (areInputsLoaded || draft.data) return draft;

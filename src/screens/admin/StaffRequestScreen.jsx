@@ -34,11 +34,17 @@ function RequestFallback({ title = strings.requests.detailTitle, resource }) {
 
 function LoadedRequest({ request }) {
   const defaultDraft = useDefaultOfferDraft(request);
-  const session = useRequestSession(request, defaultDraft.data);
+  const session = useRequestSession(request, defaultDraft.data?.draft);
 
   const pendingResource = [defaultDraft, session].find(({ data }) => !data);
   if (pendingResource) return <RequestFallback title={request.number} resource={pendingResource} />;
-  return <StaffRequest request={request} session={session.data} />;
+  return (
+    <StaffRequest
+      request={request}
+      session={session.data}
+      servicePrices={defaultDraft.data.servicePrices}
+    />
+  );
 }
 
 export function StaffRequestScreen() {

@@ -13,6 +13,7 @@ export function createAdminApi({ firestore, callFunction }) {
     saveProduct: (data) => callFunction('saveProduct', data),
     saveCategory: (data) => callFunction('saveCategory', data),
     saveCompanySettings: (data) => callFunction('saveCompanySettings', data),
+    savePricingSettings: (data) => callFunction('savePricingSettings', data),
     setUserRole: (data) => callFunction('setUserRole', data),
     /** Returns the ids of the members who have never signed in. */
     fetchInvitedIds: async () => (await callFunction('listPendingInvitations', {})).userIds,

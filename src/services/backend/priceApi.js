@@ -1,4 +1,5 @@
-/** Staff-only list prices. A fetch resolves to a Map of product id to `pricesPerM2`. */
+/** Staff-only list prices. Those of stones are a Map of product id to `pricesPerM2`. */
+import { DEFAULT_PRICING_SETTINGS } from '@marmar/domain';
 import {
   collection,
   doc,
@@ -9,7 +10,7 @@ import {
   query,
 } from 'firebase/firestore';
 
-import { watchQuery } from './documents';
+import { watchDocument, watchQuery } from './documents';
 
 // Above this count, one query for the collection replaces a request per document.
 const MAX_DOCUMENT_FETCH_COUNT = 200;
@@ -25,7 +26,12 @@ const createPriceMap = (snapshots) =>
 export function createPriceApi({ firestore, callFunction }) {
   const prices = collection(firestore, 'prices');
   const fetchAllPrices = async () => createPriceMap((await getDocsFromServer(prices)).docs);
+  const settings = doc(firestore, 'settings/pricing');
+  const addDefaults = (data) => ({ ...DEFAULT_PRICING_SETTINGS, ...data });
   return {
+    fetchPricingSettings: async () => addDefaults((await getDocFromServer(settings)).data()),
+    watchPricingSettings: (onData, onError) =>
+      watchDocument(settings, (data) => onData(addDefaults(data)), onError),
     async fetchPrices(productIds) {
       const ids = [...new Set(productIds)];
       if (ids.length > MAX_DOCUMENT_FETCH_COUNT) return fetchAllPrices();

@@ -27,7 +27,9 @@ export function createRequestActionsApi({ callFunction }) {
      * revision }`. `requestId` is a new client id; a retry with the same id creates nothing.
      */
     createStaffRequest: (data) => callFunction('createStaffRequest', data),
-    /** `{ requestId, offerVersion, decision, comment?, responseId? }` -> `{ revision }` */
+    /** `{ requestId, offerVersion, decision, comment?, selectedLineIds?, responseId? }` -> `{ revision }` */
     respondToOffer: (data) => callFunction('respondToOffer', data),
+    /** `{ requestId, validUntil }` -> `{ revision }` */
+    extendOffer: (data) => callFunction('extendOffer', data),
   };
 }

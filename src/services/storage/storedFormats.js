@@ -151,6 +151,9 @@ export const storedFormats = {
   requestEdits: defineFormat(z.record(z.string(), requestEditsSchema), [
     migrateRequestEditsToVersion2,
   ]),
+  offerSelections: defineFormat(
+    z.array(z.object({ key: z.string(), lineIds: z.array(z.string()) })),
+  ),
   compareSelection: stringListFormat,
   favorites: stringListFormat,
   recentSearches: stringListFormat,

@@ -12,6 +12,11 @@ const FIELD_TEXTS = {
   mode: { label: strings.offerEditor.mode, format: (mode) => strings.offerEditor.modes[mode] },
   total: { label: strings.offerEditor.total },
   discountAmount: { label: strings.offer.discount },
+  discountPercent: { label: strings.offerEditor.discountPercent },
+  installation: {
+    label: strings.delivery.installation,
+    format: (option) => strings.installationOptions[option],
+  },
   vatPercent: { label: strings.offerEditor.vat },
   validUntil: { label: strings.offerDocument.validUntil, format: formatDate },
   notes: { label: strings.offerEditor.notes },
@@ -21,6 +26,8 @@ const LINE_FIELD_TEXTS = {
   label: { label: strings.offerEditor.serviceName },
   quantity: { label: strings.cart.quantity },
   unitPrice: { label: strings.offerDocument.unitPrice },
+  baseLineId: { format: () => strings.offerChoices.alternative },
+  isOptional: { label: strings.offerChoices.optional },
   kind: {
     format: (kind) =>
       kind === 'unavailable'

@@ -5,13 +5,14 @@ import {
   getDisplayStatus,
   isOfferExpired,
   listChangedAspects,
+  listRequestedLines,
   measureLine,
 } from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { formatMeasure, joinDetails } from '../../i18n/format';
 import { formatLineAspects } from '../../i18n/lineText';
-import { formatNumber, isolateLtr } from '../../i18n/numbers';
+import { formatPercent } from '../../i18n/numbers';
 
 /** The customer's decision on the current offer, or null. */
 export const getCurrentDecision = (request) => getCurrentResponse(request)?.decision ?? null;
@@ -53,7 +54,7 @@ function describeSlabs(line, { stones }) {
 
 /** Returns `{ change, requestedText }` when `line` departs from `requestedLine`, else `{}`. */
 export function describeChange(line, requestedLine) {
-  const aspects = listChangedAspects(line, requestedLine);
+  const aspects = requestedLine ? listChangedAspects(line, requestedLine) : [];
   if (aspects.length === 0) return {};
   return {
     change: aspects[0],
@@ -65,26 +66,43 @@ export function describeChange(line, requestedLine) {
 
 /**
  * Returns the offer's lines, or the requested ones if it is only a total. One that departs from the
- * request has `change`, a key of `strings.offer.changes`, and unless it is unavailable,
+ * request has `change`, a key of `strings.offer.changes`, and unless it is unavailable or added,
  * `requestedText`.
  */
 export function describeOfferLines(request, offer) {
   if (!offer.lines) return request.items.map((line) => describeSlabs(line, offer));
-  return offer.lines.map((line) => {
-    if (line.kind === 'service') return line;
+  const requestedLines = listRequestedLines(request);
+  return offer.lines.map((storedLine) => {
+    if (storedLine.kind === 'service') return storedLine;
+    const requestedLine = findLine(requestedLines, storedLine.id);
+    const line = { note: requestedLine?.note, ...storedLine };
     if (line.kind === 'unavailable') return { ...line, change: 'unavailable' };
     const offeredLine = describeSlabs(line, offer);
-    const requestedLine = describeSlabs(findLine(request.items, line.id), offer);
-    return { ...offeredLine, ...describeChange(offeredLine, requestedLine) };
+    if (requestedLine)
+      return {
+        ...offeredLine,
+        ...describeChange(offeredLine, describeSlabs(requestedLine, offer)),
+      };
+    // A request of files alone has no lines to depart from.
+    return requestedLines.length > 0 ? { ...offeredLine, change: 'added' } : offeredLine;
   });
 }
 
 /** The `{ label, amount }` rows that add up to the total; none without a discount or VAT. */
-export function describeOfferTotals({ subtotal, discountAmount, vatPercent, vatAmount }) {
+export function describeOfferTotals({
+  subtotal,
+  discountAmount,
+  discountPercent,
+  vatPercent,
+  vatAmount,
+}) {
+  const discountLabel = discountPercent
+    ? `${strings.offer.discount} ${formatPercent(discountPercent)}`
+    : strings.offer.discount;
   const adjustmentRows = [
-    discountAmount > 0 && { label: strings.offer.discount, amount: -discountAmount },
+    discountAmount > 0 && { label: discountLabel, amount: -discountAmount },
     vatPercent > 0 && {
-      label: strings.offer.vat(isolateLtr(`${formatNumber(vatPercent)}%`)),
+      label: strings.offer.vat(formatPercent(vatPercent)),
       amount: vatAmount,
     },
   ].filter(Boolean);

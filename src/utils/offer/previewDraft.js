@@ -1,7 +1,8 @@
 /** Amounts and measures of an offer draft while it is being typed. */
 import {
   calculateLineAmount,
-  calculateOfferTotals,
+  calculateOfferBreakdown,
+  listCountedLines,
   offerLineSchema,
   offerSchema,
   parseDecimal,
@@ -15,9 +16,11 @@ export const parseLineQuantity = (draftLine) => ({
   quantity: Math.max(0, parseDecimal(draftLine.quantity) ?? 0),
 });
 
-/** Returns the stone lines that are offered, for measuring. */
+/** Returns the stone lines in the total, for measuring. */
 export const previewOfferedStones = (draftLines) =>
-  draftLines.filter(({ kind }) => kind === 'item').map(parseLineQuantity);
+  listCountedLines(draftLines)
+    .filter(({ kind }) => kind === 'item')
+    .map(parseLineQuantity);
 
 /** Returns null for an unavailable line, and for one that is not yet valid. */
 export function previewLineAmount(draftLine) {
@@ -30,13 +33,13 @@ export function previewDraftTotals(draft) {
   const { success: isComplete, data: offer } = offerSchema.safeParse(draft);
   if (draft.mode === 'plain')
     return { total: Math.max(0, parseDecimal(draft.total) ?? 0), isComplete };
-  const adjustments = {
-    discountAmount: parseDecimal(draft.discountAmount) ?? 0,
-    vatPercent: parseDecimal(draft.vatPercent) ?? 0,
-  };
-  const totals = calculateOfferTotals({
-    ...adjustments,
-    lines: offer?.lines ?? draft.lines.map(parseLine).filter(Boolean),
-  });
-  return { ...adjustments, ...totals, total: Math.max(0, totals.total), isComplete };
+  const totals = calculateOfferBreakdown(
+    offer ?? {
+      lines: draft.lines.map(parseLine).filter(Boolean),
+      discountAmount: parseDecimal(draft.discountAmount) ?? 0,
+      discountPercent: parseDecimal(draft.discountPercent),
+      vatPercent: parseDecimal(draft.vatPercent) ?? 0,
+    },
+  );
+  return { ...totals, total: Math.max(0, totals.total), isComplete };
 }

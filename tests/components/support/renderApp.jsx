@@ -1,5 +1,6 @@
 /** Renders the real routes and screens over in-memory services. */
 import path from 'node:path';
+import { DEFAULT_PRICING_SETTINGS } from '@marmar/domain';
 
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -105,3 +106,8 @@ export function renderApp(initialUrl, overrides) {
   });
   return services;
 }
+
+export const createPriceApi = (pricesById) => ({
+  fetchPrices: async () => new Map(Object.entries(pricesById)),
+  fetchPricingSettings: async () => DEFAULT_PRICING_SETTINGS,
+});

@@ -1,4 +1,5 @@
 /** The columns of an offer line: one table row in a wide pane, two rows on a phone, and a stack with large text. */
+import { parseDecimal } from '@marmar/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,31 +8,49 @@ import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatAmount } from '../../../i18n/numbers';
+import { changeLine } from '../../../utils/offer/draftLines';
 import { previewLineAmount } from '../../../utils/offer/previewDraft';
 import { FormTextField } from '../../form';
-import { AppText, Caption, Column, Row } from '../../ui';
+import { AppText, Caption, Column, RoundButton, Row, Tag } from '../../ui';
 
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
-const WIDE_FIELDS_WIDTH = 390;
+const WIDE_FIELDS_WIDTH = 300;
 
-function LineAmount({ control, index, isNarrow }) {
+function getPriceFlag(unitPrice) {
+  if (!unitPrice) return strings.offerLines.missingPrice;
+  return parseDecimal(unitPrice) === 0 ? strings.offerLines.zeroPrice : null;
+}
+
+function LineAmount({ control, index, isCounted, isNarrow }) {
+  const flag = useWatch({ control, name: `lines.${index}.unitPrice`, compute: getPriceFlag });
   const amount = useWatch({ control, name: `lines.${index}`, compute: previewLineAmount });
+  if (flag)
+    return (
+      <Row justify="flex-end">
+        <Tag tone="warning" label={flag} />
+      </Row>
+    );
   const amountText = amount === null ? '—' : formatAmount(amount);
+  const fullSizeVariant = isCounted ? 'strong' : 'body';
   const isCompact = isNarrow && amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
   return (
     <AppText
-      variant={isCompact ? 'micro' : 'strong'}
+      variant={isCompact ? 'micro' : fullSizeVariant}
       align="end"
-      color={amount === null ? 'muted' : 'text'}
+      color={amount !== null && isCounted ? 'text' : 'muted'}
     >
       {amountText}
     </AppText>
   );
 }
 
-export function LineFields({ control, index, lineName, unit, onSubmitPrice }) {
+export function LineFields({ control, editor, index, line, lineName, onSubmitPrice }) {
+  const { id, kind, unit, baseLineId, isOptional } = line;
+  // A stone's quantity also moves its alternatives and services.
+  const quantityProps = kind === 'item' && {
+    onChangeText: (quantity) => editor.editLines((lines) => changeLine(lines, id, { quantity })),
+  };
   const isStacked = useIsSingleColumn();
-  const isWidePane = useIsWideRequestPane();
   const styles = useThemedStyles(createStyles);
   const getFieldProps = (fieldName, label) => ({
     control,
@@ -45,6 +64,7 @@ export function LineFields({ control, index, lineName, unit, onSubmitPrice }) {
     <Row align="flex-start" isWrapping={isStacked}>
       <FormTextField
         {...getFieldProps('quantity', strings.cart.quantity)}
+        {...quantityProps}
         suffix={unit === 'linear_m' ? strings.offerEditor.linearMetre : strings.units[unit]}
       />
       <FormTextField
@@ -56,18 +76,23 @@ export function LineFields({ control, index, lineName, unit, onSubmitPrice }) {
         onSubmitEditing={() => onSubmitPrice(index)}
       />
       <View style={[isStacked ? styles.fullWidth : styles.amount, styles.amountValue]}>
-        <LineAmount control={control} index={index} isNarrow={!isStacked && !isWidePane} />
+        <LineAmount
+          control={control}
+          index={index}
+          isCounted={!baseLineId && !isOptional}
+          isNarrow={!isStacked}
+        />
       </View>
     </Row>
   );
 }
 
-export function LineLayout({ description, fields, button }) {
+export function LineLayout({ description, fields, button, isOutsideTotal = false }) {
   const styles = useThemedStyles(createStyles);
   const isWidePane = useIsWideRequestPane();
   const { fontScale } = useWindowDimensions();
   return (
-    <Column gap="sm" style={styles.line}>
+    <Column gap="sm" style={[styles.line, isOutsideTotal && styles.outsideTotal]}>
       <Row align="flex-start">
         <Column isFlexible>{description}</Column>
         {isWidePane && <View style={{ width: WIDE_FIELDS_WIDTH * fontScale }}>{fields}</View>}
@@ -75,6 +100,18 @@ export function LineLayout({ description, fields, button }) {
       </Row>
       {!isWidePane && fields}
     </Column>
+  );
+}
+
+export function LineOptionsButton({ lineName, onPress }) {
+  return (
+    <RoundButton
+      variant="plain"
+      icon="ellipsis-vertical"
+      color="muted"
+      label={strings.offerEditor.lineField(strings.offerEditor.lineOptions, lineName)}
+      onPress={onPress}
+    />
   );
 }
 
@@ -100,9 +137,10 @@ export function LineHeader() {
   );
 }
 
-const createStyles = ({ sizes, spacing }) =>
+const createStyles = ({ colors, sizes, spacing }) =>
   StyleSheet.create({
     line: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    outsideTotal: { backgroundColor: colors.background },
     fullWidth: { width: '100%' },
     quantity: { flex: 11 },
     unitPrice: { flex: 8.5 },

@@ -1,67 +1,78 @@
-/** Substitutes a line's stone, changes its thickness, marks it unavailable, or restores it. */
-import { createDraftLine } from '@marmar/domain';
+/** Everything that staff change in a stone line, apart from its typed quantity and price. */
 import { useState } from 'react';
 
 import { useProduct } from '../../../context/CatalogContext';
 import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
 import { strings } from '../../../i18n';
 import { formatMeasure } from '../../../i18n/format';
-import { formatLineSize, formatLineTitle } from '../../../i18n/lineText';
+import { formatLineAspects, formatLineSize, formatLineTitle } from '../../../i18n/lineText';
+import { parseLineQuantity } from '../../../utils/offer/previewDraft';
 import { ProductPickerSheet } from '../../catalog/ProductPickerSheet';
 import { StoneImage } from '../../catalog/StoneImage';
 import { ChoiceField } from '../../form';
+import { LineSheet } from '../../lines/LineSheet';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow } from '../../ui';
-import { useLineRepricing } from './useLineRepricing';
+import { StoneLineMenu } from './StoneLineMenu';
+import { useStoneLineActions } from './useStoneLineActions';
 
-function findNearestThickness({ thicknessesMm }, thicknessMm) {
-  const getDistance = (candidate) => Math.abs(candidate - thicknessMm);
-  return thicknessesMm.reduce((nearest, candidate) =>
-    getDistance(candidate) < getDistance(nearest) ? candidate : nearest,
-  );
+const STONE_PICKERS = {
+  substitute: { title: strings.offerEditor.substitute, actionName: 'substituteStone' },
+  alternative: { title: strings.offerLines.addAlternative, actionName: 'addAlternative' },
+};
+
+function SimilarStonePicker({ product, ...pickerProps }) {
+  return <ProductPickerSheet suggestedProducts={useSimilarProducts(product)} {...pickerProps} />;
 }
 
-function SubstitutePicker({ product, ...pickerProps }) {
+function BaseLineList({ actions }) {
   return (
-    <ProductPickerSheet
-      title={strings.offerEditor.substitute}
-      suggestedProducts={useSimilarProducts(product)}
-      {...pickerProps}
-    />
+    <Card isDivided>
+      {actions.baseCandidates.map((line) => (
+        <MenuRow
+          key={line.id}
+          label={formatLineTitle(line)}
+          hint={formatLineAspects(parseLineQuantity(line), ['quantity', 'size'])}
+          onPress={() => actions.applyChanges({ baseLineId: line.id, isOptional: undefined })}
+        />
+      ))}
+    </Card>
   );
 }
 
-export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
+export function LineOptionsSheet({ editor, line, requestedLine, onClose }) {
   const product = useProduct(line.productId);
-  const requestedProduct = useProduct(requestedLine.productId);
-  const [isPicking, setIsPicking] = useState(false);
-  const isAvailable = line.kind === 'item';
-  const repriceAction = useLineRepricing(line, onChange);
+  const [stepName, setStepName] = useState(null);
+  const actions = useStoneLineActions({ editor, line, requestedLine, onDone: onClose });
+  const picker = STONE_PICKERS[stepName];
+  const isChoosingBase = stepName === 'baseLine';
 
-  function substituteProduct(substitute, thicknessMm = line.thicknessMm) {
-    setIsPicking(false);
-    repriceAction.run(
-      {
-        ...line,
-        kind: 'item',
-        productId: substitute.id,
-        productName: substitute.nameAr,
-        thicknessMm: thicknessMm && findNearestThickness(substitute, thicknessMm),
-      },
-      substitute,
-      { isTypedPriceKept: substitute.id === line.productId },
+  function selectStone(stone) {
+    setStepName(null);
+    actions[picker.actionName](stone);
+  }
+
+  if (stepName === 'form') {
+    return (
+      <LineSheet
+        product={product}
+        initialLine={{ note: requestedLine?.note, ...parseLineQuantity(line) }}
+        submitLabel={strings.cart.saveLine}
+        onSubmit={actions.saveForm}
+        onClose={onClose}
+      />
     );
   }
 
   return (
     <Sheet
       title={formatLineTitle(line)}
-      subtitle={formatLineSize(line)}
+      subtitle={isChoosingBase ? strings.offerLines.chooseBaseLine : formatLineSize(line)}
       headerStart={<StoneImage imageKey={product?.imageKeys[0]} size={48} />}
       onClose={onClose}
     >
-      <ErrorNotice error={repriceAction.error} />
-      {isAvailable && product?.active && (
+      <ErrorNotice error={actions.error} />
+      {!isChoosingBase && line.kind === 'item' && product?.active && (
         <ChoiceField
           label={strings.cart.thickness}
           options={product.thicknessesMm.map((value) => ({
@@ -69,37 +80,24 @@ export function LineOptionsSheet({ line, requestedLine, onChange, onClose }) {
             label: formatMeasure(value, 'mm'),
           }))}
           value={line.thicknessMm}
-          onChange={(thicknessMm) =>
-            thicknessMm !== line.thicknessMm && substituteProduct(product, thicknessMm)
-          }
+          onChange={(value) => value !== line.thicknessMm && actions.setThickness(value)}
         />
       )}
-      <Card isDivided>
-        {product && (
-          <MenuRow
-            icon="swap-horizontal-outline"
-            label={strings.offerEditor.substitute}
-            onPress={() => setIsPicking(true)}
-          />
-        )}
-        <MenuRow
-          icon={isAvailable ? 'remove-circle-outline' : 'checkmark-circle-outline'}
-          label={
-            isAvailable ? strings.offerEditor.markUnavailable : strings.offerEditor.markAvailable
-          }
-          onPress={() => onChange({ ...line, kind: isAvailable ? 'unavailable' : 'item' })}
+      {isChoosingBase ? (
+        <BaseLineList actions={actions} />
+      ) : (
+        <StoneLineMenu
+          {...{ line, product, actions }}
+          isRequested={Boolean(requestedLine)}
+          onOpen={setStepName}
         />
-        <MenuRow
-          icon="refresh-outline"
-          label={strings.offerEditor.restoreLine}
-          onPress={() => repriceAction.run(createDraftLine(requestedLine), requestedProduct)}
-        />
-      </Card>
-      {isPicking && (
-        <SubstitutePicker
+      )}
+      {picker && (
+        <SimilarStonePicker
+          title={picker.title}
           product={product}
-          onSelect={substituteProduct}
-          onClose={() => setIsPicking(false)}
+          onSelect={selectStone}
+          onClose={() => setStepName(null)}
         />
       )}
     </Sheet>

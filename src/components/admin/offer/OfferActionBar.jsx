@@ -10,6 +10,7 @@ import { ActionBar, AppText, Caption, Column, ErrorNotice, OnlineButton, Row } f
 import { EditNotices, SaveIndicator } from '../request/EditFeedback';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = 14;
+const OFFER_ERROR_CODES = ['offer-total-range', 'line-link-invalid'];
 
 function describeIncompleteDraft({ mode, lines }) {
   const unpricedLines = lines.filter(
@@ -26,13 +27,13 @@ export function OfferActionBar({ control, session, submission }) {
   const { errors } = useFormState({ control });
   const { total, isComplete } = previewDraftTotals(draft);
   const totalText = formatMoney(total);
-  // An itemized offer has no total field under which this error could appear.
-  const isTotalOutOfRange =
-    draft.mode === 'itemized' && !isComplete && errors.total?.message === 'offer-total-range';
+  // An itemized offer has no total field under which these errors could appear.
+  const hasOfferError =
+    draft.mode === 'itemized' && !isComplete && OFFER_ERROR_CODES.includes(errors.total?.message);
   return (
     <ActionBar>
       <EditNotices session={session} field="offerDraft" />
-      <ErrorNotice error={isTotalOutOfRange ? errors.total.message : submission.error} />
+      <ErrorNotice error={hasOfferError ? errors.total.message : submission.error} />
       <Row isWrapping>
         <Column style={styles.summary}>
           <Row isWrapping style={{ rowGap: 0 }}>

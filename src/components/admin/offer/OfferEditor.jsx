@@ -1,13 +1,13 @@
 /** The offer form's fields: a total alone, or priced lines with a discount and VAT. */
-import { getCairoDate } from '@marmar/domain';
+import { getCairoDate, listRequestedLines } from '@marmar/domain';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
-import { previewDraftTotals, previewOfferedStones } from '../../../utils/offer/previewDraft';
+import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { createOptions, FieldRow, FormChoiceField, FormDateField, FormTextField } from '../../form';
-import { MeasureTotals } from '../../lines/MeasureTotals';
 import { OfferTotals } from '../../requests/OfferBreakdown';
 import { Card, Heading, Row } from '../../ui';
 import { PaneColumns } from '../request/PaneColumns';
@@ -18,10 +18,6 @@ const MODE_OPTIONS = createOptions(['itemized', 'plain'], strings.offerEditor.mo
 
 function DraftTotals({ control }) {
   return <OfferTotals totals={previewDraftTotals(useWatch({ control }))} style={styles.totals} />;
-}
-
-function DraftMeasures({ control }) {
-  return <MeasureTotals lines={previewOfferedStones(useWatch({ control, name: 'lines' }))} />;
 }
 
 function OfferTerms({ control, children }) {
@@ -47,7 +43,7 @@ function OfferTerms({ control, children }) {
   );
 }
 
-function PlainFields({ form: { control }, requestedLines }) {
+function PlainFields({ form: { control }, items }) {
   return (
     <>
       <OfferTerms control={control}>
@@ -59,36 +55,47 @@ function PlainFields({ form: { control }, requestedLines }) {
           suffix={strings.common.currency}
         />
       </OfferTerms>
-      <RequestedLines lines={requestedLines} />
+      <RequestedLines lines={items} />
     </>
   );
 }
 
-function ItemizedFields({ form: { control, getValues, setFocus }, requestedLines }) {
+function ItemizedFields({ form: { control, setFocus }, editor, items }) {
+  const requestedLines = useMemo(() => listRequestedLines({ items }), [items]);
+  // An offer has one kind of discount, so typing one clears the other.
+  const bindDiscount = (name) => ({
+    control,
+    name,
+    kind: 'decimal',
+    placeholder: '0',
+    onChangeText: (text) =>
+      editor.editDraft(() => ({ discountAmount: '', discountPercent: '', [name]: text })),
+  });
   return (
     <>
-      <OfferLines {...{ control, getValues, setFocus, requestedLines }} />
-      <DraftMeasures control={control} />
+      <OfferLines {...{ control, setFocus, editor, requestedLines }} />
       <PaneColumns>
         <Card style={styles.card}>
           <FieldRow>
             <FormTextField
-              control={control}
-              name="discountAmount"
-              kind="decimal"
+              {...bindDiscount('discountAmount')}
               label={strings.offer.discount}
-              placeholder="0"
               suffix={strings.common.currency}
             />
             <FormTextField
-              control={control}
-              name="vatPercent"
-              kind="decimal"
-              label={strings.offerEditor.vat}
-              placeholder="0"
+              {...bindDiscount('discountPercent')}
+              label={strings.offerEditor.discountPercent}
               suffix="%"
             />
           </FieldRow>
+          <FormTextField
+            control={control}
+            name="vatPercent"
+            kind="decimal"
+            label={strings.offerEditor.vat}
+            placeholder="0"
+            suffix="%"
+          />
           <DraftTotals control={control} />
         </Card>
         <OfferTerms control={control} />
@@ -97,7 +104,7 @@ function ItemizedFields({ form: { control, getValues, setFocus }, requestedLines
   );
 }
 
-export function OfferEditor({ form, requestedLines }) {
+export function OfferEditor({ form, editor, items }) {
   const { control } = form;
   const Fields = useWatch({ control, name: 'mode' }) === 'plain' ? PlainFields : ItemizedFields;
   return (
@@ -112,7 +119,7 @@ export function OfferEditor({ form, requestedLines }) {
           options={MODE_OPTIONS}
         />
       </Row>
-      <Fields form={form} requestedLines={requestedLines} />
+      <Fields {...{ form, editor, items }} />
     </>
   );
 }

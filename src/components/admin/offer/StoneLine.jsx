@@ -1,4 +1,4 @@
-/** The offer line of one requested stone. */
+/** The offer line of one stone. One that staff added has no `requestedLine`. */
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,8 +11,9 @@ import { parseLineQuantity } from '../../../utils/offer/previewDraft';
 import { StockTag } from '../../catalog/StockTag';
 import { LineMeasures } from '../../lines/LineMeasures';
 import { LineSummary } from '../../lines/LineSummary';
-import { AppText, Chip, RoundButton, Row, Tag } from '../../ui';
-import { LineFields, LineLayout } from './LineLayout';
+import { ChoiceTag } from '../../requests/ChoiceTag';
+import { AppText, Chip, Row, Tag } from '../../ui';
+import { LineFields, LineLayout, LineOptionsButton } from './LineLayout';
 
 /** The measures of the typed quantity, and what the customer requested if the line differs. */
 function QuantityDetails({ control, index, line, requestedLine }) {
@@ -39,6 +40,7 @@ function AvailabilityTag({ product }) {
 // Compared by value, because a change to the list copies every line.
 export const StoneLine = memo(function StoneLine({
   control,
+  editor,
   index,
   line,
   requestedLine,
@@ -50,11 +52,19 @@ export const StoneLine = memo(function StoneLine({
   const name = formatLineTitle(line);
   return (
     <LineLayout
+      isOutsideTotal={Boolean(line.baseLineId || line.isOptional)}
       description={
         <LineSummary
-          line={{ ...line, note: requestedLine.note, quantity: requestedLine.quantity }}
+          line={{ note: requestedLine?.note, ...line, quantity: requestedLine?.quantity }}
           hasQuantity={!isAvailable}
-          titleEnd={isAvailable && <AvailabilityTag product={product} />}
+          titleEnd={
+            isAvailable && (
+              <Row gap="xs">
+                <AvailabilityTag product={product} />
+                <ChoiceTag line={line} />
+              </Row>
+            )
+          }
         >
           {isAvailable && <QuantityDetails {...{ control, index, line, requestedLine }} />}
           {isAvailable && !line.thicknessMm && line.purpose !== 'sample' && product?.active && (
@@ -74,18 +84,10 @@ export const StoneLine = memo(function StoneLine({
       }
       fields={
         isAvailable && (
-          <LineFields {...{ control, index, onSubmitPrice }} lineName={name} unit={line.unit} />
+          <LineFields {...{ control, editor, index, line, onSubmitPrice }} lineName={name} />
         )
       }
-      button={
-        <RoundButton
-          variant="plain"
-          icon="ellipsis-vertical"
-          color="muted"
-          label={strings.offerEditor.lineField(strings.offerEditor.lineOptions, name)}
-          onPress={() => onOpenOptions(line.id)}
-        />
-      }
+      button={<LineOptionsButton lineName={name} onPress={() => onOpenOptions(line.id)} />}
     />
   );
 }, isEqual);

@@ -1,18 +1,16 @@
-import { getRequestContact } from '@marmar/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useToast } from '../../../context/ToastContext';
+import { usePricingFetch } from '../../../hooks/offers/usePricingFetch';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
-import { formatDate, formatMoney, joinDetails } from '../../../i18n/format';
-import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { isDraftInOffer } from '../../../utils/offer/sentDraft';
-import { useConfirmation } from '../../ui';
 
-/** `submitOffer` validates `form`, confirms the formatted total and sends the draft that it showed. */
+/** `submitOffer` validates `form` and fills `sheetProps` for SendOfferSheet, whose draft it sends. */
 export function useOfferSubmission({ request, session, form, onGuestOfferSent }) {
-  const { showToast } = useToast();
-  const { confirmAction, confirmationDialog } = useConfirmation();
+  const { showToast, showError } = useToast();
+  const fetchPricing = usePricingFetch();
+  const [review, setReview] = useState(null);
   const { run: sendOffer, isPending, error } = useAsyncAction(session.sendOffer);
   const [attempt, setAttempt] = useState(null);
   const withdrawnOfferCount = request.offerHistory?.length ?? 0;
@@ -41,20 +39,24 @@ export function useOfferSubmission({ request, session, form, onGuestOfferSent })
     });
   }, [error, subscribe]);
 
-  const submitOffer = form.handleSubmit(async () => {
+  const reviewAction = useAsyncAction(() => {
     const draft = session.store.getState().values.offerDraft;
-    const isConfirmed = await confirmAction({
-      title: strings.offerEditor.confirmTitle(formatMoney(previewDraftTotals(draft).total)),
-      message: joinDetails([
-        getRequestContact(request)?.name,
-        strings.offer.validUntil(formatDate(draft.validUntil)),
-      ]),
-      confirmLabel: strings.offerEditor.confirm,
-    });
-    if (!isConfirmed) return;
-    setAttempt({ draft, withdrawnOfferCount });
-    await sendOffer(draft, request.revision);
+    return fetchPricing([...request.items, ...draft.lines]).then(
+      (pricing) => setReview({ draft, pricing, revision: request.revision }),
+      showError,
+    );
   });
 
-  return { isPending, error: isAttemptSettled ? error : null, submitOffer, confirmationDialog };
+  async function confirmOffer() {
+    setReview(null);
+    setAttempt({ draft: review.draft, withdrawnOfferCount });
+    await sendOffer(review.draft, review.revision);
+  }
+
+  return {
+    isPending: isPending || reviewAction.isPending,
+    error: isAttemptSettled ? error : null,
+    submitOffer: form.handleSubmit(reviewAction.run),
+    sheetProps: review && { ...review, onConfirm: confirmOffer, onClose: () => setReview(null) },
+  };
 }

@@ -1,5 +1,11 @@
 /** Asks whether a request that is being closed was won and for how much, or lost and why. */
-import { createSaleOutcomeFormSchema, LOSS_REASONS } from '@marmar/domain';
+import {
+  createSaleOutcomeFormSchema,
+  getEffectiveSelection,
+  LOSS_REASONS,
+  priceSelection,
+} from '@marmar/domain';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -7,15 +13,31 @@ import { strings } from '../../../i18n';
 import { formatMoney } from '../../../i18n/format';
 import { getCurrentDecision } from '../../../utils/offer/describeOffer';
 import { createOptions, FormChoiceField, FormTextField } from '../../form';
+import { OfferChoices } from '../../requests/OfferChoices';
+import { SelectionSummary } from '../../requests/SelectionSummary';
 import { AppButton, DetailTable, Notice } from '../../ui';
 
 const RESULT_OPTIONS = createOptions(['won', 'lost'], strings.staffRequest.outcomes);
 const REASON_OPTIONS = createOptions(LOSS_REASONS, strings.lossReasons);
 export const RESULTS_BY_DECISION = { accepted: 'won', declined: 'lost' };
 
-function SaleAmount({ control, offer }) {
-  if (offer)
-    return <DetailTable rows={[{ label: strings.sale.amount, value: formatMoney(offer.total) }]} />;
+/** The customer's acceptance fixes the selection. Without one, staff record it. */
+function SoldOffer({ request, lineIds, onChange }) {
+  const { offer } = request;
+  const amountText = formatMoney(priceSelection(offer, lineIds).total);
+  return (
+    <>
+      {getEffectiveSelection(request).isChosen ? (
+        <SelectionSummary offer={offer} lineIds={lineIds} />
+      ) : (
+        <OfferChoices {...{ offer, lineIds, onChange }} />
+      )}
+      <DetailTable rows={[{ label: strings.sale.amount, value: amountText }]} />
+    </>
+  );
+}
+
+function SaleAmountField({ control }) {
   return (
     <FormTextField
       control={control}
@@ -34,6 +56,20 @@ export function SaleOutcomeForm({ request, isPending, onSubmit }) {
     amount: '',
   });
   const result = useWatch({ control, name: 'result' });
+  const [recordedIds, setRecordedIds] = useState([]);
+  const acceptedSelection = getEffectiveSelection(request);
+  const lineIds = acceptedSelection?.isChosen ? acceptedSelection.selectedLineIds : recordedIds;
+  const isOfferSold = result === 'won' && Boolean(request.offer);
+
+  const submitOutcome = handleSubmit((saleOutcome) =>
+    onSubmit({
+      ...saleOutcome,
+      ...(isOfferSold && {
+        selectedLineIds: priceSelection(request.offer, lineIds).selectedLineIds,
+      }),
+    }),
+  );
+
   return (
     <>
       <FormChoiceField
@@ -42,7 +78,8 @@ export function SaleOutcomeForm({ request, isPending, onSubmit }) {
         label={strings.staffRequest.outcome}
         options={RESULT_OPTIONS}
       />
-      {result === 'won' && <SaleAmount control={control} offer={request.offer} />}
+      {isOfferSold && <SoldOffer request={request} lineIds={lineIds} onChange={setRecordedIds} />}
+      {result === 'won' && !isOfferSold && <SaleAmountField control={control} />}
       {result === 'lost' && (
         <FormChoiceField
           control={control}
@@ -55,7 +92,7 @@ export function SaleOutcomeForm({ request, isPending, onSubmit }) {
       <AppButton
         label={strings.staffRequest.statusActions.closed}
         isLoading={isPending}
-        onPress={handleSubmit(onSubmit)}
+        onPress={submitOutcome}
       />
     </>
   );

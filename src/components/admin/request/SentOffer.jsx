@@ -1,20 +1,29 @@
-/** The current offer, the customer's reply, and the action for a further offer: a revision or a copy. */
-import { getAllowedStatuses, getCurrentResponse } from '@marmar/domain';
+/** The current offer, the customer's reply, its extension, and a further offer: a revision or a copy. */
+import { getAllowedStatuses, getCurrentResponse, getEffectiveSelection } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
 import { strings } from '../../../i18n';
+import { useStoreSelector } from '../../../state/useStoreSelector';
 import { OfferCard } from '../../requests/OfferCard';
 import { OfferDocumentButton } from '../../requests/OfferDocumentButton';
 import { OfferResponseNotice } from '../../requests/OfferResponseNotice';
 import { ErrorNotice, OnlineButton, Row } from '../../ui';
+import { ListDiscountNotice } from '../offer/ListDiscountNotice';
 import { CopyRequestButton } from './CopyRequestButton';
+import { ExtendOfferButton } from './ExtendOfferButton';
 import { useStatusChange } from './useStatusChange';
 
 export function SentOffer({ request, session }) {
   const statusChange = useStatusChange({ request, session });
+  const listDiscount = useStoreSelector(
+    session.store,
+    ({ internal }) => internal.listDiscountsByVersion?.[request.offer.version],
+  );
+  const isExtensible = request.status === 'offer_sent' && !getEffectiveSelection(request).isChosen;
   return (
     <OfferCard request={request} offer={request.offer}>
       <OfferResponseNotice request={request} response={getCurrentResponse(request)} />
+      {listDiscount?.maxPercent > 0 && <ListDiscountNotice listDiscount={listDiscount} />}
       <ErrorNotice error={statusChange.error} />
       <Row isWrapping>
         <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
@@ -32,6 +41,7 @@ export function SentOffer({ request, session }) {
         ) : (
           <CopyRequestButton request={request} session={session} style={styles.button} />
         )}
+        {isExtensible && <ExtendOfferButton request={request} style={styles.button} />}
       </Row>
       {statusChange.confirmationDialog}
     </OfferCard>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useStaffNames } from '../../../hooks/dashboard/useStaffProfiles';
 import { useIsWideLayout, useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
+import { useDraftEditor } from '../../../hooks/offers/useDraftEditor';
 import { useOfferForm } from '../../../hooks/offers/useOfferForm';
 import { strings } from '../../../i18n';
 import { useStoreSelector } from '../../../state/useStoreSelector';
@@ -19,6 +20,7 @@ import { INBOX_HREF } from '../adminSections';
 import { OfferActionBar } from '../offer/OfferActionBar';
 import { OfferEditor } from '../offer/OfferEditor';
 import { OutdatedDraftNotice } from '../offer/OutdatedDraftNotice';
+import { SendOfferSheet } from '../offer/SendOfferSheet';
 import { useOfferSubmission } from '../offer/useOfferSubmission';
 import { AssigneeChip } from './AssigneeChip';
 import { CopyRequestButton } from './CopyRequestButton';
@@ -46,11 +48,12 @@ function isAwaitingClosure(request) {
   return getCurrentDecision(request) in RESULTS_BY_DECISION || !getRequestContact(request);
 }
 
-export function StaffRequest({ request, session }) {
+export function StaffRequest({ request, session, servicePrices }) {
   const isWide = useIsWideLayout();
   const isWidePane = useIsWideRequestPane();
   const [sheetName, setSheetName] = useState(null);
   const form = useOfferForm(session);
+  const editor = useDraftEditor(session, servicePrices);
   const submission = useOfferSubmission({
     request,
     session,
@@ -122,7 +125,7 @@ export function StaffRequest({ request, session }) {
         <OutdatedDraftNotice status={getDisplayStatus(request)} session={session} />
       )}
       {isEditable || isDraftOutdated ? (
-        <OfferEditor form={form} requestedLines={request.items} />
+        <OfferEditor form={form} editor={editor} items={request.items} />
       ) : (
         <RequestedLines lines={request.items} />
       )}
@@ -144,7 +147,7 @@ export function StaffRequest({ request, session }) {
       {sheetName === 'delivery' && request.offer && request.guest && (
         <GuestDeliverySheet request={request} onClose={closeSheet} />
       )}
-      {submission.confirmationDialog}
+      {submission.sheetProps && <SendOfferSheet request={request} {...submission.sheetProps} />}
     </Screen>
   );
 }

@@ -1,0 +1,138 @@
+/** Reads a pasted or picked bill of quantities, and passes its reviewed lines to `onSubmit`. */
+import { DomainError, MAX_OFFER_LINES } from '@marmar/domain';
+import { useState } from 'react';
+
+import { useCatalog } from '../../../context/CatalogContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useSearchIndex } from '../../../hooks/catalog/useSearchIndex';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { strings } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
+import { changeLine } from '../../../utils/offer/draftLines';
+import {
+  BILL_LIMITS,
+  readBill,
+  readBillText,
+  resolveBillRow,
+  restoreIgnoredRow,
+} from '../../../utils/quantityTable';
+import { BillNotices } from '../../billImport/BillNotices';
+import { BillRowCard } from '../../billImport/BillRowCard';
+import { BillRowSheet } from '../../billImport/BillRowSheet';
+import { FieldRow } from '../../form';
+import { Sheet } from '../../sheet';
+import { AppButton, Caption, ErrorNotice, TextField } from '../../ui';
+
+function createEntry(row, productsById) {
+  if (row.decision === 'skip') return { row, status: 'skipped' };
+  const result = resolveBillRow(row, productsById.get(row.productId));
+  return { row, ...result, status: result.item ? 'included' : 'invalid' };
+}
+
+function BillRows({ bill, entries, onChange }) {
+  const searchIndex = useSearchIndex();
+  const [sheetProps, setSheetProps] = useState(null);
+  const updateRow = (rowId, changes) =>
+    onChange({ ...bill, rows: changeLine(bill.rows, rowId, changes) });
+  const ignoredEntries = bill.ignoredRows.map((row) => ({ row, status: 'ignored' }));
+  return (
+    <>
+      <BillNotices hiddenCounts={bill.hiddenCounts} />
+      {[...entries, ...ignoredEntries].map((entry) => (
+        <BillRowCard
+          key={`${entry.row.sheetName}:${entry.row.rowNumber}:${entry.row.id}`}
+          {...entry}
+          onUpdate={updateRow}
+          onOpenSheet={setSheetProps}
+          onRestore={(row) => onChange(restoreIgnoredRow(bill, row, searchIndex))}
+        />
+      ))}
+      {sheetProps && (
+        <BillRowSheet {...sheetProps} onUpdate={updateRow} onClose={() => setSheetProps(null)} />
+      )}
+    </>
+  );
+}
+
+export function BillSheet({ onSubmit, onClose }) {
+  const { spreadsheets } = useServices();
+  const searchIndex = useSearchIndex();
+  const productsById = useCatalog((catalog) => catalog.productsById);
+  const [text, setText] = useState('');
+  const [bill, setBill] = useState(null);
+  const entries = bill?.rows.map((row) => createEntry(row, productsById)) ?? [];
+  const lines = entries.flatMap(({ item }) => item ?? []);
+  const invalidCount = entries.filter(({ status }) => status === 'invalid').length;
+  const submitAction = useAsyncAction(() => onSubmit(lines));
+
+  const readAction = useAsyncAction(async (readSource) => {
+    const nextBill = await readSource();
+    const rowCount = nextBill?.rows.length;
+    if (rowCount === 0) throw new DomainError('bill-empty', 'bill has no line rows');
+    if (rowCount > MAX_OFFER_LINES)
+      throw new DomainError('offer-line-limit', `bill has ${rowCount} line rows`);
+    setBill(nextBill);
+  });
+
+  async function readFile() {
+    const file = await spreadsheets.pickTableFile(BILL_LIMITS);
+    return file && readBill(file.sheets, searchIndex);
+  }
+
+  const sourceFooter = (
+    <FieldRow>
+      <AppButton
+        variant="secondary"
+        label={strings.billImport.pickFile}
+        onPress={() => readAction.run(readFile)}
+      />
+      <AppButton
+        label={strings.billImport.review}
+        isLoading={readAction.isPending}
+        onPress={() => readAction.run(() => readBillText(text, searchIndex))}
+      />
+    </FieldRow>
+  );
+  const reviewFooter = (
+    <>
+      <Caption align="center">
+        {invalidCount > 0 &&
+          strings.offerLines.invalidRows(formatCount(invalidCount, strings.counts.row))}
+      </Caption>
+      <AppButton
+        label={strings.offerLines.addRows(formatCount(lines.length, strings.counts.line))}
+        isDisabled={invalidCount > 0 || lines.length === 0}
+        isLoading={submitAction.isPending}
+        onPress={submitAction.run}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={strings.offerLines.pasteBill}
+      isDirty={Boolean(bill || text.trim())}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={readAction.error ?? submitAction.error} />
+          {bill ? reviewFooter : sourceFooter}
+        </>
+      }
+    >
+      {bill ? (
+        <BillRows bill={bill} entries={entries} onChange={setBill} />
+      ) : (
+        <TextField
+          label={strings.offerLines.billText}
+          placeholder={strings.billImport.textPlaceholder}
+          value={text}
+          onChangeText={setText}
+          autoCorrect={false}
+          multiline
+          rows={8}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+/** Tells staff the result of `measureListDiscount`, and past the threshold adds `thresholdText`. */
+import { strings } from '../../../i18n';
+import { formatCount, formatMoney } from '../../../i18n/format';
+import { formatPercent } from '../../../i18n/numbers';
+import { Notice } from '../../ui';
+
+export function ListDiscountNotice({ listDiscount, thresholdText }) {
+  const { amount, percent, maxPercent, isOverThreshold, unpricedLineCount } = listDiscount;
+  const { atListPrices, belowList, choiceBelowList, unpricedLines } = strings.offerReview;
+  const sentences = [
+    maxPercent === 0 && atListPrices,
+    percent > 0 && belowList(formatMoney(amount), formatPercent(percent)),
+    maxPercent > percent && choiceBelowList(formatPercent(maxPercent)),
+    isOverThreshold && thresholdText,
+    unpricedLineCount > 0 && unpricedLines(formatCount(unpricedLineCount, strings.counts.line)),
+  ];
+  return (
+    <Notice
+      tone={isOverThreshold ? 'warning' : 'info'}
+      message={sentences.filter(Boolean).join('\n')}
+    />
+  );
+}

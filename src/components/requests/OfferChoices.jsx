@@ -1,0 +1,137 @@
+/** Switches between an offer's alternatives and optional lines. `onChange` gets the new `lineIds`. */
+import { listChangedAspects } from '@marmar/domain';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useProduct } from '../../context/CatalogContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { strings } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
+import { formatLineAspects } from '../../i18n/lineText';
+import { formatAmount, isolateLtr } from '../../i18n/numbers';
+import { describeChoices } from '../../utils/offer/describeChoices';
+import { StoneImage } from '../catalog/StoneImage';
+import { AppIcon, AppText, Caption, Column, PressableScale } from '../ui';
+import { ServiceIcon } from './ServiceIcon';
+
+function formatDifference(difference) {
+  if (difference === 0) return strings.offerChoices.samePrice;
+  const amountText = `${difference > 0 ? '+' : '-'}${formatAmount(Math.abs(difference))}`;
+  return `${isolateLtr(amountText)} ${strings.common.currency}`;
+}
+
+function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress }) {
+  const styles = useThemedStyles(createStyles);
+  const product = useProduct(line?.productId);
+  return (
+    <PressableScale
+      role={role}
+      aria-label={joinDetails([label, ...details])}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.answer, isSelected && styles.selectedAnswer]}
+    >
+      {line?.productId ? (
+        <StoneImage imageKey={product?.imageKeys[0]} size={48} />
+      ) : (
+        role === 'checkbox' && <ServiceIcon />
+      )}
+      <Column isFlexible>
+        <AppText variant="strong" isVerbatim>
+          {label}
+        </AppText>
+        <Caption>{joinDetails(details)}</Caption>
+      </Column>
+      <View style={[styles.mark, styles[role], isSelected && styles.selectedMark]}>
+        {isSelected && <AppIcon name="checkmark" size={14} color="onPrimary" />}
+      </View>
+    </PressableScale>
+  );
+}
+
+/** What sets an alternative apart from its base line, besides the stone. */
+function formatDeparture(line, baseLine) {
+  const aspects = line && baseLine ? listChangedAspects(line, baseLine) : [];
+  return formatLineAspects(
+    line,
+    aspects.filter((aspect) => aspect !== 'substitute'),
+  );
+}
+
+function AlternativeGroup({ choice: { title, answers }, onChange }) {
+  return (
+    <Column gap="sm" role="radiogroup" aria-label={title}>
+      <AppText variant="label">{title}</AppText>
+      {answers.map((answer, index) => (
+        <AnswerRow
+          key={index}
+          role="radio"
+          answer={answer}
+          details={[
+            index === 0 ? strings.offerChoices.included : formatDifference(answer.difference),
+            formatDeparture(answer.line, answers[0].line),
+          ]}
+          onPress={() => onChange(answer.lineIds)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function OfferChoices({ offer, lineIds, onChange }) {
+  const choices = useMemo(() => describeChoices(offer, lineIds), [lineIds, offer]);
+  const additions = choices.filter(({ type }) => type !== 'alternative');
+  return (
+    <>
+      {choices
+        .filter(({ type }) => type === 'alternative')
+        .map((choice) => (
+          <AlternativeGroup key={choice.id} choice={choice} onChange={onChange} />
+        ))}
+      {additions.length > 0 && (
+        <Column gap="sm" role="group" aria-label={strings.offerChoices.additions}>
+          <AppText variant="label">{strings.offerChoices.additions}</AppText>
+          {additions.map(({ id, answers: [omission, addition] }) => (
+            <AnswerRow
+              key={id}
+              role="checkbox"
+              answer={addition}
+              details={[
+                formatDifference(addition.difference),
+                addition.line?.unit && formatLineAspects(addition.line, ['quantity']),
+              ]}
+              onPress={() => onChange((addition.isSelected ? omission : addition).lineIds)}
+            />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    answer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.gutter,
+      padding: spacing.sm,
+      paddingEnd: spacing.gutter,
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    selectedAnswer: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+    mark: {
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderColor: colors.fieldBorder,
+    },
+    radio: { borderRadius: radii.round },
+    checkbox: { borderRadius: radii.xs },
+    selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
+  });

@@ -1,0 +1,91 @@
+export const offerChoices = {
+  alternative: 'بديل',
+  optional: 'اختياري',
+  selected: 'مختار',
+  replaced: 'اختير بديله',
+  installation: 'التركيب',
+  withInstallation: 'مع التركيب',
+  withoutInstallation: 'بدون تركيب',
+  without: (name) => `بدون ${name}`,
+  additions: 'إضافات اختيارية',
+  included: 'السعر الأساسي',
+  samePrice: 'بالسعر نفسه',
+  selection: 'الاختيارات',
+  selectionTotal: 'الإجمالي حسب الاختيار',
+};
+
+export const offerRevision = {
+  title: 'ما تغيّر عن العرض السابق',
+  added: 'بند جديد',
+  removed: 'حُذف من العرض',
+  required: 'ضمن الإجمالي',
+  none: 'لا يوجد',
+  change: (previousText, text) => `كان: ${previousText}\nصار: ${text}`,
+};
+
+export const offerLines = {
+  emptyHint: 'أضف الخامات من المخططات المرفقة، أو الصق المقايسة.',
+  services: 'الخدمات',
+  addStone: 'إضافة خامة',
+  addToOffer: 'أضف إلى العرض',
+  pasteBill: 'لصق مقايسة',
+  billText: 'الصق صفوف المقايسة من Excel أو من رسالة',
+  addRows: (rowCountText) => `أضف إلى العرض (${rowCountText})`,
+  invalidRows: (rowCountText) => `صحّح أو تخطَّ ما لم يُفهم: ${rowCountText}`,
+  listedService: 'من القائمة',
+  editLine: 'المقاس والوحدة والتشطيب',
+  addAlternative: 'إضافة خامة بديلة',
+  makeAlternative: 'اجعله بديلًا لبند آخر',
+  chooseBaseLine: 'بديل لأي بند؟',
+  makeOptional: 'اجعله اختياريًا',
+  makeRequired: 'احسبه ضمن الإجمالي',
+  choiceHint: 'خارج الإجمالي حتى يختاره العميل',
+  removeLine: 'حذف البند',
+  unit: 'الوحدة',
+  lumpSum: 'مقطوعية',
+  serviceOf: (lineName) => `مع ${lineName}`,
+  missingPrice: 'بلا سعر',
+  zeroPrice: 'مجانًا',
+  updateServices: 'تحديث',
+  mismatches: {
+    missing: (label) => `«${label}» لازمة للبنود وليست في العرض.`,
+    unmeasured: (label) => `«${label}»: أحد بنودها بلا مقاس، فاكتب كميتها وراجعها بنفسك.`,
+    quantity: (label, quantityText) => `«${label}»: الكمية حسب البنود ${quantityText}.`,
+    unneeded: (label) => `«${label}» لم يعد يحتاجها أي بند.`,
+  },
+};
+
+export const offerReview = {
+  range: (lowText, highText) => `حسب اختيار العميل: من ${lowText} إلى ${highText}`,
+  atListPrices: 'العرض لا يقل عن أسعار القائمة.',
+  belowList: (amountText, percentText) => `أقل من أسعار القائمة بـ ${amountText} (${percentText}).`,
+  choiceBelowList: (percentText) => `مع بعض اختيارات العميل يقل عن القائمة بنسبة ${percentText}.`,
+  overThreshold: (percentText) => `هذا يتجاوز حد الخصم (${percentText})، وسيصل إشعار إلى المدير.`,
+  unpricedLines: (countText) => `بلا سعر قائمة للمقارنة: ${countText}.`,
+  confirmFree: (names) => `أؤكد أن السعر 0 في: ${names.join('، ')}`,
+};
+
+export const offerExtension = {
+  action: 'تمديد الصلاحية',
+  hint: 'تبقى الأسعار كما هي، ولا يُحسب تعديلًا للعرض.',
+  confirm: 'تمديد',
+  extended: (dateText) => `صار العرض ساريًا حتى ${dateText}`,
+  originalDate: (dateText) => `مُدّدت صلاحيته، وكانت حتى ${dateText}`,
+};
+
+export const servicePrices = {
+  title: 'أسعار الخدمات',
+  hint: 'بالجنيه قبل الضريبة، ويراها فريق العمل فقط. تُملأ بها مسودة كل عرض جديد، وما تتركه فارغًا يسعّره الموظف بنفسه.',
+  groups: {
+    edge: 'الحروف',
+    cutout: 'الفتحات',
+    finish: 'تغيير التشطيب',
+    installation: 'التركيب',
+    supply: 'النقل والعينات',
+  },
+  perUnit: (unitText) => `لكل ${unitText}`,
+  threshold: 'حد الخصم',
+  thresholdLabel: 'أقصى فرق عن أسعار القائمة',
+  thresholdHint: 'يشمل الخصم وخفض سعر الوحدة. إذا تجاوزه عرض يُنبَّه الموظف ويصل إشعار إلى المديرين.',
+  saved: 'حُفظت أسعار الخدمات',
+};

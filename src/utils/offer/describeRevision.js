@@ -1,0 +1,68 @@
+/** What a revised offer changes in the one before it. */
+import { findLine } from '@marmar/domain';
+
+import { strings } from '../../i18n';
+import { formatMoney, joinDetails } from '../../i18n/format';
+import { ASPECT_FORMATTERS, formatLineDetails, formatLineTitle } from '../../i18n/lineText';
+import { formatPercent } from '../../i18n/numbers';
+
+function formatRole({ kind, baseLineId, isOptional }) {
+  if (kind === 'unavailable') return strings.offer.changes.unavailable;
+  if (baseLineId) return strings.offerChoices.alternative;
+  return isOptional ? strings.offerChoices.optional : strings.offerRevision.required;
+}
+
+const formatUnitPrice = ({ unitPrice }) =>
+  unitPrice !== undefined && `${strings.offerDocument.unitPrice} ${formatMoney(unitPrice)}`;
+
+const LINE_FORMATTERS = [formatRole, ...Object.values(ASPECT_FORMATTERS), formatUnitPrice];
+
+const OFFER_FORMATTERS = {
+  [strings.offer.discount]: ({ discountPercent, discountAmount }) =>
+    discountPercent
+      ? formatPercent(discountPercent)
+      : discountAmount > 0 && formatMoney(discountAmount),
+  [strings.offerEditor.vat]: ({ vatPercent }) => vatPercent > 0 && formatPercent(vatPercent),
+  [strings.common.fields.notes]: ({ notes }) => notes,
+  [strings.offer.total]: ({ total }) => formatMoney(total),
+};
+
+/** Returns null when every one of `formatters` gives both versions the same text. */
+function describeDifference(formatters, previousVersion, version) {
+  const changedFormatters = formatters.filter(
+    (format) => format(previousVersion) !== format(version),
+  );
+  const formatVersion = (value) =>
+    joinDetails(changedFormatters.map((format) => format(value))) || strings.offerRevision.none;
+  if (changedFormatters.length === 0) return null;
+  return strings.offerRevision.change(formatVersion(previousVersion), formatVersion(version));
+}
+
+function listLineChanges(previousLines, lines) {
+  function describeLine(line) {
+    if (!findLine(lines, line.id)) return strings.offerRevision.removed;
+    const previousLine = findLine(previousLines, line.id);
+    return previousLine
+      ? describeDifference(LINE_FORMATTERS, previousLine, line)
+      : joinDetails([strings.offerRevision.added, formatLineDetails(line)]);
+  }
+  return [...lines, ...previousLines.filter(({ id }) => !findLine(lines, id))].map((line) => ({
+    label: formatLineTitle(line),
+    text: describeLine(line),
+  }));
+}
+
+/** Lists `{ label, text }`; nothing for a first offer. Lines are compared when both have them. */
+export function describeRevision({ offerHistory }, offer) {
+  const previousOffer = offerHistory?.find(({ version }) => version === offer.version - 1);
+  if (!previousOffer) return [];
+  return [
+    ...(previousOffer.lines && offer.lines
+      ? listLineChanges(previousOffer.lines, offer.lines)
+      : []),
+    ...Object.entries(OFFER_FORMATTERS).map(([label, format]) => ({
+      label,
+      text: describeDifference([format], previousOffer, offer),
+    })),
+  ].filter(({ text }) => text);
+}
