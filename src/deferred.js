@@ -8,6 +8,7 @@ import { createAttachmentUploader } from './services/attachments/createAttachmen
 import { createBackend } from './services/backend';
 import { createSubmissionController } from './services/createSubmissionController';
 import { exportPdf } from './services/documents/exportPdf';
+import { loadDocumentImages } from './services/documents/loadDocumentImages';
 import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storage/storedFormats';
@@ -29,6 +30,7 @@ export async function createDeferred(backendOptions) {
       attachmentFiles,
       attachmentUploader,
       exportPdf,
+      loadDocumentImages,
       photoLibrary,
       spreadsheets,
     },

@@ -13,6 +13,7 @@ export * from './home';
 export * from './inbox';
 export * from './legal';
 export * from './lines';
+export * from './offerDocument';
 export * from './offers';
 export * from './prices';
 export * from './projects';

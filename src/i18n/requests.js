@@ -108,30 +108,6 @@ export const sale = {
   amountHint: 'لا يوجد عرض قائم. اكتب المبلغ المتفق عليه شاملًا الضريبة.',
 };
 
-export const offerDocument = {
-  title: 'عرض سعر',
-  revisedTitle: 'عرض سعر معدّل',
-  taxNumber: 'رقم التسجيل الضريبي',
-  recipient: 'مقدَّم إلى',
-  project: 'المشروع',
-  date: 'تاريخ العرض',
-  validUntil: 'سارٍ حتى',
-  endDate: 'تاريخ الانتهاء',
-  notValid: 'هذا العرض غير سارٍ',
-  phone: 'هاتف',
-  lineNumber: 'م',
-  description: 'البند',
-  size: 'المقاس والسُمك',
-  unitPrice: 'سعر الوحدة',
-  amount: 'القيمة',
-  validityNote: (dateText) => `الأسعار بالجنيه المصري، وتسري حتى نهاية يوم ${dateText}.`,
-  terms: 'الشروط والأحكام',
-  companySignature: 'توقيع الشركة وختمها',
-  customerSignature: 'اعتماد العميل',
-  page: 'صفحة',
-  pageOf: 'من',
-};
-
 export const requestErrors = {
   'document-failed': 'تعذّر تجهيز ملف العرض. حاول مرة أخرى.',
 };

@@ -6,14 +6,23 @@ import { strings } from '../../i18n';
 import { createOfferDocument } from '../../utils/offer/createOfferDocument';
 import { AppButton } from '../ui';
 
-/** Other props, such as `label`, `variant` or `style`, go to the AppButton. */
-export function OfferDocumentButton({ request, offer, ...buttonProps }) {
-  const { exportPdf, requestApi, serverClock } = useServices();
+/**
+ * `selectedLineIds` is a selection that the customer has not yet accepted. Other props, such as
+ * `label`, `variant` or `style`, go to the AppButton.
+ */
+export function OfferDocumentButton({ request, offer, selectedLineIds, ...buttonProps }) {
+  const { exportPdf, loadDocumentImages, mediaStore, requestApi, serverClock } = useServices();
   const { showError } = useToast();
   const exportAction = useAsyncAction(async () => {
     const company = offer.company ?? (await requestApi.fetchCompanyAtUpgrade());
-    const nowMs = await serverClock.fetchNow();
-    await exportPdf(createOfferDocument({ request, offer: { ...offer, company }, nowMs }));
+    const printedOffer = { ...offer, company };
+    const [nowMs, images] = await Promise.all([
+      serverClock.fetchNow(),
+      loadDocumentImages(printedOffer, mediaStore),
+    ]);
+    await exportPdf(
+      createOfferDocument({ request, offer: printedOffer, nowMs, selectedLineIds, images }),
+    );
   });
 
   async function exportDocument() {

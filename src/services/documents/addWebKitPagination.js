@@ -23,9 +23,9 @@ th:not([class]), td:not([class]) { flex: 1; }
 document.body.offsetHeight;
 addEventListener('load', () => {
   const pageHeight = document.body.offsetWidth * ${PAGE_ASPECT_RATIO};
-  const header = document.querySelector('thead');
+  const header = document.querySelector('.lines thead');
   let pageTop = document.body.getBoundingClientRect().top;
-  for (const row of document.querySelectorAll('tbody tr + tr')) {
+  for (const row of document.querySelectorAll('.lines tbody tr + tr')) {
     if (row.getBoundingClientRect().bottom - pageTop <= pageHeight) continue;
     const headerCopy = header.cloneNode(true);
     headerCopy.style.breakBefore = 'page';

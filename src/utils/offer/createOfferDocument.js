@@ -1,56 +1,21 @@
 /** The A4 offer document. Its digits are always Latin, so that staff and customer hold the same one. */
-import { getCairoDate, getRequestContact } from '@marmar/domain';
+import {
+  getCairoDate,
+  getEffectiveSelection,
+  getRequestContact,
+  priceSelection,
+} from '@marmar/domain';
+import isEqual from 'fast-deep-equal';
 import Mustache from 'mustache';
 
 import { strings } from '../../i18n';
-import {
-  formatDate,
-  formatMeasure,
-  formatMoney,
-  formatQuantity,
-  formatSize,
-} from '../../i18n/format';
-import {
-  formatAlternatives,
-  formatLineAspects,
-  formatLineTitle,
-  formatWorktop,
-} from '../../i18n/lineText';
-import { formatFixedAmount, formatNumber } from '../../i18n/numbers';
-import { LIGHT_THEME } from '../../theme/tokens';
-import { createWorktopDrawing } from '../drawings/createWorktopDrawing';
-import {
-  describeOfferLines,
-  describeOfferTotals,
-  getOfferState,
-  isVoidState,
-} from './describeOffer';
+import { formatAmountInWords } from '../../i18n/amountInWords';
+import { formatDate, formatMoney } from '../../i18n/format';
+import { formatFixedAmount } from '../../i18n/numbers';
+import { createDocumentLines } from './createDocumentLines';
+import { describeOfferTotals, getOfferState, isVoidState } from './describeOffer';
+import { describeVariants, formatSelection } from './describeVariants';
 import { OFFER_DOCUMENT_TEMPLATE } from './offerDocumentTemplate';
-
-const formatOptionalAmount = (amount) => (amount === undefined ? '—' : formatFixedAmount(amount));
-
-function createLineView(line, index) {
-  return {
-    kind: line.kind,
-    lineNumber: index + 1,
-    name: formatLineTitle(line),
-    details: [
-      line.worktop && formatWorktop(line.worktop),
-      formatLineAspects(line, ['finishing']),
-      formatAlternatives(line),
-    ].filter(Boolean),
-    drawingSvg: line.worktop && createWorktopDrawing(line.worktop, LIGHT_THEME).svg,
-    note: line.note,
-    changeText: strings.offer.changes[line.change],
-    requestedText: line.requestedText,
-    size: formatSize(line.lengthCm, line.widthCm),
-    thickness: line.thicknessMm && formatMeasure(line.thicknessMm, 'mm'),
-    quantity: line.unit ? formatQuantity(line) : formatNumber(line.quantity),
-    areaText: line.areaText,
-    unitPrice: formatOptionalAmount(line.unitPrice),
-    amount: formatOptionalAmount(line.amount),
-  };
-}
 
 function createCompanyView({ name, address, phone, whatsappPhone, email, taxNumber, offerTerms }) {
   return {
@@ -66,17 +31,55 @@ function createCompanyView({ name, address, phone, whatsappPhone, email, taxNumb
   };
 }
 
+function createTotalsView(offer, selection) {
+  return {
+    totalRows: describeOfferTotals(selection).map(({ label, amount }) => ({
+      label,
+      amount: formatFixedAmount(amount),
+    })),
+    total: formatMoney(selection.total),
+    totalInWords: formatAmountInWords(selection.total),
+    selectionText: formatSelection(offer, selection),
+  };
+}
+
+function createVariantsView(offer, selection) {
+  const variantList = !selection.isChosen && describeVariants(offer);
+  if (!variantList) return null;
+  return {
+    instruction: variantList.instruction,
+    rows: variantList.variants.map(({ number, label, selectedLineIds, total, difference }) => ({
+      number,
+      label,
+      isSelected: selectedLineIds.length > 0 && isEqual(selectedLineIds, selection.selectedLineIds),
+      difference: difference ? `${difference > 0 ? '+' : ''}${formatFixedAmount(difference)}` : '—',
+      amount: formatFixedAmount(total),
+    })),
+  };
+}
+
 /**
  * Returns `{ html, baseName }`, the latter being the file name without its extension. An offer
- * that is only a total lists the requested lines without prices.
+ * that is only a total lists the requested lines without prices. `selectedLineIds` applies until an
+ * acceptance or a sale records a selection. `images` is the result of `loadDocumentImages`.
  */
-export function createOfferDocument({ request, offer, nowMs }) {
+export function createOfferDocument({ request, offer, nowMs, selectedLineIds, images = {} }) {
+  const effectiveSelection = getEffectiveSelection(request, offer);
+  const selection = effectiveSelection.isChosen
+    ? effectiveSelection
+    : priceSelection(offer, selectedLineIds);
   const contact = getRequestContact(request);
-  const project = { name: request.projectName, city: request.projectCity ?? contact?.city };
+  const project = {
+    name: request.projectName,
+    city: request.projectCity ?? contact?.city,
+    address: request.siteAddress,
+  };
   const isRevised = offer.version > 1;
   const state = getOfferState(request, offer, nowMs);
   const html = Mustache.render(OFFER_DOCUMENT_TEMPLATE, {
     ...createCompanyView(offer.company),
+    logoUrl: images.logoUrl,
+    salesperson: offer.salesperson,
     title: isRevised ? strings.offerDocument.revisedTitle : strings.offerDocument.title,
     number: request.number,
     replacesNumber: request.replacesNumber,
@@ -84,16 +87,13 @@ export function createOfferDocument({ request, offer, nowMs }) {
     voidReason: isVoidState(state) && strings.offer.states[state],
     isAccepted: state === 'accepted',
     contact,
-    project: (project.name || project.city) && project,
+    project: Object.values(project).some(Boolean) && project,
     sentDate: formatDate(getCairoDate(new Date(offer.sentAt))),
     validUntil: formatDate(offer.validUntil),
     isItemized: Boolean(offer.lines),
-    lines: describeOfferLines(request, offer).map(createLineView),
-    totalRows: describeOfferTotals(offer).map(({ label, amount }) => ({
-      label,
-      amount: formatFixedAmount(amount),
-    })),
-    total: formatMoney(offer.total),
+    lines: createDocumentLines({ request, offer, selection, stoneUrls: images.stoneUrls }),
+    ...createTotalsView(offer, selection),
+    variants: createVariantsView(offer, selection),
     notes: offer.notes,
   });
   return { html, baseName: isRevised ? `${request.number}-v${offer.version}` : request.number };

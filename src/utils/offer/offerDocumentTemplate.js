@@ -1,73 +1,11 @@
 /** The Mustache template of the offer document. Double braces escape every typed value. */
 import { strings } from '../../i18n';
-import { PRINT_PAGE } from '../../theme/printPage';
-import { LIGHT_THEME } from '../../theme/tokens';
-
-const { colors, fonts, tones } = LIGHT_THEME;
-const { top, right, bottom, left } = PRINT_PAGE.margins;
-
-// A margin box, even an empty one, replaces the browser's own header or footer on that edge.
-const STYLES = `
-@page {
-  size: A4;
-  margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
-  font: 8pt '${fonts.regular}';
-  color: ${colors.muted};
-  @top-center { content: ''; }
-  @bottom-right { content: '{{title}} {{number}}'; }
-  @bottom-left { content: '${strings.offerDocument.page} ' counter(page) ' ${strings.offerDocument.pageOf} ' counter(pages); }
-}
-* { box-sizing: border-box; margin: 0; }
-html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 9.5pt/1.55 '${fonts.regular}', sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
-h1, h2, th, strong { font-family: '${fonts.semibold}', sans-serif; font-weight: normal; }
-h2 { margin-bottom: 2pt; font-size: 9.5pt; color: ${colors.primary}; }
-.caption { font-size: 8.5pt; color: ${colors.muted}; }
-.multiline { white-space: pre-wrap; unicode-bidi: plaintext; text-align: right; }
-.tag { padding: 0 5pt; border-radius: 4pt; font-size: 8pt; white-space: nowrap; color: ${colors.warning}; background: ${tones.warning}; }
-header { display: flex; gap: 24pt; justify-content: space-between; padding-bottom: 12pt; border-bottom: 1.5pt solid ${colors.goldBorder}; }
-header h1, .company-name { font-size: 19pt; }
-.company-name { color: ${colors.primary}; }
-.contacts { display: flex; flex-wrap: wrap; column-gap: 12pt; }
-.reference { flex: none; text-align: end; }
-.reference strong { font-size: 12pt; color: ${colors.gold}; }
-.state { margin-top: 12pt; padding: 6pt; border-radius: 6pt; text-align: center; color: ${colors.error}; background: ${tones.error}; }
-.state.accepted { color: ${colors.success}; background: ${tones.success}; }
-.summary { display: flex; gap: 16pt; align-items: flex-start; margin: 14pt 0; }
-.summary section { flex: 1; }
-.summary strong { font-size: 11pt; }
-.summary dl { flex: none; min-width: 186pt; padding: 8pt 12pt; border-radius: 6pt; background: ${colors.tint}; }
-dl div { display: flex; gap: 12pt; justify-content: space-between; align-items: baseline; }
-dt { color: ${colors.muted}; }
-table { width: 100%; border-spacing: 0; table-layout: fixed; }
-tr, footer section, .totals { break-inside: avoid; }
-th, td { padding: 5pt 6pt; text-align: start; vertical-align: baseline; }
-thead tr { font-size: 8.5pt; color: ${colors.onPrimary}; background: ${colors.primary}; }
-tbody tr:nth-of-type(even) { background: ${colors.background}; }
-td { border-bottom: 0.75pt solid ${colors.border}; }
-td svg { display: block; max-width: 100%; height: auto; margin-top: 2pt; }
-.index { width: 5%; }
-.size { width: 17%; }
-.quantity { width: 14%; }
-.price { width: 68pt; white-space: nowrap; }
-.amount { width: 86pt; white-space: nowrap; }
-dd.amount { width: 74pt; }
-.unpriced .size, .unpriced .quantity { width: 22%; }
-td.index, .unavailable { color: ${colors.muted}; }
-.unavailable .tag { color: ${colors.error}; background: ${tones.error}; }
-.totals { display: flex; gap: 24pt; justify-content: space-between; align-items: flex-end; padding-top: 10pt; }
-.totals dl { flex: none; min-width: 226pt; }
-.totals dl div { padding: 2pt 6pt; }
-.totals dl .total { margin-top: 4pt; padding: 6pt; border-top: 1.5pt solid ${colors.goldBorder}; font-size: 13pt; background: ${tones.gold}; }
-.total strong { color: ${colors.gold}; }
-footer section { padding-top: 14pt; }
-.signatures { display: flex; justify-content: space-between; }
-.signatures p { width: 36%; margin-top: 40pt; padding-top: 4pt; border-top: 0.75pt solid ${colors.fieldBorder}; text-align: center; }
-`;
+import { OFFER_DOCUMENT_STYLES } from './offerDocumentStyles';
 
 const HEADER = `
 <header>
-  <div>
+  {{#logoUrl}}<img class="logo" src="{{.}}" alt="">{{/logoUrl}}
+  <div class="company">
     <strong class="company-name"><bdi>{{companyName}}</bdi></strong>
     <p class="caption multiline">{{companyAddress}}</p>
     <p class="caption contacts">{{#companyContacts}}<span>{{label}} <bdi dir="ltr">{{value}}</bdi></span>{{/companyContacts}}</p>
@@ -96,17 +34,19 @@ const HEADER = `
     <h2>${strings.offerDocument.project}</h2>
     <p><strong><bdi>{{name}}</bdi></strong></p>
     <p><bdi>{{city}}</bdi></p>
+    <p class="caption multiline">{{address}}</p>
   </section>
   {{/project}}
   <dl>
     <div><dt>${strings.offerDocument.date}</dt><dd>{{sentDate}}</dd></div>
     <div><dt>{{#voidReason}}${strings.offerDocument.endDate}{{/voidReason}}{{^voidReason}}${strings.offerDocument.validUntil}{{/voidReason}}</dt><dd>{{validUntil}}</dd></div>
+    {{#salesperson}}<div><dt>${strings.offerDocument.salesperson}</dt><dd><bdi>{{name}}</bdi></dd></div>{{/salesperson}}
     <div><dt>${strings.offer.total}</dt><dd><strong>{{total}}</strong></dd></div>
   </dl>
 </div>`;
 
 const LINE_TABLE = `
-<table class="{{^isItemized}}unpriced{{/isItemized}}">
+<table class="lines{{^isItemized}} unpriced{{/isItemized}}">
   <thead>
     <tr>
       <th class="index">${strings.offerDocument.lineNumber}</th>
@@ -121,10 +61,18 @@ const LINE_TABLE = `
   </thead>
   <tbody>
     {{#lines}}
-    <tr class="{{kind}}">
+    {{#isFirstService}}<tr class="group"><th colspan="6">${strings.offerLines.services}</th></tr>{{/isFirstService}}
+    <tr class="{{kind}}{{#isAlternative}} alternative{{/isAlternative}}{{#isExcluded}} excluded{{/isExcluded}}">
       <td class="index">{{lineNumber}}</td>
       <td>
-        <strong><bdi>{{name}}</bdi></strong>
+        <div class="description">
+          {{#hasThumbnail}}<div class="thumbnail">{{#imageUrl}}<img src="{{.}}" alt="">{{/imageUrl}}</div>{{/hasThumbnail}}
+          <div>
+            <strong><bdi>{{name}}</bdi></strong>
+            {{#choiceText}}<span class="tag choice">{{.}}</span>{{/choiceText}}
+            <p class="caption">{{stoneText}}</p>
+          </div>
+        </div>
         {{#details}}<p class="caption">{{.}}</p>{{/details}}
         {{{drawingSvg}}}
         {{#note}}<p class="caption multiline">{{.}}</p>{{/note}}
@@ -134,21 +82,56 @@ const LINE_TABLE = `
       <td class="quantity">{{quantity}}{{#areaText}}<p class="caption">{{.}}</p>{{/areaText}}</td>
       {{#isItemized}}
       <td class="price">{{unitPrice}}</td>
-      <td class="amount"><strong>{{amount}}</strong></td>
+      <td class="amount">
+        {{^isExcluded}}<strong>{{amount}}</strong>{{/isExcluded}}
+        {{#isExcluded}}{{amount}}<p class="caption">${strings.offerDocument.excluded}</p>{{/isExcluded}}
+      </td>
       {{/isItemized}}
     </tr>
     {{/lines}}
   </tbody>
 </table>`;
 
-const FOOTER = `
+const TOTALS = `
 <div class="totals">
-  <p class="caption">{{^voidReason}}${strings.offerDocument.validityNote('{{validUntil}}')}{{/voidReason}}</p>
+  <div>
+    <p>{{selectionText}}</p>
+    <p class="caption">{{^voidReason}}${strings.offerDocument.validityNote('{{validUntil}}')}{{/voidReason}}</p>
+  </div>
   <dl>
     {{#totalRows}}<div><dt>{{label}}</dt><dd class="amount"><bdi dir="ltr">{{amount}}</bdi></dd></div>{{/totalRows}}
     <div class="total"><dt><strong>${strings.offer.total}</strong></dt><dd><strong>{{total}}</strong></dd></div>
   </dl>
-</div>
+  <p class="words">{{totalInWords}}</p>
+</div>`;
+
+const VARIANT_TABLE = `
+<section class="variants">
+  <h2>${strings.offerVariants.title}</h2>
+  {{^voidReason}}<p class="caption">{{instruction}}</p>{{/voidReason}}
+  <table>
+    <thead>
+      <tr>
+        <th class="index">${strings.offerVariants.variant}</th>
+        <th>${strings.offerVariants.content}</th>
+        <th class="amount">${strings.offerVariants.difference}</th>
+        <th class="amount">${strings.offer.total} (${strings.common.currency})</th>
+      </tr>
+    </thead>
+    <tbody>
+      {{#rows}}
+      <tr class="{{#isSelected}}selected{{/isSelected}}">
+        <td class="index"><span class="checkbox"></span><strong>{{number}}</strong></td>
+        <td>{{label}}</td>
+        <td class="amount"><bdi dir="ltr">{{difference}}</bdi></td>
+        <td class="amount"><strong>{{amount}}</strong></td>
+      </tr>
+      {{/rows}}
+    </tbody>
+  </table>
+</section>`;
+
+const FOOTER = `
 <footer>
   {{#notes}}<section><h2>${strings.common.fields.notes}</h2><p class="multiline">{{.}}</p></section>{{/notes}}
   {{#terms}}<section><h2>${strings.offerDocument.terms}</h2><p class="multiline">{{.}}</p></section>{{/terms}}
@@ -163,7 +146,13 @@ export const OFFER_DOCUMENT_TEMPLATE = `<!DOCTYPE html>
 <head>
 <meta charset="utf-8">
 <title>{{title}} {{number}}</title>
-<style>${STYLES}</style>
+<style>${OFFER_DOCUMENT_STYLES}</style>
 </head>
-<body>${HEADER}{{#lines.length}}${LINE_TABLE}{{/lines.length}}${FOOTER}</body>
+<body>
+${HEADER}
+{{#lines.length}}${LINE_TABLE}{{/lines.length}}
+${TOTALS}
+{{#variants}}${VARIANT_TABLE}{{/variants}}
+${FOOTER}
+</body>
 </html>`;

@@ -87,6 +87,7 @@ export function renderApp(initialUrl, overrides) {
     storage: createMemoryStorage(),
     connectivity: { watchConnection: createConstantWatcher(true) },
     mediaStore: { urlFor: (imageKey) => `https://images.test/${imageKey}` },
+    loadDocumentImages: async () => ({}),
     crashReporter: { loadClient() {}, captureError: jest.fn() },
     pushService: {
       getPermission: async () => 'undetermined',

@@ -29,6 +29,7 @@ describe('sending an offer', () => {
       currency: 'EGP',
       sentAt: expect.anything(),
       company: {},
+      salesperson: { name: users.staff.name },
       stones: { [workflow.product.id]: expect.anything() },
     });
   });
@@ -144,7 +145,7 @@ test('an offer keeps the company details, terms and stones that it was sent with
   await sendOffer(request);
 
   const { offer, offerHistory } = await readRequest(request);
-  const stone = { type: 'marble', finish: 'polished', origin: 'EG' };
+  const stone = { type: 'marble', finish: 'polished', origin: 'EG', imageKey: 'galala-slab' };
   expect(offerHistory[0].company).toEqual(company);
   expect(offerHistory[0].stones).toEqual({
     [workflow.product.id]: { ...stone, slabLengthCm: 270, slabWidthCm: 170 },
