@@ -36,27 +36,18 @@ export function BillReview() {
   const router = useRouter();
   const { showToast } = useToast();
   const billStore = useBillStore();
-  const {
-    plan,
-    ignoredRows,
-    hiddenCounts,
-    updateRow,
-    restoreRow,
-    setRowIncluded,
-    fillMissingUnits,
-    confirmImport,
-  } = useBillReview();
+  const review = useBillReview();
   const { confirmAction, confirmationDialog } = useConfirmation();
   const contentStyle = useScreenContentStyle({ hasFooter: true });
   const [selectedFilter, setSelectedFilter] = useState('all');
   const [sheetProps, setSheetProps] = useState(null);
-  const groups = groupEntries(plan.entries, ignoredRows);
+  const groups = groupEntries(review.plan.entries, review.ignoredRows);
   const activeFilter = groups[selectedFilter].length > 0 ? selectedFilter : 'all';
   const hasOverflow = groups.postponed.length > 0;
   const remainingCount = groups.invalid.length + groups.postponed.length;
 
   function addToCart() {
-    confirmImport();
+    review.confirmImport();
     playSuccessHaptic();
     showToast(strings.billImport.added(formatRowCount(groups.included.length)));
     router.dismissTo('/cart');
@@ -125,25 +116,29 @@ export function BillReview() {
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <BillNotices
-            hiddenCounts={hiddenCounts}
+            hiddenCounts={review.hiddenCounts}
             hasOverflow={hasOverflow}
             missingUnitCount={groups.invalid.filter(({ row }) => !row.line.unit).length}
-            onSelectUnit={fillMissingUnits}
+            onSelectUnit={review.fillMissingUnits}
           />
         }
         renderItem={({ item: entry }) => (
           <BillRowCard
             {...entry}
             isSelectable={hasOverflow}
-            onUpdate={updateRow}
-            onSetIncluded={setRowIncluded}
+            onUpdate={review.updateRow}
+            onSetIncluded={review.setRowIncluded}
             onOpenSheet={setSheetProps}
-            onRestore={restoreRow}
+            onRestore={review.restoreRow}
           />
         )}
       />
       {sheetProps && (
-        <BillRowSheet {...sheetProps} onUpdate={updateRow} onClose={() => setSheetProps(null)} />
+        <BillRowSheet
+          {...sheetProps}
+          onUpdate={review.updateRow}
+          onClose={() => setSheetProps(null)}
+        />
       )}
       {confirmationDialog}
     </Screen>

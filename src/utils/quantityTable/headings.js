@@ -23,7 +23,7 @@ export const isSection = (record) =>
     .some((token) => SECTION_TOKENS.has(token));
 
 /** Returns the reading of a row that is not an item. `kind` says which heading it replaces. */
-export function readHeading(record) {
+function readHeading(record) {
   const text = getRecordText(record);
   const reading = readLine(record);
   const hasDimensions = reading.sizeMentions.length + reading.thicknessMentions.length > 0;

@@ -40,7 +40,7 @@ export function assertEncodedCellLength(length) {
   );
 }
 
-export function assertColumnCount(columnCount) {
+function assertColumnCount(columnCount) {
   if (columnCount <= MAX_COLUMN_COUNT) return;
   throw new DomainError(
     'table-too-many-columns',
