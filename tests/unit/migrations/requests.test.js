@@ -16,6 +16,7 @@ const describeLine = (line) => ({
   ...line,
   name: formatLineTitle(line),
   quantityText: line.unit && normalizeSpaces(formatQuantity(line)),
+  requestedText: line.requestedText && normalizeSpaces(line.requestedText),
   sizeText: normalizeSpaces(formatLineSize(line)),
 });
 
