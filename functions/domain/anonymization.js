@@ -17,7 +17,8 @@ const LINE_RULES = {
   ...keepFields('baseLineId', 'isOptional', 'serviceId', 'parentLineId'),
   ...keepFields('alternativeProductIds', 'alternativeProductNames'),
   worktop: {
-    ...keepFields('runLengthsCm', 'depthCm', 'splashHeightCm', 'exposedEndCount'),
+    ...keepFields('runLengthsCm', 'depthCm', 'splashHeightCm'),
+    ...keepFields('exposedEndCount', 'isFirstEndExposed'),
     cutouts: keepFields('type', 'runIndex'),
   },
   label: maskText,

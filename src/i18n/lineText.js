@@ -1,5 +1,11 @@
 /** Display text for a line, wherever it appears. */
-import { exceedsSlab, listJointedRunIndexes, measureLine, measureWorktop } from '@marmar/domain';
+import {
+  exceedsSlab,
+  getExposedEnds,
+  listJointedRunIndexes,
+  measureLine,
+  measureWorktop,
+} from '@marmar/domain';
 
 import {
   formatCount,
@@ -39,14 +45,14 @@ export function formatCutout({ type, runIndex }, runCount) {
 
 /** Everything that the worktop's drawing shows. */
 export function formatWorktop(worktop) {
-  const { runLengthsCm, depthCm, splashHeightCm, exposedEndCount, cutouts } = worktop;
+  const { runLengthsCm, depthCm, splashHeightCm, cutouts } = worktop;
   return joinDetails([
     strings.worktop.shapes[runLengthsCm.length - 1],
     preventWrapping(isolateLtr(`${runLengthsCm.join(' + ')} cm`)),
     preventWrapping(strings.worktop.depthDetail(formatMeasure(depthCm, 'cm'))),
     splashHeightCm > 0 &&
       preventWrapping(strings.worktop.splashDetail(formatMeasure(splashHeightCm, 'cm'))),
-    strings.worktop.exposedEnds[exposedEndCount],
+    strings.worktop.exposedEnds[getExposedEnds(worktop)],
     ...cutouts.map((cutout) => formatCutout(cutout, runLengthsCm.length)),
     strings.worktop.edgeLength(formatMeasure(measureWorktop(worktop).edgeLengthM, 'm')),
   ]);

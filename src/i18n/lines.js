@@ -103,7 +103,7 @@ export const worktop = {
   details: 'تفاصيل الرخامة',
   draw: 'ارسم الرخامة',
   skipDrawing: 'كمية بلا رسم',
-  measuringHint: 'قِس كل ضلع على الحائط',
+  measuringHint: 'قِس الأضلاع على الحائط، بدءًا من يمينك',
   shape: 'الشكل',
   runLength: (runNumber) => `طول الضلع ${runNumber}`,
   depth: 'العمق',
@@ -112,8 +112,8 @@ export const worktop = {
   cutoutHint: 'مواضع الفتحات في الرسم تقريبية.',
   addCutout: (typeName) => `أضف فتحة ${typeName}`,
   cutoutRun: (typeName) => `ضلع فتحة ${typeName}`,
-  exposedEndCount: 'أطراف ظاهرة، لا يسترها حائط',
-  exposedEndChoices: ['لا يوجد', 'طرف واحد', 'الطرفان'],
+  exposedEndsLabel: 'أطراف ظاهرة، لا يسترها حائط',
+  exposedEndChoices: { none: 'لا يوجد', first: 'الأيمن', last: 'الأيسر', both: 'الطرفان' },
   edgeLength: (lengthText) => `طول الحرف ${lengthText}`,
   needsJoint: (slabText) => `تلزم وصلة، لأن المقاس أكبر من ${slabText}.`,
   runsNeedJoint: (runNumbers, slabText) =>
@@ -122,7 +122,7 @@ export const worktop = {
   cutoutTypes: { sink: 'حوض', hob: 'بوتاجاز', tap: 'خلاط' },
   depthDetail: (depthText) => `عمق ${depthText}`,
   splashDetail: (heightText) => `وزرة ${heightText}`,
-  exposedEnds: { 1: 'طرف ظاهر', 2: 'طرفان ظاهران' },
+  exposedEnds: { first: 'طرف ظاهر يمينًا', last: 'طرف ظاهر يسارًا', both: 'طرفان ظاهران' },
   cutout: (typeName) => `فتحة ${typeName}`,
   cutoutOnRun: (cutoutText, runNumber) => `${cutoutText} في الضلع ${runNumber}`,
 };

@@ -62,7 +62,7 @@ const EXPECTED_LINES = [
   [
     'رخامة مطبخ · جلاكسي',
     '3.35',
-    '20 mm · شكل L · 320 + 210 cm · عمق 60 cm · وزرة 10 cm · طرف ظاهر',
+    '20 mm · شكل L · 320 + 210 cm · عمق 60 cm · وزرة 10 cm · طرف ظاهر يمينًا',
     'فتحة حوض في الضلع 1 · فتحة بوتاجاز في الضلع 2 · طول الحرف 4.7 m · ملفوف',
     'تلزم وصلة في الضلع 1،',
   ],
@@ -122,7 +122,7 @@ test(`a guest sends a whole villa in at most ${MAX_TAP_COUNT} taps, and staff se
   await clickButton(page, 'أضف فتحة حوض');
   await clickButton(page, 'أضف فتحة بوتاجاز');
   await tapChip('ملفوف');
-  await tapChip('طرف واحد');
+  await tapChip('الأيمن');
   await clickButton(page, 'أضف إلى السلة');
 
   await page.getByRole('tab', { name: 'السلة' }).click();

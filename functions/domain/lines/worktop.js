@@ -11,6 +11,11 @@ export function listFrontLengthsCm({ runLengthsCm, depthCm }) {
   });
 }
 
+/** Returns none, first, last or both. Facing the wall, the first run's end is on the right. */
+export function getExposedEnds({ exposedEndCount = 0, isFirstEndExposed }) {
+  return ['none', isFirstEndExposed ? 'first' : 'last', 'both'][exposedEndCount];
+}
+
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /**

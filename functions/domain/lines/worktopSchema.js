@@ -66,6 +66,7 @@ export const worktopSchema = z
         createCentimetersSchema(0, MAX_SPLASH_HEIGHT_CM, 'splash-height-range'),
       ),
       exposedEndCount: makeOptional(createIndexSchema(MAX_EXPOSED_ENDS)),
+      isFirstEndExposed: makeOptional(z.boolean('worktop-invalid')),
       cutouts: makeOptional(
         z.array(cutoutSchema, 'worktop-invalid').max(MAX_CUTOUTS, 'cutout-limit'),
       ),
@@ -73,9 +74,13 @@ export const worktopSchema = z
     'worktop-invalid',
   )
   .check(checkRuns)
-  .transform(({ splashHeightCm = 0, exposedEndCount = 0, cutouts = [], ...worktop }) => ({
-    ...worktop,
-    splashHeightCm,
-    exposedEndCount,
-    cutouts,
-  }));
+  .transform(
+    ({ splashHeightCm = 0, exposedEndCount = 0, isFirstEndExposed, cutouts = [], ...worktop }) => ({
+      ...worktop,
+      splashHeightCm,
+      exposedEndCount,
+      // Only a single exposed end has a side, so that equal worktops have equal values.
+      ...(exposedEndCount === 1 && isFirstEndExposed && { isFirstEndExposed }),
+      cutouts,
+    }),
+  );

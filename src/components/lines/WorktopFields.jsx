@@ -22,10 +22,12 @@ import { MeasuresPanel } from './MeasuresPanel';
 import { ThicknessField } from './ThicknessField';
 
 const SHAPE_OPTIONS = strings.worktop.shapes.map((label, index) => ({ value: index + 1, label }));
-const EXPOSED_END_OPTIONS = strings.worktop.exposedEndChoices.map((label, value) => ({
-  value,
-  label,
-}));
+const EXPOSED_END_OPTIONS = Object.entries(strings.worktop.exposedEndChoices).map(
+  ([value, label]) => ({
+    value,
+    label,
+  }),
+);
 
 const getRunFieldName = (runIndex) => `worktop.runLengthsCm.${runIndex}`;
 
@@ -110,8 +112,8 @@ export function WorktopFields({ form, values, product, sizeNotice }) {
       <EdgeField control={control} />
       <FormChoiceField
         control={control}
-        name="worktop.exposedEndCount"
-        label={strings.worktop.exposedEndCount}
+        name="worktop.exposedEnds"
+        label={strings.worktop.exposedEndsLabel}
         options={EXPOSED_END_OPTIONS}
       />
       <ThicknessField control={control} product={product} />

@@ -1,5 +1,5 @@
 /** The scaled plan of a worktop, for the form, a line's summary and the offer document. */
-import { listFrontLengthsCm, USUAL_WORKTOP_DEPTH_CM } from '@marmar/domain';
+import { getExposedEnds, listFrontLengthsCm, USUAL_WORKTOP_DEPTH_CM } from '@marmar/domain';
 
 import { createCutoutSymbols } from './cutoutSymbols';
 import {
@@ -105,7 +105,7 @@ function createRunBadge(run, runNumber, style) {
  * not been typed yet. The heavy line is the finished edge.
  */
 export function createWorktopDrawing(worktop, style) {
-  const { runLengthsCm, splashHeightCm, exposedEndCount, cutouts } = worktop;
+  const { runLengthsCm, splashHeightCm, cutouts } = worktop;
   const depthCm = worktop.depthCm ?? USUAL_WORKTOP_DEPTH_CM;
   const { colors } = style;
   const { runs, scale, width, height } = layOutRuns(
@@ -113,7 +113,8 @@ export function createWorktopDrawing(worktop, style) {
     depthCm,
   );
   const [wall, front] = [0, depthCm].map((inwardCm) => traceRuns(runs, inwardCm));
-  const edge = [exposedEndCount > 1 && wall[0], ...front, exposedEndCount > 0 && wall.at(-1)];
+  const isExposed = (end) => [end, 'both'].includes(getExposedEnds(worktop));
+  const edge = [isExposed('first') && wall[0], ...front, isExposed('last') && wall.at(-1)];
   const listCutoutTypes = (runIndex) =>
     cutouts.filter((cutout) => cutout.runIndex === runIndex).map(({ type }) => type);
 

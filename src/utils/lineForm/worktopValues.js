@@ -1,5 +1,6 @@
 /** A worktop as its form holds it, with text for every size. */
 import {
+  getExposedEnds,
   listFrontLengthsCm,
   MAX_DIMENSION_CM,
   MAX_WORKTOP_DEPTH_CM,
@@ -16,6 +17,13 @@ const DEFAULT_WORKTOP = {
   cutouts: [],
 };
 
+const FIELDS_BY_EXPOSED_ENDS = {
+  none: { exposedEndCount: 0 },
+  first: { exposedEndCount: 1, isFirstEndExposed: true },
+  last: { exposedEndCount: 1 },
+  both: { exposedEndCount: 2 },
+};
+
 /** `runLengthsCm` keeps a length that the shape no longer uses, and `runCount` says how many count. */
 export function createWorktopValues(worktop = DEFAULT_WORKTOP) {
   return {
@@ -23,15 +31,16 @@ export function createWorktopValues(worktop = DEFAULT_WORKTOP) {
     runLengthsCm: [0, 1, 2].map((runIndex) => String(worktop.runLengthsCm[runIndex] ?? '')),
     depthCm: String(worktop.depthCm),
     splashHeightCm: String(worktop.splashHeightCm),
-    exposedEndCount: worktop.exposedEndCount,
+    exposedEnds: getExposedEnds(worktop),
     cutouts: worktop.cutouts,
   };
 }
 
 /** Returns the input of `worktopSchema`. A cut-out of a removed run moves to the last run. */
-export function selectWorktopInput({ runCount, runLengthsCm, cutouts, ...values }) {
+export function selectWorktopInput({ runCount, runLengthsCm, exposedEnds, cutouts, ...values }) {
   return {
     ...values,
+    ...FIELDS_BY_EXPOSED_ENDS[exposedEnds],
     runLengthsCm: runLengthsCm.slice(0, runCount),
     cutouts: cutouts.map(({ type, runIndex }) => ({
       type,

@@ -22,6 +22,7 @@ const WORKTOP_FIELDS = {
     depthCm: 60,
     splashHeightCm: 10,
     exposedEndCount: 1,
+    isFirstEndExposed: true,
     cutouts: [{ type: 'sink', runIndex: 0 }],
   },
 };

@@ -2,7 +2,11 @@ import { exceedsSlab, listJointedRunIndexes, measureWorktop, worktopSchema } fro
 
 import { LIGHT_THEME } from '../../../src/theme/tokens.js';
 import { createWorktopDrawing } from '../../../src/utils/drawings/createWorktopDrawing.js';
-import { createWorktopValues, previewWorktop } from '../../../src/utils/lineForm/worktopValues.js';
+import {
+  createWorktopValues,
+  previewWorktop,
+  selectWorktopInput,
+} from '../../../src/utils/lineForm/worktopValues.js';
 
 const buildWorktop = (fields) => ({
   runLengthsCm: [320, 210],
@@ -83,6 +87,19 @@ describe('the drawing', () => {
       expect(listLabels(svg)).toEqual(expect.arrayContaining([...runLengthsCm, 60].map(String)));
     },
   );
+
+  test.each([
+    ['none', '248,92 48,92'],
+    ['first', '248,32 248,92 48,92'],
+    ['last', '248,92 48,92 48,32'],
+    ['both', '248,32 248,92 48,92 48,32'],
+  ])('with the exposed ends %s has the finished edge %s', (exposedEnds, expectedPoints) => {
+    const values = { ...createWorktopValues(), runLengthsCm: ['200', '', ''], exposedEnds };
+    const worktop = worktopSchema.parse(selectWorktopInput(values));
+    const { svg } = createWorktopDrawing(worktop, LIGHT_THEME);
+    expect(svg.match(/points="([^"]+)"[^>]*stroke-width="2.5"/)[1]).toBe(expectedPoints);
+    expect(createWorktopValues(worktop)).toEqual(values);
+  });
 
   test('marks each size that is missing or invalid', () => {
     const values = {
