@@ -111,6 +111,21 @@ test.each([
   },
 );
 
+test.each([
+  [20, { alternativeProductIds: ['silvia'] }],
+  [15, { thicknessMm: 30 }],
+])(
+  'a skirting typed as %d m keeps that length and its note when its floor gets %j',
+  (quantity, changes) => {
+    const [floor, calculatedSkirting] = addFloors(buildFloor([[5, 4]]));
+    const skirting = { ...calculatedSkirting, quantity, note: 'بدون خلف الدولاب' };
+    expect(replaceLineAndSkirting([floor, skirting], floor, { ...floor, ...changes })).toEqual([
+      { ...floor, ...changes },
+      { ...skirting, ...changes },
+    ]);
+  },
+);
+
 test('merged floors keep the rooms of both, on the device only', () => {
   const [floor, skirting] = addFloors(
     buildFloor([[5, 4]]),
