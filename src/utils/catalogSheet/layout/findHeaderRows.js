@@ -90,10 +90,12 @@ export function findHeaderRows(rows) {
   const ranges = [];
   for (let index = 0; index < rows.length; index += 1) {
     if (!isHeaderRow(rows[index])) continue;
-    const nameIndex =
-      [rows[index], rows[index + 1] ?? rows[index]]
-        .map(({ cells }) => cells.findIndex(isNameHeader))
-        .find((cellIndex) => cellIndex >= 0) ?? 0;
+    const { cells } = rows[index];
+    const nextRow = rows[index + 1];
+    // The row that heads the names decides whether the row above it is a level or a title.
+    if (!cells.some(isNameHeader) && nextRow?.cells.some(isNameHeader) && isHeaderRow(nextRow))
+      continue;
+    const nameIndex = Math.max(0, cells.findIndex(isNameHeader));
     let [startIndex, endIndex] = [index, index + 1];
     const canExtend = (rowIndex, neighborIndex) =>
       endIndex - startIndex < MAX_LEVEL_COUNT &&
