@@ -6,10 +6,10 @@ export const inbox = {
   viewFilter: 'الطلبات المعروضة',
   views: { all: 'الكل', followUp: 'للمتابعة', flagged: 'مشتبه فيها', spam: 'وهمية' },
   hints: {
-    all: 'الأحدث أولًا. التقدير قبل الضريبة.',
+    all: 'القيم التقديرية بأسعار القائمة، قبل الضريبة',
     search: 'البحث يشمل كل الطلبات',
     followUp: 'ما يحتاج إلى أحد اليوم',
-    flagged: 'قد يكون بينها عميل حقيقي',
+    flagged: 'وصلت دفعةً واحدة، وقد يكون بينها عميل حقيقي',
     spam: 'ملغاة، وخارج التقارير',
     migration: 'البحث بالاسم لا يشمل كل الطلبات القديمة بعد',
   },
@@ -24,13 +24,14 @@ export const inbox = {
   showAll: 'عرض كل الطلبات',
   selectTitle: 'اختر طلبًا من القائمة',
   selectHint: 'راجع بنوده، وتواصل مع العميل، وأرسل عرض السعر من هنا.',
-  burst: (countText) => `من زوار دفعةً واحدة: ${countText}`,
+  burst: (countText) => `${countText} من موجة طلبات مشتبه فيها`,
   review: 'مراجعة',
 };
 
 export const inboxRow = {
   filesOnly: 'مرفقات بلا بنود',
   samples: 'عينات فقط',
+  withOthers: (stoneName) => `${stoneName} وغيرها`,
   about: (text) => `نحو ${text}`,
   moreThan: (text) => `أكثر من ${text}`,
   neededBy: (dayText) => `التوريد: ${dayText}`,
@@ -56,15 +57,14 @@ export const inboxSelection = {
 };
 
 export const spam = {
-  mark: 'إلغاء كوهمي',
+  mark: 'إلغاء كطلب وهمي',
   markHint: 'يخرج من القائمة والتقارير بلا إشعار',
-  confirmTitle: (text) => `${text}: إلغاء كوهمي؟`,
+  confirmTitle: (text) => `${text}: إلغاء كطلب وهمي؟`,
   confirmMessage: 'يخرج الطلب الوهمي من القائمة والتقارير، ولا يُبلَّغ أحد. لا رجوع في ذلك.',
   handledWarning: (countText) => `تنبيه: بينها ما بدأ الفريق العمل عليه (${countText}).`,
   confirm: 'نعم، وهمي',
-  keep: 'تراجع',
-  marked: (countText) => `أُلغي كوهمي: ${countText}`,
-  notice: 'أُلغي هذا الطلب كوهمي، فلا يُحسب في التقارير. إن كان حقيقيًا فانسخه إلى طلب جديد.',
+  marked: (countText) => `أُلغي كطلب وهمي: ${countText}`,
+  notice: 'أُلغي هذا الطلب لأنه وهمي، فلا يُحسب في التقارير. إن كان حقيقيًا فانسخه إلى طلب جديد.',
   flaggedNotice: 'وصل ضمن طلبات زوار كثيرة دفعةً واحدة. إن كان حقيقيًا فأسنده أو غيّر حالته.',
 };
 
@@ -75,7 +75,7 @@ export const followUp = {
   date: (dayText) => `المتابعة: ${dayText}`,
   days: { '-1': 'أمس', 0: 'اليوم', 1: 'غدًا' },
   laterDays: { 3: 'بعد 3 أيام', 7: 'بعد أسبوع' },
-  otherDate: 'أو اختر يومًا',
+  otherDate: 'يوم آخر',
   remove: 'إزالة الموعد',
 };
 
@@ -84,7 +84,7 @@ export const customerHistory = {
   open: 'السجل',
   returning: 'عميل سابق',
   latest: (countText) => `آخر ${countText}`,
-  won: (count, amountText) => `بيع منها ${count} بقيمة ${amountText}`,
+  won: (amountText) => `مبيعات ${amountText}`,
   noSales: 'بلا مبيعات بعد',
   loadFailed: 'تعذّر تحميل طلبات العميل الأخرى.',
   recognized: (name) => `عميل سابق: ${name}`,
@@ -110,5 +110,6 @@ export const sendLimit = {
 export const inboxErrors = {
   'follow-up-range': `اختر يومًا من اليوم وحتى ${MAX_FOLLOW_UP_DAYS} يومًا بعده`,
   'sender-has-account': 'صار هذا الطلب في حساب عميل، وتُمحى بياناته بحذف الحساب.',
-  'guest-request-limit': 'لا نستطيع استقبال طلبات أخرى من الزوار اليوم. سلتك محفوظة.',
+  'guest-request-limit':
+    'اكتمل اليوم عدد الطلبات التي نستقبلها بلا حساب. سلتك محفوظة، ويمكنك إرسالها من حسابك.',
 };

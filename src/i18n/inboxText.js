@@ -17,11 +17,17 @@ export function formatDay(isoDate, nowMs) {
   );
 }
 
-export function formatStoneArea({ areaM2, unmeasuredLineCount, isSampleOnly }) {
+function formatStoneArea({ areaM2, unmeasuredLineCount, isSampleOnly }) {
   if (isSampleOnly) return strings.inboxRow.samples;
   if (areaM2 === 0) return '';
   const areaText = formatMeasure(areaM2, strings.units.m2);
   return unmeasuredLineCount > 0 ? strings.inboxRow.moreThan(areaText) : areaText;
+}
+
+export function formatStones(stones) {
+  const { productName, hasOtherStones } = stones;
+  const nameText = hasOtherStones ? strings.inboxRow.withOthers(productName) : productName;
+  return joinDetails([nameText, formatStoneArea(stones)]);
 }
 
 export function formatEstimate({ amount, unpricedLineCount }) {
@@ -40,7 +46,7 @@ export function formatHistorySummary({ requests, hasMore }) {
   return joinDetails([
     hasMore ? strings.customerHistory.latest(countText) : countText,
     amounts.length > 0
-      ? strings.customerHistory.won(amounts.length, formatMoney(total))
+      ? strings.customerHistory.won(formatMoney(total))
       : strings.customerHistory.noSales,
   ]);
 }

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { act, screen, within } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { createEmitter } from '../../src/utils/createEmitter';
 import { createStore } from '../../src/utils/createStore';
 import { CART_LINES, createCartStorage } from './support/cartStorage';
 import { advanceTime, pressControl, typeText } from './support/interactions';
-import { createNotificationApi, renderApp } from './support/renderApp';
+import { createConstantWatcher, createNotificationApi, renderApp } from './support/renderApp';
 
 const USER = { uid: 'customer', email: 'customer@marmar.test', emailVerified: true };
 const PROFILE = {
@@ -37,7 +38,7 @@ function renderShop({ url = '/cart', storage = createCartStorage(), isSignedIn }
   }
   const writeProfile = async (owner, details) =>
     account.setState({ profile: { id: USER.uid, email: USER.email, ...details } });
-  const { submissionApi } = renderApp(url, {
+  const { catalogApi, submissionApi } = renderApp(url, {
     storage,
     notificationApi: createNotificationApi(),
     authApi: {
@@ -60,6 +61,7 @@ function renderShop({ url = '/cart', storage = createCartStorage(), isSignedIn }
   });
   return {
     account,
+    catalogApi,
     storage,
     getPayload: () => submissionApi.createRequest.mock.lastCall[1],
     sendResult: (result) => act(async () => results.emit(result)),
@@ -97,6 +99,27 @@ test('the lines being sent are marked and have no controls, and a refusal return
   await pressControl(`حذف ${CART_LINES[0].productName}`);
   expect(screen.queryByText(/لم يُرسل الطلب/)).toBeNull();
 });
+
+test.each(['rate-limited', 'guest-request-limit'])(
+  'the refusal %s keeps the cart, and offers WhatsApp and sign-in',
+  async (errorCode) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    const { catalogApi, getPayload, sendResult } = renderShop();
+    catalogApi.watchCompanySettings = createConstantWatcher({ whatsappPhone: '01000000000' });
+    await fillCheckout();
+    await pressControl('إرسال الطلب');
+    await sendResult({ errorCode });
+
+    await pressControl('أرسل عبر واتساب');
+    expect(openUrl.mock.lastCall[0]).toContain('https://wa.me/201000000000?text=');
+    expect(decodeURIComponent(openUrl.mock.lastCall[0])).toContain(CART_LINES[2].productName);
+
+    await pressControl('سجّل الدخول وأرسل');
+    await submitCredentials('تسجيل الدخول');
+    await pressControl('إرسال الطلب');
+    expect(getPayload()).toMatchObject({ userId: USER.uid, items: { length: CART_LINES.length } });
+  },
+);
 
 test('Checkout shows the form for a stone added after a request arrived unseen', async () => {
   const { sendResult } = renderShop();

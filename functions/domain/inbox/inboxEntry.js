@@ -64,7 +64,7 @@ export function summarizeStones(lines, productsById) {
   return {
     productId: mainLine.productId,
     productName: mainLine.productName,
-    otherStoneCount: areasByProductId.size - 1,
+    hasOtherStones: areasByProductId.size > 1,
     isSampleOnly: isSample(mainLine),
     areaM2: total,
     unmeasuredLineCount: omittedLineCount,

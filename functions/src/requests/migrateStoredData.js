@@ -29,7 +29,7 @@ function addMissingCompany(request, company) {
 async function rewriteRequest(requestId, company, dependencies) {
   await dependencies.firestore.runTransaction(async (transaction) => {
     const { request, internal } = await readRequest(transaction, requestId, dependencies);
-    const lineSummary = await readLineSummary(transaction, request.items, dependencies);
+    const lineSummary = await readLineSummary(transaction, request, dependencies);
     writeRequest(transaction, addMissingCompany(request, company), dependencies, lineSummary);
     if (internal.revision > 0) writeInternal(transaction, internal, dependencies);
   });

@@ -36,7 +36,7 @@ export async function writeNumberedRequests(transaction, submissions, dependenci
   const { firestore, getNow } = dependencies;
   const [counterSnapshot, ...lineSummaries] = await Promise.all([
     transaction.get(firestore.doc('counters/requests')),
-    ...submissions.map(({ fields }) => readLineSummary(transaction, fields.items, dependencies)),
+    ...submissions.map(({ fields }) => readLineSummary(transaction, fields, dependencies)),
   ]);
   const lastNumber = counterSnapshot.get('lastNumber') ?? 0;
   const now = Timestamp.fromDate(getNow());

@@ -72,6 +72,7 @@ export function createStaffServices() {
     },
     inboxEntryApi: {
       watchEntry: createConstantWatcher(null),
+      watchEntryPage: createConstantWatcher([]),
       watchViewCounts: createConstantWatcher({}),
     },
     customerApi: { fetchHistory: async () => ({ requests: [], hasMore: false }) },

@@ -67,6 +67,8 @@ function getRequiredIndex({ collectionId, isGroup, filters, orders }) {
     .filter(({ operator }) => operator in MODE_BY_EQUALITY_OPERATOR)
     .map(({ field, operator }) => `${field} ${MODE_BY_EQUALITY_OPERATOR[operator]}`);
   const directionsByField = new Map(orders.map(({ field, direction }) => [field, direction]));
+  // Every ascending index already ends in the document id.
+  if (directionsByField.get('__name__') === 'asc') directionsByField.delete('__name__');
   for (const { field, operator } of filters) {
     if (!(operator in MODE_BY_EQUALITY_OPERATOR) && !directionsByField.has(field))
       directionsByField.set(field, 'asc');
@@ -139,6 +141,7 @@ test('resolves the collection and the field of every where and orderBy call', ()
 
 test.each([
   ["db.collection('a').where('x', '==', 1).where('y', '==', 1)", []],
+  ["db.collection('a').where(`x.${key}`, '==', 1).orderBy('__name__')", []],
   ["query(collection(db, 'a'), where('x', '>', 1), orderBy('x', 'desc'))", []],
   ["db.collection('a').where('y', '>', 1).where('x', 'in', list)", ['a: x asc, y asc']],
   [

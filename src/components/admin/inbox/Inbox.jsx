@@ -20,6 +20,9 @@ import { InboxListHeader } from './InboxListHeader';
 import { InboxRow } from './InboxRow';
 import { SelectionBar, SelectionButtons } from './InboxSelection';
 
+// An entry whose `dueKey` changes is briefly in two pages of the follow-up list.
+const getEntryKey = ({ id, dueKey }) => dueKey ?? id;
+
 export function Inbox({ criteriaStore, selectedId }) {
   const router = useRouter();
   const { spacing } = useAppTheme();
@@ -64,6 +67,7 @@ export function Inbox({ criteriaStore, selectedId }) {
     >
       <PagedList
         resource={inbox.entries}
+        keyExtractor={getEntryKey}
         emptyState={<EmptyInbox inbox={inbox} />}
         contentContainerStyle={[contentStyle, { gap: spacing.sm }]}
         ListHeaderComponent={<InboxListHeader inbox={inbox} selection={selection} />}

@@ -9,7 +9,7 @@ import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
 import { Chip, ChipRow, Column, Row, SearchField } from '../../ui';
 
-const PERMANENT_VIEWS = ['all', 'followUp', ...REQUEST_STATUSES];
+const VIEWS = ['all', 'followUp', 'flagged', ...REQUEST_STATUSES, 'spam'];
 const OCCASIONAL_VIEWS = ['flagged', 'spam'];
 
 function formatViewLabel(view, { count, isCapped } = {}) {
@@ -21,8 +21,9 @@ function formatViewLabel(view, { count, isCapped } = {}) {
 function ViewChips({ selectedView, viewCounts, onSelect }) {
   const { spacing } = useAppTheme();
   const groupProps = { role: 'radiogroup', 'aria-label': strings.inbox.viewFilter };
-  const isInUse = (view) => view === selectedView || viewCounts[view]?.count > 0;
-  const chips = [...PERMANENT_VIEWS, ...OCCASIONAL_VIEWS.filter(isInUse)].map((view) => (
+  const isShown = (view) =>
+    !OCCASIONAL_VIEWS.includes(view) || view === selectedView || viewCounts[view]?.count > 0;
+  const chips = VIEWS.filter(isShown).map((view) => (
     <Chip
       key={view}
       role="radio"

@@ -7,9 +7,8 @@ import { useProduct } from '../../../context/CatalogContext';
 import { useNow, useServerNow } from '../../../hooks/useNow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatAge, formatMoney, joinDetails } from '../../../i18n/format';
-import { formatEstimate, formatStoneArea } from '../../../i18n/inboxText';
-import { isolateLtr } from '../../../i18n/numbers';
+import { formatAge, formatMoney } from '../../../i18n/format';
+import { formatEstimate, formatStones } from '../../../i18n/inboxText';
 import { StoneImage } from '../../catalog/StoneImage';
 import { StatusTag } from '../../requests/StatusTag';
 import { AppIcon, AppText, Caption, Card, Column, Row, Tag } from '../../ui';
@@ -38,18 +37,14 @@ function EntryTag({ entry }) {
   return <StatusTag status={getDisplayStatus(entry)} isStaffView />;
 }
 
-function EntryFigures({ entry: { stones, offer, estimate } }) {
+function EntryFigures({ entry: { stones, offer, estimate, isSold } }) {
   const styles = useThemedStyles(createStyles);
-  const otherStones =
-    stones?.otherStoneCount > 0 ? ` ${isolateLtr(`+${stones.otherStoneCount}`)}` : '';
   return (
     <Row isWrapping style={styles.wrappingRow}>
       <AppText variant="label" style={styles.growingText}>
-        {stones
-          ? joinDetails([stones.productName + otherStones, formatStoneArea(stones)])
-          : stones === null && strings.inboxRow.filesOnly}
+        {stones === null ? strings.inboxRow.filesOnly : stones && formatStones(stones)}
       </AppText>
-      {(offer || estimate?.amount > 0) && (
+      {(offer || (estimate?.amount > 0 && !isSold)) && (
         <AppText variant="label" color={offer ? 'gold' : 'text'}>
           {offer ? formatMoney(offer.total) : formatEstimate(estimate)}
         </AppText>

@@ -36,7 +36,7 @@ function listTaskFacts({ status, offer, dueKey, dueReason, followUpDate }, nowMs
 export function listEntryFacts(entry, { nowMs, assigneeName }) {
   const { status, offer, estimate, neededByDate, attachmentCount, isSold } = entry;
   const isOpen = !isFinalStatus(status);
-  const unpricedLineCount = offer ? 0 : estimate?.unpricedLineCount;
+  const unpricedLineCount = offer || isSold ? 0 : estimate?.unpricedLineCount;
   return [
     ...listTaskFacts(entry, nowMs),
     isSold && { icon: 'trophy-outline', text: strings.staffRequest.outcomes.won },

@@ -23,7 +23,6 @@ export function useSpamAction(confirmAction, onComplete) {
       ),
       message: [strings.spam.confirmMessage, warning].filter(Boolean).join('\n'),
       confirmLabel: strings.spam.confirm,
-      cancelLabel: strings.spam.keep,
       isDestructive: true,
     });
     if (isConfirmed) await action.run(entries);
