@@ -6,7 +6,8 @@ import { StockTag } from '../catalog/StockTag';
 import { AppText, Column, DetailTable, Row } from '../ui';
 import { SampleNotice } from './SampleNotice';
 
-export const ProductSpecs = memo(function ProductSpecs({ product }) {
+/** `children` follow the description. */
+export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
   return (
     <Column gap="gutter">
       <Row>
@@ -18,6 +19,7 @@ export const ProductSpecs = memo(function ProductSpecs({ product }) {
         <StockTag product={product} />
       </Row>
       {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
+      {children}
       <SampleNotice product={product} />
       <DetailTable rows={listProductSpecs(product)} />
     </Column>
