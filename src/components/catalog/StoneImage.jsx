@@ -9,7 +9,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppIcon } from '../ui';
 
-function ImageLayer({ uri, label = '', fallback = null, ...imageProps }) {
+function ImageLayer({ uri, label = '', fallback = null, onError, ...imageProps }) {
   const isMotionReduced = useReducedMotion();
   const isOnline = useIsOnline();
   // A failed image is requested again when the connection state changes.
@@ -25,7 +25,10 @@ function ImageLayer({ uri, label = '', fallback = null, ...imageProps }) {
       cachePolicy="memory-disk"
       draggable={false}
       transition={isMotionReduced ? 0 : 180}
-      onError={() => setFailedAttemptKey(attemptKey)}
+      onError={() => {
+        setFailedAttemptKey(attemptKey);
+        onError?.();
+      }}
       style={StyleSheet.absoluteFill}
       {...imageProps}
     />
@@ -34,7 +37,8 @@ function ImageLayer({ uri, label = '', fallback = null, ...imageProps }) {
 
 /**
  * `rendition` is thumbnail or zoom. The zoom rendition is drawn over the thumbnail, which stands in
- * for it while it loads and offline. `size` makes the image a rounded square.
+ * for it while it loads and offline. `size` makes the image a rounded square. `onError(imageKey)`
+ * reports a thumbnail that fails to load.
  */
 export const StoneImage = memo(function StoneImage({
   imageKey,
@@ -44,6 +48,7 @@ export const StoneImage = memo(function StoneImage({
   label,
   hasFallbackIcon = true,
   onLoad,
+  onError,
   style,
 }) {
   const styles = useThemedStyles(createStyles);
@@ -56,6 +61,7 @@ export const StoneImage = memo(function StoneImage({
         label={label}
         contentFit={contentFit}
         onLoad={onLoad}
+        onError={() => onError?.(imageKey)}
         fallback={hasFallbackIcon && <AppIcon name="image-outline" color="fieldBorder" />}
       />
       {rendition === 'zoom' && (
