@@ -71,13 +71,15 @@ const VALUE_SCHEMA_FACTORIES = {
 
 const sortNumbers = (numbers) => numbers.sort((first, second) => first - second);
 
-function createListSchema(valueSchema, { kind, list, isRequired }) {
+function createListSchema(valueSchema, { kind, list, isRequired, values: choices }) {
   const schema = z
     .array(valueSchema, list.requiredCode)
     .min(isRequired ? 1 : 0, list.requiredCode)
     .max(list.maxCount ?? Infinity, list.countCode)
     .transform((values) => [...new Set(values)]);
   if (kind === 'label') return z.preprocess(splitLabels, schema);
+  if (kind === 'choice')
+    return schema.transform((values) => choices.filter((choice) => values.includes(choice)));
   return kind === 'thickness' ? schema.transform(sortNumbers) : schema;
 }
 
@@ -85,7 +87,9 @@ function createFieldSchema(field) {
   const valueSchema = VALUE_SCHEMA_FACTORIES[field.kind](field);
   const schema = field.list ? createListSchema(valueSchema, field) : valueSchema;
   if (field.isRequired) return schema;
-  return makeOptional(schema).transform((value) => value ?? field.defaultValue);
+  return makeOptional(schema).transform((value) =>
+    value?.length === 0 ? field.defaultValue : (value ?? field.defaultValue),
+  );
 }
 
 export const productFieldSchemas = Object.fromEntries(

@@ -24,6 +24,8 @@ export const CONTACT_METHODS = ['whatsapp', 'call', 'email'];
 export const INSTALLATION_OPTIONS = ['supply_only', 'with_installation', 'both'];
 export const STONE_TYPES = ['marble', 'granite'];
 export const FINISHES = ['polished', 'honed', 'flamed', 'brushed'];
+export const STONE_USES = ['floor', 'stairs', 'kitchen', 'bathroom', 'facade', 'outdoor'];
+export const PRICE_TIERS = [1, 2, 3, 4];
 export const COLOR_FAMILIES = [
   'white',
   'beige',

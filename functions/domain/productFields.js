@@ -6,7 +6,7 @@ import {
   MAX_THICKNESS_COUNT,
   MIN_DENSITY_KG_M3,
 } from './catalogLimits.js';
-import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from './constants.js';
+import { COLOR_FAMILIES, FINISHES, PRICE_TIERS, STONE_TYPES, STONE_USES } from './constants.js';
 
 /**
  * In the spreadsheet's column order. `kind` is that of one value, and `list` makes the field an
@@ -43,6 +43,8 @@ export const PRODUCT_FIELDS = [
     max: MAX_DENSITY_KG_M3,
     rangeCode: 'density-range',
   },
+  { name: 'suitableUses', kind: 'choice', values: STONE_USES, list: {} },
+  { name: 'priceTier', kind: 'choice', values: PRICE_TIERS },
   {
     name: 'aliases',
     kind: 'label',

@@ -12,6 +12,18 @@ const FIELD_TEXTS = {
   categoryId: { label: 'القسم' },
   aliases: { label: 'أسماء أخرى', hint: 'للبحث، بالعربية أو الإنجليزية. اسم في كل سطر.' },
   description: { label: 'الوصف' },
+  suitableUses: {
+    label: 'الاستخدامات',
+    specLabel: 'تناسب',
+    hint: 'يرى العميل تنبيهًا إن طلب الخامة لغير ما تحدّده هنا.',
+    valueLabels: strings.stoneUses,
+  },
+  priceTier: {
+    label: 'مستوى السعر',
+    specLabel: 'مستوى السعر',
+    hint: 'يراه العملاء، ولا يرون السعر نفسه.',
+    valueLabels: strings.priceTiers,
+  },
   type: { label: 'النوع', specLabel: 'النوع', valueLabels: strings.stoneTypes },
   origin: { label: 'المنشأ', specLabel: 'المنشأ', valueLabels: strings.origins },
   colorFamily: { label: 'اللون', specLabel: 'اللون', valueLabels: strings.colorFamilies },

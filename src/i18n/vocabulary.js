@@ -3,6 +3,17 @@ export const stoneTypes = { marble: 'رخام', granite: 'جرانيت' };
 
 export const finishes = { polished: 'لامع', honed: 'مطفي', flamed: 'محروق', brushed: 'معتّق' };
 
+export const stoneUses = {
+  floor: 'أرضيات',
+  stairs: 'سلالم',
+  kitchen: 'مطابخ',
+  bathroom: 'حمامات',
+  facade: 'واجهات',
+  outdoor: 'أماكن خارجية',
+};
+
+export const priceTiers = { 1: 'اقتصادي', 2: 'متوسط', 3: 'مميز', 4: 'فاخر' };
+
 export const colorFamilies = {
   white: 'أبيض',
   beige: 'بيج',

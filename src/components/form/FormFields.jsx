@@ -5,6 +5,7 @@ import { getErrorText } from '../../i18n';
 import { TextField } from '../ui';
 import { ChoiceField } from './ChoiceField';
 import { DateField } from './DateField';
+import { MultiChoiceField } from './MultiChoiceField';
 import { SelectField } from './SelectField';
 
 function useFormField(control, name) {
@@ -34,6 +35,13 @@ export function FormSelectField({ control, name, ...fieldProps }) {
 export function FormChoiceField({ control, name, ...fieldProps }) {
   const { value, onChange, errorText } = useFormField(control, name);
   return <ChoiceField value={value} onChange={onChange} errorText={errorText} {...fieldProps} />;
+}
+
+export function FormMultiChoiceField({ control, name, ...fieldProps }) {
+  const { value, onChange, errorText } = useFormField(control, name);
+  return (
+    <MultiChoiceField values={value} onChange={onChange} errorText={errorText} {...fieldProps} />
+  );
 }
 
 export function FormDateField({ control, name, ...fieldProps }) {

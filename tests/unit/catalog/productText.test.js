@@ -7,6 +7,7 @@ const getProduct = (productId) => sampleCatalog.products.find(({ id }) => id ===
 test('a comparison marks the rows that differ and leaves a missing value blank', () => {
   const rows = createComparisonRows([getProduct('bianco-carrara'), getProduct('volakas')]);
   expect(rows.filter((row) => row.isDifferent).map((row) => row.label)).toEqual([
+    'تناسب',
     'المنشأ',
     'مقاس اللوح',
     'التوفر',
@@ -26,6 +27,8 @@ test('shares a link under the web base URL', () => {
 test('shares the known specs, without isolates, when there is no web base URL', () => {
   expect(createShareText(getProduct('calacatta')).split('\n')).toEqual([
     'كلاكتا',
+    'تناسب: أرضيات، حمامات',
+    'مستوى السعر: فاخر',
     'النوع: رخام',
     'المنشأ: إيطاليا',
     'اللون: أبيض',

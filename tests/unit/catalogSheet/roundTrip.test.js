@@ -76,6 +76,14 @@ test('the export of an empty catalog is a right-to-left template that lists the 
       hiddenCells: expect.any(Object),
     },
   ]);
-  expect(valuesSheet.rows[1].cells).toEqual(['رخام مصري', 'رخام', 'أبيض', 'لامع', 'مصر']);
+  expect(valuesSheet.rows[1].cells).toEqual([
+    'رخام مصري',
+    'رخام',
+    'أبيض',
+    'لامع',
+    'مصر',
+    'أرضيات',
+    'اقتصادي',
+  ]);
   expect(strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml'])).toContain('rightToLeft="1"');
 });

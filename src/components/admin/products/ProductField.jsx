@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useCatalog } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
 import { LABELED_FIELDS } from '../../../i18n/productFields';
-import { FormSelectField, FormTextField } from '../../form';
+import { createOptions, FormMultiChoiceField, FormSelectField, FormTextField } from '../../form';
 import { FormCheckbox } from '../editing/FormCheckbox';
 
 const INPUT_KINDS = { dimension: 'integer', number: 'decimal' };
@@ -30,6 +30,13 @@ export function ProductField({ control, name }) {
   const fieldProps = { control, name, label, hint, isOptional: !isRequired };
   if (kind === 'boolean') return <FormCheckbox archivedHint={texts.archivedHint} {...fieldProps} />;
   if (kind === 'category') return <CategorySelect {...fieldProps} />;
+  if (list && texts.valueLabels)
+    return (
+      <FormMultiChoiceField
+        options={createOptions(texts.values, texts.valueLabels)}
+        {...fieldProps}
+      />
+    );
   if (texts.valueLabels) return <ValueSelect labels={texts.valueLabels} {...fieldProps} />;
   if (list || kind === 'note') return <FormTextField multiline rows={list && 4} {...fieldProps} />;
   return <FormTextField kind={INPUT_KINDS[kind]} suffix={unit} {...fieldProps} />;
