@@ -32,6 +32,7 @@ export const reports = {
   noValue: '—',
   seriesTitles: { day: 'الطلبات يوميًا', week: 'الطلبات أسبوعيًا', month: 'الطلبات شهريًا' },
   bySalesperson: 'المبيعات حسب المسؤول',
+  bySalespersonHint: 'يُحسب الطلب لآخر مسؤول عنه، والشريط حصته من المبيعات.',
   salesperson: 'المسؤول',
   unassigned: 'بلا مسؤول',
   salesShare: 'الحصة من المبيعات',

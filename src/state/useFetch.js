@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useErrorReport } from './errorReporting';
 
@@ -10,13 +10,18 @@ export function useFetch(key, fetchData) {
   const [data, setData] = useState();
   const [error, setError] = useState(null);
   const [attemptCount, setAttemptCount] = useState(0);
-  const startFetch = useEffectEvent(fetchData);
+  // React 19.2 never updates a `useEffectEvent` callback inside a `memo` component.
+  const fetchDataRef = useRef(fetchData);
   useErrorReport(error);
+
+  useEffect(() => {
+    fetchDataRef.current = fetchData;
+  });
 
   useEffect(() => {
     if (!key) return undefined;
     let isCurrent = true;
-    startFetch().then(
+    fetchDataRef.current().then(
       (fetchedData) => {
         if (!isCurrent) return;
         setData(fetchedData);

@@ -1,5 +1,5 @@
 /** Public catalog reads. */
-import { fetchAllProducts } from '@marmar/domain';
+import { fetchAllProducts, IMPORT_BATCH_SIZE } from '@marmar/domain';
 import {
   collection,
   disableNetwork,
@@ -13,6 +13,9 @@ import {
 } from 'firebase/firestore';
 
 import { convertDocument, watchDocument } from './documents';
+
+// Beyond this many changed products, as after a price adjustment, the pages cost fewer reads.
+const MAX_CHANGED_PRODUCT_COUNT = 2 * IMPORT_BATCH_SIZE;
 
 export function createCatalogApi({ firestore }) {
   async function fetchDocuments(collectionName, afterRevision) {
@@ -30,6 +33,17 @@ export function createCatalogApi({ firestore }) {
       (await getCountFromServer(collection(firestore, 'products'))).data().count,
   };
 
+  /** A revision changes at most one batch, so a device that is a few behind skips the count. */
+  async function needsAllProducts(afterRevision, serverRevision) {
+    if (afterRevision === null) return true;
+    if ((serverRevision - afterRevision) * IMPORT_BATCH_SIZE <= MAX_CHANGED_PRODUCT_COUNT)
+      return false;
+    const snapshot = await getCountFromServer(
+      query(collection(firestore, 'products'), where('revision', '>', afterRevision)),
+    );
+    return snapshot.data().count > MAX_CHANGED_PRODUCT_COUNT;
+  }
+
   return {
     watchRevision: (onData, onError) =>
       onSnapshot(
@@ -42,10 +56,10 @@ export function createCatalogApi({ firestore }) {
           }),
         onError,
       ),
-    /** Fetches the documents written after `afterRevision`, or all of them when it is null. */
+    /** Fetches at least the documents written after `afterRevision`, or all of them when it is null. */
     async fetchChanges(afterRevision, serverRevision = 0) {
       const [products, categories] = await Promise.all([
-        afterRevision === null
+        (await needsAllProducts(afterRevision, serverRevision))
           ? fetchAllProducts(productSource, serverRevision)
           : productSource.fetchProducts(afterRevision),
         fetchDocuments('categories', afterRevision),

@@ -11,7 +11,6 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
-  orderBy,
   query,
   where,
 } from 'firebase/firestore';
@@ -54,10 +53,12 @@ export function createReportApi({ firestore }) {
           collection(firestore, 'requests'),
           where('createdAt', '>=', startTime),
           where('createdAt', '<', endTime),
-          orderBy('createdAt', 'desc'),
         ),
       );
-      return requests.filter((request) => request.number).map(migrateRequest);
+      return requests
+        .filter((request) => request.number)
+        .sort((first, second) => second.sequenceNumber - first.sequenceNumber)
+        .map(migrateRequest);
     },
     async mergeStaffDocuments(requests) {
       const records = [];

@@ -76,6 +76,20 @@ test.each([
   },
 );
 
+test('a returning device takes a bulk change from the pages, and a small one from documents', async () => {
+  const storedRevision = await writeProducts(1);
+  const bulkRevision = await writeProducts(450, { description: 'packed' });
+  await refreshProductPages(backend);
+  await backend.firestore.doc('products/product-1').update({ description: 'same revision' });
+  for (let count = 0; count < 3; count += 1) await backend.createProduct();
+  const fetchProducts = async (afterRevision) =>
+    (await createCatalogApi(client).fetchChanges(afterRevision, bulkRevision + 3)).products;
+  expect(indexById(await fetchProducts(storedRevision)).get('product-1').description).toBe(
+    'packed',
+  );
+  expect(await fetchProducts(bulkRevision)).toHaveLength(3);
+});
+
 test('pages are rewritten only after enough changes, and a device gets the rest meanwhile', async () => {
   const firstRevision = await writePackedProducts({ description: LONG_DESCRIPTION });
   await expectServerCatalog();

@@ -104,6 +104,7 @@ export function SalespersonTable({ report: { salespeople, wonValue } }) {
   return (
     <Column>
       <ChartCard title={strings.reports.bySalesperson}>
+        <Caption>{strings.reports.bySalespersonHint}</Caption>
         {salespeople ? (
           <AsyncContent resource={members} skeleton={<SkeletonList rowCount={2} rowHeight={56} />}>
             {renderRows}
