@@ -1,5 +1,6 @@
 /** The service lines that follow from a draft's stone lines and its `installation`. */
 import { Big } from 'big.js';
+import isEqual from 'fast-deep-equal';
 
 import { parseDecimal } from './decimal.js';
 import { findLine } from './lines/lineIds.js';
@@ -57,6 +58,9 @@ function listLineServices(draftLine, { installation }, productsById) {
     .map((serviceId) => [serviceId, quantitiesByUnit[SERVICES[serviceId].unit]]);
 }
 
+const findAvailableBaseLine = ({ baseLineId }, { lines }) =>
+  baseLineId && lines.find(({ id, kind }) => id === baseLineId && kind === 'item');
+
 function sumQuantities(quantities) {
   if (!quantities.every((quantity) => quantity > 0)) return null;
   const sum = quantities.reduce((total, quantity) => total.plus(quantity), Big(0));
@@ -70,7 +74,7 @@ function sumQuantities(quantities) {
 export function listRequiredServices(draft, productsById) {
   const requirementsById = new Map();
   for (const line of draft.lines.filter(({ kind }) => kind === 'item')) {
-    if (line.baseLineId && findLine(draft.lines, line.baseLineId)?.kind === 'item') continue;
+    if (findAvailableBaseLine(line, draft)) continue;
     const parentLineId = line.isOptional || line.baseLineId ? line.id : undefined;
     for (const [serviceId, quantity] of listLineServices(line, draft, productsById)) {
       const id = deriveServiceLineId({ serviceId, parentLineId });
@@ -93,7 +97,7 @@ const isDerivedService = (line) =>
 /**
  * Lists `{ type, line }` wherever the services of `draft` do not follow from its stones. `line` is
  * the required line for the types `missing`, `unmeasured` and `quantity`, and the draft's for
- * `unneeded`.
+ * `unneeded`. For `alternative` it is a stone that needs other services than its base line.
  */
 export function listServiceMismatches(draft, productsById) {
   const requiredLines = listRequiredServices(draft, productsById);
@@ -103,7 +107,13 @@ export function listServiceMismatches(draft, productsById) {
     if (!quantity) return 'unmeasured';
     return parseDecimal(line.quantity) === Number(quantity) ? null : 'quantity';
   }
+  function hasOtherServices(line) {
+    const baseLine = line.kind === 'item' && findAvailableBaseLine(line, draft);
+    const listServices = (stoneLine) => listLineServices(stoneLine, draft, productsById);
+    return baseLine && !isEqual(listServices(line), listServices(baseLine));
+  }
   return [
+    ...draft.lines.filter(hasOtherServices).map((line) => ({ type: 'alternative', line })),
     ...requiredLines.map((line) => ({ type: getMismatchType(line), line })),
     ...draft.lines
       .filter((line) => isDerivedService(line) && !findLine(requiredLines, line.id))

@@ -9,6 +9,8 @@ export const offerChoices = {
   without: (name) => `بدون ${name}`,
   additions: 'إضافات اختيارية',
   included: 'السعر الأساسي',
+  dearer: (amountText) => `يزيد الإجمالي ${amountText}`,
+  cheaper: (amountText) => `يوفّر ${amountText}`,
   samePrice: 'بالسعر نفسه',
   selection: 'الاختيارات',
   selectionTotal: 'الإجمالي حسب الاختيار',
@@ -51,6 +53,8 @@ export const offerLines = {
     missing: (label) => `«${label}» لازمة للبنود وليست في العرض.`,
     unmeasured: (label) => `«${label}»: أحد بنودها بلا مقاس، فاكتب كميتها وراجعها بنفسك.`,
     quantity: (label, quantityText) => `«${label}»: الكمية حسب البنود ${quantityText}.`,
+    alternative: (name) =>
+      `خدمات البديل «${name}» محسوبة على بنده الأصلي، وهو يختلف عنه. راعِ الفرق في سعره.`,
     unneeded: (label) => `«${label}» لم يعد يحتاجها أي بند.`,
   },
 };

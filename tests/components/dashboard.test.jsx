@@ -108,7 +108,14 @@ test('names who sent an accepted offer, and closes it as won from the action bar
   await pressControl('button', 'إغلاق الطلب', within(screen.UNSAFE_getByType(Modal)));
 
   expect(requestActionsApi.changeRequestStatus.mock.calls).toEqual([
-    [{ requestId: 'r1', status: 'closed', saleOutcome: { result: 'won' }, expectedRevision: 1 }],
+    [
+      {
+        requestId: 'r1',
+        status: 'closed',
+        saleOutcome: { result: 'won', selectedLineIds: [] },
+        expectedRevision: 1,
+      },
+    ],
   ]);
 });
 

@@ -6,6 +6,7 @@ import { Modal, Platform } from 'react-native';
 import { TextField } from '../../src/components/ui/TextField';
 import { createEmitter } from '../../src/utils/createEmitter';
 import { buildRequestedLines } from '../support/createMemoryRequestServer';
+import { buildOffer, buildOfferLine } from '../support/offers';
 import {
   createConstantWatcher,
   createNotificationApi,
@@ -24,7 +25,7 @@ const SENT_OFFER = { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 
 const pressButton = async (name) =>
   fireEventAsync.press((await screen.findAllByRole('button', { name })).at(0));
 
-async function openRequest(lineCount) {
+async function openRequest(lineCount, fields, actions) {
   const request = {
     id: 'r1',
     number: 'Q-000001',
@@ -33,6 +34,7 @@ async function openRequest(lineCount) {
     statusHistory: [],
     guest: { name: 'عميل تجريبي', phone: '01000000001' },
     items: buildRequestedLines(lineCount),
+    ...fields,
   };
   const requestEmitter = createEmitter();
   const changeRequestStatus = async ({ status, offer: { validUntil } }) =>
@@ -52,9 +54,10 @@ async function openRequest(lineCount) {
     requestActionsApi: {
       changeRequestStatus,
       saveOfferDraft: async () => ({ internalRevision: 1 }),
+      ...actions,
     },
   });
-  await screen.findByLabelText('سعر الوحدة: خامة 0');
+  await screen.findByLabelText('تغيير الحالة');
 }
 
 test('typing a price in one of 30 lines updates the total and renders no other field', async () => {
@@ -151,4 +154,40 @@ test('flags a missing price, and needs a price of 0 confirmed under the threshol
   expect(screen.getByRole('button', { name: 'تأكيد الإرسال' })).toBeDisabled();
   await fireEventAsync.press(screen.getByLabelText('أؤكد أن السعر 0 في: خامة 1'));
   expect(screen.getByRole('button', { name: 'تأكيد الإرسال' })).toBeEnabled();
+});
+
+test('prices a request of files alone from a pasted bill', async () => {
+  await openRequest(0);
+  await pressButton('لصق مقايسة');
+  await fireEventAsync.changeText(
+    await screen.findByLabelText(/^الصق صفوف المقايسة/),
+    'الخامة\tالكمية\tالوحدة\tالسمك\nجلالة\t120\tم2\t2 سم',
+  );
+  await pressButton('مراجعة الصفوف');
+  await pressButton('أضف إلى العرض (بند واحد)');
+  expect(await screen.findAllByText('12,000 ج.م')).toHaveLength(2);
+});
+
+test("extends an offer by the usual period, and records a guest's selection at closing", async () => {
+  const [line] = buildRequestedLines(1);
+  const alternative = { id: 'other', baseLineId: line.id, productName: 'صني', unitPrice: 900 };
+  const offer = buildOffer({ lines: [buildOfferLine(line), buildOfferLine(line, alternative)] });
+  const [extendOffer, changeRequestStatus] = [1, 2].map(() =>
+    jest.fn(async () => ({ revision: 2 })),
+  );
+  await openRequest(1, { status: 'offer_sent', offer }, { extendOffer, changeRequestStatus });
+  await pressButton('تمديد الصلاحية');
+  await pressButton('تمديد');
+  expect(extendOffer.mock.calls).toEqual([[{ requestId: 'r1', validUntil: '2099-02-04' }]]);
+
+  await pressButton('تغيير الحالة');
+  await pressButton('إغلاق الطلب');
+  await fireEventAsync.press(screen.getByLabelText('تم البيع'));
+  await fireEventAsync.press(screen.getByLabelText('صني · يزيد الإجمالي 2,500 ج.م'));
+  expect(screen.getByText('9,000 ج.م')).toBeOnTheScreen();
+  await pressButton('إغلاق الطلب');
+  expect(changeRequestStatus.mock.lastCall[0].saleOutcome).toEqual({
+    result: 'won',
+    selectedLineIds: ['other'],
+  });
 });

@@ -75,17 +75,18 @@ test("refuses a confirmed draft after a colleague's save, shows the change and t
 test("merges a colleague's notes, lines and price around the field being typed in", async () => {
   await openRequest();
   await saveAsColleague(addDraftService(readDraft(), { unitPrice: '500' }));
-  await pressControl('إضافة خدمة: تركيب');
-  await typeText('سعر الوحدة: تركيب', '7');
-  const priceInput = screen.getByLabelText('سعر الوحدة: تركيب');
+  await pressControl('إضافة خدمة: من القائمة');
+  await pressControl('فتحة حوض');
+  await typeText('سعر الوحدة: فتحة حوض', '7');
+  const priceInput = screen.getByLabelText('سعر الوحدة: فتحة حوض');
   const draft = priceLine('line-1', '200');
   await saveAsColleague({ ...draft, lines: draft.lines.slice(0, 2), notes: 'التوريد خلال أسبوع' });
 
-  expect(screen.getByLabelText('سعر الوحدة: تركيب') === priceInput).toBe(true);
+  expect(screen.getByLabelText('سعر الوحدة: فتحة حوض') === priceInput).toBe(true);
   expect(priceInput).toHaveDisplayValue('7');
   expect(screen.getByLabelText(SECOND_PRICE)).toHaveDisplayValue('200');
   expect(screen.getByLabelText('ملاحظات تظهر للعميل')).toHaveDisplayValue('التوريد خلال أسبوع');
-  await typeText('سعر الوحدة: تركيب', '75');
+  await typeText('سعر الوحدة: فتحة حوض', '75');
   await runAutosave();
   expect(screen.queryByText(/زميل/)).toBeNull();
   expect(listStoredPrices()).toEqual(['100', '200', '75']);

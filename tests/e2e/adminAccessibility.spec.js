@@ -106,9 +106,10 @@ test('the sales screens have no serious axe violation', async ({
   await page.getByRole('searchbox').fill(request.number);
   await auditDialog(page, 'إضافة خامة');
   await getInboxRow(page, request).click();
-  await getButton(page, 'إضافة خدمة: نقل').click();
+  await getButton(page, 'إضافة خدمة: أخرى').click();
   await auditAfterPress('إرسال العرض', page.getByText('أدخل السعر'));
-  await getButton(page, 'حذف الخدمة: نقل').click();
+  await getButton(page, 'خيارات البند: أخرى').click();
+  await getButton(page, 'حذف البند').click();
   await auditDialog(page, 'خيارات البند: جلالة');
   await auditDialog(page, 'المسؤول: لا أحد');
   await auditDialog(page, /^سارٍ حتى/);
@@ -128,6 +129,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
   const admin = await createUser({ role: 'admin' });
   await signIn(page, admin, '/admin/company');
   await expectAccessible(getButton(page, 'حفظ'));
+  await auditRoute('/admin/services', getTextbox(page, 'حرف ملفوف'));
   await auditRoute('/admin/team', getButton(page, `${admin.name}، مدير`));
   await auditDialog(page, 'إضافة عضو');
   await auditDialog(page, `${admin.name}، مدير`);

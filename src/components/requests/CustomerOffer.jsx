@@ -94,8 +94,8 @@ export function CustomerOffer({
               onChange={setLineIds}
             />
           )}
-          {!errorCode && <OfferTerms offer={offer} />}
           <OfferResponseNotice request={request} response={response} />
+          {!errorCode && <OfferTerms offer={offer} />}
           {needsContact && <Notice tone="warning" message={getErrorText(errorCode)} />}
           {errorCode || response ? (
             <Row isWrapping>

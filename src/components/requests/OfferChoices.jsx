@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useProduct } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
+import { formatMoney, joinDetails } from '../../i18n/format';
 import { formatLineAspects } from '../../i18n/lineText';
-import { formatAmount, isolateLtr } from '../../i18n/numbers';
 import { describeChoices } from '../../utils/offer/describeChoices';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppIcon, AppText, Caption, Column, PressableScale } from '../ui';
@@ -16,8 +15,8 @@ import { ServiceIcon } from './ServiceIcon';
 
 function formatDifference(difference) {
   if (difference === 0) return strings.offerChoices.samePrice;
-  const amountText = `${difference > 0 ? '+' : '-'}${formatAmount(Math.abs(difference))}`;
-  return `${isolateLtr(amountText)} ${strings.common.currency}`;
+  const { dearer, cheaper } = strings.offerChoices;
+  return (difference > 0 ? dearer : cheaper)(formatMoney(Math.abs(difference)));
 }
 
 function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress }) {

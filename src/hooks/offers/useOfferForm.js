@@ -11,6 +11,24 @@ const getDraft = (session) => session.store.getState().values.offerDraft;
 // react-hook-form mutates its values in place, and may hold undefined ones.
 const copyValues = (values) => JSON.parse(JSON.stringify(values));
 
+const omitQuantities = (lines) => lines.map(({ quantity, ...line }) => line);
+
+/** Lists `[name, value]`. Replacing `lines` renders the whole list, which quantities alone do not need. */
+function listFormChanges(formValues, values) {
+  return Object.keys({ ...formValues, ...values })
+    .filter((name) => !isEqual(formValues[name], values[name]))
+    .flatMap((name) => {
+      if (
+        name !== 'lines' ||
+        !isEqual(omitQuantities(formValues.lines), omitQuantities(values.lines))
+      )
+        return [[name, values[name]]];
+      return values.lines
+        .map(({ quantity }, index) => [`lines.${index}.quantity`, quantity])
+        .filter(([, quantity], index) => quantity !== formValues.lines[index].quantity);
+    });
+}
+
 /** The offer form. It feeds `session`, and shows what the session merges in from colleagues. */
 export function useOfferForm(session) {
   const { serverClock } = useServices();
@@ -32,8 +50,7 @@ export function useOfferForm(session) {
       const { values } = mergeEdits(formDraft, formValues, draft);
       formDraft = draft;
       isApplyingDraft = true;
-      for (const field of Object.keys({ ...formValues, ...values }))
-        if (!isEqual(formValues[field], values[field])) setValue(field, values[field]);
+      for (const [name, value] of listFormChanges(formValues, values)) setValue(name, value);
       isApplyingDraft = false;
       if (isSubmitted) trigger();
     }

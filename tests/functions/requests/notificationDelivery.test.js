@@ -7,7 +7,7 @@ jest.mock('firebase-functions/logger');
 
 const { backend, users, createRequest, changeStatus, sendResponse } = setUpWorkflow();
 const { firestore } = backend;
-const USER_NAMES = ['admin', 'owner', 'staff'];
+const USER_NAMES = ['owner', 'staff'];
 
 beforeAll(() =>
   Promise.all(

@@ -181,6 +181,13 @@ describe('syncDraft', () => {
     );
   });
 
+  test("reports an alternative whose area no longer fits its base line's installation", () => {
+    const draft = editLine(prefillDraft(VILLA), ALTERNATIVE_ID, { quantity: '90' });
+    expect(listServiceMismatches(draft, PRICING.productsById)).toMatchObject([
+      { type: 'alternative', line: { id: ALTERNATIVE_ID } },
+    ]);
+  });
+
   test('reports a service that a merge left without its stone', () => {
     const draft = prefillDraft(VILLA);
     const lines = changeLine(draft.lines, 'sill', { kind: 'unavailable' });

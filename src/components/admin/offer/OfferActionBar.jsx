@@ -1,11 +1,11 @@
 /** Keeps the draft's total, its save state and the Send button in view while lines are priced. */
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useDraftTotals } from '../../../hooks/offers/useDraftTotals';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatCount, formatMoney } from '../../../i18n/format';
-import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { ActionBar, AppText, Caption, Column, ErrorNotice, OnlineButton, Row } from '../../ui';
 import { EditNotices, SaveIndicator } from '../request/EditFeedback';
 
@@ -23,9 +23,9 @@ function describeIncompleteDraft({ mode, lines }) {
 
 export function OfferActionBar({ control, session, submission }) {
   const styles = useThemedStyles(createStyles);
-  const draft = useWatch({ control });
+  const { draft, totals } = useDraftTotals(control);
   const { errors } = useFormState({ control });
-  const { total, isComplete } = previewDraftTotals(draft);
+  const { total, isComplete } = totals;
   const totalText = formatMoney(total);
   // An itemized offer has no total field under which these errors could appear.
   const hasOfferError =

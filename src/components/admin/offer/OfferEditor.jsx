@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useDraftTotals } from '../../../hooks/offers/useDraftTotals';
 import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
-import { previewDraftTotals } from '../../../utils/offer/previewDraft';
 import { createOptions, FieldRow, FormChoiceField, FormDateField, FormTextField } from '../../form';
 import { OfferTotals } from '../../requests/OfferBreakdown';
 import { Card, Heading, Row } from '../../ui';
@@ -17,7 +17,7 @@ import { OfferLines } from './OfferLines';
 const MODE_OPTIONS = createOptions(['itemized', 'plain'], strings.offerEditor.modes);
 
 function DraftTotals({ control }) {
-  return <OfferTotals totals={previewDraftTotals(useWatch({ control }))} style={styles.totals} />;
+  return <OfferTotals totals={useDraftTotals(control).totals} style={styles.totals} />;
 }
 
 function OfferTerms({ control, children }) {

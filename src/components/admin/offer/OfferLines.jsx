@@ -126,7 +126,12 @@ export const OfferLines = memo(function OfferLines({ control, setFocus, editor, 
       </Card>
       <DraftMeasures control={control} />
       <ServicesHeader control={control} editor={editor} />
-      {serviceRows.length > 0 && <Card isDivided>{serviceRows}</Card>}
+      {serviceRows.length > 0 && (
+        <Card isDivided>
+          {hasHeader && <LineHeader />}
+          {serviceRows}
+        </Card>
+      )}
       {fields.length < MAX_OFFER_LINES ? (
         <AddServiceChips servicePrices={editor.servicePrices} onAdd={addService} />
       ) : (

@@ -14,7 +14,7 @@ import { strings } from '../../../i18n';
 import { formatDate, formatMoney, joinDetails } from '../../../i18n/format';
 import { formatLineTitle } from '../../../i18n/lineText';
 import { formatPercent } from '../../../i18n/numbers';
-import { Checkbox, FieldRow } from '../../form';
+import { Checkbox } from '../../form';
 import { OfferTotals } from '../../requests/OfferBreakdown';
 import { Sheet } from '../../sheet';
 import { AppButton, Caption, Card } from '../../ui';
@@ -52,14 +52,11 @@ export function SendOfferSheet({ request, draft, pricing, onConfirm, onClose }) 
       ])}
       onClose={onClose}
       footer={
-        <FieldRow>
-          <AppButton variant="secondary" label={strings.common.cancel} onPress={onClose} />
-          <AppButton
-            label={strings.offerEditor.confirm}
-            isDisabled={freeLineNames.length > 0 && !isFreeConfirmed}
-            onPress={onConfirm}
-          />
-        </FieldRow>
+        <AppButton
+          label={strings.offerEditor.confirm}
+          isDisabled={freeLineNames.length > 0 && !isFreeConfirmed}
+          onPress={onConfirm}
+        />
       }
     >
       {offer.lines && <ItemizedSummary offer={offer} draft={draft} />}
