@@ -78,6 +78,7 @@ const ACCESS_BY_PATH = {
   'users/owner/uploadUsage/2026-01-01': {},
   'images/stored': {},
   'images/stored/renditions/zoom': {},
+  'previewJobs/stored': {},
   'unlisted/stored': {},
 };
 

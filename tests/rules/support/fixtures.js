@@ -99,5 +99,6 @@ export const STORED_DOCUMENTS = {
   'users/owner/uploadUsage/2026-01-01': { byteCount: 1 },
   'images/stored': { width: 1 },
   'images/stored/renditions/zoom': { width: 1 },
+  'previewJobs/stored': { textureImageKey: 'stored', type: 'marble' },
   'unlisted/stored': { value: 1 },
 };
