@@ -27,6 +27,7 @@ test('rooms typed before a restart are resumed from the cart, and stay editable 
   await typeText('عرض الغرفة 1', '4');
   await pressControl('أضف وزرة بمحيط الغرف', 'checkbox');
   await pressControl('اعتمد المساحة');
+  await advanceTime(1000);
   await pressControl('أضف إلى السلة');
   expect(await readCartLines(storage)).toMatchObject([
     { purpose: 'floor', quantity: 22 },
@@ -37,9 +38,23 @@ test('rooms typed before a restart are resumed from the cart, and stay editable 
   await pressControl('عدّل الغرف');
   await typeText('طول الغرفة 1', '6');
   await pressControl('اعتمد المساحة');
+  await advanceTime(1000);
   await pressControl('حفظ التعديل');
   expect(await readCartLines(storage)).toMatchObject([{ quantity: 26.4 }, { quantity: 19.1 }]);
   expect(await readStoredValue(storage, 'lineDrafts')).toEqual([]);
+});
+
+test("a double tap on the calculator's button does not save the line", async () => {
+  renderApp('/product/galala');
+  await pressControl('أضف إلى طلب السعر');
+  await pressControl('احسب المساحة');
+  await typeText('طول الغرفة 1', '5');
+  await typeText('عرض الغرفة 1', '4');
+  await advanceTime(1000);
+  await pressControl('اعتمد المساحة');
+  await pressControl('أضف إلى السلة');
+  await advanceTime(1000);
+  expect(screen.getByLabelText('الكمية')).toHaveDisplayValue('22');
 });
 
 test('one press on Product Detail adds a sample', async () => {
