@@ -22,6 +22,7 @@ export const attachments = {
   uploaded: 'تم الرفع',
   uploading: 'جارٍ الرفع',
   pickAgain: 'اختره من جديد',
+  pickOther: 'اختر ملفًا آخر',
   cancelUpload: (fileName) => `إلغاء رفع ${fileName}`,
   remove: (fileName) => `إزالة ${fileName}`,
   open: (fileName) => `فتح ${fileName}`,

@@ -118,6 +118,15 @@ test('a refusal marks only the expired file, which a new selection replaces', as
   expect(await sendRequest(app)).toEqual(['b', 'c']);
 });
 
+test('a refused file is replaced by another file, not by the same one', async () => {
+  const app = renderCheckout();
+  await app.pickFiles(['a']);
+  await failUpload(app.uploads[0], 'attachment-too-large');
+  await app.pickFiles(['b'], 'اختر ملفًا آخر');
+  await completeUpload(app.uploads[1]);
+  expect(await sendRequest(app)).toEqual(['b']);
+});
+
 test("signing in uploads the file that the guests' quota refused", async () => {
   const app = renderCheckout({ user: null });
   await app.pickFiles(['a']);

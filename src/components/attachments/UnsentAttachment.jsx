@@ -13,6 +13,8 @@ import { FileSummary } from './FileSummary';
 
 // With these codes, sending the same bytes again cannot succeed.
 const FILE_ERROR_PATTERN = /^(attachment|image)-/;
+// With these, the file is acceptable, but neither the app nor the server has its bytes.
+const MISSING_FILE_PATTERN = /^attachment-(interrupted|expired|unreadable)$/;
 
 function UploadProgress({ uploadId }) {
   const { fractionsByUploadId } = useServices().attachmentUploader;
@@ -31,8 +33,10 @@ function UploadFailure({ file, error, onPickAgain }) {
   if (error.code === 'guest-upload-limit') {
     const openSignIn = () => router.navigate(`/account/sign-in?returnTo=${pathname}`);
     action = { label: strings.common.signIn, onPress: openSignIn };
-  } else if (FILE_ERROR_PATTERN.test(error.code)) {
+  } else if (MISSING_FILE_PATTERN.test(error.code)) {
     action = { label: strings.attachments.pickAgain, onPress: onPickAgain };
+  } else if (FILE_ERROR_PATTERN.test(error.code)) {
+    action = { label: strings.attachments.pickOther, onPress: onPickAgain };
   }
   return (
     <Column gap="xs" align="flex-start">
