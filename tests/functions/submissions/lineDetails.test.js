@@ -1,4 +1,4 @@
-import { createOfferDraft } from '@marmar/domain';
+import { createOfferDraft, listRequestedLines } from '@marmar/domain';
 
 import { buildRequestLine } from '../../support/factories.js';
 import { setUpWorkflow } from '../requests/setUpWorkflow.js';
@@ -47,13 +47,23 @@ test("a request and its offer hold a worktop's own area and the catalog's names"
   ]);
 
   const offer = createOfferDraft({
-    requestedLines: [{ ...items[0], alternativeProductNames: ['اسم آخر'] }],
+    requestedLines: listRequestedLines({
+      items: [{ ...items[0], alternativeProductNames: ['اسم آخر'] }],
+    }),
     getUnitPrice: () => 1000,
     now: Date.now(),
   });
   await workflow.changeStatus(request, 'offer_sent', { offer });
+  const { id, alternativeProductIds, alternativeProductNames, ...stoneLine } = items[0];
   expect((await workflow.readRequest(request)).offer.lines).toMatchObject([
-    { ...items[0], amount: 3350 },
+    { ...stoneLine, id, amount: 3350 },
+    {
+      ...stoneLine,
+      baseLineId: id,
+      productId: alternative.id,
+      productName: alternative.nameAr,
+      amount: 3350,
+    },
   ]);
 });
 
