@@ -1,3 +1,4 @@
+import { MAX_REDUCTION_PERCENT } from '@marmar/domain/priceAdjustmentLimits';
 import * as fc from 'fast-check';
 
 /** Values that the field `key`, whose valid value is `validValue`, can never take. */
@@ -6,7 +7,8 @@ function generateInvalidValue(validValue, key) {
   return fc.oneof(
     jsonValue.map((value) => [[value]]),
     jsonValue.map((value) => ({ unknownKey: value })),
-    fc.integer({ max: -1 }),
+    // `percent` is the only signed argument.
+    fc.integer({ max: key === 'percent' ? -MAX_REDUCTION_PERCENT - 1 : -1 }),
     fc.double({ min: 1e20, noNaN: true }),
     fc.string({ unit: 'binary' }).map((text) => `${text}?`.repeat(10_000)),
     ...(typeof validValue === 'boolean' ? [] : [fc.boolean()]),
