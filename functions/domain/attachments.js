@@ -34,3 +34,5 @@ export const attachmentReferenceSchema = z.object({
   requestId: documentIdSchema,
   attachmentId: documentIdSchema,
 });
+
+export const claimAttachmentSchema = z.object({ attachmentId: documentIdSchema });

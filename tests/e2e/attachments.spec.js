@@ -6,7 +6,7 @@ import { createRotatedPhoto, readHalfColors } from '../support/images.js';
 import { attachFiles, PLAN_FILE } from './support/attachments.js';
 import { fillGuestDetails, readConfirmedNumber } from './support/cart.js';
 import { expect, signIn, test } from './support/index.js';
-import { clickButton } from './support/locators.js';
+import { clickButton, getTextbox } from './support/locators.js';
 
 async function downloadFile(page, fileName) {
   const [download] = await Promise.all([
@@ -45,4 +45,28 @@ test('a guest sends a plan alone, and staff open it and add a photo', async ({
   const { width, height, exif } = await sharp(photoBytes).metadata();
   expect({ width, height, exif }).toEqual({ width: 3000, height: 4000 });
   expect(await readHalfColors(photoBytes)).toEqual(['red', 'blue']);
+});
+
+test('account deletion removes an unsent file that was uploaded before sign-in', async ({
+  page,
+  backend,
+  createUser,
+}) => {
+  const user = await createUser();
+  await page.goto('/cart');
+  await clickButton(page, 'أرسل المخططات');
+  const [response] = await Promise.all([
+    page.waitForResponse('**/uploadAttachment'),
+    attachFiles(page),
+  ]);
+  const chunkPath = `attachments/${(await response.json()).result.attachmentId}/chunks/0`;
+  await expect(page.getByText('تم الرفع')).toBeVisible();
+  expect(await backend.readDocument(chunkPath)).toBeDefined();
+
+  await signIn(page, user);
+  await page.getByRole('tab', { name: 'حسابي' }).click();
+  await clickButton(page, 'حذف الحساب');
+  await getTextbox(page, 'كلمة المرور').fill(user.password);
+  await clickButton(page, 'حذف حسابي نهائيًا');
+  await expect.poll(() => backend.readDocument(chunkPath)).toBeUndefined();
 });

@@ -2,6 +2,7 @@ import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
 import { bindCallable } from '../callable.js';
 import { endChunkExpiry } from './attachmentStorage.js';
+import { claimAttachment } from './claimAttachment.js';
 import { getAttachment } from './getAttachment.js';
 import { removeAttachment } from './removeAttachment.js';
 import { uploadAttachment } from './uploadAttachment.js';
@@ -14,6 +15,7 @@ const DOWNLOAD_OPTIONS = { memory: '1GiB', concurrency: 8, timeoutSeconds: 900 }
 export const createAttachmentFunctions = (dependencies) => ({
   uploadAttachment: bindCallable(uploadAttachment, dependencies, UPLOAD_OPTIONS),
   getAttachment: bindCallable(getAttachment, dependencies, DOWNLOAD_OPTIONS),
+  claimAttachment: bindCallable(claimAttachment, dependencies),
   removeAttachment: bindCallable(removeAttachment, dependencies),
   // A separate function, so that rewriting chunks does not delay the numbering of later requests.
   endChunkExpiry: onDocumentUpdated(

@@ -5,14 +5,15 @@ import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
+import { listUnsentAttachmentIds } from '../../utils/quoteCart/attachments';
 import { useAccountAction } from './useAccountAction';
 
 /** The action that deletes the account, given `{ password }`, and then its traces on the device. */
 export function useAccountDeletion() {
   const router = useRouter();
-  const { authApi } = useServices();
+  const { attachmentApi, authApi } = useServices();
   const { user } = useAccount();
-  const { submissionController } = useQuoteCartActions();
+  const { cartStore, submissionController } = useQuoteCartActions();
   const { showToast } = useToast();
 
   function completeDeletion() {
@@ -21,5 +22,10 @@ export function useAccountDeletion() {
     router.dismissTo('/');
   }
 
-  return useAccountAction(({ password }) => authApi.deleteAccount(password, completeDeletion));
+  return useAccountAction(async ({ password }) => {
+    // The server erases files by their uploader, which a file uploaded before sign-in lacks.
+    const attachmentIds = listUnsentAttachmentIds(cartStore.getState().value);
+    await Promise.all(attachmentIds.map((id) => attachmentApi.claimAttachment(id)));
+    await authApi.deleteAccount(password, completeDeletion);
+  });
 }

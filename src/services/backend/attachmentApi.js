@@ -13,6 +13,7 @@ export function createAttachmentApi({ auth, callFunction }, functionsBaseUrl) {
     /** `{ requestId, attachmentId }` -> `{ fileName, mimeType, base64 }` */
     getAttachment: (data) =>
       callFunction('getAttachment', data, { timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+    claimAttachment: (attachmentId) => callFunction('claimAttachment', { attachmentId }),
     removeAttachment: (data) => callFunction('removeAttachment', data),
   };
 }

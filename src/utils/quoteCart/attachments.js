@@ -12,6 +12,9 @@ export const updateListAttachments = (quoteCart, listId, updateAttachments) =>
 export const listAttachmentIds = (attachments) =>
   attachments?.length > 0 ? attachments.map(({ attachmentId }) => attachmentId) : undefined;
 
+export const listUnsentAttachmentIds = ({ lists }) =>
+  lists.flatMap((list) => listAttachmentIds(list.attachments)).filter(Boolean);
+
 /** Returns the `attachments` of `list` once a refused `submission` has given its own back. */
 export function restoreAttachments(list, submission, expiredAttachmentIds = []) {
   if (!submission.attachments) return list.attachments;

@@ -4,6 +4,7 @@ import { UNSENT_ATTACHMENT_RETENTION_MS } from '@marmar/domain';
 
 import { eraseAccount } from '../../../functions/src/accounts/eraseAccount.js';
 import { endChunkExpiry } from '../../../functions/src/attachments/attachmentStorage.js';
+import { claimAttachment } from '../../../functions/src/attachments/claimAttachment.js';
 import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { buildSubmission } from '../../support/factories.js';
@@ -118,4 +119,21 @@ test("account deletion removes sent, unsent and staff's files, and their names",
   ]);
   expect(JSON.stringify(await workflow.readRequest(request))).not.toMatch(/attachment|\.pdf/);
   expect(await backend.firestore.doc(`users/${user.uid}`).listCollections()).toEqual([]);
+});
+
+test("account deletion removes a claimed guest upload, but no sent or other account's file", async () => {
+  const user = await backend.createUser();
+  const attachmentIds = [
+    await uploadFile(),
+    await uploadFile(),
+    await uploadFile({ user: users.otherCustomer }),
+    'unknown',
+  ];
+  await submitFiles([attachmentIds[1]]);
+  for (const attachmentId of attachmentIds)
+    await backend.callHandler(claimAttachment, user, { attachmentId });
+
+  await eraseAccount(user, backend);
+  const expiryTimes = await Promise.all(attachmentIds.map(listExpiryTimes));
+  expect(expiryTimes.map((times) => times.length)).toEqual([0, 2, 2, 0]);
 });

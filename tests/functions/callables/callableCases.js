@@ -98,6 +98,10 @@ export const CALLABLE_CASES = {
     buildArguments: (workflow) =>
       buildRequestEdit(workflow, { status: 'offer_sent', offer: buildDraft(workflow) }),
   },
+  claimAttachment: {
+    allowedCallers: CALLER_NAMES.filter((callerName) => callerName !== 'guest'),
+    buildArguments: async ({ backend }) => ({ attachmentId: await seedAttachment(backend) }),
+  },
   claimRequests: {
     allowedCallers: ['owner'],
     refusalCodes: Object.fromEntries(
