@@ -7,9 +7,12 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
 import { createCrashReporter } from '../src/services/crashReporting/createCrashReporter';
+import { createMediaStore } from '../src/services/createMediaStore';
+import { createDevMediaStore } from './createDevMediaStore';
 import { connectEmulators, functionsBaseUrl } from './emulators';
 import { createFakeMediaStore } from './fakes/createFakeMediaStore';
 import { createFakePushService } from './fakes/createFakePushService';
+import { getSampleImageUrl } from './sampleImages';
 
 const routeContext = require.context('../app', true, /\.jsx$/);
 
@@ -22,7 +25,13 @@ const services = createServices({
   configureFirebase: connectEmulators,
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createFakePushService(),
-  mediaStore: createFakeMediaStore(),
+  mediaStore: createDevMediaStore({
+    sampleStore: createFakeMediaStore(getSampleImageUrl),
+    serverStore: createMediaStore({
+      imageEndpoint: `${functionsBaseUrl}/getImage`,
+      loadMediaApi: async () => (await services.loadDeferred()).services.mediaApi,
+    }),
+  }),
 });
 
 // Browser tests call `failNextUpload` through this global.

@@ -17,6 +17,7 @@ import {
   registerCleanup,
   ROOT_DIRECTORY,
   runScript,
+  startProcess,
   waitUntil,
 } from './lib/processes.mjs';
 
@@ -74,6 +75,7 @@ await runScript(async () => {
     values.lan ? '--lan' : '--localhost',
   ]);
   printSummaryWhenReady(emulators.logPath, values.lan);
+  startProcess(process.execPath, ['scripts/seedPreviews.mjs']);
   const exitCode = await Promise.race([metro.exitCode, emulators.exitCode]);
   if (!emulators.isRunning()) throw createLogError('The emulators stopped.', emulators.logPath);
   return exitCode;

@@ -96,8 +96,16 @@ export const productFieldSchemas = Object.fromEntries(
   PRODUCT_FIELDS.map((field) => [field.name, createFieldSchema(field)]),
 );
 
+const clearRemovedTexture = (product) => ({
+  ...product,
+  textureImageKey: product.imageKeys.find((imageKey) => imageKey === product.textureImageKey),
+});
+
 /** A product document without `revision` and `createdAt`. */
-export const productSchema = z.object(productFieldSchemas).transform(omitUndefined);
+export const productSchema = z
+  .object(productFieldSchemas)
+  .transform(clearRemovedTexture)
+  .transform(omitUndefined);
 
 export const categorySchema = z.object({
   nameAr: labelSchema,

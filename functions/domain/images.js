@@ -2,6 +2,7 @@
 import * as z from 'zod';
 
 import { MAX_IMAGE_BYTE_COUNT, MAX_IMAGE_PIXEL_COUNT, RENDITION_EDGES } from './catalogLimits.js';
+import { STONE_TYPES } from './constants.js';
 import { DomainError } from './errors.js';
 import { documentIdSchema } from './fieldSchemas.js';
 
@@ -21,6 +22,11 @@ export function assertImageSize({ byteCount, pixelCount }) {
 }
 
 export const uploadImageSchema = z.object({ base64: z.string() });
+
+export const createRoomPreviewsSchema = z.object({
+  textureImageKey: documentIdSchema,
+  type: z.enum(STONE_TYPES),
+});
 
 export const getImageQuerySchema = z.object({
   key: documentIdSchema,

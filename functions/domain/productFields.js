@@ -58,6 +58,8 @@ export const PRODUCT_FIELDS = [
     list: { maxCount: MAX_PRODUCT_IMAGE_COUNT, countCode: 'image-count' },
     defaultValue: [],
   },
+  // The one of `imageKeys` that is a flat view of the surface. Room previews are made from it.
+  { name: 'textureImageKey', kind: 'image' },
 ];
 
 export const PRODUCT_DEFAULTS = Object.fromEntries(

@@ -19,6 +19,7 @@ export * from './prices';
 export * from './projects';
 export * from './reports';
 export * from './requests';
+export * from './roomPreviews';
 export * from './spreadsheets';
 export * from './table';
 export * from './vocabulary';

@@ -33,6 +33,7 @@ const FIELD_TEXTS = {
   slabWidthCm: { label: 'عرض اللوح' },
   densityKgM3: { label: 'الكثافة', specLabel: 'الكثافة', hint: 'يُحسب منها وزن الطلب.' },
   imageKeys: { label: strings.imageAdmin.title },
+  textureImageKey: { label: strings.textureAdmin.mark },
   inStock: { label: 'متوفرة في المخزن', header: 'متوفر' },
   active: {
     label: 'معروضة في الكتالوج',

@@ -27,6 +27,7 @@ export { ReportsScreen } from './admin/ReportsScreen';
 export { ServicePricesScreen } from './admin/ServicePricesScreen';
 export { StaffRequestScreen } from './admin/StaffRequestScreen';
 export { TeamScreen } from './admin/TeamScreen';
+export { TextureBatchScreen } from './admin/TextureBatchScreen';
 export { BillImportScreen } from './cart/BillImportScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';

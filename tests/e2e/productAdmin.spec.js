@@ -84,8 +84,10 @@ test('staff create one product despite a failed upload and a lost reply', async 
   await getButton(page, 'إعادة المحاولة').click();
   await getButton(page, 'تقديم الصورة 2').click();
   await getButton(page, 'إزالة الصورة 1').click();
-  const dataUrl = await page.getByRole('img', { name: 'الصورة 1' }).getAttribute('src');
-  const uploadedBytes = Buffer.from(dataUrl.split(',')[1], 'base64');
+  const imageUrl = await page.getByRole('img', { name: 'الصورة 1' }).getAttribute('src');
+  const uploadedBytes = await (
+    await page.request.get(imageUrl.replace('thumbnail', 'zoom'))
+  ).body();
   const { width, height, exif } = await sharp(uploadedBytes).metadata();
   expect({ width, height, exif }).toEqual({ width: 1200, height: 1600 });
   expect(await readHalfColors(uploadedBytes)).toEqual(['red', 'blue']);

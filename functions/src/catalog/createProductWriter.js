@@ -6,6 +6,7 @@ import { PRODUCT_DEFAULTS } from '@marmar/domain/productFields';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { assertRevision } from '../callable.js';
+import { enqueuePreviewJob } from '../media/previews/previewJobs.js';
 import { mergeStoredFields } from './mergeStoredFields.js';
 
 function assertCategoryAvailable(categorySnapshot, product) {
@@ -57,6 +58,12 @@ export async function createProductWriter({ firestore, getNow }, context, { edit
       productCount += 1;
     }
 
+    if (
+      document.textureImageKey &&
+      productSnapshot.exists &&
+      document.type !== productSnapshot.get('type')
+    )
+      enqueuePreviewJob(firestore, transaction, document);
     transaction.set(priceSnapshot.ref, { ...priceSnapshot.data(), pricesPerM2: prices });
     return writeDocument(productSnapshot.ref, { ...PRODUCT_DEFAULTS, createdAt, ...document });
   };

@@ -1,6 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { bindCallable } from '../callable.js';
+import { IMAGE_PROCESSING_OPTIONS } from '../media/index.js';
 import { adjustPrices } from './adjustPrices.js';
 import { importProducts } from './importProducts.js';
 import { refreshProductPages } from './refreshProductPages.js';
@@ -19,5 +20,5 @@ export const createCatalogFunctions = (dependencies) => ({
   ),
   saveCategory: bindCallable(saveCategory, dependencies),
   saveCompanySettings: bindCallable(saveCompanySettings, dependencies),
-  saveProduct: bindCallable(saveProduct, dependencies),
+  saveProduct: bindCallable(saveProduct, dependencies, IMAGE_PROCESSING_OPTIONS),
 });

@@ -3,6 +3,7 @@ import { saveProductSchema, STAFF_ROLES } from '@marmar/domain';
 import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
 
 import { defineCallable } from '../callable.js';
+import { ensureRoomPreviews } from '../media/previews/ensureRoomPreviews.js';
 import { createProductWriter } from './createProductWriter.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
 
@@ -10,10 +11,13 @@ import { runCatalogTransaction } from './runCatalogTransaction.js';
 export const saveProduct = defineCallable({
   roles: STAFF_ROLES,
   schema: saveProductSchema,
-  execute: ({ data: edit }, dependencies) =>
-    runCatalogTransaction(dependencies.firestore, async (context) => {
+  async execute({ data: edit }, dependencies) {
+    // Before the write, so that no device receives a mark whose previews do not exist yet.
+    if (edit.product.textureImageKey) await ensureRoomPreviews(dependencies, edit.product);
+    return runCatalogTransaction(dependencies.firestore, async (context) => {
       const options = { edits: [edit], fields: PRODUCT_FIELDS };
       const writeProduct = await createProductWriter(dependencies, context, options);
       return { revision: writeProduct(edit) };
-    }),
+    });
+  },
 });

@@ -1,15 +1,13 @@
-/** Converts an uploaded file to WebP renditions. */
+/** Encodes a decoded image as WebP renditions. */
 import { RENDITION_EDGES } from '@marmar/domain';
-
-import { decodeImage } from './decodeImage.js';
 
 // A Firestore document holds 1,048,576 bytes, its path and field names included.
 const MAX_RENDITION_BYTE_COUNT = 1_000_000;
 const WEBP_QUALITIES = [78, 60, 40, 20, 5];
 
 /** Speckled granite compresses badly, so the quality drops until the rendition fits a document. */
-async function encodeRendition(fileBytes, edge) {
-  const image = await decodeImage(fileBytes, edge);
+async function encodeRendition(sourceImage, edge) {
+  const image = sourceImage.clone().resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
   for (const quality of WEBP_QUALITIES) {
     const bytes = await image.webp({ quality }).toBuffer();
     if (bytes.length <= MAX_RENDITION_BYTE_COUNT) return bytes;
@@ -17,12 +15,12 @@ async function encodeRendition(fileBytes, edge) {
   throw new RangeError(`rendition of edge ${edge} exceeds ${MAX_RENDITION_BYTE_COUNT} bytes`);
 }
 
-/** Returns `[{ rendition, bytes }]`. */
-export function createRenditions(fileBytes) {
+/** `image` is a sharp instance. Resolves to `[{ rendition, bytes }]`. */
+export function createRenditions(image) {
   return Promise.all(
     Object.entries(RENDITION_EDGES).map(async ([rendition, edge]) => ({
       rendition,
-      bytes: await encodeRendition(fileBytes, edge),
+      bytes: await encodeRendition(image, edge),
     })),
   );
 }

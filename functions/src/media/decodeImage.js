@@ -1,11 +1,7 @@
 /** Decodes an uploaded JPEG, PNG or WebP file to upright sRGB pixels, which carry no metadata. */
 import { assertImageSize, DomainError } from '@marmar/domain';
-import sharp from 'sharp';
 
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'],
-});
+import { loadSharp } from './loadSharp.js';
 
 function throwDecodeError(error) {
   throw new DomainError('image-invalid', `file is not a JPEG, PNG or WebP image: ${error.message}`);
@@ -16,6 +12,7 @@ function throwDecodeError(error) {
  * header, before any decoding.
  */
 export async function decodeImage(fileBytes, maxEdge) {
+  const sharp = await loadSharp();
   const { width, height } = await sharp(fileBytes, { limitInputPixels: false })
     .metadata()
     .catch(throwDecodeError);

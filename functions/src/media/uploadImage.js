@@ -1,11 +1,18 @@
 /** Stores an image's renditions under the hash of its content. */
 import { createHash } from 'node:crypto';
 
-import { assertImageSize, DomainError, STAFF_ROLES, uploadImageSchema } from '@marmar/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import {
+  assertImageSize,
+  DomainError,
+  RENDITION_EDGES,
+  STAFF_ROLES,
+  uploadImageSchema,
+} from '@marmar/domain';
 
 import { defineCallable } from '../callable.js';
 import { createRenditions } from './createRenditions.js';
+import { decodeImage } from './decodeImage.js';
+import { storeImages } from './storeImages.js';
 
 // 128 bits: every device stores every key, so a longer one would only enlarge the catalog.
 const IMAGE_KEY_LENGTH = 32;
@@ -20,20 +27,16 @@ function decodeFile(base64) {
 export const uploadImage = defineCallable({
   roles: STAFF_ROLES,
   schema: uploadImageSchema,
-  async execute({ data }, { firestore, getNow }) {
+  async execute({ data }, dependencies) {
     const fileBytes = decodeFile(data.base64);
     const imageKey = createHash('sha256')
       .update(fileBytes)
       .digest('hex')
       .slice(0, IMAGE_KEY_LENGTH);
-    const imageReference = firestore.doc(`images/${imageKey}`);
-    if ((await imageReference.get()).exists) return { imageKey };
+    if ((await dependencies.firestore.doc(`images/${imageKey}`).get()).exists) return { imageKey };
 
-    const batch = firestore.batch();
-    for (const { rendition, bytes } of await createRenditions(fileBytes)) {
-      batch.set(imageReference.collection('renditions').doc(rendition), { bytes });
-    }
-    await batch.set(imageReference, { createdAt: Timestamp.fromDate(getNow()) }).commit();
+    const renditions = await createRenditions(await decodeImage(fileBytes, RENDITION_EDGES.zoom));
+    await storeImages(dependencies, [{ imageKey, renditions }]);
     return { imageKey };
   },
 });

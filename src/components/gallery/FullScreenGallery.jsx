@@ -17,7 +17,17 @@ import { ZoomableImage } from './ZoomableImage';
 const ZOOM_STEP = 2;
 const WHEEL_PIXELS_PER_STEP = 300;
 
-export function FullScreenGallery({ name, imageKeys, index, onIndexChange, onClose }) {
+/** `note` and `headerEnd` are shown with every image. `imageNames` label the thumbnails. */
+export function FullScreenGallery({
+  name,
+  note,
+  headerEnd,
+  imageKeys,
+  imageNames,
+  index,
+  onIndexChange,
+  onClose,
+}) {
   const styles = useThemedStyles(createStyles);
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -76,8 +86,16 @@ export function FullScreenGallery({ name, imageKeys, index, onIndexChange, onClo
                 {name}
               </AppText>
             </View>
+            <View style={styles.headerEnd}>{headerEnd}</View>
           </View>
-          <GalleryControls {...{ imageKeys, index, onIndexChange, bottomInset }}>
+          {Boolean(note) && (
+            <View style={styles.note}>
+              <AppText variant="caption" color="onImage" align="center">
+                {note}
+              </AppText>
+            </View>
+          )}
+          <GalleryControls {...{ imageKeys, imageNames, index, onIndexChange, bottomInset }}>
             <RoundButton
               variant="glass"
               icon="add"
@@ -107,6 +125,16 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.sm,
       padding: spacing.md,
       pointerEvents: 'box-none',
+    },
+    headerEnd: { marginStart: 'auto' },
+    note: {
+      alignSelf: 'center',
+      marginHorizontal: spacing.md,
+      paddingHorizontal: spacing.gutter,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.md,
+      backgroundColor: colors.imageScrim,
+      pointerEvents: 'none',
     },
     title: {
       flexShrink: 1,

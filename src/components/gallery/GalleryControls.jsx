@@ -6,7 +6,14 @@ import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { PressableScale, Row } from '../ui';
 
-export function GalleryControls({ imageKeys, index, onIndexChange, bottomInset, children }) {
+export function GalleryControls({
+  imageKeys,
+  imageNames,
+  index,
+  onIndexChange,
+  bottomInset,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={[styles.controls, { bottom: bottomInset }]}>
@@ -21,7 +28,10 @@ export function GalleryControls({ imageKeys, index, onIndexChange, bottomInset, 
             <PressableScale
               key={imageIndex}
               role="radio"
-              aria-label={strings.gallery.imageLabel(imageIndex + 1, imageKeys.length)}
+              aria-label={
+                imageNames?.[imageIndex] ??
+                strings.gallery.imageLabel(imageIndex + 1, imageKeys.length)
+              }
               aria-checked={imageIndex === index}
               onPress={() => onIndexChange(imageIndex)}
               style={[styles.thumbnail, imageIndex === index && styles.selectedThumbnail]}

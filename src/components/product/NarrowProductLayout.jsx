@@ -1,5 +1,5 @@
 /** Product Detail on a phone: an edge-to-edge gallery under a header that fades in on scroll. */
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { animationDriver } from '../../theme/motion';
 import { FloatingFooter } from '../catalog/FloatingFooter';
 import { CompareBar } from '../compare/CompareBar';
 import { ProductGallery } from '../gallery/ProductGallery';
+import { RoomPreviews } from '../previews/RoomPreviews';
 import { AppText, OfflineBanner, RoundButton, Row } from '../ui';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductButtons } from './ProductButtons';
@@ -29,6 +30,7 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
   const { isCompared } = useCompareToggle(product.id);
   const [scrollY] = useState(() => new Animated.Value(0));
   const [footerHeight, setFooterHeight] = useState(0);
+  const roomPreviews = useMemo(() => <RoomPreviews product={product} />, [product]);
   const galleryHeight = Math.round(height * GALLERY_HEIGHT_SHARE);
   const headerOpacity = scrollY.interpolate({
     inputRange: [galleryHeight * 0.4, galleryHeight * 0.65],
@@ -66,7 +68,7 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
         />
         <View style={styles.panel}>
           <OfflineBanner />
-          <ProductSpecs product={product} />
+          <ProductSpecs product={product}>{roomPreviews}</ProductSpecs>
           <SimilarProducts product={product} />
         </View>
       </Animated.ScrollView>

@@ -8,7 +8,7 @@ import { ProductFilters } from '../../components/admin/products/ProductFilters';
 import { ProductList } from '../../components/admin/products/ProductList';
 import { SetupGuide } from '../../components/admin/products/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import { AppButton, EmptyState, Row, Screen } from '../../components/ui';
+import { AppButton, ChipRow, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import {
   DEFAULT_PRODUCT_CRITERIA,
@@ -24,6 +24,7 @@ const BULK_ACTIONS = [
     label: strings.productAdmin.spreadsheet,
   },
   { href: '/admin/products/photos', icon: 'images-outline', label: strings.productAdmin.photos },
+  { href: '/admin/products/previews', icon: 'home-outline', label: strings.textureAdmin.open },
 ];
 
 export function AdminProductsScreen() {
@@ -41,7 +42,7 @@ export function AdminProductsScreen() {
       variant="secondary"
       isCompact
       onPress={() => router.push(href)}
-      style={!isWide && { flex: 1 }}
+      style={!isWide && { flexGrow: 1 }}
       {...buttonProps}
     />
   ));
@@ -64,7 +65,7 @@ export function AdminProductsScreen() {
       header={
         hasProducts && (
           <>
-            {!isWide && <Row align="stretch">{bulkButtons}</Row>}
+            {!isWide && <ChipRow>{bulkButtons}</ChipRow>}
             <ProductFilters
               criteria={criteria}
               productsByFilter={productsByFilter}

@@ -3,8 +3,7 @@
  * iOS it cannot load a local file.
  */
 import { runWithTimeout } from '../../utils/runWithTimeout';
-import { encodePhoto } from '../encodePhoto';
-import { readImageResponse } from './readImageResponse';
+import { fetchImage } from './fetchImage';
 
 const IMAGE_TIMEOUT_MS = 5000;
 
@@ -12,13 +11,8 @@ const IMAGE_TIMEOUT_MS = 5000;
 const LOGO_OPTIONS = { rendition: 'zoom', format: 'png', maxEdge: 720 };
 const STONE_OPTIONS = { rendition: 'thumbnail', format: 'jpeg', maxEdge: 240, quality: 0.8 };
 
-async function fetchDataUrl(mediaStore, imageKey, { rendition, ...encodingOptions }) {
-  const response = await fetch(mediaStore.urlFor(imageKey, rendition));
-  if (!response.ok) throw new Error(`image ${imageKey} has HTTP status ${response.status}`);
-  const { base64, mimeType } = await encodePhoto(
-    await readImageResponse(response),
-    encodingOptions,
-  );
+async function fetchDataUrl(mediaStore, imageKey, options) {
+  const { base64, mimeType } = await fetchImage(mediaStore, imageKey, options);
   return `data:${mimeType};base64,${base64}`;
 }
 

@@ -29,22 +29,25 @@ export function getPhotoName(photo) {
   return photo.fileName ?? strings.imageAdmin.unnamed;
 }
 
-export function UploadProgress({ progress, onCancel }) {
+const UPLOAD_TEXTS = {
+  progress: strings.imageAdmin.progress,
+  cancel: strings.imageAdmin.cancel,
+  label: strings.imageAdmin.uploading,
+};
+
+export function UploadProgress({ progress, texts = UPLOAD_TEXTS, onCancel }) {
   if (!progress) return null;
   const { doneCount, totalCount } = progress;
   return (
     <Column gap="xs">
       <Row>
         <Column isFlexible>
-          <Caption>{strings.imageAdmin.progress(doneCount, totalCount)}</Caption>
+          <Caption>{texts.progress(doneCount, totalCount)}</Caption>
         </Column>
-        <AppButton variant="text" isCompact label={strings.imageAdmin.cancel} onPress={onCancel} />
+        <AppButton variant="text" isCompact label={texts.cancel} onPress={onCancel} />
       </Row>
       {/* The photo in transit counts as half, so that a single upload shows movement too. */}
-      <ProgressBar
-        label={strings.imageAdmin.uploading}
-        fraction={Math.min(1, (doneCount + 0.5) / totalCount)}
-      />
+      <ProgressBar label={texts.label} fraction={Math.min(1, (doneCount + 0.5) / totalCount)} />
     </Column>
   );
 }

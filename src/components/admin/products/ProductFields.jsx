@@ -9,7 +9,7 @@ import { ProductField } from './ProductField';
 
 const BASIC_NAMES = ['categoryId', 'aliases', 'description'];
 const STATE_NAMES = ['inStock', 'active'];
-const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys'];
+const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys', 'textureImageKey'];
 const SPEC_PAIRS = [
   ['type', 'finish'],
   ['colorFamily', 'origin'],

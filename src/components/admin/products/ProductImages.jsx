@@ -1,4 +1,4 @@
-/** A product's images in display order: add, reorder and remove. The first is the main image. */
+/** A product's images in display order, the main one first: add, reorder, remove and mark. */
 import { MAX_PRODUCT_IMAGE_COUNT } from '@marmar/domain';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -6,17 +6,26 @@ import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { StoneImage } from '../../catalog/StoneImage';
+import { Checkbox } from '../../form';
 import { AppButton, Card, RoundButton, Row, Tag } from '../../ui';
 import { FormSection } from '../editing/FormSection';
 import { UploadStatus } from '../editing/UploadStatus';
+import { TexturePreviews } from './TexturePreviews';
 
-function ImageTile({ imageKeys, index, onChange }) {
+function ImageTile({ imageKeys, index, textureField, onChange }) {
   const styles = useThemedStyles(createStyles);
   const imageKey = imageKeys[index];
   const name = strings.imageAdmin.numbered(index + 1);
   const otherKeys = imageKeys.filter((key) => key !== imageKey);
   const moveTo = (targetIndex) =>
     onChange([...otherKeys.slice(0, targetIndex), imageKey, ...otherKeys.slice(targetIndex)]);
+  const isTexture = imageKey === textureField.value;
+
+  function removeImage() {
+    if (isTexture) textureField.onChange('');
+    onChange(otherKeys);
+  }
+
   return (
     <Card isPadded={false} style={styles.tile}>
       <StoneImage imageKey={imageKey} label={name} style={styles.image} />
@@ -34,7 +43,7 @@ function ImageTile({ imageKeys, index, onChange }) {
           icon="trash-outline"
           color="muted"
           label={strings.imageAdmin.remove(name)}
-          onPress={() => onChange(otherKeys)}
+          onPress={removeImage}
         />
         <RoundButton
           variant="plain"
@@ -44,19 +53,34 @@ function ImageTile({ imageKeys, index, onChange }) {
           onPress={() => moveTo(index + 1)}
         />
       </Row>
+      <Checkbox
+        isCompact
+        label={strings.textureAdmin.mark}
+        accessibleName={strings.textureAdmin.markImage(name)}
+        isChecked={isTexture}
+        onChange={(isChecked) => textureField.onChange(isChecked ? imageKey : '')}
+        style={styles.textureCheckbox}
+      />
     </Card>
   );
 }
 
 export function ProductImages({ control, uploads }) {
   const { value: imageKeys, onChange } = useController({ control, name: 'imageKeys' }).field;
+  const textureField = useController({ control, name: 'textureImageKey' }).field;
   const freeSlotCount = MAX_PRODUCT_IMAGE_COUNT - imageKeys.length - uploads.failures.length;
   return (
     <FormSection title={strings.imageAdmin.title} hint={strings.imageAdmin.limits}>
       {imageKeys.length > 0 && (
         <Row gap="gutter" isWrapping>
           {imageKeys.map((imageKey, index) => (
-            <ImageTile key={imageKey} imageKeys={imageKeys} index={index} onChange={onChange} />
+            <ImageTile
+              key={imageKey}
+              imageKeys={imageKeys}
+              index={index}
+              textureField={textureField}
+              onChange={onChange}
+            />
           ))}
         </Row>
       )}
@@ -69,13 +93,24 @@ export function ProductImages({ control, uploads }) {
         isDisabled={freeSlotCount <= 0}
         onPress={() => uploads.addPhotos(freeSlotCount)}
       />
+      {imageKeys.length > 0 && (
+        <TexturePreviews
+          control={control}
+          textureImageKey={imageKeys.find((imageKey) => imageKey === textureField.value)}
+        />
+      )}
     </FormSection>
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     tile: { width: '47.5%', maxWidth: 168, borderRadius: radii.md },
     image: { aspectRatio: 4 / 3 },
+    textureCheckbox: {
+      paddingHorizontal: spacing.gutter,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
     mainTag: { position: 'absolute', top: spacing.sm, start: spacing.sm },
   });

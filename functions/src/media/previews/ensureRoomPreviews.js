@@ -1,0 +1,28 @@
+import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/roomPreviews';
+
+import { storeImages } from '../storeImages.js';
+
+/**
+ * Stores every scene's preview of `stone`, which is `{ textureImageKey, type }`, unless they are
+ * stored. Resolves to false when `textureImageKey` names no stored image.
+ */
+export async function ensureRoomPreviews(dependencies, stone) {
+  const { firestore } = dependencies;
+  // The scenes share a commit, so one of them shows that all exist.
+  const firstKey = getPreviewKey(stone, ROOM_SCENES[0]);
+  if ((await firestore.doc(`images/${firstKey}`).get()).exists) return true;
+  const photo = await firestore.doc(`images/${stone.textureImageKey}/renditions/zoom`).get();
+  if (!photo.exists) return false;
+
+  // Imported on first use, so that no cold start builds its lookup tables.
+  const { renderPreviews } = await import('./renderPreviews.js');
+  const previews = await renderPreviews(photo.get('bytes'), stone.type, ROOM_SCENES);
+  await storeImages(
+    dependencies,
+    previews.map(({ scene, renditions }) => ({
+      imageKey: getPreviewKey(stone, scene),
+      renditions,
+    })),
+  );
+  return true;
+}
