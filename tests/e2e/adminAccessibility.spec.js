@@ -149,6 +149,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
     buffer: Buffer.from('الاسم,سعر 20 مم\nجلالة,700\nخامة مجهولة,500'),
   });
   await expectAccessible(page.getByText('خامة مجهولة'));
+  await auditRoute('/admin/products/prices', getButton(page, 'مراجعة التعديل'));
   await auditRoute('/admin/products/photos', getButton(page, 'اختيار الصور'));
   await pickFiles(
     page,
