@@ -1,6 +1,7 @@
 import { getPhoneKey } from '@marmar/domain';
 
 import { seedCart } from './support/cart.js';
+import { getNoteField } from './support/dashboard.js';
 import { expect, generatePhone, signIn, test } from './support/index.js';
 import { clickButton, getTextbox } from './support/locators.js';
 
@@ -40,7 +41,7 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
 
   await clickButton(page, 'تسجيل الطلب');
   await expect(page.getByText('أضف بندًا واحدًا على الأقل.')).toBeVisible();
-  await expect(getTextbox(page, 'الاسم')).toBeFocused();
+  await expect(getTextbox(page, 'رقم الهاتف')).toBeFocused();
   await fillCaller(page, phone);
 
   await clickButton(page, 'رجوع');
@@ -62,6 +63,8 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
     { assigneeId: staff.uid, userId: null, items: [{ productId: 'galala', quantity: 30 }] },
   ]);
   await expect(page.getByRole('heading', { name: docs[0].get('number') })).toBeVisible();
+  // The loading screen has the same heading, and its Back button may unmount during a click.
+  await expect(getNoteField(page)).toBeAttached();
 
   await clickButton(page, 'رجوع');
   await clickButton(page, 'طلب هاتفي');
