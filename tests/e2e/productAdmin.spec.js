@@ -152,7 +152,7 @@ test('an edit survives every attempt to leave, and a stale one is merged instead
   await expect(getButton(page, 'إزالة الصورة 1')).toBeVisible();
   await backend.updateProduct(product.id, {
     description: 'وصف أحدث',
-    imageKeys: ['galala'],
+    imageKeys: ['galala-slab'],
     pricesPerM2: { 20: 650, 30: 950 },
   });
   await getButton(page, 'حفظ').click();
@@ -166,7 +166,7 @@ test('an edit survives every attempt to leave, and a stale one is merged instead
   await expect(getTextbox(page, 'سعر المتر 1')).toHaveValue('700');
   await expect(getTextbox(page, 'سعر المتر 2')).toHaveValue('950');
   expect((await backend.readDocument(`products/${product.id}`)).imageKeys).toEqual([
-    'galala',
+    'galala-slab',
     expect.any(String),
   ]);
   await getTextbox(page, 'الوصف').fill('مسودة');
