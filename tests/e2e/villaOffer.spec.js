@@ -3,6 +3,7 @@ import { VILLA_LINES } from '../../dev/seed/villaLines.js';
 import { getInboxRow, sendOffer } from './support/dashboard.js';
 import { expect, signIn, test } from './support/index.js';
 import { clickButton } from './support/locators.js';
+import { printOffer } from './support/printing.js';
 
 const MAX_TAP_COUNT = 5;
 
@@ -55,6 +56,7 @@ test(`a villa becomes an offer in at most ${MAX_TAP_COUNT} taps, and is accepted
   page,
   openContext,
   backend,
+  consoleMonitor,
   createUser,
   createRequest,
 }) => {
@@ -107,4 +109,22 @@ test(`a villa becomes an offer in at most ${MAX_TAP_COUNT} taps, and is accepted
     offer: { total: baseTotal },
     offerResponses: [{ decision: 'accepted', total: acceptedTotal }],
   });
+
+  const acceptedTotalText = `${formatTotal(acceptedTotal)}\\sج.م`;
+  expect(await printOffer(customerPage, consoleMonitor)).toMatchObject({
+    text: expect.stringMatching(
+      new RegExp(
+        `الاختيار المعتمد: واجهة · ترافرتينو.*مع التركيب.*${staff.name}.*${acceptedTotalText}\\s+فقط`,
+        's',
+      ),
+    ),
+    loadedImageCount: VILLA_LINES.length + 1,
+  });
+  await page.evaluate(() => {
+    window.open = (url) => (window.openedUrl = url);
+  });
+  await clickButton(page, 'واتساب');
+  expect(new URL(await page.evaluate(() => window.openedUrl)).searchParams.get('text')).toMatch(
+    new RegExp(`${acceptedTotalText}\\n.*ترافرتينو.*مع التركيب`),
+  );
 });

@@ -5,6 +5,13 @@ export function buildOfferLine(requestedLine, fields) {
   return { ...requestedLine, kind: 'item', unitPrice: 650, ...fields };
 }
 
+/** The visible text of an offer document, or of a part of one. */
+export const extractText = (html) =>
+  html
+    .replace(/<head>.*<\/head>|[\u2066\u2069]/gs, '')
+    .replace(/(<[^>]+>|\s)+/g, ' ')
+    .trim();
+
 /** The offer is itemized when `fields` has `lines`. */
 export function buildOffer(fields) {
   const offer = {

@@ -16,7 +16,7 @@ const PAGINATION_MARKUP = `
 body { width: ${CONTENT_WIDTH}pt; }
 table, thead, tbody, tr { display: block; }
 tr { display: flex; }
-th:not([class]), td:not([class]) { flex: 1; }
+th:not([class]), td:not([class]) { flex: 1; min-width: 0; }
 </style>
 <script>
 // Forcing a layout starts the font loads, which then delay the load event.

@@ -33,7 +33,12 @@ function createChoiceView(line, offer, { countedLines }) {
     : formatChoiceType(line, offer);
   return {
     isExcluded: !isCounted,
-    choiceText: choiceText && joinDetails([choiceText, isCounted && strings.offerChoices.selected]),
+    choiceText:
+      choiceText &&
+      joinDetails([
+        choiceText,
+        isCounted ? strings.offerChoices.selected : strings.offerDocument.excluded,
+      ]),
   };
 }
 
@@ -41,14 +46,17 @@ function createLineView(line, stone) {
   return {
     kind: line.kind,
     name: formatLineTitle(line),
+    isService: line.kind === 'service',
     isAlternative: Boolean(line.baseLineId),
-    stoneText: stone && formatProductSummary({ ...stone, finish: line.finish ?? stone.finish }),
     details: [
-      line.worktop && formatWorktop(line.worktop),
+      stone && formatProductSummary({ ...stone, finish: line.finish ?? stone.finish }),
       formatLineAspects(line, ['finishing']),
       formatAlternatives(line),
     ].filter(Boolean),
-    drawingSvg: line.worktop && createWorktopDrawing(line.worktop, LIGHT_THEME).svg,
+    worktop: line.worktop && {
+      svg: createWorktopDrawing(line.worktop, LIGHT_THEME).svg,
+      text: formatWorktop(line.worktop),
+    },
     note: line.note,
     changeText: strings.offer.changes[line.change],
     requestedText: line.requestedText,

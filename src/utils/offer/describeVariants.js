@@ -10,15 +10,22 @@ const MAX_COMBINATION_COUNT = 8;
 export const getLineNumber = ({ lines }, lineId) => lines.findIndex(({ id }) => id === lineId) + 1;
 
 /** The line number tells apart two answers of one stone, such as its two thicknesses. */
-function formatAnswer(offer, choice, { label, line }) {
+function formatAnswer(offer, { label, line }) {
   if (!line) return label;
-  const lineText = strings.offerVariants.line(formatLineTitle(line), getLineNumber(offer, line.id));
-  return choice.type === 'option' ? strings.offerVariants.withLine(lineText) : lineText;
+  const [title, lineNumber] = [formatLineTitle(line), getLineNumber(offer, line.id)];
+  if (line.baseLineId)
+    return strings.offerVariants.alternativeLine(
+      title,
+      lineNumber,
+      getLineNumber(offer, line.baseLineId),
+    );
+  const lineText = strings.offerVariants.line(title, lineNumber);
+  return line.isOptional ? strings.offerVariants.withLine(lineText) : lineText;
 }
 
 const listAnswerGroups = (offer, selectedLineIds) =>
   describeChoices(offer, selectedLineIds).map((choice) =>
-    choice.answers.map((answer) => ({ ...answer, label: formatAnswer(offer, choice, answer) })),
+    choice.answers.map((answer) => ({ ...answer, label: formatAnswer(offer, answer) })),
   );
 
 const canListCombinations = (answerGroups) =>

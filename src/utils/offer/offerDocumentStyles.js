@@ -32,7 +32,7 @@ h1 { font-size: 19pt; }
 .company { flex: 1; }
 .company-name { font-size: 16pt; color: ${colors.primary}; }
 .contacts { display: flex; flex-wrap: wrap; column-gap: 12pt; }
-.reference { flex: none; text-align: end; }
+.reference { flex: none; padding-inline-end: 2pt; text-align: end; }
 .reference strong { font-size: 12pt; color: ${colors.gold}; }
 .state { margin-top: 12pt; padding: 6pt; border-radius: 6pt; text-align: center; color: ${colors.error}; background: ${tones.error}; }
 .state.accepted { color: ${colors.success}; background: ${tones.success}; }
@@ -43,19 +43,25 @@ h1 { font-size: 19pt; }
 dl div { display: flex; gap: 12pt; justify-content: space-between; align-items: baseline; }
 dt { flex: none; color: ${colors.muted}; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
-tr, footer section, .totals { break-inside: avoid; }
+tr, footer section { break-inside: avoid; }
+/* Chromium gives up break-inside to satisfy break-before, but never splits an inline block. */
+.unbreakable { display: inline-block; width: 100%; vertical-align: top; }
 h2, .group, .variants > p { break-after: avoid; }
-.alternative, .totals, .signatures { break-before: avoid; }
+/* The page that is signed always has a total. */
+.alternative, .totals, footer, .signatures { break-before: avoid; }
 th, td { padding: 4pt 6pt; text-align: start; vertical-align: top; }
 thead tr { font-size: 8.5pt; color: ${colors.onPrimary}; background: ${colors.primary}; }
 .group { font-size: 8.5pt; color: ${colors.primary}; background: ${colors.tint}; }
+.service td, .group th { padding-block: 2pt; }
 .excluded { background: ${colors.background}; }
 .description { display: flex; gap: 7pt; }
 .description > div { min-width: 0; }
 .thumbnail { flex: none; width: 32pt; height: 32pt; overflow: hidden; border: 0.5pt solid ${colors.border}; border-radius: 4pt; background: ${colors.background}; }
 .thumbnail img { display: block; width: 100%; height: 100%; object-fit: cover; }
 td { border-bottom: 0.75pt solid ${colors.border}; }
-td svg { display: block; max-width: 100%; height: auto; margin-top: 2pt; }
+/* A worktop's other cells have one line each, so its drawing extends under them. */
+.worktop { display: flex; gap: 12pt; align-items: center; width: 440pt; }
+.worktop svg { flex: none; }
 .index { width: 24pt; padding-inline-end: 0; white-space: nowrap; }
 .size { width: 76pt; }
 .quantity { width: 76pt; }
@@ -63,15 +69,16 @@ td svg { display: block; max-width: 100%; height: auto; margin-top: 2pt; }
 .amount { width: 86pt; white-space: nowrap; }
 dd.amount { width: 74pt; }
 .unpriced .size, .unpriced .quantity { width: 22%; }
+.excluded .amount strong { font-family: inherit; }
 td.index, .unavailable, .excluded .price, .excluded .amount { color: ${colors.muted}; }
 .unavailable .tag { color: ${colors.error}; background: ${tones.error}; }
-.totals { display: flex; gap: 24pt; justify-content: space-between; align-items: flex-end; flex-wrap: wrap; row-gap: 0; padding-top: 10pt; }
-.totals > div { flex: 1; padding-bottom: 6pt; }
+.total-columns { display: flex; gap: 24pt; justify-content: space-between; align-items: flex-end; padding-top: 10pt; }
+.total-columns > div { flex: 1; padding-bottom: 6pt; }
 .totals dl { flex: none; min-width: 226pt; }
 .totals dl div { padding: 2pt 6pt; }
 .totals dl .total { margin-top: 4pt; padding: 6pt; border-top: 1.5pt solid ${colors.goldBorder}; font-size: 13pt; background: ${tones.gold}; }
 .total strong { color: ${colors.gold}; }
-.words { width: 100%; padding: 5pt 6pt; text-align: center; background: ${tones.gold}; }
+.words { padding: 5pt 6pt; text-align: center; background: ${tones.gold}; }
 footer section, .variants { padding-top: 14pt; }
 .variants > p { margin-bottom: 4pt; }
 .variants .index { width: 46pt; color: inherit; }
@@ -79,6 +86,8 @@ footer section, .variants { padding-top: 14pt; }
 .checkbox { display: inline-block; width: 9pt; height: 9pt; margin-inline-end: 6pt; border: 0.75pt solid ${colors.fieldBorder}; border-radius: 2pt; vertical-align: -1pt; }
 .selected { background: ${tones.gold}; }
 .selected .checkbox { border: 3pt solid ${colors.primary}; }
+.conditions { display: flex; gap: 24pt; }
+.conditions div { flex: 1; }
 .signatures { display: flex; justify-content: space-between; }
-.signatures p { width: 36%; margin-top: 40pt; padding-top: 4pt; border-top: 0.75pt solid ${colors.fieldBorder}; text-align: center; }
+.signatures p { width: 36%; margin-top: 28pt; padding-top: 4pt; border-top: 0.75pt solid ${colors.fieldBorder}; text-align: center; }
 `;

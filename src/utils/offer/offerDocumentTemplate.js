@@ -18,7 +18,7 @@ const HEADER = `
   </div>
 </header>
 {{#voidReason}}<p class="state"><strong>${strings.offerDocument.notValid}: {{.}}</strong></p>{{/voidReason}}
-{{#isAccepted}}<p class="state accepted"><strong>${strings.offer.decisions.accepted}</strong></p>{{/isAccepted}}
+{{#isAccepted}}<p class="state accepted"><strong>${strings.offer.decisions.accepted}</strong>{{#selectionText}}<br>{{.}}{{/selectionText}}</p>{{/isAccepted}}
 <div class="summary">
   <section>
     {{#contact}}
@@ -42,8 +42,22 @@ const HEADER = `
     <div><dt>{{#voidReason}}${strings.offerDocument.endDate}{{/voidReason}}{{^voidReason}}${strings.offerDocument.validUntil}{{/voidReason}}</dt><dd>{{validUntil}}</dd></div>
     {{#salesperson}}<div><dt>${strings.offerDocument.salesperson}</dt><dd><bdi>{{name}}</bdi></dd></div>{{/salesperson}}
     <div><dt>${strings.offer.total}</dt><dd><strong>{{total}}</strong></dd></div>
+    {{#variants}}<div class="caption"><dd>${strings.offerVariants.totalNote}</dd></div>{{/variants}}
   </dl>
 </div>`;
+
+const LINE_DESCRIPTION = `
+<div class="description">
+  {{#hasThumbnail}}<div class="thumbnail">{{#imageUrl}}<img src="{{.}}" alt="">{{/imageUrl}}</div>{{/hasThumbnail}}
+  <div>
+    <strong><bdi>{{name}}</bdi></strong>
+    {{#choiceText}}<span class="tag choice">{{.}}</span>{{/choiceText}}
+    {{#details}}<p class="caption">{{.}}</p>{{/details}}
+    {{#note}}<p class="caption multiline">{{.}}</p>{{/note}}
+    {{#changeText}}<p class="caption"><span class="tag">{{.}}</span> {{requestedText}}</p>{{/changeText}}
+  </div>
+</div>
+{{#worktop}}<div class="worktop">{{{svg}}}<p class="caption">{{text}}</p></div>{{/worktop}}`;
 
 const LINE_TABLE = `
 <table class="lines{{^isItemized}} unpriced{{/isItemized}}">
@@ -64,28 +78,12 @@ const LINE_TABLE = `
     {{#isFirstService}}<tr class="group"><th colspan="6">${strings.offerLines.services}</th></tr>{{/isFirstService}}
     <tr class="{{kind}}{{#isAlternative}} alternative{{/isAlternative}}{{#isExcluded}} excluded{{/isExcluded}}">
       <td class="index">{{lineNumber}}</td>
-      <td>
-        <div class="description">
-          {{#hasThumbnail}}<div class="thumbnail">{{#imageUrl}}<img src="{{.}}" alt="">{{/imageUrl}}</div>{{/hasThumbnail}}
-          <div>
-            <strong><bdi>{{name}}</bdi></strong>
-            {{#choiceText}}<span class="tag choice">{{.}}</span>{{/choiceText}}
-            <p class="caption">{{stoneText}}</p>
-          </div>
-        </div>
-        {{#details}}<p class="caption">{{.}}</p>{{/details}}
-        {{{drawingSvg}}}
-        {{#note}}<p class="caption multiline">{{.}}</p>{{/note}}
-        {{#changeText}}<p class="caption"><span class="tag">{{.}}</span> {{requestedText}}</p>{{/changeText}}
-      </td>
-      <td class="size"><p>{{size}}</p><p class="caption">{{thickness}}</p></td>
+      <td{{#isService}} colspan="2"{{/isService}}>${LINE_DESCRIPTION}</td>
+      {{^isService}}<td class="size"><p>{{size}}</p><p class="caption">{{thickness}}</p></td>{{/isService}}
       <td class="quantity">{{quantity}}{{#areaText}}<p class="caption">{{.}}</p>{{/areaText}}</td>
       {{#isItemized}}
       <td class="price">{{unitPrice}}</td>
-      <td class="amount">
-        {{^isExcluded}}<strong>{{amount}}</strong>{{/isExcluded}}
-        {{#isExcluded}}{{amount}}<p class="caption">${strings.offerDocument.excluded}</p>{{/isExcluded}}
-      </td>
+      <td class="amount"><strong>{{amount}}</strong></td>
       {{/isItemized}}
     </tr>
     {{/lines}}
@@ -93,17 +91,19 @@ const LINE_TABLE = `
 </table>`;
 
 const TOTALS = `
-<div class="totals">
-  <div>
-    <p>{{selectionText}}</p>
-    <p class="caption">{{^voidReason}}${strings.offerDocument.validityNote('{{validUntil}}')}{{/voidReason}}</p>
+<div class="totals"><div class="unbreakable">
+  <div class="total-columns">
+    <div>
+      <p>{{selectionText}}</p>
+      <p class="caption">{{^voidReason}}${strings.offerDocument.validityNote('{{validUntil}}')}{{/voidReason}}</p>
+    </div>
+    <dl>
+      {{#totalRows}}<div><dt>{{label}}</dt><dd class="amount"><bdi dir="ltr">{{amount}}</bdi></dd></div>{{/totalRows}}
+      <div class="total"><dt><strong>${strings.offer.total}</strong></dt><dd><strong>{{total}}</strong></dd></div>
+    </dl>
   </div>
-  <dl>
-    {{#totalRows}}<div><dt>{{label}}</dt><dd class="amount"><bdi dir="ltr">{{amount}}</bdi></dd></div>{{/totalRows}}
-    <div class="total"><dt><strong>${strings.offer.total}</strong></dt><dd><strong>{{total}}</strong></dd></div>
-  </dl>
   <p class="words">{{totalInWords}}</p>
-</div>`;
+</div></div>`;
 
 const VARIANT_TABLE = `
 <section class="variants">
@@ -133,8 +133,10 @@ const VARIANT_TABLE = `
 
 const FOOTER = `
 <footer>
-  {{#notes}}<section><h2>${strings.common.fields.notes}</h2><p class="multiline">{{.}}</p></section>{{/notes}}
-  {{#terms}}<section><h2>${strings.offerDocument.terms}</h2><p class="multiline">{{.}}</p></section>{{/terms}}
+  <section class="conditions">
+    {{#notes}}<div><h2>${strings.common.fields.notes}</h2><p class="multiline">{{.}}</p></div>{{/notes}}
+    {{#terms}}<div><h2>${strings.offerDocument.terms}</h2><p class="multiline">{{.}}</p></div>{{/terms}}
+  </section>
   <section class="signatures caption">
     <p>${strings.offerDocument.companySignature}</p>
     <p>${strings.offerDocument.customerSignature}</p>

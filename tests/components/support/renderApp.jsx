@@ -55,16 +55,16 @@ export const createNotificationApi = (unreadNotifications = []) => ({
 });
 
 /** The overrides that sign a staff member in. */
-export function createStaffServices() {
+export function createStaffServices(role = 'staff') {
   const staff = {
     uid: 'staff',
     id: 'staff',
     email: 'staff@marmar.test',
     name: 'موظف',
-    role: 'staff',
+    role,
   };
   return {
-    authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => 'staff' },
+    authApi: { watchUser: createConstantWatcher(staff), fetchRoleClaim: async () => role },
     profileApi: { watchProfile: createConstantWatcher(staff) },
     migrationApi: {
       migrateStoredData: jest.fn(async () => {}),

@@ -2,8 +2,11 @@ import { migrateRequest } from '@marmar/domain';
 
 import { formatMoney, formatQuantity } from '../../../src/i18n/format.js';
 import { formatLineSize, formatLineTitle } from '../../../src/i18n/lineText.js';
+import { formatFixedAmount } from '../../../src/i18n/numbers.js';
+import { createOfferDocument } from '../../../src/utils/offer/createOfferDocument.js';
 import { describeOfferLines, describeOfferTotals } from '../../../src/utils/offer/describeOffer.js';
 import displayedFigures from '../../fixtures/stored/1.1.0/displayedFigures.json';
+import { extractText } from '../../support/offers.js';
 import { omitPersonalFields } from '../../support/personalFields.js';
 import { readFirestoreFixture } from '../../support/storedFixtures.js';
 
@@ -40,5 +43,28 @@ test.each(Object.entries(expectedFigures))(
       })),
     ).toMatchObject(offers.map(({ state, ...figures }) => figures));
     expect(migrateRequest(request)).toEqual(request);
+  },
+);
+
+test.each(
+  Object.entries(expectedFigures).flatMap(([requestId, { offers }]) =>
+    offers.map((figures) => ({ requestId, ...figures })),
+  ),
+)(
+  'offer $version of request $requestId of version 1.1.0 prints the same figures',
+  ({ requestId, version, lines = [], totalRows, totalText }) => {
+    const request = migrateRequest(documents[`requests/${requestId}`]);
+    const storedOffer = request.offerHistory?.[version - 1] ?? request.offer;
+    const offer = { ...storedOffer, sentAt: storedOffer.sentAt.toMillis(), company: {} };
+    const text = extractText(createOfferDocument({ request, offer, nowMs: null }).html);
+    for (const expectedText of [
+      ...lines
+        .filter((line) => line.amount !== undefined)
+        .map((line) => [line.unitPrice, line.amount].map(formatFixedAmount).join(' ')),
+      ...totalRows.map(({ label, amount }) => `${label} ${formatFixedAmount(amount)}`),
+      `الإجمالي ${totalText} فقط`,
+    ]) {
+      expect(text).toContain(extractText(expectedText));
+    }
   },
 );

@@ -1,7 +1,7 @@
 import { assignLineIds } from '@marmar/domain';
 
 import { createOfferDocument } from '../../../src/utils/offer/createOfferDocument.js';
-import { buildOffer, buildOfferLine } from '../../support/offers.js';
+import { buildOffer, buildOfferLine, extractText } from '../../support/offers.js';
 
 const COMPANY_SETTINGS = {
   name: 'شركة رخام تجريبية',
@@ -25,15 +25,10 @@ const LINES = [
   { id: 'delivery', kind: 'service', label: 'نقل', quantity: 1, unitPrice: 3250 },
 ];
 
-const extractText = (html) =>
-  html
-    .replace(/<head>.*<\/head>|[\u2066\u2069]/gs, '')
-    .replace(/(<[^>]+>|\s)+/g, ' ')
-    .trim();
-
 function renderDocument({
   offer = buildOffer(),
   request,
+  images,
   companySettings = COMPANY_SETTINGS,
 } = {}) {
   const { html, baseName } = createOfferDocument({
@@ -46,6 +41,7 @@ function renderDocument({
       ...request,
     },
     offer: { ...offer, company: companySettings },
+    images,
     nowMs: Date.parse('2027-01-07T22:30Z'),
   });
   const rows = html.match(/<tr class.*?<\/tr>/gs).map(extractText);
@@ -59,6 +55,7 @@ test('lists lines in all four units with their prices, and totals with VAT', () 
     '2 جلالة 20 mm 85 متر طولي 650.00 55,250.00',
     '3 أسوان 12 لوحًا 1,500.00 18,000.00',
     '4 صني غير متاح 3 قطع — —',
+    'الخدمات',
     '5 نقل 1 3,250.00 3,250.00',
   ]);
   expect(text).toContain(
@@ -152,10 +149,14 @@ test('escapes every typed field and keeps its line breaks', () => {
   const { html } = renderDocument({
     offer: buildOffer({
       notes: typedText,
-      lines: [buildOfferLine(line, { productId: 'e' }), { ...LINES[4], label: typedText }],
+      salesperson: fillFields('name'),
+      lines: [
+        buildOfferLine(line, { productId: 'e' }),
+        { ...LINES[4], label: typedText, isOptional: true },
+      ],
     }),
     request: {
-      ...fillFields('projectName', 'projectCity'),
+      ...fillFields('projectName', 'projectCity', 'siteAddress'),
       items: [line],
       guest: fillFields('name', 'company', 'phone', 'email'),
     },
@@ -163,7 +164,7 @@ test('escapes every typed field and keeps its line breaks', () => {
   });
   const escapedText = '&lt;b&gt;x&lt;&#x2F;b&gt;\n&#x3D;1+1 a&amp;b#c {{total}}';
   expect(html).not.toContain('<b>');
-  expect(html.split(escapedText).length - 1).toBe(18);
+  expect(html.split(escapedText).length - 1).toBe(23);
 });
 
 test('renders without company settings and after the account was deleted', () => {
@@ -185,7 +186,32 @@ test('prints every detail of a line, with the drawing of its worktop', () => {
   ];
   const { html } = renderDocument({ request: { items } });
   expect(extractText(html)).toContain(
-    'رخامة حوض · جلالة مستقيمة · 120 cm · عمق 55 cm · فتحة حوض · طول الحرف 1.2 m تشطيب مطفي · مشطوف بديل مطلوب: صني، سيلفيا',
+    'رخامة حوض · جلالة تشطيب مطفي · مشطوف بديل مطلوب: صني، سيلفيا 55 120 مستقيمة · 120 cm · عمق 55 cm · فتحة حوض · طول الحرف 1.2 m',
   );
   expect(html).toMatch(/<svg .*>120<\/text>.*<\/svg>/);
+});
+
+test("prints the logo, the salesperson, each stone's image and origin, units and the total in words", () => {
+  const stone = { type: 'marble', finish: 'polished', origin: 'IT' };
+  const { html, rows, text } = renderDocument({
+    offer: buildOffer({
+      lines: [
+        LINES[0],
+        { ...LINES[1], finish: 'honed' },
+        { ...LINES[4], unit: 'trip', quantity: 3 },
+      ],
+      stones: { a: stone, b: { ...stone, origin: 'EG' } },
+      salesperson: { name: 'موظف تجريبي' },
+      discountAmount: 0.5,
+    }),
+    images: { logoUrl: 'data:logo', stoneUrls: { a: 'data:stone', b: null } },
+  });
+  expect(html.match(/(?<=src=")[^"]*/g)).toEqual(['data:logo', 'data:stone']);
+  expect(rows[0]).toContain('كرارة رخام · لامع · إيطاليا');
+  expect(rows[1]).toContain('جلالة رخام · مطفي · مصر');
+  expect(rows.at(-1)).toBe('3 نقل 3 نقلات 3,250.00 9,750.00');
+  expect(text).toContain('مسؤول المبيعات موظف تجريبي');
+  expect(text).toContain(
+    '169,999.50 ج.م فقط مائة وتسعة وستون ألفًا وتسعمائة وتسعة وتسعون جنيهًا مصريًا وخمسون قرشًا لا غير',
+  );
 });

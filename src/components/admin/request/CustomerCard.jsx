@@ -1,5 +1,6 @@
 /** Who sent a request, their notes, and the buttons that contact them. */
 import { getRequestContact } from '@marmar/domain';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsWideRequestPane } from '../../../hooks/layout/useIsWideLayout';
@@ -20,6 +21,11 @@ export function CustomerCard({ request }) {
   const nowMs = useServerNow();
   const { number, guest, projectName, projectCity, contactMethod, notes } = request;
   const contact = getRequestContact(request);
+  // The message prices every choice of the offer.
+  const message = useMemo(
+    () => getRequestContact(request) && createCustomerMessage(request, nowMs),
+    [request, nowMs],
+  );
   const {
     name = strings.staffRequest.deletedCustomer,
     company,
@@ -61,7 +67,7 @@ export function CustomerCard({ request }) {
             phone={phone}
             email={email}
             subject={strings.staffRequest.requestMessage(number)}
-            body={createCustomerMessage(request, nowMs)}
+            body={message}
           />
         )}
       </Column>
