@@ -4,6 +4,7 @@ export const inbox = {
   search: 'اسم أو مشروع أو رقم',
   phoneRequest: 'طلب هاتفي',
   viewFilter: 'الطلبات المعروضة',
+  otherViews: 'باقي الحالات',
   views: { all: 'الكل', followUp: 'للمتابعة', flagged: 'مشتبه فيها', spam: 'وهمية' },
   hints: {
     all: 'القيم التقديرية بأسعار القائمة، قبل الضريبة',
@@ -24,7 +25,7 @@ export const inbox = {
   showAll: 'عرض كل الطلبات',
   selectTitle: 'اختر طلبًا من القائمة',
   selectHint: 'راجع بنوده، وتواصل مع العميل، وأرسل عرض السعر من هنا.',
-  burst: (countText) => `${countText} من موجة طلبات مشتبه فيها`,
+  burst: (countText) => `دفعة مشتبه فيها من زوار: ${countText}`,
   review: 'مراجعة',
 };
 
@@ -85,7 +86,7 @@ export const customerHistory = {
   returning: 'عميل سابق',
   latest: (countText) => `آخر ${countText}`,
   won: (amountText) => `مبيعات ${amountText}`,
-  noSales: 'بلا مبيعات بعد',
+  noSales: 'بلا مبيعات',
   loadFailed: 'تعذّر تحميل طلبات العميل الأخرى.',
   recognized: (name) => `عميل سابق: ${name}`,
 };

@@ -1,7 +1,8 @@
 /** Matches photo file names to products by id, name or alias. Only whole names match. */
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { groupByKey } from './groupByKey';
 import { TYPE_BY_TOKEN } from './quantityTable/vocabulary';
-import { tokenizeText } from './search/tokenize';
 
 const EXTENSION_PATTERN = /(?:\.(?:jpe?g|jfif|png|webp|hei[cf]|avif|gif|bmp|tiff?))+$/i;
 // A longer number is more likely part of a trade name, such as G603.

@@ -51,6 +51,7 @@ test("shows a guest's request without a reload, and finds it by number, phone an
   await page.getByRole('checkbox', { name: 'المسندة إليّ' }).click();
   await expect(rows).toHaveText([new RegExp(number)]);
   await expect(page.getByRole('radio', { name: 'جديد 1', exact: true })).toBeVisible();
+  await getButton(page, 'باقي الحالات').click();
   await page.getByRole('radio', { name: 'ملغي' }).click();
 
   // Each search starts from a filter without matches, and ignores that filter.

@@ -2,7 +2,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { deleteUnsentAttachments } from '../attachments/attachmentStorage.js';
-import { removeStaffMember } from '../staff/removeStaffMember.js';
+import { removeStaffMember, unassignOpenRequests } from '../staff/removeStaffMember.js';
 import { anonymizeRequest } from './anonymizeRequest.js';
 import { readFormerContacts } from './formerContacts.js';
 
@@ -39,6 +39,7 @@ export async function eraseAccount(user, dependencies) {
     if (snapshot.get('number')) await anonymizeRequest(snapshot.id, contacts, dependencies);
   }
 
+  await unassignOpenRequests(user.uid, dependencies);
   await firestore.runTransaction((transaction) =>
     removeStaffMember(transaction, user.uid, dependencies),
   );

@@ -5,7 +5,7 @@ import { DomainError, MAX_NAME_LENGTH, omitUndefined, STAFF_ROLES } from '@marma
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { fetchMemberState } from './invitations.js';
-import { removeStaffMember } from './removeStaffMember.js';
+import { removeStaffMember, unassignOpenRequests } from './removeStaffMember.js';
 
 async function findUser(auth, email) {
   const { users } = await auth.getUsers([{ email }]);
@@ -90,6 +90,7 @@ export async function assignRole({ email, role, name }, dependencies) {
   // The app refreshes its token when the profile changes, so the claim is written first.
   await writeClaim(auth, user, role);
   try {
+    if (!isGrant) await unassignOpenRequests(uid, dependencies);
     await writeProfiles({ uid, email, role, name }, dependencies);
   } finally {
     // After a failed or concurrent change the profile decides: a mismatch would deny all access.

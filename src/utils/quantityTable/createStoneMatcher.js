@@ -2,9 +2,10 @@
  * Finds the one stone that a cell or a sentence names, using the search index's terms. Search ranks
  * anything plausible; this accepts a product only when it matches every word of the name.
  */
+import { stripArticle, tokenizeText } from '@marmar/domain/tokenize';
+
 import { groupByKey } from '../groupByKey';
 import { queryCatalog } from '../search';
-import { stripArticle, tokenizeText } from '../search/tokenize';
 import {
   COMMON_NAME_TOKENS,
   CONTEXT_TOKENS,

@@ -1,5 +1,6 @@
 /** What the rows of a bill take from the headings above them and from its general notes. */
-import { tokenizeText } from '../search/tokenize';
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { readLine } from './lines/readLine';
 import { createWordPattern } from './mentions/patterns';
 import { findLengthUnit } from './mentions/units';

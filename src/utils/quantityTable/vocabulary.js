@@ -1,7 +1,8 @@
 /** The words of a bill of quantities, as sets of search tokens. */
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { finishes, origins } from '../../i18n/vocabulary';
 import { ORIGIN_ALIASES } from '../search/originAliases';
-import { tokenizeText } from '../search/tokenize';
 
 const createTokenSet = (text) => new Set(tokenizeText(text));
 const createTokenMap = (textsByCode) =>

@@ -1,4 +1,4 @@
-import { tokenizeText } from './tokenize';
+import { tokenizeText } from '@marmar/domain/tokenize';
 
 const MAX_RECENT_SEARCHES = 8;
 const MIN_RECORDED_LENGTH = 2;

@@ -1,6 +1,7 @@
 /** Maps the cells of a header to column keys. */
 
-import { tokenizeText } from '../search/tokenize';
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { UNIT_MM_BY_TOKEN } from './lengthUnits';
 
 const MAX_HEADER_LENGTH = 80;

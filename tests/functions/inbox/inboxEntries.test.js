@@ -4,6 +4,7 @@ import { eraseAccount } from '../../../functions/src/accounts/eraseAccount.js';
 import { syncRequestContacts } from '../../../functions/src/accounts/syncRequestContacts.js';
 import { assignRequests } from '../../../functions/src/inbox/assignRequests.js';
 import { migrateStoredData } from '../../../functions/src/requests/migrateStoredData.js';
+import { REQUESTS_PER_TRANSACTION } from '../../../functions/src/requests/requestDocuments.js';
 import { assignRole } from '../../../functions/src/staff/assignRole.js';
 import { claimRequests } from '../../../functions/src/submissions/claimRequests.js';
 import { buildRequestLine } from '../../support/factories.js';
@@ -79,17 +80,19 @@ test('search follows a claim and a profile edit, and finds nothing after deletio
 
 test("assigns the open ones of several requests, and a member's removal unassigns them", async () => {
   const member = await backend.createUser({ role: 'staff' });
-  const openRequest = await createRequest();
+  const openIds = [];
+  while (openIds.length <= 2 * REQUESTS_PER_TRANSACTION)
+    openIds.unshift((await createRequest()).id);
   const closedRequest = await createRequest({ overrides: { status: 'closed' } });
   const selector = { view: 'all', assigneeId: member.uid };
 
   expect(
     await backend.callHandler(assignRequests, users.staff, {
-      requestIds: [openRequest.id, closedRequest.id],
+      requestIds: [...openIds, closedRequest.id],
       assigneeId: member.uid,
     }),
   ).toEqual({ refusals: [{ requestId: closedRequest.id, errorCode: 'request-final' }] });
-  expect(await listIds(selector)).toEqual([openRequest.id]);
+  expect(await listIds(selector)).toEqual(openIds);
 
   await assignRole({ email: member.email, role: 'customer' }, backend);
   expect(await listIds(selector)).toEqual([]);

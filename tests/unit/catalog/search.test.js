@@ -1,3 +1,4 @@
+import { tokenizeText } from '@marmar/domain/tokenize';
 import * as fc from 'fast-check';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
@@ -8,7 +9,6 @@ import {
   findSimilarProducts,
   queryCatalog,
 } from '../../../src/utils/search/index.js';
-import { tokenizeText } from '../../../src/utils/search/tokenize.js';
 
 const searchIndex = createSearchIndex(sampleCatalog.products);
 const searchIds = (query) => queryCatalog(searchIndex, query).map((product) => product.id);

@@ -7,8 +7,7 @@ import {
   parseRequestNumber,
   phoneSchema,
 } from '@marmar/domain';
-
-import { getNameKey } from '../../../src/utils/search/tokenize.js';
+import { getNameKey } from '@marmar/domain/tokenize';
 
 const IGNORABLE_CHARACTERS = Array.from({ length: 0xe1000 }, (_, codePoint) =>
   String.fromCodePoint(codePoint),

@@ -1,5 +1,6 @@
 /** The categories that the file names and the catalog lacks. An admin can create each one here. */
 import { categorySchema } from '@marmar/domain';
+import { getNameKey } from '@marmar/domain/tokenize';
 import { useState } from 'react';
 
 import { useAccount } from '../../../context/AccountContext';
@@ -7,7 +8,6 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { groupByKey } from '../../../utils/groupByKey';
-import { getNameKey } from '../../../utils/search/tokenize';
 import { ErrorNotice, Notice } from '../../ui';
 import { NameListNotice } from '../editing/NameListNotice';
 

@@ -1,4 +1,5 @@
 /** Warns when a form's `nameAr` is another product's or category's name, in any spelling. */
+import { getNameKey } from '@marmar/domain/tokenize';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -6,7 +7,6 @@ import { useCatalog } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { groupByKey } from '../../../utils/groupByKey';
-import { getNameKey } from '../../../utils/search/tokenize';
 import { Notice } from '../../ui';
 
 function NameCheck({ documentsById, documentId, name, formatMessage }) {

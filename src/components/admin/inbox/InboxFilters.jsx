@@ -1,15 +1,16 @@
 /** The inbox's search field, "assigned to me" toggle and view chips. */
 import { REQUEST_STATUSES } from '@marmar/domain';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsWideLayout } from '../../../hooks/layout/useIsWideLayout';
 import { strings } from '../../../i18n';
 import { formatStatus } from '../../../i18n/format';
 import { formatNumber, isolateLtr } from '../../../i18n/numbers';
-import { Chip, ChipRow, Column, Row, SearchField } from '../../ui';
+import { Chip, ChipRow, Column, RoundButton, Row, SearchField } from '../../ui';
 
-const VIEWS = ['all', 'followUp', 'flagged', ...REQUEST_STATUSES, 'spam'];
+const MAIN_VIEWS = ['all', 'followUp', 'flagged', 'submitted'];
+const VIEWS = [...new Set([...MAIN_VIEWS, ...REQUEST_STATUSES, 'spam'])];
 const OCCASIONAL_VIEWS = ['flagged', 'spam'];
 
 function formatViewLabel(view, { count, isCapped } = {}) {
@@ -19,10 +20,14 @@ function formatViewLabel(view, { count, isCapped } = {}) {
 }
 
 function ViewChips({ selectedView, viewCounts, onSelect }) {
-  const { spacing } = useAppTheme();
+  const isWide = useIsWideLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
   const groupProps = { role: 'radiogroup', 'aria-label': strings.inbox.viewFilter };
-  const isShown = (view) =>
-    !OCCASIONAL_VIEWS.includes(view) || view === selectedView || viewCounts[view]?.count > 0;
+  function isShown(view) {
+    if (view === selectedView) return true;
+    if (isWide && !isExpanded && !MAIN_VIEWS.includes(view)) return false;
+    return !OCCASIONAL_VIEWS.includes(view) || viewCounts[view]?.count > 0;
+  }
   const chips = VIEWS.filter(isShown).map((view) => (
     <Chip
       key={view}
@@ -33,10 +38,18 @@ function ViewChips({ selectedView, viewCounts, onSelect }) {
       onPress={() => onSelect(view)}
     />
   ));
-  // A mouse cannot swipe a row, so the chips wrap at a desk.
-  return useIsWideLayout() ? (
-    <Row gap="xs" isWrapping style={{ rowGap: 0, marginEnd: -spacing.gutter }} {...groupProps}>
-      {chips}
+  // A mouse cannot swipe a row, so at a desk the chips wrap, and the rarer ones open on request.
+  return isWide ? (
+    <Row align="flex-start">
+      <Row gap="xs" isWrapping isFlexible style={{ rowGap: 0 }} {...groupProps}>
+        {chips}
+      </Row>
+      <RoundButton
+        icon={isExpanded ? 'chevron-up' : 'options-outline'}
+        label={strings.inbox.otherViews}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
     </Row>
   ) : (
     <ChipRow {...groupProps}>{chips}</ChipRow>

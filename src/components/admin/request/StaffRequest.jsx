@@ -69,7 +69,7 @@ export function StaffRequest({ request, session, servicePrices }) {
   const closeSheet = () => setSheetName(null);
 
   const actionChips = (
-    <Row isWrapping style={{ rowGap: 0 }}>
+    <Row isWrapping style={[{ rowGap: 0 }, isWidePane && { maxWidth: '60%' }]}>
       {!isFinal && (
         <Chip
           label={strings.staffRequest.changeStatus}

@@ -1,5 +1,6 @@
 /** Finds the tables that share one header row. */
-import { getNameKey } from '../../search/tokenize';
+import { getNameKey } from '@marmar/domain/tokenize';
+
 import { describeText } from '../text/describeText';
 import { NAME_ROLES, readHeader } from './readHeader';
 

@@ -1,6 +1,7 @@
 /** Reads the role that a header's text gives its column. */
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { strings } from '../../../i18n';
-import { tokenizeText } from '../../search/tokenize';
 import { UNIT_MM_BY_TOKEN } from '../../table';
 import { COLUMN_FIELDS } from '../sheetFields';
 import { describeText, normalizeText, readThicknesses } from '../text/describeText';

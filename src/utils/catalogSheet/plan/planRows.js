@@ -1,8 +1,8 @@
 /** Groups records by product into the rows of the preview. */
+import { getNameKey } from '@marmar/domain/tokenize';
 import { v5 as createNameUuid } from 'uuid';
 
 import { groupByKey } from '../../groupByKey';
-import { getNameKey } from '../../search/tokenize';
 import { completeNewRecord } from './completeNewRecord';
 import { markConflicts } from './markConflicts';
 import { matchRecords } from './matchRecords';

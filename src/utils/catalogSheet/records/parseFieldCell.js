@@ -1,8 +1,8 @@
 /** Converts one cell to a product field's value. An invalid cell throws a DomainError. */
 import { DomainError, productFieldSchemas, splitListText } from '@marmar/domain';
+import { getNameKey, tokenizeText } from '@marmar/domain/tokenize';
 
 import { strings } from '../../../i18n';
-import { getNameKey, tokenizeText } from '../../search/tokenize';
 import { isErrorCell, UNCOMPUTED_FORMULA } from '../../table';
 import { SHEET_FIELDS } from '../sheetFields';
 import { describeText } from '../text/describeText';

@@ -1,7 +1,7 @@
 /** Lengths whose unit is in the cell or in the column's header. */
 import { DomainError, normalizeCharacters, parseDecimal, roundToHundredths } from '@marmar/domain';
+import { tokenizeText } from '@marmar/domain/tokenize';
 
-import { tokenizeText } from '../../search/tokenize';
 import { MM_PER_UNIT, UNIT_MM_BY_TOKEN } from '../../table';
 
 const MM_PER_INCH = 25.4;

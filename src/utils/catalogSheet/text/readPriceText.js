@@ -1,7 +1,7 @@
 /** Separates a price cell's number from the words around it. */
 import { parseDecimal } from '@marmar/domain';
+import { getNameKey } from '@marmar/domain/tokenize';
 
-import { getNameKey } from '../../search/tokenize';
 import { describeText, normalizeText } from './describeText';
 import { memoizeText } from './memoizeText';
 import { tagTerms } from './tagTerms';

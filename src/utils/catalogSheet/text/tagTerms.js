@@ -1,8 +1,9 @@
 /** Splits a text into the terms of a price list, and the words that are none. */
+import { getNameKey, tokenizeText } from '@marmar/domain/tokenize';
+
 import { strings } from '../../../i18n';
 import { TYPE_BY_TOKEN } from '../../quantityTable/vocabulary';
 import { ORIGIN_ALIASES } from '../../search/originAliases';
-import { getNameKey, tokenizeText } from '../../search/tokenize';
 import { FINISH_PROCESSES, OTHER_FINISHES, TERMS, VALUE_ALIASES } from './vocabulary';
 
 const MAX_TERM_LENGTH = 3;

@@ -1,5 +1,6 @@
 /** Builds a record's line, and lists every mention that no field used and nothing explains. */
-import { tokenizeText } from '../../search/tokenize';
+import { tokenizeText } from '@marmar/domain/tokenize';
+
 import { createWordPattern } from '../mentions/patterns';
 import { readDimensions } from './readDimensions';
 import { readQuantity, restatesQuantity } from './readQuantity';
