@@ -7,7 +7,10 @@ const indexBuilders = new WeakMap();
 
 function useIndexBuilder() {
   const products = useCatalog((catalog) => catalog.products);
-  if (!indexBuilders.has(products)) indexBuilders.set(products, createIndexBuilder(products));
+  // The store replaces both arrays together.
+  const categories = useCatalog((catalog) => catalog.categories);
+  if (!indexBuilders.has(products))
+    indexBuilders.set(products, createIndexBuilder(products, { categories }));
   return indexBuilders.get(products);
 }
 

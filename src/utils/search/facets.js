@@ -1,5 +1,7 @@
 /** The catalog's filters. `filters` maps a facet's name to its selected values. */
 const FACET_READERS = {
+  suitableUses: (product) => product.suitableUses ?? [],
+  priceTier: (product) => (product.priceTier ? [product.priceTier] : []),
   type: (product) => [product.type],
   categoryId: (product) => [product.categoryId],
   colorFamily: (product) => [product.colorFamily],
@@ -34,7 +36,7 @@ export function createFacetPostings(products) {
 /** Returns a mask per product with one bit for each facet, or the query, that excludes it. */
 export function createExclusionMasks({ products, facetPostings }, filters, scores) {
   const activeFacetNames = FACET_NAMES.filter((facetName) => filters[facetName]?.length > 0);
-  const masks = new Uint8Array(products.length).fill(
+  const masks = new Uint16Array(products.length).fill(
     activeFacetNames.reduce((mask, facetName) => mask | getFacetBit(facetName), 0),
   );
   for (const facetName of activeFacetNames) {

@@ -1,78 +1,87 @@
-/** Scores products against a query. Every word must match, as a term, a prefix or a typo. */
-import { MAX_QUERY_LENGTH } from './limits';
-import { tokenizeText } from './tokenize';
+/** Scores products against a query, omitting its least important words until some product matches. */
+import { hasPrefix, parseQuery } from './parseQuery';
+import { STOP_TERMS } from './queryVocabulary';
+import { scoreWord } from './scoreWord';
 
-const MATCH_FACTORS = { exact: 6, prefix: 2, typo: 1 };
-const MIN_LENGTH_FOR_ONE_TYPO = 3;
-const MIN_LENGTH_FOR_TWO_TYPOS = 8;
+/** Of two words that no product has together, the one whose kind comes first is kept. */
+const KIND_ORDER = [
+  'name',
+  'suitableUses',
+  'type',
+  'colorFamily',
+  'origin',
+  'finish',
+  'thicknessMm',
+  'priceTier',
+  'fragment',
+  'marble',
+  'optional',
+];
+const MIN_MISSPELLED_NAME_LENGTH = 5;
 
-function parseQuery(query) {
-  // «ال» and «الج» are an article whose word is still being typed.
-  const words = tokenizeText(query.slice(0, MAX_QUERY_LENGTH)).map((word) =>
-    word.replace(/^ال/, ''),
-  );
-  return [...new Set(words)].filter(Boolean);
+function getWordKind({ termPostings }, { token, facet, isOptional }) {
+  if (isOptional) return 'optional';
+  if (facet) return token && facet.values[0] === 'marble' ? 'marble' : facet.facetName;
+  const isName = termPostings.has(token) || token.length >= MIN_MISSPELLED_NAME_LENGTH;
+  return isName && !/\d/.test(token) ? 'name' : 'fragment';
 }
 
-/** Levenshtein distance counts two swapped letters as two edits, so they are looked up directly. */
-function listTranspositions(word) {
-  return [...word.slice(1)].map(
-    (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
-  );
-}
-
-function findTypoPostings(termPostings, word) {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) return [];
-  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
-  return [
-    ...[...termPostings.fuzzyGet(word, maxDistance).values()].map(([posting]) => posting),
-    ...listTranspositions(word).flatMap((term) => termPostings.get(term) ?? []),
-  ];
-}
-
-function scoreWord({ products, termPostings }, word, isTypoAssumed) {
-  const wordScores = new Uint16Array(products.length);
+/** Adds `scores` to `wordScores` where both match, and returns whether any product does. */
+function intersectScores(wordScores, scores) {
+  if (!scores) return wordScores.some(Boolean);
   let hasMatch = false;
-  function applyPosting({ productIndexes, weights }, factor) {
-    hasMatch = true;
-    for (let index = 0; index < productIndexes.length; index += 1) {
-      const productIndex = productIndexes[index];
-      wordScores[productIndex] = Math.max(wordScores[productIndex], weights[index] * factor);
-    }
+  for (let index = 0; index < scores.length; index += 1) {
+    wordScores[index] = scores[index] && wordScores[index] && scores[index] + wordScores[index];
+    if (wordScores[index] > 0) hasMatch = true;
   }
-
-  for (const [term, posting] of termPostings.atPrefix(word)) {
-    applyPosting(posting, term === word ? MATCH_FACTORS.exact : MATCH_FACTORS.prefix);
-  }
-  if (isTypoAssumed || !hasMatch) {
-    for (const posting of findTypoPostings(termPostings, word)) {
-      applyPosting(posting, MATCH_FACTORS.typo);
-    }
-  }
-  return wordScores;
+  return hasMatch;
 }
 
-function scoreWords(searchIndex, words, isTypoAssumed) {
-  const scores = new Uint16Array(searchIndex.products.length).fill(1);
-  let hasMatch = false;
-  for (const word of words) {
-    const wordScores = scoreWord(searchIndex, word, isTypoAssumed(word));
-    hasMatch = false;
-    for (let index = 0; index < scores.length; index += 1) {
-      scores[index] = scores[index] && wordScores[index] && scores[index] + wordScores[index];
-      if (scores[index] > 0) hasMatch = true;
-    }
-    if (!hasMatch) break;
-  }
-  return { scores, hasMatch };
+/** Whether the products that match `keptWords` are still exact matches without `word`. */
+function isDispensable({ kind, token, isLast }, keptWords) {
+  // People call any stone marble, unless they describe it only by its attributes.
+  if (kind === 'marble')
+    return keptWords.some((word) => ['name', 'fragment', 'suitableUses'].includes(word.kind));
+  if (kind === 'fragment') return isLast && keptWords.length > 0 && hasPrefix(STOP_TERMS, token);
+  return kind === 'optional';
 }
 
-/** Returns a score per product, 0 where it does not match, or null for a query without words. */
+function matchWords(searchIndex, words, isLenient) {
+  const keptWords = [];
+  let scores = null;
+  for (const word of KIND_ORDER.flatMap((kind) => words.filter((other) => other.kind === kind))) {
+    const wordScores = scoreWord(searchIndex, word, { words, isLenient });
+    if (!intersectScores(wordScores, scores)) continue;
+    scores = wordScores;
+    keptWords.push(word);
+  }
+  const omittedWords = words.filter(
+    (word) => !keptWords.includes(word) && !isDispensable(word, keptWords),
+  );
+  if (omittedWords.length > 0) scores ??= new Uint16Array(searchIndex.products.length);
+  return { scores, keptWords, omittedWords };
+}
+
+/**
+ * `scores` has a score per product, 0 where it does not match, and is null when the query restricts
+ * nothing. `omittedWords` are the typed words that the matches lack; none for exact matches.
+ * `thicknessesMm` are those that the query names with a unit.
+ */
 export function scoreProducts(searchIndex, query) {
-  const words = parseQuery(query);
-  if (words.length === 0) return null;
-  const { scores, hasMatch } = scoreWords(searchIndex, words, () => false);
-  if (hasMatch || words.length === 1) return scores;
-  // A typo can spell another product's term. The shortest words differ by one letter too often.
-  return scoreWords(searchIndex, words, (word) => word.length > MIN_LENGTH_FOR_ONE_TYPO).scores;
+  const words = parseQuery(searchIndex, query).map((word) => ({
+    ...word,
+    kind: getWordKind(searchIndex, word),
+  }));
+  let match = matchWords(searchIndex, words, false);
+  if (match.omittedWords.length > 0 && words.length > 1) {
+    const lenientMatch = matchWords(searchIndex, words, true);
+    if (lenientMatch.omittedWords.length < match.omittedWords.length) match = lenientMatch;
+  }
+  return {
+    scores: match.scores,
+    omittedWords: [...new Set(match.omittedWords.map(({ text }) => text))],
+    thicknessesMm: match.keptWords.flatMap(({ kind, facet }) =>
+      kind === 'thicknessMm' ? facet.values : [],
+    ),
+  };
 }

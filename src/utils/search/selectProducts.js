@@ -18,24 +18,31 @@ function sortByScore(productIndexes, scores) {
 }
 
 /**
- * `sortOrder` is relevance, newest or name; without a query, relevance means newest.
- * `exclusionMasks` of the result is the input of `countFacets`.
+ * `sortOrder` is relevance or a key of the index's `orders`; without a query, relevance means newest.
+ * The result's `products` are near matches when it has `omittedWords`. `thicknessesMm` are those
+ * that the query or the filters ask for, and `exclusionMasks` is the input of `countFacets`.
  */
 export function selectProducts(searchIndex, { query = '', filters = {}, sortOrder = 'relevance' }) {
   const { products, orders } = searchIndex;
-  const scores = scoreProducts(searchIndex, query);
+  const { scores, omittedWords, thicknessesMm } = scoreProducts(searchIndex, query);
   const exclusionMasks = createExclusionMasks(searchIndex, filters, scores);
   const matches = (orders[sortOrder] ?? orders.newest).filter(
     (index) => exclusionMasks[index] === 0,
   );
   const sortedMatches =
     scores && sortOrder === 'relevance' ? sortByScore(matches, scores) : matches;
-  return { products: sortedMatches.map((index) => products[index]), exclusionMasks };
+  return {
+    products: sortedMatches.map((index) => products[index]),
+    omittedWords,
+    thicknessesMm: [...thicknessesMm, ...(filters.thicknessMm ?? [])],
+    exclusionMasks,
+  };
 }
 
-/** Returns the matching products, best match first. A query without words matches them all. */
+/** Returns the exact matches, best first. A query without words matches them all. */
 export function queryCatalog(searchIndex, query) {
-  return selectProducts(searchIndex, { query }).products;
+  const { products, omittedWords } = selectProducts(searchIndex, { query });
+  return omittedWords.length > 0 ? [] : products;
 }
 
 /** Returns up to `maxCount` other products of the same color, or of the same type and category. */

@@ -16,7 +16,7 @@ const products = sampleCatalog.products.map((product, index) => ({
 const searchIndex = createSearchIndex(products);
 
 const readValues = (product, facetName) =>
-  facetName === 'thicknessMm' ? product.thicknessesMm : [product[facetName]];
+  facetName === 'thicknessMm' ? product.thicknessesMm : [product[facetName]].flat();
 
 const listValues = (facetName) =>
   [...new Set(products.flatMap((product) => readValues(product, facetName)))].filter(Boolean);
@@ -86,4 +86,13 @@ test('sorts by name in Arabic order, with numbers by value and Latin names last'
 
 test('sorts newest first when there is no query to rank by', () => {
   expect(selectProducts(searchIndex, {}).products).toEqual(products);
+});
+
+test.each([
+  ['lowestTier', [1, 2, 3, 4, undefined]],
+  ['highestTier', [4, 3, 2, 1, undefined]],
+])('%s lists the tiers as %j', (sortOrder, expectedTiers) => {
+  expect(selectProducts(searchIndex, { sortOrder }).products).toEqual(
+    expectedTiers.flatMap((tier) => products.filter(({ priceTier }) => priceTier === tier)),
+  );
 });

@@ -1,4 +1,5 @@
 /** Spellings that the import accepts beside the app's own Arabic labels and the stored codes. */
+import { CHOICE_ALIASES } from '../../search/choiceAliases';
 import { ORIGIN_ALIASES } from '../../search/originAliases';
 
 /** The headers of each column role. */
@@ -18,6 +19,8 @@ export const HEADER_ALIASES = {
   slabLengthCm: 'طول اللوح|طول الطاولة|الطول|slab length|length',
   slabWidthCm: 'عرض اللوح|عرض الطاولة|العرض|slab width|width',
   densityKgM3: 'الكثافة|density',
+  suitableUses: 'uses',
+  priceTier: 'الفئة السعرية|فئة السعر',
   aliases:
     'أسماء بديلة|اسم آخر|مرادفات|الاسم الإنجليزي|الاسم بالإنجليزية|alias|other names|english name',
   description:
@@ -35,24 +38,7 @@ export const VALUE_ALIASES = {
   type: {
     marble: 'مرمر|حجر جيري|ألباستر|ترافرتينو|ترافرتين|limestone|alabaster|travertine',
   },
-  finish: {
-    polished: 'لامعة|لميع|ملمع|ملمعة|مصقول|مصقولة|بوليش|polish|pol|glossy',
-    honed: 'مطفية|مطفأ|مط|مات|هوند|matt|matte',
-    flamed: 'محروقة|فليم|فلامد|burnt',
-    brushed: 'معتقة|مفرش|براشد|أنتيك|antique|antiqued',
-  },
-  colorFamily: {
-    white: 'بيضاء',
-    beige: 'كريمي|كريم|cream',
-    yellow: 'صفراء|ذهبي|gold',
-    red: 'حمراء',
-    pink: 'بمبي|زهري|روز|rose',
-    green: 'خضراء',
-    blue: 'زرقاء',
-    grey: 'رصاصي|gray',
-    black: 'سوداء',
-    multicolor: 'متعدد الألوان|متعدد|multicolour|mixed',
-  },
+  ...CHOICE_ALIASES,
   origin: {
     ...ORIGIN_ALIASES,
     EG: `${ORIGIN_ALIASES.EG}|local|أسوان|المنيا|سيناء|السويس|البحر الأحمر|aswan|minya|sinai|suez`,
