@@ -8,11 +8,17 @@ const LineDraftsContext = createContext(null);
 
 export function LineDraftsProvider({ children }) {
   const draftStore = usePersistedStore('lineDrafts', []);
-  const [stores] = useState(() => ({ draftStore, sheetStore: createStore({ openSheet: null }) }));
+  const [stores] = useState(() => ({
+    draftStore,
+    sheetStore: createStore({ openSheet: null, preferredThicknessesMm: [] }),
+  }));
   return <LineDraftsContext value={stores}>{children}</LineDraftsContext>;
 }
 
-/** Returns `{ draftStore, sheetStore }`. The latter holds the `openSheet` of useLineDraft. */
+/**
+ * Returns `{ draftStore, sheetStore }`. The latter holds the `openSheet` of useLineDraft and the
+ * `preferredThicknessesMm` of useThicknessPreference.
+ */
 export function useLineDraftStores() {
   return useContext(LineDraftsContext);
 }

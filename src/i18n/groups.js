@@ -9,6 +9,7 @@ export * from './common';
 export * from './dashboard';
 export * from './edits';
 export * from './delivery';
+export * from './guidance';
 export * from './home';
 export * from './inbox';
 export * from './legal';

@@ -2,6 +2,10 @@ export const home = {
   heroEyebrow: 'رخام وجرانيت طبيعي',
   heroTitle: 'اختر خاماتك،\nواترك التسعير لنا',
   heroHint: 'قارن الخامات بصورها ومواصفاتها، واجمع كميات مشروعك في طلب واحد.',
+  uses: 'اختر بالاستخدام',
+  shortUses: { outdoor: 'خارجية' },
+  offerTitle: 'عرض سعر ينتظر ردّك',
+  otherOffers: (countText) => `عروض أخرى تنتظر ردّك (${countText})`,
   colors: 'اختر باللون',
   stepsTitle: 'عرض سعرك في ثلاث خطوات',
   steps: [
@@ -10,7 +14,6 @@ export const home = {
     { title: 'استلم العرض', hint: 'نتواصل معك بالسعر وموعد التوريد.' },
   ],
   importTitle: 'لديك جدول كميات؟',
-  importHint: 'الصقه أو اختر ملفه، ونحوّله إلى طلب.',
   contactTitle: 'تحتاج إلى مشورة؟',
   categories: 'الأقسام',
   showAll: 'عرض الكل',

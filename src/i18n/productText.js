@@ -1,6 +1,7 @@
 /** Display text for a product's attributes. */
 import { stripInvisibleControls } from '@marmar/domain/text';
 
+import { findMissingUse } from '../utils/findMissingUse';
 import { formatMeasure, formatOrigin, formatSize, joinDetails } from './format';
 import { strings } from './index';
 import { formatNumber, isolateLtr } from './numbers';
@@ -22,14 +23,39 @@ function formatSpec({ name, unit, valueLabels }, product) {
   return values.map((value) => valueLabels?.[value] ?? value).join('، ');
 }
 
-/** Returns the spec table as `{ label, value }` rows; a missing value is an empty string. */
+/** Returns the spec table as `{ name, label, value }` rows; a missing value is an empty string. */
 export function listProductSpecs(product) {
   return Object.values(LABELED_FIELDS)
     .filter((field) => field.specLabel)
-    .map((field) => ({ label: field.specLabel, value: formatSpec(field, product) }));
+    .map((field) => ({
+      name: field.name,
+      label: field.specLabel,
+      value: formatSpec(field, product),
+    }));
+}
+
+export function formatCare({ type, finish }) {
+  return strings.guidance.careLines[type]?.[finish] ?? '';
+}
+
+/** The tier with its position on the scale, or an empty string for a product without one. */
+export function formatPriceTier({ priceTier }) {
+  const { values, valueLabels } = LABELED_FIELDS.priceTier;
+  const name = valueLabels[priceTier];
+  return name ? strings.guidance.tierLabel(name, priceTier, values.length) : '';
+}
+
+/** The hint for a line whose `purpose` the product's uses exclude, or null. */
+export function formatUseHint(product, purpose) {
+  const missingUse = findMissingUse(product, purpose);
+  if (!missingUse) return null;
+  const usesText = formatSpec(LABELED_FIELDS.suitableUses, product);
+  return strings.guidance.unsuitableUse(product.nameAr, strings.stoneUses[missingUse], usesText);
 }
 
 const FACET_FORMATTERS = {
+  suitableUses: (stoneUse) => strings.stoneUses[stoneUse],
+  priceTier: (priceTier) => strings.priceTiers[priceTier],
   type: (type) => strings.stoneTypes[type],
   categoryId: (categoryId, categoriesById) =>
     categoriesById.get(categoryId)?.nameAr ?? LABELED_FIELDS.categoryId.label,

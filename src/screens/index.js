@@ -2,6 +2,7 @@
 export { RecentSearches } from '../components/catalog/RecentSearches';
 export { HomeSearchResults } from '../components/home/HomeSearchResults';
 export { HomeSections } from '../components/home/HomeSections';
+export { PendingOfferCard } from '../components/home/PendingOfferCard';
 export { SessionEffects } from '../components/SessionEffects';
 export { ContactScreen } from './account/ContactScreen';
 export { DeleteAccountScreen } from './account/DeleteAccountScreen';
@@ -28,6 +29,7 @@ export { ServicePricesScreen } from './admin/ServicePricesScreen';
 export { StaffRequestScreen } from './admin/StaffRequestScreen';
 export { TeamScreen } from './admin/TeamScreen';
 export { TextureBatchScreen } from './admin/TextureBatchScreen';
+export { TierProposalScreen } from './admin/TierProposalScreen';
 export { BillImportScreen } from './cart/BillImportScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useActiveProducts, useProduct } from '../../context/CatalogContext';
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
+import { usePreferredLineFields } from '../../hooks/lines/useThicknessPreference';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -30,12 +31,17 @@ function NextStoneSheet({ lines, ...sheetProps }) {
 
 /**
  * Without a `product`, the user chooses one first. `template` holds line fields that the first form
- * starts from. `onAdded` follows `onClose` when the user saves a last line.
+ * starts from, in place of the catalog's thickness filter. `onAdded` follows `onClose` when the user
+ * saves a last line.
  */
-export function AddToQuoteSheet({ product: firstProduct, template = {}, onAdded, onClose }) {
+export function AddToQuoteSheet({ product: firstProduct, template, onAdded, onClose }) {
   const { getLines, updateLines } = useLineList();
   const { showToast } = useToast();
-  const [initialLine, setInitialLine] = useState({ ...template, productId: firstProduct?.id });
+  const preferredFields = usePreferredLineFields(firstProduct);
+  const [initialLine, setInitialLine] = useState({
+    ...(template ?? preferredFields),
+    productId: firstProduct?.id,
+  });
   const product = useProduct(initialLine.productId);
 
   function addLines(formLines) {

@@ -1,14 +1,12 @@
-/** Above the Product List: the categories, the result count, the active filters and the order. */
+/** Above the Product List: the categories, the result count and the order. */
 import { useRouter } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
-import { useAppTheme } from '../../context/ThemeContext';
+import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
-import { formatFacetValue } from '../../i18n/productText';
-import { EMPTY_FILTERS, listSelectedFilters, toggleFilter } from '../../utils/search';
+import { toggleFilter } from '../../utils/search';
 import { ChoiceField } from '../form';
 import { Sheet } from '../sheet';
 import { AppButton, Caption, Chip, ChipRow, Row } from '../ui';
@@ -50,40 +48,21 @@ const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
   );
 });
 
-function ActiveFilterChips({ filters, onChange }) {
-  const categoriesById = useCatalog((catalog) => catalog.categoriesById);
-  const { spacing } = useAppTheme();
-  const selectedFilters = listSelectedFilters(filters);
-  if (selectedFilters.length === 0) return null;
-  return (
-    <ChipRow style={styles.activeFilters} contentContainerStyle={{ gap: spacing.xs }}>
-      {selectedFilters.map(({ facetName, value }) => {
-        const label = formatFacetValue(facetName, value, categoriesById);
-        return (
-          <Chip
-            key={`${facetName}:${value}`}
-            label={label}
-            aria-label={strings.catalog.removeFilter(label)}
-            endIcon="close"
-            onPress={() => onChange(toggleFilter(filters, facetName, value))}
-          />
-        );
-      })}
-      {selectedFilters.length > 1 && (
-        <Chip label={strings.catalog.clearAllFilters} onPress={() => onChange(EMPTY_FILTERS)} />
-      )}
-    </ChipRow>
-  );
-}
+const TIER_SORT_OPTIONS = [
+  { value: 'lowestTier', label: strings.catalog.sortByLowestTier },
+  { value: 'highestTier', label: strings.catalog.sortByHighestTier },
+];
 
 function SortButton({ criteria: { query, sortOrder }, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const hasTiers = useSearchIndex().facetPostings.priceTier.size > 0;
   // Without a query, relevance is the newest-first order, and stays selected for the next search.
   const newestValue = query ? 'newest' : 'relevance';
   const options = [
     ...(query ? [{ value: 'relevance', label: strings.catalog.sortByRelevance }] : []),
     { value: newestValue, label: strings.catalog.sortByNewest },
     { value: 'name', label: strings.catalog.sortByName },
+    ...(hasTiers ? TIER_SORT_OPTIONS : []),
   ];
   const selectedOption = options.find((option) => option.value === sortOrder) ?? options[0];
 
@@ -127,15 +106,12 @@ export const CatalogToolbar = memo(function CatalogToolbar({ criteria, productCo
   return (
     <>
       <CategoryChips filters={filters} onChange={setFilters} />
-      <Row justify="space-between">
-        {productCount > 0 && <ResultCount productCount={productCount} />}
-        <ActiveFilterChips filters={filters} onChange={setFilters} />
-        {productCount > 0 && (
+      {productCount > 0 && (
+        <Row justify="space-between">
+          <ResultCount productCount={productCount} />
           <SortButton criteria={criteria} onChange={(sortOrder) => onChange({ sortOrder })} />
-        )}
-      </Row>
+        </Row>
+      )}
     </>
   );
 });
-
-const styles = StyleSheet.create({ activeFilters: { flex: 1 } });

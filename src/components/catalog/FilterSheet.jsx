@@ -1,5 +1,5 @@
 /** The catalog's filters. A change applies at once, and each option shows what it would give. */
-import { COLOR_FAMILIES, FINISHES, STONE_TYPES } from '@marmar/domain';
+import { COLOR_FAMILIES, FINISHES, PRICE_TIERS, STONE_TYPES, STONE_USES } from '@marmar/domain';
 import { useMemo } from 'react';
 
 import { useCatalog } from '../../context/CatalogContext';
@@ -22,17 +22,21 @@ function listSections({ facetPostings }, categories) {
   const sortValues = (postings, getRank) =>
     [...postings.keys()].sort((first, second) => getRank(first) - getRank(second));
   return [
+    ['suitableUses', STONE_USES],
+    ['priceTier', PRICE_TIERS],
     ['type', STONE_TYPES],
     ['categoryId', categories.map((category) => category.id)],
     ['colorFamily', COLOR_FAMILIES],
     ['finish', FINISHES],
     ['origin', sortValues(origin, (code) => -origin.get(code).length)],
     ['thicknessMm', sortValues(thicknessMm, Number), strings.cart.thickness],
-  ].map(([facetName, values, title = LABELED_FIELDS[facetName].label]) => ({
-    facetName,
-    title,
-    values: values.filter((value) => facetPostings[facetName].has(value)),
-  }));
+  ]
+    .map(([facetName, values, title = LABELED_FIELDS[facetName].label]) => ({
+      facetName,
+      title,
+      values: values.filter((value) => facetPostings[facetName].has(value)),
+    }))
+    .filter(({ values }) => values.length > 0);
 }
 
 /** `selection` is the result of `useProductSelection`. */

@@ -6,10 +6,11 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { joinDetails } from '../../i18n/format';
-import { formatAvailability, formatProductSummary } from '../../i18n/productText';
+import { formatAvailability, formatPriceTier, formatProductSummary } from '../../i18n/productText';
 import { CompareCheckbox } from '../compare/CompareCheckbox';
 import { AppText, Caption, Card, PressableScale } from '../ui';
 import { FavoriteButton } from './FavoriteButton';
+import { PriceTier } from './PriceTier';
 import { StockTag } from './StockTag';
 import { StoneImage } from './StoneImage';
 
@@ -28,13 +29,20 @@ export const ProductCard = memo(function ProductCard({ product }) {
     <Card role="article" isPadded={false} style={styles.flexible}>
       <PressableScale
         aria-label={product.nameAr}
-        accessibilityHint={joinDetails([summary, formatAvailability(product)])}
+        accessibilityHint={joinDetails([
+          summary,
+          formatPriceTier(product),
+          formatAvailability(product),
+        ])}
         onPress={() => openProduct(product)}
         style={styles.link}
       >
         <View style={styles.flexible}>
           <StoneImage imageKey={product.imageKeys[0]} style={styles.flexible} />
-          {!product.inStock && <StockTag product={product} style={styles.stockTag} />}
+          <View style={styles.tags}>
+            {!product.inStock && <StockTag product={product} />}
+            <PriceTier priceTier={product.priceTier} />
+          </View>
         </View>
         <View style={styles.caption}>
           <AppText variant="strong" numberOfLines={2}>
@@ -56,5 +64,11 @@ const createStyles = ({ spacing }) =>
     caption: { paddingStart: spacing.gutter, paddingEnd: spacing.xs, paddingTop: spacing.sm },
     checkbox: { paddingHorizontal: spacing.gutter, outlineOffset: -2 },
     favorite: { position: 'absolute', top: 2, end: 2 },
-    stockTag: { position: 'absolute', bottom: spacing.sm, start: spacing.sm },
+    tags: {
+      position: 'absolute',
+      bottom: spacing.sm,
+      start: spacing.sm,
+      alignItems: 'flex-start',
+      gap: spacing.xs,
+    },
   });

@@ -6,9 +6,10 @@ import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatProductSummary } from '../../i18n/productText';
-import { queryCatalog } from '../../utils/search';
+import { selectProducts } from '../../utils/search';
 import { Sheet } from '../sheet';
 import { AppText, Caption, Card, Column, PressableScale, SearchField } from '../ui';
+import { NearMatchNotice } from './NearMatchNotice';
 import { NoResults } from './NoResults';
 import { StockTag } from './StockTag';
 import { StoneImage } from './StoneImage';
@@ -60,10 +61,10 @@ export function ProductPickerSheet({
   const searchIndex = useSearchIndex();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => queryCatalog(searchIndex, query), [query, searchIndex]);
+  const selection = useMemo(() => selectProducts(searchIndex, { query }), [query, searchIndex]);
   const suggestions = query === '' ? suggestedProducts.filter(isOffered) : [];
   const suggestedIds = new Set(suggestions.map((product) => product.id));
-  const otherMatches = matches.filter(
+  const otherMatches = selection.products.filter(
     (product) => !suggestedIds.has(product.id) && isOffered(product),
   );
   return (
@@ -76,11 +77,14 @@ export function ProductPickerSheet({
           products={suggestions}
           onSelect={onSelect}
         />
-        <ProductOptions
-          title={suggestions.length > 0 && strings.catalog.otherProducts}
-          products={otherMatches}
-          onSelect={onSelect}
-        />
+        <Column>
+          <NearMatchNotice selection={{ ...selection, products: otherMatches }} />
+          <ProductOptions
+            title={suggestions.length > 0 && strings.catalog.otherProducts}
+            products={otherMatches}
+            onSelect={onSelect}
+          />
+        </Column>
         {otherMatches.length > MAX_OPTION_COUNT && (
           <Caption align="center">{strings.catalog.narrowSearchHint}</Caption>
         )}

@@ -1,4 +1,4 @@
-/** The active categories, each with its image and product count. */
+/** The categories that have products, each with its image and product count. */
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,34 +7,23 @@ import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { listHomeCategories } from '../../utils/homeContent';
 import { EmptyCatalog } from '../catalog/EmptyCatalog';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Caption, Card } from '../ui';
-
-function countProductsByCategory(products) {
-  const productCounts = new Map();
-  products.forEach(({ categoryId }) =>
-    productCounts.set(categoryId, (productCounts.get(categoryId) ?? 0) + 1),
-  );
-  return productCounts;
-}
-
-const findProductImageKey = (products, categoryId) =>
-  products.find((product) => product.categoryId === categoryId && product.imageKeys.length > 0)
-    ?.imageKeys[0];
 
 export function CategoryCardGrid({ onSelect }) {
   const styles = useThemedStyles(createStyles);
   const columnCount = useGridColumnCount();
   const categories = useCatalog((catalog) => catalog.categories);
   const products = useCatalog((catalog) => catalog.products);
-  const productCounts = useMemo(() => countProductsByCategory(products), [products]);
+  const cards = useMemo(() => listHomeCategories({ categories, products }), [categories, products]);
 
-  if (categories.length === 0) return <EmptyCatalog />;
+  if (cards.length === 0) return <EmptyCatalog />;
   return (
     <View style={styles.grid}>
-      {categories.map(({ id, nameAr, imageKey }) => {
-        const countText = formatCount(productCounts.get(id) ?? 0, strings.counts.product);
+      {cards.map(({ id, nameAr, imageKey, productCount }) => {
+        const countText = formatCount(productCount, strings.counts.product);
         return (
           <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <Card
@@ -43,10 +32,7 @@ export function CategoryCardGrid({ onSelect }) {
               onPress={() => onSelect(id)}
               style={styles.card}
             >
-              <StoneImage
-                imageKey={imageKey || findProductImageKey(products, id)}
-                style={styles.image}
-              />
+              <StoneImage imageKey={imageKey} style={styles.image} />
               <View style={styles.caption}>
                 <AppText variant="strong" numberOfLines={2}>
                   {nameAr}

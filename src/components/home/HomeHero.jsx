@@ -1,4 +1,4 @@
-/** The invitation to browse, over a black stone from the catalog when it has one. */
+/** The invitation to browse or to import a bill, over a black stone from the catalog when it has one. */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,14 +9,14 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { findColorImageKey } from '../../utils/findColorImageKey';
 import { StoneImage } from '../catalog/StoneImage';
-import { AppButton, AppText } from '../ui';
+import { AppButton, AppText, PressableScale, Row } from '../ui';
 
 const MAX_ASPECT_RATIO = 3.5;
 
 const selectHeroImageKey = ({ products, categories }) =>
   findColorImageKey(products, 'black') ?? categories[0]?.imageKey;
 
-export function HomeHero({ onBrowse }) {
+export function HomeHero({ onBrowse, onImport }) {
   const { colors, maxWidths } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWideLayout();
@@ -45,18 +45,28 @@ export function HomeHero({ onBrowse }) {
         {strings.home.heroTitle}
       </AppText>
       {isWide && <AppText color="onImage">{strings.home.heroHint}</AppText>}
-      <AppButton
-        variant="onImage"
-        isCompact={!isWide}
-        label={strings.common.browseCatalog}
-        onPress={onBrowse}
-        style={styles.button}
-      />
+      <Row isWrapping style={styles.actions}>
+        <AppButton
+          variant="onImage"
+          isCompact={!isWide}
+          label={strings.common.browseCatalog}
+          onPress={onBrowse}
+        />
+        <PressableScale
+          aria-label={strings.home.importTitle}
+          onPress={onImport}
+          style={[styles.importButton, isWide && styles.wideImportButton]}
+        >
+          <AppText variant={isWide ? 'strong' : 'label'} color="onImage">
+            {strings.home.importTitle}
+          </AppText>
+        </PressableScale>
+      </Row>
     </View>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     hero: {
       justifyContent: 'center',
@@ -69,5 +79,15 @@ const createStyles = ({ colors, radii, spacing }) =>
     },
     wideHero: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xl },
     image: { backgroundColor: colors.imageBackdrop },
-    button: { alignSelf: 'flex-start', marginTop: spacing.sm },
+    actions: { marginTop: spacing.sm },
+    importButton: {
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.gutter,
+      borderRadius: radii.round,
+      borderWidth: 1,
+      borderColor: colors.onImage,
+      backgroundColor: colors.backdrop,
+    },
+    wideImportButton: { minHeight: sizes.control, paddingHorizontal: spacing.md },
   });

@@ -4,13 +4,15 @@ import { useRouter } from 'expo-router';
 import { useProductSelection } from '../../hooks/catalog/useProductSelection';
 import { strings } from '../../i18n';
 import { ResultCount } from '../catalog/CatalogToolbar';
+import { NearMatchNotice } from '../catalog/NearMatchNotice';
 import { NoResults } from '../catalog/NoResults';
 import { ProductGrid } from '../catalog/ProductGrid';
 import { AppButton, Row } from '../ui';
 
 export function HomeSearchResults({ query, onClear }) {
   const router = useRouter();
-  const { products, appliedCriteria } = useProductSelection({ query });
+  const selection = useProductSelection({ query });
+  const { products, appliedCriteria } = selection;
 
   function continueInCatalog() {
     router.navigate({ pathname: '/catalog', params: { query } });
@@ -24,16 +26,19 @@ export function HomeSearchResults({ query, onClear }) {
       resetKey={appliedCriteria}
       header={
         products.length > 0 ? (
-          <Row justify="space-between">
-            <ResultCount productCount={products.length} />
-            <AppButton
-              variant="text"
-              isCompact
-              icon="options-outline"
-              label={strings.catalog.refineResults}
-              onPress={continueInCatalog}
-            />
-          </Row>
+          <>
+            <Row justify="space-between">
+              <ResultCount productCount={products.length} />
+              <AppButton
+                variant="text"
+                isCompact
+                icon="options-outline"
+                label={strings.catalog.refineResults}
+                onPress={continueInCatalog}
+              />
+            </Row>
+            <NearMatchNotice selection={selection} />
+          </>
         ) : null
       }
       emptyState={<NoResults criteria={appliedCriteria} onChange={onClear} />}

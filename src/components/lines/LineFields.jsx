@@ -14,6 +14,7 @@ import { PurposeField } from './PurposeField';
 import { QuantityFields } from './QuantityFields';
 import { SlabFitNotice } from './SlabFitNotice';
 import { StairsFields } from './StairsFields';
+import { SuitabilityNotice } from './SuitabilityNotice';
 import { WorktopFields } from './WorktopFields';
 
 function SampleFields({ form, product }) {
@@ -33,7 +34,15 @@ const MODES = {
   sample: { Fields: SampleFields },
 };
 
-export function LineFields({ form, schema, product, isNew, onOpenCalculator, onSubmit }) {
+export function LineFields({
+  form,
+  schema,
+  product,
+  isNew,
+  hasChosenThickness,
+  onOpenCalculator,
+  onSubmit,
+}) {
   const values = useWatch({ control: form.control });
   const products = [product, ...useActiveProducts(values.alternativeProductIds)];
   const focusIfEmpty = useDeferredFocus(form);
@@ -42,7 +51,7 @@ export function LineFields({ form, schema, product, isNew, onOpenCalculator, onS
   const { Fields } = MODES[values.mode];
 
   function selectPurpose(purpose) {
-    const changes = getPurposeChanges(values, purpose, { products, isNew });
+    const changes = getPurposeChanges(values, purpose, { products, isNew, hasChosenThickness });
     for (const [name, value] of Object.entries(changes)) form.setValue(name, value);
     form.clearErrors();
     const { firstName } = MODES[changes.mode];
@@ -52,6 +61,7 @@ export function LineFields({ form, schema, product, isNew, onOpenCalculator, onS
   return (
     <>
       <PurposeField value={values.purpose} hasStairs={isNew} onChange={selectPurpose} />
+      <SuitabilityNotice purpose={values.purpose} products={products} />
       <Fields
         {...{ form, values, lines, product, onOpenCalculator, onSubmit }}
         sizeNotice={<SlabFitNotice line={lines[0]} products={products} />}

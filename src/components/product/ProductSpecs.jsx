@@ -1,9 +1,10 @@
-/** A product's name, stock, description, sample and spec table. */
+/** A product's name, stock, description, guidance, sample and spec table. */
 import { memo } from 'react';
 
 import { listProductSpecs } from '../../i18n/productText';
 import { StockTag } from '../catalog/StockTag';
 import { AppText, Column, DetailTable, Row } from '../ui';
+import { GUIDANCE_FIELD_NAMES, ProductGuidance } from './ProductGuidance';
 import { SampleNotice } from './SampleNotice';
 
 /** `children` follow the description. */
@@ -19,9 +20,12 @@ export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
         <StockTag product={product} />
       </Row>
       {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
+      <ProductGuidance product={product} />
       {children}
       <SampleNotice product={product} />
-      <DetailTable rows={listProductSpecs(product)} />
+      <DetailTable
+        rows={listProductSpecs(product).filter(({ name }) => !GUIDANCE_FIELD_NAMES.includes(name))}
+      />
     </Column>
   );
 });

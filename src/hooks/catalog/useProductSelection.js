@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { selectProducts } from '../../utils/search';
+import { useThicknessPreference } from '../lines/useThicknessPreference';
 import { useSearchIndex } from './useSearchIndex';
 
 /** `selectProducts`. The results of a query render at a priority that a keystroke can interrupt. */
@@ -11,8 +12,10 @@ export function useProductSelection({ query, filters, sortOrder }) {
     () => ({ query: deferredQuery, filters, sortOrder }),
     [deferredQuery, filters, sortOrder],
   );
-  return useMemo(
+  const selection = useMemo(
     () => ({ ...selectProducts(searchIndex, appliedCriteria), appliedCriteria }),
     [appliedCriteria, searchIndex],
   );
+  useThicknessPreference(selection.thicknessesMm);
+  return selection;
 }

@@ -1,10 +1,12 @@
 /** The Product List. */
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import { ActiveFilters } from '../../components/catalog/ActiveFilters';
 import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { CatalogToolbar } from '../../components/catalog/CatalogToolbar';
 import { FilterSheet } from '../../components/catalog/FilterSheet';
+import { NearMatchNotice } from '../../components/catalog/NearMatchNotice';
 import { NoResults } from '../../components/catalog/NoResults';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { RecentSearches } from '../../components/catalog/RecentSearches';
@@ -23,20 +25,30 @@ export function CatalogScreen() {
   const selection = useProductSelection(criteria);
   const { products, appliedCriteria } = selection;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const openFilterSheet = useCallback(() => setIsFilterSheetOpen(true), []);
 
   const header = (
-    <Row>
-      <Column isFlexible>
-        <SearchField {...searchField.inputProps} />
-      </Column>
-      <RoundButton
-        icon="options-outline"
-        label={strings.catalog.filters}
-        badgeCount={listSelectedFilters(criteria.filters).length}
-        isDisabled={!isCatalogKnown}
-        onPress={() => setIsFilterSheetOpen(true)}
-      />
-    </Row>
+    <>
+      <Row>
+        <Column isFlexible>
+          <SearchField {...searchField.inputProps} />
+        </Column>
+        <RoundButton
+          icon="options-outline"
+          label={strings.catalog.filters}
+          badgeCount={listSelectedFilters(criteria.filters).length}
+          isDisabled={!isCatalogKnown}
+          onPress={openFilterSheet}
+        />
+      </Row>
+      {isCatalogKnown && (
+        <ActiveFilters
+          filters={criteria.filters}
+          onChange={updateCriteria}
+          onShowAll={openFilterSheet}
+        />
+      )}
+    </>
   );
 
   return (
@@ -54,6 +66,7 @@ export function CatalogScreen() {
                 productCount={products.length}
                 onChange={updateCriteria}
               />
+              <NearMatchNotice selection={selection} />
             </>
           }
           emptyState={<NoResults criteria={appliedCriteria} onChange={updateCriteria} />}

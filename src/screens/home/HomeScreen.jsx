@@ -1,4 +1,4 @@
-/** Home: search, the hero and the categories. It is the only screen that loads at start. */
+/** Home: search, the hero, the uses and the categories. It is the only screen that loads at start. */
 import { useNavigation, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 
@@ -7,6 +7,7 @@ import { CatalogGate, CatalogPlaceholder } from '../../components/catalog/Catalo
 import { CategoryCardGrid } from '../../components/home/CategoryCardGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeHero } from '../../components/home/HomeHero';
+import { StoneUseLinks } from '../../components/home/StoneUseLinks';
 import { Screen, SearchField, SectionHeader } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
 import { useDeferredChunk } from '../../context/ServicesContext';
@@ -20,8 +21,9 @@ function HomeContent() {
     router.navigate({ pathname: '/catalog', params: { categoryId } });
   return (
     <>
-      <HomeHero onBrowse={openCategory} />
+      <HomeHero onBrowse={openCategory} onImport={() => router.navigate('/import')} />
       <CatalogGate skeleton={<CardGridSkeleton cardHeight={164} />}>
+        <StoneUseLinks />
         <SectionHeader
           title={strings.home.categories}
           action={{ label: strings.home.showAll, onPress: openCategory }}
@@ -55,6 +57,7 @@ export function HomeScreen() {
 
   return (
     <Screen isTab width="wide" header={header} isScrollable={!(isSearching && canSearch)}>
+      {screens && <screens.PendingOfferCard isHidden={isSearching} />}
       {!isSearching && <HomeContent />}
       {isSearching && !canSearch && <CatalogPlaceholder skeleton={<CardGridSkeleton />} />}
       {isSearching && canSearch && (

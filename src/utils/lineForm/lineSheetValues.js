@@ -57,9 +57,10 @@ export function createLineSheetValues(line, products, isNew) {
 
 /**
  * Returns the values that choosing `purpose` changes. A unit, size or thickness that the user set
- * stays, as does everything in a line that is not new.
+ * stays, as does everything in a line that is not new. `hasChosenThickness` says that the user set the
+ * thickness before the form opened.
  */
-export function getPurposeChanges(values, purpose, { products, isNew }) {
+export function getPurposeChanges(values, purpose, { products, isNew, hasChosenThickness }) {
   const [previousPreset, preset] = [values.purpose, purpose].map((name) => ({
     ...getPurposePreset(name),
     thicknessMm: selectThickness(name, products),
@@ -71,7 +72,8 @@ export function getPurposeChanges(values, purpose, { products, isNew }) {
   // A size is replaced whole, so that a typed length never gets a preset width.
   const presetNames = [['unit'], ['lengthCm', 'widthCm'], ['thicknessMm']]
     .filter((names) => names.every((name) => values[name] === previousPreset[name]))
-    .flat();
+    .flat()
+    .filter((name) => name !== 'thicknessMm' || !hasChosenThickness);
   return { purpose, mode: preset.mode, ...convertToTextFields(preset, presetNames) };
 }
 

@@ -1,0 +1,32 @@
+/** Passes the thicknesses of a product list's filter or query to Add to quote. */
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+
+import { useLineDraftStores } from '../../context/LineDraftsContext';
+
+/** The preference is that of the list that was focused last, until that list unmounts. */
+export function useThicknessPreference(thicknessesMm) {
+  const { sheetStore } = useLineDraftStores();
+  useFocusEffect(
+    useCallback(
+      () => sheetStore.setState({ preferredThicknessesMm: thicknessesMm }),
+      [sheetStore, thicknessesMm],
+    ),
+  );
+  useEffect(
+    () => () => {
+      if (sheetStore.getState().preferredThicknessesMm === thicknessesMm)
+        sheetStore.setState({ preferredThicknessesMm: [] });
+    },
+    [sheetStore, thicknessesMm],
+  );
+}
+
+/** Returns `{ thicknessMm }` with the first preferred thickness that `product` has, or `{}`. */
+export function usePreferredLineFields(product) {
+  const { preferredThicknessesMm } = useLineDraftStores().sheetStore.getState();
+  const thicknessMm = preferredThicknessesMm.find((value) =>
+    product?.thicknessesMm.includes(value),
+  );
+  return thicknessMm ? { thicknessMm } : {};
+}
