@@ -24,6 +24,11 @@ const DEV_STRINGS = [
   ...sampleCatalog.products.flatMap(({ imageKeys }) => imageKeys),
 ];
 
+const EXCLUDED_IMAGE_DIRECTORIES = [
+  'dev/sample-catalog/images',
+  'functions/src/media/previews/scenes',
+];
+
 const LOAD_FUNCTIONS_SCRIPT = `
   const functions = require('./');
   require('node:assert').ok(functions.numberRequest, 'the entry does not export numberRequest');
@@ -39,14 +44,14 @@ function listFiles(directory) {
 }
 
 /** Source maps list every bundled module, so they reveal a fake whatever its name. */
-function findDevContent(filePath, sampleImageHashes) {
+function findDevContent(filePath, excludedImageHashes) {
   const content = readFileSync(filePath);
   if (filePath.endsWith('.map')) {
     return JSON.parse(content).sources.filter((source) =>
       /^\/?(dev|tests)\//.test(source.replace(ROOT_DIRECTORY, '')),
     );
   }
-  if (sampleImageHashes.has(hashContent(content))) return ['a sample image'];
+  if (excludedImageHashes.has(hashContent(content))) return ['a sample image or a scene layer'];
   return DEV_STRINGS.filter((text) => content.includes(text));
 }
 
@@ -73,13 +78,13 @@ async function checkAppExport() {
       throw new ScriptError(`The export has no ${platform} bundle with a source map.`);
     }
   }
-  const sampleImageHashes = new Set(
-    listFiles(path.join(ROOT_DIRECTORY, 'dev/sample-catalog/images')).map((filePath) =>
-      hashContent(readFileSync(filePath)),
-    ),
+  const excludedImageHashes = new Set(
+    EXCLUDED_IMAGE_DIRECTORIES.flatMap((directory) =>
+      listFiles(path.join(ROOT_DIRECTORY, directory)),
+    ).map((filePath) => hashContent(readFileSync(filePath))),
   );
   const findings = filePaths.flatMap((filePath) =>
-    [...findDevContent(filePath, sampleImageHashes), ...findDuplicateBuilds(filePath)].map(
+    [...findDevContent(filePath, excludedImageHashes), ...findDuplicateBuilds(filePath)].map(
       (finding) => `${path.relative(outputDirectory, filePath)} contains ${finding}`,
     ),
   );

@@ -4,7 +4,7 @@ export const roomPreviews = {
   title: 'شاهدها في مكانها',
   scenes: { floor: 'أرضية', kitchen: 'مطبخ', stairs: 'سلم', bathroom: 'حمام' },
   tag: 'صور توضيحية',
-  note: 'صورة توضيحية بتشطيب لامع. قد يختلف اللون وحجم العروق على الطبيعة.',
+  note: 'صورة توضيحية بتشطيب لامع، وقد يختلف اللون والعروق.',
   imageName: (sceneName) => `${sceneName}، صورة توضيحية`,
   share: 'مشاركة الصورة',
   selectorLabel: 'طريقة عرض الخامات',

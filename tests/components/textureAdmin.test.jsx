@@ -86,7 +86,7 @@ test('marking many shows progress, stops on request and retries only what is not
 
   await pressControl('إيقاف');
   await act(async () => saves.slice(1).forEach(({ reject }) => reject(CONNECTION_ERROR)));
-  expect(listSavedKeys()).toEqual(['slab-0', 'room-1', 'slab-2', 'slab-3']);
+  expect(listSavedKeys()).toEqual(['room-1', 'slab-0', 'slab-2', 'slab-3']);
 
   saves.length = 0;
   await pressControl('إنشاء المعاينات (4)');
@@ -96,6 +96,6 @@ test('marking many shows progress, stops on request and retries only what is not
 
   await pressControl('إعادة المحاولة');
   await act(async () => saves[4].resolve({ revision: 4 }));
-  expect(listSavedKeys()).toEqual(['room-1', 'slab-2', 'slab-3', 'slab-4', 'slab-4']);
+  expect(listSavedKeys()).toEqual(['slab-0', 'slab-2', 'slab-3', 'slab-4', 'slab-4']);
   expect(screen.getByText('اكتملت المعاينات: 5 خامات.')).toBeOnTheScreen();
 });

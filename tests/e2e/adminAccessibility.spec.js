@@ -150,6 +150,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
   });
   await expectAccessible(page.getByText('خامة مجهولة'));
   await auditRoute('/admin/products/prices', getButton(page, 'مراجعة التعديل'));
+  await auditRoute('/admin/products/previews', getButton(page, 'اختيار الصورة الأولى للكل'));
   await auditRoute('/admin/products/photos', getButton(page, 'اختيار الصور'));
   await pickFiles(
     page,

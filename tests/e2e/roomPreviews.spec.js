@@ -31,6 +31,7 @@ test('an uploaded and marked photo reaches a guest with its room previews, which
   await expectAccessible(kitchenTile);
 
   await kitchenTile.click();
+  await guestPage.setViewportSize({ width: 844, height: 390 });
   const downloadPromise = guestPage.waitForEvent('download');
   await clickButton(guestPage, 'مشاركة الصورة');
   const download = await downloadPromise;

@@ -1,5 +1,5 @@
 /** Product Detail on a phone: an edge-to-edge gallery under a header that fades in on scroll. */
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,6 @@ import { animationDriver } from '../../theme/motion';
 import { FloatingFooter } from '../catalog/FloatingFooter';
 import { CompareBar } from '../compare/CompareBar';
 import { ProductGallery } from '../gallery/ProductGallery';
-import { RoomPreviews } from '../previews/RoomPreviews';
 import { AppText, OfflineBanner, RoundButton, Row } from '../ui';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductButtons } from './ProductButtons';
@@ -21,7 +20,7 @@ import { SimilarProducts } from './SimilarProducts';
 
 const GALLERY_HEIGHT_SHARE = 0.42;
 
-export function NarrowProductLayout({ product, onAddToQuote }) {
+export function NarrowProductLayout({ product, roomPreviews, onAddToQuote }) {
   const { radii, spacing } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
@@ -30,7 +29,6 @@ export function NarrowProductLayout({ product, onAddToQuote }) {
   const { isCompared } = useCompareToggle(product.id);
   const [scrollY] = useState(() => new Animated.Value(0));
   const [footerHeight, setFooterHeight] = useState(0);
-  const roomPreviews = useMemo(() => <RoomPreviews product={product} />, [product]);
   const galleryHeight = Math.round(height * GALLERY_HEIGHT_SHARE);
   const headerOpacity = scrollY.interpolate({
     inputRange: [galleryHeight * 0.4, galleryHeight * 0.65],

@@ -1,22 +1,20 @@
 /** Product Detail on a tablet or desktop: the gallery beside the specs. */
-import { listProductScenes } from '@marmar/domain/roomPreviews';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { CompareBar } from '../compare/CompareBar';
 import { ProductGallery } from '../gallery/ProductGallery';
-import { RoomPreviews } from '../previews/RoomPreviews';
 import { Column, Row, Screen } from '../ui';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductButtons } from './ProductButtons';
 import { ProductSpecs } from './ProductSpecs';
 import { SimilarProducts } from './SimilarProducts';
 
-export function WideProductLayout({ product, onAddToQuote }) {
+export function WideProductLayout({ product, roomPreviews, onAddToQuote }) {
   const { maxWidths, radii, spacing } = useAppTheme();
   const gallerySize = Math.min(useWindowDimensions().width, maxWidths.wide) / 2 - spacing.xl;
   // A shorter gallery keeps the previews below it within a laptop's window.
-  const galleryHeight = gallerySize * (listProductScenes(product).length > 0 ? 0.75 : 1);
+  const galleryHeight = gallerySize * (roomPreviews ? 0.75 : 1);
   return (
     <Screen width="wide" backHref="/catalog" headerEnd={<ProductButtons product={product} />}>
       <Column gap="lg">
@@ -29,7 +27,7 @@ export function WideProductLayout({ product, onAddToQuote }) {
               bottomInset={spacing.md}
               style={{ borderRadius: radii.xl }}
             />
-            <RoomPreviews product={product} />
+            {roomPreviews}
           </Column>
           <Column gap="md" isFlexible>
             <ProductSpecs product={product} />

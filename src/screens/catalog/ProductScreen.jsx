@@ -1,22 +1,12 @@
 /** Product Detail. Saving its Add to quote form returns to the previous screen. */
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
 import { MissingProduct } from '../../components/product/MissingProduct';
-import { NarrowProductLayout } from '../../components/product/NarrowProductLayout';
-import { WideProductLayout } from '../../components/product/WideProductLayout';
+import { ProductLayout } from '../../components/product/ProductLayout';
 import { useProduct } from '../../context/CatalogContext';
 import { useGoBack } from '../../hooks/navigation/useGoBack';
-
-const MIN_TWO_COLUMN_WIDTH = 660;
-
-const ProductLayout = memo(function ProductLayout(props) {
-  const { width } = useWindowDimensions();
-  const Layout = width < MIN_TWO_COLUMN_WIDTH ? NarrowProductLayout : WideProductLayout;
-  return <Layout {...props} />;
-});
 
 export function ProductScreen() {
   const product = useProduct(useLocalSearchParams().id);

@@ -4,6 +4,7 @@ import { DEFAULT_PRICING_SETTINGS } from '@marmar/domain';
 
 import { renderRouter } from 'expo-router/testing-library';
 
+import { createFakeMediaStore } from '../../../dev/fakes/createFakeMediaStore';
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import * as screens from '../../../src/screens';
@@ -87,7 +88,7 @@ export function renderApp(initialUrl, overrides) {
     pageExit: createPageExit(),
     storage: createMemoryStorage(),
     connectivity: { watchConnection: createConstantWatcher(true) },
-    mediaStore: { urlFor: (imageKey) => `https://images.test/${imageKey}` },
+    mediaStore: createFakeMediaStore((imageKey) => `https://images.test/${imageKey}`),
     loadDocumentImages: async () => ({}),
     crashReporter: { loadClient() {}, captureError: jest.fn() },
     pushService: {

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { addCalendarDays, getCairoDate } from '@marmar/domain';
 import { buildUpload, seedAttachment } from '../../../dev/seed/seedAttachment.js';
+import { uploadImage } from '../../../functions/src/media/uploadImage.js';
 
 import { buildRequestLine, generateEmail } from '../../support/factories.js';
 import { PLAIN_OFFER } from '../requests/setUpWorkflow.js';
@@ -235,6 +236,14 @@ export const CALLABLE_CASES = {
   setUserRole: {
     allowedCallers: ['admin'],
     buildArguments: () => ({ email: generateEmail(), role: 'staff', name: 'موظف تجريبي' }),
+  },
+  createRoomPreviews: {
+    allowedCallers: STAFF_NAMES,
+    async buildArguments({ backend, users }) {
+      const base64 = readFileSync(IMAGE_PATH, 'base64');
+      const { imageKey } = await backend.callHandler(uploadImage, users.staff, { base64 });
+      return { textureImageKey: imageKey, type: 'marble' };
+    },
   },
   uploadAttachment: { allowedCallers: CALLER_NAMES, buildArguments: () => buildUpload() },
   uploadImage: {

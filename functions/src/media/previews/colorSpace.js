@@ -13,5 +13,6 @@ const SRGB_BY_LINEAR = Uint8ClampedArray.from({ length: MAX_LINEAR_INDEX + 1 }, 
 
 export function encodeSrgb(linearValue) {
   const index = (linearValue * MAX_LINEAR_INDEX + 0.5) | 0;
-  return SRGB_BY_LINEAR[Math.max(0, Math.min(index, MAX_LINEAR_INDEX))];
+  if (index < 0) return 0;
+  return index > MAX_LINEAR_INDEX ? 255 : SRGB_BY_LINEAR[index];
 }

@@ -6,8 +6,9 @@ import { CHANNEL_COUNT, createTexture, TEXTURE_EDGE } from './createTexture.js';
 import { loadScene, SCENE_SIZE } from './loadScene.js';
 
 const LIGHT_LAYER_ALBEDO = 0.85;
-const MAX_TEXEL_INDEX = TEXTURE_EDGE - 1;
-const TEXELS_PER_UV_STEP = MAX_TEXEL_INDEX / 4095;
+// Just below the last texel's index, so that every sample has a next column and a next row.
+const MAX_TEXEL_COORDINATE = TEXTURE_EDGE - 1.001;
+const TEXELS_PER_UV_STEP = MAX_TEXEL_COORDINATE / 4095;
 const TEXTURE_ROW_LENGTH = TEXTURE_EDGE * CHANNEL_COUNT;
 
 const interpolateValues = (start, end, fraction) => start + (end - start) * fraction;
@@ -17,8 +18,8 @@ function shadePixels({ dark, light, uv, mask }, { pixels, meanColor }) {
   for (let offset = 0; offset < output.length; offset += CHANNEL_COUNT) {
     const x = ((uv[offset] << 4) | (uv[offset + 2] >> 4)) * TEXELS_PER_UV_STEP;
     const y = ((uv[offset + 1] << 4) | (uv[offset + 2] & 15)) * TEXELS_PER_UV_STEP;
-    const column = Math.min(x | 0, MAX_TEXEL_INDEX - 1);
-    const row = Math.min(y | 0, MAX_TEXEL_INDEX - 1);
+    const column = x | 0;
+    const row = y | 0;
     const coverage = mask[offset] / 255;
     for (let channel = 0; channel < CHANNEL_COUNT; channel += 1) {
       const topIndex = row * TEXTURE_ROW_LENGTH + column * CHANNEL_COUNT + channel;

@@ -2,14 +2,13 @@
 import { getPreviewKey, isSceneSuitable, ROOM_SCENES } from '@marmar/domain/roomPreviews';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
 import { strings } from '../../../i18n';
 import { useFetch } from '../../../state/useFetch';
 import { PreviewViewer } from '../../previews/PreviewViewer';
-import { SceneTile } from '../../previews/SceneTile';
-import { AppText, Caption, Column, ErrorNotice, Row, SkeletonBlock } from '../../ui';
+import { SceneGrid } from '../../previews/SceneGrid';
+import { AppText, Caption, Column, ErrorNotice } from '../../ui';
 
 function PreviewGrid({ product }) {
   const { mediaStore } = useServices();
@@ -23,23 +22,7 @@ function PreviewGrid({ product }) {
 
   return (
     <>
-      <Row isWrapping>
-        {ROOM_SCENES.map((scene) =>
-          isLoading ? (
-            <Column key={scene} style={styles.cell}>
-              <SkeletonBlock style={styles.skeleton} />
-            </Column>
-          ) : (
-            <SceneTile
-              key={scene}
-              product={product}
-              scene={scene}
-              onPress={setOpenScene}
-              style={styles.cell}
-            />
-          ),
-        )}
-      </Row>
+      <SceneGrid product={product} isLoading={isLoading} onPress={setOpenScene} />
       <Caption>
         {isLoading
           ? strings.textureAdmin.rendering
@@ -76,8 +59,3 @@ export function TexturePreviews({ control, textureImageKey }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: '40%' },
-  skeleton: { aspectRatio: 4 / 3 },
-});

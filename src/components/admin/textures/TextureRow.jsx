@@ -1,5 +1,4 @@
 /** One product of the bulk marking screen: its photos to choose from, and then its previews. */
-import { ROOM_SCENES } from '@marmar/domain/roomPreviews';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatProductSummary } from '../../../i18n/productText';
 import { StoneImage } from '../../catalog/StoneImage';
-import { SceneTile } from '../../previews/SceneTile';
+import { SceneGrid } from '../../previews/SceneGrid';
 import {
   AppIcon,
   AppText,
@@ -71,17 +70,10 @@ export const TextureRow = memo(function TextureRow({
         )}
       </Row>
       {isSaved && (
-        <Row isWrapping>
-          {ROOM_SCENES.map((scene) => (
-            <SceneTile
-              key={scene}
-              product={markedProduct}
-              scene={scene}
-              onPress={() => onOpenPreview({ product: markedProduct, scene })}
-              style={styles.preview}
-            />
-          ))}
-        </Row>
+        <SceneGrid
+          product={markedProduct}
+          onPress={(scene) => onOpenPreview({ product: markedProduct, scene })}
+        />
       )}
       <ErrorNotice error={error} isAlert={false} />
     </Card>
@@ -103,5 +95,4 @@ const createStyles = ({ colors, radii, spacing }) =>
       borderRadius: radii.round,
       backgroundColor: colors.primary,
     },
-    preview: { flexGrow: 1, flexBasis: 120 },
   });

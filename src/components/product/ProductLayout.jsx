@@ -1,0 +1,53 @@
+/** Chooses Product Detail's layout. The preview viewer is outside it, to survive a rotation. */
+import { getPreviewKey, listProductScenes } from '@marmar/domain/roomPreviews';
+import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { useFailedImageKeys } from '../../hooks/catalog/useFailedImageKeys';
+import { createShareText } from '../../i18n/productText';
+import { PreviewViewer } from '../previews/PreviewViewer';
+import { RoomPreviews } from '../previews/RoomPreviews';
+import { NarrowProductLayout } from './NarrowProductLayout';
+import { WideProductLayout } from './WideProductLayout';
+
+const MIN_TWO_COLUMN_WIDTH = 660;
+
+export const ProductLayout = memo(function ProductLayout({ product, onAddToQuote }) {
+  const { webBaseUrl } = useServices().settings;
+  const { width } = useWindowDimensions();
+  const { failedKeys, addFailedKey } = useFailedImageKeys();
+  const [openScene, setOpenScene] = useState(null);
+  const Layout = width < MIN_TWO_COLUMN_WIDTH ? NarrowProductLayout : WideProductLayout;
+  const scenes = listProductScenes(product).filter(
+    (scene) => !failedKeys.includes(getPreviewKey(product, scene)),
+  );
+
+  return (
+    <>
+      <Layout
+        product={product}
+        roomPreviews={
+          scenes.length > 0 && (
+            <RoomPreviews
+              product={product}
+              scenes={scenes}
+              onPress={setOpenScene}
+              onError={addFailedKey}
+            />
+          )
+        }
+        onAddToQuote={onAddToQuote}
+      />
+      {scenes.includes(openScene) && (
+        <PreviewViewer
+          product={product}
+          scenes={scenes}
+          scene={openScene}
+          shareText={createShareText(product, webBaseUrl)}
+          onChange={setOpenScene}
+        />
+      )}
+    </>
+  );
+});
