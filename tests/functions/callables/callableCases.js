@@ -8,6 +8,7 @@ import { buildUpload, seedAttachment } from '../../../dev/seed/seedAttachment.js
 import { uploadImage } from '../../../functions/src/media/uploadImage.js';
 
 import { buildRequestLine, generateEmail } from '../../support/factories.js';
+import { createPng } from '../../support/images.js';
 import { PLAIN_OFFER } from '../requests/setUpWorkflow.js';
 import { createClaim } from '../submissions/createClaim.js';
 
@@ -240,7 +241,7 @@ export const CALLABLE_CASES = {
   createRoomPreviews: {
     allowedCallers: STAFF_NAMES,
     async buildArguments({ backend, users }) {
-      const base64 = readFileSync(IMAGE_PATH, 'base64');
+      const base64 = (await createPng()).toString('base64');
       const { imageKey } = await backend.callHandler(uploadImage, users.staff, { base64 });
       return { textureImageKey: imageKey, type: 'marble' };
     },
