@@ -82,7 +82,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '{benchmarks,dev,functions,scripts,tests}/**'],
+    files: ['*.config.js', '{benchmarks,dev,functions,plugins,scripts,tests}/**'],
     ignores: ['functions/domain/**'],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
   },

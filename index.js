@@ -10,8 +10,7 @@ import { createCrashReporter } from './src/services/crashReporting/createCrashRe
 import { createMediaStore } from './src/services/createMediaStore';
 import { createPushService } from './src/services/createPushService';
 
-// The default region, which the Functions client also assumes.
-const functionsBaseUrl = `https://us-central1-${Constants.expoConfig.extra.firebase.projectId}.cloudfunctions.net`;
+const { functionsBaseUrl } = Constants.expoConfig.extra;
 
 const services = createServices({
   settings: Constants.expoConfig.extra,

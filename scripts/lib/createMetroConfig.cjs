@@ -1,5 +1,5 @@
 /** The Metro settings that the production project and the dev project share. */
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 const NON_INLINED_REQUIRES = [
   // Used by nearly every module, so Metro's default list has them too.
@@ -13,7 +13,11 @@ const NON_INLINED_REQUIRES = [
 ];
 
 function createMetroConfig(projectDirectory) {
-  const config = getDefaultConfig(projectDirectory);
+  // Expo's defaults, plus the debug id by which Sentry matches a bundle to its source map.
+  const config = getSentryExpoConfig(projectDirectory, {
+    injectReleaseForWeb: false,
+    enableSourceContextInDevelopment: false,
+  });
   config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
     transform: {
       // Babel's transform, React Native's default, defines fewer getters: less Hermes bytecode.

@@ -6,9 +6,10 @@ import { eraseAccount } from './eraseAccount.js';
 import { releasePushToken } from './releasePushToken.js';
 import { syncProfile } from './syncProfile.js';
 
-export const createAccountFunctions = (dependencies) => ({
-  // A first-generation trigger, where `failurePolicy` enables redelivery.
-  eraseAccount: runWith({ failurePolicy: true, timeoutSeconds: 540 })
+export const createAccountFunctions = (dependencies, { region, maxInstances }) => ({
+  // A first-generation trigger: it ignores the global options, and `failurePolicy` is its `retry`.
+  eraseAccount: runWith({ failurePolicy: true, timeoutSeconds: 540, maxInstances })
+    .region(region)
     .auth.user()
     .onDelete((user) => eraseAccount(user, dependencies)),
   syncProfile: onDocumentWritten({ document: 'users/{uid}', retry: true }, ({ params, data }) =>

@@ -18,12 +18,12 @@ function getCallErrorCode({ code, details, message }) {
   return HTTP_ERROR_STATUS_PATTERN.test(message) ? 'server-error' : 'unreachable';
 }
 
-export function createFirebaseClient({ firebaseOptions, configureFirebase }) {
+export function createFirebaseClient({ firebaseOptions, functionsBaseUrl, configureFirebase }) {
   const app = initializeApp(firebaseOptions);
   const auth = initializeAuth(app, { persistence: authPersistence });
   auth.languageCode = 'ar';
   const firestore = getFirestore(app);
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, functionsBaseUrl);
   configureFirebase?.({ auth, firestore, functions });
 
   /** Calls a callable. A refusal is a DomainError whose `code` is the server's `details.code`. */

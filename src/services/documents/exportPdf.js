@@ -19,6 +19,8 @@ export async function exportPdf({ html, baseName }) {
   // iOS takes the margins from these options, and Android from the document's @page rule.
   const { uri } = await printToFileAsync({
     ...PRINT_PAGE,
+    // Without it, Android's web view scales the text by the phone's font size.
+    textZoom: 100,
     html: await addFontFaces(pagedHtml, readDataUrl),
   });
   const namedFile = new File(Paths.cache, `${baseName}.pdf`);

@@ -49,12 +49,13 @@ beforeEach(() => {
   });
 });
 
-test('prints on A4 with margins and both fonts inlined', async () => {
+test('prints on A4 with margins, unscaled text and both fonts inlined', async () => {
   await exportPdf(DOCUMENT);
   const { html, ...page } = getPrintOptions();
   expect(page).toEqual({
     width: 595,
     height: 842,
+    textZoom: 100,
     margins: { top: 38, right: 38, bottom: 48, left: 38 },
   });
   for (const weight of ['Regular', 'SemiBold']) {
