@@ -6,7 +6,8 @@ const getMessageCollection = () => getFirestore().collection('devPushMessages');
 
 export async function sendPush(tokens, text, data = {}) {
   await getMessageCollection().add({ tokens, text, data, sentAt: new Date().toISOString() });
-  return { rejectedTokens: [] };
+  const acceptedCount = tokens.filter((token) => token.startsWith('fake:')).length;
+  return { acceptedCount, rejectedTokens: [], failures: [] };
 }
 
 /** `GET ?token=…` returns `[{ id, tokens, text, data, sentAt }]` for that token, oldest first. */

@@ -1,11 +1,10 @@
 /** The push of a stored notification, whose `isPushPending` stays set until the attempt has ended. */
-import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-const PUSH_TIMEOUT_MS = 3000;
+import { PUSH_TIMEOUT_MS, pushToUser } from './pushToUser.js';
+
 const ATTEMPT_TIMEOUT_MS = PUSH_TIMEOUT_MS + 2000;
 const POLL_INTERVAL_MS = 250;
 
@@ -15,17 +14,6 @@ export const logDeliveryFailure = (error) =>
 export function canReceivePush(profileSnapshot) {
   const { pushTokens = [], notifyEnabled = true } = profileSnapshot.data();
   return notifyEnabled && pushTokens.length > 0;
-}
-
-async function pushToUser(profileSnapshot, { text, type, requestId }, { sendPush }) {
-  const data = { type, requestId, recipientId: profileSnapshot.id };
-  const signal = AbortSignal.timeout(PUSH_TIMEOUT_MS);
-  const { rejectedTokens } = await Promise.race([
-    sendPush(profileSnapshot.get('pushTokens'), text, data, signal),
-    once(signal, 'abort').then(() => signal.throwIfAborted()),
-  ]);
-  if (rejectedTokens.length > 0)
-    await profileSnapshot.ref.update({ pushTokens: FieldValue.arrayRemove(...rejectedTokens) });
 }
 
 /** Waits for another worker's attempt. True if it outlasts its timeout, as after that worker's crash. */
@@ -39,6 +27,9 @@ export async function isPushAbandoned(reference) {
 
 /** A gateway failure is logged and not retried, because a call that timed out may have been delivered. */
 export async function pushNotification({ profileSnapshot, reference, notification }, dependencies) {
-  await pushToUser(profileSnapshot, notification, dependencies).catch(logDeliveryFailure);
+  const { text, type, requestId } = notification;
+  await pushToUser(profileSnapshot, { text, type, requestId }, dependencies).catch(
+    logDeliveryFailure,
+  );
   await reference.update({ isPushPending: false });
 }
