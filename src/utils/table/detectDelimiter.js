@@ -5,6 +5,7 @@
 const DELIMITERS = ['\t', ';', ',', '|', '؛', '،'];
 const SAMPLE_LENGTH = 64 * 1024;
 const QUOTED_CELL_PATTERN = /(^|[\t;,|]) ?"(?:[^"\t]|"")*"(?=[\t;,|]|$)/gm;
+const QUOTED_NUMBER_PATTERN = /(?:^|,) ?"[\d٠-٩۰-۹][\d٠-٩۰-۹.,]*"(?:,|$)/m;
 const NUMBER_COMMA_PATTERN = /[\d٠-٩۰-۹][,،](?=[\d٠-٩۰-۹])/g;
 
 function measureDelimiter(lines, delimiter) {
@@ -40,10 +41,15 @@ function isTypedText(lines, delimiter) {
  * count. With `hasCommasInNumbers`, a delimiter between two digits is part of a number.
  */
 export function detectDelimiter(text) {
-  const lines = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL_PATTERN, '$1_').split('\n');
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const lines = sample.replace(QUOTED_CELL_PATTERN, '$1_').split('\n');
   const { delimiter, columnCount } = DELIMITERS.map((candidate) =>
     measureDelimiter(lines, candidate),
   ).reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
-  const hasCommasInNumbers = ',،'.includes(delimiter) && isTypedText(lines, delimiter);
+  // A file that quotes its numbers has no unquoted comma inside one.
+  const hasCommasInNumbers =
+    ',،'.includes(delimiter) &&
+    !QUOTED_NUMBER_PATTERN.test(sample) &&
+    isTypedText(lines, delimiter);
   return { delimiter, columnCount, hasCommasInNumbers };
 }

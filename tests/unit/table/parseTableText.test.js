@@ -16,6 +16,7 @@ describe('parseTableText', () => {
     ['Arabic commas', 'خامة، كمية\nجلالة، 5', ['خامة¦كمية', 'جلالة¦5']],
     ['a byte order mark and mixed line endings', '\uFEFF"a",b\r\nx,1\ry,2', ['a¦b', 'x¦1', 'y¦2']],
     ['a space before a quoted cell', 'a, b\nx, "1,5"', ['a¦b', 'x¦1,5']],
+    ['a quoted number after a number', 'a, b, c\nx, 2, "2,900"', ['a¦b¦c', 'x¦2¦2,900']],
     ['a quoted first word', 'a\tb\n"x" y\t1\nz\t2', ['a¦b', '"x" y¦1', 'z¦2']],
     ['an unclosed quote', 'a\tb\n"x\t1\nz\t2', ['a¦b', '"x¦1', 'z¦2']],
     ['an unclosed quote above an inch mark', 'a\tb\n"x\t1\n3/4"\t2', ['a¦b', '"x¦1', '3/4"¦2']],
