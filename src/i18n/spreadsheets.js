@@ -105,6 +105,7 @@ export const importFill = {
   selectRow: (name) => `تحديد ${name}`,
   link: 'ربط بخامة موجودة',
   linkTitle: (name) => `أي خامة هي ${quoteText(name)}؟`,
+  confirmNew: 'إضافتها خامة جديدة',
   undo: 'إلغاء ما أكملته',
   apply: 'تطبيق',
   missingCategory: (name) => `لا يوجد قسم باسم ${quoteText(name)}.`,
@@ -170,6 +171,8 @@ export const catalogImportErrors = {
   'sheet-variant-conflict': 'في الصف سُمكان أو تشطيبان مختلفان. حدّد الصحيح.',
   'sheet-stone-mismatch': ({ name }) =>
     `في الكتالوج ${quoteText(name)} بنوع أو منشأ أو لون آخر. اخترها إن كانت هي، أو غيّر الاسم في الملف.`,
+  'sheet-name-similar': ({ name }) =>
+    `الاسم يشبه ${quoteText(name)} في الكتالوج. اربطه بها إن كانت هي، كي لا تتكرر الخامة.`,
   'sheet-not-stone': 'يبدو هذا الصف خدمة أو مشغولات أو مادة أخرى، لا خامة تباع بالمتر المربع.',
   'sheet-name-missing': 'لا يوجد اسم خامة في هذا الصف',
   'sheet-formula-uncomputed': 'معادلة حُفظت بلا نتيجة. افتح الملف في Excel واحفظه من جديد.',

@@ -48,8 +48,8 @@ function listIgnoredHeaders({ columns, priceColumns }) {
  * categoriesById, pricesById }`. Throws a DomainError when the file as a whole is unusable.
  *
  * The third argument holds the user's corrections: `columnRoles` (see `createTable`); `fills`, which
- * maps a key of a row's `recordKeys` to field values or a `productId`; and `conversions` (see
- * `priceConversionsSchema`).
+ * maps a key of a row's `recordKeys` to field values, a `productId` or `isConfirmedNew`; and
+ * `conversions` (see `priceConversionsSchema`).
  *
  * Each of the returned `rows` is one product (see `planProduct`), with the `status` new, changed,
  * unchanged or invalid. `conversionNames` are the conversions that the file's prices need.

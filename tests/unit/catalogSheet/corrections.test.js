@@ -35,6 +35,30 @@ test('a row that is linked to a stored product prices it without renaming it', a
   expect(plan.rows[0].edit.product.nameAr).toBe('جلالة');
 });
 
+test.each([
+  ['Travertine', ['travertine']],
+  ['Carrara', ['bianco-carrara', 'mugla-white']],
+  ['سيليفيا', ['silvia']],
+  ['Galalah Extra', ['galala-extra']],
+  ['جرانيت سيليفيا', undefined],
+  ['Greek Carrara', undefined],
+  ['جلالة فص', undefined],
+  ['Royal', undefined],
+])('the unknown name %j resembles %j', async (name, expectedIds) => {
+  const { rows } = await planPriceList(`الصنف|2 سم\n${name}|560`);
+  expect(rows[0].errors[0].candidates?.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a name that resembles a stored one is a new stone only after confirmation', async () => {
+  const text = 'الصنف|اللون|التشطيب|2 سم\nرخام مصري\nسيليفيا|بيج|لامع|560';
+  const plan = await planPriceList(text);
+  expect(summarizePlan(plan)).toEqual(['sheet-name-similar']);
+  const fills = updateFills({}, plan.rows, () => ({ isConfirmedNew: true }));
+  expect(summarizePlan(await planPriceList(text, { fills }))).toEqual([
+    'new سيليفيا polished egyptian-marble 20=560',
+  ]);
+});
+
 test('the user chooses the role of a column that no header explains', async () => {
   const text = 'الحاجة|تجار|أهالي\nجلالة|500|560';
   const plan = await planPriceList(text);

@@ -53,6 +53,9 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
     setRowToLink(null);
   }
 
+  const extendRowFill = (row, values) =>
+    applyFills(updateFills(fills, [row], (fill) => ({ ...fill, ...values })));
+
   const renderRow = ({ item: row }) => (
     <PreviewRow
       row={row}
@@ -64,6 +67,7 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
       onSelect={(isSelected) => setSelection({ ...selection, [row.key]: isSelected })}
       onFill={() => setRowsToFill([row])}
       onLink={() => setRowToLink(row)}
+      onConfirmNew={() => extendRowFill(row, { isConfirmedNew: true })}
       onUndo={() => applyFills(updateFills(fills, [row], () => undefined))}
     />
   );
@@ -110,9 +114,8 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
       {rowToLink && (
         <ProductPickerSheet
           title={strings.importFill.linkTitle(rowToLink.name)}
-          onSelect={({ id }) =>
-            applyFills(updateFills(fills, [rowToLink], (fill) => ({ ...fill, productId: id })))
-          }
+          suggestedProducts={rowToLink.errors?.[0].candidates}
+          onSelect={({ id }) => extendRowFill(rowToLink, { productId: id })}
           onClose={() => setRowToLink(null)}
         />
       )}

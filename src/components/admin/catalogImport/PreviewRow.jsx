@@ -9,6 +9,7 @@ import { FieldChange, formatCell } from './FieldChange';
 import { STATUS_TONES } from './StatusFilter';
 
 const MAX_LISTED_ROW_COUNT = 3;
+const LINKABLE_ERROR_CODES = ['sheet-stone-mismatch', 'sheet-name-similar'];
 
 function formatRowNumbers({ rowNumbers }) {
   if (rowNumbers.length === 1) return strings.catalogImport.rowNumber(rowNumbers[0]);
@@ -70,14 +71,19 @@ function RowError({ error }) {
   );
 }
 
-function RowActions({ row, isFilled, onFill, onLink, onUndo }) {
+function RowActions({ row, isFilled, onFill, onLink, onConfirmNew, onUndo }) {
+  const errorCode = row.errors?.[0].code;
   const actions = [
     hasGaps(row) && { label: strings.importFill.fillRow, onPress: onFill },
     !row.isStored &&
-      (row.status === 'new' || hasGaps(row) || row.errors[0].code === 'sheet-stone-mismatch') && {
+      (row.status === 'new' || hasGaps(row) || LINKABLE_ERROR_CODES.includes(errorCode)) && {
         label: strings.importFill.link,
         onPress: onLink,
       },
+    errorCode === 'sheet-name-similar' && {
+      label: strings.importFill.confirmNew,
+      onPress: onConfirmNew,
+    },
     isFilled && { label: strings.importFill.undo, onPress: onUndo },
   ].filter(Boolean);
   return (

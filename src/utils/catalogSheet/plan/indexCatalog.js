@@ -1,10 +1,12 @@
 /** Lookup of products and categories by the names that suppliers give them. */
+import { getNameKey } from '@marmar/domain/tokenize';
+
 import { strings } from '../../../i18n';
 import { groupByKey } from '../../groupByKey';
 import { GENERIC_TOKENS } from '../../quantityTable/vocabulary';
-import { getNameKey } from '../../search/tokenize';
 import { describeText } from '../text/describeText';
 import { memoizeText } from '../text/memoizeText';
+import { createSimilarNameLookup } from './createSimilarNameLookup';
 
 const NAME_PART_PATTERN = /[a-z][a-z\d '.-]*|[\u0621-\u06D3][\u0621-\u06D3\d -]*/gi;
 const CATEGORY_KINDS = ['word', 'type', 'origin', 'imported'];
@@ -119,15 +121,21 @@ function createProductLookup(products) {
       )
       .map(({ product }) => product);
 
-  return { findEntries, listFinishes };
+  let similarNameLookup;
+  function findSimilarlyNamed(name) {
+    similarNameLookup ??= createSimilarNameLookup([...entriesByKey.values()].flat());
+    return similarNameLookup(name);
+  }
+
+  return { findEntries, findSimilarlyNamed, listFinishes };
 }
 
 const indexesByCatalog = new WeakMap();
 
 /**
- * Adds `findCategories(text)`, `hasProductName(text)`, `listFinishes(product)` and
- * `findEntries(name, colorFamily) -> [{ product, name, isAlias }]` to `catalog`. Products are indexed
- * on first use, which an export never reaches.
+ * Adds `findCategories(text)`, `hasProductName(text)`, `listFinishes(product)`,
+ * `findSimilarlyNamed(name)` and `findEntries(name, colorFamily) -> [{ product, name, isAlias }]` to
+ * `catalog`. Products are indexed on first use, which an export never reaches.
  */
 export function indexCatalog(catalog) {
   if (!indexesByCatalog.has(catalog)) {
@@ -137,6 +145,7 @@ export function indexCatalog(catalog) {
       ...catalog,
       findCategories: createCategoryLookup([...catalog.categoriesById.values()]),
       findEntries: (name, colorFamily) => getLookup().findEntries(name, colorFamily),
+      findSimilarlyNamed: (name) => getLookup().findSimilarlyNamed(name),
       listFinishes: (product) => getLookup().listFinishes(product),
       hasProductName: (text) => getLookup().findEntries(describeText(text)).length > 0,
     });

@@ -1,6 +1,9 @@
 /** Finds the product of each record: by id, else by name, type, origin and finish. */
-import { getNameKey } from '../../search/tokenize';
+import { getNameKey } from '@marmar/domain/tokenize';
+
 import { preferMatching } from './indexCatalog';
+
+const MAX_CANDIDATE_COUNT = 5;
 
 export const isFromOrigin = (product, origin) =>
   !origin || product.origin === origin || (origin === 'imported' && product.origin !== 'EG');
@@ -33,6 +36,21 @@ function findNamedEntries({ name, values, group, table }, catalog) {
   return {
     error: { code: 'sheet-stone-mismatch', details: { name: namedEntries[0].product.nameAr } },
   };
+}
+
+/** A new name that resembles a stored one needs the user's decision, or it would add a duplicate. */
+function flagSimilarName(record, catalog) {
+  const { name, values, group, table, isConfirmedNew, errors } = record;
+  if (table.hasIds || isConfirmedNew) return record;
+  const type = values.type ?? name.type ?? group.type;
+  const origin = values.origin ?? name.origin ?? group.origin;
+  const candidates = catalog
+    .findSimilarlyNamed(name)
+    .filter((product) => (!type || product.type === type) && isFromOrigin(product, origin))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  if (candidates.length === 0) return record;
+  const error = { code: 'sheet-name-similar', details: { name: candidates[0].nameAr }, candidates };
+  return { ...record, errors: [error, ...errors] };
 }
 
 function selectFinish(products, finish, { name, values }, catalog) {
@@ -83,7 +101,7 @@ function matchRecord(record, catalog) {
   );
   const spelledEntries = preferMatching(exactEntries, (entry) => entry.name.finish === name.finish);
   const entries = preferMatching(spelledEntries, ({ isAlias }) => !isAlias);
-  if (entries.length === 0) return record;
+  if (entries.length === 0) return flagSimilarName(record, catalog);
   const isFinishInStoredName = finish === name.finish && entries[0].name.finish === finish;
   const match = selectFinish(
     entries.map(({ product }) => product),

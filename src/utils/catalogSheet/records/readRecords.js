@@ -71,7 +71,7 @@ function readRow(table, { row, name }, section, context) {
   return groupQuotes(quotes).map((groupedQuotes) => {
     const { finish, stoneName } = groupedQuotes[0]?.column.price ?? {};
     const key = `${table.key}:${row.rowNumber}:${stoneName ?? finish ?? ''}`;
-    const { productId, ...filledValues } = fills[key] ?? {};
+    const { productId, isConfirmedNew, ...filledValues } = fills[key] ?? {};
     const recordName = stoneName ? describeText(stoneName) : name;
     return {
       key,
@@ -82,6 +82,7 @@ function readRow(table, { row, name }, section, context) {
       rowNumber: row.rowNumber,
       name: recordName,
       linkedProduct: catalog.productsById.get(productId),
+      isConfirmedNew,
       group: { ...section.group, ...fields.group },
       values: {
         ...(!table.hasIds && section.variant),
@@ -103,7 +104,7 @@ function readRow(table, { row, name }, section, context) {
 
 /**
  * Returns `[{ key, table, rowNumber, id, name, group, values, clearedNames, quotes, errors }]`, with
- * `storedProduct` where the id is known and `linkedProduct` where the user chose the product.
+ * `storedProduct` where the id is known, and the user's choice as `linkedProduct` or `isConfirmedNew`.
  * `options` is `{ catalog, workbookNotes, fills, conversions, usedConversions }`.
  */
 export function readRecords(table, options) {
