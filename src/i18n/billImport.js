@@ -33,6 +33,7 @@ export const billImport = {
   filterLabel: (label, count) => `${label} (${count})`,
   statuses: {
     included: 'جاهز',
+    inCart: 'في السلة مثله',
     invalid: 'للمراجعة',
     postponed: 'للطلب التالي',
     skipped: 'تم تخطيه',
@@ -50,6 +51,8 @@ export const billImport = {
     column: { one: 'عمود واحد', two: 'عمودان', few: 'أعمدة', many: 'عمودًا', other: 'عمود' },
   },
   hiddenContent: (countTexts) => `لم نستورد ما هو مخفي في الملف: ${countTexts.join('، ')}.`,
+  alreadyInCart: (rowCountText) =>
+    `في السلة من قبل: ${rowCountText}. ستُجمع الكميتان، فتخطَّ ما سبق أن أضفته.`,
   includeRow: 'في هذا الطلب',
   overflow: `يتسع الطلب لـ ${MAX_CART_LINES} بندًا. اختر ما يدخل الآن، ونحفظ الباقي للطلب التالي.`,
   missingUnits: (rowCountText) => `بلا وحدة واضحة: ${rowCountText}. اختر وحدتها:`,

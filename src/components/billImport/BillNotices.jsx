@@ -1,4 +1,4 @@
-/** What concerns many rows at once: hidden content, the cart's line limit, and rows without a unit. */
+/** What concerns many rows at once: hidden content, the cart's lines and limit, and missing units. */
 import { UNITS } from '@marmar/domain';
 
 import { strings } from '../../i18n';
@@ -8,7 +8,13 @@ import { Card, Column, Notice } from '../ui';
 
 const HIDDEN_COUNT_FORMS = { ...strings.billImport.counts, row: strings.counts.row };
 
-export function BillNotices({ hiddenCounts = {}, hasOverflow, missingUnitCount, onSelectUnit }) {
+export function BillNotices({
+  hiddenCounts = {},
+  hasOverflow,
+  inCartCount,
+  missingUnitCount,
+  onSelectUnit,
+}) {
   const hiddenTexts = Object.entries(hiddenCounts)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => formatCount(count, HIDDEN_COUNT_FORMS[kind]));
@@ -16,6 +22,12 @@ export function BillNotices({ hiddenCounts = {}, hasOverflow, missingUnitCount, 
     <Column gap="gutter">
       {hiddenTexts.length > 0 && (
         <Notice tone="info" message={strings.billImport.hiddenContent(hiddenTexts)} />
+      )}
+      {inCartCount > 0 && (
+        <Notice
+          tone="warning"
+          message={strings.billImport.alreadyInCart(formatCount(inCartCount, strings.counts.row))}
+        />
       )}
       {hasOverflow && <Notice tone="warning" message={strings.billImport.overflow} />}
       {missingUnitCount > 0 && (

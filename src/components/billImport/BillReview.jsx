@@ -118,6 +118,7 @@ export function BillReview() {
           <BillNotices
             hiddenCounts={review.hiddenCounts}
             hasOverflow={hasOverflow}
+            inCartCount={groups.included.filter(({ isInCart }) => isInCart).length}
             missingUnitCount={groups.invalid.filter(({ row }) => !row.line.unit).length}
             onSelectUnit={review.fillMissingUnits}
           />

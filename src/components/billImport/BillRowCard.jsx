@@ -15,6 +15,7 @@ import { BillSourceText } from './BillSourceText';
 
 const STATUS_TONES = {
   included: 'success',
+  inCart: 'warning',
   invalid: 'error',
   postponed: 'warning',
   skipped: 'muted',
@@ -60,6 +61,7 @@ export const BillRowCard = memo(function BillRowCard({
   status,
   errorCode,
   isConfirmable,
+  isInCart,
   isSelectable,
   onUpdate,
   onSetIncluded,
@@ -70,6 +72,7 @@ export const BillRowCard = memo(function BillRowCard({
   const product = useProduct(row.productId);
   const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
   const isValid = status === 'included' || status === 'postponed';
+  const tagStatus = isInCart ? 'inCart' : status;
   const title = product ? formatLineTitle({ ...row.line, productName: product.nameAr }) : rowLabel;
   const details = isValid
     ? formatLineDetails(resolveBillRow(row, product).item)
@@ -87,7 +90,7 @@ export const BillRowCard = memo(function BillRowCard({
             <Column isFlexible>
               <AppText variant="strong">{title}</AppText>
             </Column>
-            <Tag label={strings.billImport.statuses[status]} tone={STATUS_TONES[status]} />
+            <Tag label={strings.billImport.statuses[tagStatus]} tone={STATUS_TONES[tagStatus]} />
           </Row>
           {details !== '' && <AppText variant="label">{details}</AppText>}
           <BillSourceText

@@ -1,6 +1,7 @@
 /** Decides what confirming a reviewed bill would do to the cart. */
 import {
   addCartItem,
+  canMergeLines,
   createLine,
   exceedsSlab,
   getLineErrorCode,
@@ -46,7 +47,8 @@ export function resolveBillRow(row, product) {
 
 /**
  * Returns the cart after the import and each row's status: included, skipped, invalid, or postponed
- * to the next request, by the user's decision or because the cart has no line left.
+ * to the next request, by the user's decision or because the cart has no line left. An included
+ * row with `isInCart` adds its quantity to one of `cartLines`.
  */
 export function planImport(cartLines, rows, productsById) {
   let items = cartLines;
@@ -57,7 +59,11 @@ export function planImport(cartLines, rows, productsById) {
     if (row.decision === 'postpone') return { row, status: 'postponed' };
     try {
       items = addCartItem(items, item);
-      return { row, status: 'included' };
+      return {
+        row,
+        status: 'included',
+        isInCart: cartLines.some((line) => canMergeLines(line, item)),
+      };
     } catch (error) {
       return error.code === 'cart-full'
         ? { row, status: 'postponed' }

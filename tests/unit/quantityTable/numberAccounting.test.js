@@ -41,6 +41,11 @@ test.each([
   ['Stone|Net Qty|Waste|Total|Unit\nGalala|100|10%|110|m2', 'galala,110,m2,,,'],
   ['الخامة|الوحدة|الكمية|||الفئة\n||أرضي|أول|إجمالي\nجلالة|م2|10|15|25|600', 'galala,25,m2,,,'],
   ['الخامة|الأبعاد (مم)||العدد\n|طول|عرض\nجلالة|200|100|9', 'galala,9,piece,20,10,'],
+  ['Stone|Format (mm)|Qty m2\nGalala|200x100|50', 'galala,50,m2,20,10,'],
+  ['البيان (الأبعاد بالمم)|العدد\nجلالة طول 200 عرض 100|9', 'galala,9,piece,20,10,'],
+  ['الخامة (سمك 20 مم)|الكمية م2\nجلالة 60×60|50', 'galala,50,m2,60,60,20'],
+  ['Galala 60x60 cm 500 sq ft', 'galala,46.45,m2,60,60,'],
+  ['جلالة 50 م2\nآسف على التأخير\nصفحة 1 من 2', 'galala,50,m2,,,'],
 ])('%j is ready', (text, expectedItem) => expect(parseRows(text)).toEqual([expectedItem]));
 
 test.each([
@@ -68,6 +73,12 @@ test.each([
   ['الدور المتكرر (عدد 5 أدوار)\nجلالة 40 م2', ['عدد 5 أدوار']],
   ['جلالة 40 م2\nزود 10% هالك', ['10%']],
   ['جلالة 40 م2\nلا خليهم 60', ['خليهم']],
+  ['جلالة 40 م2\nآسف 60 م2', ['آسف ']],
+  ['جلالة 50 م2 ومثلها للدور التاني', ['ومثلها']],
+  ['جلالة 200×100 بالمللي 50 م2', ['بالمللي']],
+  ['Galala|24x24|in|50 m2', ['in']],
+  ['Galala 18x18 500 sq ft', ['18x18']],
+  ['الخامة|الكمية بالألف|الوحدة\nجلالة|2|م2', ['بالالف']],
 ])('%j goes to review with %j highlighted', (text, expectedTexts) => {
   const [row] = readRows(text);
   expect(row.unusedRanges.map((range) => row.sourceText.slice(...range))).toEqual(expectedTexts);
@@ -102,11 +113,14 @@ test('«متر» alone asks for the unit and keeps the other values', () => {
   });
 });
 
-test('a size in inches is converted and never rounded', () => {
-  const [row] = readRows('Material|Size (inch)|Area', 'Silvia|18x18|50');
-  expect(row.line).toMatchObject({ lengthCm: 45.72, widthCm: 45.72 });
-  expect(resolveRow(row).errorCode).toBe('dimension-not-integer');
-});
+test.each(['Size (inch)', 'Size"', 'Tile (in)', 'البلاطة بالبوصة', 'Details (sizes in inches)'])(
+  'a size under %j is converted from inches and never rounded',
+  (header) => {
+    const [row] = readRows(`Material|${header}|Area`, 'Silvia|18x18|50');
+    expect(row.line).toMatchObject({ lengthCm: 45.72, widthCm: 45.72 });
+    expect(resolveRow(row).errorCode).toBe('dimension-not-integer');
+  },
+);
 
 test.each(['أحمر أسوان 80×80 4 قطع', 'ألباستر 400×60 سم 2 قطعة'])(
   '%s exceeds the slab until the user confirms it',

@@ -22,6 +22,16 @@ test('postpones the rows past 30 lines, but not a later row that merges', () => 
   expect(plan.items[0].quantity).toBe(5);
 });
 
+test('marks the rows that add to a line which the cart already had', () => {
+  const { items } = planImport([], readRows([[5, 30]]), productsById);
+  const { entries } = planImport(
+    items,
+    readRows([30, 40, 40].map((lengthCm) => [5, lengthCm])),
+    productsById,
+  );
+  expect(entries.map(({ isInCart }) => isInCart)).toEqual([true, false, false]);
+});
+
 test("follows the user's decisions", () => {
   const rows = readRows(createDistinctLines(3)).map((row, index) => ({
     ...row,

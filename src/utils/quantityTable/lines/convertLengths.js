@@ -50,9 +50,10 @@ function inferSideUnit(sides, thicknessUnit) {
 
 /**
  * Returns `{ sidesCm, isInMetres, isAmbiguous }` for one or two `sides`. `isArea(areaM2)` tells
- * whether the row states that area, which shows that «5 × 4» is in metres.
+ * whether the row states that area, which shows that «5 × 4» is in metres. With `isImperial`, the
+ * row is in square feet, so sides that would be centimetres may be inches.
  */
-export function convertSides(sides, { sharedUnit, thicknessUnit, isArea }) {
+export function convertSides(sides, { sharedUnit, thicknessUnit, isArea, isImperial }) {
   // «1.20×33» gives the length in metres and the width in centimetres.
   const isMixed =
     sides.length === 2 &&
@@ -81,6 +82,7 @@ export function convertSides(sides, { sharedUnit, thicknessUnit, isArea }) {
       ),
     ),
     isInMetres: units.every((unit) => unit === 'm'),
-    isAmbiguous: units.includes(null),
+    isAmbiguous:
+      units.includes(null) || (isImperial && unitlessSides.length > 0 && inferredUnit === 'cm'),
   };
 }

@@ -30,11 +30,12 @@ function isRunLength(mention, { unit, quantity, count, purpose }) {
 }
 
 /** Returns each size that `mentions` state, as `{ lengthCm, widthCm, mentions }`. */
-function listSizes(mentions, { unit, purpose, lengthUnit, isArea }) {
+function listSizes(mentions, { unit, purpose, lengthUnit, isArea, factor }) {
   const createSize = (sides, names, sizeMentions, options) => {
     const { sidesCm, ...size } = convertSides(sides, {
-      sharedUnit: lengthUnit,
+      sharedUnit: sizeMentions[0].headerUnit ?? lengthUnit,
       isArea,
+      isImperial: factor !== undefined,
       ...options,
     });
     return {
@@ -75,7 +76,7 @@ function listSizes(mentions, { unit, purpose, lengthUnit, isArea }) {
     if (pair.length > 0) sizes.push(createSize(pair, ['lengthCm', 'widthCm'], pair));
     for (const side of sides.filter((mention) => !pair.includes(mention))) {
       const name = side.type === 'length' ? 'lengthCm' : 'widthCm';
-      sizes.push(createSize([side], [name], [side], { sharedUnit: side.headerUnit ?? lengthUnit }));
+      sizes.push(createSize([side], [name], [side]));
     }
   }
   return sizes;

@@ -2,7 +2,13 @@
 import { LENGTH_WITH_UNIT } from './measureRules';
 import { NUMBER_WORD, parseNumber } from './numbers';
 import { defineRule, LETTER, matchWord, NUMBER } from './patterns';
-import { LENGTH_UNIT, METRE_UNIT, QUANTITY_UNIT, UNSUPPORTED_UNIT } from './units';
+import {
+  DETACHED_LENGTH_UNIT,
+  LENGTH_UNIT,
+  METRE_UNIT,
+  QUANTITY_UNIT,
+  UNSUPPORTED_UNIT,
+} from './units';
 
 const defineRules = (type, sources) =>
   sources.map((source) => defineRule(source, () => ({ type })));
@@ -29,11 +35,12 @@ const LAYER_WORD = matchWord(
 /** These precede the measure rules, which would take their numbers. */
 export const LEADING_RULES = [
   ...defineRules('irrelevant', [
-    // Dates, times, ratios, phone numbers and prices.
+    // Dates, times, ratios, phone numbers, prices and page numbers.
     '(?<![\\d/])(?:[0-3]?\\d([/.-])[01]?\\d\\1(?:20)\\d\\d|20\\d\\d([/.-])[01]?\\d\\2[0-3]?\\d)(?!\\d)',
     `(?<![\\d.])(?:[012]?\\d:[0-5]\\d ?(?:ص|م|صباحا|مساء|[ap]m)(?!${LETTER}|[²./]| ط)|(?:[012]?\\d:[0-5]\\d|1 ?: ?\\d)(?![\\d.,])${NOT_MEASURE})`,
     '(?<![\\d.,])(?:(?:\\+|00)20 ?|0)1[0125]\\d[ -]?\\d(?:[ -]?\\d){6}(?!\\d)',
     `بسعر ?${NUMBER}(?: ?${CURRENCY})?${PER_UNIT}`,
+    `${matchWord('صفحه|page')} ?\\d+(?: ?(?:من|of|/) ?\\d+)?$`,
     // A level, an angle, a mix or a strength.
     `${matchWord('منسوب|حتي ارتفاع|علي ارتفاع|up to a height of')} ?[+-]?(?:${LENGTH_WITH_UNIT}|${NUMBER}${NOT_MEASURE})`,
     `${matchWord('زاويه|شطف|mitred?|angle')} ?(?:45|90)(?: ?(?:°|درجه|deg(?:rees?)?)|(?!\\d)${NOT_MEASURE})|${NUMBER} ?°`,
@@ -77,12 +84,16 @@ export const TRAILING_RULES = [
 /** Words that change what a row's figures mean, and then every number and unit that is left. */
 export const REMAINDER_RULES = [
   ...defineRules('correction', [
+    '^(?:(?:لا|اسفه?|معلش|عفوا|غلط|الصح|no|sorry|actually)[ ,،]+){1,3}(?=[\\d;])',
     matchWord(
       'ملغي|ملغاه|الغاء|الغي|يلغي|كنسل|بلاش|شيل|بدل|بدلا|خلي|خليها?|خليهم|قصدي|اقصد|تعديل|تصحيح|cancel(?:l?ed)?|instead|correction|make (?:it|that)',
     ),
   ]),
   ...defineRules('multiplier', [
-    matchWord(`(?:كل|per|each) (?:${PLACE}|واحده?)|(?:${PLACE}) الواحده?|(?<=; ?)each|مرتين`),
+    matchWord(
+      `(?:كل|per|each) (?:${PLACE}|واحده?)|(?:${PLACE}) الواحده?|(?<=; ?)each|مرتين|ضعف|ضعفين|twice`,
+    ),
+    `(?<=\\S )و ?(?:مثل|زي|قد)(?:ها|هم|ه)(?!${LETTER})`,
   ]),
   defineRule(
     `(${NUMBER})( ?(?:[%٪]|${UNSUPPORTED_UNIT}))?`,
@@ -92,7 +103,7 @@ export const REMAINDER_RULES = [
         : { type: 'number', numberText, value: parseNumber(numberText, decimalSeparator) },
   ),
   ...defineRules('unknown', [
-    `[¼-¾⅐-⅞]|${UNSUPPORTED_UNIT}|${matchWord('سم|مم|[cm]m|مترين|دسته')}|(?<!${LETTER})(?:شقتين|دورين|عمارتين|فيلتين)`,
+    `[¼-¾⅐-⅞]|${UNSUPPORTED_UNIT}|${DETACHED_LENGTH_UNIT}|${matchWord('مترين|دسته|الف|الاف|thousands')}|(?<!${LETTER})(?:شقتين|دورين|عمارتين|فيلتين)`,
     `(?<!${LETTER})(?!واحد|one|(?:نصف?|ربع|half)[ -](?:لف|ملفوف|دوران|داير|لامع|bull|round))و?${NUMBER_WORD}`,
     // A deduction, an alternative, or work on stone that is already laid.
     matchWord(

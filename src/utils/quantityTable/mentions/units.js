@@ -90,8 +90,14 @@ const LENGTH_UNIT_PATTERNS = Object.entries(LENGTH_UNIT_SOURCES).map(([unit, sou
 
 export const LENGTH_UNIT = `(?!${MEASURED_UNIT})(?:${Object.values(LENGTH_UNIT_SOURCES).join('|')})(?![²³]|(?!x ?\\d)${LETTER})`;
 
-export const findLengthUnit = (text) =>
-  LENGTH_UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+/** A length unit without a number. "in" is also a preposition, so it counts only as a whole cell. */
+export const DETACHED_LENGTH_UNIT = `${matchWord(`${LENGTH_UNIT_SOURCES.mm}|${LENGTH_UNIT_SOURCES.cm}|انش`)}|^in\\.?$`;
+
+/** An inch mark can directly follow a word, as in `Size"`. */
+export function findLengthUnit(text) {
+  const spacedText = text.replace(/["”″]$/, ' $&');
+  return LENGTH_UNIT_PATTERNS.find(([, pattern]) => pattern.test(spacedText))?.[0];
+}
 
 const EXPONENT_PATTERN = new RegExp(
   `${matchWord(`${METRE}|سم|cm|قدم|ft|yd`)}(?:\\^?[23](?!\\d|[.٫]\\d)|(?<!سم|cm|[×x*] ?[\\d.,٫،]+ ?[مm]) 2(?![.,٫،]?\\d| ?(?:[×x*/%]|${LENGTH_UNIT}|${QUANTITY_UNIT})))`,

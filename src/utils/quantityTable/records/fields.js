@@ -2,13 +2,15 @@
 import { roundToHundredths } from '@marmar/domain/decimal';
 
 import { parseNumber, sumValues } from '../mentions/numbers';
-import { LETTER } from '../mentions/patterns';
+import { LETTER, matchWord } from '../mentions/patterns';
 import { createCell, createCellMention, scanCell } from '../mentions/scanCell';
-import { findLengthUnit, findQuantityUnit, readUnit } from '../mentions/units';
+import { findLengthUnit, findQuantityUnit, LENGTH_UNIT, readUnit } from '../mentions/units';
 import { DIMENSION_COLUMNS, NAME_COLUMNS, UNIT_BY_COLUMN } from './columnAliases';
 import { findPricedValue } from './selectQuantity';
 
 const HEADER_MENTION_TYPES = ['size', 'thickness', 'unlabelled', 'multiplier', 'unknown'];
+// In «سمك 2 سم» the unit belongs to the header's own number, and «م» alone heads the serial numbers.
+const HEADER_UNIT_PATTERN = new RegExp(`(?<!\\d ?)(?!^م$)${matchWord(LENGTH_UNIT)}`);
 
 export const WORD_PATTERN = new RegExp(`${LETTER}{2}|^["'〃”“/]+$`);
 
@@ -18,8 +20,22 @@ export function readHeaderMentions(text) {
   return scanCell(cell).filter(({ type }) => HEADER_MENTION_TYPES.includes(type));
 }
 
+/** Returns the unit of a column's unitless lengths. A column of any role can hold a size. */
+export function findHeaderLengthUnit({ role, text, parentText }) {
+  return DIMENSION_COLUMNS.includes(role)
+    ? (findLengthUnit(text) ?? findLengthUnit(parentText))
+    : findLengthUnit(
+        HEADER_UNIT_PATTERN.exec(text)?.[0] ?? HEADER_UNIT_PATTERN.exec(parentText)?.[0] ?? '',
+      );
+}
+
 export function createField(column, cell, decimalSeparator) {
-  const mentions = ['price', 'unit'].includes(column.role) ? [] : scanCell(cell, decimalSeparator);
+  const mentions = ['price', 'unit'].includes(column.role)
+    ? []
+    : scanCell(cell, decimalSeparator).map((mention) => ({
+        ...mention,
+        headerUnit: column.lengthUnit,
+      }));
   const numberText = column.role === 'waste' ? cell.text.replace(/[%٪]/, '') : cell.text;
   const value = parseNumber(numberText, decimalSeparator);
   const hasAmount =
@@ -30,17 +46,16 @@ export function createField(column, cell, decimalSeparator) {
   return { ...column, cell, mentions, value, hasAmount, isBlank: /^[-_ ]*$/.test(cell.text) };
 }
 
-function readDimensionMentions({ role, text, parentText, mentions, cell }) {
-  const headerUnit = findLengthUnit(text) ?? findLengthUnit(parentText);
+function readDimensionMentions({ role, lengthUnit, mentions, cell }) {
   return mentions.flatMap((mention) => {
     if (mention.value === 0) return [];
     if (mention.type === 'irrelevant') return { ...mention, type: 'unknown' };
     const isLength = ['number', 'unlabelled'].includes(mention.type) || mention.isMetres;
-    if (!isLength || mentions.length > 1) return { ...mention, headerUnit };
+    if (!isLength || mentions.length > 1) return mention;
     return createCellMention(cell, {
       type: role === 'size' ? 'unlabelled' : role,
       numberText: mention.numberText ?? cell.text.replace(/[^\d.,٫،]/g, ''),
-      lengthUnit: mention.isMetres ? 'm' : (mention.lengthUnit ?? headerUnit),
+      lengthUnit: mention.isMetres ? 'm' : (mention.lengthUnit ?? lengthUnit),
       isColumn: true,
     });
   });

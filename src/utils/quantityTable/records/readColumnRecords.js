@@ -13,6 +13,7 @@ import {
 } from './columnAliases';
 import {
   createField,
+  findHeaderLengthUnit,
   readFieldMentions,
   readHeaderMentions,
   readQuantityMentions,
@@ -101,7 +102,11 @@ export function readColumnRecords(rows, headerColumns) {
   const columnCount = Math.max(headerColumns.length, ...rows.map((row) => row.cells.length));
   const columns = Array.from({ length: columnCount }, (_, index) => {
     const header = headerColumns[index] ?? UNHEADED_COLUMN;
-    const column = { ...header, headerMentions: readHeaderMentions(header.text) };
+    const column = {
+      ...header,
+      headerMentions: readHeaderMentions(header.text),
+      lengthUnit: findHeaderLengthUnit(header),
+    };
     const cells = [];
     for (const row of rows) {
       const cell = readCell(row, index, column.role);
