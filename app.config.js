@@ -1,5 +1,6 @@
 /** Adds the deployment's settings, read from the environment, to app.json. */
 const { readRegion } = require('./functions/region.cjs');
+const { addAppLinks } = require('./scripts/lib/appLinks.cjs');
 
 function requireSetting(name) {
   if (!process.env[name])
@@ -25,7 +26,8 @@ function listSentryPlugins() {
   return [['@sentry/react-native/expo', options]];
 }
 
-module.exports = ({ config }) => {
+module.exports = ({ config: staticConfig }) => {
+  const config = addAppLinks(staticConfig, process.env);
   const firebase = {
     apiKey: requireSetting('FIREBASE_API_KEY'),
     authDomain: requireSetting('FIREBASE_AUTH_DOMAIN'),

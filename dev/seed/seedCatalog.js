@@ -1,20 +1,19 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { runCatalogTransaction } from '../../functions/src/catalog/runCatalogTransaction.js';
 import sampleCatalog from '../sample-catalog/catalog.json' with { type: 'json' };
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Writes whole documents under the next catalog revision, so that running apps fetch them. */
 export function writeCatalogDocuments({ firestore }, { categories = [], products = [] }) {
-  return firestore.runTransaction(async (transaction) => {
-    const counterSnapshot = await transaction.get(firestore.doc('counters/catalog'));
-    const revision = (counterSnapshot.get('revision') ?? 0) + 1;
-    transaction.set(counterSnapshot.ref, { revision }, { merge: true });
+  return runCatalogTransaction(firestore, ({ transaction, writeDocument }) => {
+    let revision;
     for (const { id, ...category } of categories) {
-      transaction.set(firestore.doc(`categories/${id}`), { ...category, revision });
+      revision = writeDocument(firestore.doc(`categories/${id}`), category);
     }
     for (const { id, pricesPerM2, ...product } of products) {
-      transaction.set(firestore.doc(`products/${id}`), { ...product, revision });
+      revision = writeDocument(firestore.doc(`products/${id}`), product);
       if (pricesPerM2) transaction.set(firestore.doc(`prices/${id}`), { pricesPerM2 });
     }
     return revision;

@@ -12,6 +12,7 @@ import {
   MIN_NAME_LENGTH,
 } from './constants.js';
 import { isAmbiguousDecimal, parseDecimal } from './decimal.js';
+import { DOCUMENT_ID_PATTERN } from './documentId.js';
 import { normalizePhone } from './phone.js';
 import { normalizeCharacters, stripInvisibleControls } from './text.js';
 
@@ -57,8 +58,7 @@ export function createNumberSchema(numberSchema, requiredCode = 'required') {
   }, numberSchema);
 }
 
-// Firestore reserves ids that match __.*__.
-export const documentIdSchema = z.string('id-invalid').regex(/^(?!__)[\w-]{1,128}$/, 'id-invalid');
+export const documentIdSchema = z.string('id-invalid').regex(DOCUMENT_ID_PATTERN, 'id-invalid');
 
 export const nameSchema = createRequiredTextSchema('name-required')
   .refine((name) => name.length >= MIN_NAME_LENGTH, 'name-length')

@@ -14,6 +14,7 @@ import { createNotificationFunctions } from './notifications/index.js';
 import { createRequestFunctions } from './requests/index.js';
 import { createStaffFunctions } from './staff/index.js';
 import { createSubmissionFunctions } from './submissions/index.js';
+import { createPublicFunctions } from './web/index.js';
 
 // Bounds the cost of a flood. A function's own options override it.
 const MAX_INSTANCE_COUNT = 10;
@@ -40,5 +41,6 @@ export function createFunctions({ sendPush, pushSecrets = [], region = DEFAULT_R
     ...createCatalogFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createAttachmentFunctions(dependencies),
+    ...createPublicFunctions(dependencies),
   };
 }

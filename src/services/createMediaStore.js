@@ -1,3 +1,5 @@
+import { createImageUrl } from '@marmar/domain/webPaths';
+
 /** The production MediaStore. It loads at start, so it reaches Firebase through `loadMediaApi`. */
 export function createMediaStore({ imageEndpoint, loadMediaApi }) {
   return {
@@ -5,7 +7,6 @@ export function createMediaStore({ imageEndpoint, loadMediaApi }) {
     upload: async (file) => (await loadMediaApi()).uploadImage(file),
     /** Resolves once the room previews of `{ textureImageKey, type }` are stored. */
     createPreviews: async (product) => (await loadMediaApi()).createRoomPreviews(product),
-    urlFor: (imageKey, rendition = 'thumbnail') =>
-      `${imageEndpoint}?key=${encodeURIComponent(imageKey)}&rendition=${rendition}`,
+    urlFor: (imageKey, rendition) => createImageUrl(imageEndpoint, imageKey, rendition),
   };
 }

@@ -1,4 +1,5 @@
 /** Sends each submission of the outbox exactly once: it is stored with its id before it is sent. */
+import { NETWORK_TIMEOUT_MS } from '@marmar/domain/runWithTimeout';
 import { createStore } from '../utils/createStore';
 import { getCartList, isListEmpty, switchUser } from '../utils/quoteCart/lists';
 import {
@@ -7,7 +8,6 @@ import {
   isVisibleTo,
   settleSubmission,
 } from '../utils/quoteCart/submissions';
-import { NETWORK_TIMEOUT_MS } from '../utils/runWithTimeout';
 
 export function createSubmissionController({ cartStore, submissionApi }) {
   // `lastGuest` prefills registration and the next request, and is never stored.

@@ -3,8 +3,8 @@
  * page pins it to its cursor range, so insertions and removals leave no gap or duplicate, and an
  * item is fetched at most three times however many pages follow.
  */
+import { NETWORK_TIMEOUT_MS } from '@marmar/domain/runWithTimeout';
 import { createStore } from './createStore';
-import { NETWORK_TIMEOUT_MS } from './runWithTimeout';
 
 /**
  * `watchPage({ afterCursor, endCursor, maxCount }, onData, onError)` reports the items after

@@ -1,17 +1,12 @@
 /** Handler of the write trigger of `counters/catalog`. It packs the products into `productPages`. */
 import { fetchAllProducts, getPagesRevision } from '@marmar/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+
+import { createProductSource, fetchDocuments } from './catalogSource.js';
 
 // A new device reads fewer than this many product documents beside the pages.
 export const MIN_CHANGED_PRODUCT_COUNT = 100;
 // Half of Firestore's limit for a document.
 const MAX_PAGE_BYTE_COUNT = 512 * 1024;
-
-/** A device holds timestamps as epoch milliseconds. */
-const convertTimestamp = (key, value) => (value instanceof Timestamp ? value.toMillis() : value);
-const countDocuments = async (query) => (await query.count().get()).data().count;
-const fetchDocuments = async (query) =>
-  (await query.get()).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
 
 function packPages(products) {
   const pages = [];
@@ -21,7 +16,7 @@ function packPages(products) {
       pages.push([]);
       byteCount = 0;
     }
-    const json = JSON.stringify(product, convertTimestamp);
+    const json = JSON.stringify(product);
     pages.at(-1).push(json);
     byteCount += Buffer.byteLength(json);
   }
@@ -30,24 +25,15 @@ function packPages(products) {
 
 export async function refreshProductPages({ firestore }) {
   const pageCollection = firestore.collection('productPages');
-  const productCollection = firestore.collection('products');
-  const queryProducts = (afterRevision) =>
-    afterRevision === null
-      ? productCollection
-      : productCollection.where('revision', '>', afterRevision);
+  const source = createProductSource(firestore);
 
   // Read before the products, so that the pages hold every write up to this revision.
   const revision = (await firestore.doc('counters/catalog').get()).get('revision') ?? 0;
   const storedPages = await fetchDocuments(pageCollection.select('revision', 'pageCount'));
   const storedRevision = storedPages.length > 0 ? getPagesRevision(storedPages, revision) : 0;
-  const changedCount = await countDocuments(queryProducts(storedRevision));
+  const changedCount = await source.countProducts(storedRevision);
   if (changedCount < MIN_CHANGED_PRODUCT_COUNT && storedRevision !== null) return;
 
-  const source = {
-    fetchPages: () => fetchDocuments(pageCollection),
-    fetchProducts: (afterRevision) => fetchDocuments(queryProducts(afterRevision)),
-    countProducts: () => countDocuments(productCollection),
-  };
   const pageJsons = packPages(await fetchAllProducts(source, revision));
   const pageCount = pageJsons.length;
   for (const { id } of storedPages) {

@@ -1,3 +1,7 @@
+import { randomBytes } from 'node:crypto';
+
+import { advanceCounter } from '@marmar/domain/catalogSync';
+
 /**
  * Runs `work({ transaction, writeDocument })` while holding `counters/catalog`, which serializes
  * all catalog writes. `writeDocument(reference, fields)` replaces a product or category and stamps
@@ -6,7 +10,11 @@
 export function runCatalogTransaction(firestore, work) {
   return firestore.runTransaction(async (transaction) => {
     const counterSnapshot = await transaction.get(firestore.doc('counters/catalog'));
-    const revision = (counterSnapshot.get('revision') ?? 0) + 1;
+    const counter = advanceCounter(
+      counterSnapshot.data() ?? {},
+      randomBytes(6).toString('base64url'),
+    );
+    const { revision } = counter;
     let hasWritten = false;
 
     function writeDocument(reference, fields) {
@@ -16,7 +24,7 @@ export function runCatalogTransaction(firestore, work) {
     }
 
     const result = await work({ transaction, writeDocument });
-    if (hasWritten) transaction.set(counterSnapshot.ref, { revision }, { merge: true });
+    if (hasWritten) transaction.set(counterSnapshot.ref, counter, { merge: true });
     return result;
   });
 }

@@ -1,4 +1,6 @@
-import { getImageQuerySchema } from '@marmar/domain';
+import { getImageQuerySchema } from '@marmar/domain/images';
+
+import { readRendition } from './readRendition.js';
 
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 
@@ -16,10 +18,10 @@ export async function getImage(request, response, { firestore }) {
     return sendError(400, `query parameter "${query.error.issues[0].path[0]}" is invalid`);
   }
   const { key, rendition } = query.data;
-  const snapshot = await firestore.doc(`images/${key}/renditions/${rendition}`).get();
-  if (!snapshot.exists) return sendError(404, `image ${key} does not exist`);
+  const bytes = await readRendition(firestore, key, rendition);
+  if (!bytes) return sendError(404, `image ${key} does not exist`);
   return response
     .set({ 'Cache-Control': IMMUTABLE_CACHE_CONTROL, 'X-Content-Type-Options': 'nosniff' })
     .type('image/webp')
-    .send(snapshot.get('bytes'));
+    .send(bytes);
 }

@@ -1,8 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
-import { onRequest } from 'firebase-functions/v2/https';
 
 import { bindCallable } from '../callable.js';
-import { getImage } from './getImage.js';
 import { createRoomPreviews } from './previews/createRoomPreviews.js';
 import { runPreviewJob } from './previews/previewJobs.js';
 import { uploadImage } from './uploadImage.js';
@@ -16,8 +14,5 @@ export const createMediaFunctions = (dependencies) => ({
   runPreviewJob: onDocumentCreated(
     { document: 'previewJobs/{jobId}', retry: true, maxInstances: 10, ...IMAGE_PROCESSING_OPTIONS },
     ({ data }) => runPreviewJob(data, dependencies),
-  ),
-  getImage: onRequest({ cors: true }, (request, response) =>
-    getImage(request, response, dependencies),
   ),
 });

@@ -1,5 +1,6 @@
 /** Firebase Authentication. Every expected failure is a DomainError. */
 import { DomainError } from '@marmar/domain';
+import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import {
   createUserWithEmailAndPassword,
   deleteUser,
@@ -12,8 +13,6 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-
-import { runWithTimeout } from '../../utils/runWithTimeout';
 
 const ERROR_CODES = {
   // Production reports the first; the emulator and older projects report the other two.

@@ -1,4 +1,5 @@
 /** The signed-in user's in-app notifications, newest first. */
+import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import {
   collection,
   doc,
@@ -12,7 +13,6 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 
-import { runWithTimeout } from '../../utils/runWithTimeout';
 import { createPageConstraints, watchQuery } from './documents';
 
 // A badge shows "99+" from this count on.

@@ -1,5 +1,6 @@
 /** The signed-in user's own `users/{uid}` document. */
 import { DomainError, omitUndefined } from '@marmar/domain';
+import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import {
   arrayUnion,
   deleteField,
@@ -9,7 +10,6 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { runWithTimeout } from '../../utils/runWithTimeout';
 import { watchDocument } from './documents';
 
 // The limit in firestore.rules.

@@ -2,7 +2,7 @@
  * A document's images are inlined. The print view waits without a limit for a remote image, and on
  * iOS it cannot load a local file.
  */
-import { runWithTimeout } from '../../utils/runWithTimeout';
+import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import { fetchImage } from './fetchImage';
 
 const IMAGE_TIMEOUT_MS = 5000;

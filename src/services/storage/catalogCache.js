@@ -9,7 +9,7 @@ import { hashText } from '../../utils/hashText';
 
 const FORMAT_VERSION = 1;
 const CHUNK_COUNT = 32;
-const MANIFEST_KEY = 'marmar.catalog';
+export const MANIFEST_KEY = 'marmar.catalog';
 const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) => `${MANIFEST_KEY}.${index}`);
 const ENTRY_KEYS = [MANIFEST_KEY, ...CHUNK_KEYS];
 
@@ -20,31 +20,37 @@ const parseEntry = (entry) => JSON.parse(entry.slice(entry.indexOf('{')));
 const hasCategoryShape = ({ id, nameAr, active }) =>
   typeof id === 'string' && typeof nameAr === 'string' && typeof active === 'boolean';
 
-/** Resolves to `{ revision, products, categories }`. Rejects when the copy is absent or corrupt. */
+/** Resolves to the stored catalog. Rejects when the copy is absent or corrupt. */
 export async function readCatalogCopy(storage) {
   const entries = await Promise.all(ENTRY_KEYS.map((key) => storage.getItem(key)));
-  const [{ version, revision }, ...chunks] = entries.map(parseEntry);
+  const [{ version, revision, revisionId }, ...chunks] = entries.map(parseEntry);
   const products = chunks.flatMap((chunk) => chunk.products);
   const categories = chunks.flatMap((chunk) => chunk.categories);
   if (version !== FORMAT_VERSION || !Number.isInteger(revision))
     throw new RangeError(`catalog manifest has version ${version} and revision ${revision}`);
   if (!products.every(hasProductShape) || !categories.every(hasCategoryShape))
     throw new TypeError(`catalog revision ${revision} has a malformed document`);
-  return { revision, products, categories };
+  return { revision, revisionId, products, categories };
 }
 
 /**
  * Rewrites the chunks of the `documents` that changed since `baseRevision`, or every chunk when
  * another revision is stored. It stops when an eviction or another browser tab changes the manifest.
  */
-export async function writeCatalogCopy(storage, catalog, { baseRevision, documents }) {
-  const { revision, products, categories } = catalog;
+export async function writeCatalogCopy(
+  storage,
+  catalog,
+  { baseRevision, baseRevisionId, documents },
+) {
+  const { revision, revisionId, products, categories } = catalog;
   const chunks = CHUNK_KEYS.map(() => ({ products: [], categories: [] }));
   products.forEach((product) => chunks[getChunkIndex(product)].products.push(product));
   categories.forEach((category) => chunks[getChunkIndex(category)].categories.push(category));
 
   let manifest = await storage.getItem(MANIFEST_KEY);
-  const isIncremental = manifest?.endsWith(encodeManifest({ revision: baseRevision }));
+  const isIncremental = manifest?.endsWith(
+    encodeManifest({ revision: baseRevision, revisionId: baseRevisionId }),
+  );
   if (!isIncremental) {
     manifest = encodeManifest({ pendingRevision: revision });
     await storage.setItem(MANIFEST_KEY, manifest);
@@ -55,7 +61,7 @@ export async function writeCatalogCopy(storage, catalog, { baseRevision, documen
     if (currentManifest === null) await evictCatalogCopy(storage);
     if (currentManifest !== manifest) return;
   }
-  await storage.setItem(MANIFEST_KEY, encodeManifest({ revision }));
+  await storage.setItem(MANIFEST_KEY, encodeManifest({ revision, revisionId }));
 }
 
 /** Frees the copy's space for the user's own data. Never rejects. */

@@ -71,5 +71,8 @@ test('accepts a repeated create, and refuses a stale edit and a taken name', asy
   await expect(callSaveCategory('d', { nameAr: ' a ' })).rejects.toMatchObject({
     details: { code: 'category-name-taken' },
   });
-  expect(await backend.readDocument('counters/catalog')).toEqual({ revision: 3 });
+  expect(await backend.readDocument('counters/catalog')).toEqual({
+    revision: 3,
+    revisionIds: Array(3).fill(expect.any(String)),
+  });
 });

@@ -56,13 +56,17 @@ test('stores typed values normalized, with the prices outside the public documen
   );
   expect(await readProduct()).toEqual({ ...PRODUCT, revision, createdAt: expect.anything() });
   expect(await readPrices()).toEqual({ 20: 650.5 });
-  expect(await backend.readDocument('counters/catalog')).toEqual({ revision });
+  expect(await backend.readDocument('counters/catalog')).toEqual({
+    revision,
+    revisionIds: Array(revision).fill(expect.any(String)),
+  });
 });
 
 test('answers a repeated create with the first revision and writes nothing', async () => {
   const firstResult = await callSaveProduct(0, {}, { 20: 650 });
+  const counter = await backend.readDocument('counters/catalog');
   expect(await callSaveProduct(0, {}, { 20: 650 })).toEqual(firstResult);
-  expect(await backend.readDocument('counters/catalog')).toEqual(firstResult);
+  expect(await backend.readDocument('counters/catalog')).toEqual({ ...counter, ...firstResult });
 });
 
 test('keeps createdAt and the remaining prices, and removes a cleared field', async () => {

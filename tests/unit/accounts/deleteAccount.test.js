@@ -1,7 +1,7 @@
+import { NETWORK_TIMEOUT_MS } from '@marmar/domain/runWithTimeout';
 import { deleteUser, reauthenticateWithCredential, reload } from 'firebase/auth';
 
 import { createAuthApi } from '../../../src/services/backend/authApi.js';
-import { NETWORK_TIMEOUT_MS } from '../../../src/utils/runWithTimeout.js';
 
 jest.mock('firebase/auth');
 

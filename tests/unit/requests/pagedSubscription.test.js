@@ -1,7 +1,7 @@
+import { NETWORK_TIMEOUT_MS } from '@marmar/domain/runWithTimeout';
 import * as fc from 'fast-check';
 
 import { createPagedSubscription } from '../../../src/utils/createPagedSubscription.js';
-import { NETWORK_TIMEOUT_MS } from '../../../src/utils/runWithTimeout.js';
 
 /** A descending collection whose listeners report only when the test delivers their snapshots. */
 function createFixture(itemCount, pageSize) {

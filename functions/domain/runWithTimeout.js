@@ -1,4 +1,4 @@
-import { DomainError } from '@marmar/domain/errors';
+import { DomainError } from './errors.js';
 
 export const NETWORK_TIMEOUT_MS = 12_000;
 
