@@ -7,6 +7,7 @@ import { useToast } from '../context/ToastContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useStoreSelector } from '../state/useStoreSelector';
 import { animationDriver } from '../theme/motion';
+import { DismissArea } from './ui/DismissArea';
 import { Notice } from './ui/Notice';
 
 const SHORT_DURATION_MS = 3000;
@@ -48,13 +49,15 @@ export function ToastHost({ modalId }) {
     <Animated.View
       style={[styles.anchor, action ? styles.interactive : styles.passive, { top, opacity }]}
     >
-      <Notice
-        isAlert
-        tone={toast.tone}
-        message={toast.message}
-        action={action}
-        style={styles.toast}
-      />
+      <DismissArea onDismiss={hideToast} style={styles.frame}>
+        <Notice
+          isAlert
+          tone={toast.tone}
+          message={toast.message}
+          action={action}
+          style={styles.toast}
+        />
+      </DismissArea>
     </Animated.View>
   );
 }
@@ -78,9 +81,8 @@ const createStyles = ({ colors, maxWidths, shadows, sizes, spacing }) =>
     },
     interactive: { pointerEvents: 'box-none' },
     passive: { pointerEvents: 'none' },
+    frame: { width: '100%', maxWidth: maxWidths.dialog },
     toast: {
-      width: '100%',
-      maxWidth: maxWidths.dialog,
       minHeight: sizes.control,
       borderWidth: 1,
       borderColor: colors.border,

@@ -2,6 +2,7 @@
 import { Platform, Switch } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
+import { doubleTapGuard } from '../../hooks/useGuardedPress';
 import { MenuRow } from '../ui';
 
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }) {
@@ -12,7 +13,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }) {
         aria-label={rowProps.label}
         value={isOn}
         disabled={isDisabled}
-        onValueChange={onChange}
+        onValueChange={(value) => !doubleTapGuard.isSecondTapInProgress() && onChange(value)}
         trackColor={{ false: colors.fieldBorder, true: colors.primary }}
         thumbColor={colors.onImage}
         {...Platform.select({ web: { activeThumbColor: colors.onImage, style: { height: 26 } } })}

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { doubleTapGuard } from '../../hooks/useGuardedPress';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { RoundButton } from '../ui';
@@ -31,6 +32,8 @@ function InteractiveGallery({ product, width, bottomInset }) {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
+  const openOnTap = () => !doubleTapGuard.isSecondTapInProgress() && setIsFullScreen(true);
+
   const gesture = Gesture.Race(
     Gesture.Pan()
       .maxPointers(1)
@@ -45,7 +48,7 @@ function InteractiveGallery({ product, width, bottomInset }) {
       }),
     Gesture.Tap()
       .maxDistance(PAN_ACTIVATION_RANGE[1])
-      .onStart(() => scheduleOnRN(setIsFullScreen, true)),
+      .onStart(() => scheduleOnRN(openOnTap)),
   );
   const imageProps = { imageKeys, index, onIndexChange: setSelectedIndex };
 

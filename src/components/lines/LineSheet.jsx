@@ -2,16 +2,14 @@
 import { calculateRoomsAreaM2 } from '@marmar/domain';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useLineForms } from '../../hooks/lines/useLineForms';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
 import { FieldRow } from '../form';
 import { Sheet } from '../sheet';
-import { AppButton, Column, ErrorNotice } from '../ui';
+import { AppButton, ErrorNotice } from '../ui';
 import { LineFields } from './LineFields';
 import { RoomFields } from './RoomFields';
 
@@ -42,8 +40,6 @@ export function LineSheet({
   } = useLineForms({ product, initialLine, isNew });
   const { control, handleSubmit, setValue, trigger } = lineForm;
   const hasPurpose = Boolean(useWatch({ control, name: 'purpose' }));
-  // The second tap of a double tap on the calculator's footer would land on a save button.
-  const wasCalculating = useDebouncedValue(isCalculating);
   const saveAction = useAsyncAction(async (saveLines, lines) => {
     await saveLines(...lines);
     removeDraft();
@@ -79,7 +75,7 @@ export function LineSheet({
     </FieldRow>
   );
   const lineFooter = (
-    <Column gap="sm" style={wasCalculating && styles.inert}>
+    <>
       <ErrorNotice error={saveAction.error} />
       <FieldRow>
         {onSubmitAndContinue && hasPurpose && (
@@ -91,7 +87,7 @@ export function LineSheet({
         )}
         <AppButton label={submitLabel} onPress={submitLine} />
       </FieldRow>
-    </Column>
+    </>
   );
   const lineHint = isRestored ? strings.lines.restored : strings.cart.lineFormHint;
 
@@ -122,5 +118,3 @@ export function LineSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

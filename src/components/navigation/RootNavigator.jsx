@@ -11,6 +11,7 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { useDeferredChunk } from '../../context/ServicesContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useAreFontsReady } from '../../hooks/useAreFontsReady';
+import { doubleTapGuard } from '../../hooks/useGuardedPress';
 import { applySystemTheme } from '../../services/systemTheme';
 import { ToastHost } from '../ToastHost';
 
@@ -45,7 +46,11 @@ export function RootNavigator() {
 
   if (!isReady) return null;
   return (
-    <View dir="rtl" style={{ flex: 1, backgroundColor: theme.colors.background }}>
+    <View
+      dir="rtl"
+      style={{ flex: 1, backgroundColor: theme.colors.background }}
+      {...doubleTapGuard.rootViewProps}
+    >
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <LocaleProvider direction="rtl">
         <ThemeProvider value={navigationTheme}>{ROOT_STACK}</ThemeProvider>

@@ -4,7 +4,7 @@
  */
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useRef, useState } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { useUnloadGuard } from '../../hooks/navigation/useUnloadGuard';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppModal, Caption, Column, Heading, RoundButton, Row, useConfirmation } from '../ui';
+import { DismissArea } from '../ui/DismissArea';
 import { TextInputContext } from '../ui/TextField';
 import { sheetInput } from './sheetInput';
 
@@ -105,13 +106,7 @@ export function Sheet({
   return (
     <AppModal aria-label={title} onRequestClose={requestClose}>
       <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          // The second tap of a double tap lands here while the sheet is still opening.
-          onPress={() => isOpenRef.current && requestClose()}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
+        <DismissArea onDismiss={requestClose} style={[StyleSheet.absoluteFill, styles.backdrop]} />
         <View dir="rtl" style={styles.frame}>
           <SheetPartsContext value={parts}>
             <BottomSheet
@@ -152,7 +147,7 @@ export function Sheet({
 const createStyles = ({ colors, maxWidths, radii, spacing }) =>
   StyleSheet.create({
     root: { flex: 1 },
-    backdrop: { backgroundColor: colors.backdrop, outlineStyle: 'solid', outlineWidth: 0 },
+    backdrop: { backgroundColor: colors.backdrop },
     frame: {
       flex: 1,
       width: '100%',

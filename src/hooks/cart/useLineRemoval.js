@@ -3,43 +3,22 @@ import { removeLine } from '@marmar/domain';
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
 
-const insertLine = (lines, { line, index }) => [
-  ...lines.slice(0, index),
-  line,
-  ...lines.slice(index),
-];
-
-/**
- * Returns `removeWithUndo(lineId, name)`. Removals accumulate while their toast is visible and Undo
- * restores them all, because the second tap of a double tap lands on the next line's button.
- */
+/** Returns `removeWithUndo(lineId, name)`. */
 export function useLineRemoval() {
   const { getLines, updateLines } = useLineList();
-  const { store: toastStore, showToast } = useToast();
-
-  function restoreLines(removals) {
-    updateLines((lines) => removals.reduceRight(insertLine, lines));
-  }
+  const { showToast } = useToast();
 
   return function removeWithUndo(lineId, name) {
     const index = getLines().findIndex(({ id }) => id === lineId);
     if (index < 0) return;
-    const removals = [
-      ...(toastStore.getState().toast?.removals ?? []),
-      { line: getLines()[index], index },
-    ];
+    const line = getLines()[index];
+    const restoreLine = () =>
+      updateLines((lines) => [...lines.slice(0, index), line, ...lines.slice(index)]);
     updateLines((lines) => removeLine(lines, lineId));
-    showToast(
-      removals.length === 1
-        ? strings.cart.removed(name)
-        : strings.cart.removedLines(formatCount(removals.length, strings.counts.line)),
-      {
-        tone: 'info',
-        removals,
-        action: { label: strings.common.undo, onPress: () => restoreLines(removals) },
-      },
-    );
+    showToast(strings.cart.removed(name), {
+      tone: 'info',
+      action: { label: strings.common.undo, onPress: restoreLine },
+    });
   };
 }
