@@ -36,20 +36,22 @@ export function createUploadQueue({ upload, concurrency = 1 }) {
     advanceQueue();
   }
 
-  /**
-   * Uploads `file`, or retries it, unless it is pending or uploaded. Resolves to its entry, which
-   * has neither `result` nor `error` if it was cancelled.
-   */
-  async function enqueueFile(file) {
-    if (entriesByFile.get(file)?.result) return entriesByFile.get(file);
-    if (!jobsByFile.has(file)) {
+  /** Uploads or retries each of `files`, unless it is pending or uploaded. */
+  function enqueueFiles(files) {
+    for (const file of files) {
+      if (jobsByFile.has(file) || entriesByFile.get(file)?.result) continue;
       const job = { file };
       job.promise = new Promise((resolve) => (job.resolve = resolve));
       entriesByFile.set(file, { file });
       jobsByFile.set(file, job);
-      advanceQueue();
     }
-    return jobsByFile.get(file).promise;
+    advanceQueue();
+  }
+
+  /** Resolves to the file's entry, which has neither `result` nor `error` if it was cancelled. */
+  async function enqueueFile(file) {
+    enqueueFiles([file]);
+    return jobsByFile.get(file)?.promise ?? entriesByFile.get(file);
   }
 
   /** Drops the entries of `files` and cancels their uploads. */
@@ -78,6 +80,7 @@ export function createUploadQueue({ upload, concurrency = 1 }) {
     getState: store.getState,
     subscribe: store.subscribe,
     enqueueFile,
+    enqueueFiles,
     removeFiles,
     insertResult,
     cancelUploads: () => removeFiles([...jobsByFile.keys()]),

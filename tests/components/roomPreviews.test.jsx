@@ -10,9 +10,8 @@ jest.mock('../../src/services/shareImage', () => ({ shareImage: jest.fn(async ()
 
 const [galala] = sampleCatalog.products;
 
-async function openProduct(fields) {
-  const products = [{ ...galala, textureImageKey: 'galala-slab', ...fields }];
-  const services = renderApp('/product/galala', {
+function renderCatalog(url, products) {
+  return renderApp(url, {
     settings: { webBaseUrl: 'https://shop.example' },
     catalogApi: {
       watchRevision: createConstantWatcher({ revision: 1, isFromCache: false }),
@@ -20,6 +19,12 @@ async function openProduct(fields) {
       fetchChanges: async () => ({ ...sampleCatalog, products }),
     },
   });
+}
+
+async function openProduct(fields) {
+  const services = renderCatalog('/product/galala', [
+    { ...galala, textureImageKey: 'galala-slab', ...fields },
+  ]);
   await screen.findByRole('button', { name: 'عرض بملء الشاشة' });
   return services;
 }
@@ -58,4 +63,29 @@ test('the viewer shares the current scene, named as an illustration', async () =
     title: 'جلالة - سلم، صورة توضيحية',
     text: 'سلم، صورة توضيحية\nجلالة\nhttps://shop.example/product/galala',
   });
+});
+
+test('Compare switches all stones to one scene, and labels an unsuitable or unmarked one', async () => {
+  const products = [
+    {
+      id: 'first',
+      nameAr: 'الأولى',
+      textureImageKey: 'first',
+      type: 'granite',
+      suitableUses: ['kitchen'],
+    },
+    { id: 'second', nameAr: 'الثانية', textureImageKey: 'second', suitableUses: ['floor'] },
+    { id: 'third', nameAr: 'الثالثة' },
+  ].map((fields) => ({ ...galala, imageKeys: [fields.id], ...fields }));
+  const listPreviewKeys = () =>
+    screen.UNSAFE_getAllByType(Image).flatMap(({ props }) => props.source.match(/\w+_v1$/) ?? []);
+  renderCatalog('/catalog', products);
+  for (const { nameAr } of products) await pressControl(`قارن ${nameAr}`, 'checkbox');
+  await pressControl('قارن الآن');
+  expect(listPreviewKeys()).toEqual([]);
+
+  await pressControl('مطبخ', 'radio');
+  expect(listPreviewKeys()).toEqual(['first_granite_kitchen_v1', 'second_marble_kitchen_v1']);
+  expect(screen.getByText('لا يُنصح بها')).toBeOnTheScreen();
+  expect(screen.getByText('بلا معاينة')).toBeOnTheScreen();
 });

@@ -69,8 +69,7 @@ export function useTextureBatch() {
     getOutcome,
     selectImages,
     clearSelections: () => selectImages(pendingIds.map((productId) => [productId, null])),
-    startSaving: () =>
-      pendingIds.forEach((productId) => queue.enqueueFile(selections.get(productId))),
+    startSaving: () => queue.enqueueFiles(pendingIds.map((productId) => selections.get(productId))),
     cancelSaving: queue.cancelUploads,
   };
 }

@@ -55,3 +55,12 @@ test('cancelling aborts the running upload, ignores its result and starts no oth
   expect(calls.map(({ signal }) => signal.aborted)).toEqual([false, true]);
   expect(queue.getState()).toEqual({ entries: [{ file: 'a', result: 'A' }], progress: null });
 });
+
+test('enqueues 5,000 files with one state change', () => {
+  const queue = createUploadQueue({ upload: () => new Promise(() => {}) });
+  const listener = jest.fn();
+  queue.subscribe(listener);
+  queue.enqueueFiles(Array.from({ length: 5000 }, (_, index) => ({ index })));
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(queue.getState().progress).toEqual({ doneCount: 0, totalCount: 5000 });
+});
