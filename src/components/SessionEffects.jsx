@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useAttachmentSession } from '../hooks/attachments/useAttachmentSession';
 import { useSearchIndexPreload } from '../hooks/catalog/useSearchIndex';
+import { useThumbnailPrefetch } from '../hooks/catalog/useThumbnailPrefetch';
 import { useUnfinishedDraftReminder } from '../hooks/lines/useUnfinishedDrafts';
 import { usePushMessages } from '../hooks/notifications/usePushMessages';
 import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
@@ -19,6 +20,7 @@ export function SessionEffects() {
   useUnfinishedDraftReminder();
   useSearchIndexPreload();
   useLibraryPreload();
+  useThumbnailPrefetch();
 
   useEffect(() => {
     crashReporter.loadClient();

@@ -4,6 +4,7 @@ import { AccountProvider } from './AccountContext';
 import { BillImportProvider } from './BillImportContext';
 import { BrowsingListsProvider } from './BrowsingListsContext';
 import { CatalogProvider } from './CatalogContext';
+import { CompanyContactProvider } from './CompanyContactContext';
 import { ConnectivityProvider } from './ConnectivityContext';
 import { LineDraftsProvider } from './LineDraftsContext';
 import { NotificationsProvider } from './NotificationsContext';
@@ -21,6 +22,7 @@ const PROVIDERS = [
   AppThemeProvider,
   CatalogProvider,
   ConnectivityProvider,
+  CompanyContactProvider,
   BrowsingListsProvider,
   AccountProvider,
   NotificationsProvider,

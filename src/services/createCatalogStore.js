@@ -67,7 +67,7 @@ export function createCatalogStore({ storage }) {
     const reportSyncError = (syncError) => store.setState({ syncError });
     let latestRevision;
     reportSyncError(null);
-    return catalogApi.watchRevision(({ revision, isFromCache }) => {
+    return catalogApi.watchRevision(({ revision, companyRevision, isFromCache }) => {
       store.setState(
         isFromCache ? { isServerReachable: false, isSynced: false } : { isServerReachable: true },
       );
@@ -75,7 +75,10 @@ export function createCatalogStore({ storage }) {
       latestRevision = revision;
       syncQueue = loadCache()
         .then(() => fetchRevision(catalogApi, latestRevision))
-        .then(() => store.setState({ isSynced: true, syncError: null }), reportSyncError);
+        .then(
+          () => store.setState({ isSynced: true, syncError: null, companyRevision }),
+          reportSyncError,
+        );
     }, reportSyncError);
   }
 

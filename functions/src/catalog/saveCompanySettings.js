@@ -20,6 +20,12 @@ export const saveCompanySettings = defineCallable({
       const revision = storedRevision + 1;
       await preserveCompanyAtUpgrade(transaction, snapshot, { firestore });
       transaction.set(snapshot.ref, { ...document, revision });
+      // Every app listens to this counter, and refreshes its stored contact details on a change.
+      transaction.set(
+        firestore.doc('counters/catalog'),
+        { companyRevision: revision },
+        { merge: true },
+      );
       return { revision };
     }),
 });

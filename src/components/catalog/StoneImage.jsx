@@ -1,12 +1,13 @@
 /** A catalog image that fades in over a placeholder. Without `label` it is decorative. */
 import { Image } from 'expo-image';
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useServices } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { recordActivity } from '../../utils/appActivity';
 import { AppIcon } from '../ui';
 
 function ImageLayer({ uri, label = '', fallback = null, onError, ...imageProps }) {
@@ -15,6 +16,8 @@ function ImageLayer({ uri, label = '', fallback = null, onError, ...imageProps }
   // A failed image is requested again when the connection state changes.
   const attemptKey = `${uri}|${isOnline}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  // Prefetching waits for the images on screen.
+  useEffect(() => recordActivity(), [uri]);
   if (!uri || failedAttemptKey === attemptKey) return fallback;
   return (
     <Image
@@ -25,6 +28,7 @@ function ImageLayer({ uri, label = '', fallback = null, onError, ...imageProps }
       cachePolicy="memory-disk"
       draggable={false}
       transition={isMotionReduced ? 0 : 180}
+      onLoadEnd={recordActivity}
       onError={() => {
         setFailedAttemptKey(attemptKey);
         onError?.();

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useCartList } from '../../context/QuoteCartContext';
 import { useOpenUrl } from '../../hooks/navigation/useOpenUrl';
-import { useCompanySettings } from '../../hooks/useCompanySettings';
+import { useCompanyContact } from '../../hooks/useCompanySettings';
 import { strings } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { formatLineDetails, formatLineTitle } from '../../i18n/lineText';
@@ -25,7 +25,7 @@ function LimitActions() {
   const openUrl = useOpenUrl();
   const { user } = useAccount();
   const lines = useCartList((list) => list.lines);
-  const whatsappPhone = useCompanySettings().data?.whatsappPhone;
+  const whatsappPhone = useCompanyContact().data?.whatsappPhone;
   const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button };
   return (
     <Row isWrapping>

@@ -1,11 +1,11 @@
 /** The company's contact channels, with the request's number filled in. */
-import { useCompanySettings } from '../../hooks/useCompanySettings';
+import { useCompanyContact } from '../../hooks/useCompanySettings';
 import { strings } from '../../i18n';
 import { AppText, Card } from '../ui';
 import { ContactButtons } from './ContactButtons';
 
 export function RequestContactCard({ request }) {
-  const { whatsappPhone, phone, email } = useCompanySettings().data ?? {};
+  const { whatsappPhone, phone, email } = useCompanyContact().data ?? {};
   if (!whatsappPhone && !phone && !email) return null;
   return (
     <Card>

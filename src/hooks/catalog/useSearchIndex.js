@@ -5,7 +5,7 @@ import { createIndexBuilder } from '../../utils/search';
 
 const indexBuilders = new WeakMap();
 
-function useIndexBuilder() {
+export function useIndexBuilder() {
   const products = useCatalog((catalog) => catalog.products);
   // The store replaces both arrays together.
   const categories = useCatalog((catalog) => catalog.categories);

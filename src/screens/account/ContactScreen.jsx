@@ -6,7 +6,7 @@ import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { AsyncContent, Card, MenuRow, RoundButton, Screen } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useOpenUrl } from '../../hooks/navigation/useOpenUrl';
-import { useCompanySettings } from '../../hooks/useCompanySettings';
+import { useCompanyContact } from '../../hooks/useCompanySettings';
 import { strings } from '../../i18n';
 import { isolateLtr } from '../../i18n/numbers';
 import { createCallUrl, createEmailUrl, createWhatsAppUrl } from '../../utils/contactLinks';
@@ -69,7 +69,7 @@ function CompanyContacts({ company }) {
 }
 
 export function ContactScreen() {
-  const resource = useCompanySettings();
+  const resource = useCompanyContact();
   return (
     <Screen title={strings.contact.title} backHref="/profile">
       <AsyncContent resource={resource}>

@@ -52,6 +52,7 @@ export function createCatalogApi({ firestore }) {
         (snapshot) =>
           onData({
             revision: snapshot.get('revision') ?? 0,
+            companyRevision: snapshot.get('companyRevision') ?? 0,
             isFromCache: snapshot.metadata.fromCache,
           }),
         onError,

@@ -154,6 +154,9 @@ export const storedFormats = {
   offerSelections: defineFormat(
     z.array(z.object({ key: z.string(), lineIds: z.array(z.string()) })),
   ),
+  companyContact: defineFormat(
+    z.object({ revision: z.number(), contact: z.record(z.string(), z.string().nullable()) }),
+  ),
   compareSelection: stringListFormat,
   favorites: stringListFormat,
   recentSearches: stringListFormat,

@@ -36,6 +36,7 @@ test('creates and edits the settings, accepts a repeated save and refuses a stal
     offerValidityDays: 7,
     revision: 2,
   });
+  expect(await backend.readDocument('counters/catalog')).toEqual({ companyRevision: 2 });
 });
 
 test('accepts a five-digit hotline as the phone', async () => {
