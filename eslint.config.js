@@ -19,11 +19,13 @@ const importZones = [
     from: CLIENT_LAYERS.slice(0, index + 1).flat(),
   })),
   {
-    target: ['./index.js', './app', './src', './functions'],
+    target: ['./index.js', './app', './src', './web', './functions'],
     from: ['./dev', './tests', './benchmarks', './scripts'],
   },
   { target: ['./app', './src', './functions/domain'], from: './functions/src' },
-  { target: './functions', from: ['./app', './src'] },
+  { target: './functions', from: ['./app', './src', './web'] },
+  // The page and its renderer run without React Native.
+  { target: './web', from: CLIENT_LAYERS.slice(0, -1).flat() },
 ];
 
 const SERVICE_LIBRARIES = [

@@ -17,6 +17,8 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Africa/Cairo',
     actionTimeout: 30_000,
+    // A service worker hides requests from `page.route`. Its own tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },

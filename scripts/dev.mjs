@@ -6,25 +6,14 @@ import { parseArgs } from 'node:util';
 
 import { renderUnicodeCompact } from 'uqr';
 
-import { seedEmulatorsIfEmpty } from '../dev/seed/index.js';
-import { TEST_LOGINS } from '../dev/seed/testLogins.js';
-import { startEmulators } from './lib/emulators.mjs';
+import { printDevSummary, startDevBackend } from './lib/devBackend.mjs';
 import { getAppPort, startExpo } from './lib/expo.mjs';
 import { assertPortFree } from './lib/prerequisites.mjs';
-import {
-  CACHE_DIRECTORY,
-  createLogError,
-  registerCleanup,
-  ROOT_DIRECTORY,
-  runScript,
-  startProcess,
-  waitUntil,
-} from './lib/processes.mjs';
+import { createLogError, ROOT_DIRECTORY, runScript, waitUntil } from './lib/processes.mjs';
 
 const METRO_PORT = getAppPort();
 const METRO_TIMEOUT_MS = 300_000;
 const APP_URL = `http://localhost:${METRO_PORT}`;
-const DATA_DIRECTORY = path.join(CACHE_DIRECTORY, 'emulator-data');
 
 /** The emulator watches only dev/functions, and debounces its reloads by one second. */
 function reloadFunctionsOnChange() {
@@ -50,24 +39,13 @@ async function printSummaryWhenReady(logPath, isLan) {
     );
   if (!(await waitUntil(isMetroReady, METRO_TIMEOUT_MS))) return;
   printExpoGoLink(isLan);
-  console.log(`\nMarmar is running at ${APP_URL}\n\nTest logins:`);
-  for (const { role, email, password } of Object.values(TEST_LOGINS)) {
-    console.log(`  ${role.padEnd(10)}${email.padEnd(24)}${password}`);
-  }
-  console.log(`
-Emulator log, with password reset and verification links: ${path.relative(ROOT_DIRECTORY, logPath)}
-Ctrl+C saves the data to ${path.relative(ROOT_DIRECTORY, DATA_DIRECTORY)} and stops everything.\n`);
+  printDevSummary(APP_URL, logPath);
 }
 
 await runScript(async () => {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   await assertPortFree(METRO_PORT, 'Metro');
-  const emulators = await startEmulators({
-    host: values.lan ? '0.0.0.0' : undefined,
-    dataDirectory: DATA_DIRECTORY,
-  });
-  registerCleanup(() => console.log('\nSaving the data and stopping the emulators...'));
-  await seedEmulatorsIfEmpty();
+  const emulators = await startDevBackend(values.lan ? '0.0.0.0' : undefined);
   reloadFunctionsOnChange();
 
   const metro = startExpo('start', 'dev', [
@@ -75,7 +53,6 @@ await runScript(async () => {
     values.lan ? '--lan' : '--localhost',
   ]);
   printSummaryWhenReady(emulators.logPath, values.lan);
-  startProcess(process.execPath, ['scripts/seedPreviews.mjs']);
   const exitCode = await Promise.race([metro.exitCode, emulators.exitCode]);
   if (!emulators.isRunning()) throw createLogError('The emulators stopped.', emulators.logPath);
   return exitCode;

@@ -1,4 +1,5 @@
 /** `node scripts/test.mjs [layer [runner arguments]]`: runs one test layer, or all of them. */
+import { connectToEmulators } from '../dev/seed/connectToEmulators.js';
 import { seedEmulatorsIfEmpty } from '../dev/seed/index.js';
 import { getChromiumLaunchOptions } from './lib/chromium.cjs';
 import { shiftPorts, startEmulators } from './lib/emulators.mjs';
@@ -35,7 +36,7 @@ async function startWebApp() {
     throw new ScriptError(error.message);
   }
   console.log('Exporting the web app...');
-  return serveWebApp(await exportDevWebApp());
+  return serveWebApp(await exportDevWebApp(), connectToEmulators());
 }
 
 /** Yields each runner's counts. The emulators and the export start while earlier layers run. */

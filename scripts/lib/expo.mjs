@@ -1,7 +1,7 @@
 /** Runs the Expo CLI on the production project ('.') or the dev project ('dev'). */
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { cpSync, mkdirSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -14,6 +14,7 @@ import {
   ScriptError,
   startProcess,
 } from './processes.mjs';
+import { finishWebExport } from './web/finishWebExport.mjs';
 
 const EXPO_PATH = getPackageBinaryPath('expo');
 
@@ -30,21 +31,29 @@ export const PLACEHOLDER_SETTINGS = {
 
 export const getAppPort = () => 8081 + getPortOffset();
 
-/**
- * A web bundle inlines the app config, but the key of Metro's cache in TMPDIR leaves it out, so a
- * changed setting would keep its old value. Each config therefore gets its own TMPDIR.
- */
-function createCacheDirectory(cwd, env) {
+function readAppConfig(cwd, env) {
   const args = ['config', '--json', '--type=public'];
   const { status, stdout, stderr } = spawnSync(EXPO_PATH, args, { cwd, env, encoding: 'utf8' });
   // The CLI prints the message and then repeats it with a stack trace.
   if (status !== 0) throw new ScriptError(stderr.trim().split('\nError: ')[0]);
-  const hash = createHash('sha256').update(ROOT_DIRECTORY).update(stdout).digest('hex');
+  return JSON.parse(stdout);
+}
+
+/**
+ * A web bundle inlines the app config, but the key of Metro's cache in TMPDIR leaves it out, so a
+ * changed setting would keep its old value. Each config therefore gets its own TMPDIR.
+ */
+function createCacheDirectory(config) {
+  const hash = createHash('sha256')
+    .update(ROOT_DIRECTORY)
+    .update(JSON.stringify(config))
+    .digest('hex');
   const cacheDirectory = path.join(tmpdir(), `marmar-metro-${hash.slice(0, 12)}`);
   mkdirSync(cacheDirectory, { recursive: true });
   return cacheDirectory;
 }
 
+/** Returns the result of `startProcess`, with the project's public app `config`. */
 export function startExpo(command, project, args, options) {
   const cwd = path.join(ROOT_DIRECTORY, project);
   if (project === 'dev') {
@@ -56,11 +65,13 @@ export function startExpo(command, project, args, options) {
     ...process.env,
     NODE_ENV: command === 'export' ? 'production' : 'development',
   };
-  return startProcess(EXPO_PATH, [command, ...args], {
+  const config = readAppConfig(cwd, env);
+  const expo = startProcess(EXPO_PATH, [command, ...args], {
     ...options,
     cwd,
-    env: { ...env, TMPDIR: createCacheDirectory(cwd, env) },
+    env: { ...env, TMPDIR: createCacheDirectory(config) },
   });
+  return { ...expo, config };
 }
 
 /** Exports the production app, or another `project`. `platform` is web, android, ios or all. */
@@ -72,15 +83,18 @@ export async function exportProductionApp(
 ) {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
-  const exitCode = await startExpo('export', project, [
+  const expo = startExpo('export', project, [
     `--platform=${platform}`,
     `--output-dir=${outputDirectory}`,
     // Hermes then leaves debug information out of the bytecode, as in a Gradle release build.
     '--source-maps',
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ...extraArgs,
-  ]).exitCode;
+  ]);
+  const exitCode = await expo.exitCode;
   if (exitCode !== 0) throw new ScriptError(`expo export exited with code ${exitCode}.`);
+  if (project === '.' && existsSync(path.join(outputDirectory, 'index.html')))
+    await finishWebExport(outputDirectory, expo.config, ROOT_DIRECTORY);
 }
 
 /** Exports the dev entry for web in production mode, and returns the output directory. */
@@ -88,7 +102,8 @@ export async function exportDevWebApp() {
   const outputDirectory = path.join(ROOT_DIRECTORY, `dev/dist/web-${getPortOffset()}`);
   const logPath = path.join(CACHE_DIRECTORY, `export-${getPortOffset()}.log`);
   const args = ['--platform=web', `--output-dir=${outputDirectory}`];
-  const exitCode = await startExpo('export', 'dev', args, { logPath }).exitCode;
-  if (exitCode !== 0) throw createLogError('The web export failed.', logPath);
+  const expo = startExpo('export', 'dev', args, { logPath });
+  if ((await expo.exitCode) !== 0) throw createLogError('The web export failed.', logPath);
+  await finishWebExport(outputDirectory, expo.config, path.join(ROOT_DIRECTORY, 'dev'));
   return outputDirectory;
 }

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { useAppTheme } from '../context/ThemeContext';
+import { useFirstViewHandover } from '../hooks/useFirstViewHandover';
 import { strings } from '../i18n';
 import { EmptyState } from './ui';
 
 function CrashScreen({ resetErrorBoundary }) {
   const { colors } = useAppTheme();
+  useFirstViewHandover(true);
   return (
     <View dir="rtl" role="alert" style={{ flex: 1, backgroundColor: colors.background }}>
       <EmptyState

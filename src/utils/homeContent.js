@@ -1,7 +1,11 @@
 /** What Home's first view lists. `products` and `categories` are the active ones, in order. */
 import { STONE_USES } from '@marmar/domain/constants';
 
+import { findColorImageKey } from './findColorImageKey';
 import { groupByKey } from './groupByKey';
+
+export const findHeroImageKey = ({ categories, products }) =>
+  findColorImageKey(products, 'black') ?? categories[0]?.imageKey;
 
 /** Returns `{ id, nameAr, imageKey, productCount }` for each category that has a product. */
 export function listHomeCategories({ categories, products }) {

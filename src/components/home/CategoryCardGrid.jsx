@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '../../context/CatalogContext';
 import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
+import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { CATEGORY_ASPECT_RATIO } from '../../theme/layoutMetrics';
 import { listHomeCategories } from '../../utils/homeContent';
 import { EmptyCatalog } from '../catalog/EmptyCatalog';
 import { StoneImage } from '../catalog/StoneImage';
@@ -18,6 +20,7 @@ export function CategoryCardGrid({ onSelect }) {
   const categories = useCatalog((catalog) => catalog.categories);
   const products = useCatalog((catalog) => catalog.products);
   const cards = useMemo(() => listHomeCategories({ categories, products }), [categories, products]);
+  useFirstViewHandover(true);
 
   if (cards.length === 0) return <EmptyCatalog />;
   return (
@@ -52,6 +55,6 @@ const createStyles = ({ spacing }) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.gutter / 2 },
     cell: { padding: spacing.gutter / 2 },
     card: { flexGrow: 1 },
-    image: { width: '100%', aspectRatio: 5 / 3 },
+    image: { width: '100%', aspectRatio: CATEGORY_ASPECT_RATIO },
     caption: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   });

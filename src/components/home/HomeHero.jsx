@@ -7,21 +7,17 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { findColorImageKey } from '../../utils/findColorImageKey';
+import { MAX_HERO_ASPECT_RATIO } from '../../theme/layoutMetrics';
+import { findHeroImageKey } from '../../utils/homeContent';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppButton, AppText, PressableScale, Row } from '../ui';
-
-const MAX_ASPECT_RATIO = 3.5;
-
-const selectHeroImageKey = ({ products, categories }) =>
-  findColorImageKey(products, 'black') ?? categories[0]?.imageKey;
 
 export function HomeHero({ onBrowse, onImport }) {
   const { colors, maxWidths } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWideLayout();
-  const imageKey = useCatalog(selectHeroImageKey);
-  const minHeight = Math.min(useWindowDimensions().width, maxWidths.wide) / MAX_ASPECT_RATIO;
+  const imageKey = useCatalog(findHeroImageKey);
+  const minHeight = Math.min(useWindowDimensions().width, maxWidths.wide) / MAX_HERO_ASPECT_RATIO;
   return (
     <View style={[styles.hero, isWide && styles.wideHero, { minHeight }]}>
       {Boolean(imageKey) && (

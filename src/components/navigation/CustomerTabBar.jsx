@@ -1,15 +1,8 @@
 /** Connects the tab navigator to the floating tab bar. */
 import { useCartList } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
+import { CUSTOMER_TABS } from '../../theme/customerTabs';
 import { FloatingTabBar } from './FloatingTabBar';
-
-const TAB_OPTIONS = {
-  index: { icon: 'home' },
-  catalog: { icon: 'grid' },
-  cart: { icon: 'cart' },
-  requests: { icon: 'receipt' },
-  profile: { icon: 'person' },
-};
 
 export function CustomerTabBar({ state, navigation }) {
   const lineCount = useCartList((list) => list.lines.length);
@@ -17,7 +10,7 @@ export function CustomerTabBar({ state, navigation }) {
   const tabs = state.routes.map(({ name }) => ({
     name,
     label: strings.tabs[name],
-    ...TAB_OPTIONS[name],
+    ...CUSTOMER_TABS[name],
     badgeCount: name === 'cart' ? lineCount : 0,
   }));
 

@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '../../i18n';
+import { SCENE_ASPECT_RATIO, SCENE_CELL_STYLE } from '../../theme/layoutMetrics';
 import { ChipRow, Column, Heading, Row, Tag } from '../ui';
 import { SceneTile } from './SceneTile';
 
@@ -30,6 +31,6 @@ export function RoomPreviews({ scenes, ...tileProps }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, width: 136, maxWidth: 184 },
-  placeholder: { aspectRatio: 4 / 3 },
+  cell: SCENE_CELL_STYLE,
+  placeholder: { aspectRatio: SCENE_ASPECT_RATIO },
 });

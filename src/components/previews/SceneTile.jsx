@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
+import { SCENE_ASPECT_RATIO } from '../../theme/layoutMetrics';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, PressableScale } from '../ui';
 
@@ -27,7 +28,7 @@ export function SceneTile({ product, scene, onPress, onError, style }) {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     tile: { borderRadius: radii.md, outlineOffset: -2 },
-    image: { aspectRatio: 4 / 3, borderRadius: radii.md },
+    image: { aspectRatio: SCENE_ASPECT_RATIO, borderRadius: radii.md },
     label: {
       position: 'absolute',
       top: spacing.xs,

@@ -8,6 +8,7 @@ import { useCompareToggle } from '../../hooks/catalog/useProductLists';
 import { useGoBack } from '../../hooks/navigation/useGoBack';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
+import { GALLERY_HEIGHT_SHARE } from '../../theme/layoutMetrics';
 import { animationDriver } from '../../theme/motion';
 import { FloatingFooter } from '../catalog/FloatingFooter';
 import { CompareBar } from '../compare/CompareBar';
@@ -17,8 +18,6 @@ import { ProductActionBar } from './ProductActionBar';
 import { ProductButtons } from './ProductButtons';
 import { ProductSpecs } from './ProductSpecs';
 import { SimilarProducts } from './SimilarProducts';
-
-const GALLERY_HEIGHT_SHARE = 0.42;
 
 export function NarrowProductLayout({ product, roomPreviews, onAddToQuote }) {
   const { radii, spacing } = useAppTheme();

@@ -9,9 +9,6 @@ import { PriceTier } from '../catalog/PriceTier';
 import { StoneUseIcon } from '../catalog/StoneUseIcon';
 import { AppText, Card, Column, Row } from '../ui';
 
-/** The spec rows that this card replaces. */
-export const GUIDANCE_FIELD_NAMES = ['suitableUses', 'priceTier'];
-
 export function ProductGuidance({ product }) {
   const styles = useThemedStyles(createStyles);
   const { suitableUses, priceTier } = product;

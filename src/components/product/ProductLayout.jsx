@@ -5,23 +5,24 @@ import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useFailedImageKeys } from '../../hooks/catalog/useFailedImageKeys';
+import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { createShareText } from '../../i18n/productText';
+import { MIN_WIDE_PRODUCT_WIDTH } from '../../theme/layoutMetrics';
 import { PreviewViewer } from '../previews/PreviewViewer';
 import { RoomPreviews } from '../previews/RoomPreviews';
 import { NarrowProductLayout } from './NarrowProductLayout';
 import { WideProductLayout } from './WideProductLayout';
-
-const MIN_TWO_COLUMN_WIDTH = 660;
 
 export const ProductLayout = memo(function ProductLayout({ product, onAddToQuote }) {
   const { webBaseUrl } = useServices().settings;
   const { width } = useWindowDimensions();
   const { failedKeys, addFailedKey } = useFailedImageKeys();
   const [openScene, setOpenScene] = useState(null);
-  const Layout = width < MIN_TWO_COLUMN_WIDTH ? NarrowProductLayout : WideProductLayout;
+  const Layout = width < MIN_WIDE_PRODUCT_WIDTH ? NarrowProductLayout : WideProductLayout;
   const scenes = listProductScenes(product).filter(
     (scene) => !failedKeys.includes(getPreviewKey(product, scene)),
   );
+  useFirstViewHandover(true);
 
   return (
     <>

@@ -1,10 +1,10 @@
 /** A product's name, stock, description, guidance, sample and spec table. */
 import { memo } from 'react';
 
-import { listProductSpecs } from '../../i18n/productText';
+import { listTableSpecs } from '../../i18n/productDetailText';
 import { StockTag } from '../catalog/StockTag';
 import { AppText, Column, DetailTable, Row } from '../ui';
-import { GUIDANCE_FIELD_NAMES, ProductGuidance } from './ProductGuidance';
+import { ProductGuidance } from './ProductGuidance';
 import { SampleNotice } from './SampleNotice';
 
 /** `children` follow the description. */
@@ -23,9 +23,7 @@ export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
       <ProductGuidance product={product} />
       {children}
       <SampleNotice product={product} />
-      <DetailTable
-        rows={listProductSpecs(product).filter(({ name }) => !GUIDANCE_FIELD_NAMES.includes(name))}
-      />
+      <DetailTable rows={listTableSpecs(product)} />
     </Column>
   );
 });

@@ -2,6 +2,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
+import { SCENE_ASPECT_RATIO } from '../../theme/layoutMetrics';
 import { CompareBar } from '../compare/CompareBar';
 import { ProductGallery } from '../gallery/ProductGallery';
 import { Column, Row, Screen } from '../ui';
@@ -14,7 +15,7 @@ export function WideProductLayout({ product, roomPreviews, onAddToQuote }) {
   const { maxWidths, radii, spacing } = useAppTheme();
   const gallerySize = Math.min(useWindowDimensions().width, maxWidths.wide) / 2 - spacing.xl;
   // A shorter gallery keeps the previews below it within a laptop's window.
-  const galleryHeight = gallerySize * (roomPreviews ? 0.75 : 1);
+  const galleryHeight = gallerySize / (roomPreviews ? SCENE_ASPECT_RATIO : 1);
   return (
     <Screen width="wide" backHref="/catalog" headerEnd={<ProductButtons product={product} />}>
       <Column gap="lg">

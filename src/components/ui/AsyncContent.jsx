@@ -1,5 +1,6 @@
 /** The loading, offline and error states of remote data. */
 import { useIsOnline } from '../../context/ConnectivityContext';
+import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { getErrorText, strings } from '../../i18n';
 import { useErrorReport } from '../../state/errorReporting';
 import { EmptyState } from './EmptyState';
@@ -15,6 +16,7 @@ export function AsyncContent({
   const isOnline = useIsOnline();
   const { data, error, isLoading, retry } = resource;
   useErrorReport(error);
+  useFirstViewHandover(Boolean(error) || !isOnline);
   if (!isLoading && !error) return children(data);
   const retryAction = { label: strings.common.retry, onPress: retry };
   if (!isOnline) {

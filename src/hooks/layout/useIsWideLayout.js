@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useAppTheme } from '../../context/ThemeContext';
+import { MIN_WIDE_LAYOUT_WIDTH } from '../../theme/layoutMetrics';
 
-const MIN_WIDE_LAYOUT_WIDTH = 1000;
 const MIN_WIDE_PANE_WIDTH = 700;
 
 /** True when the dashboard has its side rail, and the inbox is beside the request. */

@@ -1,7 +1,10 @@
 /** Collects the uncaught errors, console errors and console warnings of browser contexts. */
 
-// Chromium logs these when Firestore's long-lived channel is closed under it.
-const THIRD_PARTY_PATTERNS = [/Failed to load resource.*google\.firestore\.v1\.Firestore/];
+const THIRD_PARTY_PATTERNS = [
+  // Chromium logs this when Firestore's long-lived channel is closed under it.
+  /Failed to load resource.*google\.firestore\.v1\.Firestore/,
+  /Service Worker registration blocked by Playwright/,
+];
 
 const NETWORK_FAILURE_PATTERNS = [
   /Failed to load resource/,

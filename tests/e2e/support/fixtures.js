@@ -11,7 +11,16 @@ import { createConsoleMonitor } from './consoleMonitor.js';
 const METRO_SOCKET_PATTERN = /\/(hot|message)(\?|$)/;
 const SAMPLE_LINE = buildRequestLine({ id: 'galala', nameAr: 'جلالة' });
 
-async function prepareContext(context, consoleMonitor) {
+/** Runs in the page, so that a locator finds only the app's own controls. */
+function removeFirstView() {
+  document.addEventListener('DOMContentLoaded', () => {
+    window.hostPage?.dismissFirstView?.();
+    document.getElementById('first-view')?.remove();
+  });
+}
+
+async function prepareContext(context, consoleMonitor, hasFirstView = false) {
+  if (!hasFirstView) await context.addInitScript(removeFirstView);
   consoleMonitor.watchContext(context);
   // The sockets never reach Metro, so saving a file does not reload a page under test.
   await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
@@ -48,8 +57,10 @@ export const test = baseTest.extend({
     expect(consoleMonitor.getUnexpectedMessages(), 'browser console').toEqual([]);
   },
 
-  async context({ context, consoleMonitor }, provide) {
-    await provide(await prepareContext(context, consoleMonitor));
+  hasFirstView: [false, { option: true }],
+
+  async context({ context, consoleMonitor, hasFirstView }, provide) {
+    await provide(await prepareContext(context, consoleMonitor, hasFirstView));
   },
 
   /** `openContext(options)` resolves to the page of a new browser context, as on a second device. */

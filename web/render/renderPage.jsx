@@ -1,0 +1,36 @@
+/** Renders a page on the server. The build bundles this file, with the app's strings and tokens. */
+import { renderToStaticMarkup } from 'react-dom/server';
+
+import { HomeView } from './home/HomeView';
+import { LinkPreviewTags } from './LinkPreviewTags';
+import { ImageUrlContext } from './primitives';
+import { MissingProductView } from './product/MissingProductView';
+import { ProductView } from './product/ProductView';
+import { STYLE_SHEET } from './styleSheet';
+
+const APP_RESOURCE_PATTERN = /<script src=[^>]*><\/script>|<link [^>]*as="script"[^>]*>/g;
+
+function selectView({ catalog, product, origin }) {
+  if (catalog)
+    return catalog.products.some(({ active }) => active) && <HomeView catalog={catalog} />;
+  if (product?.active) return <ProductView product={product} origin={origin} />;
+  return product !== undefined && <MissingProductView product={product} />;
+}
+
+/** The app's scripts move into a template, so that the page script can load the photo first. */
+function addFirstView(html, view) {
+  const resourceTags = html.match(APP_RESOURCE_PATTERN).join('');
+  const viewHtml = `<div id="first-view"><style>${STYLE_SHEET}</style>${renderToStaticMarkup(view)}<template>${resourceTags}</template></div>`;
+  return html.replace(APP_RESOURCE_PATTERN, '').replace('<body>', (tag) => tag + viewHtml);
+}
+
+/** Home passes `catalog`. A stone's page passes `product`, which is null for an unknown id. */
+export function renderPage({ shellHtml, getImageUrl, ...page }) {
+  const view = selectView(page);
+  const html = view
+    ? addFirstView(shellHtml, <ImageUrlContext value={getImageUrl}>{view}</ImageUrlContext>)
+    : shellHtml;
+  return html
+    .replace('<html', '<html data-has-catalog-endpoint')
+    .replace('</head>', (tag) => renderToStaticMarkup(<LinkPreviewTags {...page} />) + tag);
+}
