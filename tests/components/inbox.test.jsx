@@ -132,6 +132,35 @@ test('clears a burst of 300 requests in four taps, beyond the loaded page', asyn
   );
 });
 
+test.each([
+  [
+    'keeps the one request that differs from a burst',
+    [1, 1, 85, 1],
+    /لن يُلغى.*طلب واحد/,
+    [0, 1, 3],
+  ],
+  ['warns of real customers in a varied burst', [1, 1, 3, 4], /قد يكون بينها/, [0, 1, 2, 3]],
+])('marking as spam %s', async (description, areasM2, expectedWarning, expectedIndexes) => {
+  const entries = areasM2.map((areaM2, index) =>
+    buildEntry(1300 - index, {
+      stones: { productName: 'جلالة', areaM2 },
+      isInBurst: true,
+      isUnhandled: true,
+    }),
+  );
+  const markSpam = jest.fn(async () => ({ refusals: [] }));
+  renderInbox({ listEntries: () => entries, requestActionsApi: { markSpam } });
+  await pressControl('تحديد');
+  for (const { number } of entries) await pressControl(new RegExp(number), 'checkbox');
+  openSpamConfirmation();
+  expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+
+  await pressControl('نعم، وهمي');
+  expect(markSpam.mock.calls).toEqual([
+    [{ requestIds: expectedIndexes.map((index) => entries[index].id) }],
+  ]);
+});
+
 test("fills a known caller's empty fields, and clears them when the number changes", async () => {
   const request = { ...buildRequest(1001), saleOutcome: { result: 'won', amount: 38_000 } };
   const fetchHistory = async ({ phoneKey }) =>

@@ -9,6 +9,7 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatAge, formatMoney } from '../../../i18n/format';
 import { formatEstimate, formatStones } from '../../../i18n/inboxText';
+import { isFlaggedEntry } from '../../../utils/burstEntries';
 import { StoneImage } from '../../catalog/StoneImage';
 import { StatusTag } from '../../requests/StatusTag';
 import { AppIcon, AppText, Caption, Card, Column, Row, Tag } from '../../ui';
@@ -32,8 +33,7 @@ function Thumbnail({ stones, isChecked }) {
 
 function EntryTag({ entry }) {
   if (entry.isSpam) return <Tag tone="muted" label={strings.inboxRow.spam} />;
-  if (entry.isInBurst && entry.isUnhandled)
-    return <Tag tone="error" label={strings.inboxRow.flagged} />;
+  if (isFlaggedEntry(entry)) return <Tag tone="error" label={strings.inboxRow.flagged} />;
   return <StatusTag status={getDisplayStatus(entry)} isStaffView />;
 }
 

@@ -3,25 +3,39 @@ import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
 import { strings } from '../../../i18n';
 import { formatRequestCount } from '../../../i18n/inboxText';
 import { isolateLtr } from '../../../i18n/numbers';
+import { isFlaggedEntry, listBurstOutliers } from '../../../utils/burstEntries';
 
 const isInProgress = ({ status, assigneeId }) =>
   status === 'submitted' ? Boolean(assigneeId) : status !== 'cancelled';
 
-/** `run(entries)` marks requests or their inbox entries as spam, once `confirmAction` agrees. */
+function listBulkWarnings(entries, outlierCount) {
+  const inProgressCount = entries.filter(isInProgress).length;
+  return [
+    inProgressCount > 0 && strings.spam.handledWarning(formatRequestCount(inProgressCount)),
+    outlierCount > 0
+      ? strings.spam.outliersKept(formatRequestCount(outlierCount))
+      : entries.some(isFlaggedEntry) && strings.spam.burstWarning,
+  ].filter(Boolean);
+}
+
+/**
+ * `run(entries)` marks requests or their inbox entries as spam, once `confirmAction` agrees. It
+ * leaves out the outliers of a burst, which may be real customers.
+ */
 export function useSpamAction(confirmAction, onComplete) {
   const { requestActionsApi } = useServices();
   const action = useBulkAction(requestActionsApi.markSpam, strings.spam.marked, onComplete);
 
-  async function run(entries) {
+  async function run(selectedEntries) {
+    const outliers = listBurstOutliers(selectedEntries);
+    const entries = selectedEntries.filter((entry) => !outliers.includes(entry));
     const isSingle = entries.length === 1;
-    const inProgressCount = isSingle ? 0 : entries.filter(isInProgress).length;
-    const warning =
-      inProgressCount > 0 && strings.spam.handledWarning(formatRequestCount(inProgressCount));
+    const warnings = isSingle ? [] : listBulkWarnings(entries, outliers.length);
     const isConfirmed = await confirmAction({
       title: strings.spam.confirmTitle(
         isSingle ? isolateLtr(entries[0].number) : formatRequestCount(entries.length),
       ),
-      message: [strings.spam.confirmMessage, warning].filter(Boolean).join('\n'),
+      message: [strings.spam.confirmMessage, ...warnings].join('\n'),
       confirmLabel: strings.spam.confirm,
       isDestructive: true,
     });
