@@ -1,4 +1,4 @@
-/** `npm run check:release`: checks that the app and the functions ship without anything from dev/. */
+/** `npm run check:release`: checks the native projects, and that nothing from dev/ ships. */
 import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -6,6 +6,7 @@ import path from 'node:path';
 import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings.js';
 import sampleCatalog from '../dev/sample-catalog/catalog.json' with { type: 'json' };
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/seed/testLogins.js';
+import { checkNativeProjects } from './lib/checkNativeProjects.mjs';
 import { exportProductionApp, PLACEHOLDER_SETTINGS } from './lib/expo.mjs';
 import {
   CACHE_DIRECTORY,
@@ -102,7 +103,7 @@ async function checkFunctionsPackage() {
   const projectId = PLACEHOLDER_SETTINGS.FIREBASE_PROJECT_ID;
   const env = { GCLOUD_PROJECT: projectId, FIREBASE_CONFIG: JSON.stringify({ projectId }) };
   for (const [command, ...args] of [
-    ['npm', 'install', '--omit=dev', '--no-audit', '--no-fund', '--prefer-offline'],
+    ['npm', 'ci', '--omit=dev', '--no-audit', '--no-fund', '--prefer-offline'],
     [process.execPath, '--input-type=commonjs', '--eval', LOAD_FUNCTIONS_SCRIPT],
   ]) {
     const exitCode = await startProcess(command, args, { cwd, env }).exitCode;
@@ -113,6 +114,7 @@ async function checkFunctionsPackage() {
 }
 
 await runScript(async () => {
+  await checkNativeProjects();
   await checkFunctionsPackage();
   await checkAppExport();
 });
