@@ -12,7 +12,7 @@ import {
 import { defineCallable } from '../callable.js';
 import { createRenditions } from './createRenditions.js';
 import { decodeImage } from './decodeImage.js';
-import { storeImages } from './storeImages.js';
+import { reuseImages, storeImages } from './storeImages.js';
 
 // 128 bits: every device stores every key, so a longer one would only enlarge the catalog.
 const IMAGE_KEY_LENGTH = 32;
@@ -33,7 +33,7 @@ export const uploadImage = defineCallable({
       .update(fileBytes)
       .digest('hex')
       .slice(0, IMAGE_KEY_LENGTH);
-    if ((await dependencies.firestore.doc(`images/${imageKey}`).get()).exists) return { imageKey };
+    if (await reuseImages(dependencies, [imageKey])) return { imageKey };
 
     const renditions = await createRenditions(await decodeImage(fileBytes, RENDITION_EDGES.zoom));
     await storeImages(dependencies, [{ imageKey, renditions }]);

@@ -2,7 +2,7 @@ import { omitUndefined } from '@marmar/domain';
 
 const STONE_FIELD_NAMES = ['type', 'finish', 'origin', 'slabLengthCm', 'slabWidthCm', 'imageKeys'];
 
-/** A stored image is never changed or deleted, so its key is as good as a copy. */
+/** An image never changes, and stays while an offer refers to it, so its key serves as a copy. */
 const createOfferStone = ({ imageKeys, ...fields } = {}) =>
   omitUndefined({ ...fields, imageKey: imageKeys?.[0] });
 

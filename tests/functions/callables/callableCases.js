@@ -227,6 +227,14 @@ export const CALLABLE_CASES = {
     },
   },
   saveProduct: { allowedCallers: STAFF_NAMES, buildArguments: buildProductEdit },
+  sendTestNotification: {
+    allowedCallers: ['admin'],
+    isReadOnly: true,
+    async buildArguments({ backend, users }) {
+      await backend.firestore.doc(`users/${users.admin.uid}`).update({ pushTokens: ['ios:admin'] });
+      return {};
+    },
+  },
   setFollowUpDate: {
     allowedCallers: STAFF_NAMES,
     buildArguments: async ({ createRequest }) => ({

@@ -16,7 +16,11 @@ const { backend, users } = workflow;
 
 process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: backend.projectId });
 process.env.GCLOUD_PROJECT = backend.projectId;
-const functions = createFunctions({ sendPush: backend.sendPush, pushSecrets: ['PUSH_SECRET'] });
+const functions = createFunctions({
+  sendPush: backend.sendPush,
+  pushSecrets: ['PUSH_SECRET'],
+  region: 'europe-west1',
+});
 
 const listFunctionNames = (matchesEndpoint) =>
   Object.keys(functions)
@@ -62,7 +66,20 @@ test('binds the push secret to exactly the functions that push', () => {
     'notifyNewRequest',
     'notifyRequestChange',
     'respondToOffer',
+    'sendTestNotification',
   ]);
+});
+
+test('every function, of either generation, has the region and an instance limit', () => {
+  expect(
+    listFunctionNames(
+      ({ region, maxInstances }) => region?.[0] === 'europe-west1' && maxInstances > 0,
+    ),
+  ).toEqual(Object.keys(functions).sort());
+});
+
+test('schedules the removal of unused images', () => {
+  expect(listFunctionNames((endpoint) => endpoint.scheduleTrigger)).toEqual(['removeUnusedImages']);
 });
 
 test('the notification triggers are redelivered after a failure', () => {

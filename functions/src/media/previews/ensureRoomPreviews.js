@@ -1,6 +1,6 @@
 import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/roomPreviews';
 
-import { storeImages } from '../storeImages.js';
+import { reuseImages, storeImages } from '../storeImages.js';
 
 /**
  * Stores every scene's preview of `stone`, which is `{ textureImageKey, type }`, unless they are
@@ -8,9 +8,8 @@ import { storeImages } from '../storeImages.js';
  */
 export async function ensureRoomPreviews(dependencies, stone) {
   const { firestore } = dependencies;
-  // The scenes share a commit, so one of them shows that all exist.
-  const firstKey = getPreviewKey(stone, ROOM_SCENES[0]);
-  if ((await firestore.doc(`images/${firstKey}`).get()).exists) return true;
+  const previewKeys = ROOM_SCENES.map((scene) => getPreviewKey(stone, scene));
+  if (await reuseImages(dependencies, previewKeys)) return true;
   const photo = await firestore.doc(`images/${stone.textureImageKey}/renditions/zoom`).get();
   if (!photo.exists) return false;
 
