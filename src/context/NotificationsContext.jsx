@@ -8,12 +8,14 @@ import { AppState } from 'react-native';
 import { retryWithBackoff } from '../utils/retryWithBackoff';
 import { useAccount } from './AccountContext';
 import { useServices } from './ServicesContext';
+import { usePersistedStore } from './usePersistedStore';
 
 const NotificationsContext = createContext(null);
 
 export function NotificationsProvider({ children }) {
   const { notificationApi } = useServices();
   const { id: uid, latestNotification } = useAccount().profileResource.data ?? {};
+  const offerCheckStore = usePersistedStore('offerCheck', {});
   const [result, setResult] = useState(null);
   const [refreshCount, recountUnread] = useReducer((count) => count + 1, 0);
   const unreadCount = result && result.uid === uid ? result.count : 0;
@@ -34,7 +36,10 @@ export function NotificationsProvider({ children }) {
     return () => subscription.remove();
   }, [unreadCount]);
 
-  const value = useMemo(() => ({ unreadCount, recountUnread }), [unreadCount]);
+  const value = useMemo(
+    () => ({ unreadCount, recountUnread, offerCheckStore }),
+    [offerCheckStore, unreadCount],
+  );
   return <NotificationsContext value={value}>{children}</NotificationsContext>;
 }
 
@@ -45,4 +50,12 @@ export function useUnreadCount() {
 /** Returns the function to call once a read mark is committed. */
 export function useUnreadRecount() {
   return useContext(NotificationsContext).recountUnread;
+}
+
+/**
+ * The store of `{ notificationId }`: the latest notification at the time when no offer awaited a
+ * response. A value of null forces the next check.
+ */
+export function useOfferCheckStore() {
+  return useContext(NotificationsContext).offerCheckStore;
 }

@@ -1,22 +1,19 @@
 /** The latest valid offer that awaits the customer's response. Loaded deferred. */
-import { isOfferExpired } from '@marmar/domain';
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { useUnansweredOffers } from '../../hooks/requests/useUnansweredOffers';
-import { useNow } from '../../hooks/useNow';
+import { useDueOfferCheck, usePendingOffers } from '../../hooks/requests/usePendingOffers';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatDate, formatMoney, joinDetails } from '../../i18n/format';
 import { formatNumber, isolateLtr } from '../../i18n/numbers';
 import { AppButton, AppIcon, AppText, Caption, Card, Column, Row } from '../ui';
 
-function ValidOfferCard({ requests }) {
+function LiveOfferCard({ check, isHidden }) {
   const router = useRouter();
   const styles = useThemedStyles(createStyles);
-  const nowMs = useNow();
-  const [request, ...otherRequests] = requests.filter(({ offer }) => !isOfferExpired(offer, nowMs));
-  if (!request) return null;
+  const [request, ...otherRequests] = usePendingOffers(check);
+  if (!request || isHidden) return null;
   const { id, number, offer } = request;
   return (
     <Column>
@@ -52,10 +49,10 @@ function ValidOfferCard({ requests }) {
   );
 }
 
-/** `isHidden` keeps the listener, so a search costs no read. Only an offer needs the server's time. */
+/** `isHidden` keeps the listener, so a search costs no read. */
 export function PendingOfferCard({ isHidden }) {
-  const requests = useUnansweredOffers();
-  return !isHidden && requests.length > 0 && <ValidOfferCard requests={requests} />;
+  const check = useDueOfferCheck();
+  return check && <LiveOfferCard check={check} isHidden={isHidden} />;
 }
 
 const createStyles = ({ colors, spacing, tones }) =>

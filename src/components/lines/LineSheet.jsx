@@ -111,6 +111,7 @@ export function LineSheet({
         <LineFields
           form={lineForm}
           {...{ schema, product, isNew }}
+          hasChosenThickness={Boolean(initialLine.thicknessMm && !initialLine.purpose)}
           onOpenCalculator={() => setIsCalculating(true)}
           onSubmit={submitLine}
         />

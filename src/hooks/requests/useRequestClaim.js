@@ -1,5 +1,6 @@
 import { DomainError } from '@marmar/domain';
 
+import { useOfferCheckStore } from '../../context/NotificationsContext';
 import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -12,12 +13,15 @@ import { useAsyncAction } from '../useAsyncAction';
 export function useRequestClaim() {
   const { submissionApi } = useServices();
   const { cartStore } = useQuoteCartActions();
+  const offerCheckStore = useOfferCheckStore();
   const { showToast } = useToast();
 
   return useAsyncAction(async (guestRequests) => {
     const claims = guestRequests.map(({ id, claimToken }) => ({ requestId: id, claimToken }));
     const { claimedIds, refusals } = await submissionApi.claimRequests({ claims });
     cartStore.update((quoteCart) => removeGuestRequests(quoteCart, claimedIds));
+    // A claimed request may have an offer, of which the account was never notified.
+    offerCheckStore.update(() => null);
     showToast(
       strings.guestRequests.claimed(formatCount(claimedIds.length, strings.counts.request)),
     );

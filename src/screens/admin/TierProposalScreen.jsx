@@ -21,11 +21,13 @@ function useTierProposal() {
   const catalogStore = useCatalogStore();
   return useFetch(useIsCatalogKnown(), async () => {
     const pricesById = await priceApi.fetchAllPrices();
-    const { entries, unpricedIds } = listReferencePrices(
-      catalogStore.getState().products,
-      pricesById,
-    );
-    return { entries, unpricedIds, limits: proposeTierLimits(entries.map(({ price }) => price)) };
+    const { products } = catalogStore.getState();
+    const entries = listReferencePrices(products, pricesById);
+    return {
+      entries,
+      unpricedCount: products.length - entries.length,
+      limits: proposeTierLimits(entries.map(({ price }) => price)),
+    };
   });
 }
 

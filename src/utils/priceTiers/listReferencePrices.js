@@ -25,29 +25,27 @@ function calculatePriceRatios(priceLists) {
 }
 
 /**
- * Returns `{ entries: [{ product, price, isEstimated }], unpricedIds }`, cheapest first. `price` is
- * that at REFERENCE_THICKNESS_MM, or an estimate from the nearest thickness: by the ratio that other
+ * Returns `{ product, price, isEstimated }` for each priced product, cheapest first. `price` is that
+ * at REFERENCE_THICKNESS_MM, or an estimate from the nearest thickness: by the ratio that other
  * products have, else in proportion to the thickness.
  */
 export function listReferencePrices(products, pricesById) {
   const getPrices = ({ id }) => pricesById.get(id) ?? {};
   const ratios = calculatePriceRatios(products.map(getPrices));
-  const entries = [];
-  const unpricedIds = [];
-  for (const product of products) {
-    const prices = getPrices(product);
-    const [key] = Object.keys(prices).sort(
-      (first, second) => getDistance(first) - getDistance(second),
-    );
-    if (key) {
+  return products
+    .flatMap((product) => {
+      const prices = getPrices(product);
+      const [key] = Object.keys(prices).sort(
+        (first, second) => getDistance(first) - getDistance(second),
+      );
+      if (!key) return [];
       const isEstimated = getDistance(key) > 0;
       const ratio = ratios.get(key) ?? key / REFERENCE_THICKNESS_MM;
-      entries.push({
+      return {
         product,
-        price: isEstimated ? Math.ceil(prices[key] / ratio) : prices[key],
+        price: isEstimated ? Math.max(1, Math.round(prices[key] / ratio)) : prices[key],
         isEstimated,
-      });
-    } else unpricedIds.push(product.id);
-  }
-  return { entries: entries.sort((first, second) => first.price - second.price), unpricedIds };
+      };
+    })
+    .sort((first, second) => first.price - second.price);
 }

@@ -1,8 +1,8 @@
 /** The words of category names, and the rule for when one selects its category's products. */
+import { tokenizeText } from '@marmar/domain/tokenize';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { FACET_TERMS } from './queryVocabulary';
-import { tokenizeText } from './tokenize';
 
 /** Maps a term to `[{ id, tokens, isShared }]`. A shared term describes each product of `id`. */
 export function createCategoryTerms(categories) {

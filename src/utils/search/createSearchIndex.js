@@ -1,12 +1,12 @@
 /** Everything that a query needs, computed once per catalog: terms, facets and orders. */
 import { PRICE_TIERS } from '@marmar/domain/constants';
+import { splitWords, stripArticle } from '@marmar/domain/tokenize';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { colorFamilies, finishes, origins, stoneTypes } from '../../i18n/vocabulary';
 import { createCategoryTerms } from './categoryTerms';
 import { createFacetPostings } from './facets';
 import { ORIGIN_ALIASES } from './originAliases';
-import { splitWords, stripArticle } from './tokenize';
 
 const FIELD_WEIGHTS = { name: 16, alias: 12, attribute: 6 };
 const MAX_BREVITY_BONUS = 4;

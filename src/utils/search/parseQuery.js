@@ -1,9 +1,9 @@
 /** Splits a query into words, and repairs their spaces and particles against the known terms. */
 import { normalizeCharacters } from '@marmar/domain/text';
+import { stripArticle, tokenizeText } from '@marmar/domain/tokenize';
 
 import { MAX_QUERY_LENGTH } from './limits';
 import { FACET_TERMS, NEGATION_TERMS, STOP_TERMS } from './queryVocabulary';
-import { stripArticle, tokenizeText } from './tokenize';
 
 const UNIT = '(?:(سم|سنتي|سنتى|سنتيمتر|سانتي|cm)|مم|ملم|ملي|مللي|mm)(?![a-zء-ي])';
 const SIZE = `\\d+(?:\\s*(?:[x×*]|في)\\s*\\d+)+(?:\\s*${UNIT})?`;

@@ -1,4 +1,5 @@
 /** The words that describe a stone without naming it, whatever the catalog holds. */
+import { tokenizeText } from '@marmar/domain/tokenize';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import {
@@ -11,7 +12,6 @@ import {
 } from '../../i18n/vocabulary';
 import { CHOICE_ALIASES } from './choiceAliases';
 import { ORIGIN_ALIASES } from './originAliases';
-import { tokenizeText } from './tokenize';
 
 const LABELS = {
   type: stoneTypes,

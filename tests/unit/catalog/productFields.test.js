@@ -1,8 +1,10 @@
+import { productFieldSchemas } from '@marmar/domain';
 import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
 
 import { LABELED_FIELDS } from '../../../src/i18n/productFields.js';
 import { createCatalogSheets } from '../../../src/utils/catalogSheet/index.js';
 import { buildPricedCatalog } from '../../support/spreadsheets.js';
+import { planPriceList, summarizePlan } from '../catalogSheet/support.js';
 
 test('exactly the defined fields and their choices have labels', () => {
   expect(Object.keys(LABELED_FIELDS).sort()).toEqual(PRODUCT_FIELDS.map(({ name }) => name).sort());
@@ -21,4 +23,25 @@ test('the export has the columns of version 1.1.0 in their order', () => {
     ({ header }) => header,
   );
   expect(headers.filter((header) => expectedHeaders.includes(header))).toEqual(expectedHeaders);
+});
+
+test('an empty list of uses is stored as no value', () => {
+  expect(productFieldSchemas.suitableUses.parse([])).toBeUndefined();
+});
+
+const planGuidanceRow = (cells) => planPriceList(`الاسم|الاستخدامات|مستوى السعر\nجلالة|${cells}`);
+
+test.each([
+  ['مطابخ، أرضيات|فاخر', ['floor', 'kitchen'], 4],
+  ['الحمام, درج|3', ['stairs', 'bathroom'], 3],
+  ['أرضيات وواجهات / أماكن خارجية|٢', ['floor', 'facade', 'outdoor'], 2],
+  ['Kitchen - Outdoor|premium', ['kitchen', 'outdoor'], 3],
+])('imports the uses and tier of %s', async (cells, suitableUses, priceTier) => {
+  expect((await planGuidanceRow(cells)).rows).toMatchObject([
+    { edit: { product: { suitableUses, priceTier } } },
+  ]);
+});
+
+test.each(['أسقف|1', 'مطابخ|5'])('refuses the unknown use or tier in %s', async (cells) => {
+  expect(summarizePlan(await planGuidanceRow(cells))).toEqual(['sheet-value-unknown']);
 });

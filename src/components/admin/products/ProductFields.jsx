@@ -8,6 +8,7 @@ import { FormSection } from '../editing/FormSection';
 import { ProductField } from './ProductField';
 
 const BASIC_NAMES = ['categoryId', 'aliases', 'description'];
+const GUIDANCE_NAMES = ['suitableUses', 'priceTier'];
 const STATE_NAMES = ['inStock', 'active'];
 const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys', 'textureImageKey'];
 const SPEC_PAIRS = [
@@ -18,6 +19,7 @@ const SPEC_PAIRS = [
 const POSITIONED_NAMES = [
   'nameAr',
   BASIC_NAMES,
+  GUIDANCE_NAMES,
   STATE_NAMES,
   OWN_SECTION_NAMES,
   ...SPEC_PAIRS,
@@ -53,7 +55,7 @@ export function ProductSpecs({ control }) {
       {SPEC_PAIRS.map((names) => (
         <FieldRow key={names[0]}>{renderFields(control, names)}</FieldRow>
       ))}
-      {renderFields(control, OTHER_NAMES)}
+      {renderFields(control, [...OTHER_NAMES, ...GUIDANCE_NAMES])}
     </FormSection>
   );
 }

@@ -15,12 +15,12 @@ import {
   Column,
   ErrorNotice,
   Heading,
+  Notice,
   OnlineButton,
   ProgressBar,
   Screen,
 } from '../../ui';
 import { RowList } from '../editing/RowList';
-import { ProductNamesNotice } from '../prices/ProductNamesNotice';
 import { TierChangeRow } from './TierChangeRow';
 import { TierLimitFields } from './TierLimitFields';
 
@@ -74,10 +74,12 @@ export function TierProposalEditor({ proposal, saveAction, ...screenProps }) {
         ListHeaderComponent={
           <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
             <TierLimitFields control={control} tierCounts={tierCounts} />
-            <ProductNamesNotice
-              productIds={proposal.unpricedIds}
-              formatMessage={strings.tierProposal.unpriced}
-            />
+            {proposal.unpricedCount > 0 && (
+              <Notice
+                tone="warning"
+                message={strings.tierProposal.unpriced(formatProductCount(proposal.unpricedCount))}
+              />
+            )}
             {conflictCount > 0 && (
               <Checkbox
                 label={strings.tierProposal.replaceTiers(formatProductCount(conflictCount))}

@@ -10,6 +10,8 @@ import { parseDimensionCm, parseThicknesses } from '../text/lengths';
 import { memoizeText } from '../text/memoizeText';
 import { FINISH_PROCESSES, VALUE_ALIASES } from '../text/vocabulary';
 
+// A leading waw is a conjunction, except in «واجهة» and its plural.
+const CHOICE_SEPARATOR_PATTERN = /[/+&-]|\sand\s|\sو(?!ا?جه)/g;
 const DENSITY_UNIT_PATTERN = /(?:kg|كجم)\s?\/\s?[mم][3³٣]/i;
 
 /** Finds the code in a longer text: «بيج فاتح», «رخام طبيعي», "Italy (Carrara)". */
@@ -81,7 +83,9 @@ function createFieldParser(field) {
   const parse = PARSER_FACTORIES[field.kind](field);
   // Thicknesses share a unit and may have decimal commas, so their parser takes the whole list.
   if (!field.list || field.kind === 'thickness') return parse;
-  return (cell, context) => splitListText(String(cell)).map((text) => parse(text, context));
+  const splitCell = (text) =>
+    splitListText(field.kind === 'choice' ? text.replace(CHOICE_SEPARATOR_PATTERN, ',') : text);
+  return (cell, context) => splitCell(String(cell)).map((text) => parse(text, context));
 }
 
 const FIELD_PARSERS = new Map(SHEET_FIELDS.map((field) => [field.name, createFieldParser(field)]));
