@@ -2,6 +2,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 
 import { createCatalogStore } from '../services/createCatalogStore';
+import { hostPage } from '../services/hostPage';
 import { useStoreSelector } from '../state/useStoreSelector';
 import { useServices } from './ServicesContext';
 
@@ -11,7 +12,9 @@ const CatalogContext = createContext(null);
 
 export function CatalogProvider({ children }) {
   const { storage, catalogApi } = useServices();
-  const [store] = useState(() => createCatalogStore({ storage }));
+  const [store] = useState(() =>
+    createCatalogStore({ storage, fetchCatalog: hostPage.fetchCatalog }),
+  );
   const [attemptCount, setAttemptCount] = useState(0);
   const syncError = useStoreSelector(store, (state) => state.syncError);
   const value = useMemo(

@@ -19,6 +19,8 @@ export const common = {
   dashboard: 'لوحة التحكم',
   edit: 'تعديل',
   loading: 'جارٍ التحميل',
+  updateAvailable: 'يتوفر إصدار جديد من مرمر.',
+  update: 'تحديث',
   retry: 'إعادة المحاولة',
   save: 'حفظ',
   undo: 'تراجع',

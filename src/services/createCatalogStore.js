@@ -1,10 +1,10 @@
 /** The catalog in memory: the stored copy at once, then the documents newer than its revision. */
-import { indexById, mergeById } from '@marmar/domain/mergeById';
+import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalogSync';
+import { indexById } from '@marmar/domain/mergeById';
 
 import { createStore } from '../utils/createStore';
+import { selectActiveDocuments } from '../utils/selectActiveDocuments';
 import { evictCatalogCopy, readCatalogCopy, writeCatalogCopy } from './storage/catalogCache';
-
-const EMPTY_CATALOG = { revision: null, products: [], categories: [] };
 
 /** `products` and `categories` hold what customers browse; the maps include archived documents. */
 function deriveCatalogState({ revision, products, categories }) {
@@ -12,16 +12,12 @@ function deriveCatalogState({ revision, products, categories }) {
     revision,
     productsById: indexById(products),
     categoriesById: indexById(categories),
-    products: products.filter((product) => product.active),
-    categories: categories
-      .filter((category) => category.active)
-      .sort(
-        (first, second) => first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1),
-      ),
+    ...selectActiveDocuments({ products, categories }),
   };
 }
 
-export function createCatalogStore({ storage }) {
+/** `fetchCatalog` resolves to the whole catalog without Firestore, or to null where it cannot. */
+export function createCatalogStore({ storage, fetchCatalog }) {
   const store = createStore({
     ...deriveCatalogState(EMPTY_CATALOG),
     isCacheLoaded: false,
@@ -32,49 +28,55 @@ export function createCatalogStore({ storage }) {
   let catalog = EMPTY_CATALOG;
   let syncQueue = null;
 
-  function setLoadedCatalog(loadedCatalog) {
-    catalog = loadedCatalog;
+  function setCatalog(newCatalog) {
+    catalog = newCatalog;
     store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
   }
 
-  function loadCache() {
-    syncQueue ??= readCatalogCopy(storage)
-      .catch(() => EMPTY_CATALOG)
-      .then(setLoadedCatalog);
-    return syncQueue;
-  }
-
-  async function fetchRevision(catalogApi, revision) {
-    if (revision === catalog.revision) return;
-    const isFullRead = catalog.revision === null || revision < catalog.revision;
-    const baseCatalog = isFullRead ? EMPTY_CATALOG : catalog;
-    const changes = await catalogApi.fetchChanges(baseCatalog.revision, revision);
-    catalog = {
-      revision,
-      products: mergeById(baseCatalog.products, changes.products),
-      categories: mergeById(baseCatalog.categories, changes.categories),
-    };
-    store.setState(deriveCatalogState(catalog));
+  async function applyUpdate({ catalog: newCatalog, baseCatalog, changes }) {
+    setCatalog(newCatalog);
     // Without a copy the next start fetches the catalog, so a failed write is not reported.
     await writeCatalogCopy(storage, catalog, {
       baseRevision: baseCatalog.revision,
+      baseRevisionId: baseCatalog.revisionId,
       documents: [...changes.products, ...changes.categories],
     }).catch(() => evictCatalogCopy(storage));
+  }
+
+  async function loadInitialCatalog() {
+    const storedCatalog = await readCatalogCopy(storage).catch(() => null);
+    const fetchedCatalog = storedCatalog ? null : await fetchCatalog();
+    if (!fetchedCatalog) return setCatalog(storedCatalog ?? EMPTY_CATALOG);
+    return applyUpdate({
+      catalog: fetchedCatalog,
+      baseCatalog: EMPTY_CATALOG,
+      changes: fetchedCatalog,
+    });
+  }
+
+  function loadCache() {
+    syncQueue ??= loadInitialCatalog();
+    return syncQueue;
+  }
+
+  async function fetchRevision(catalogApi, counter) {
+    const update = await fetchCatalogUpdate(catalog, counter, catalogApi.fetchChanges);
+    if (update) await applyUpdate(update);
   }
 
   /** Follows the server's revision until the returned function is called. */
   function startSync(catalogApi) {
     const reportSyncError = (syncError) => store.setState({ syncError });
-    let latestRevision;
+    let latestCounter;
     reportSyncError(null);
-    return catalogApi.watchRevision(({ revision, companyRevision, isFromCache }) => {
+    return catalogApi.watchRevision(({ revision, revisionIds, companyRevision, isFromCache }) => {
       store.setState(
         isFromCache ? { isServerReachable: false, isSynced: false } : { isServerReachable: true },
       );
       if (isFromCache) return;
-      latestRevision = revision;
+      latestCounter = { revision, revisionIds };
       syncQueue = loadCache()
-        .then(() => fetchRevision(catalogApi, latestRevision))
+        .then(() => fetchRevision(catalogApi, latestCounter))
         .then(
           () => store.setState({ isSynced: true, syncError: null, companyRevision }),
           reportSyncError,

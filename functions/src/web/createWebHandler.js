@@ -57,7 +57,7 @@ export function createWebHandler({ build, catalogReader, backendOrigins, getImag
   }
 
   async function sendCatalog(request, response) {
-    const catalog = await catalogReader.readCatalog();
+    const catalog = await runWithTimeout(catalogReader.readCatalog());
     if (!sendersByCatalog.has(catalog))
       sendersByCatalog.set(catalog, createBodySender('json', JSON.stringify(catalog)));
     await sendersByCatalog.get(catalog)(request, response);

@@ -1,4 +1,5 @@
 import { MAX_PRODUCT_COUNT } from '@marmar/domain';
+import { MAX_REVISION_ID_COUNT } from '@marmar/domain/catalogSync';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { evictCatalogCopy } from '../../../src/services/storage/catalogCache.js';
@@ -132,4 +133,38 @@ test('a server restored to an earlier revision replaces the stored catalog', asy
   restoredServer.writeDocuments('products', [sampleCatalog.products[0]]);
   await (await startApp(restoredServer, entries)).completeSync();
   expectServerCatalog(await startApp(restoredServer, entries), restoredServer);
+});
+
+test.each([1, 2, MAX_REVISION_ID_COUNT + 1])(
+  'an edit that a restore lost leaves the device although the server has had %i writes since',
+  async (writeCount) => {
+    const { server, entries } = await createSyncedDevice();
+    const backup = { ...server, products: new Map(server.products) };
+    server.writeDocuments('products', [{ ...server.products.get('id-1'), nameAr: 'تعديل ضائع' }]);
+    await (await startApp(server, entries)).completeSync();
+
+    Object.assign(server, backup);
+    for (let index = 0; index < writeCount; index += 1)
+      server.writeDocuments('products', [server.products.get('id-2')]);
+    await (await startApp(server, entries)).completeSync();
+    expectServerCatalog(await startApp(server, entries), server);
+  },
+);
+
+test('a first visit stores the catalog response, and then fetches only later writes', async () => {
+  const { server } = await createSyncedDevice();
+  const entries = new Map();
+  const fetchCatalog = jest.fn(async () => ({
+    revision: server.revision,
+    revisionId: server.revisionIds[0],
+    products: [...server.products.values()],
+    categories: [...server.categories.values()],
+  }));
+  expectServerCatalog(await startApp(server, entries, fetchCatalog), server);
+
+  server.writeDocuments('products', [server.products.get('id-2')]);
+  const app = await startApp(server, entries, fetchCatalog);
+  await app.completeSync();
+  expect([fetchCatalog.mock.calls.length, app.fetchedCount]).toEqual([1, 1]);
+  expectServerCatalog(app, server);
 });

@@ -1,4 +1,8 @@
 /** An in-memory catalog server, and apps whose fetches and storage writes a test controls. */
+import { randomUUID } from 'node:crypto';
+
+import { advanceCounter } from '@marmar/domain/catalogSync';
+
 import { createCatalogStore } from '../../../../src/services/createCatalogStore.js';
 import { createMemoryStorage } from '../../../support/createMemoryStorage.js';
 import { flushPromises } from '../../../support/flushPromises.js';
@@ -6,7 +10,7 @@ import { flushPromises } from '../../../support/flushPromises.js';
 export function createServer() {
   const server = { revision: 0, products: new Map(), categories: new Map() };
   server.writeDocuments = (collectionName, documents) => {
-    server.revision += 1;
+    Object.assign(server, advanceCounter(server, randomUUID()));
     for (const document of documents) {
       server[collectionName].set(document.id, { ...document, revision: server.revision });
     }
@@ -15,7 +19,7 @@ export function createServer() {
 }
 
 /** Starts an app over the device's `entries`. `beforeWrite(key, text)` may throw or never settle. */
-export async function startApp(server, entries) {
+export async function startApp(server, entries, fetchCatalog = async () => null) {
   const app = { pendingFetches: [], fetchedCount: 0, beforeWrite: () => {} };
   const storage = {
     ...createMemoryStorage(entries),
@@ -24,7 +28,7 @@ export async function startApp(server, entries) {
       entries.set(key, text);
     },
   };
-  const store = createCatalogStore({ storage });
+  const store = createCatalogStore({ storage, fetchCatalog });
   app.getState = store.getState;
 
   async function fetchCollection(collectionName, afterRevision) {
@@ -39,7 +43,12 @@ export async function startApp(server, entries) {
   store.startSync({
     watchRevision(listener) {
       app.deliverSnapshot = (snapshot) =>
-        listener({ revision: server.revision, isFromCache: false, ...snapshot });
+        listener({
+          revision: server.revision,
+          revisionIds: server.revisionIds,
+          isFromCache: false,
+          ...snapshot,
+        });
     },
     fetchChanges: async (afterRevision) => ({
       products: await fetchCollection('products', afterRevision),
