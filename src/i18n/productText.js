@@ -1,6 +1,7 @@
 /** Display text for a product's attributes. */
 import { stripInvisibleControls } from '@marmar/domain/text';
 
+import { createWebUrl } from '../utils/appPaths';
 import { findMissingUse } from '../utils/findMissingUse';
 import { formatMeasure, formatOrigin, formatSize, joinDetails } from './format';
 import { strings } from './index';
@@ -73,7 +74,7 @@ export function formatFacetValue(facetName, value, categoriesById) {
 /** The name with a link to the product, or with its specs when there is no `webBaseUrl`. */
 export function createShareText(product, webBaseUrl) {
   const lines = webBaseUrl
-    ? [`${webBaseUrl.replace(/\/+$/, '')}/product/${encodeURIComponent(product.id)}`]
+    ? [createWebUrl(webBaseUrl, `/product/${encodeURIComponent(product.id)}`)]
     : listProductSpecs(product)
         .filter((spec) => spec.value)
         .map(({ label, value }) => `${label}: ${stripInvisibleControls(value)}`);

@@ -38,5 +38,6 @@ export { CatalogScreen } from './catalog/CatalogScreen';
 export { CompareScreen } from './catalog/CompareScreen';
 export { FavoriteProductsScreen } from './catalog/FavoriteProductsScreen';
 export { ProductScreen } from './catalog/ProductScreen';
+export { SharedShortlistScreen } from './catalog/SharedShortlistScreen';
 export { MyRequestsScreen } from './requests/MyRequestsScreen';
 export { RequestDetailScreen } from './requests/RequestDetailScreen';

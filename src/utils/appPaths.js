@@ -24,3 +24,7 @@ export function isNotificationPath(pathname) {
   if (pathname === INBOX_PATH) return true;
   return pathname.startsWith(CUSTOMER_REQUEST_PATH) || pathname.startsWith(STAFF_REQUEST_PATH);
 }
+
+export function createWebUrl(webBaseUrl, path) {
+  return `${webBaseUrl.replace(/\/+$/, '')}${path}`;
+}

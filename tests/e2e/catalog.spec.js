@@ -149,7 +149,8 @@ test('a shared link opens its stone, and a favorite lasts until the stone is arc
   await backend.updateProduct(id, { active: false });
   await expect(linkPage.getByRole('heading', { name: 'لم تعد متاحة' })).toBeVisible();
   await expect(getButton(linkPage, 'أضف إلى طلب السعر')).toHaveCount(0);
-  await expect(page.getByText('لا توجد خامات في المفضلة')).toBeVisible();
+  await expect(getButton(page, `«${nameAr}» لم تعد متاحة`)).toBeVisible();
+  await expect(getCards(page)).toHaveCount(0);
   await getButton(page, 'تصفح الكتالوج').click();
   await page.getByRole('searchbox').fill(nameAr);
   await expect(page.getByText('لا توجد خامات تطابق بحثك')).toBeVisible();

@@ -18,8 +18,8 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 // In viewport heights. Results that are replaced unscrolled, as during typing, render fewer cards.
 const WINDOW_SIZES = { unscrolled: 1.5, scrolled: 4 };
 
-/** The grid returns to its top whenever `resetKey` changes. */
-export function ProductGrid({ products, header, emptyState, resetKey, isTab = false }) {
+/** The grid returns to its top whenever `resetKey` changes. `footer` floats under the compare bar. */
+export function ProductGrid({ products, header, footer, emptyState, resetKey, isTab = false }) {
   const { maxWidths, spacing } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const contentStyle = useScreenContentStyle({ width: 'wide', isTab });
@@ -61,12 +61,13 @@ export function ProductGrid({ products, header, emptyState, resetKey, isTab = fa
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={<View style={styles.compareBarSpace} />}
+        ListFooterComponent={<View style={footer ? styles.twoBarSpace : styles.compareBarSpace} />}
         columnWrapperStyle={styles.row}
         contentContainerStyle={[contentStyle, styles.content]}
       />
       <FloatingFooter isTab={isTab}>
         <CompareBar />
+        {footer}
       </FloatingFooter>
     </>
   );
@@ -78,4 +79,5 @@ const createStyles = ({ sizes, spacing }) =>
     row: { marginHorizontal: -spacing.gutter / 2 },
     cell: { paddingHorizontal: spacing.gutter / 2, paddingBottom: spacing.gutter },
     compareBarSpace: { height: sizes.control },
+    twoBarSpace: { height: 2 * sizes.control + spacing.xl },
   });

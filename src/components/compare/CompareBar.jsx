@@ -10,19 +10,21 @@ import { ActionBar, AppButton, Caption, Column, RoundButton, Row } from '../ui';
 
 export const CompareBar = memo(function CompareBar() {
   const router = useRouter();
-  const { products, clearProducts } = useCompareSelection();
+  const { products, archivedProducts, clearProducts } = useCompareSelection();
   const isSingleColumn = useIsSingleColumn();
-  if (products.length === 0) return null;
+  if (products.length + archivedProducts.length === 0) return null;
   return (
     <ActionBar>
       <Row gap="xs">
         {products.map(({ id, imageKeys }) => (
-          <StoneImage key={id} imageKey={imageKeys[0]} size={36} />
+          <StoneImage key={id} imageKey={imageKeys[0]} size={32} />
         ))}
         <Column isFlexible>
           {!isSingleColumn && (
             <Caption align="center">
-              {strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
+              {products.length === 0
+                ? strings.shortlist.archivedCount(archivedProducts.length)
+                : strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
             </Caption>
           )}
         </Column>

@@ -1,40 +1,73 @@
-/** Favorites and the compare selection. A card subscribes to its own membership only. */
-
+/**
+ * Favorites and the compare selection. A card subscribes to its own membership only. An archived
+ * product stays listed until the user removes it.
+ */
 import { useBrowsingLists } from '../../context/BrowsingListsContext';
-import {
-  useActiveProducts,
-  useCatalogStore,
-  useIsCatalogKnown,
-} from '../../context/CatalogContext';
+import { useCatalogStore } from '../../context/CatalogContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { useStoreSelector } from '../../state/useStoreSelector';
+import { resolveShortlist } from '../../utils/shortlist';
+import { useShortlist } from './useShortlist';
 
 export const MAX_COMPARED_PRODUCTS = 3;
 
 const omitId = (ids, omittedId) => ids.filter((id) => id !== omittedId);
 
-function useListedProducts(store) {
+function insertId(ids, id, index) {
+  const otherIds = omitId(ids, id);
+  return [...otherIds.slice(0, index), id, ...otherIds.slice(index)];
+}
+
+function useStoredShortlist(store, maxCount) {
   const { value: ids, isLoaded } = useStoreSelector(store);
-  const products = useActiveProducts(ids);
-  return { products, isLoaded: useIsCatalogKnown() && isLoaded };
+  const shortlist = useShortlist(ids, maxCount);
+  // Only a database restore makes a stored id unknown, and the user could not dismiss its notice.
+  return { ...shortlist, unknownCount: 0, isLoaded: shortlist.isLoaded && isLoaded };
 }
 
 function useIsListed(store, productId) {
   return useStoreSelector(store, (state) => state.value.includes(productId));
 }
 
-/** The active favorites, latest first. An archived one returns when it is restored. */
+function useFavoriteRemoval(store) {
+  const catalogStore = useCatalogStore();
+  const { showToast } = useToast();
+
+  return function removeWithUndo(productId) {
+    const { nameAr } = catalogStore.getState().productsById.get(productId);
+    const index = store.getState().value.indexOf(productId);
+    const restoreProduct = () => store.update((ids) => insertId(ids, productId, index));
+    store.update((ids) => omitId(ids, productId));
+    showToast(strings.shortlist.favoriteRemoved(nameAr), {
+      tone: 'info',
+      action: { label: strings.common.undo, onPress: restoreProduct },
+    });
+  };
+}
+
+/** The favorites, latest first. */
 export function useFavoriteProducts() {
-  return useListedProducts(useBrowsingLists().favorites);
+  const store = useBrowsingLists().favorites;
+  return { ...useStoredShortlist(store), removeProduct: useFavoriteRemoval(store) };
 }
 
 export function useFavoriteToggle(productId) {
   const store = useBrowsingLists().favorites;
   const isFavorite = useIsListed(store, productId);
+  const removeProduct = useFavoriteRemoval(store);
   const toggleFavorite = () =>
-    store.update((ids) => [...(isFavorite ? [] : [productId]), ...omitId(ids, productId)]);
+    isFavorite ? removeProduct(productId) : store.update((ids) => insertId(ids, productId, 0));
   return { isFavorite, toggleFavorite };
+}
+
+/** `saveProducts` puts `productIds` ahead of the other favorites. */
+export function useFavoriteSave(productIds) {
+  const store = useBrowsingLists().favorites;
+  return {
+    isSaved: useStoreSelector(store, ({ value }) => productIds.every((id) => value.includes(id))),
+    saveProducts: () => store.update((ids) => [...new Set([...productIds, ...ids])]),
+  };
 }
 
 function useCompareActions(store) {
@@ -42,11 +75,9 @@ function useCompareActions(store) {
   const { showToast } = useToast();
 
   function addProduct(productId) {
-    const { productsById } = catalogStore.getState();
-    const otherIds = omitId(store.getState().value, productId).filter(
-      (id) => productsById.get(id)?.active,
-    );
-    if (otherIds.length < MAX_COMPARED_PRODUCTS) store.update(() => [...otherIds, productId]);
+    const otherIds = omitId(store.getState().value, productId);
+    const { products } = resolveShortlist(otherIds, catalogStore.getState().productsById);
+    if (products.length < MAX_COMPARED_PRODUCTS) store.update(() => [...otherIds, productId]);
     else showToast(strings.compare.limitReached(MAX_COMPARED_PRODUCTS), { tone: 'info' });
   }
 
@@ -59,7 +90,7 @@ function useCompareActions(store) {
 
 export function useCompareSelection() {
   const store = useBrowsingLists().compareSelection;
-  return { ...useListedProducts(store), ...useCompareActions(store) };
+  return { ...useStoredShortlist(store, MAX_COMPARED_PRODUCTS), ...useCompareActions(store) };
 }
 
 export function useCompareToggle(productId) {

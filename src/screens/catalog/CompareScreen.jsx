@@ -1,29 +1,37 @@
-/** The ticked products side by side, each with its own Add to quote button, and one for all. */
+/** The ticked products side by side, or those of a shared link when the route has `ids`. */
 import { useState } from 'react';
 
 import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
 import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
+import { CompareActionBar } from '../../components/compare/CompareActionBar';
 import { CompareTable } from '../../components/compare/CompareTable';
-import { ActionBar, AppButton, Column, Notice, Row, Screen } from '../../components/ui';
+import { SaveShortlistButton } from '../../components/shortlist/SaveShortlistButton';
+import { ShareShortlistButton } from '../../components/shortlist/ShareShortlistButton';
+import { ShortlistNotices } from '../../components/shortlist/ShortlistNotices';
+import { Caption, Column, Notice, RoundButton, Row, Screen } from '../../components/ui';
 import { MAX_COMPARED_PRODUCTS, useCompareSelection } from '../../hooks/catalog/useProductLists';
+import { useSharedShortlist } from '../../hooks/catalog/useShortlist';
 import { useSimilarProducts } from '../../hooks/catalog/useSimilarProducts';
 import { strings } from '../../i18n';
 
 function ComparePickerSheet({ products, ...sheetProps }) {
-  const similarProducts = useSimilarProducts(products[0]);
   return (
     <ProductPickerSheet
       title={strings.compare.addProduct}
-      suggestedProducts={similarProducts.filter((product) => !products.includes(product))}
+      suggestedProducts={useSimilarProducts(products[0])}
+      isOffered={(product) => !products.includes(product)}
       {...sheetProps}
     />
   );
 }
 
 export function CompareScreen() {
-  const { products, isLoaded, addProduct, removeProduct } = useCompareSelection();
+  const ownShortlist = useCompareSelection();
+  const sharedShortlist = useSharedShortlist(MAX_COMPARED_PRODUCTS);
+  const shortlist = sharedShortlist.isShared ? sharedShortlist : ownShortlist;
+  const { products, isLoaded, isShared, addProduct, removeProduct } = shortlist;
   // The stone of the open line form, then its alternatives.
   const [[quotedProductId, ...alternativeProductIds], setQuotedProductIds] = useState([]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -33,11 +41,14 @@ export function CompareScreen() {
     return (
       <Screen title={strings.compare.title} backHref="/catalog">
         {isLoaded ? (
-          <BrowsePrompt
-            icon="git-compare-outline"
-            title={strings.compare.emptyTitle}
-            hint={strings.compare.emptyHint}
-          />
+          <>
+            <ShortlistNotices shortlist={shortlist} />
+            <BrowsePrompt
+              icon="git-compare-outline"
+              title={strings.compare.emptyTitle}
+              hint={strings.compare.emptyHint}
+            />
+          </>
         ) : (
           <CatalogPlaceholder />
         )}
@@ -54,44 +65,38 @@ export function CompareScreen() {
     <Screen
       title={strings.compare.title}
       backHref="/catalog"
+      isScrollable={false}
       headerEnd={
-        products.length < MAX_COMPARED_PRODUCTS && (
-          <AppButton
-            variant="secondary"
-            isCompact
-            icon="add"
-            label={strings.compare.addProduct}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )
-      }
-      footer={
-        <ActionBar>
-          <Row>
-            {products.map(({ id, nameAr }) => (
-              <Column key={id} isFlexible>
-                <AppButton
-                  variant={products.length > 1 ? 'secondary' : 'primary'}
-                  isCompact
-                  icon="cart-outline"
-                  label={strings.compare.add}
-                  aria-label={strings.compare.addToQuote(nameAr)}
-                  onPress={() => setQuotedProductIds([id])}
-                />
-              </Column>
-            ))}
-          </Row>
-          {products.length > 1 && (
-            <AppButton
-              label={strings.lines.priceInAll(products.length)}
-              onPress={() => setQuotedProductIds(products.map(({ id }) => id))}
+        <>
+          {products.length < MAX_COMPARED_PRODUCTS && (
+            <RoundButton
+              icon="add"
+              color="primary"
+              label={strings.compare.addProduct}
+              onPress={() => setIsPickerOpen(true)}
             />
           )}
-        </ActionBar>
+          <ShareShortlistButton
+            products={products}
+            heading={strings.shortlist.comparisonHeading}
+            pathname="/compare"
+          />
+        </>
       }
+      footer={<CompareActionBar products={products} onAdd={setQuotedProductIds} />}
     >
-      {products.length === 1 && <Notice tone="info" message={strings.compare.pickAnother} />}
-      <CompareTable products={products} onRemove={removeProduct} />
+      <CompareTable products={products} onRemove={removeProduct}>
+        {isShared && (
+          <Row>
+            <Column isFlexible>
+              <Caption>{strings.shortlist.sharedComparisonHint}</Caption>
+            </Column>
+            <SaveShortlistButton products={products} variant="text" />
+          </Row>
+        )}
+        <ShortlistNotices shortlist={shortlist} />
+        {products.length === 1 && <Notice tone="info" message={strings.compare.pickAnother} />}
+      </CompareTable>
       {quotedProduct && (
         <AddToQuoteSheet
           product={quotedProduct}
