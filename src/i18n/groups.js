@@ -21,6 +21,7 @@ export * from './projects';
 export * from './reports';
 export * from './requests';
 export * from './roomPreviews';
+export * from './setup';
 export * from './shortlist';
 export * from './spreadsheets';
 export * from './table';

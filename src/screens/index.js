@@ -27,6 +27,7 @@ export { ProductEditScreen } from './admin/ProductEditScreen';
 export { ReportsScreen } from './admin/ReportsScreen';
 export { ServicePricesScreen } from './admin/ServicePricesScreen';
 export { StaffRequestScreen } from './admin/StaffRequestScreen';
+export { SetupScreen } from './admin/SetupScreen';
 export { TeamScreen } from './admin/TeamScreen';
 export { TextureBatchScreen } from './admin/TextureBatchScreen';
 export { TierProposalScreen } from './admin/TierProposalScreen';

@@ -13,8 +13,9 @@ export function parseReturnPath(returnTo) {
   return isAllowed ? returnTo : undefined;
 }
 
-/** The screen that a notification opens: the customer's or the staff's request, or the inbox. */
+/** The screen that a notification opens: a request, the inbox or the set-up checklist. */
 export function getNotificationPath({ type, requestId }) {
+  if (type === 'test') return '/admin/setup';
   if (type === 'request_burst') return INBOX_PATH;
   const basePath = type === 'status_changed' ? CUSTOMER_REQUEST_PATH : STAFF_REQUEST_PATH;
   return `${basePath}${encodeURIComponent(requestId)}`;

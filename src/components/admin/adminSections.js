@@ -21,6 +21,12 @@ const ADMIN_SECTIONS = [
   { href: '/admin/reports', icon: 'stats-chart', label: strings.dashboard.reports },
   { href: '/admin/team', icon: 'people', label: strings.dashboard.team, isAdminOnly: true },
   { href: '/admin/company', icon: 'settings', label: strings.dashboard.company, isAdminOnly: true },
+  {
+    href: '/admin/setup',
+    icon: 'checkmark-circle',
+    label: strings.launchSteps.screenTitle,
+    isAdminOnly: true,
+  },
 ];
 
 export const CUSTOMER_LINKS = [

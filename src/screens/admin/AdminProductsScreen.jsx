@@ -6,7 +6,7 @@ import { CreateButton } from '../../components/admin/editing/CreateButton';
 import { PriceBar } from '../../components/admin/products/PriceBar';
 import { ProductFilters } from '../../components/admin/products/ProductFilters';
 import { ProductList } from '../../components/admin/products/ProductList';
-import { SetupGuide } from '../../components/admin/products/SetupGuide';
+import { SetupGuide } from '../../components/admin/setup/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { AppButton, ChipRow, EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';

@@ -14,6 +14,7 @@ export function createAdminApi({ firestore, callFunction }) {
     saveCategory: (data) => callFunction('saveCategory', data),
     saveCompanySettings: (data) => callFunction('saveCompanySettings', data),
     savePricingSettings: (data) => callFunction('savePricingSettings', data),
+    sendTestNotification: () => callFunction('sendTestNotification', {}),
     setUserRole: (data) => callFunction('setUserRole', data),
     /** Returns the ids of the members who have never signed in. */
     fetchInvitedIds: async () => (await callFunction('listPendingInvitations', {})).userIds,

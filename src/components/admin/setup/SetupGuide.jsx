@@ -1,27 +1,20 @@
-/** The steps from an empty project to a live catalog. */
-import { useRouter } from 'expo-router';
-
+/** The steps from an empty project to a live catalog and, for an admin, to the launch. */
 import { useAccount } from '../../../context/AccountContext';
 import { useCatalog } from '../../../context/CatalogContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useCompanySettings } from '../../../hooks/useCompanySettings';
 import { strings } from '../../../i18n';
-import { AppText, Card, Column, MenuRow, SectionHeader, Tag } from '../../ui';
-
-function SetupStep({ href, isDone = false, isAdminOnly = false, ...rowProps }) {
-  const router = useRouter();
-  const isLocked = useAccount().role !== 'admin' && isAdminOnly;
-  return (
-    <MenuRow {...rowProps} onPress={href && !isLocked ? () => router.push(href) : undefined}>
-      {isDone && <Tag tone="success" label={strings.setupGuide.done} />}
-      {!isDone && isLocked && <Tag tone="muted" label={strings.setupGuide.adminOnly} />}
-    </MenuRow>
-  );
-}
+import { AppText, Card, Column, SectionHeader } from '../../ui';
+import { LaunchSteps } from './LaunchSteps';
+import { SetupStep } from './SetupStep';
+import { TestNotification } from './TestNotification';
 
 export function SetupGuide() {
   const { maxWidths } = useAppTheme();
   const hasCategories = useCatalog((catalog) => catalog.categories.length > 0);
+  const { role } = useAccount();
+  const products = useCatalog((catalog) => catalog.products);
+  const hasProducts = products.length > 0;
   const hasCompanySettings = Boolean(useCompanySettings().data);
   return (
     <Column gap="gutter" style={{ maxWidth: maxWidths.form }}>
@@ -51,13 +44,22 @@ export function SetupGuide() {
           label={strings.setupGuide.products}
           hint={strings.setupGuide.productsHint}
           href="/admin/products/import"
+          isDone={hasProducts}
         />
         <SetupStep
           icon="images-outline"
           label={strings.setupGuide.photos}
           hint={strings.setupGuide.photosHint}
+          href={hasProducts && '/admin/products/photos'}
+          isDone={hasProducts && products.every(({ imageKeys }) => imageKeys.length > 0)}
         />
       </Card>
+      {role === 'admin' && (
+        <>
+          <LaunchSteps />
+          <TestNotification />
+        </>
+      )}
     </Column>
   );
 }

@@ -1,0 +1,3 @@
+import { createDeferredRoute } from '../../src/components/navigation/createDeferredRoute';
+
+export default createDeferredRoute('SetupScreen');
