@@ -20,8 +20,8 @@ export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
         <StockTag product={product} />
       </Row>
       {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
-      <ProductGuidance product={product} />
       {children}
+      <ProductGuidance product={product} />
       <SampleNotice product={product} />
       <DetailTable rows={listTableSpecs(product)} />
     </Column>
