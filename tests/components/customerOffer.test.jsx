@@ -6,7 +6,20 @@ import { createConstantWatcher, createNotificationApi, renderApp } from './suppo
 
 const CUSTOMER = { uid: 'customer', id: 'customer', name: 'عميل تجريبي', phone: '01000000001' };
 
-function renderRequest(fields) {
+const buildRequest = (fields) => ({
+  id: 'r1',
+  number: 'Q-000001',
+  userId: CUSTOMER.uid,
+  status: 'offer_sent',
+  statusHistory: [{ status: 'offer_sent', at: 0 }],
+  items: [{ id: 'line-0', productId: 'galala', productName: 'جلالة', unit: 'slab', quantity: 4 }],
+  offer: buildOffer(),
+  ...fields,
+});
+
+/** Each argument holds the fields of one of the customer's requests. The screen opens `r1`. */
+function renderRequest(...fieldSets) {
+  const requests = fieldSets.map(buildRequest);
   return renderApp('/request/r1', {
     authApi: { watchUser: createConstantWatcher(CUSTOMER), fetchRoleClaim: async () => 'customer' },
     profileApi: { watchProfile: createConstantWatcher(CUSTOMER) },
@@ -14,18 +27,8 @@ function renderRequest(fields) {
     exportPdf: jest.fn(async () => {}),
     requestApi: {
       fetchCompanyAtUpgrade: async () => ({ offerTerms: 'شروط وقت الترقية' }),
-      watchRequest: createConstantWatcher({
-        id: 'r1',
-        number: 'Q-000001',
-        userId: CUSTOMER.uid,
-        status: 'offer_sent',
-        statusHistory: [{ status: 'offer_sent', at: 0 }],
-        items: [
-          { id: 'line-0', productId: 'galala', productName: 'جلالة', unit: 'slab', quantity: 4 },
-        ],
-        offer: buildOffer(),
-        ...fields,
-      }),
+      watchRequest: (requestId, onData) =>
+        createConstantWatcher(requests.find(({ id }) => id === requestId))(onData),
     },
   });
 }
@@ -105,4 +108,18 @@ test('shows what a revised offer changes in the request and in the previous offe
   );
   expect(screen.getByText('المطلوب: 4 ألواح')).toBeOnTheScreen();
   expect(screen.getByText('بند مضاف')).toBeOnTheScreen();
+});
+
+test('compares a third offer with the last offer of the replaced request', async () => {
+  renderRequest(
+    { replacesRequestId: 'r0', replacesNumber: 'Q-000000', offer: buildOffer({ total: 41_000 }) },
+    {
+      id: 'r0',
+      offerHistory: [buildOffer({ total: 45_000 })],
+      offer: buildOffer({ version: 2, total: 43_000 }),
+    },
+  );
+  expect(await screen.findByLabelText('ما تغيّر عن العرض السابق')).toHaveTextContent(
+    /كان: 43,000.*صار: 41,000/,
+  );
 });

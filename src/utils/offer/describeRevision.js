@@ -52,10 +52,8 @@ function listLineChanges(previousLines, lines) {
   }));
 }
 
-/** Lists `{ label, text }`; nothing for a first offer. Lines are compared when both have them. */
-export function describeRevision({ offerHistory }, offer) {
-  const previousOffer = offerHistory?.find(({ version }) => version === offer.version - 1);
-  if (!previousOffer) return [];
+/** Lists `{ label, text }`. Lines are compared when both offers have them. */
+export function describeRevision(previousOffer, offer) {
   return [
     ...(previousOffer.lines && offer.lines
       ? listLineChanges(previousOffer.lines, offer.lines)
