@@ -1,4 +1,6 @@
 /** The inbox entries of a burst of guest requests. */
+import { groupByKey } from './groupByKey';
+
 export const isFlaggedEntry = ({ isInBurst, isUnhandled }) => Boolean(isInBurst && isUnhandled);
 
 const getContentKey = ({ stones, attachmentCount, neededByDate, projectName }) =>
@@ -10,9 +12,7 @@ const getContentKey = ({ stones, attachmentCount, neededByDate, projectName }) =
  */
 export function listBurstOutliers(entries) {
   const flaggedEntries = entries.filter(isFlaggedEntry);
-  const keys = flaggedEntries.map(getContentKey);
-  const outliers = flaggedEntries.filter(
-    (entry, index) => keys.indexOf(keys[index]) === keys.lastIndexOf(keys[index]),
-  );
+  const groups = [...groupByKey(flaggedEntries, getContentKey).values()];
+  const outliers = groups.filter((group) => group.length === 1).flat();
   return outliers.length * 2 < flaggedEntries.length ? outliers : [];
 }
