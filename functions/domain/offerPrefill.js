@@ -31,15 +31,19 @@ export const listRequestedLines = ({ items }) =>
 export const applyListPrice = (draftLine, pricing) =>
   createDraftLine(draftLine, findListPrice(draftLine, pricing));
 
+/** One unpriced trip to `siteAddress`, or none without an address or for samples alone. */
+export function listDeliveryLines(stoneLines, siteAddress) {
+  const isDelivered = siteAddress && stoneLines.some(({ purpose }) => purpose !== 'sample');
+  return isDelivered ? [createServiceLine({ serviceId: 'supply_delivery', quantity: 1 }, {})] : [];
+}
+
 function prefillLines(request, pricing) {
   const { installation, siteAddress } = request;
   const lines = listRequestedLines(request).map(({ note, ...line }) => createDraftLine(line));
-  const isDelivered = siteAddress && lines.some(({ purpose }) => purpose !== 'sample');
-  const delivery = { serviceId: 'supply_delivery', quantity: 1 };
   return [
     ...lines,
     ...listRequiredServices({ lines, installation }, pricing.productsById),
-    ...(isDelivered ? [createServiceLine(delivery, request)] : []),
+    ...listDeliveryLines(lines, siteAddress),
   ].map((line) => applyListPrice(line, pricing));
 }
 

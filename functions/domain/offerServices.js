@@ -1,8 +1,7 @@
 /** The service lines that follow from a draft's stone lines and its `installation`. */
 import { Big } from 'big.js';
-import isEqual from 'fast-deep-equal';
 
-import { parseDecimal } from './decimal.js';
+import { parseDecimal, roundToHundredths } from './decimal.js';
 import { findLine } from './lines/lineIds.js';
 import { measureLine } from './lines/measures.js';
 import { measureWorktop } from './lines/worktop.js';
@@ -95,9 +94,33 @@ const isDerivedService = (line) =>
   line.id === deriveServiceLineId(line);
 
 /**
+ * Lists `{ serviceId, difference }`: the quantity that `line` needs less that of its base line, or
+ * null when only one of the two can be measured.
+ */
+function listServiceDifferences(line, draft, productsById) {
+  const baseLine = line.kind === 'item' && findAvailableBaseLine(line, draft);
+  if (!baseLine) return [];
+  const serviceLists = [line, baseLine].map((stone) =>
+    listLineServices(stone, draft, productsById),
+  );
+  return [...new Map(serviceLists.flat()).keys()].flatMap((serviceId) => {
+    const quantities = serviceLists.map((services) =>
+      sumQuantities(services.filter(([id]) => id === serviceId).map(([, quantity]) => quantity)),
+    );
+    const [quantity, baseQuantity] = quantities;
+    if (quantity === baseQuantity) return [];
+    const isMeasured = !quantities.includes(null);
+    return {
+      serviceId,
+      difference: isMeasured ? roundToHundredths(quantity - baseQuantity) : null,
+    };
+  });
+}
+
+/**
  * Lists `{ type, line }` wherever the services of `draft` do not follow from its stones. `line` is
  * the required line for the types `missing`, `unmeasured` and `quantity`, and the draft's for
- * `unneeded`. For `alternative` it is a stone that needs other services than its base line.
+ * `unneeded`. For `alternative` it is a stone, beside one of its `listServiceDifferences`.
  */
 export function listServiceMismatches(draft, productsById) {
   const requiredLines = listRequiredServices(draft, productsById);
@@ -107,13 +130,14 @@ export function listServiceMismatches(draft, productsById) {
     if (!quantity) return 'unmeasured';
     return parseDecimal(line.quantity) === Number(quantity) ? null : 'quantity';
   }
-  function hasOtherServices(line) {
-    const baseLine = line.kind === 'item' && findAvailableBaseLine(line, draft);
-    const listServices = (stoneLine) => listLineServices(stoneLine, draft, productsById);
-    return baseLine && !isEqual(listServices(line), listServices(baseLine));
-  }
   return [
-    ...draft.lines.filter(hasOtherServices).map((line) => ({ type: 'alternative', line })),
+    ...draft.lines.flatMap((line) =>
+      listServiceDifferences(line, draft, productsById).map((fields) => ({
+        type: 'alternative',
+        line,
+        ...fields,
+      })),
+    ),
     ...requiredLines.map((line) => ({ type: getMismatchType(line), line })),
     ...draft.lines
       .filter((line) => isDerivedService(line) && !findLine(requiredLines, line.id))

@@ -49,12 +49,17 @@ export const offerLines = {
   missingPrice: 'بلا سعر',
   zeroPrice: 'مجانًا',
   updateServices: 'تحديث',
+  serviceDifferences: {
+    more: (quantityText) => `أكثر من المحسوب بـ ${quantityText}`,
+    less: (quantityText) => `أقل من المحسوب بـ ${quantityText}`,
+    unknown: 'كمية قد تختلف عن المحسوب',
+  },
   mismatches: {
     missing: (label) => `«${label}» لازمة للبنود وليست في العرض.`,
     unmeasured: (label) => `«${label}»: أحد بنودها بلا مقاس، فاكتب كميتها وراجعها بنفسك.`,
     quantity: (label, quantityText) => `«${label}»: الكمية حسب البنود ${quantityText}.`,
-    alternative: (name) =>
-      `خدمات البديل «${name}» محسوبة على بنده الأصلي، وهو يختلف عنه. راعِ الفرق في سعره.`,
+    alternative: (name, label, differenceText) =>
+      `البديل «${name}» يحتاج من «${label}» ${differenceText}. راعِ الفرق في سعره.`,
     unneeded: (label) => `«${label}» لم يعد يحتاجها أي بند.`,
   },
 };

@@ -156,8 +156,15 @@ test('flags a missing price, and needs a price of 0 confirmed under the threshol
   expect(screen.getByRole('button', { name: 'تأكيد الإرسال' })).toBeEnabled();
 });
 
-test('prices a request of files alone from a pasted bill', async () => {
-  await openRequest(0);
+test("says by how much an alternative's installation differs from its base line's", async () => {
+  const alternatives = { alternativeProductIds: ['sunny'], alternativeProductNames: ['صني'] };
+  const items = [{ ...buildRequestedLines(1)[0], ...alternatives, purpose: 'facade' }];
+  await openRequest(1, { items, installation: 'with_installation' });
+  await fireEventAsync.changeText(screen.getByLabelText('الكمية: واجهة · صني'), '12.5');
+  expect(screen.getByText(/صني.*تركيب الواجهات.*أكثر من المحسوب بـ .2\.5\sm²/)).toBeOnTheScreen();
+});
+
+async function pasteBill() {
   await pressButton('لصق مقايسة');
   await fireEventAsync.changeText(
     await screen.findByLabelText(/^الصق صفوف المقايسة/),
@@ -165,7 +172,29 @@ test('prices a request of files alone from a pasted bill', async () => {
   );
   await pressButton('مراجعة الصفوف');
   await pressButton('أضف إلى العرض (بند واحد)');
+}
+
+test('prices a request of files alone from a pasted bill', async () => {
+  await openRequest(0);
+  await pasteBill();
   expect(await screen.findAllByText('12,000 ج.م')).toHaveLength(2);
+});
+
+test('adds one delivery to a request of files alone that has a site address', async () => {
+  await openRequest(0, { siteAddress: 'العاشر من رمضان' });
+  await pasteBill();
+  await pasteBill();
+  expect(await screen.findAllByLabelText('سعر الوحدة: جلالة')).toHaveLength(2);
+  expect(screen.getAllByLabelText('سعر الوحدة: نقل')).toHaveLength(1);
+});
+
+test('makes no claim about list prices for the total of a request of files alone', async () => {
+  await openRequest(0);
+  await fireEventAsync.press(screen.getByLabelText('إجمالي فقط'));
+  await fireEventAsync.changeText(screen.getByLabelText('إجمالي العرض'), '500');
+  await pressButton('إرسال العرض');
+  await screen.findByText('تأكيد الإرسال');
+  expect(screen.queryByText(/أسعار القائمة\./)).toBeNull();
 });
 
 test("extends an offer by the usual period, and records a guest's selection at closing", async () => {

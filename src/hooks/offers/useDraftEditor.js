@@ -1,7 +1,9 @@
 import {
+  applyListPrice,
   DomainError,
   findLine,
   findListPrice,
+  listDeliveryLines,
   MAX_OFFER_LINES,
   parseDecimal,
 } from '@marmar/domain';
@@ -29,7 +31,7 @@ function findBypassedListPrice(previousLines, lines, pricing) {
  * The edits of the session's draft that other lines depend on. Each goes through `syncDraft`, and
  * throws `offer-line-limit` without changing anything when the result is too long.
  */
-export function useDraftEditor(session, servicePrices) {
+export function useDraftEditor(session, { servicePrices, siteAddress }) {
   const { priceApi } = useServices();
   const { showToast } = useToast();
   const productsById = useCatalog((catalog) => catalog.productsById);
@@ -65,8 +67,17 @@ export function useDraftEditor(session, servicePrices) {
       editLines(updateLines, await priceApi.fetchPrices(productIds));
     }
 
-    const addStones = (stoneLines) => editStones(stoneLines, (lines) => [...lines, ...stoneLines]);
+    /** The first stones of an empty draft bring the delivery that a prefilled draft has. */
+    function addStones(stoneLines) {
+      const deliveryLines = listDeliveryLines(stoneLines, siteAddress).map((line) =>
+        applyListPrice(line, { servicePrices }),
+      );
+      return editStones(stoneLines, (lines) => [
+        ...(lines.length > 0 ? lines : deliveryLines),
+        ...stoneLines,
+      ]);
+    }
 
     return { servicePrices, getDraft, editDraft, editLines, editStones, addStones };
-  }, [priceApi, productsById, servicePrices, session, showToast]);
+  }, [priceApi, productsById, servicePrices, session, showToast, siteAddress]);
 }

@@ -184,7 +184,20 @@ describe('syncDraft', () => {
   test("reports an alternative whose area no longer fits its base line's installation", () => {
     const draft = editLine(prefillDraft(VILLA), ALTERNATIVE_ID, { quantity: '90' });
     expect(listServiceMismatches(draft, PRICING.productsById)).toMatchObject([
-      { type: 'alternative', line: { id: ALTERNATIVE_ID } },
+      {
+        type: 'alternative',
+        line: { id: ALTERNATIVE_ID },
+        serviceId: 'installation_facade',
+        difference: -90,
+      },
+    ]);
+  });
+
+  test('reports the finishing that an alternative with that finish does not need', () => {
+    const productsById = new Map([...PRICING.productsById, ['travertine', { finish: 'honed' }]]);
+    const draft = editLine(prefillDraft(VILLA), 'facade', { finish: 'honed' });
+    expect(listServiceMismatches(draft, productsById)).toMatchObject([
+      { type: 'alternative', serviceId: 'finish_honed', difference: -180 },
     ]);
   });
 

@@ -60,12 +60,14 @@ export function SendOfferSheet({ request, draft, pricing, onConfirm, onClose }) 
       }
     >
       {offer.lines && <ItemizedSummary offer={offer} draft={draft} />}
-      <ListDiscountNotice
-        listDiscount={measureListDiscount(offer, request, { ...pricing, vatPercent })}
-        thresholdText={strings.offerReview.overThreshold(
-          formatPercent(pricing.discountThresholdPercent),
-        )}
-      />
+      {(offer.lines ?? request.items).length > 0 && (
+        <ListDiscountNotice
+          listDiscount={measureListDiscount(offer, request, { ...pricing, vatPercent })}
+          thresholdText={strings.offerReview.overThreshold(
+            formatPercent(pricing.discountThresholdPercent),
+          )}
+        />
+      )}
       {freeLineNames.length > 0 && (
         <Checkbox
           label={strings.offerReview.confirmFree(freeLineNames)}

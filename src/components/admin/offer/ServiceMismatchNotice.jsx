@@ -1,5 +1,5 @@
 /** Says where the services of `draft` do not follow from its stones, or shows nothing. */
-import { listServiceMismatches } from '@marmar/domain';
+import { listServiceMismatches, SERVICES } from '@marmar/domain';
 
 import { useCatalog } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
@@ -10,11 +10,19 @@ import { Notice } from '../../ui';
 
 const RESOLVABLE_TYPES = ['missing', 'quantity', 'unneeded'];
 
-const formatMismatch = ({ type, line }) =>
-  strings.offerLines.mismatches[type](
-    formatLineTitle(line),
-    formatQuantity(parseLineQuantity(line)),
-  );
+function formatDifference(difference, unit) {
+  const { more, less, unknown } = strings.offerLines.serviceDifferences;
+  if (difference === null) return unknown;
+  return (difference > 0 ? more : less)(formatQuantity({ quantity: Math.abs(difference), unit }));
+}
+
+function formatMismatch({ type, line, serviceId, difference }) {
+  const formatText = strings.offerLines.mismatches[type];
+  const title = formatLineTitle(line);
+  if (type !== 'alternative') return formatText(title, formatQuantity(parseLineQuantity(line)));
+  const { label, unit } = SERVICES[serviceId];
+  return formatText(title, label, formatDifference(difference, unit));
+}
 
 export function ServiceMismatchNotice({ draft, onResolve }) {
   const productsById = useCatalog((catalog) => catalog.productsById);

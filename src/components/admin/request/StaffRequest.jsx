@@ -53,7 +53,7 @@ export function StaffRequest({ request, session, servicePrices }) {
   const isWidePane = useIsWideRequestPane();
   const [sheetName, setSheetName] = useState(null);
   const form = useOfferForm(session);
-  const editor = useDraftEditor(session, servicePrices);
+  const editor = useDraftEditor(session, { servicePrices, siteAddress: request.siteAddress });
   const submission = useOfferSubmission({
     request,
     session,
