@@ -7,8 +7,9 @@ import { FACET_TERMS, NEGATION_TERMS, STOP_TERMS } from './queryVocabulary';
 
 const UNIT = '(?:(سم|سنتي|سنتى|سنتيمتر|سانتي|cm)|مم|ملم|ملي|مللي|mm)(?![a-zء-ي])';
 const SIZE = `\\d+(?:\\s*(?:[x×*]|في)\\s*\\d+)+(?:\\s*${UNIT})?`;
+const QUANTITY = '\\d+(?:[.,٫]\\d+)?\\s*(?:متر(?: مربع)?|[مm][2²]|sqm)';
 const SEGMENT_PATTERN = new RegExp(
-  `(${SIZE})|(\\d+(?:[.,٫]\\d+)?)\\s*${UNIT}|\\d+|[^\\s\\d.,،؛؟?!()«»"/+-]+`,
+  `(${SIZE}|${QUANTITY})|(\\d+(?:[.,٫]\\d+)?)\\s*${UNIT}|(\\d[.,٫]\\d+)|\\d+|[^\\s\\d.,،؛؟?!()«»"/+-]+`,
   'gi',
 );
 const ARTICLE_PARTICLE_PATTERN = /^(?:و?[بفعك]ال|وال|و?لل)(?=.)/;
@@ -46,12 +47,13 @@ function repairToken(token, lexicon) {
   return knownStem ? [knownStem] : (splitToken(stem, lexicon) ?? [stem]);
 }
 
-function readSegment([text, size, , thickness, centimeterUnit]) {
-  if (thickness) {
-    const thicknessMm = Math.round(thickness.replace(/[,٫]/, '.') * (centimeterUnit ? 10 : 1));
+function readSegment([text, size, , thickness, centimeterUnit, bareDecimal]) {
+  if (thickness || bareDecimal) {
+    const unitMm = centimeterUnit || bareDecimal ? 10 : 1;
+    const thicknessMm = Math.round((thickness ?? bareDecimal).replace(/[,٫]/, '.') * unitMm);
     return [{ text, token: '', facet: { facetName: 'thicknessMm', values: [thicknessMm] } }];
   }
-  // Any stone can be cut to a size.
+  // A size or a quantity excludes no stone.
   if (size) return size.match(/\d+/g).map((token) => ({ text, token, isOptional: true }));
   // «ال» and «الج» are an article whose word is still being typed.
   return tokenizeText(text)

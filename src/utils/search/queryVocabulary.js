@@ -36,7 +36,7 @@ const COLLOQUIAL_ALIASES = {
     green: 'خضرا|خضرة|زيتي|زيتوني|جرين',
     blue: 'زرقا|زرقة|كحلي|لبني',
     grey: 'رمادية|رصاصية|فيراني|سكني|جراي',
-    black: 'سودا|سودة|فحمي',
+    black: 'سودا|سودة|فحمي|أسمر|سمرا',
     multicolor: 'ملونة',
   },
   finish: { 'flamed brushed': 'خشن|خشنة|rough' },
@@ -88,6 +88,7 @@ export const STOP_TERMS = SearchableMap.from(
   tokenizeText(`حجر أحجار حجارة خامة خامات نوع أنواع لون لونه لونها ألوان تشطيب منشأ طبيعي طبيعية أصلي
     لوح ألواح بلاط ترابيع سطح أسطح أماكن مقاس سمك سماكة تخانة سم مم متر سعر أسعار بكام بكم كام
     عايز عايزة عاوز عاوزة أريد محتاج محتاجة أبغى ممكن عندكم هل أفضل أحسن مناسب مناسبة يناسب ينفع يصلح
+    حائط حوائط حيطة حيطان وزرة وزرات عتبة أعتاب جلسة شباك شبابيك wall walls
     في من على مع أو و لل بال stone stones color colour slab slabs tile tiles natural price prices
     thickness cm mm best for the in of and with`).map((term) => [term, true]),
 );

@@ -42,7 +42,7 @@ function isDispensable({ kind, token, isLast }, keptWords) {
   // People call any stone marble, unless they describe it only by its attributes.
   if (kind === 'marble')
     return keptWords.some((word) => ['name', 'fragment', 'suitableUses'].includes(word.kind));
-  if (kind === 'fragment') return isLast && keptWords.length > 0 && hasPrefix(STOP_TERMS, token);
+  if (kind === 'fragment') return isLast && hasPrefix(STOP_TERMS, token);
   return kind === 'optional';
 }
 
