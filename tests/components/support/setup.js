@@ -24,10 +24,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   BottomSheetFooter: ({ children }) => children,
 }));
 // A phone has no Buffer. With Node's, the library mistakes Expo's UTF-8 TextDecoder for a full one.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = nodeBuffer;
-  return library;
-});
+// It checks once, whichever of its modules is imported first.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
