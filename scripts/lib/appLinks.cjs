@@ -1,5 +1,5 @@
 /** Everything that makes a shared link open the installed app. CommonJS, for app.config.js. */
-const APP_LINK_PATH_PREFIXES = ['/product/', '/shortlist'];
+const APP_LINK_PATH_PREFIXES = ['/product/', '/shortlist', '/compare'];
 const SETTING_PATTERNS = {
   WEB_BASE_URL: /^https?:\/\/[^\s?#]+$/,
   APPLE_TEAM_ID: /^[A-Z\d]{10}$/,

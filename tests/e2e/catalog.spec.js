@@ -126,7 +126,9 @@ test('a shared link opens its stone, and a favorite lasts until the stone is arc
   context,
   backend,
   createProduct,
+  consoleMonitor,
 }) => {
+  consoleMonitor.allowMessage(/status of 404.*no-such-stone/);
   const { id, nameAr } = await createProduct();
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto('/product/no-such-stone');

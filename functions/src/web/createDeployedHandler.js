@@ -6,8 +6,8 @@ import { createWebHandler } from './createWebHandler.js';
 import { readWebBuild } from './readWebBuild.js';
 
 /** Serves functions/dist. The working directory of a deployed function is functions/. */
-export function createDeployedHandler(dependencies) {
-  const build = readWebBuild('dist');
+export function createDeployedHandler(dependencies, buildDirectory = 'dist') {
+  const build = readWebBuild(buildDirectory);
   const { functionsBaseUrl } = build.settings;
   return createWebHandler({
     build,

@@ -4,7 +4,7 @@ import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { describeMissingProduct } from '../../i18n/productDetailText';
 import { BrowsePrompt } from '../catalog/BrowsePrompt';
 import { CatalogPlaceholder } from '../catalog/CatalogGate';
-import { Screen, SkeletonList } from '../ui';
+import { Column, Screen, SkeletonList } from '../ui';
 import { SimilarProducts } from './SimilarProducts';
 
 export function MissingProduct({ product }) {
@@ -15,7 +15,10 @@ export function MissingProduct({ product }) {
   return (
     <Screen backHref="/catalog">
       {isConfirmed ? (
-        <BrowsePrompt {...describeMissingProduct(product)} />
+        // The prompt does not move when the similar products appear.
+        <Column style={{ flexGrow: product ? 0 : 1 }}>
+          <BrowsePrompt {...describeMissingProduct(product)} />
+        </Column>
       ) : (
         <CatalogPlaceholder skeleton={<SkeletonList rowCount={2} rowHeight={280} />} />
       )}

@@ -1,0 +1,86 @@
+import { expect, test } from './support/index.js';
+import { getButton, getCards } from './support/locators.js';
+
+test.skip(!process.env.E2E_BASE_URL, 'Metro serves no first view');
+test.use({ hasFirstView: true });
+
+/** Opens `url` with the app's scripts withheld, and resolves to the function that releases them. */
+async function openFirstView(page, url) {
+  let releaseScripts;
+  const releasePromise = new Promise((resolve) => (releaseScripts = resolve));
+  await page.route('**/_expo/**', (route) => releasePromise.then(() => route.continue()));
+  await page.goto(url, { waitUntil: 'domcontentloaded' });
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+  return async function startApp() {
+    releaseScripts();
+    await expect(page.locator('#first-view')).toHaveCount(0);
+  };
+}
+
+/** Runs in the page. Returns the position and color of every text that `container` shows. */
+function listTextBoxes(container) {
+  const walker = document.createTreeWalker(container, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const boxes = [];
+  while (walker.nextNode()) {
+    const { data: text, parentElement } = walker.currentNode;
+    range.selectNode(walker.currentNode);
+    const { x, y, width } = range.getBoundingClientRect();
+    if (width > 0) boxes.push({ text, x, y, color: getComputedStyle(parentElement).color });
+  }
+  return boxes;
+}
+
+const isSameBox = (first, second) =>
+  first.text === second.text &&
+  first.color === second.color &&
+  Math.hypot(first.x - second.x, first.y - second.y) <= 2;
+
+const DISPLAYS = [
+  { width: 320, height: 640, colorScheme: 'dark' },
+  { width: 1280, height: 800, colorScheme: 'light' },
+];
+
+for (const url of ['/', '/product/galala']) {
+  test(`no text of ${url} moves or changes color when the app takes over`, async ({ page }) => {
+    const applyDisplay = ({ colorScheme, ...size }) =>
+      Promise.all([page.setViewportSize(size), page.emulateMedia({ colorScheme })]);
+    const startApp = await openFirstView(page, url);
+    const boxesByDisplay = new Map();
+    for (const display of DISPLAYS) {
+      await applyDisplay(display);
+      boxesByDisplay.set(display, await page.locator('#first-view').evaluate(listTextBoxes));
+    }
+    await startApp();
+    for (const [display, boxes] of boxesByDisplay) {
+      expect(boxes.length).toBeGreaterThan(20);
+      await applyDisplay(display);
+      await expect
+        .poll(async () => {
+          const appBoxes = await page.locator('#root').evaluate(listTextBoxes);
+          return boxes.filter((box) => !appBoxes.some((appBox) => isSameBox(box, appBox)));
+        })
+        .toEqual([]);
+    }
+  });
+}
+
+test('taps made before the app is ready take effect', async ({ page }) => {
+  const startApp = await openFirstView(page, '/product/galala');
+  await getButton(page, 'أضف إلى طلب السعر').dblclick();
+  await getButton(page, /إلى المفضلة/).click();
+  await startApp();
+  await expect(page.getByRole('dialog')).toContainText('جلالة');
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('marmar.favorites')))
+    .toContain('galala');
+});
+
+test('a search begun before the app is ready keeps its text and focus', async ({ page }) => {
+  const startApp = await openFirstView(page, '/');
+  await page.getByRole('searchbox').pressSequentially('كشم');
+  await startApp();
+  await page.keyboard.type('ير');
+  await expect(page.getByRole('searchbox')).toHaveValue('كشمير');
+  await expect(getCards(page)).toHaveCount(2);
+});
