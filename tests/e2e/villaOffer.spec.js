@@ -1,5 +1,6 @@
 import { PRICING_SETTINGS } from '../../dev/seed/pricingSettings.js';
 import { VILLA_LINES } from '../../dev/seed/villaLines.js';
+import { readWorkbookRecords } from '../support/spreadsheets.js';
 import { getInboxRow, sendOffer } from './support/dashboard.js';
 import { expect, signIn, test } from './support/index.js';
 import { clickButton } from './support/locators.js';
@@ -52,7 +53,7 @@ async function calculateTotal(backend, facadeProductId, serviceQuantities) {
 const formatTotal = (total) =>
   total.toLocaleString('en-US', { minimumFractionDigits: Number.isInteger(total) ? 0 : 2 });
 
-test(`a villa becomes an offer in at most ${MAX_TAP_COUNT} taps, and is accepted with its second facade stone and installation`, async ({
+test(`a villa becomes an offer in at most ${MAX_TAP_COUNT} taps, and its accepted selection has one total on the screen, PDF, message, report and export`, async ({
   page,
   openContext,
   backend,
@@ -126,5 +127,22 @@ test(`a villa becomes an offer in at most ${MAX_TAP_COUNT} taps, and is accepted
   await clickButton(page, 'واتساب');
   expect(new URL(await page.evaluate(() => window.openedUrl)).searchParams.get('text')).toMatch(
     new RegExp(`${acceptedTotalText}\\n.*ترافرتينو.*مع التركيب`),
+  );
+
+  await page.goto('/admin/reports');
+  await expect(page.getByRole('group', { name: staff.name })).toContainText(
+    new RegExp(`قيمة العروض${acceptedTotalText}.*قيمة المبيعات${acceptedTotalText}`),
+  );
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'تصدير طلبات الفترة' }).click();
+  const [requestRows, lineRows] = (
+    await readWorkbookRecords(await (await downloadPromise).path())
+  ).map((rows) => rows.filter((row) => row['رقم الطلب'] === request.number));
+  expect(requestRows).toMatchObject([
+    { 'إجمالي العرض (ج.م)': acceptedTotal, 'قيمة البيع (ج.م)': acceptedTotal },
+  ]);
+  const amounts = [...lineRows.map((row) => row['القيمة'] ?? 0), requestRows[0]['الضريبة (ج.م)']];
+  expect(amounts.reduce((sum, amount) => sum + Math.round(amount * 100), 0) / 100).toBe(
+    acceptedTotal,
   );
 });
