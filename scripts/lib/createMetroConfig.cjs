@@ -18,6 +18,7 @@ function createMetroConfig(projectDirectory) {
     injectReleaseForWeb: false,
     enableSourceContextInDevelopment: false,
   });
+  config.resolver.assetExts.push('woff2');
   config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
     transform: {
       // Babel's transform, React Native's default, defines fewer getters: less Hermes bytecode.

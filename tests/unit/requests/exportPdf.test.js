@@ -11,6 +11,7 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../../../assets/fonts/IBMPlexSansArabic-Regular.ttf', () => 'regular');
 jest.mock('../../../assets/fonts/IBMPlexSansArabic-SemiBold.ttf', () => 'semibold');
+jest.mock('../../../assets/fonts/IoniconsSubset.ttf', () => 'icons');
 jest.mock('expo-asset', () => ({
   Asset: {
     fromModule: (name) => ({ downloadAsync: async () => ({ localUri: `file:///${name}.ttf` }) }),

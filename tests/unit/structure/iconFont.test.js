@@ -1,7 +1,7 @@
 import { findUsedGlyphs } from '../../../scripts/lib/findUsedGlyphs.cjs';
 import { readSource } from './sourceFiles.js';
 
-test('the icon font has exactly the icons that the app names (npm run build:icons)', () => {
+test('the icon font has exactly the icons that the app names (npm run build:fonts)', () => {
   expect(JSON.parse(readSource('assets/fonts/IoniconsSubset.json'))).toEqual(findUsedGlyphs());
 });
 
