@@ -15,9 +15,10 @@ const { functionsBaseUrl } = Constants.expoConfig.extra;
 const services = createServices({
   settings: Constants.expoConfig.extra,
   functionsBaseUrl,
+  importBackend: () => import('./src/services/backend/createBackend'),
   mediaStore: createMediaStore({
     imageEndpoint: `${functionsBaseUrl}/getImage`,
-    loadMediaApi: async () => (await services.loadDeferred()).services.mediaApi,
+    loadMediaApi: async () => (await services.loadBackend()).services.mediaApi,
   }),
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createPushService(),

@@ -1,3 +1,1 @@
-import { createDeferredRoute } from '../src/components/navigation/createDeferredRoute';
-
-export default createDeferredRoute('CompareScreen');
+export { CompareScreen as default } from '../src/screens/catalog/CompareScreen';

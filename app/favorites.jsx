@@ -1,3 +1,1 @@
-import { createDeferredRoute } from '../src/components/navigation/createDeferredRoute';
-
-export default createDeferredRoute('FavoriteProductsScreen');
+export { FavoriteProductsScreen as default } from '../src/screens/catalog/FavoriteProductsScreen';

@@ -1,3 +1,1 @@
-import { createDeferredRoute } from '../src/components/navigation/createDeferredRoute';
-
-export default createDeferredRoute('SharedShortlistScreen');
+export { SharedShortlistScreen as default } from '../src/screens/catalog/SharedShortlistScreen';

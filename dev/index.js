@@ -9,7 +9,7 @@ import { createServices } from '../src/createServices';
 import { createCrashReporter } from '../src/services/crashReporting/createCrashReporter';
 import { createMediaStore } from '../src/services/createMediaStore';
 import { createDevMediaStore } from './createDevMediaStore';
-import { connectEmulators, functionsBaseUrl } from './emulators';
+import { functionsBaseUrl } from './emulators';
 import { createFakeMediaStore } from './fakes/createFakeMediaStore';
 import { createFakePushService } from './fakes/createFakePushService';
 import { getSampleImageUrl } from './sampleImages';
@@ -22,14 +22,14 @@ const webBaseUrl =
 const services = createServices({
   settings: { ...Constants.expoConfig.extra, webBaseUrl },
   functionsBaseUrl,
-  configureFirebase: connectEmulators,
+  importBackend: () => import('./createBackend'),
   crashReporter: createCrashReporter(Constants.expoConfig.extra.sentryDsn),
   pushService: createFakePushService(),
   mediaStore: createDevMediaStore({
     sampleStore: createFakeMediaStore(getSampleImageUrl),
     serverStore: createMediaStore({
       imageEndpoint: `${functionsBaseUrl}/getImage`,
-      loadMediaApi: async () => (await services.loadDeferred()).services.mediaApi,
+      loadMediaApi: async () => (await services.loadBackend()).services.mediaApi,
     }),
   }),
 });

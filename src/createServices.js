@@ -1,32 +1,30 @@
 /** Composes the services that every entry point shares with those that it supplies. */
-import { DomainError } from '@marmar/domain/errors';
-
 import { connectivity } from './services/connectivity';
 import { createPageExit } from './services/pageExit';
 import { storage } from './services/storage/deviceStorage';
+import { importChunk } from './utils/importChunk';
+import { runInNewTask } from './utils/runInNewTask';
 
-/** `configureFirebase` receives the Firebase clients before their first use. */
-export function createServices({
-  settings,
-  functionsBaseUrl,
-  configureFirebase,
-  ...entryServices
-}) {
-  let deferredPromise = null;
+const importDeferred = () => importChunk(() => import('./deferred'));
 
-  function loadDeferred() {
-    deferredPromise ??= import('./deferred').then(
-      ({ createDeferred }) =>
-        createDeferred({ firebaseOptions: settings.firebase, functionsBaseUrl, configureFirebase }),
-      (error) => {
-        deferredPromise = null;
-        // Any other failure is an exception thrown by the chunk's code.
-        throw error.name === 'AsyncRequireError'
-          ? new DomainError('unreachable', error.message)
-          : error;
-      },
+/**
+ * `importBackend` returns the `import()` of a module that exports `createBackend`. A module is
+ * evaluated on first use, so zod and Firebase each get a task, with input handled between them.
+ */
+export function createServices({ settings, functionsBaseUrl, importBackend, ...entryServices }) {
+  let backendPromise = null;
+
+  async function loadDeferred() {
+    return runInNewTask((await importDeferred()).getDeviceModules);
+  }
+
+  async function loadBackend() {
+    const { connectBackend } = await importDeferred();
+    const { createBackend } = await importChunk(importBackend);
+    backendPromise ??= runInNewTask(() =>
+      connectBackend(createBackend, { firebaseOptions: settings.firebase, functionsBaseUrl }),
     );
-    return deferredPromise;
+    return backendPromise;
   }
 
   return {
@@ -36,5 +34,6 @@ export function createServices({
     connectivity,
     pageExit: createPageExit(),
     loadDeferred,
+    loadBackend,
   };
 }

@@ -1,3 +1,1 @@
-import { createDeferredRoute } from '../../src/components/navigation/createDeferredRoute';
-
-export default createDeferredRoute('CatalogScreen');
+export { CatalogScreen as default } from '../../src/screens/catalog/CatalogScreen';

@@ -1,3 +1,1 @@
-import { createDeferredRoute } from '../../src/components/navigation/createDeferredRoute';
-
-export default createDeferredRoute('ProductScreen');
+export { ProductScreen as default } from '../../src/screens/catalog/ProductScreen';

@@ -2,6 +2,8 @@
 
 /** Archived products count, because every device holds them too. */
 export const MAX_PRODUCT_COUNT = 8000;
+/** One commit. With the longest texts that a product may have, it is under 3 MB. */
+export const IMPORT_BATCH_SIZE = 200;
 export const MAX_ALIAS_COUNT = 20;
 export const MAX_THICKNESS_COUNT = 12;
 export const MAX_THICKNESS_MM = 300;

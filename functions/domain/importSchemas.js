@@ -1,7 +1,7 @@
 /** Limits and arguments of the catalog import. */
 import * as z from 'zod';
 
-import { MAX_EXCHANGE_RATE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
+import { IMPORT_BATCH_SIZE, MAX_EXCHANGE_RATE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
 import { saveProductSchema } from './catalogSchemas.js';
 import { createNumberSchema, makeOptional } from './fieldSchemas.js';
 import { vatPercentSchema } from './offerSchemas.js';
@@ -9,8 +9,6 @@ import { vatPercentSchema } from './offerSchemas.js';
 /** The export of a full catalog can be imported again. */
 export const MAX_IMPORT_ROW_COUNT = MAX_PRODUCT_COUNT;
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
-/** One commit. With the longest texts that a product may have, it is under 3 MB. */
-export const IMPORT_BATCH_SIZE = 200;
 
 export const importProductsSchema = z.object({
   products: z

@@ -14,6 +14,7 @@ export * from './fieldSchemas.js';
 export * from './images.js';
 export * from './importSchemas.js';
 export * from './inbox/inboxEntry.js';
+export * from './inbox/inboxEntryId.js';
 export * from './inbox/inboxLimits.js';
 export * from './inbox/inboxSchemas.js';
 export * from './inbox/searchKeys.js';

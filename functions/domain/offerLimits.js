@@ -9,3 +9,9 @@ export const MAX_OFFER_EXTENSIONS = 10;
 export const DEFAULT_DISCOUNT_THRESHOLD_PERCENT = 10;
 export const DEFAULT_OFFER_VALIDITY_DAYS = 14;
 export const MAX_OFFER_RESPONSES = 10;
+
+export const DEFAULT_PRICING_SETTINGS = {
+  servicePrices: {},
+  discountThresholdPercent: DEFAULT_DISCOUNT_THRESHOLD_PERCENT,
+  revision: 0,
+};

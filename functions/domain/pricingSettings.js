@@ -3,15 +3,8 @@ import * as z from 'zod';
 
 import { makeOptional } from './fieldSchemas.js';
 import { omitUndefined } from './objects.js';
-import { DEFAULT_DISCOUNT_THRESHOLD_PERCENT } from './offerLimits.js';
 import { createPercentSchema, unitPriceSchema } from './offerSchemas.js';
 import { SERVICE_IDS } from './services.js';
-
-export const DEFAULT_PRICING_SETTINGS = {
-  servicePrices: {},
-  discountThresholdPercent: DEFAULT_DISCOUNT_THRESHOLD_PERCENT,
-  revision: 0,
-};
 
 export const pricingSettingsSchema = z.object({
   servicePrices: z

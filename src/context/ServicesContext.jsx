@@ -6,10 +6,17 @@ const ServicesContext = createContext(null);
 export function ServicesProvider({ services, children }) {
   const [deferred, setDeferred] = useState({});
 
-  const startDeferredLoad = useCallback(
-    () => services.loadDeferred().then(setDeferred, (loadError) => setDeferred({ loadError })),
-    [services],
-  );
+  // One download at a time, so that a sheet never waits for Firebase.
+  const startDeferredLoad = useCallback(async () => {
+    const mergeState = (fields) =>
+      setDeferred((current) => ({ ...current, loadError: undefined, ...fields }));
+    try {
+      mergeState(await services.loadDeferred());
+      mergeState(await services.loadBackend());
+    } catch (loadError) {
+      mergeState({ loadError });
+    }
+  }, [services]);
 
   const value = useMemo(
     () => ({ ...deferred, services: { ...services, ...deferred.services }, startDeferredLoad }),
@@ -24,8 +31,8 @@ export function useServices() {
 }
 
 /**
- * Returns `loadError`, `startDeferredLoad` and, once loaded, the result of `createDeferred`. Code on
- * the start path takes a module from here when importing it would put zod in the first download.
+ * Returns `loadError`, `startDeferredLoad` and what src/deferred.js has provided so far: first
+ * `components` and `storedFormats`, then `screens` and `createSubmissionController`.
  */
 export function useDeferredChunk() {
   return useContext(ServicesContext);

@@ -1,21 +1,19 @@
 import { useEffect, useState } from 'react';
 
 import { createPersistedStore } from '../services/storage/createPersistedStore';
+import { startupFormats } from '../services/storage/startupFormats';
 import { useDeferredChunk, useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 
-/**
- * Creates the store of `storedFormats[name]` and loads it once the deferred chunk has arrived. A
- * value that the first render needs passes its own `startupFormat` instead.
- */
-export function usePersistedStore(name, initialValue, startupFormat) {
+/** Creates the store of `storedFormats[name]`, and loads it once that format has been downloaded. */
+export function usePersistedStore(name, initialValue) {
   const { storage } = useServices();
-  const { storedFormats } = useDeferredChunk();
+  const { storedFormats = startupFormats } = useDeferredChunk();
   const { showError } = useToast();
   const [store] = useState(() =>
     createPersistedStore({ storage, name, initialValue, onError: showError }),
   );
-  const format = startupFormat ?? storedFormats?.[name];
+  const format = storedFormats[name];
 
   useEffect(() => {
     if (!format) return undefined;

@@ -1,7 +1,4 @@
-/** The deferred screens. A route file names one of these exports in `createDeferredRoute`. */
-export { RecentSearches } from '../components/catalog/RecentSearches';
-export { HomeSearchResults } from '../components/home/HomeSearchResults';
-export { HomeSections } from '../components/home/HomeSections';
+/** The screens that need the back end. A route file names one of these exports in `createDeferredRoute`. */
 export { PendingOfferCard } from '../components/home/PendingOfferCard';
 export { SessionEffects } from '../components/SessionEffects';
 export { ContactScreen } from './account/ContactScreen';
@@ -35,10 +32,5 @@ export { BillImportScreen } from './cart/BillImportScreen';
 export { CheckoutScreen } from './cart/CheckoutScreen';
 export { ConfirmationScreen } from './cart/ConfirmationScreen';
 export { QuoteCartScreen } from './cart/QuoteCartScreen';
-export { CatalogScreen } from './catalog/CatalogScreen';
-export { CompareScreen } from './catalog/CompareScreen';
-export { FavoriteProductsScreen } from './catalog/FavoriteProductsScreen';
-export { ProductScreen } from './catalog/ProductScreen';
-export { SharedShortlistScreen } from './catalog/SharedShortlistScreen';
 export { MyRequestsScreen } from './requests/MyRequestsScreen';
 export { RequestDetailScreen } from './requests/RequestDetailScreen';

@@ -4,14 +4,6 @@ import { measureLine, sumLineMeasures } from '../lines/measures.js';
 import { getEffectiveSelection } from '../offerSelection.js';
 import { getCurrentResponse, getRequestContact } from '../requestStatus.js';
 
-const ENTRY_ID_BASE = 1_000_000_000;
-
-/**
- * Ids ascend from the newest request. Firestore serves any combination of equality filters in id
- * order without a composite index, which a search for several words relies on.
- */
-export const getInboxEntryId = (sequenceNumber) => String(ENTRY_ID_BASE - sequenceNumber);
-
 /** Returns YYYY-MM-DDTHH in Cairo, the start of an entry's `dueKey`. It sorts after the bare date. */
 export const getDueHour = (date) => `${getCairoDate(date)}T${getCairoDateParts(date).hour}`;
 

@@ -1,9 +1,10 @@
 /** The account's notification setting and this device's display preferences. */
 import { useAccount } from '../../context/AccountContext';
-import { THEME_MODES, usePreferences } from '../../context/PreferencesContext';
+import { usePreferences } from '../../context/PreferencesContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
+import { THEME_MODES } from '../../services/storage/startupFormats';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, MenuRow } from '../ui';
 import { NotificationSwitch } from './NotificationSwitch';

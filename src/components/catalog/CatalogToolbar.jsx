@@ -7,8 +7,7 @@ import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
 import { toggleFilter } from '../../utils/search';
-import { ChoiceField } from '../form';
-import { Sheet } from '../sheet';
+import { DeferredModal } from '../DeferredModal';
 import { AppButton, Caption, Chip, ChipRow, Row } from '../ui';
 
 const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
@@ -82,15 +81,13 @@ function SortButton({ criteria: { query, sortOrder }, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={strings.catalog.sort} onClose={() => setIsOpen(false)}>
-          <ChoiceField
-            label={strings.catalog.sort}
-            isLabelHidden
-            options={options}
-            value={selectedOption.value}
-            onChange={selectOrder}
-          />
-        </Sheet>
+        <DeferredModal
+          componentName="SortSheet"
+          options={options}
+          value={selectedOption.value}
+          onChange={selectOrder}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useCompareToggle } from '../../hooks/catalog/useProductLists';
 import { strings } from '../../i18n';
-import { Checkbox } from '../form';
+import { Checkbox } from '../form/Checkbox';
 
 export function CompareCheckbox({ product, ...checkboxProps }) {
   const { isCompared, toggleCompared } = useCompareToggle(product.id);

@@ -1,86 +1,68 @@
 /** Product Detail's images. A swipe pages; a tap or a pinch continues in the full-screen viewer. */
 import { memo, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { doubleTapGuard } from '../../hooks/useGuardedPress';
+import { useDeferredChunk } from '../../context/ServicesContext';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 import { strings } from '../../i18n';
 import { StoneImage } from '../catalog/StoneImage';
+import { DeferredModal } from '../DeferredModal';
 import { RoundButton } from '../ui';
-import { FullScreenGallery } from './FullScreenGallery';
 import { GalleryControls } from './GalleryControls';
 import { GalleryImage } from './GalleryImage';
-import { Pager, usePager } from './Pager';
 
-const PAN_ACTIVATION_RANGE = [-10, 10];
+/** Stands in for SwipeablePages until the gesture libraries have loaded. It shows a thumbnail. */
+function StaticPage({ index, renderPage, onOpen }) {
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={useGuardedPress(onOpen)}
+      style={StyleSheet.absoluteFill}
+    >
+      {renderPage(index, false)}
+    </Pressable>
+  );
+}
 
 function InteractiveGallery({ product, width, bottomInset }) {
   const { imageKeys } = product;
+  const { SwipeablePages: Pages = StaticPage } = useDeferredChunk().components ?? {};
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isFullScreen, setIsFullScreen] = useState(false);
   // Staff may remove an image while it is shown.
   const index = selectedIndex < imageKeys.length ? selectedIndex : 0;
-  const pager = usePager({
-    index,
-    pageCount: imageKeys.length,
-    pageWidth: width,
-    onIndexChange: setSelectedIndex,
-  });
-  const { dragPages, releasePages } = pager;
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  const openOnTap = () => !doubleTapGuard.isSecondTapInProgress() && setIsFullScreen(true);
-
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .maxPointers(1)
-      .activeOffsetX(PAN_ACTIVATION_RANGE)
-      .onUpdate((event) => dragPages(event.translationX))
-      .onEnd(({ velocityX }) => scheduleOnRN(releasePages, { velocityX })),
-    Gesture.Pinch()
-      .onUpdate((event) => scale.set(Math.max(1, event.scale)))
-      .onEnd(() => {
-        if (scale.get() > 1) scheduleOnRN(setIsFullScreen, true);
-        scale.set(withTiming(1));
-      }),
-    Gesture.Tap()
-      .maxDistance(PAN_ACTIVATION_RANGE[1])
-      .onStart(() => scheduleOnRN(openOnTap)),
-  );
+  const openFullScreen = () => setIsFullScreen(true);
   const imageProps = { imageKeys, index, onIndexChange: setSelectedIndex };
 
   return (
     <>
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <Animated.View style={[StyleSheet.absoluteFill, scaleStyle]}>
-            <Pager
-              pager={pager}
-              renderPage={(imageIndex) => (
-                <GalleryImage
-                  imageKeys={imageKeys}
-                  imageIndex={imageIndex}
-                  isCurrent={imageIndex === index}
-                  style={[StyleSheet.absoluteFill, imageIndex === 0 && styles.firstPage]}
-                />
-              )}
-            />
-          </Animated.View>
-        </GestureDetector>
-        <GalleryControls {...imageProps} bottomInset={bottomInset}>
-          <RoundButton
-            variant="glass"
-            icon="expand-outline"
-            label={strings.gallery.openFullScreen}
-            onPress={() => setIsFullScreen(true)}
+      <Pages
+        index={index}
+        pageCount={imageKeys.length}
+        pageWidth={width}
+        onIndexChange={setSelectedIndex}
+        onOpen={openFullScreen}
+        renderPage={(imageIndex, isCurrent) => (
+          <GalleryImage
+            imageKeys={imageKeys}
+            imageIndex={imageIndex}
+            isCurrent={isCurrent}
+            style={[StyleSheet.absoluteFill, imageIndex === 0 && styles.firstPage]}
           />
-        </GalleryControls>
-      </GestureHandlerRootView>
+        )}
+      />
+      <GalleryControls {...imageProps} bottomInset={bottomInset}>
+        <RoundButton
+          variant="glass"
+          icon="expand-outline"
+          label={strings.gallery.openFullScreen}
+          onPress={openFullScreen}
+        />
+      </GalleryControls>
       {isFullScreen && (
-        <FullScreenGallery
+        <DeferredModal
+          componentName="FullScreenGallery"
           {...imageProps}
           name={product.nameAr}
           onClose={() => setIsFullScreen(false)}

@@ -1,5 +1,5 @@
 /** The catalog's color families as a row of stone arches. Each opens the filtered Product List. */
-import { COLOR_FAMILIES } from '@marmar/domain';
+import { COLOR_FAMILIES } from '@marmar/domain/constants';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';

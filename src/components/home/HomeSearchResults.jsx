@@ -1,4 +1,4 @@
-/** The results that replace Home's content while its search field has text. Loaded deferred. */
+/** The results that replace Home's content while its search field has text. */
 import { useRouter } from 'expo-router';
 
 import { useProductSelection } from '../../hooks/catalog/useProductSelection';

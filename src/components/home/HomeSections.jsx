@@ -1,5 +1,6 @@
-/** What follows Home's categories. It is below the fold, so it loads deferred. */
+/** What follows Home's categories. It is below the fold, so it mounts after the first frame. */
 import { useRouter } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { useAppTheme } from '../../context/ThemeContext';
 import { strings } from '../../i18n';
@@ -10,6 +11,8 @@ import { QuoteSteps } from './QuoteSteps';
 export function HomeSections() {
   const router = useRouter();
   const { spacing } = useAppTheme();
+  const isFirstFrame = useDeferredValue(false, true);
+  if (isFirstFrame) return null;
   return (
     <Column gap="lg" style={{ marginTop: spacing.gutter }}>
       <ColorFamilyLinks />

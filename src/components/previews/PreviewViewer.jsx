@@ -13,7 +13,14 @@ import { RoundButton } from '../ui';
 const getSceneName = (scene) => strings.roomPreviews.scenes[scene];
 
 /** `shareText` accompanies the image where the platform can share both. */
-export function PreviewViewer({ product, scenes, scene, shareText = product.nameAr, onChange }) {
+export function PreviewViewer({
+  product,
+  scenes,
+  scene,
+  shareText = product.nameAr,
+  onChange,
+  onClose,
+}) {
   const { mediaStore } = useServices();
   const { showError } = useToast();
   const imageName = strings.roomPreviews.imageName(getSceneName(scene));
@@ -41,7 +48,7 @@ export function PreviewViewer({ product, scenes, scene, shareText = product.name
         />
       }
       onIndexChange={(index) => onChange(scenes[index])}
-      onClose={() => onChange(null)}
+      onClose={onClose}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useFailedImageKeys } from '../../hooks/catalog/useFailedImageKeys';
 import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { createShareText } from '../../i18n/productText';
 import { MIN_WIDE_PRODUCT_WIDTH } from '../../theme/layoutMetrics';
-import { PreviewViewer } from '../previews/PreviewViewer';
+import { DeferredModal } from '../DeferredModal';
 import { RoomPreviews } from '../previews/RoomPreviews';
 import { NarrowProductLayout } from './NarrowProductLayout';
 import { WideProductLayout } from './WideProductLayout';
@@ -41,12 +41,14 @@ export const ProductLayout = memo(function ProductLayout({ product, onAddToQuote
         onAddToQuote={onAddToQuote}
       />
       {scenes.includes(openScene) && (
-        <PreviewViewer
+        <DeferredModal
+          componentName="PreviewViewer"
           product={product}
           scenes={scenes}
           scene={openScene}
           shareText={createShareText(product, webBaseUrl)}
           onChange={setOpenScene}
+          onClose={() => setOpenScene(null)}
         />
       )}
     </>

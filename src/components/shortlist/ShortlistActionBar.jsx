@@ -2,8 +2,7 @@
 import { useState } from 'react';
 
 import { strings } from '../../i18n';
-import { AddToQuoteSheet } from '../cart/AddToQuoteSheet';
-import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
+import { DeferredModal } from '../DeferredModal';
 import { ActionBar, AppButton, Column, Row } from '../ui';
 import { SaveShortlistButton } from './SaveShortlistButton';
 
@@ -33,7 +32,8 @@ export function ShortlistActionBar({ products }) {
         </Row>
       </ActionBar>
       {isPickerOpen && (
-        <ProductPickerSheet
+        <DeferredModal
+          componentName="ProductPickerSheet"
           title={strings.lines.chooseStone}
           suggestedProducts={products}
           isOffered={(product) => products.includes(product)}
@@ -42,7 +42,11 @@ export function ShortlistActionBar({ products }) {
         />
       )}
       {quotedProduct && (
-        <AddToQuoteSheet product={quotedProduct} onClose={() => setQuotedProductId(null)} />
+        <DeferredModal
+          componentName="AddToQuoteSheet"
+          product={quotedProduct}
+          onClose={() => setQuotedProductId(null)}
+        />
       )}
     </>
   );

@@ -9,6 +9,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { CountBadge } from './CountBadge';
 export { DetailTable } from './DetailTable';
+export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
 export { GlassPanel } from './GlassPanel';

@@ -1,13 +1,12 @@
 /** A confirmation dialog that works on the web too, where `Alert.alert` does nothing. */
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppButton } from './AppButton';
-import { AppModal } from './AppModal';
 import { AppText, Heading } from './AppText';
-import { Card } from './Card';
+import { Dialog } from './Dialog';
 import { Row } from './Layout';
 
 function ConfirmationDialog({
@@ -20,28 +19,24 @@ function ConfirmationDialog({
 }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <AppModal aria-label={title} onRequestClose={() => onAnswer(false)}>
-      <View dir="rtl" style={styles.backdrop}>
-        <Card style={styles.dialog}>
-          <Heading>{title}</Heading>
-          {Boolean(message) && <AppText color="muted">{message}</AppText>}
-          <Row align="stretch" style={styles.actions}>
-            <AppButton
-              variant="secondary"
-              label={cancelLabel}
-              onPress={() => onAnswer(false)}
-              style={styles.button}
-            />
-            <AppButton
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-              style={styles.button}
-            />
-          </Row>
-        </Card>
-      </View>
-    </AppModal>
+    <Dialog label={title} onRequestClose={() => onAnswer(false)}>
+      <Heading>{title}</Heading>
+      {Boolean(message) && <AppText color="muted">{message}</AppText>}
+      <Row align="stretch" style={styles.actions}>
+        <AppButton
+          variant="secondary"
+          label={cancelLabel}
+          onPress={() => onAnswer(false)}
+          style={styles.button}
+        />
+        <AppButton
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => onAnswer(true)}
+          style={styles.button}
+        />
+      </Row>
+    </Dialog>
   );
 }
 
@@ -77,21 +72,8 @@ export function useConfirmation() {
   };
 }
 
-const createStyles = ({ colors, maxWidths, radii, spacing }) =>
+const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    backdrop: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      padding: spacing.md,
-      backgroundColor: colors.backdrop,
-    },
-    dialog: {
-      width: '100%',
-      maxWidth: maxWidths.dialog,
-      padding: spacing.lg,
-      borderRadius: radii.xl,
-    },
     actions: { marginTop: spacing.sm },
     button: { flex: 1 },
   });

@@ -1,4 +1,4 @@
-import { COLOR_FAMILIES, STONE_USES } from '@marmar/domain';
+import { COLOR_FAMILIES, STONE_USES } from '@marmar/domain/constants';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 

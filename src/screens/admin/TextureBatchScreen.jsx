@@ -97,7 +97,8 @@ export function TextureBatchScreen() {
         <PreviewViewer
           {...openPreview}
           scenes={ROOM_SCENES}
-          onChange={(scene) => setOpenPreview(scene && { ...openPreview, scene })}
+          onChange={(scene) => setOpenPreview({ ...openPreview, scene })}
+          onClose={() => setOpenPreview(null)}
         />
       )}
       {confirmationDialog}

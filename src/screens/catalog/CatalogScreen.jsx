@@ -5,11 +5,11 @@ import { ActiveFilters } from '../../components/catalog/ActiveFilters';
 import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { CatalogToolbar } from '../../components/catalog/CatalogToolbar';
-import { FilterSheet } from '../../components/catalog/FilterSheet';
 import { NearMatchNotice } from '../../components/catalog/NearMatchNotice';
 import { NoResults } from '../../components/catalog/NoResults';
 import { ProductGrid } from '../../components/catalog/ProductGrid';
 import { RecentSearches } from '../../components/catalog/RecentSearches';
+import { DeferredModal } from '../../components/DeferredModal';
 import { Column, RoundButton, Row, Screen, SearchField } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
 import { useCatalogCriteria } from '../../hooks/catalog/useCatalogCriteria';
@@ -73,7 +73,8 @@ export function CatalogScreen() {
         />
       </CatalogGate>
       {isFilterSheetOpen && (
-        <FilterSheet
+        <DeferredModal
+          componentName="FilterSheet"
           filters={criteria.filters}
           selection={selection}
           onChange={(filters) => updateCriteria({ filters })}

@@ -1,12 +1,11 @@
 /** The ticked products side by side, or those of a shared link when the route has `ids`. */
 import { useState } from 'react';
 
-import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { CatalogPlaceholder } from '../../components/catalog/CatalogGate';
-import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet';
 import { CompareActionBar } from '../../components/compare/CompareActionBar';
 import { CompareTable } from '../../components/compare/CompareTable';
+import { DeferredModal } from '../../components/DeferredModal';
 import { SaveShortlistButton } from '../../components/shortlist/SaveShortlistButton';
 import { ShareShortlistButton } from '../../components/shortlist/ShareShortlistButton';
 import { ShortlistNotices } from '../../components/shortlist/ShortlistNotices';
@@ -18,7 +17,8 @@ import { strings } from '../../i18n';
 
 function ComparePickerSheet({ products, ...sheetProps }) {
   return (
-    <ProductPickerSheet
+    <DeferredModal
+      componentName="ProductPickerSheet"
       title={strings.compare.addProduct}
       suggestedProducts={useSimilarProducts(products[0])}
       isOffered={(product) => !products.includes(product)}
@@ -98,7 +98,8 @@ export function CompareScreen() {
         {products.length === 1 && <Notice tone="info" message={strings.compare.pickAnother} />}
       </CompareTable>
       {quotedProduct && (
-        <AddToQuoteSheet
+        <DeferredModal
+          componentName="AddToQuoteSheet"
           product={quotedProduct}
           template={{ alternativeProductIds }}
           onClose={() => setQuotedProductIds([])}

@@ -2,7 +2,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { AddToQuoteSheet } from '../../components/cart/AddToQuoteSheet';
+import { DeferredModal } from '../../components/DeferredModal';
 import { MissingProduct } from '../../components/product/MissingProduct';
 import { ProductLayout } from '../../components/product/ProductLayout';
 import { useProduct } from '../../context/CatalogContext';
@@ -19,7 +19,12 @@ export function ProductScreen() {
     <>
       <ProductLayout key={product.id} product={product} onAddToQuote={openForm} />
       {isFormOpen && (
-        <AddToQuoteSheet product={product} onAdded={goBack} onClose={() => setIsFormOpen(false)} />
+        <DeferredModal
+          componentName="AddToQuoteSheet"
+          product={product}
+          onAdded={goBack}
+          onClose={() => setIsFormOpen(false)}
+        />
       )}
     </>
   );

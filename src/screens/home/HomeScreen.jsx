@@ -1,12 +1,15 @@
-/** Home: search, the hero, the uses and the categories. It is the only screen that loads at start. */
+/** Home: search, the hero, the uses and the categories. */
 import { useNavigation, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { CardGridSkeleton } from '../../components/catalog/CardGridSkeleton';
 import { CatalogGate, CatalogPlaceholder } from '../../components/catalog/CatalogGate';
+import { RecentSearches } from '../../components/catalog/RecentSearches';
 import { CategoryCardGrid } from '../../components/home/CategoryCardGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeHero } from '../../components/home/HomeHero';
+import { HomeSearchResults } from '../../components/home/HomeSearchResults';
+import { HomeSections } from '../../components/home/HomeSections';
 import { StoneUseLinks } from '../../components/home/StoneUseLinks';
 import { Screen, SearchField, SectionHeader } from '../../components/ui';
 import { useIsCatalogKnown } from '../../context/CatalogContext';
@@ -16,7 +19,6 @@ import { strings } from '../../i18n';
 
 function HomeContent() {
   const router = useRouter();
-  const { screens } = useDeferredChunk();
   const openCategory = (categoryId = 'all') =>
     router.navigate({ pathname: '/catalog', params: { categoryId } });
   return (
@@ -29,7 +31,7 @@ function HomeContent() {
           action={{ label: strings.home.showAll, onPress: openCategory }}
         />
         <CategoryCardGrid onSelect={openCategory} />
-        {screens && <screens.HomeSections />}
+        <HomeSections />
       </CatalogGate>
     </>
   );
@@ -38,7 +40,7 @@ function HomeContent() {
 export function HomeScreen() {
   const navigation = useNavigation();
   const { screens } = useDeferredChunk();
-  const canSearch = useIsCatalogKnown() && Boolean(screens);
+  const canSearch = useIsCatalogKnown();
   const [query, setQuery] = useState('');
   const searchField = useCatalogSearchField(query, setQuery);
   const isSearching = query.trim() !== '';
@@ -51,7 +53,7 @@ export function HomeScreen() {
       <HomeHeader>
         <SearchField {...searchField.inputProps} />
       </HomeHeader>
-      {screens && <screens.RecentSearches searchField={searchField} />}
+      <RecentSearches searchField={searchField} />
     </>
   );
 
@@ -60,9 +62,7 @@ export function HomeScreen() {
       {screens && <screens.PendingOfferCard isHidden={isSearching} />}
       {!isSearching && <HomeContent />}
       {isSearching && !canSearch && <CatalogPlaceholder skeleton={<CardGridSkeleton />} />}
-      {isSearching && canSearch && (
-        <screens.HomeSearchResults query={query} onClear={() => setQuery('')} />
-      )}
+      {isSearching && canSearch && <HomeSearchResults query={query} onClear={() => setQuery('')} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 /** Firebase Authentication. Every expected failure is a DomainError. */
-import { DomainError } from '@marmar/domain';
+import { DomainError } from '@marmar/domain/errors';
 import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import {
   createUserWithEmailAndPassword,

@@ -2,7 +2,7 @@
  * Calls a callable over its documented HTTP protocol, because the Firebase client can neither report
  * an upload's progress nor abort it. It fails as `callFunction` does.
  */
-import { DomainError } from '@marmar/domain';
+import { DomainError } from '@marmar/domain/errors';
 
 // Without any progress. A slow connection may take many minutes in total.
 const IDLE_TIMEOUT_MS = 60_000;

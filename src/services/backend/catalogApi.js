@@ -1,5 +1,6 @@
 /** Public catalog reads. */
-import { fetchAllProducts, IMPORT_BATCH_SIZE } from '@marmar/domain';
+import { IMPORT_BATCH_SIZE } from '@marmar/domain/catalogLimits';
+import { fetchAllProducts } from '@marmar/domain/productPages';
 import {
   collection,
   disableNetwork,
@@ -52,6 +53,7 @@ export function createCatalogApi({ firestore }) {
         (snapshot) =>
           onData({
             revision: snapshot.get('revision') ?? 0,
+            revisionIds: snapshot.get('revisionIds'),
             companyRevision: snapshot.get('companyRevision') ?? 0,
             isFromCache: snapshot.metadata.fromCache,
           }),

@@ -1,17 +1,13 @@
 /** What staff read and do about one customer. */
-import {
-  getRequestContact,
-  isFinalStatus,
-  MAX_HISTORY_REQUEST_COUNT,
-  migrateRequest,
-  migrateSaleOutcome,
-} from '@marmar/domain';
+import { MAX_HISTORY_REQUEST_COUNT } from '@marmar/domain/inbox/inboxLimits';
+import { getRequestContact, isFinalStatus } from '@marmar/domain/requestStatus';
 import { doc, getDocFromServer, getDocsFromServer, limit } from 'firebase/firestore';
 
 import { convertDocument } from './documents';
 import { createRequestQuery } from './requestApi';
 
-export function createCustomerApi({ firestore, callFunction }) {
+export function createCustomerApi({ firestore, callFunction, migrations }) {
+  const { migrateRequest, migrateSaleOutcome } = migrations;
   async function fetchLatestRequests(filter) {
     // One more for the excluded request, and one to tell whether others exist.
     const latestRequests = createRequestQuery(

@@ -1,5 +1,5 @@
 /** One Firebase app for Auth, Firestore and Functions, so that all three see the signed-in user. */
-import { DomainError } from '@marmar/domain';
+import { DomainError } from '@marmar/domain/errors';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';

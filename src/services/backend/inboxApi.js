@@ -1,5 +1,4 @@
 /** Staff-only reads of requests. */
-import { migrateInternal, migrateRequest } from '@marmar/domain';
 import { doc, getDocsFromServer, limit, startAfter } from 'firebase/firestore';
 
 import { convertDocument, watchDocument } from './documents';
@@ -7,7 +6,8 @@ import { createRequestQuery } from './requestApi';
 
 const EXPORT_PAGE_SIZE = 500;
 
-export function createInboxApi({ firestore }) {
+export function createInboxApi({ firestore, migrations }) {
+  const { migrateInternal, migrateRequest } = migrations;
   return {
     /** Resolves to every request that matches `filter`, newest first. */
     async fetchRequests(filter) {

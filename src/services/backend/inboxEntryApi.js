@@ -1,5 +1,6 @@
 /** Staff-only reads of `inboxEntries`. An entry's `id` is that of its request. */
-import { getInboxEntryId, migrateRequest, REQUEST_STATUSES } from '@marmar/domain';
+import { REQUEST_STATUSES } from '@marmar/domain/constants';
+import { getInboxEntryId } from '@marmar/domain/inbox/inboxEntryId';
 import {
   collection,
   doc,
@@ -31,7 +32,8 @@ async function fetchCount([view, viewQuery]) {
  * A `selector` is `{ view, assigneeId, dueHour }`, `{ searchKeys, includesSpam }` or
  * `{ sequenceNumber }`. A view is all, followUp, flagged, spam or a status.
  */
-export function createInboxEntryApi({ firestore }) {
+export function createInboxEntryApi({ firestore, migrations }) {
+  const { migrateRequest } = migrations;
   const entries = collection(firestore, 'inboxEntries');
   const createQuery = (constraints) => query(entries, ...constraints.filter(Boolean));
 

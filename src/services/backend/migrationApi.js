@@ -1,10 +1,10 @@
 /** The migration of the stored requests to the current format. */
-import { REQUEST_FORMAT_VERSION } from '@marmar/domain';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { watchDocument } from './documents';
 
-export function createMigrationApi({ firestore, callFunction }) {
+export function createMigrationApi({ firestore, callFunction, migrations }) {
+  const { REQUEST_FORMAT_VERSION } = migrations;
   const progressReference = doc(firestore, `migrations/${REQUEST_FORMAT_VERSION}`);
   return {
     watchIsComplete: (onData, onError) =>

@@ -1,5 +1,6 @@
 /** The signed-in user's own `users/{uid}` document. */
-import { DomainError, omitUndefined } from '@marmar/domain';
+import { DomainError } from '@marmar/domain/errors';
+import { omitUndefined } from '@marmar/domain/objects';
 import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import {
   arrayUnion,

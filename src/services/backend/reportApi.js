@@ -1,10 +1,5 @@
 /** The report, which reads one document per day, and the requests behind it for an export. */
-import {
-  getCairoTimeRange,
-  migrateInternal,
-  migrateRequest,
-  migrateSaleOutcome,
-} from '@marmar/domain';
+import { getCairoTimeRange } from '@marmar/domain/dates';
 import { indexById } from '@marmar/domain/mergeById';
 import {
   collection,
@@ -22,7 +17,8 @@ const CONCURRENT_READ_COUNT = 100;
 const fetchDocuments = async (documentQuery) =>
   (await getDocsFromServer(documentQuery)).docs.map(convertDocument);
 
-export function createReportApi({ firestore }) {
+export function createReportApi({ firestore, migrations }) {
+  const { migrateInternal, migrateRequest, migrateSaleOutcome } = migrations;
   async function mergeStaffDocument(storedRequest) {
     const snapshot = await getDocFromServer(
       doc(firestore, 'requests', storedRequest.id, 'internal', 'staff'),

@@ -1,5 +1,5 @@
 /** Live reads of numbered requests, for their owner and for staff. */
-import { documentIdSchema, migrateRequest } from '@marmar/domain';
+import { DOCUMENT_ID_PATTERN } from '@marmar/domain/documentId';
 import { collection, doc, getDocFromServer, orderBy, query, where } from 'firebase/firestore';
 
 import { createPageConstraints, watchDocument, watchQuery } from './documents';
@@ -16,11 +16,12 @@ export function createRequestQuery(firestore, filter, ...constraints) {
   );
 }
 
-export function createRequestApi({ auth, firestore }) {
+export function createRequestApi({ auth, firestore, migrations }) {
+  const { migrateRequest } = migrations;
   return {
     /** Reports null for a malformed `id`, and for a request that is missing or not yet numbered. */
     watchRequest(id, onData, onError) {
-      if (!documentIdSchema.safeParse(id).success) {
+      if (!DOCUMENT_ID_PATTERN.test(id ?? '')) {
         onData(null);
         return () => {};
       }

@@ -12,6 +12,7 @@ import {
 import * as z from 'zod';
 
 import { migrateQuoteCartToVersion2, migrateRequestEditsToVersion2 } from './deviceMigrations';
+import { startupFormats } from './startupFormats';
 
 export function defineFormat(schema, migrations = []) {
   const version = migrations.length + 1;
@@ -98,8 +99,6 @@ const quoteCartSchema = z.object({
     .default([]),
 });
 
-const stringListFormat = defineFormat(z.array(z.string()));
-
 // An unsaved edit may be one that the server refused, so only its structure is checked.
 const createEditSchema = (valueSchema) =>
   z.looseObject({ value: valueSchema, baseValue: valueSchema.nullable() }).optional();
@@ -140,6 +139,8 @@ const lineDraftSchema = z.object({
 });
 
 export const storedFormats = {
+  ...startupFormats,
+  offerCheck: defineFormat(z.object({ notificationId: z.string().optional() }).nullable()),
   lineDrafts: defineFormat(z.array(lineDraftSchema)),
   billImport: defineFormat(
     z.object({
@@ -157,9 +158,6 @@ export const storedFormats = {
   companyContact: defineFormat(
     z.object({ revision: z.number(), contact: z.record(z.string(), z.string().nullable()) }),
   ),
-  compareSelection: stringListFormat,
-  favorites: stringListFormat,
-  recentSearches: stringListFormat,
   account: defineFormat(
     z
       .object({

@@ -1,6 +1,4 @@
 /** Bill-of-quantities import. */
-import { strToU8 } from 'fflate';
-
 import { createSearchIndex } from '../search';
 import { assertByteCount, parseTableText } from '../table';
 import { resolveBillRow } from './planImport';
@@ -11,7 +9,8 @@ export { BILL_LIMITS, readBill, restoreIgnoredRow } from './readBill';
 
 /** Reads pasted cells or CSV text. Throws a DomainError only past BILL_LIMITS. */
 export function readBillText(text, searchIndex) {
-  assertByteCount(strToU8(text.slice(0, BILL_LIMITS.maxByteCount + 1)).length, BILL_LIMITS);
+  const bytes = new TextEncoder().encode(text.slice(0, BILL_LIMITS.maxByteCount + 1));
+  assertByteCount(bytes.length, BILL_LIMITS);
   return readBill([{ name: '', rows: parseTableText(text, BILL_LIMITS) }], searchIndex);
 }
 

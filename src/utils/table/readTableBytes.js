@@ -3,8 +3,8 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { DomainError } from '@marmar/domain/errors';
 import isUtf8 from 'isutf8';
 
+import { importChunk } from '../importChunk';
 import { parseTableText } from './parseTableText';
-import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 // The container of both .xls files and password-protected workbooks.
@@ -21,6 +21,11 @@ export function assertByteCount(byteCount, { maxByteCount = Infinity }) {
     `byteCount must be at most ${maxByteCount}, got ${byteCount}`,
     { maxByteCount },
   );
+}
+
+async function readWorkbook(format, content, limits) {
+  const spreadsheets = await importChunk(() => import('./spreadsheets'));
+  return spreadsheets.readWorkbook(format, content, limits);
 }
 
 /**

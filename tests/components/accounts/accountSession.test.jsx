@@ -25,6 +25,7 @@ beforeEach(() => {
   storedEntries = new Map();
   services = {
     loadDeferred: async () => ({ storedFormats }),
+    loadBackend: async () => ({}),
     storage: {
       getItem: async (key) => storedEntries.get(key) ?? null,
       setItem: async (key, text) => storedEntries.set(key, text),

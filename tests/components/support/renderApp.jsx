@@ -6,6 +6,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { createFakeMediaStore } from '../../../dev/fakes/createFakeMediaStore';
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
+import * as components from '../../../src/components/deferredComponents';
 import { ServicesProvider } from '../../../src/context/ServicesContext';
 import * as screens from '../../../src/screens';
 import { createAttachmentUploader } from '../../../src/services/attachments/createAttachmentUploader';
@@ -13,6 +14,7 @@ import { createSubmissionController } from '../../../src/services/createSubmissi
 import { createPageExit } from '../../../src/services/pageExit';
 import { storedFormats } from '../../../src/services/storage/storedFormats';
 import { createEmitter } from '../../../src/utils/createEmitter';
+import { addSampleLine } from '../../../src/utils/quoteCart/addSampleLine';
 import { createMemoryStorage } from '../../support/createMemoryStorage';
 
 /** A `watch…` method that reports `value` once, whichever parameter is its listener. */
@@ -98,7 +100,8 @@ export function renderApp(initialUrl, overrides) {
       onOpen: () => () => {},
       dismissAll: async () => {},
     },
-    loadDeferred: async () => ({ screens, storedFormats, createSubmissionController }),
+    loadDeferred: async () => ({ addSampleLine, components, storedFormats }),
+    loadBackend: async () => ({ screens, createSubmissionController }),
     attachmentUploader: createAttachmentUploader({ ...overrides }),
     ...createGuestBackend(),
     ...overrides,

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { getDueHour, getInboxEntryId } from '@marmar/domain';
+import * as migrations from '@marmar/domain/migrations';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
@@ -42,9 +43,9 @@ export function setUpInbox() {
     connectFirestoreEmulator(firestore, EMULATOR_HOST, port, {
       mockUserToken: { sub: users.staff.uid, role: 'staff' },
     });
-    inbox.customerApi = createCustomerApi({ firestore });
-    inbox.inboxApi = createInboxApi({ firestore });
-    inbox.entryApi = createInboxEntryApi({ firestore });
+    inbox.customerApi = createCustomerApi({ firestore, migrations });
+    inbox.inboxApi = createInboxApi({ firestore, migrations });
+    inbox.entryApi = createInboxEntryApi({ firestore, migrations });
   });
   afterAll(() => deleteApp(app));
 

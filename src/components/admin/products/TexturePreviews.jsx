@@ -34,6 +34,7 @@ function PreviewGrid({ product }) {
           scenes={ROOM_SCENES}
           scene={openScene}
           onChange={setOpenScene}
+          onClose={() => setOpenScene(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-/** The services that talk to Firebase. Screens reach them through `useServices()`. */
+/** The chunk with Firebase and the services that use it. Screens reach them through `useServices()`. */
 import { createServerClock } from '../createServerClock';
 import { createAdminApi } from './adminApi';
 import { createAttachmentApi } from './attachmentApi';
@@ -19,8 +19,12 @@ import { createRequestActionsApi } from './requestActionsApi';
 import { createRequestApi } from './requestApi';
 import { createSubmissionApi } from './submissionApi';
 
-export function createBackend(options) {
-  const client = createFirebaseClient(options);
+/**
+ * `migrations` is the domain module of that name. An import would share libphonenumber with the
+ * deferred chunk. `options.configureFirebase` receives the Firebase clients before their first use.
+ */
+export function createBackend({ migrations, ...options }) {
+  const client = { ...createFirebaseClient(options), migrations };
   return {
     adminApi: createAdminApi(client),
     attachmentApi: createAttachmentApi(client, options.functionsBaseUrl),
