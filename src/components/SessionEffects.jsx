@@ -10,6 +10,7 @@ import { usePushMessages } from '../hooks/notifications/usePushMessages';
 import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
 import { useReadMarks } from '../hooks/notifications/useReadMarks';
 import { useLibraryPreload } from '../hooks/useLibraryPreload';
+import { useOfflineCopy } from '../hooks/useOfflineCopy';
 
 export function SessionEffects() {
   const { crashReporter } = useServices();
@@ -21,6 +22,7 @@ export function SessionEffects() {
   useSearchIndexPreload();
   useLibraryPreload();
   useThumbnailPrefetch();
+  useOfflineCopy();
 
   useEffect(() => {
     crashReporter.loadClient();
