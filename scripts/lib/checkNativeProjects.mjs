@@ -32,6 +32,7 @@ const EXPECTED_PATTERNS = {
     'android:allowBackup="false"',
     'android:supportsRtl="true"',
     '<data android:scheme="marmar"/>',
+    'android:autoVerify="true".*android:host="placeholder.invalid" android:pathPrefix="/product/"',
     'android.permission.RECORD_AUDIO" tools:node="remove"',
     'default_notification_channel_id" android:value="requests"',
   ],
@@ -52,7 +53,7 @@ const EXPECTED_PATTERNS = {
     '<key>CFBundleURLSchemes</key> <array> <string>marmar</string>',
   ],
   '/AppDelegate.swift': ['ExpoAppDelegate, ExpoReactNativeFactoryProvider'],
-  '.entitlements': ['<key>aps-environment</key>'],
+  '.entitlements': ['<key>aps-environment</key>', '<string>applinks:placeholder.invalid</string>'],
   '/project.pbxproj': ['sentry-xcode.sh'],
 };
 

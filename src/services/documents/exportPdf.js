@@ -1,4 +1,5 @@
 /** Renders a document to a PDF file and opens the share sheet. */
+import { runWithTimeout } from '@marmar/domain/runWithTimeout';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -8,21 +9,27 @@ import { PRINT_PAGE } from '../../theme/printPage';
 import { addFontFaces } from './addFontFaces';
 import { addWebKitPagination } from './addWebKitPagination';
 
+const RENDER_TIMEOUT_MS = 60_000;
+
 // The print web view cannot load local files.
 async function readDataUrl(fontAsset) {
   const { localUri } = await fontAsset.downloadAsync();
   return `data:font/ttf;base64,${await new File(localUri).base64()}`;
 }
 
-export async function exportPdf({ html, baseName }) {
+async function renderPdf(html) {
   const pagedHtml = Platform.OS === 'ios' ? addWebKitPagination(html) : html;
   // iOS takes the margins from these options, and Android from the document's @page rule.
-  const { uri } = await printToFileAsync({
+  return printToFileAsync({
     ...PRINT_PAGE,
     // Without it, Android's web view scales the text by the phone's font size.
     textZoom: 100,
     html: await addFontFaces(pagedHtml, readDataUrl),
   });
+}
+
+export async function exportPdf({ html, baseName }) {
+  const { uri } = await runWithTimeout(renderPdf(html), RENDER_TIMEOUT_MS);
   const namedFile = new File(Paths.cache, `${baseName}.pdf`);
   await new File(uri).move(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
