@@ -12,7 +12,10 @@ import { AppButton, Caption, Chip, ChipRow, Row } from '../ui';
 
 const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
   const router = useRouter();
-  const categories = useCatalog((catalog) => catalog.categories);
+  const { facetPostings } = useSearchIndex();
+  const categories = useCatalog((catalog) => catalog.categories).filter(({ id }) =>
+    facetPostings.categoryId.has(id),
+  );
   const selectCategories = (categoryId) => onChange({ ...filters, categoryId });
   return (
     <ChipRow role="group" aria-label={strings.home.categories}>

@@ -31,9 +31,10 @@ export function WideProductLayout({ product, roomPreviews, onAddToQuote }) {
             {roomPreviews}
           </Column>
           <Column gap="md" isFlexible>
-            <ProductSpecs product={product} />
-            <ProductActionBar product={product} onAddToQuote={onAddToQuote} />
-            <CompareBar />
+            <ProductSpecs product={product}>
+              <ProductActionBar product={product} onAddToQuote={onAddToQuote} />
+              <CompareBar />
+            </ProductSpecs>
           </Column>
         </Row>
         <SimilarProducts product={product} />

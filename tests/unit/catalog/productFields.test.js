@@ -29,7 +29,8 @@ test('an empty list of uses is stored as no value', () => {
   expect(productFieldSchemas.suitableUses.parse([])).toBeUndefined();
 });
 
-const planGuidanceRow = (cells) => planPriceList(`الاسم|الاستخدامات|مستوى السعر\nجلالة|${cells}`);
+const planGuidanceRow = (cells) =>
+  planPriceList(`الاسم|الاستخدامات|مستوى السعر\nألباستر مصري|${cells}`);
 
 test.each([
   ['مطابخ، أرضيات|فاخر', ['floor', 'kitchen'], 4],
