@@ -1,4 +1,4 @@
-/** Picks and saves spreadsheet files. Both run on the device, with or without a connection. */
+/** Picks and saves spreadsheet files. Both run on the device. */
 import { DomainError, getCairoDate } from '@marmar/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 

@@ -43,6 +43,7 @@ test('each sample file gives the same three lines, offline', async ({
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'رخام مصري' })).toBeVisible();
   await page.getByRole('tab', { name: 'السلة' }).click();
+  await expect(page.getByRole('button', { name: 'استيراد جدول كميات' })).toBeVisible();
   await context.setOffline(true);
   for (const fileName of [
     'boq-clean.csv',

@@ -1,4 +1,4 @@
-/** Form controls. They load with the deferred screens. */
+/** Form controls. A start screen imports one by its path, since this index pulls in the form libraries. */
 export { Checkbox } from './Checkbox';
 export { ChoiceField } from './ChoiceField';
 export { createNextFieldProps } from './createNextFieldProps';

@@ -1,4 +1,4 @@
-/** Import of a bill of quantities into the cart. It runs on the device, offline too. */
+/** Import of a bill of quantities into the cart. It runs on the device. */
 import { BillReview } from '../../components/billImport/BillReview';
 import { BillSource } from '../../components/billImport/BillSource';
 import { useBillStore } from '../../context/BillImportContext';
