@@ -29,6 +29,7 @@ export const cart = {
   note: 'ملاحظة',
   added: (name) => `أُضيفت خامة «${name}» إلى السلة`,
   removed: (name) => `حُذفت خامة «${name}» من السلة`,
+  removedLines: (lineCountText) => `حُذف من السلة ${lineCountText}`,
   merged: 'دُمج البند مع بند مطابق في السلة',
   editLine: (name) => `تعديل ${name}`,
   removeLine: (name) => `حذف ${name}`,

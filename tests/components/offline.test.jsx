@@ -44,6 +44,8 @@ describe('thumbnail prefetching', () => {
       ...overrides,
     });
     await screen.findByText('خامة 97');
+    // SessionEffects mounts after the first screen.
+    await advanceTime(100);
   }
 
   test.each([

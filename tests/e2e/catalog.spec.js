@@ -154,6 +154,7 @@ test('a shared link opens its stone, and a favorite lasts until the stone is arc
   await expect(getButton(page, `«${nameAr}» لم تعد متاحة`)).toBeVisible();
   await expect(getCards(page)).toHaveCount(0);
   await getButton(page, 'تصفح الكتالوج').click();
-  await page.getByRole('searchbox').fill(nameAr);
+  // The name's other words would list other tests' products as near matches.
+  await page.getByRole('searchbox').fill(nameAr.split(' ').at(-1));
   await expect(page.getByText('لا توجد خامات تطابق بحثك')).toBeVisible();
 });

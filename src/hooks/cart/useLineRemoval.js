@@ -3,22 +3,43 @@ import { removeLine } from '@marmar/domain';
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
+import { formatCount } from '../../i18n/format';
 
-/** Returns `removeWithUndo(lineId, name)`. */
+const insertLine = (lines, { line, index }) => [
+  ...lines.slice(0, index),
+  line,
+  ...lines.slice(index),
+];
+
+/**
+ * Returns `removeWithUndo(lineId, name)`. Removals accumulate while their toast is visible and Undo
+ * restores them all, because each toast replaces the previous one.
+ */
 export function useLineRemoval() {
   const { getLines, updateLines } = useLineList();
-  const { showToast } = useToast();
+  const { store: toastStore, showToast } = useToast();
+
+  function restoreLines(removals) {
+    updateLines((lines) => removals.reduceRight(insertLine, lines));
+  }
 
   return function removeWithUndo(lineId, name) {
     const index = getLines().findIndex(({ id }) => id === lineId);
     if (index < 0) return;
-    const line = getLines()[index];
-    const restoreLine = () =>
-      updateLines((lines) => [...lines.slice(0, index), line, ...lines.slice(index)]);
+    const removals = [
+      ...(toastStore.getState().toast?.removals ?? []),
+      { line: getLines()[index], index },
+    ];
     updateLines((lines) => removeLine(lines, lineId));
-    showToast(strings.cart.removed(name), {
-      tone: 'info',
-      action: { label: strings.common.undo, onPress: restoreLine },
-    });
+    showToast(
+      removals.length === 1
+        ? strings.cart.removed(name)
+        : strings.cart.removedLines(formatCount(removals.length, strings.counts.line)),
+      {
+        tone: 'info',
+        removals,
+        action: { label: strings.common.undo, onPress: () => restoreLines(removals) },
+      },
+    );
   };
 }
