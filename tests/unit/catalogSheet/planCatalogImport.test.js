@@ -211,6 +211,7 @@ describe('invalid input', () => {
     ['سعر 20', '$40', 'sheet-price-currency'],
     ['سعر 20', '0', 'list-price-range'],
     ['سعر 20', '#REF!', 'sheet-formula-error'],
+    ['سعر 20', '#N/A', 'sheet-formula-error'],
     ['السعر', '900', 'sheet-price-thickness-missing'],
   ])('refuses %s = %p and names the cell', async (header, cell, code) => {
     const row = await planCell(header, cell);

@@ -2,6 +2,7 @@
 import { parseDecimal } from '@marmar/domain';
 import { getNameKey } from '@marmar/domain/tokenize';
 
+import { isErrorCell } from '../../table';
 import { describeText, normalizeText } from './describeText';
 import { memoizeText } from './memoizeText';
 import { tagTerms } from './tagTerms';
@@ -28,6 +29,8 @@ export const isBlankCell = (cell) => /^[-–—ـ_]*$/.test(cell);
  * `{ noPriceReason }` ('onRequest' or 'unavailable') for a text in place of a price, and else `{}`.
  */
 export const readPriceText = memoizeText((cellText) => {
+  // The name key of the formula error #N/A equals that of the typed text "N/A".
+  if (isErrorCell(cellText)) return {};
   if (isBlankCell(cellText) || /^[×✗/.…]+$/.test(cellText)) return { noPriceReason: 'unavailable' };
   const text = normalizeText(cellText);
   const numberText = NUMBER_PATTERN.exec(text)?.[0];
