@@ -111,7 +111,7 @@ export function BillReview() {
       <FlatList
         key={activeFilter}
         data={groups[activeFilter]}
-        keyExtractor={({ row }) => `${row.sheetName}:${row.rowNumber}`}
+        keyExtractor={({ row }) => `${row.sheetName}:${row.rowNumber}:${row.id ?? ''}`}
         windowSize={7}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={

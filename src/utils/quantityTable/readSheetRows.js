@@ -102,18 +102,29 @@ function absorbRepeatedQuantity(item, previousItem) {
   return false;
 }
 
+/** Returns the last item that satisfies `predicate`, and the items before it on its typed line. */
+function findLastLineItems(items, predicate = () => true) {
+  const lastIndex = items.findLastIndex(predicate);
+  if (lastIndex === -1) return [];
+  let firstIndex = lastIndex;
+  while (items[firstIndex - 1]?.record.rowNumber === items[lastIndex].record.rowNumber)
+    firstIndex -= 1;
+  return items.slice(firstIndex, lastIndex + 1);
+}
+
 /** A message such as «خليهم 60» or «الغي الجلالة» puts the item that it corrects in doubt. */
 function flagCorrectedItem({ isSentence, mentions, match }, items) {
   const corrections = mentions.filter(({ type }) => type === 'correction');
   if (!isSentence || corrections.length === 0) return;
   const products = [match.product, ...match.candidates];
-  items
-    .findLast((item) => !isStoneNamed(match) || products.includes(item.match.product))
-    ?.reading.unusedMentions.push(...corrections);
+  const isCorrected = (item) => !isStoneNamed(match) || products.includes(item.match.product);
+  for (const { reading } of findLastLineItems(items, isCorrected))
+    reading.unusedMentions.push(...corrections);
 }
 
-function flagContinuedItem({ reading }, heading) {
-  if (heading.mayContinueItem) inheritFields(reading, heading);
+function flagContinuedItems(items, heading) {
+  if (!heading.mayContinueItem) return;
+  for (const { reading } of findLastLineItems(items)) inheritFields(reading, heading);
 }
 
 /** Returns `{ items, ignoredRecords }`, where an item is `{ record, match, reading }`. */
@@ -136,8 +147,7 @@ export function readSheetRows(records) {
       const isAfterItem = itemFlags[index - 1] || (index > 0 && isTotalRow(records[index - 1]));
       if (isTotalRow(record)) headings = closeHeading(headings);
       else headings = pushHeading(headings, record, isAfterItem);
-      if (itemFlags[index - 1] && !isTotalRow(record))
-        flagContinuedItem(items.at(-1), headings.at(-1));
+      if (itemFlags[index - 1] && !isTotalRow(record)) flagContinuedItems(items, headings.at(-1));
       ignoredRecords.push(record);
       return;
     }

@@ -22,7 +22,7 @@ export const COLUMN_ALIASES = {
     'الكمية المطلوبة|الكمية|الكميات|المطلوب|الأمتار|الحصر|required qty|quantity|qty|qnty|quant|q ty',
   ),
   area: splitAliases(
-    'إجمالي المساحة|المساحة|المسطح|م2|متر مربع|total area|gross area|area|sqm|m2|sq ft',
+    'إجمالي المساحة|المساحة|المسطح|م2|متر مربع|total area|gross area|area|sqm|m2|sq ft|مساحة الوحدة|مسطح الوحدة|unit area',
   ),
   count: splitAliases('العدد|عدد القطع|قطعة|count|pcs|pieces|nos|no of pieces|no of pcs'),
   slabCount: splitAliases('عدد الألواح|الألواح|لوح|slabs|no of slabs'),

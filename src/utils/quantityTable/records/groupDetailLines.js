@@ -48,6 +48,7 @@ function joinLines(lines) {
   const collectValues = (name) => records.flatMap((record) => record[name]);
   return {
     ...records[0],
+    lineCount: lines.length,
     cells: collectValues('cells'),
     mentions: promoteOnlyNumber(collectValues('mentions')),
     sentenceCells: collectValues('sentenceCells'),

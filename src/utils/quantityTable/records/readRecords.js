@@ -9,6 +9,7 @@ import { readHeader } from './findColumns';
 import { groupDetailLines } from './groupDetailLines';
 import { readColumnRecords } from './readColumnRecords';
 import { readSentenceRecords } from './readSentenceRecords';
+import { splitJoinedItems } from './splitJoinedItems';
 
 // A stone's name can contain a number or a code.
 const NAME_TYPES = ['number', 'irrelevant'];
@@ -56,8 +57,11 @@ function matchRecord({ cells: rowCells, nameCells, sentenceCells, mentions }, ma
 }
 
 export function readRecords({ columns, rows }, matchStone) {
+  const namesStone = (text) => isStoneNamed(matchStone(text));
   const records = columns
     ? readColumnRecords(rows, columns)
-    : groupDetailLines(readSentenceRecords(rows), (text) => isStoneNamed(matchStone(text)));
+    : groupDetailLines(readSentenceRecords(rows), namesStone).flatMap((record) =>
+        splitJoinedItems(record, matchStone, namesStone),
+      );
   return records.map((record) => ({ ...record, match: matchRecord(record, matchStone) }));
 }
