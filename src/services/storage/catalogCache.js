@@ -9,7 +9,7 @@ import { hashText } from '../../utils/hashText';
 
 const FORMAT_VERSION = 1;
 const CHUNK_COUNT = 32;
-export const MANIFEST_KEY = 'marmar.catalog';
+const MANIFEST_KEY = 'marmar.catalog';
 const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) => `${MANIFEST_KEY}.${index}`);
 const ENTRY_KEYS = [MANIFEST_KEY, ...CHUNK_KEYS];
 

@@ -41,7 +41,7 @@ export function Hero({ imageKey, isWide }) {
           {...buttonProps}
           label={strings.home.importTitle}
           color="onImage"
-          paddingInline={spacing.gutter}
+          paddingInline={isWide ? spacing.md : spacing.gutter}
           border={`1px solid ${colors.onImage}`}
           background={colors.backdrop}
         />
