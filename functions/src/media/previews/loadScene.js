@@ -5,6 +5,7 @@ import { loadSharp } from '../loadSharp.js';
 import sceneDirectory from './scenes/directory.cjs';
 
 export const SCENE_SIZE = { width: 1200, height: 900 };
+export const LABEL_PATH = path.join(sceneDirectory, 'label.webp');
 
 const LAYER_NAMES = ['dark', 'light', 'uv', 'mask'];
 const layerPromisesByScene = new Map();

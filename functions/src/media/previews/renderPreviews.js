@@ -3,13 +3,15 @@ import { createRenditions } from '../createRenditions.js';
 import { loadSharp } from '../loadSharp.js';
 import { encodeSrgb, LINEAR_BY_SRGB } from './colorSpace.js';
 import { CHANNEL_COUNT, createTexture, TEXTURE_EDGE } from './createTexture.js';
-import { loadScene, SCENE_SIZE } from './loadScene.js';
+import { LABEL_PATH, loadScene, SCENE_SIZE } from './loadScene.js';
 
 const LIGHT_LAYER_ALBEDO = 0.85;
 // Just below the last texel's index, so that every sample has a next column and a next row.
 const MAX_TEXEL_COORDINATE = TEXTURE_EDGE - 1.001;
 const TEXELS_PER_UV_STEP = MAX_TEXEL_COORDINATE / 4095;
 const TEXTURE_ROW_LENGTH = TEXTURE_EDGE * CHANNEL_COUNT;
+// Share sends the zoom rendition, and messaging apps drop a file's name.
+const OVERLAYS_BY_RENDITION = { zoom: [{ input: LABEL_PATH, gravity: 'northeast' }] };
 
 const interpolateValues = (start, end, fraction) => start + (end - start) * fraction;
 
@@ -50,7 +52,7 @@ export async function renderPreviews(photoBytes, type, scenes) {
     scenes.map(async (scene) => {
       const pixels = shadePixels(await loadScene(scene), texture);
       const image = sharp(pixels, { raw: { ...SCENE_SIZE, channels: CHANNEL_COUNT } });
-      return { scene, renditions: await createRenditions(image) };
+      return { scene, renditions: await createRenditions(image, OVERLAYS_BY_RENDITION) };
     }),
   );
 }
