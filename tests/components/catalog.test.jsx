@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import sampleCatalog from '../../dev/sample-catalog/catalog.json';
@@ -60,9 +60,9 @@ test('the thumbnail stays when the zoom rendition cannot be loaded', async () =>
   renderApp('/product/galala', {
     mediaStore: { urlFor: (imageKey, rendition) => `https://images.test/${imageKey}/${rendition}` },
   });
-  await screen.findByRole('button', { name: 'مشاركة' });
   const queryZoomImage = () =>
     screen.UNSAFE_getAllByType(Image).find(({ props }) => props.source.endsWith('/zoom'));
+  await waitFor(() => expect(queryZoomImage()).toBeDefined());
   act(() => queryZoomImage().props.onError());
   expect(queryZoomImage()).toBeUndefined();
   const labelledImage = screen
