@@ -9,6 +9,7 @@ import { noteSchema, offerDraftSchema } from '@marmar/domain';
 import isEqual from 'fast-deep-equal';
 
 import { mergeEdits } from '../utils/mergeEdits';
+import { mergeDrafts } from '../utils/offer/mergeDrafts';
 import {
   copyPathValues,
   getPathValue,
@@ -19,6 +20,7 @@ import {
 
 export const FIELD_SCHEMAS = { internalNote: noteSchema, offerDraft: offerDraftSchema };
 export const FIELDS = Object.keys(FIELD_SCHEMAS);
+const FIELD_MERGERS = { internalNote: mergeEdits, offerDraft: mergeDrafts };
 
 /** Returns `value` as the server would store it, or unchanged if the server would refuse it. */
 export const normalizeValue = (field, value) => FIELD_SCHEMAS[field].safeParse(value).data ?? value;
@@ -54,7 +56,7 @@ function getCommonBase({ baseValue, sentValue = baseValue }, storedValue) {
  */
 export function rebaseEdit(field, edit, storedValue, revision) {
   const ownValue = normalizeValue(field, edit.value);
-  const merge = mergeEdits(getCommonBase(edit, storedValue), ownValue, storedValue);
+  const merge = FIELD_MERGERS[field](getCommonBase(edit, storedValue), ownValue, storedValue);
   const editedPaths = listEditedPaths(field, edit);
   const watchedPaths = [...editedPaths, ...merge.conflictPaths.map((path) => path.slice(0, 2))];
   const isSaveUnresolved = revision === edit.baseRevision && !isEqual(edit.sentValue, storedValue);

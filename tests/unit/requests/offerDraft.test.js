@@ -10,6 +10,7 @@ import {
 
 import { PRICING_SETTINGS } from '../../../dev/seed/pricingSettings.js';
 import { VILLA_LINES } from '../../../dev/seed/villaLines.js';
+import { rebaseEdit } from '../../../src/services/fieldEdits';
 import { changeLine, removeDraftLine } from '../../../src/utils/offer/draftLines';
 import { resolveServiceMismatches, syncDraft } from '../../../src/utils/offer/syncDraft';
 
@@ -205,5 +206,31 @@ describe('syncDraft', () => {
     const draft = prefillDraft(VILLA);
     const lines = changeLine(draft.lines, 'sill', { kind: 'unavailable' });
     expect(listMismatches({ ...draft, lines })).toEqual(['unneeded installation_sill']);
+  });
+});
+
+describe("merging two colleagues' edits of different floors", () => {
+  const SERVICE_ID = 'service-installation_floor';
+  const items = ['hall', 'room'].map((id) => ({ ...VILLA.items[0], id, quantity: 100 }));
+  const baseValue = prefillDraft({ items, installation: 'both' });
+  const storedDraft = editLine(baseValue, 'room', { quantity: '110' });
+  const rebaseDraft = (value) =>
+    rebaseEdit('offerDraft', { value, baseValue, baseRevision: 1 }, storedDraft, 2).edit;
+
+  test.each([
+    ['١٢٠٫٥', '230.5'],
+    ['110', '220'],
+  ])('sums the installation of both without a conflict, for a hall of %s', (quantity, expected) => {
+    const { value, conflictPaths } = rebaseDraft(editLine(baseValue, 'hall', { quantity }));
+    expect(getServiceQuantities(value)).toEqual({ installation_floor: expected });
+    expect(conflictPaths).toEqual([]);
+  });
+
+  test('reports a conflict for a typed installation quantity', () => {
+    const { value, conflictPaths } = rebaseDraft(
+      editLine(baseValue, SERVICE_ID, { quantity: '190' }),
+    );
+    expect(getServiceQuantities(value)).toEqual({ installation_floor: '190' });
+    expect(conflictPaths).toEqual([['lines', SERVICE_ID, 'quantity']]);
   });
 });
