@@ -33,7 +33,7 @@ export function createCustomerApi({ firestore, callFunction, migrations }) {
   return {
     /**
      * Resolves to `{ requests, hasMore, contact }`: the newest requests of a phone or an account,
-     * without spam and each with its `saleOutcome`, and the newest one's contact details.
+     * neither spam nor replaced, each with its `saleOutcome`, and the newest one's contact details.
      */
     async fetchHistory({ phoneKey, userId, excludedId }) {
       const filters = userId ? [{ phoneKey }, { userId }] : [{ phoneKey }];
@@ -44,7 +44,9 @@ export function createCustomerApi({ firestore, callFunction, migrations }) {
       const latestRequests = await Promise.all(
         candidates.slice(0, MAX_HISTORY_REQUEST_COUNT).map(addOutcome),
       );
-      const requests = latestRequests.filter(({ isSpam }) => !isSpam);
+      const requests = latestRequests.filter(
+        ({ isSpam, replacedByRequestId }) => !isSpam && !replacedByRequestId,
+      );
       return {
         requests,
         hasMore: candidates.length > MAX_HISTORY_REQUEST_COUNT,

@@ -1,5 +1,6 @@
 import { formatRequestNumber, MAX_HISTORY_REQUEST_COUNT } from '@marmar/domain';
 
+import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import { writeRequest } from '../../../functions/src/requests/requestDocuments.js';
 import { readFirstValue, setUpInbox } from './setUpInbox.js';
 
@@ -57,4 +58,16 @@ test('fetches every request of a filter once for the export, newest first', asyn
   expect(listNumbers(await inbox.inboxApi.fetchRequests({ status: 'submitted' }))).toEqual(
     Array.from({ length: REQUEST_COUNT }, (_, index) => REQUEST_COUNT - index),
   );
+});
+
+test("leaves the request that a copy replaces out of the customer's history", async () => {
+  const user = await backend.createUser();
+  const { id: sourceRequestId, phoneKey } = await backend.createRequest({ user });
+  await backend.callHandler(createStaffRequest, inbox.users.staff, {
+    requestId: 'copy',
+    sourceRequestId,
+  });
+  expect((await inbox.customerApi.fetchHistory({ phoneKey })).requests).toMatchObject([
+    { id: 'copy' },
+  ]);
 });
