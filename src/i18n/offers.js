@@ -66,6 +66,7 @@ export const offerLines = {
 
 export const offerReview = {
   range: (lowText, highText) => `حسب اختيار العميل: من ${lowText} إلى ${highText}`,
+  beforeSelection: 'عند الإرسال، قبل اختيار العميل:',
   atListPrices: 'العرض لا يقل عن أسعار القائمة.',
   belowList: (amountText, percentText) => `أقل من أسعار القائمة بـ ${amountText} (${percentText}).`,
   choiceBelowList: (percentText) => `مع بعض اختيارات العميل يقل عن القائمة بنسبة ${percentText}.`,

@@ -25,7 +25,7 @@ const SENT_OFFER = { version: 1, total: 1000, validUntil: '2099-01-01', sentAt: 
 const pressButton = async (name) =>
   fireEventAsync.press((await screen.findAllByRole('button', { name })).at(0));
 
-async function openRequest(lineCount, fields, actions) {
+async function openRequest(lineCount, fields, actions, internalFields) {
   const request = {
     id: 'r1',
     number: 'Q-000001',
@@ -48,7 +48,7 @@ async function openRequest(lineCount, fields, actions) {
       },
     },
     exportPdf: () => Promise.reject(new Error('printToFileAsync failed')),
-    inboxApi: { watchInternalDocument: createConstantWatcher({ revision: 0 }) },
+    inboxApi: { watchInternalDocument: createConstantWatcher({ revision: 0, ...internalFields }) },
     adminApi: { watchStaffProfiles: createConstantWatcher([]) },
     priceApi: createPriceApi({ galala: { 20: 100 } }),
     requestActionsApi: {
@@ -219,4 +219,16 @@ test("extends an offer by the usual period, and records a guest's selection at c
     result: 'won',
     selectedLineIds: ['other'],
   });
+});
+
+test('says that the distance from list prices is not that of the accepted alternative', async () => {
+  const [line] = buildRequestedLines(1);
+  const lines = [buildOfferLine(line), buildOfferLine(line, { id: 'other', baseLineId: line.id })];
+  const offerResponses = [
+    { offerVersion: 1, decision: 'accepted', selectedLineIds: ['other'], at: 0 },
+  ];
+  const fields = { status: 'offer_sent', offer: buildOffer({ lines }), offerResponses };
+  const listDiscountsByVersion = { 1: { amount: 130, percent: 2, maxPercent: 30 } };
+  await openRequest(1, fields, {}, { listDiscountsByVersion });
+  expect(screen.getByText(/قبل اختيار العميل:.*130.*30%/s)).toBeOnTheScreen();
 });

@@ -19,11 +19,14 @@ export function SentOffer({ request, session }) {
     session.store,
     ({ internal }) => internal.listDiscountsByVersion?.[request.offer.version],
   );
-  const isExtensible = request.status === 'offer_sent' && !getEffectiveSelection(request).isChosen;
+  const { isChosen, selectedLineIds } = getEffectiveSelection(request);
+  const isExtensible = request.status === 'offer_sent' && !isChosen;
   return (
     <OfferCard request={request} offer={request.offer}>
       <OfferResponseNotice request={request} response={getCurrentResponse(request)} />
-      {listDiscount?.maxPercent > 0 && <ListDiscountNotice listDiscount={listDiscount} />}
+      {listDiscount?.maxPercent > 0 && (
+        <ListDiscountNotice listDiscount={listDiscount} hasSelection={selectedLineIds.length > 0} />
+      )}
       <ErrorNotice error={statusChange.error} />
       <Row isWrapping>
         <OfferDocumentButton request={request} offer={request.offer} style={styles.button} />
