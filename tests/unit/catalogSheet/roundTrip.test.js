@@ -1,4 +1,5 @@
 import { COLOR_FAMILIES, FINISHES, productSchema, STONE_TYPES } from '@marmar/domain';
+import { PRICE_TIERS, STONE_USES } from '@marmar/domain/constants';
 import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
@@ -31,6 +32,8 @@ const productFields = fc.record({
   slabLengthCm: generateOptionalInteger(1, 1000),
   slabWidthCm: generateOptionalInteger(1, 1000),
   densityKgM3: generateOptionalInteger(1000, 4000),
+  suitableUses: fc.subarray(STONE_USES),
+  priceTier: fc.option(fc.constantFrom(...PRICE_TIERS)),
   inStock: fc.boolean(),
   active: fc.boolean(),
 });
