@@ -7,7 +7,7 @@ import { DividedCard, Tag } from '../surfaces';
 import { radii, spacing, tones } from '../theme';
 import { Guidance, SpecRow } from './Guidance';
 
-/** `children` follow the guidance. */
+/** `children` follow the description. */
 export function Specs({ product, children }) {
   return (
     <Column gap={spacing.gutter}>
@@ -18,8 +18,8 @@ export function Specs({ product, children }) {
         <Tag label={formatAvailability(product)} tone={product.inStock ? 'success' : 'warning'} />
       </Row>
       {Boolean(product.description) && <Text color="muted">{product.description}</Text>}
-      <Guidance product={product} />
       {children}
+      <Guidance product={product} />
       <Row paddingInline={spacing.gutter} borderRadius={radii.md} background={tones.primary}>
         <Icon name="layers-outline" size={20} color="primary" />
         <Text variant="caption" flex={1} paddingBlock={spacing.sm}>
