@@ -2,7 +2,7 @@
  * The chunk with what browsing does not need: zod, Reanimated, the forms and the other screens. They
  * stay together because Metro loads any module that two chunks share at start.
  */
-import * as migrations from '@marmar/domain/migrations';
+import * as migrations from '@marmar/domain/requests/migrations';
 
 import * as components from './components/deferredComponents';
 import * as screens from './screens';

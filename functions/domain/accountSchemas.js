@@ -1,7 +1,7 @@
-/** Schemas of the account forms and of the `releasePushToken` callable. */
+/** Schemas of the account forms, a push registration and a role assignment. */
 import * as z from 'zod';
 
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './constants.js';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, ROLES } from './constants.js';
 import {
   citySchema,
   documentIdSchema,
@@ -47,3 +47,11 @@ export const pushRegistrationSchema = z.object({
   userId: documentIdSchema,
   token: z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH),
 });
+
+export const setUserRoleSchema = z.object({
+  email: emailSchema,
+  role: z.enum(ROLES),
+  name: makeOptional(nameSchema),
+});
+
+export const staffInvitationSchema = setUserRoleSchema.extend({ name: nameSchema });

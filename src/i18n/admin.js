@@ -10,7 +10,7 @@ import {
   MAX_THICKNESS_COUNT,
   MAX_THICKNESS_MM,
   MIN_DENSITY_KG_M3,
-} from '@marmar/domain/catalogLimits';
+} from '@marmar/domain/catalog/catalogLimits';
 
 import { formatNumber } from './numbers';
 

@@ -2,7 +2,7 @@ import {
   MAX_ATTACHMENT_BYTE_COUNT,
   MAX_ATTACHMENT_COUNT,
   MEGABYTE,
-} from '@marmar/domain/attachmentLimits';
+} from '@marmar/domain/attachments/attachmentLimits';
 
 const MAX_MEGABYTES = MAX_ATTACHMENT_BYTE_COUNT / MEGABYTE;
 

@@ -1,9 +1,9 @@
-import { MAX_LIST_PRICE } from '@marmar/domain/catalogLimits';
 import {
+  MAX_LIST_PRICE,
   MAX_RAISE_PERCENT,
   MAX_REDUCTION_PERCENT,
   MAX_ROUNDING_STEP,
-} from '@marmar/domain/priceAdjustmentLimits';
+} from '@marmar/domain/catalog/catalogLimits';
 
 import { formatNumber } from './numbers';
 

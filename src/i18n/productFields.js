@@ -1,5 +1,5 @@
 /** The product's fields with their Arabic texts. */
-import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 import { strings } from './index';
 

@@ -1,4 +1,4 @@
-import { MAX_EXCHANGE_RATE } from '@marmar/domain/catalogLimits';
+import { MAX_EXCHANGE_RATE } from '@marmar/domain/catalog/catalogLimits';
 
 import { formatNumber, isolateLtr } from './numbers';
 

@@ -85,7 +85,7 @@ export const units = {
 
 export const contactMethods = { whatsapp: 'واتساب', call: 'اتصال هاتفي', email: 'بريد إلكتروني' };
 
-export { STATUS_LABELS as status } from '@marmar/domain/statusLabels';
+export { STATUS_LABELS as status } from '@marmar/domain/requests/statusLabels';
 
 export const counts = {
   line: { one: 'بند واحد', two: 'بندان', few: 'بنود', many: 'بندًا', other: 'بند' },

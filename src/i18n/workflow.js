@@ -5,7 +5,7 @@ import {
   MAX_OFFER_TOTAL,
   MAX_SERVICE_QUANTITY,
   MAX_UNIT_PRICE,
-} from '@marmar/domain/offerLimits';
+} from '@marmar/domain/offers/offerLimits';
 
 import { formatNumber, isolateLtr } from './numbers';
 

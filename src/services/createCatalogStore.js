@@ -1,5 +1,5 @@
 /** The catalog in memory: the stored copy at once, then the documents newer than its revision. */
-import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalogSync';
+import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalog/catalogSync';
 import { indexById } from '@marmar/domain/mergeById';
 
 import { createStore } from '../utils/createStore';

@@ -1,4 +1,4 @@
-import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 const NEW_PRODUCT = { revision: 0, thicknessesMm: [20] };
 

@@ -1,8 +1,8 @@
 /** What the inbox shows of a request. `inboxEntries` stores it, with null for an absent value. */
 import { getCairoDate, getCairoDateParts } from '../dates.js';
 import { measureLine, sumLineMeasures } from '../lines/measures.js';
-import { getEffectiveSelection } from '../offerSelection.js';
-import { getCurrentResponse, getRequestContact } from '../requestStatus.js';
+import { getEffectiveSelection } from '../offers/offerSelection.js';
+import { getCurrentResponse, getRequestContact } from '../requests/requestStatus.js';
 
 /** Returns YYYY-MM-DDTHH in Cairo, the start of an entry's `dueKey`. It sorts after the bare date. */
 export const getDueHour = (date) => `${getCairoDate(date)}T${getCairoDateParts(date).hour}`;

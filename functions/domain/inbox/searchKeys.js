@@ -1,6 +1,6 @@
 /** A request matches a search when it has every key of the search text. */
 import { getPhoneKey } from '../phone.js';
-import { getRequestContact } from '../requestStatus.js';
+import { getRequestContact } from '../requests/requestStatus.js';
 import { normalizeCharacters } from '../text.js';
 import { splitWords, stripArticle } from '../tokenize.js';
 

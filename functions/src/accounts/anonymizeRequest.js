@@ -1,4 +1,4 @@
-/** Erases the sender of a request, guest or account. `domain/anonymization.js` lists what stays. */
+/** Erases the sender of a request, guest or account. `domain/requests/anonymization.js` lists what stays. */
 import { createAnonymousInternal, createAnonymousRequest, getRequestContact } from '@marmar/domain';
 
 import { deleteAttachments } from '../attachments/attachmentStorage.js';

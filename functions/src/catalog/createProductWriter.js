@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { DomainError, MAX_PRODUCT_COUNT, selectOfferedPrices } from '@marmar/domain';
-import { PRODUCT_DEFAULTS } from '@marmar/domain/productFields';
+import { PRODUCT_DEFAULTS } from '@marmar/domain/catalog/productFields';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { assertRevision } from '../callable.js';

@@ -1,6 +1,6 @@
 /** Writes one batch of a catalog import under a single catalog revision. */
 import { DomainError, importProductsSchema, STAFF_ROLES } from '@marmar/domain';
-import { isSheetField, PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { isSheetField, PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 import { defineCallable } from '../callable.js';
 import { createProductWriter } from './createProductWriter.js';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { advanceCounter } from '@marmar/domain/catalogSync';
+import { advanceCounter } from '@marmar/domain/catalog/catalogSync';
 
 /**
  * Runs `work({ transaction, writeDocument })` while holding `counters/catalog`, which serializes

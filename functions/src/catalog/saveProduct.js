@@ -1,6 +1,6 @@
 /** Creates, edits, archives or restores a product together with its list prices. */
 import { saveProductSchema, STAFF_ROLES } from '@marmar/domain';
-import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 import { defineCallable } from '../callable.js';
 import { ensureRoomPreviews } from '../media/previews/ensureRoomPreviews.js';

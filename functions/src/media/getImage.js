@@ -1,4 +1,4 @@
-import { getImageQuerySchema } from '@marmar/domain/images';
+import { getImageQuerySchema } from '@marmar/domain/catalog/images';
 
 import { readRendition } from './readRendition.js';
 

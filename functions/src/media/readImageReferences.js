@@ -1,5 +1,5 @@
 /** The keys of the images that stored documents refer to. */
-import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 
 const REFERENCE_FIELD_PATTERN = /imageKeys?$/i;
 

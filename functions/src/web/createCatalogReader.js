@@ -1,6 +1,6 @@
 /** An instance's copy of the catalog. Its reads depend on time and on edits, not on visitors. */
-import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalogSync';
-import { fetchAllProducts } from '@marmar/domain/productPages';
+import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalog/catalogSync';
+import { fetchAllProducts } from '@marmar/domain/catalog/productPages';
 
 import { convertDocument, createProductSource, fetchDocuments } from '../catalog/catalogSource.js';
 

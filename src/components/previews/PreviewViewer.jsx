@@ -1,5 +1,5 @@
 /** A stone's room previews in the full-screen viewer, labelled as illustrations, with Share. */
-import { getPreviewKey } from '@marmar/domain/roomPreviews';
+import { getPreviewKey } from '@marmar/domain/catalog/roomPreviews';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';

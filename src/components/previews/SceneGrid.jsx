@@ -1,5 +1,5 @@
 /** All four scenes, in one row or two as the width allows. */
-import { ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, SkeletonBlock } from '../ui';

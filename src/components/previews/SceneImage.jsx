@@ -1,5 +1,5 @@
 /** A stone in `scene`. Its photo stands in when `scene` is null or the preview is unavailable. */
-import { getPreviewKey, isSceneSuitable } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, isSceneSuitable } from '@marmar/domain/catalog/roomPreviews';
 import { StyleSheet, View } from 'react-native';
 
 import { useFailedImageKeys } from '../../hooks/catalog/useFailedImageKeys';

@@ -1,5 +1,5 @@
 /** Switches `products` between their photos, when `scene` is null, and one scene. */
-import { ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 
 import { strings } from '../../i18n';
 import { Caption, Chip, ChipRow, Column, Row } from '../ui';

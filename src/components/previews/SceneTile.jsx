@@ -1,5 +1,5 @@
 /** A room preview's thumbnail with the name of its scene. */
-import { getPreviewKey } from '@marmar/domain/roomPreviews';
+import { getPreviewKey } from '@marmar/domain/catalog/roomPreviews';
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';

@@ -1,5 +1,5 @@
 /** Chooses Product Detail's layout. The preview viewer is outside it, to survive a rotation. */
-import { getPreviewKey, listProductScenes } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, listProductScenes } from '@marmar/domain/catalog/roomPreviews';
 import { memo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 

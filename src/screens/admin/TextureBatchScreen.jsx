@@ -1,5 +1,5 @@
 /** Marks the surface photo of many products at once, which gives each its room previews. */
-import { ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 import { useDeferredValue, useState } from 'react';
 
 import { RowList } from '../../components/admin/editing/RowList';

@@ -1,6 +1,6 @@
 /** Public catalog reads. */
-import { IMPORT_BATCH_SIZE } from '@marmar/domain/catalogLimits';
-import { fetchAllProducts } from '@marmar/domain/productPages';
+import { IMPORT_BATCH_SIZE } from '@marmar/domain/catalog/catalogLimits';
+import { fetchAllProducts } from '@marmar/domain/catalog/productPages';
 import {
   collection,
   disableNetwork,

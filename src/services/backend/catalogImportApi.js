@@ -1,5 +1,5 @@
 /** The server side of the catalog's spreadsheet import. */
-import { IMPORT_BATCH_SIZE } from '@marmar/domain/catalogLimits';
+import { IMPORT_BATCH_SIZE } from '@marmar/domain/catalog/catalogLimits';
 
 const BATCH_TIMEOUT_MS = 60_000;
 

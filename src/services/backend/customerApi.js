@@ -1,6 +1,6 @@
 /** What staff read and do about one customer. */
 import { MAX_HISTORY_REQUEST_COUNT } from '@marmar/domain/inbox/inboxLimits';
-import { getRequestContact, isFinalStatus } from '@marmar/domain/requestStatus';
+import { getRequestContact, isFinalStatus } from '@marmar/domain/requests/requestStatus';
 import { doc, getDocFromServer, getDocsFromServer, limit } from 'firebase/firestore';
 
 import { convertDocument } from './documents';

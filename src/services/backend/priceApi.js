@@ -1,5 +1,5 @@
 /** Staff-only list prices. Those of stones are a Map of product id to `pricesPerM2`. */
-import { DEFAULT_PRICING_SETTINGS } from '@marmar/domain/offerLimits';
+import { DEFAULT_PRICING_SETTINGS } from '@marmar/domain/offers/offerLimits';
 import {
   collection,
   doc,

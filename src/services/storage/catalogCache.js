@@ -3,7 +3,7 @@
  * the revision is written last. An interrupted write therefore leaves chunks that are newer than
  * the revision, which the next sync fetches again harmlessly.
  */
-import { hasProductShape } from '@marmar/domain/productFields';
+import { hasProductShape } from '@marmar/domain/catalog/productFields';
 
 import { hashText } from '../../utils/hashText';
 

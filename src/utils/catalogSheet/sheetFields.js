@@ -1,4 +1,4 @@
-import { isSheetField, PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { isSheetField, PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 import { strings } from '../../i18n';
 import { LABELED_FIELDS } from '../../i18n/productFields';

@@ -1,4 +1,4 @@
-import { MAX_REDUCTION_PERCENT } from '@marmar/domain/priceAdjustmentLimits';
+import { MAX_REDUCTION_PERCENT } from '@marmar/domain/catalog/catalogLimits';
 import * as fc from 'fast-check';
 
 /** Values that the field `key`, whose valid value is `validValue`, can never take. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { getDueHour, getInboxEntryId } from '@marmar/domain';
-import * as migrations from '@marmar/domain/migrations';
+import * as migrations from '@marmar/domain/requests/migrations';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 

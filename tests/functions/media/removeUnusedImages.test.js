@@ -1,5 +1,5 @@
 import { RENDITION_EDGES } from '@marmar/domain';
-import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 import sharp from 'sharp';
 
 import { ensureRoomPreviews } from '../../../functions/src/media/previews/ensureRoomPreviews.js';

@@ -1,4 +1,4 @@
-import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 import sharp from 'sharp';
 
 import { importProducts } from '../../../functions/src/catalog/importProducts.js';

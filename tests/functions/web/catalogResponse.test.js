@@ -1,4 +1,4 @@
-import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalogSync';
+import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalog/catalogSync';
 
 import { createCatalogReader } from '../../../functions/src/web/createCatalogReader.js';
 import { createCatalogApi } from '../../../src/services/backend/catalogApi.js';

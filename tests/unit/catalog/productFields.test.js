@@ -1,5 +1,5 @@
 import { productFieldSchemas } from '@marmar/domain';
-import { PRODUCT_FIELDS } from '@marmar/domain/productFields';
+import { PRODUCT_FIELDS } from '@marmar/domain/catalog/productFields';
 
 import { LABELED_FIELDS } from '../../../src/i18n/productFields.js';
 import { createCatalogSheets } from '../../../src/utils/catalogSheet/index.js';

@@ -1,5 +1,5 @@
 import { MAX_PRODUCT_COUNT } from '@marmar/domain';
-import { MAX_REVISION_ID_COUNT } from '@marmar/domain/catalogSync';
+import { MAX_REVISION_ID_COUNT } from '@marmar/domain/catalog/catalogSync';
 
 import sampleCatalog from '../../../dev/sample-catalog/catalog.json';
 import { evictCatalogCopy } from '../../../src/services/storage/catalogCache.js';

@@ -1,5 +1,5 @@
 /** Product Detail, down to the spec table. */
-import { listProductScenes } from '@marmar/domain/roomPreviews';
+import { listProductScenes } from '@marmar/domain/catalog/roomPreviews';
 
 import {
   GALLERY_HEIGHT_SHARE,
@@ -65,9 +65,10 @@ function WideLayout({ product, origin, scenes }) {
               />
               {scenes}
             </Column>
-            <Column gap={spacing.md} flex={1}>
-              <Specs product={product} />
-              <ActionBar product={product} />
+            <Column flex={1}>
+              <Specs product={product}>
+                <ActionBar product={product} />
+              </Specs>
             </Column>
           </Row>
         </PageColumn>

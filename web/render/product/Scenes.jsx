@@ -1,4 +1,4 @@
-import { getPreviewKey, listProductScenes } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, listProductScenes } from '@marmar/domain/catalog/roomPreviews';
 
 import { strings } from '../../../src/i18n';
 import { SCENE_ASPECT_RATIO, SCENE_CELL_STYLE } from '../../../src/theme/layoutMetrics';

@@ -1,5 +1,5 @@
 /** The room previews of the photo that the product form marks, made before the form is saved. */
-import { getPreviewKey, isSceneSuitable, ROOM_SCENES } from '@marmar/domain/roomPreviews';
+import { getPreviewKey, isSceneSuitable, ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 

@@ -1,6 +1,6 @@
 /** Decides what the records of one product do to the catalog. */
 import { MAX_THICKNESS_COUNT, omitUndefined, selectOfferedPrices } from '@marmar/domain';
-import { PRODUCT_DEFAULTS } from '@marmar/domain/productFields';
+import { PRODUCT_DEFAULTS } from '@marmar/domain/catalog/productFields';
 
 import { SHEET_FIELDS } from '../sheetFields';
 import { listChanges, restoreRemovedValues } from './changes';

@@ -1,7 +1,7 @@
 /** An in-memory catalog server, and apps whose fetches and storage writes a test controls. */
 import { randomUUID } from 'node:crypto';
 
-import { advanceCounter } from '@marmar/domain/catalogSync';
+import { advanceCounter } from '@marmar/domain/catalog/catalogSync';
 
 import { createCatalogStore } from '../../../../src/services/createCatalogStore.js';
 import { createMemoryStorage } from '../../../support/createMemoryStorage.js';

@@ -1,5 +1,5 @@
 /** What one request adds to the sales figures. The report's counters and the export both use it. */
-import { getEffectiveSelection } from './offerSelection.js';
+import { getEffectiveSelection } from '../offers/offerSelection.js';
 
 /** The `assigneeKey` of a request without an assignee. */
 export const UNASSIGNED_KEY = 'unassigned';

@@ -1,12 +1,13 @@
 /** Schemas of an offer as staff send it. They accept a draft (see offerDraft.js) and their own output. */
 import * as z from 'zod';
 
-import { INSTALLATION_OPTIONS } from './constants.js';
-import { roundToHundredths } from './decimal.js';
-import { createNumberSchema, labelSchema, makeOptional, noteSchema } from './fieldSchemas.js';
-import { findLine } from './lines/lineIds.js';
-import { extendLineSchema, lineIdSchema, requireLineIds } from './lines/lineSchemas.js';
-import { omitUndefined } from './objects.js';
+import { INSTALLATION_OPTIONS } from '../constants.js';
+import { roundToHundredths } from '../decimal.js';
+import { createNumberSchema, labelSchema, makeOptional, noteSchema } from '../fieldSchemas.js';
+import { findLine } from '../lines/lineIds.js';
+import { extendLineSchema, lineIdSchema, requireLineIds } from '../lines/lineSchemas.js';
+import { omitUndefined } from '../objects.js';
+import { isOfferExpired } from '../requests/requestStatus.js';
 import {
   MAX_OFFER_LINES,
   MAX_OFFER_TOTAL,
@@ -15,7 +16,6 @@ import {
 } from './offerLimits.js';
 import { listExtremeSelections } from './offerSelection.js';
 import { calculateOfferTotals } from './offerTotals.js';
-import { isOfferExpired } from './requestStatus.js';
 import { SERVICE_IDS, SERVICE_UNITS } from './services.js';
 
 function createAmountSchema({ minValue = 0, maxValue, rangeCode, requiredCode }) {

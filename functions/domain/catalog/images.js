@@ -1,10 +1,10 @@
 /** The rules of uploaded images, for the device and the server. */
 import * as z from 'zod';
 
+import { STONE_TYPES } from '../constants.js';
+import { DomainError } from '../errors.js';
+import { documentIdSchema } from '../fieldSchemas.js';
 import { MAX_IMAGE_BYTE_COUNT, MAX_IMAGE_PIXEL_COUNT, RENDITION_EDGES } from './catalogLimits.js';
-import { STONE_TYPES } from './constants.js';
-import { DomainError } from './errors.js';
-import { documentIdSchema } from './fieldSchemas.js';
 
 export function assertImageSize({ byteCount, pixelCount }) {
   if (byteCount > MAX_IMAGE_BYTE_COUNT) {

@@ -1,8 +1,7 @@
 /** Schemas of products, list prices and categories. Each accepts typed text and its own output. */
 import * as z from 'zod';
 
-import { MAX_LIST_PRICE, MAX_THICKNESS_MM } from './catalogLimits.js';
-import { roundToHundredths } from './decimal.js';
+import { roundToHundredths } from '../decimal.js';
 import {
   createNumberSchema,
   createRequiredTextSchema,
@@ -10,11 +9,12 @@ import {
   labelSchema,
   makeOptional,
   noteSchema,
-} from './fieldSchemas.js';
-import { dimensionSchema } from './lines/lineFields.js';
-import { omitUndefined } from './objects.js';
+} from '../fieldSchemas.js';
+import { dimensionSchema } from '../lines/lineFields.js';
+import { omitUndefined } from '../objects.js';
+import { stripInvisibleControls } from '../text.js';
+import { MAX_LIST_PRICE, MAX_THICKNESS_MM } from './catalogLimits.js';
 import { PRODUCT_FIELDS } from './productFields.js';
-import { stripInvisibleControls } from './text.js';
 
 const LIST_SEPARATOR = /[\n,،;؛|]/;
 

@@ -1,4 +1,5 @@
 /** A product's editable fields. It imports no zod, because the web start path uses it. */
+import { COLOR_FAMILIES, FINISHES, PRICE_TIERS, STONE_TYPES, STONE_USES } from '../constants.js';
 import {
   MAX_ALIAS_COUNT,
   MAX_DENSITY_KG_M3,
@@ -6,7 +7,6 @@ import {
   MAX_THICKNESS_COUNT,
   MIN_DENSITY_KG_M3,
 } from './catalogLimits.js';
-import { COLOR_FAMILIES, FINISHES, PRICE_TIERS, STONE_TYPES, STONE_USES } from './constants.js';
 
 /**
  * In the spreadsheet's column order. `kind` is that of one value, and `list` makes the field an

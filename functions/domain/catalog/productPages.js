@@ -2,7 +2,7 @@
  * `productPages` holds all products in a few `{ revision, pageCount, json }` documents, which are
  * read in place of one document per product. They may be outdated, partly written or absent.
  */
-import { mergeById } from './mergeById.js';
+import { mergeById } from '../mergeById.js';
 
 /**
  * Returns the revision of `pages`, or null when they are absent, partly written, or newer than the

@@ -1,9 +1,9 @@
 /** The rules of attachments, for the device and the server. */
 import * as z from 'zod';
 
+import { DomainError } from '../errors.js';
+import { documentIdSchema, makeOptional } from '../fieldSchemas.js';
 import { MAX_ATTACHMENT_BYTE_COUNT, MAX_ATTACHMENT_COUNT } from './attachmentLimits.js';
-import { DomainError } from './errors.js';
-import { documentIdSchema, makeOptional } from './fieldSchemas.js';
 
 // The longest name that common file systems store.
 const MAX_FILE_NAME_LENGTH = 255;

@@ -1,9 +1,9 @@
 /** Offer amounts in EGP: exact decimal arithmetic, rounded half up to the piastre. */
 import { Big } from 'big.js';
 
-import { DomainError } from './errors.js';
-import { findLine } from './lines/lineIds.js';
-import { getUnitAreaM2 } from './lines/measures.js';
+import { DomainError } from '../errors.js';
+import { findLine } from '../lines/lineIds.js';
+import { getUnitAreaM2 } from '../lines/measures.js';
 
 const roundToPiastre = (amount) => amount.round(2, Big.roundHalfUp);
 const calculatePercentage = (amount, percent) => roundToPiastre(amount.times(percent).div(100));

@@ -3,8 +3,8 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import * as z from 'zod';
 
-import { MAX_CLAIM_COUNT } from './constants.js';
-import { documentIdSchema } from './fieldSchemas.js';
+import { MAX_CLAIM_COUNT } from '../constants.js';
+import { documentIdSchema } from '../fieldSchemas.js';
 
 const MAX_CLAIM_TOKEN_LENGTH = 256;
 

@@ -1,10 +1,10 @@
 /** Limits and arguments of the catalog import. */
 import * as z from 'zod';
 
+import { createNumberSchema, makeOptional } from '../fieldSchemas.js';
+import { vatPercentSchema } from '../offers/offerSchemas.js';
 import { IMPORT_BATCH_SIZE, MAX_EXCHANGE_RATE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
 import { saveProductSchema } from './catalogSchemas.js';
-import { createNumberSchema, makeOptional } from './fieldSchemas.js';
-import { vatPercentSchema } from './offerSchemas.js';
 
 /** The export of a full catalog can be imported again. */
 export const MAX_IMPORT_ROW_COUNT = MAX_PRODUCT_COUNT;

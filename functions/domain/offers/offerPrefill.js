@@ -1,5 +1,5 @@
 /** The lines that a request gives at list prices. See `findListPrice` for `pricing`. */
-import { omitUndefined } from './objects.js';
+import { omitUndefined } from '../objects.js';
 import { createDraftLine, createOfferDraft } from './offerDraft.js';
 import { createServiceLine, listRequiredServices } from './offerServices.js';
 import { calculateOfferTotals, findListPrice, listCountedLines } from './offerTotals.js';

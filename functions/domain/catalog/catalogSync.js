@@ -3,7 +3,7 @@
  * numbers repeat after a backup is restored, so each revision also has a random id. The counter
  * lists the latest ones in `revisionIds`, newest first. Revisions written by 1.1.0 have none.
  */
-import { mergeById } from './mergeById.js';
+import { mergeById } from '../mergeById.js';
 
 export const MAX_REVISION_ID_COUNT = 100;
 export const EMPTY_CATALOG = { revision: null, products: [], categories: [] };

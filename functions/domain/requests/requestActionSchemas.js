@@ -1,12 +1,12 @@
 /** Argument schemas of the request callables. */
 import * as z from 'zod';
 
-import { attachmentIdsSchema } from './attachments.js';
-import { REQUEST_STATUSES } from './constants.js';
-import { documentIdSchema, makeOptional, noteSchema } from './fieldSchemas.js';
-import { offerDraftSchema } from './offerDraft.js';
-import { MAX_OFFER_LINES } from './offerLimits.js';
-import { createTotalSchema, offerSchema, validUntilSchema } from './offerSchemas.js';
+import { attachmentIdsSchema } from '../attachments/attachmentSchemas.js';
+import { REQUEST_STATUSES } from '../constants.js';
+import { documentIdSchema, makeOptional, noteSchema } from '../fieldSchemas.js';
+import { offerDraftSchema } from '../offers/offerDraft.js';
+import { MAX_OFFER_LINES } from '../offers/offerLimits.js';
+import { createTotalSchema, offerSchema, validUntilSchema } from '../offers/offerSchemas.js';
 import { LOSS_REASONS, OFFER_DECISIONS } from './requestStatus.js';
 import {
   createGuestCheckoutSchema,

@@ -1,5 +1,5 @@
 /** How far an offer is below list prices, through its discount and its unit prices together. */
-import { roundToHundredths } from './decimal.js';
+import { roundToHundredths } from '../decimal.js';
 import { estimateListValue } from './offerPrefill.js';
 import {
   answerChoice,

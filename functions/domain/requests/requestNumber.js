@@ -1,5 +1,5 @@
 /** The public request number, such as Q-000123. */
-import { normalizeCharacters } from './text.js';
+import { normalizeCharacters } from '../text.js';
 
 export function formatRequestNumber(sequenceNumber) {
   return `Q-${String(sequenceNumber).padStart(6, '0')}`;

@@ -1,10 +1,10 @@
 /** `settings/pricing`, which only staff read: the service price list and the discount threshold. */
 import * as z from 'zod';
 
-import { makeOptional } from './fieldSchemas.js';
-import { omitUndefined } from './objects.js';
-import { createPercentSchema, unitPriceSchema } from './offerSchemas.js';
-import { SERVICE_IDS } from './services.js';
+import { makeOptional } from '../fieldSchemas.js';
+import { omitUndefined } from '../objects.js';
+import { createPercentSchema, unitPriceSchema } from '../offers/offerSchemas.js';
+import { SERVICE_IDS } from '../offers/services.js';
 
 export const pricingSettingsSchema = z.object({
   servicePrices: z

@@ -2,9 +2,9 @@
  * A selection lists the ids of the chosen alternative and optional lines. Optional installation
  * lines are chosen together, and a service with a `parentLineId` is chosen with that stone line.
  */
-import { DomainError } from './errors.js';
+import { DomainError } from '../errors.js';
+import { getLatestOffer, listOfferResponses } from '../requests/requestStatus.js';
 import { calculateLineAmount, calculateOfferBreakdown, listCountedLines } from './offerTotals.js';
-import { getLatestOffer, listOfferResponses } from './requestStatus.js';
 import { isInstallationLine } from './services.js';
 
 const isUnderInstallationSwitch = (line, { installation }) =>

@@ -2,15 +2,16 @@
 import { Big } from 'big.js';
 import * as z from 'zod';
 
-import { MAX_LIST_PRICE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
-import { baseRevisionSchema } from './catalogSchemas.js';
-import { roundToHundredths } from './decimal.js';
-import { createNumberSchema, documentIdSchema, makeOptional } from './fieldSchemas.js';
+import { roundToHundredths } from '../decimal.js';
+import { createNumberSchema, documentIdSchema, makeOptional } from '../fieldSchemas.js';
 import {
+  MAX_LIST_PRICE,
+  MAX_PRODUCT_COUNT,
   MAX_RAISE_PERCENT,
   MAX_REDUCTION_PERCENT,
   MAX_ROUNDING_STEP,
-} from './priceAdjustmentLimits.js';
+} from './catalogLimits.js';
+import { baseRevisionSchema } from './catalogSchemas.js';
 
 const createHundredthsSchema = (min, max, errorCode) =>
   z

@@ -1,4 +1,4 @@
-/** Limits of catalog documents and uploaded images. */
+/** Limits of catalog documents, price adjustments and uploaded images. */
 
 /** Archived products count, because every device holds them too. */
 export const MAX_PRODUCT_COUNT = 8000;
@@ -10,6 +10,9 @@ export const MAX_THICKNESS_MM = 300;
 export const MIN_DENSITY_KG_M3 = 1000;
 export const MAX_DENSITY_KG_M3 = 4000;
 export const MAX_LIST_PRICE = 1_000_000;
+export const MAX_RAISE_PERCENT = 300;
+export const MAX_REDUCTION_PERCENT = 90;
+export const MAX_ROUNDING_STEP = 1000;
 export const MAX_EXCHANGE_RATE = 1000;
 export const MAX_PRODUCT_IMAGE_COUNT = 10;
 export const MAX_OFFER_VALIDITY_DAYS = 365;

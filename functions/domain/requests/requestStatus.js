@@ -1,7 +1,7 @@
 /** The status machine of a request, and what follows from its stored fields. */
-import { STAFF_ROLES } from './constants.js';
-import { isPastDate } from './dates.js';
-import { MAX_OFFER_RESPONSES } from './offerLimits.js';
+import { STAFF_ROLES } from '../constants.js';
+import { isPastDate } from '../dates.js';
+import { MAX_OFFER_RESPONSES } from '../offers/offerLimits.js';
 
 const FORWARD_STATUSES = ['submitted', 'under_review', 'contacted', 'offer_sent', 'closed'];
 

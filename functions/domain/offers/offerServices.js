@@ -1,11 +1,11 @@
 /** The service lines that follow from a draft's stone lines and its `installation`. */
 import { Big } from 'big.js';
 
-import { parseDecimal, roundToHundredths } from './decimal.js';
-import { findLine } from './lines/lineIds.js';
-import { measureLine } from './lines/measures.js';
-import { measureWorktop } from './lines/worktop.js';
-import { omitUndefined } from './objects.js';
+import { parseDecimal, roundToHundredths } from '../decimal.js';
+import { findLine } from '../lines/lineIds.js';
+import { measureLine } from '../lines/measures.js';
+import { measureWorktop } from '../lines/worktop.js';
+import { omitUndefined } from '../objects.js';
 import { getServiceId, isInstallationLine, SERVICE_IDS, SERVICES } from './services.js';
 
 const MAX_ID_LENGTH = 128;

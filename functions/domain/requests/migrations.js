@@ -3,10 +3,10 @@
  * its current version is `migrations.length + 1`. The app and the functions migrate a request as
  * they read it, and `migrateStoredData` rewrites the stored ones.
  */
+import { assignLineIds, deriveLineId, findLine } from '../lines/lineIds.js';
+import { omitUndefined } from '../objects.js';
+import { getPhoneKey } from '../phone.js';
 import { createAnonymousRequest } from './anonymization.js';
-import { assignLineIds, deriveLineId, findLine } from './lines/lineIds.js';
-import { omitUndefined } from './objects.js';
-import { getPhoneKey } from './phone.js';
 import { getLatestOffer, getRequestContact } from './requestStatus.js';
 
 export function applyMigrations(migrations, value, version) {

@@ -6,13 +6,13 @@
  */
 import * as z from 'zod';
 
-import { INSTALLATION_OPTIONS, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from './constants.js';
-import { addCalendarDays, getCairoDate } from './dates.js';
-import { documentIdSchema, makeOptional } from './fieldSchemas.js';
-import { mapLineFields } from './lines/lineFields.js';
-import { findLine } from './lines/lineIds.js';
-import { lineIdSchema, requireLineIds } from './lines/lineSchemas.js';
-import { omitUndefined } from './objects.js';
+import { INSTALLATION_OPTIONS, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../constants.js';
+import { addCalendarDays, getCairoDate } from '../dates.js';
+import { documentIdSchema, makeOptional } from '../fieldSchemas.js';
+import { mapLineFields } from '../lines/lineFields.js';
+import { findLine } from '../lines/lineIds.js';
+import { lineIdSchema, requireLineIds } from '../lines/lineSchemas.js';
+import { omitUndefined } from '../objects.js';
 import { DEFAULT_OFFER_VALIDITY_DAYS, MAX_OFFER_LINES } from './offerLimits.js';
 import { choiceFields, serviceLinkFields } from './offerSchemas.js';
 

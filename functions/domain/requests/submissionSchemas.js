@@ -1,14 +1,14 @@
 /** Schemas of the Checkout form and of the request document that a client creates. */
 import * as z from 'zod';
 
-import { attachmentIdsSchema } from './attachments.js';
+import { attachmentIdsSchema } from '../attachments/attachmentSchemas.js';
 import {
   CONTACT_METHODS,
   INSTALLATION_OPTIONS,
   MAX_ADDRESS_LENGTH,
   MAX_CART_LINES,
-} from './constants.js';
-import { isPastDate } from './dates.js';
+} from '../constants.js';
+import { isPastDate } from '../dates.js';
 import {
   citySchema,
   createRequiredTextSchema,
@@ -19,10 +19,10 @@ import {
   nameSchema,
   noteSchema,
   phoneSchema,
-} from './fieldSchemas.js';
-import { lineSchema, requireLineIds } from './lines/lineSchemas.js';
-import { omitUndefined } from './objects.js';
-import { getPhoneKey } from './phone.js';
+} from '../fieldSchemas.js';
+import { lineSchema, requireLineIds } from '../lines/lineSchemas.js';
+import { omitUndefined } from '../objects.js';
+import { getPhoneKey } from '../phone.js';
 
 const contactFields = {
   name: nameSchema,
