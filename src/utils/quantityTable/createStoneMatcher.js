@@ -14,6 +14,7 @@ import {
   GENERIC_TOKENS,
   ORIGIN_TERM_BY_TOKEN,
   OTHER_MATERIAL_TOKENS,
+  ROOM_QUALIFIER_PATTERN,
   TYPE_BY_TOKEN,
 } from './vocabulary';
 
@@ -91,6 +92,13 @@ export function createStoneMatcher(searchIndex) {
             !GENERIC_TOKENS.has(terms[0]))),
       productIndexes: new Set(terms.flatMap((term) => termPostings.get(term).productIndexes)),
     };
+  }
+
+  /** A room's qualifier is not an unknown stone. It stays only when a product's name has it. */
+  function removeRoomQualifiers(text) {
+    return text.replace(ROOM_QUALIFIER_PATTERN, (qualifier) =>
+      tokenizeText(qualifier).some((token) => getWord(token)?.isKnown) ? qualifier : '',
+    );
   }
 
   /** Splits `text` into the runs of words that could be a name. */
@@ -183,7 +191,7 @@ export function createStoneMatcher(searchIndex) {
     const tokens = tokenizeText(text);
     if (tokens.some((token) => OTHER_MATERIAL_TOKENS.has(token)))
       return createFailure('stone-unknown', [], { isOtherMaterial: true });
-    const runs = splitNameRuns(text);
+    const runs = splitNameRuns(removeRoomQualifiers(text));
     const words = runs.flat();
     const contextWords = tokens.filter(isContextToken).map((token) => ({ terms: [token] }));
     const resolutions = runs

@@ -107,6 +107,13 @@ export const CONTEXT_TOKENS = createTokenSet(`
   thick thickness thk size sizes length width height high wide long area qty quantity depth deep mm cm sqm lm
   an the and or of to in on for with at as per by from all incl including complete ditto same above but`);
 
+/**
+ * Matches the definite noun after an indefinite room in normalized text, as in «غرفة الحارس». In
+ * «غرفة أونيكس» and «الغرفة الأونيكس», the second word may be a material.
+ */
+export const ROOM_QUALIFIER_PATTERN =
+  /(?<=(?:^|[ ول])(?:غرفه?|اوضه?|مكتب|قاعه) )(?<!(?:ال|لل)\S+ )ال[\u0621-\u064A]+/g;
+
 /** These two match the start of a cell's normalized text. */
 export const DITTO_PATTERN =
   /^(?:["'〃”“]+(?: |$)|\/\/|و?(?:مثله|شرحه|زيه|كالسابق|كسابقه|كالبند|(?:مثل|نفس|شرح) (?:البند|السابق|الخامه|النوع|ما قبله))|ditto\b|(?:same |all )?as (?:above|item)\b)/;

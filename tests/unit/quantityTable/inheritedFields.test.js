@@ -58,6 +58,16 @@ test.each([
     [HEADER, 'رخام جلالة', 'أرضيات|م2|40', 'ﺳﻴﻠﻔﻴﺎ|م2|20'],
     ['galala,40,m2,,,', 'silvia,20,m2,,,'],
   ],
+  [
+    "a room with any qualifier takes its heading's stone",
+    ['جلالة 30×30:', 'غرفة الحارس 9 م2', 'لقاعة الاجتماعات 40 م2'],
+    ['galala,9,m2,30,30,', 'galala,40,m2,30,30,'],
+  ],
+  [
+    "a stone's name after a room is not its qualifier",
+    ['جلالة:', 'الصالة 20 م2', 'غرفة أونيكس 9 م2', 'الغرفة الأونيكس 4 م2', 'غرفة السيلفيا 7 م2'],
+    ['galala,20,m2,,,', 'silvia,7,m2,,,', 'stone-unknown', 'stone-unknown'],
+  ],
   ['an ordinary word of a name is not that stone', ['مدخل الشركة 40 م2'], ['stone-unconfirmed']],
   [
     'labelled lines under a stone are one item',

@@ -1,6 +1,7 @@
 /** Builds a record's line, and lists every mention that no field used and nothing explains. */
 import { tokenizeText } from '@marmar/domain/tokenize';
 
+import { isCloseTo } from '../mentions/numbers';
 import { createWordPattern } from '../mentions/patterns';
 import { readDimensions } from './readDimensions';
 import { readQuantity, restatesQuantity } from './readQuantity';
@@ -79,6 +80,7 @@ function readOwnLine(record, sources) {
     (mention.type === 'layer' && thicknessMm !== undefined) ||
     // «حمام 6» may be an area, unless the quantity has its own cell.
     (mention.type === 'roomNumber' && amount.usedMentions[0]?.isColumn) ||
+    (mention.type === 'priceCalculation' && isCloseTo(mention.pricedQuantity, line.quantity)) ||
     restatesQuantity(mention, line, amount.usedMentions[0]) ||
     (sizing.surface && restatesQuantity(mention, { ...line, ...sizing.surface })) ||
     isInName(mention, match.product);

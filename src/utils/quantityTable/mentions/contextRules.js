@@ -61,6 +61,18 @@ export const LEADING_RULES = [
 
 /** These see only the numbers that no measure rule took. */
 export const TRAILING_RULES = [
+  // Without a currency, «× 120 = 720» may multiply the quantity by a number of rooms.
+  defineRule(
+    `(?<!${LETTER})[×x*] ?(${NUMBER})( ?${CURRENCY})? ?= ?(${NUMBER})( ?${CURRENCY})?`,
+    ([rateText, rateCurrency, totalText, totalCurrency], decimalSeparator) =>
+      rateCurrency || totalCurrency
+        ? {
+            type: 'priceCalculation',
+            pricedQuantity:
+              parseNumber(totalText, decimalSeparator) / parseNumber(rateText, decimalSeparator),
+          }
+        : null,
+  ),
   ...defineRules('irrelevant', [
     `(?:${NUMBER} ?${CURRENCY}|(?:${CURRENCY}|@|${matchWord(`(?:سعر|فيه)(?: ${ANY_UNIT})?|price|rate`)})[ :=]{0,3}${NUMBER}(?! ?${LENGTH_UNIT})(?: ?${CURRENCY})?)${PER_UNIT}`,
     `(?:${matchWord(
