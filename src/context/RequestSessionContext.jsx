@@ -28,7 +28,7 @@ function createSessionRegistry({ editStore, requestActionsApi, showToast }) {
         showToast(strings.edits.unsaved(isolateLtr(number)), {
           tone: 'error',
           action: {
-            label: strings.edits.openRequest,
+            label: strings.requests.open,
             onPress: () => router.navigate(`/admin/requests/${requestId}`),
           },
         }),

@@ -18,17 +18,14 @@ export const attachments = {
   sourceActions: { documents: 'أرفق ملفًا', library: 'أرفق صورة', camera: 'صوّر بالكاميرا' },
   photoName: 'صورة.jpg',
   count: { one: 'مرفق واحد', two: 'مرفقان', few: 'مرفقات', many: 'مرفقًا', other: 'مرفق' },
-  filesOnly: 'مخططات وملفات',
-  uploaded: 'تم الرفع',
+  filesOnly: 'مرفقات بلا بنود',
   uploading: 'جارٍ الرفع',
   pickAgain: 'اختره من جديد',
   pickOther: 'اختر ملفًا آخر',
   cancelUpload: (fileName) => `إلغاء رفع ${fileName}`,
-  remove: (fileName) => `إزالة ${fileName}`,
   open: (fileName) => `فتح ${fileName}`,
   removeTitle: 'إزالة المرفق؟',
-  removeMessage: 'يُحذف الملف من هذا الطلب، ولا يمكن استرجاعه.',
-  removeConfirm: 'إزالة',
+  removeMessage: 'يُحذف المرفق من هذا الطلب، ولا يمكن استعادته.',
 };
 
 export const attachmentErrors = {
@@ -40,7 +37,7 @@ export const attachmentErrors = {
   'attachment-expired': 'انتهت مدة حفظ المرفق قبل إرسال الطلب.',
   'attachments-uploading': 'يمكنك الإرسال حين يكتمل رفع المرفقات.',
   'attachments-failed': 'هناك مرفق لم يُرفع. أعد رفعه أو أزله قبل الإرسال.',
-  'guest-upload-limit': 'بلغ رفع الملفات دون حساب حدّه لهذا اليوم. سجّل الدخول لرفعه الآن.',
+  'guest-upload-limit': 'اكتمل اليوم حد رفع الملفات دون حساب. سجّل الدخول لترفع ملفك الآن.',
   'account-upload-limit': 'بلغت حد رفع الملفات لهذا اليوم. أعد المحاولة غدًا.',
   'camera-denied': 'اسمح لمرمر باستخدام الكاميرا من إعدادات الجهاز، أو اختر صورة محفوظة.',
 };

@@ -11,7 +11,6 @@ export const billImport = {
     ['أحمر أسوان', '120×33', '24', 'قطعة'],
   ],
   paste: 'لصق الخلايا',
-  pickFile: 'اختيار ملف',
   textLabel: 'أو الصق الجدول أو اكتبه هنا',
   textPlaceholder: 'جلالة 60×60 سمك 2 سم، 85 متر مربع',
   limits: (rowCountText, megabyteCount) =>
@@ -21,7 +20,6 @@ export const billImport = {
   discard: 'حذف الجدول',
   discardTitle: 'حذف هذا الجدول؟',
   discardMessage: 'ستُحذف صفوفه من المراجعة، ولن تتغير السلة.',
-  filtersLabel: 'حالة الصفوف',
   filters: {
     all: 'الكل',
     invalid: 'تحتاج إلى مراجعة',
@@ -39,17 +37,11 @@ export const billImport = {
     skipped: 'تم تخطيه',
     ignored: 'ليس بندًا',
   },
-  rowLabel: (rowNumber) => `الصف ${rowNumber}`,
   chooseStone: 'اختيار الخامة',
   changeStone: 'تغيير الخامة',
   skip: 'تخطي',
-  restore: 'استرجاع',
-  restoreIgnored: 'استرجاع كبند',
+  restoreIgnored: 'استعادة كبند',
   acceptRow: 'القراءة صحيحة',
-  counts: {
-    sheet: { one: 'ورقة واحدة', two: 'ورقتان', few: 'أوراق', many: 'ورقة', other: 'ورقة' },
-    column: { one: 'عمود واحد', two: 'عمودان', few: 'أعمدة', many: 'عمودًا', other: 'عمود' },
-  },
   hiddenContent: (countTexts) => `لم نستورد ما هو مخفي في الملف: ${countTexts.join('، ')}.`,
   alreadyInCart: (rowCountText) =>
     `في السلة من قبل: ${rowCountText}. ستُجمع الكميتان، فتخطَّ ما سبق أن أضفته.`,

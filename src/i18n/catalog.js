@@ -2,7 +2,6 @@ export const catalog = {
   searchLabel: 'ابحث بالاسم أو اللون أو المنشأ',
   recentSearches: 'آخر ما بحثت عنه',
   clearRecentSearches: 'مسح السجل',
-  allCategories: 'الكل',
   filters: 'الفلاتر',
   activeFilters: 'ما اخترته',
   otherFilters: 'اختيارات أخرى',

@@ -3,8 +3,7 @@ import { strings } from './index';
 
 /** Display text for any form value, as it was typed. */
 export function formatEditValue(value) {
-  if (typeof value === 'boolean')
-    return value ? strings.edits.checkedValue : strings.edits.uncheckedValue;
+  if (typeof value === 'boolean') return value ? strings.common.yes : strings.common.no;
   const text =
     value && typeof value === 'object'
       ? joinDetails(Object.values(value).map(formatEditValue))

@@ -10,12 +10,9 @@ export const edits = {
   dismiss: 'إخفاء التغييرات',
   emptyValue: '(فارغ)',
   absentElement: '(غير موجود)',
-  checkedValue: 'نعم',
-  uncheckedValue: 'لا',
   unsaved: (requestNumber) => `لم يُحفظ تعديلك على الطلب ${requestNumber}.`,
-  openRequest: 'فتح الطلب',
   erased: (requestNumber) =>
-    `حُذفت بيانات عميل الطلب ${requestNumber}، وحُذف معها تعديلك الذي لم يُحفظ.`,
+    `مُحيت بيانات عميل الطلب ${requestNumber}، وحُذف معها تعديلك الذي لم يُحفظ.`,
   sentByColleague: 'لم يُرسل عرضك، لأن زميلًا أرسل عرضًا آخر قبلك.',
   typedPriceKept: (priceText) => `بقي السعر المكتوب. سعر القائمة بعد التعديل ${priceText}.`,
 };

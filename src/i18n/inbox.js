@@ -2,7 +2,6 @@ import { MAX_FOLLOW_UP_DAYS, MAX_SELECTED_REQUEST_COUNT } from '@marmar/domain/i
 
 export const inbox = {
   search: 'اسم أو مشروع أو رقم',
-  phoneRequest: 'طلب هاتفي',
   viewFilter: 'الطلبات المعروضة',
   otherViews: 'باقي الحالات',
   views: { all: 'الكل', followUp: 'للمتابعة', flagged: 'مشتبه فيها', spam: 'وهمية' },
@@ -30,10 +29,8 @@ export const inbox = {
 };
 
 export const inboxRow = {
-  filesOnly: 'مرفقات بلا بنود',
   samples: 'عينات فقط',
   withOthers: (stoneName) => `${stoneName} وغيرها`,
-  about: (text) => `نحو ${text}`,
   moreThan: (text) => `أكثر من ${text}`,
   neededBy: (dayText) => `التوريد: ${dayText}`,
   waiting: 'ينتظر أول رد',
@@ -49,7 +46,6 @@ export const inboxSelection = {
   stop: 'إنهاء التحديد',
   title: (count) => (count > 0 ? `المحدد: ${count}` : 'حدّد الطلبات'),
   selectAll: 'تحديد الكل',
-  clear: 'مسح التحديد',
   limit: `يحدد «تحديد الكل» أحدث ${MAX_SELECTED_REQUEST_COUNT} طلب فقط.`,
   assign: 'إسناد',
   assignTitle: 'المسؤول عن الطلبات',
@@ -61,7 +57,7 @@ export const spam = {
   mark: 'إلغاء كطلب وهمي',
   markHint: 'يخرج من القائمة والتقارير بلا إشعار',
   confirmTitle: (text) => `${text}: إلغاء كطلب وهمي؟`,
-  confirmMessage: 'يخرج الطلب الوهمي من القائمة والتقارير، ولا يُبلَّغ أحد. لا رجوع في ذلك.',
+  confirmMessage: 'يخرج الطلب الوهمي من القائمة والتقارير، ولا يُبلَّغ أحد. لا يمكن التراجع عن ذلك.',
   handledWarning: (countText) => `تنبيه: بينها ما بدأ الفريق العمل عليه (${countText}).`,
   burstWarning: 'تنبيه: قد يكون بينها عميل حقيقي أرسل في الوقت نفسه. راجع الأسماء قبل الإلغاء.',
   outliersKept: (countText) =>
@@ -100,7 +96,7 @@ export const guestErasure = {
   eraseHint: 'إن طلب ذلك. يشمل كل طلباته.',
   confirmTitle: (name) => `محو بيانات ${name}؟`,
   confirmMessage: (phone) =>
-    `من كل طلب زائر بالرقم ${phone} تُمحى بيانات التواصل والمرفقات وما كتبه والملاحظات الداخلية. تبقى البنود والمبالغ، ولا يمكن إرسال عرض إليه بعدها. لا رجوع في ذلك.`,
+    `من كل طلب زائر بالرقم ${phone} تُمحى بيانات التواصل والمرفقات وما كتبه والملاحظات الداخلية. تبقى البنود والمبالغ، ولا يمكن إرسال عرض إليه بعدها. لا يمكن التراجع عن ذلك.`,
   confirm: 'محو نهائي',
   erased: (countText) => `مُحيت بيانات الزائر: ${countText}`,
 };
@@ -115,5 +111,5 @@ export const inboxErrors = {
   'follow-up-range': `اختر يومًا من اليوم وحتى ${MAX_FOLLOW_UP_DAYS} يومًا بعده`,
   'sender-has-account': 'صار هذا الطلب في حساب عميل، وتُمحى بياناته بحذف الحساب.',
   'guest-request-limit':
-    'اكتمل اليوم عدد الطلبات التي نستقبلها بلا حساب. سلتك محفوظة، ويمكنك إرسالها من حسابك.',
+    'اكتمل اليوم عدد الطلبات التي نستقبلها دون حساب. سلتك محفوظة، ويمكنك إرسالها من حسابك.',
 };

@@ -34,7 +34,7 @@ export function formatEstimate({ amount, unpricedLineCount }) {
   const amountText = formatMoney(Math.round(amount));
   return unpricedLineCount > 0
     ? strings.inboxRow.moreThan(amountText)
-    : strings.inboxRow.about(amountText);
+    : strings.common.approximately(amountText);
 }
 
 export function formatHistorySummary({ requests, hasMore }) {

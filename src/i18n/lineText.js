@@ -91,7 +91,7 @@ export function formatLineMeasures(line, product) {
     areaM2 && line.unit !== 'm2' && formatMeasure(areaM2, strings.units.m2),
     weightKg >= 1 && formatMeasure(Math.round(weightKg), 'kg'),
   ]);
-  return measuresText && strings.cart.approximately(measuresText);
+  return measuresText && strings.common.approximately(measuresText);
 }
 
 /** Says what of `line` is larger than the slab of `product`, or returns an empty string. */

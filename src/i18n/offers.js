@@ -26,12 +26,12 @@ export const offerRevision = {
 };
 
 export const offerLines = {
-  emptyHint: 'أضف الخامات من المخططات المرفقة، أو الصق المقايسة.',
+  emptyHint: 'أضف الخامات من المخططات المرفقة، أو الصق جدول الكميات.',
   services: 'الخدمات',
   addStone: 'إضافة خامة',
   addToOffer: 'أضف إلى العرض',
-  pasteBill: 'لصق مقايسة',
-  billText: 'الصق صفوف المقايسة من Excel أو من رسالة',
+  pasteBill: 'لصق جدول كميات',
+  billText: 'الصق جدول الكميات من Excel أو من رسالة',
   addRows: (rowCountText) => `أضف إلى العرض (${rowCountText})`,
   invalidRows: (rowCountText) => `صحّح أو تخطَّ ما لم يُفهم: ${rowCountText}`,
   listedService: 'من القائمة',
@@ -43,10 +43,8 @@ export const offerLines = {
   makeRequired: 'احسبه ضمن الإجمالي',
   choiceHint: 'خارج الإجمالي حتى يختاره العميل',
   removeLine: 'حذف البند',
-  unit: 'الوحدة',
   lumpSum: 'مقطوعية',
   serviceOf: (lineName) => `مع ${lineName}`,
-  missingPrice: 'بلا سعر',
   zeroPrice: 'مجانًا',
   updateServices: 'تحديث',
   serviceDifferences: {

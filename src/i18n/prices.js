@@ -13,8 +13,6 @@ export const listPrices = {
   loadFailed: 'تعذّر تحميل السعر',
   categoryFilter: 'القسم',
   typeFilter: 'النوع',
-  anyValue: 'الكل',
-  showProducts: (countText) => `عرض النتائج (${countText})`,
 };
 
 export const priceAdjustment = {
@@ -47,7 +45,6 @@ export const priceAdjustment = {
   compounds: (detailsText) => `سبق اليوم تعديل آخر: ${detailsText}. النسبة الجديدة تُحسب فوقه.`,
   running: 'جارٍ تعديل الأسعار',
   unfinished: 'تعديل أسعار لم يكتمل بعد',
-  progress: (doneText, totalText) => `تم ${doneText} من ${totalText}`,
   resume: 'إكمال التعديل',
   resumeHint: 'الإكمال يعدّل الخامات الباقية فقط.',
   complete: 'تم تعديل الأسعار',

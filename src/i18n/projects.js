@@ -11,7 +11,6 @@ export const projects = {
   namePlaceholder: 'مثل: فيلا التجمع',
   rename: 'تغيير الاسم',
   renameProject: (name) => `تغيير اسم ${name}`,
-  deleteProject: (name) => `حذف ${name}`,
   deleteTitle: (name) => `حذف «${name}»؟`,
   deleteMessage: 'يُحذف المشروع وكل ما لم يُرسل منه. طلباتك المرسلة لا تتأثر.',
   confirmDeletion: 'حذف المشروع',

@@ -11,14 +11,16 @@ export const requests = {
   signInHint: 'ادخل بالحساب الذي أرسلت منه الطلب، ونعيدك إلى هنا.',
   accessDeniedTitle: 'لا يمكنك عرض هذا الطلب',
   accessDeniedHint: 'الطلب يخص حسابًا آخر، أو أن الرابط غير صحيح.',
+  open: 'فتح الطلب',
   goToMyRequests: 'عرض طلباتي',
   statusHints: {
-    submitted: 'وصلنا طلبك، وسيراجعه فريق المبيعات قريبًا.',
+    submitted: 'سيراجعه فريق المبيعات قريبًا.',
     under_review: 'نراجع الخامات والكميات، ثم نتواصل معك.',
     contacted: 'نجهّز عرض السعر، وسيظهر هنا فور إرساله.',
   },
   offerWithdrawn: 'نعدّل عرض السعر الآن، وسيظهر العرض الجديد هنا.',
   cancel: 'إلغاء الطلب',
+  keep: 'إبقاء الطلب',
   cancelTitle: (number) => `إلغاء الطلب ${number}؟`,
   cancelMessage: 'لن يراجعه فريق المبيعات، ولا يمكن التراجع عن الإلغاء.',
   cancelled: 'أُلغي طلبك',
@@ -98,7 +100,6 @@ export const offer = {
 export const replacement = {
   replacedBy: (number) => `حلّ الطلب ${number} محل هذا الطلب`,
   replaces: (number) => `يحلّ محل الطلب ${number}`,
-  open: 'فتح الطلب',
   confirmMessage: (number) =>
     `يحلّ طلب برقم جديد محل ${number}، وتنتقل إليه البنود والأسعار والملاحظة الداخلية وردود العميل. ينتهي العرض الحالي ولا يمكن قبوله بعد ذلك.`,
 };

@@ -24,7 +24,6 @@ export const textureAdmin = {
   open: 'المعاينات',
   batchHint: 'اختر لكل خامة صورة مستوية يملؤها سطحها، لنصنع منها المعاينات.',
   selectFirstImages: 'اختيار الصورة الأولى للكل',
-  clearSelection: 'إلغاء الاختيار',
   start: (productCount) => `إنشاء المعاينات (${productCount})`,
   progress: (doneCount, totalCount) => `جارٍ إنشاء المعاينات: اكتمل ${doneCount} من ${totalCount}`,
   cancel: 'إيقاف',

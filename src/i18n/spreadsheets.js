@@ -21,8 +21,7 @@ export const catalogImport = {
   title: 'استيراد وتصدير',
   importTitle: 'استيراد من جدول',
   importHint: (rowCountText) =>
-    `قائمة أسعار المورّد كما هي، أو ملف صدّرته من هنا. Excel أو ODS أو CSV، بالعربية أو الإنجليزية، حتى ${rowCountText}. تراجع كل تغيير قبل حفظه.`,
-  pickFile: 'اختيار ملف',
+    `قائمة أسعار المورّد كما هي، أو ملف صدّرته من هنا. Excel أو ODS أو CSV، بالعربية أو الإنجليزية، حتى ${rowCountText}. ستراجع كل تغيير قبل حفظه.`,
   pickAnotherFile: 'اختيار ملف آخر',
   exportTitle: 'تصدير إلى Excel',
   exportHint: 'كل الخامات بأسعارها في ملف واحد. عدّله ثم استورده هنا، فلا يتغير إلا ما عدّلته.',
@@ -38,10 +37,8 @@ export const catalogImport = {
     'في المعاينة تصحّح الأعمدة، وتكمل ما ينقص الخامات الجديدة.',
     'لا يُحذف سعر أو سُمك، ولا تُؤرشف خامة، إلا بتأكيد منفصل. الصور لا تتغير.',
   ],
-  filterLabel: 'حالة الصفوف',
   statuses: { invalid: 'للمراجعة', new: 'جديدة', changed: 'معدّلة', unchanged: 'بلا تغيير' },
   emptyFilter: 'لا توجد صفوف بهذه الحالة.',
-  rowNumber: (rowNumber) => `الصف ${rowNumber}`,
   rowNumbers: (numbersText) => `الصفوف ${numbersText}`,
   unnamed: 'بلا اسم',
   emptyValue: 'فارغ',
@@ -53,7 +50,6 @@ export const catalogImport = {
   hiddenContent: (partsText) => `لم نقرأ المخفي في الملف: ${partsText}. أظهره إن أردت استيراده.`,
   largeChanges: (namesText) => `أسعار تضاعفت أو هبطت إلى النصف، فراجعها: ${namesText}`,
   hiddenSheet: (sheetName) => `الورقة ${quoteText(sheetName)}`,
-  columnCounts: { one: 'عمود واحد', two: 'عمودان', few: 'أعمدة', many: 'عمودًا', other: 'عمود' },
   baselineMissing:
     'لا يبيّن هذا الملف ما عدّلته فيه، فنطبّق كل خلاياه. راجع «معدّلة» كي لا تلغي تعديلًا أحدث لزميل.',
   inferredColumns: 'لم نتعرف على صف العناوين، فاستنتجنا الأعمدة من محتواها. راجعها من «الأعمدة».',
@@ -63,7 +59,6 @@ export const catalogImport = {
   invalidRowsSkipped: 'لن تُستورد هذه الصفوف حتى تكملها هنا، أو تصحّحها في الملف.',
   confirm: (countText) => `تأكيد الاستيراد (${countText})`,
   progressLabel: 'تقدم الاستيراد',
-  progress: (doneText, totalText) => `تم ${doneText} من ${totalText}`,
   doneTitle: 'اكتمل الاستيراد',
   doneSummary: (newText, changedText) => `خامات جديدة: ${newText} · خامات معدّلة: ${changedText}`,
   remainingRows: 'لم تُستورد الصفوف التالية.',
@@ -106,7 +101,7 @@ export const importFill = {
   link: 'ربط بخامة موجودة',
   linkTitle: (name) => `أي خامة هي ${quoteText(name)}؟`,
   confirmNew: 'إضافتها خامة جديدة',
-  undo: 'إلغاء ما أكملته',
+  undo: 'تراجع عن الإكمال',
   apply: 'تطبيق',
   missingCategory: (name) => `لا يوجد قسم باسم ${quoteText(name)}.`,
   askAdmin: (namesText) =>
@@ -160,8 +155,7 @@ export const catalogImportErrors = {
   'sheet-category-archived': 'هذا القسم مؤرشف. اختر قسمًا آخر.',
   'sheet-thickness-ambiguous': 'اكتب السُمك بالسنتيمتر أو المليمتر مع وحدته، مثل 1.8 سم أو 20 مم',
   'sheet-price-thickness-missing': 'لا نعرف لأي سُمك هذا السعر',
-  'sheet-price-thickness-unavailable':
-    'هذا السُمك ليس من سماكات الخامة. أضفه إلى عمود السمك أو امسح السعر.',
+  'sheet-price-thickness-unavailable': 'ليس للخامة هذا السُمك. أضفه إلى عمود السمك أو امسح السعر.',
   'sheet-id-unknown': 'لا توجد خامة بهذا المعرّف',
   'sheet-name-ambiguous': 'أكثر من خامة تحمل هذا الاسم. حدّد التشطيب أو اختر الخامة.',
   'sheet-duplicate-row': ({ rowNumber }) =>

@@ -92,6 +92,8 @@ export const counts = {
   product: { one: 'خامة واحدة', two: 'خامتان', few: 'خامات', many: 'خامة', other: 'خامة' },
   request: { one: 'طلب واحد', two: 'طلبان', few: 'طلبات', many: 'طلبًا', other: 'طلب' },
   row: { one: 'صف واحد', two: 'صفان', few: 'صفوف', many: 'صفًا', other: 'صف' },
+  column: { one: 'عمود واحد', two: 'عمودان', few: 'أعمدة', many: 'عمودًا', other: 'عمود' },
+  sheet: { one: 'ورقة واحدة', two: 'ورقتان', few: 'أوراق', many: 'ورقة', other: 'ورقة' },
   image: { one: 'صورة واحدة', two: 'صورتان', few: 'صور', many: 'صورة', other: 'صورة' },
   slab: { one: 'لوح واحد', two: 'لوحان', few: 'ألواح', many: 'لوحًا', other: 'لوح' },
   piece: { one: 'قطعة واحدة', two: 'قطعتان', few: 'قطع', many: 'قطعة', other: 'قطعة' },

@@ -12,9 +12,7 @@ import { formatNumber, isolateLtr } from './numbers';
 export const phoneRequest = {
   title: 'طلب هاتفي',
   customer: 'بيانات العميل',
-  lines: 'البنود',
   copyCart: (lineCountText) => `نسخ بنود سلتي (${lineCountText})`,
-  addLine: 'إضافة خامة',
   emptyHint: 'أضف الخامات والكميات التي يطلبها العميل.',
   create: 'تسجيل الطلب',
   created: (number) => `سُجّل الطلب ${number}`,

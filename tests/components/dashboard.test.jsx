@@ -183,7 +183,7 @@ test('warns about an unsaved note at sign-out, and then removes it from the devi
 
   await pressControl('button', 'تسجيل الخروج');
   await screen.findByText(/Q-000001.* والخروج يحذفه/);
-  await pressControl('button', 'تراجع');
+  await pressControl('button', 'إلغاء');
   expect(await readEdits()).toMatchObject({ 'staff/r1': { internalNote: { value: 'يقبل خصمًا' } } });
 
   await pressControl('button', 'تسجيل الخروج');

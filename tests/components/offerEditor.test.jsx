@@ -165,9 +165,9 @@ test("says by how much an alternative's installation differs from its base line'
 });
 
 async function pasteBill() {
-  await pressButton('لصق مقايسة');
+  await pressButton('لصق جدول كميات');
   await fireEventAsync.changeText(
-    await screen.findByLabelText(/^الصق صفوف المقايسة/),
+    await screen.findByLabelText(/^الصق جدول الكميات/),
     'الخامة\tالكمية\tالوحدة\tالسمك\nجلالة\t120\tم2\t2 سم',
   );
   await pressButton('مراجعة الصفوف');

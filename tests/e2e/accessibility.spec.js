@@ -53,7 +53,7 @@ test("a guest's cart, checkout and account screens have no serious axe violation
   await getButton(page, 'إتمام الطلب').click();
   await auditAfterPress('إرسال الطلب', page.getByText('أدخل المدينة'));
   await fillGuestDetails(page);
-  await auditAfterPress('إرسال الطلب', getHeading(page, 'وصلنا طلبك'));
+  await auditAfterPress('إرسال الطلب', getHeading(page, 'استلمنا طلبك'));
 
   await auditRoute('/import', getButton(page, 'لصق الخلايا'));
   await page.getByRole('textbox').fill(BILL_TEXT);

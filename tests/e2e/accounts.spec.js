@@ -32,7 +32,7 @@ test('a guest registers, verifies the email and edits the profile', async ({
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(verificationNotice).toBeHidden();
 
-  await page.getByRole('switch', { name: 'تنبيهات الطلبات' }).click();
+  await page.getByRole('switch', { name: 'إشعارات الطلبات' }).click();
   await clickButton(page, 'تعديل البيانات');
   await getTextbox(page, 'الشركة').fill('شركة تجريبية');
   await getTextbox(page, 'المدينة').fill('الجيزة');
@@ -119,7 +119,7 @@ test('the user stays signed in after a reload, also with no connection to the se
   const user = await createUser();
   await signIn(page, user, '/profile');
   await page.reload();
-  await expect(page.getByRole('switch', { name: 'تنبيهات الطلبات' })).toBeEnabled();
+  await expect(page.getByRole('switch', { name: 'إشعارات الطلبات' })).toBeEnabled();
 
   consoleMonitor.allowNetworkFailures();
   const serverPorts = ['auth', 'firestore'].map(getEmulatorPort);

@@ -102,7 +102,7 @@ test('unread text is highlighted and accepted, a unit is chosen, and an ignored 
   await getRow(page, 1).getByRole('button', { name: 'القراءة صحيحة' }).click();
   await page.getByRole('radio', { name: 'متر طولي' }).click();
   await page.getByRole('radio', { name: 'عناوين وإجماليات' }).click();
-  await getRow(page, 3).getByRole('button', { name: 'استرجاع كبند' }).click();
+  await getRow(page, 3).getByRole('button', { name: 'استعادة كبند' }).click();
   await confirmImport(page);
   await expect(page.getByRole('listitem')).toHaveText([/جلالة/, /سيلفيا/, /سماحة/]);
 });

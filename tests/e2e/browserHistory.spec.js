@@ -50,5 +50,5 @@ test('Enter walks the Checkout fields, and Back from the confirmation skips the 
   expect(await isUnloadGuarded(page)).toBe(false);
   await page.goBack();
   await expect(page).toHaveURL('/cart');
-  await expect(page.getByText(/وصلنا طلبك رقم/)).toContainText(number);
+  await expect(page.getByText(/استلمنا طلبك رقم/)).toContainText(number);
 });

@@ -119,7 +119,7 @@ test('a request that never left the device is sent at the next start', async ({
 
   await page.unrouteAll();
   await page.goto('/cart');
-  await expect(page.getByText(/وصلنا طلبك رقم/)).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText(/استلمنا طلبك رقم/)).toBeVisible({ timeout: 30_000 });
   expect(await findRequests(backend, 'phoneKey', getPhoneKey(phone))).toHaveLength(1);
 });
 

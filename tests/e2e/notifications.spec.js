@@ -107,7 +107,7 @@ test('the list and the badge work without push permission, and a tap opens the r
   await notifyOfEarlierRequest('contacted');
   await page.getByRole('button', { name: 'الإشعارات، 22' }).click();
   await page.getByRole('button', { name: 'تفعيل' }).click();
-  await expect(page.getByText('التنبيهات محظورة')).toBeVisible();
+  await expect(page.getByText('الإشعارات محظورة')).toBeVisible();
 
   await notifyOfStep('offer_sent');
   const offerNotification = page.getByRole('button', { name: 'تم إرسال العرض' });
@@ -118,7 +118,7 @@ test('the list and the badge work without push permission, and a tap opens the r
   await expect(offerNotification).not.toHaveAccessibleName(/غير مقروء/);
   await page.getByRole('button', { name: 'تم التواصل' }).nth(18).scrollIntoViewIfNeeded();
   await expect(page.getByRole('button', { name: request.number })).toHaveCount(23);
-  await page.getByRole('button', { name: 'قراءة الكل' }).click();
+  await page.getByRole('button', { name: 'تحديد الكل كمقروء' }).click();
   await expect(page.getByRole('button', { name: 'غير مقروء' })).toHaveCount(0);
   expect(await readTokens(backend, user)).toEqual([]);
 

@@ -26,7 +26,7 @@ test('staff raise the filtered prices once despite a double tap and a lost reply
   await getButton('الفلاتر').click();
   await page.getByRole('radio', { name: 'رخام', exact: true }).click();
   await page.getByRole('radio', { name: category.nameAr }).click();
-  await getButton('عرض النتائج (1)').click();
+  await getButton('عرض النتائج: 1').click();
   await expect(getListPrice('650')).toBeVisible();
 
   await page.route('**/adjustPrices', (route) => route.fetch().then(() => route.abort()), {

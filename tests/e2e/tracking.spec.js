@@ -23,13 +23,15 @@ test('a signed-in submission appears in My Requests as submitted', async ({ page
   await getButton(page, 'إرسال الطلب').click();
   const number = await readConfirmedNumber(page);
   await getButton(page, 'تتبّع الطلب').click();
-  await expect(getTimelineSteps(page)).toHaveText([/تم الإرسال/]);
+  await expect(getTimelineSteps(page)).toHaveText([/استلمنا طلبك/]);
   expect(await page.getByText('<b>x</b>').innerText()).toBe(notes);
   await expect(page.getByText('<b>x</b>')).toHaveCSS('unicode-bidi', 'plaintext');
 
   await getButton(page, 'رجوع').click();
   await page.getByRole('tab', { name: 'طلباتي' }).click();
-  await expect(page.getByRole('link', { name: number })).toHaveText(/تم الإرسال.*جلالة.*بند واحد/);
+  await expect(page.getByRole('link', { name: number })).toHaveText(
+    /استلمنا طلبك.*جلالة.*بند واحد/,
+  );
 });
 
 test('a customer cancels a submitted request, and staff can no longer change it', async ({
@@ -43,7 +45,7 @@ test('a customer cancels a submitted request, and staff can no longer change it'
   await signIn(page, user, `/request/${request.id}`);
   await getButton(page, 'إلغاء الطلب').click();
   await getButton(page.getByRole('dialog'), 'إلغاء الطلب').click();
-  await expect(getTimelineSteps(page)).toHaveText([/تم الإرسال/, /ملغي/]);
+  await expect(getTimelineSteps(page)).toHaveText([/استلمنا طلبك/, /ملغي/]);
   await expect(getButton(page, 'إلغاء الطلب')).toBeHidden();
 
   const staffClient = await createClient({ user: await createUser({ role: 'staff' }) });

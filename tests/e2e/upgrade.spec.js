@@ -21,7 +21,7 @@ test('a device of version 1.1.0 opens whole, and its pending submission is numbe
   );
 
   await page.goto('/cart');
-  await expect(page.getByText(/وصل طلبك السابق رقم/)).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText(/استلمنا طلبك السابق رقم/)).toBeVisible({ timeout: 30_000 });
   await page.reload();
   await expect(page.getByRole('listitem')).toHaveAccessibleName('جلاكسي');
   await page.goto('/favorites');

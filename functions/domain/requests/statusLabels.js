@@ -1,6 +1,6 @@
 /** Arabic text of each status and of `getStepName`, for the app and the server's notifications. */
 export const STATUS_LABELS = {
-  submitted: 'تم الإرسال',
+  submitted: 'استلمنا طلبك',
   under_review: 'قيد المراجعة',
   contacted: 'تم التواصل',
   offer_sent: 'تم إرسال العرض',

@@ -17,7 +17,7 @@ export function PhoneRequestLines({ lines }) {
     <CatalogGate skeleton={<SkeletonList rowCount={1} />}>
       {lines.length === 0 && <AppText color="muted">{strings.phoneRequest.emptyHint}</AppText>}
       <CartLineGroups lines={lines} />
-      <AddLineButton label={strings.phoneRequest.addLine} />
+      <AddLineButton label={strings.offerLines.addStone} />
       {lines.length === 0 && cartLines.length > 0 && (
         <AppButton
           variant="text"

@@ -79,7 +79,7 @@ export function ServicePricesForm({ storedSettings }) {
               name={`servicePrices.${id}`}
               label={SERVICES[id].label}
               hint={texts.perUnit(isolateLtr(strings.units[SERVICES[id].unit]))}
-              placeholder={strings.offerLines.missingPrice}
+              placeholder={strings.listPrices.unpriced}
               suffix={strings.common.currency}
             />
           ))}

@@ -19,7 +19,7 @@ function RemovableAttachment({ requestId, attachment }) {
     const isConfirmed = await confirmAction({
       title: strings.attachments.removeTitle,
       message: strings.attachments.removeMessage,
-      confirmLabel: strings.attachments.removeConfirm,
+      confirmLabel: strings.common.remove,
       isDestructive: true,
     });
     if (isConfirmed)
@@ -34,7 +34,7 @@ function RemovableAttachment({ requestId, attachment }) {
           variant="plain"
           icon="trash-outline"
           color="muted"
-          label={strings.attachments.remove(attachment.fileName)}
+          label={strings.common.removeNamed(attachment.fileName)}
           isDisabled={removeAction.isPending}
           onPress={removeAction.run}
         />

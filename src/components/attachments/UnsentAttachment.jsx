@@ -51,7 +51,7 @@ function UploadFailure({ file, error, onPickAgain }) {
 export function UnsentAttachment({ attachment, file, isUploading, error, onPickAgain, onRemove }) {
   const styles = useThemedStyles(createStyles);
   const { uploadId, fileName } = attachment;
-  const statusText = isUploading ? strings.attachments.uploading : strings.attachments.uploaded;
+  const statusText = isUploading ? strings.attachments.uploading : strings.common.uploaded;
   return (
     <Row role="listitem" gap="xs" align="flex-start" style={styles.row}>
       <FileSummary
@@ -69,7 +69,7 @@ export function UnsentAttachment({ attachment, file, isUploading, error, onPickA
         label={
           isUploading
             ? strings.attachments.cancelUpload(fileName)
-            : strings.attachments.remove(fileName)
+            : strings.common.removeNamed(fileName)
         }
         onPress={onRemove}
       />

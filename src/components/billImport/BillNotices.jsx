@@ -6,8 +6,6 @@ import { formatCount } from '../../i18n/format';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, Notice } from '../ui';
 
-const HIDDEN_COUNT_FORMS = { ...strings.billImport.counts, row: strings.counts.row };
-
 export function BillNotices({
   hiddenCounts = {},
   hasOverflow,
@@ -17,7 +15,7 @@ export function BillNotices({
 }) {
   const hiddenTexts = Object.entries(hiddenCounts)
     .filter(([, count]) => count > 0)
-    .map(([kind, count]) => formatCount(count, HIDDEN_COUNT_FORMS[kind]));
+    .map(([kind, count]) => formatCount(count, strings.counts[kind]));
   return (
     <Column gap="gutter">
       {hiddenTexts.length > 0 && (

@@ -76,7 +76,7 @@ export function BillReview() {
         />
       }
       header={
-        <ChipRow role="radiogroup" aria-label={strings.billImport.filtersLabel}>
+        <ChipRow role="radiogroup" aria-label={strings.common.rowStatus}>
           {Object.entries(groups)
             .filter(([, entries]) => entries.length > 0)
             .map(([filter, entries]) => (

@@ -70,7 +70,7 @@ export const BillRowCard = memo(function BillRowCard({
 }) {
   const styles = useThemedStyles(createStyles);
   const product = useProduct(row.productId);
-  const rowLabel = joinDetails([row.sheetName, strings.billImport.rowLabel(row.rowNumber)]);
+  const rowLabel = joinDetails([row.sheetName, strings.common.rowNumber(row.rowNumber)]);
   const isValid = status === 'included' || status === 'postponed';
   const tagStatus = isInCart ? 'inCart' : status;
   const title = product ? formatLineTitle({ ...row.line, productName: product.nameAr }) : rowLabel;
@@ -128,7 +128,7 @@ export const BillRowCard = memo(function BillRowCard({
         {status === 'ignored' &&
           renderAction(strings.billImport.restoreIgnored, () => onRestore(row))}
         {status === 'skipped' &&
-          renderAction(strings.billImport.restore, () => onUpdate(row.id, { decision: 'include' }))}
+          renderAction(strings.common.restore, () => onUpdate(row.id, { decision: 'include' }))}
         {(isValid || status === 'invalid') && (
           <>
             {renderAction(

@@ -84,7 +84,7 @@ export function BillSource() {
             <AppButton
               variant="secondary"
               icon="document-outline"
-              label={strings.billImport.pickFile}
+              label={strings.common.pickFile}
               onPress={() => readAction.run(readFile)}
             />
           </FieldRow>

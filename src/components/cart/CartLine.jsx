@@ -40,7 +40,7 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
         variant="plain"
         icon="create-outline"
         color="primary"
-        label={strings.cart.editLine(title)}
+        label={strings.common.editNamed(title)}
         onPress={() => setSheetName('edit')}
       />
       {!errorCode && (
@@ -67,7 +67,7 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
           variant="plain"
           icon="trash-outline"
           color="muted"
-          label={strings.cart.removeLine(title)}
+          label={strings.common.deleteNamed(title)}
           onPress={() => removeWithUndo(line.id, title)}
         />
       </Row>

@@ -18,7 +18,7 @@ export function ReceiptNotice({ isCartEmpty }) {
       tone="success"
       message={formatMessage(isolateLtr(receipt.number))}
       action={{
-        label: strings.cart.showSubmission,
+        label: strings.common.show,
         onPress: () => router.navigate('/checkout/success'),
       }}
     />

@@ -19,7 +19,7 @@ export function SubmissionStatus({ isCartEmpty }) {
           tone="warning"
           message={strings.cart.pendingNotice}
           action={{
-            label: strings.cart.showSubmission,
+            label: strings.common.show,
             onPress: () => router.navigate('/checkout'),
           }}
         />

@@ -21,7 +21,7 @@ const CategoryChips = memo(function CategoryChips({ filters, onChange }) {
     <ChipRow role="group" aria-label={strings.home.categories}>
       <Chip
         role="checkbox"
-        label={strings.catalog.allCategories}
+        label={strings.common.all}
         isSelected={filters.categoryId.length === 0}
         onPress={() => selectCategories([])}
       />

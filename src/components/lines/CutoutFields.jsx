@@ -31,7 +31,7 @@ function CutoutRow({ cutout, runCount, onChange, onRemove }) {
         variant="plain"
         icon="trash-outline"
         color="muted"
-        label={strings.lines.remove(cutoutText)}
+        label={strings.common.deleteNamed(cutoutText)}
         onPress={onRemove}
       />
     </Row>

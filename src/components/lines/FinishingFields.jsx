@@ -5,7 +5,7 @@ import { strings } from '../../i18n';
 import { createOptions, FormChoiceField } from '../form';
 
 const EDGE_OPTIONS = [
-  { value: '', label: strings.lines.anyEdge },
+  { value: '', label: strings.common.unspecified },
   ...createOptions(EDGE_PROFILES, strings.edgeProfiles),
 ];
 

@@ -13,7 +13,7 @@ export function ThicknessField({
       value: String(thicknessMm),
       label: formatMeasure(thicknessMm, 'mm'),
     })),
-    { value: '', label: strings.cart.anyThickness },
+    { value: '', label: strings.common.unspecified },
   ];
   return <FormChoiceField {...{ control, name, label, options }} />;
 }

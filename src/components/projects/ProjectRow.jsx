@@ -65,7 +65,7 @@ export function ProjectRow({ list, onSelect, onRename, onDelete }) {
         variant="plain"
         icon="trash-outline"
         color="muted"
-        label={strings.projects.deleteProject(name)}
+        label={strings.common.deleteNamed(name)}
         onPress={onDelete}
       />
     </Row>

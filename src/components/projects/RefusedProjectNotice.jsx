@@ -16,7 +16,7 @@ export function RefusedProjectNotice() {
       tone="warning"
       message={strings.projects.refusedNotice(formatListName(list))}
       action={{
-        label: strings.cart.showSubmission,
+        label: strings.common.show,
         onPress: () => applyUpdate(selectList, list.id),
       }}
     />

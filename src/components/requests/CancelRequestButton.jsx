@@ -5,8 +5,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useObservedAction } from '../../hooks/useObservedAction';
 import { strings } from '../../i18n';
-import { isolateLtr } from '../../i18n/numbers';
 import { OnlineButton, useConfirmation } from '../ui';
+import { createCancelConfirmation } from './createCancelConfirmation';
 
 export function CancelRequestButton({ request }) {
   const { requestActionsApi } = useServices();
@@ -23,12 +23,9 @@ export function CancelRequestButton({ request }) {
   );
 
   async function cancelRequest() {
-    const isConfirmed = await confirmAction({
-      title: strings.requests.cancelTitle(isolateLtr(request.number)),
-      message: strings.requests.cancelMessage,
-      confirmLabel: strings.requests.cancel,
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmAction(
+      createCancelConfirmation(request, strings.requests.cancelMessage),
+    );
     if (isConfirmed) await cancelAction.run();
   }
 

@@ -15,7 +15,7 @@ export function ReplacementNotice({ request, basePath }) {
         icon="swap-horizontal-outline"
         message={formatMessage(isolateLtr(number))}
         action={{
-          label: strings.replacement.open,
+          label: strings.requests.open,
           onPress: () => router.replace(`${basePath}/${requestId}`),
         }}
       />

@@ -38,7 +38,7 @@ export function usePushMessages() {
     if (!isOwnMessage(message)) return;
     showToast(message.text, {
       tone: 'info',
-      action: { label: strings.notifications.open, onPress: () => openRequest(message) },
+      action: { label: strings.common.show, onPress: () => openRequest(message) },
     });
   });
   const handleOpen = useEffectEvent((message) => {

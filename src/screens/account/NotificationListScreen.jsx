@@ -6,7 +6,7 @@ import { NotificationCard } from '../../components/account/NotificationCard';
 import { PushPermissionNotice } from '../../components/account/PushPermissionNotice';
 import { BrowsePrompt } from '../../components/catalog/BrowsePrompt';
 import { PagedList } from '../../components/requests/PagedList';
-import { AppButton, Screen, useScreenContentStyle } from '../../components/ui';
+import { AppButton, Row, Screen, useScreenContentStyle } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useUnreadCount, useUnreadRecount } from '../../context/NotificationsContext';
 import { useServices } from '../../context/ServicesContext';
@@ -38,18 +38,22 @@ function NotificationList() {
       title={strings.notifications.title}
       backHref="/"
       isScrollable={false}
-      header={<PushPermissionNotice />}
-      headerEnd={
-        hasUnread && (
-          <AppButton
-            variant="text"
-            isCompact
-            icon="checkmark-done-outline"
-            label={strings.notifications.markAllRead}
-            isLoading={markAction.isPending}
-            onPress={markAction.run}
-          />
-        )
+      header={
+        <>
+          <PushPermissionNotice />
+          {hasUnread && (
+            <Row justify="flex-end">
+              <AppButton
+                variant="text"
+                isCompact
+                icon="checkmark-done-outline"
+                label={strings.notifications.markAllRead}
+                isLoading={markAction.isPending}
+                onPress={markAction.run}
+              />
+            </Row>
+          )}
+        </>
       }
     >
       <PagedList

@@ -61,7 +61,7 @@ export function ProfileScreen() {
         )}
         <MenuRow
           icon="heart-outline"
-          label={strings.profile.favorites}
+          label={strings.favorites.title}
           onPress={createNavigationHandler('/favorites')}
         />
       </Card>

@@ -21,7 +21,7 @@ const BULK_ACTIONS = [
   {
     href: '/admin/products/import',
     icon: 'document-text-outline',
-    label: strings.productAdmin.spreadsheet,
+    label: strings.catalogImport.title,
   },
   { href: '/admin/products/photos', icon: 'images-outline', label: strings.productAdmin.photos },
   { href: '/admin/products/previews', icon: 'home-outline', label: strings.textureAdmin.open },

@@ -86,7 +86,7 @@ export function PhoneRequestScreen() {
     >
       <Row gap="lg" align="flex-start" isWrapping>
         <Column gap="gutter" style={styles.section}>
-          <SectionHeader title={strings.phoneRequest.lines} />
+          <SectionHeader title={strings.requests.lines} />
           <LineListContext value={lineList}>
             <PhoneRequestLines lines={lines} />
           </LineListContext>

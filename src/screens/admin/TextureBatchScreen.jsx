@@ -35,7 +35,7 @@ function ListHeader({ products, batch }) {
         <AppButton
           {...buttonProps}
           icon="close"
-          label={strings.textureAdmin.clearSelection}
+          label={strings.common.clearSelection}
           isDisabled={buttonProps.isDisabled || batch.pendingCount === 0}
           onPress={batch.clearSelections}
         />

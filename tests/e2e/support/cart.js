@@ -34,7 +34,9 @@ export async function fillGuestDetails(page, phone = generatePhone()) {
 }
 
 export async function readConfirmedNumber(page) {
-  await expect(page.getByRole('heading', { name: 'وصلنا طلبك' })).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByRole('heading', { name: 'استلمنا طلبك' })).toBeVisible({
+    timeout: 30_000,
+  });
   return page
     .getByText(/^Q-\d{6}$/)
     .filter({ visible: true })

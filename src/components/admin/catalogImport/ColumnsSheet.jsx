@@ -66,7 +66,7 @@ export function ColumnsSheet({ preview: { tables, columnRoles, applyCorrections 
               label: joinDetails([
                 String(index + 1),
                 sheetName,
-                strings.catalogImport.rowNumber(rowNumber),
+                strings.common.rowNumber(rowNumber),
               ]),
             }))}
             value={tableKey}

@@ -18,7 +18,7 @@ export function ImportActions({ preview, pickAction, importAction, fillAction })
       {isStarted && !isComplete && (
         <>
           <AppText variant="caption" align="center">
-            {strings.catalogImport.progress(formatNumber(sentCount), formatNumber(editCount))}
+            {strings.common.progress(formatNumber(sentCount), formatNumber(editCount))}
           </AppText>
           <ProgressBar
             fraction={sentCount / editCount}

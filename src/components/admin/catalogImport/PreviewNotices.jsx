@@ -16,7 +16,7 @@ export function PreviewNotices({ preview }) {
   const { sheetNames, rowCount, columnCount } = preview.hiddenContent;
   const hiddenParts = [
     rowCount > 0 && formatCount(rowCount, strings.counts.row),
-    columnCount > 0 && formatCount(columnCount, strings.catalogImport.columnCounts),
+    columnCount > 0 && formatCount(columnCount, strings.counts.column),
     ...sheetNames.map(strings.catalogImport.hiddenSheet),
   ].filter(Boolean);
   return (

@@ -12,7 +12,7 @@ const MAX_LISTED_ROW_COUNT = 3;
 const LINKABLE_ERROR_CODES = ['sheet-stone-mismatch', 'sheet-name-similar'];
 
 function formatRowNumbers({ rowNumbers }) {
-  if (rowNumbers.length === 1) return strings.catalogImport.rowNumber(rowNumbers[0]);
+  if (rowNumbers.length === 1) return strings.common.rowNumber(rowNumbers[0]);
   const numbersText = rowNumbers
     .slice(0, MAX_LISTED_ROW_COUNT)
     .join(strings.catalogImport.listSeparator);

@@ -16,7 +16,7 @@ export const STATUS_TONES = {
 export function StatusFilter({ rowsByStatus, selectedStatus, onSelect }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Row role="radiogroup" aria-label={strings.catalogImport.filterLabel} align="stretch">
+    <Row role="radiogroup" aria-label={strings.common.rowStatus} align="stretch">
       {Object.entries(STATUS_TONES).map(([status, tone]) => {
         const rowCount = rowsByStatus[status].length;
         const label = strings.catalogImport.statuses[status];

@@ -43,7 +43,7 @@ export function TransferOptions({ pickAction, exportAction }) {
         hint={strings.catalogImport.importHint(
           formatCount(MAX_IMPORT_ROW_COUNT, strings.counts.row),
         )}
-        label={strings.catalogImport.pickFile}
+        label={strings.common.pickFile}
         action={pickAction}
       />
       <OptionCard

@@ -16,7 +16,7 @@ function CategoryRow({ category, onEdit, children }) {
   const productCount = useSearchIndex().facetPostings.categoryId.get(category.id)?.length;
   return (
     <ListRow
-      label={strings.productAdmin.editNamed(category.nameAr)}
+      label={strings.common.editNamed(category.nameAr)}
       image={<StoneImage imageKey={category.imageKey} size={56} />}
       actions={children}
       onPress={() => onEdit(category.id)}

@@ -6,7 +6,7 @@ export function RestoreButton({ name, ...buttonProps }) {
     <AppButton
       variant="text"
       isCompact
-      label={strings.productAdmin.restore}
+      label={strings.common.restore}
       aria-label={strings.productAdmin.restoreNamed(name)}
       {...buttonProps}
     />

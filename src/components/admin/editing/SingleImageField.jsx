@@ -27,7 +27,7 @@ export function SingleImageField({ label, hint, hasImage, uploads, onRemove, chi
               variant="plain"
               icon="trash-outline"
               color="muted"
-              label={strings.imageAdmin.remove(label)}
+              label={strings.common.removeNamed(label)}
               onPress={onRemove}
             />
           )}

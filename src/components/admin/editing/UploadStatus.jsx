@@ -81,7 +81,7 @@ function UploadFailure({ photo, error, uploads }) {
         variant="plain"
         icon="close"
         color="muted"
-        label={strings.imageAdmin.remove(getPhotoName(photo))}
+        label={strings.common.removeNamed(getPhotoName(photo))}
         onPress={() => uploads.dismissFailure(photo)}
       />
     </View>

@@ -43,7 +43,7 @@ export function Inbox({ criteriaStore, selectedId }) {
     <>
       <CreateButton
         variant="text"
-        label={strings.inbox.phoneRequest}
+        label={strings.phoneRequest.title}
         onPress={() => openRequest('new')}
       />
       <InboxExportButton fetchRequests={inbox.fetchRequests} />

@@ -42,7 +42,7 @@ function EntryFigures({ entry: { stones, offer, estimate, isSold } }) {
   return (
     <Row isWrapping style={styles.wrappingRow}>
       <AppText variant="label" style={styles.growingText}>
-        {stones === null ? strings.inboxRow.filesOnly : stones && formatStones(stones)}
+        {stones === null ? strings.attachments.filesOnly : stones && formatStones(stones)}
       </AppText>
       {(offer || (estimate?.amount > 0 && !isSold)) && (
         <AppText variant="label" color={offer ? 'gold' : 'text'}>

@@ -18,7 +18,7 @@ export function SelectionButtons({ selection, loadedCount }) {
         <AppButton
           variant="text"
           isCompact
-          label={strings.inboxSelection.clear}
+          label={strings.common.clearSelection}
           onPress={startSelection}
         />
       ) : (

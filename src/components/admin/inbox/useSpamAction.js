@@ -37,6 +37,7 @@ export function useSpamAction(confirmAction, onComplete) {
       ),
       message: [strings.spam.confirmMessage, ...warnings].join('\n'),
       confirmLabel: strings.spam.confirm,
+      cancelLabel: strings.common.no,
       isDestructive: true,
     });
     if (isConfirmed) await action.run(entries);

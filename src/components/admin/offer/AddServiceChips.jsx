@@ -26,7 +26,7 @@ export function AddServiceChips({ servicePrices, onAdd }) {
       <MenuRow key={serviceId} label={label} onPress={addAndClose}>
         <Caption>
           {unitPrice === undefined
-            ? strings.offerLines.missingPrice
+            ? strings.listPrices.unpriced
             : formatUnitPrice({ unitPrice, unit })}
         </Caption>
       </MenuRow>

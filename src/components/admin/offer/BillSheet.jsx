@@ -83,7 +83,7 @@ export function BillSheet({ onSubmit, onClose }) {
     <FieldRow>
       <AppButton
         variant="secondary"
-        label={strings.billImport.pickFile}
+        label={strings.common.pickFile}
         onPress={() => readAction.run(readFile)}
       />
       <AppButton

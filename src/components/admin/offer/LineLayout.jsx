@@ -17,7 +17,7 @@ const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
 const WIDE_FIELDS_WIDTH = 300;
 
 function getPriceFlag(unitPrice) {
-  if (!unitPrice) return strings.offerLines.missingPrice;
+  if (!unitPrice) return strings.listPrices.unpriced;
   return parseDecimal(unitPrice) === 0 ? strings.offerLines.zeroPrice : null;
 }
 

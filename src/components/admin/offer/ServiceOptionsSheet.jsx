@@ -24,7 +24,7 @@ export function ServiceOptionsSheet({ editor, line, onClose }) {
     <Sheet title={line.label || strings.offerEditor.lineOptions} onClose={onClose}>
       {!line.serviceId && (
         <ChoiceField
-          label={strings.offerLines.unit}
+          label={strings.cart.unit}
           options={UNIT_OPTIONS}
           value={line.unit ?? ''}
           onChange={(unit) => applyChanges({ unit: unit || undefined })}

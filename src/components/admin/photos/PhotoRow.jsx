@@ -35,13 +35,13 @@ export const PhotoRow = memo(function PhotoRow({ entry, isLocked, onChoose, onRe
       onPress={() => onChoose(entry)}
       actions={
         isAttached ? (
-          <Tag tone="success" label={strings.photoUpload.uploaded} style={styles.tag} />
+          <Tag tone="success" label={strings.common.uploaded} style={styles.tag} />
         ) : (
           <RoundButton
             variant="plain"
             icon="close"
             color="muted"
-            label={strings.imageAdmin.remove(photoName)}
+            label={strings.common.removeNamed(photoName)}
             isDisabled={isLocked}
             onPress={() => onRemove(entry)}
           />

@@ -27,7 +27,7 @@ export function AdjustmentProgress({ adjustment, applyAction }) {
       title={title}
       hint={joinDetails([
         formatPriceChange(adjustment),
-        strings.priceAdjustment.progress(formatNumber(doneCount), formatNumber(productCount)),
+        strings.common.progress(formatNumber(doneCount), formatNumber(productCount)),
       ])}
     >
       <Column gap="md">

@@ -24,7 +24,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
   ];
   const selectedFacets = facets.filter(({ name }) => criteria[name]);
   const formatValue = (name, value) =>
-    value ? formatFacetValue(name, value, categoriesById) : strings.listPrices.anyValue;
+    value ? formatFacetValue(name, value, categoriesById) : strings.common.all;
   const formatProductCount = (filter) => formatNumber(productsByFilter[filter].length);
 
   return (
@@ -73,7 +73,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
           onClose={closeSheet}
           footer={
             <AppButton
-              label={strings.listPrices.showProducts(formatProductCount(criteria.filter))}
+              label={strings.catalog.showResults(formatProductCount(criteria.filter))}
               onPress={closeSheet}
             />
           }

@@ -42,7 +42,7 @@ function ImageTile({ imageKeys, index, textureField, onChange }) {
           variant="plain"
           icon="trash-outline"
           color="muted"
-          label={strings.imageAdmin.remove(name)}
+          label={strings.common.removeNamed(name)}
           onPress={removeImage}
         />
         <RoundButton

@@ -69,7 +69,7 @@ export const ProductRow = memo(function ProductRow({ product, priceCache, style 
   ]);
   return (
     <ListRow
-      label={strings.productAdmin.editNamed(product.nameAr)}
+      label={strings.common.editNamed(product.nameAr)}
       image={<StoneImage imageKey={product.imageKeys[0]} size={72} />}
       actions={<ArchiveButton product={product} />}
       onPress={() => router.push(`/admin/products/${product.id}`)}

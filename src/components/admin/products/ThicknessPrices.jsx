@@ -23,7 +23,7 @@ export function ThicknessPrices({ control }) {
         {!isStacked && (
           <Column aria-hidden style={{ paddingEnd: sizes.touchTarget }}>
             <FieldRow>
-              <Caption>{strings.productAdmin.thickness}</Caption>
+              <Caption>{strings.cart.thickness}</Caption>
               <Caption>{strings.common.optional(strings.productAdmin.price)}</Caption>
             </FieldRow>
           </Column>
@@ -36,7 +36,7 @@ export function ThicknessPrices({ control }) {
                   control={control}
                   name={`thicknessRows.${index}.thicknessMm`}
                   kind="integer"
-                  label={strings.productAdmin.numbered(strings.productAdmin.thickness, index + 1)}
+                  label={strings.productAdmin.numbered(strings.cart.thickness, index + 1)}
                   isLabelHidden={!isStacked}
                   suffix="mm"
                 />

@@ -2,18 +2,14 @@ import { isRevisionStep } from '@marmar/domain';
 
 import { useObservedAction } from '../../../hooks/useObservedAction';
 import { strings } from '../../../i18n';
-import { isolateLtr } from '../../../i18n/numbers';
+import { createCancelConfirmation } from '../../requests/createCancelConfirmation';
 import { useConfirmation } from '../../ui';
 import { addAcceptanceWarning } from './addAcceptanceWarning';
 
 function getConfirmation(request, status) {
   if (status === 'cancelled') {
-    return {
-      title: strings.requests.cancelTitle(isolateLtr(request.number)),
-      message: addAcceptanceWarning(strings.staffRequest.finalHint, request),
-      confirmLabel: strings.requests.cancel,
-      isDestructive: true,
-    };
+    const message = addAcceptanceWarning(strings.staffRequest.finalHint, request);
+    return createCancelConfirmation(request, message);
   }
   if (!isRevisionStep(request.status, status)) return null;
   return {

@@ -43,7 +43,7 @@ export function MemberSheet({ member, onClose }) {
     const isConfirmed = await confirmAction({
       title: strings.team.removeTitle(member.name),
       message: strings.team.removeMessage,
-      confirmLabel: strings.team.removeConfirm,
+      confirmLabel: strings.common.remove,
       isDestructive: true,
     });
     if (isConfirmed) await assignRole('customer', strings.team.removed);
