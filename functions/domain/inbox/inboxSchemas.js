@@ -1,8 +1,8 @@
 /** Argument schemas of the inbox's callables. */
 import * as z from 'zod';
 
-import { documentIdSchema } from '../fieldSchemas.js';
-import { MAX_BULK_REQUEST_COUNT } from './inboxLimits.js';
+import { documentIdSchema, makeOptional } from '../fieldSchemas.js';
+import { MAX_BULK_REQUEST_COUNT, MAX_SELECTED_REQUEST_COUNT } from './inboxLimits.js';
 
 const requestIds = z
   .array(documentIdSchema)
@@ -10,7 +10,11 @@ const requestIds = z
   .max(MAX_BULK_REQUEST_COUNT)
   .transform((ids) => [...new Set(ids)]);
 
-export const markSpamSchema = z.object({ requestIds });
+/** `handledRequestIds` are the requests that the caller knew staff had handled. */
+export const markSpamSchema = z.object({
+  requestIds,
+  handledRequestIds: makeOptional(z.array(documentIdSchema).max(MAX_SELECTED_REQUEST_COUNT)),
+});
 
 export const assignRequestsSchema = z.object({
   requestIds,

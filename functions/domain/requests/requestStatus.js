@@ -20,6 +20,11 @@ export function isFinalStatus(status) {
   return status === 'closed' || status === 'cancelled';
 }
 
+/** True once staff have assigned or advanced a request, unless it is cancelled. */
+export function isHandledByStaff({ status, assigneeId }) {
+  return status === 'submitted' ? Boolean(assigneeId) : status !== 'cancelled';
+}
+
 /**
  * Returns the statuses that `role` may move `request` to, in timeline order. For a customer it
  * assumes the owner. From offer_sent, `contacted` is the request's one step back. A request

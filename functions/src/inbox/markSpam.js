@@ -1,4 +1,4 @@
-import { DomainError, markSpamSchema, STAFF_ROLES } from '@marmar/domain';
+import { DomainError, isHandledByStaff, markSpamSchema, STAFF_ROLES } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { defineCallable } from '../callable.js';
@@ -6,8 +6,15 @@ import { updateDailyStats } from '../reports/dailyStats.js';
 import { updateInternal, updateRequest } from '../requests/requestDocuments.js';
 import { editRequests } from './editRequests.js';
 
-function assertNotClosed({ id, status }) {
+/** An absent `handledRequestIds` skips the check for a colleague's work. */
+function assertMarkable(request, { handledRequestIds }) {
+  const { id, status } = request;
   if (status === 'closed') throw new DomainError('request-final', `request ${id} is closed`);
+  if (handledRequestIds && !handledRequestIds.includes(id) && isHandledByStaff(request))
+    throw new DomainError(
+      'stale-revision',
+      `request ${id} is handled and not in handledRequestIds`,
+    );
 }
 
 function applySpamMark(transaction, { request, internal, byStaffId }, dependencies) {
@@ -30,7 +37,7 @@ export const markSpam = defineCallable({
   schema: markSpamSchema,
   execute({ caller, data }, dependencies) {
     const edit = {
-      assertEditable: (transaction, request) => assertNotClosed(request),
+      assertEditable: (transaction, request) => assertMarkable(request, data),
       applyEdit: (transaction, documents) =>
         applySpamMark(transaction, { ...documents, byStaffId: caller.uid }, dependencies),
     };

@@ -1,6 +1,7 @@
 import { anonymizeRequest } from '../../../functions/src/accounts/anonymizeRequest.js';
 import { markSpam } from '../../../functions/src/inbox/markSpam.js';
 import { handleRequestUpdate } from '../../../functions/src/notifications/notifyRequestChange.js';
+import { assignRequest } from '../../../functions/src/requests/assignRequest.js';
 import { getRefusalCode } from '../requests/setUpWorkflow.js';
 import { setUpInbox } from './setUpInbox.js';
 
@@ -66,4 +67,28 @@ test('refuses a closed request and an unknown id, and marks the others', async (
   expect(refusals.map(({ errorCode }) => errorCode).sort()).toEqual(['not-found', 'request-final']);
   expect(await listIds({ view: 'all' })).toEqual([closedRequest.id]);
   expect(await getRefusalCode(markRequests(closedRequest))).toBe('request-final');
+});
+
+test('refuses a request that was assigned or advanced after its selection', async () => {
+  const requests = [];
+  while (requests.length < 4) requests.push(await createRequest());
+  const requestIds = requests.map(({ id }) => id);
+  await backend.callHandler(assignRequest, users.staff, {
+    requestId: requestIds[0],
+    assigneeId: users.staff.uid,
+  });
+  await changeStatus(requests[1], 'contacted');
+  await changeStatus(requests[2], 'contacted');
+
+  const data = { requestIds, handledRequestIds: [requestIds[2]] };
+  const { refusals } = await backend.callHandler(markSpam, users.staff, data);
+
+  expect(refusals.map(({ errorCode }) => errorCode)).toEqual(['stale-revision', 'stale-revision']);
+  const storedRequests = await Promise.all(requests.map(inbox.readRequest));
+  expect(storedRequests.map(({ status }) => status)).toEqual([
+    'submitted',
+    'contacted',
+    'cancelled',
+    'cancelled',
+  ]);
 });
