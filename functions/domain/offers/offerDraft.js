@@ -72,8 +72,8 @@ export function omitRequestedNote({ note, ...line }, requestedLine) {
 
 /**
  * Returns a draft that is valid for the company's usual period from `now`. It repeats `offer` when
- * one is given; otherwise each of `requestedLines` is priced by `getUnitPrice(line)`, which may
- * return null.
+ * one is given, with its `validUntil` if that is later. Otherwise each of `requestedLines` is priced
+ * by `getUnitPrice(line)`, which may return null.
  */
 export function createOfferDraft({
   requestedLines = [],
@@ -84,6 +84,7 @@ export function createOfferDraft({
 }) {
   const isPlain = offer && !offer.lines;
   const validityDays = companySettings?.offerValidityDays ?? DEFAULT_OFFER_VALIDITY_DAYS;
+  const usualValidUntil = addCalendarDays(getCairoDate(new Date(now)), validityDays);
   return {
     mode: isPlain ? 'plain' : 'itemized',
     lines: (offer?.lines ?? requestedLines).map((line) =>
@@ -97,7 +98,7 @@ export function createOfferDraft({
     discountAmount: offer?.discountPercent ? '' : convertToText(offer?.discountAmount || null),
     discountPercent: convertToText(offer?.discountPercent),
     vatPercent: convertToText(offer?.vatPercent ?? companySettings?.vatPercent),
-    validUntil: addCalendarDays(getCairoDate(new Date(now)), validityDays),
+    validUntil: offer?.validUntil > usualValidUntil ? offer.validUntil : usualValidUntil,
     notes: offer?.notes ?? '',
   };
 }

@@ -1,6 +1,6 @@
 import { createOfferDraft, getLatestOffer } from '@marmar/domain';
 
-/** Returns a draft that repeats the latest offer of `request` with a new validity date, or null. */
+/** Returns a draft that repeats the latest offer of `request`, or null. */
 export async function createRevisionDraft(transaction, request, { firestore, getNow }) {
   const offer = getLatestOffer(request);
   if (!offer) return null;

@@ -175,6 +175,13 @@ describe('extendOffer', () => {
     expect(await getRefusalCode(extendTo(request, '2099-02-01'))).toBe('extension-not-allowed');
   });
 
+  test('a revision keeps the extended date', async () => {
+    const request = await sendOffer();
+    await extendTo(request, '2099-03-01');
+    await changeStatus(request, 'contacted');
+    expect((await readInternal(request)).offerDraft.validUntil).toBe('2099-03-01');
+  });
+
   test('refuses a past or earlier date, and an accepted offer', async () => {
     const request = await sendOffer();
     expect(await getRefusalCode(extendTo(request, '2099-01-04'))).toBe('valid-until-past');
