@@ -6,7 +6,7 @@ import { LinkPreviewTags } from './LinkPreviewTags';
 import { ImageUrlContext } from './primitives';
 import { MissingProductView } from './product/MissingProductView';
 import { ProductView } from './product/ProductView';
-import { STYLE_SHEET } from './styleSheet';
+import { FONT_PRELOAD_TAGS, STYLE_SHEET } from './styleSheet';
 
 const APP_RESOURCE_PATTERN = /<script src=[^>]*><\/script>|<link [^>]*as="script"[^>]*>/g;
 
@@ -21,7 +21,9 @@ function selectView({ catalog, product, origin }) {
 function addFirstView(html, view) {
   const resourceTags = html.match(APP_RESOURCE_PATTERN).join('');
   const viewHtml = `<div id="first-view"><style>${STYLE_SHEET}</style>${renderToStaticMarkup(view)}<template>${resourceTags}</template></div>`;
-  return html.replace(APP_RESOURCE_PATTERN, '').replace('<body>', (tag) => tag + viewHtml);
+  return html
+    .replace(APP_RESOURCE_PATTERN, '')
+    .replace('<body>', (tag) => tag + FONT_PRELOAD_TAGS + viewHtml);
 }
 
 /** Home passes `catalog`. A stone's page passes `product`, which is null for an unknown id. */

@@ -9,6 +9,11 @@ function declareFont(fontPath) {
   return `@font-face{font-family:${family};src:url("${fontPath}");font-display:${display}}`;
 }
 
+/** A browser would otherwise request a font only after the first layout. */
+export const FONT_PRELOAD_TAGS = FONT_PATHS.map(
+  (fontPath) => `<link rel="preload" as="font" href="${fontPath}" crossorigin>`,
+).join('');
+
 const COLUMN_RULES = Array.from({ length: maxWidths.wide / MIN_CARD_WIDTH + 1 }, (_, count) => {
   const columnCount = Math.max(count, MIN_COLUMN_COUNT);
   return `@media (min-width:${count * MIN_CARD_WIDTH}px){#first-view{--column-count:${columnCount}}}`;
