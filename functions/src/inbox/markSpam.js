@@ -1,9 +1,7 @@
 import { DomainError, isHandledByStaff, markSpamSchema, STAFF_ROLES } from '@marmar/domain';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { defineCallable } from '../callable.js';
-import { updateDailyStats } from '../reports/dailyStats.js';
-import { updateInternal, updateRequest } from '../requests/requestDocuments.js';
+import { applyRequestChange, createStatusChanges } from '../requests/applyRequestChange.js';
 import { editRequests } from './editRequests.js';
 
 /** An absent `handledRequestIds` skips the check for a colleague's work. */
@@ -20,15 +18,11 @@ function assertMarkable(request, { handledRequestIds }) {
 function applySpamMark(transaction, { request, internal, byStaffId }, dependencies) {
   if (internal.isSpam) return;
   const status = 'cancelled';
-  const at = Timestamp.fromDate(dependencies.getNow());
-  const steps = request.status === status ? [] : [{ status, at, byStaffId }];
   const staffMarks = { isSpam: true };
-  const changes = { status, statusHistory: [...request.statusHistory, ...steps], staffMarks };
-  const updatedRequest = updateRequest(transaction, request, changes, dependencies);
-  updateInternal(transaction, internal, staffMarks, dependencies);
-  const before = { ...internal, ...request };
-  const after = { ...internal, ...updatedRequest, ...staffMarks };
-  updateDailyStats(transaction, { before, after }, dependencies);
+  const statusChanges =
+    request.status !== status && createStatusChanges(request, { status, byStaffId }, dependencies);
+  const changes = { requestChanges: { ...statusChanges, staffMarks }, internalChanges: staffMarks };
+  applyRequestChange(transaction, { request, internal }, changes, dependencies);
 }
 
 /** Cancels open requests and marks cancelled ones. Idempotent, and notifies nobody. */

@@ -1,8 +1,8 @@
 import { assignRequestSchema, DomainError, STAFF_ROLES } from '@marmar/domain';
 
 import { assertRevision, defineCallable } from '../callable.js';
-import { updateDailyStats } from '../reports/dailyStats.js';
-import { assertNotFinal, readRequest, updateRequest } from './requestDocuments.js';
+import { applyRequestChange } from './applyRequestChange.js';
+import { assertNotFinal, readRequest } from './requestDocuments.js';
 
 export async function assertAssignable(transaction, request, assigneeId, { firestore }) {
   assertNotFinal(request);
@@ -11,10 +11,9 @@ export async function assertAssignable(transaction, request, assigneeId, { fires
 }
 
 /** Returns the updated request. Only writes. */
-export function applyAssignment(transaction, { request, internal }, assigneeId, dependencies) {
-  const before = { ...internal, ...request };
-  updateDailyStats(transaction, { before, after: { ...before, assigneeId } }, dependencies);
-  return updateRequest(transaction, request, { assigneeId }, dependencies);
+export function applyAssignment(transaction, documents, assigneeId, dependencies) {
+  const changes = { requestChanges: { assigneeId } };
+  return applyRequestChange(transaction, documents, changes, dependencies).after;
 }
 
 export const assignRequest = defineCallable({

@@ -2,25 +2,17 @@ import {
   changeRequestStatusSchema,
   DomainError,
   getAllowedStatuses,
-  omitUndefined,
   ROLES,
   STAFF_ROLES,
 } from '@marmar/domain';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { assertRevision, defineCallable } from '../callable.js';
 import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
 import { logDeliveryFailure } from '../notifications/pushNotification.js';
-import { updateDailyStats } from '../reports/dailyStats.js';
+import { applyRequestChange, createStatusChanges } from './applyRequestChange.js';
 import { assertInternalRevision } from './assertInternalRevision.js';
 import { createRevisionDraft } from './createRevisionDraft.js';
-import {
-  assertNotFinal,
-  assertOwner,
-  readRequest,
-  updateInternal,
-  updateRequest,
-} from './requestDocuments.js';
+import { assertNotFinal, assertOwner, readRequest } from './requestDocuments.js';
 import { resolveOffer } from './resolveOffer.js';
 import { resolveSaleOutcome } from './resolveSaleOutcome.js';
 
@@ -84,26 +76,9 @@ async function applyTransition(transaction, { caller, data, byStaffId }, depende
     { request, internal, data, byStaffId },
     dependencies,
   );
-  const at = Timestamp.fromDate(dependencies.getNow());
-  const statusHistory = [...request.statusHistory, omitUndefined({ status, at, byStaffId })];
-  const updatedRequest = updateRequest(
-    transaction,
-    request,
-    { ...requestChanges, status, statusHistory },
-    dependencies,
-  );
-  updateDailyStats(
-    transaction,
-    {
-      before: { ...internal, ...request },
-      after: { ...internal, ...internalChanges, ...updatedRequest },
-    },
-    dependencies,
-  );
-  const internalRevision = internalChanges
-    ? updateInternal(transaction, internal, internalChanges, dependencies)
-    : internal.revision;
-  return { change: { before: request, after: updatedRequest }, internalRevision };
+  const statusChanges = createStatusChanges(request, { status, byStaffId }, dependencies);
+  const changes = { requestChanges: { ...requestChanges, ...statusChanges }, internalChanges };
+  return applyRequestChange(transaction, { request, internal }, changes, dependencies);
 }
 
 export const changeRequestStatus = defineCallable({
@@ -111,7 +86,7 @@ export const changeRequestStatus = defineCallable({
   schema: changeRequestStatusSchema,
   async execute({ caller, data }, dependencies) {
     const byStaffId = STAFF_ROLES.includes(caller.role) ? caller.uid : undefined;
-    const { change, internalRevision } = await dependencies.firestore.runTransaction(
+    const { internalRevision, ...change } = await dependencies.firestore.runTransaction(
       (transaction) => applyTransition(transaction, { caller, data, byStaffId }, dependencies),
     );
     await notifyRequestChange(change, dependencies).catch(logDeliveryFailure);

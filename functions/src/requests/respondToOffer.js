@@ -15,8 +15,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { defineCallable } from '../callable.js';
 import { notifyRequestChange } from '../notifications/notifyRequestChange.js';
 import { logDeliveryFailure } from '../notifications/pushNotification.js';
-import { updateDailyStats } from '../reports/dailyStats.js';
-import { assertOwner, readRequest, updateRequest } from './requestDocuments.js';
+import { applyRequestChange } from './applyRequestChange.js';
+import { assertOwner, readRequest } from './requestDocuments.js';
 
 /** A retry repeats the content of the offer's latest response, or of the one with its id. */
 function isRetry(request, { responseId, offerVersion, decision, comment, selectedLineIds }) {
@@ -63,10 +63,8 @@ async function recordResponse(transaction, { caller, data }, dependencies) {
     ...(decision === 'accepted' && createAcceptanceFields(request.offer, data.selectedLineIds)),
     at: Timestamp.fromDate(now),
   });
-  const changes = { offerResponses: [...(request.offerResponses ?? []), response] };
-  const before = { ...internal, ...request };
-  updateDailyStats(transaction, { before, after: { ...before, ...changes } }, dependencies);
-  return { before: request, after: updateRequest(transaction, request, changes, dependencies) };
+  const requestChanges = { offerResponses: [...(request.offerResponses ?? []), response] };
+  return applyRequestChange(transaction, { request, internal }, { requestChanges }, dependencies);
 }
 
 /** Appends the owner's decision to `offerResponses`. It changes no status. */
