@@ -88,14 +88,12 @@ export function bindCallable(handler, dependencies, options = {}) {
 }
 
 /** Refuses an edit based on an outdated read. An absent `expectedRevision` skips the check. */
-export function assertRevision(expectedRevision, currentRevision) {
+export function assertRevision(expectedRevision, currentRevision, details) {
   if (expectedRevision !== undefined && expectedRevision !== currentRevision) {
     throw new DomainError(
       'stale-revision',
       `expectedRevision is ${expectedRevision}, current revision is ${currentRevision}`,
-      {
-        currentRevision,
-      },
+      { ...details, currentRevision },
     );
   }
 }

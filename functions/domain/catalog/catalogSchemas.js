@@ -11,7 +11,7 @@ import {
   noteSchema,
 } from '../fieldSchemas.js';
 import { dimensionSchema } from '../lines/lineFields.js';
-import { omitUndefined } from '../objects.js';
+import { omitUndefined, pickFields } from '../objects.js';
 import { stripInvisibleControls } from '../text.js';
 import { MAX_LIST_PRICE, MAX_THICKNESS_MM } from './catalogLimits.js';
 import { PRODUCT_FIELDS } from './productFields.js';
@@ -134,7 +134,5 @@ export const saveCategorySchema = z.object({
 
 /** Returns the prices of the thicknesses that the product offers. */
 export function selectOfferedPrices(pricesPerM2, thicknessesMm) {
-  return omitUndefined(
-    Object.fromEntries(thicknessesMm.map((thicknessMm) => [thicknessMm, pricesPerM2[thicknessMm]])),
-  );
+  return pickFields(pricesPerM2, thicknessesMm);
 }

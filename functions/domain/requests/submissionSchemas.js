@@ -21,7 +21,7 @@ import {
   phoneSchema,
 } from '../fieldSchemas.js';
 import { lineSchema, requireLineIds } from '../lines/lineSchemas.js';
-import { omitUndefined } from '../objects.js';
+import { omitUndefined, pickFields } from '../objects.js';
 import { getPhoneKey } from '../phone.js';
 
 const contactFields = {
@@ -67,10 +67,7 @@ const projectFields = {
 };
 
 /** Returns what the sender of `request` entered, apart from contact details and lines. */
-export const selectProjectFields = (request) =>
-  omitUndefined(
-    Object.fromEntries(Object.keys(projectFields).map((name) => [name, request[name]])),
-  );
+export const selectProjectFields = (request) => pickFields(request, Object.keys(projectFields));
 
 /**
  * Only a form refuses a past date, since a stored submission may be resent after it.

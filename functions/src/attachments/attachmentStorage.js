@@ -5,6 +5,8 @@
 import { DomainError } from '@marmar/domain';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
+import { ignoreGrpcStatus } from '../ignoreGrpcStatus.js';
+
 // A Firestore document holds 1,048,576 bytes, its path and field names included.
 const CHUNK_BYTE_COUNT = 1_000_000;
 // Chunks outlive their attachment, so that `endChunkExpiry` has time for every redelivery.
@@ -21,10 +23,6 @@ const listChunkReferences = (attachmentId, byteCount, dependencies) =>
     getChunks(attachmentId, dependencies).doc(String(index)),
   );
 
-const ignoreStatus = (status) => (error) => {
-  if (error.code !== status) throw error;
-};
-
 /** Keeps a chunk that exists, so that a slow duplicate call cannot make a bound file expire. */
 export function writeChunks(attachmentId, { bytes, expiresAt }, dependencies) {
   return Promise.all(
@@ -34,7 +32,7 @@ export function writeChunks(attachmentId, { bytes, expiresAt }, dependencies) {
           bytes: bytes.subarray(index * CHUNK_BYTE_COUNT, (index + 1) * CHUNK_BYTE_COUNT),
           expiresAt: Timestamp.fromMillis(expiresAt.toMillis() + CHUNK_GRACE_PERIOD_MS),
         })
-        .catch(ignoreStatus(GrpcStatus.ALREADY_EXISTS)),
+        .catch(ignoreGrpcStatus(GrpcStatus.ALREADY_EXISTS)),
     ),
   );
 }
@@ -53,7 +51,7 @@ export async function endChunkExpiry(attachmentId, dependencies) {
   const { docs } = await getChunks(attachmentId, dependencies).select().get();
   await Promise.all(
     docs.map(({ ref }) =>
-      ref.update({ expiresAt: FieldValue.delete() }).catch(ignoreStatus(GrpcStatus.NOT_FOUND)),
+      ref.update({ expiresAt: FieldValue.delete() }).catch(ignoreGrpcStatus(GrpcStatus.NOT_FOUND)),
     ),
   );
 }

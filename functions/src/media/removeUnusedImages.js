@@ -5,6 +5,7 @@
 import { RENDITION_EDGES } from '@marmar/domain';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
+import { ignoreGrpcStatus } from '../ignoreGrpcStatus.js';
 import { readCatalogImageKeys, readOfferImageKeys } from './readImageReferences.js';
 
 const GRACE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
@@ -14,9 +15,7 @@ async function deleteImage({ ref, updateTime }) {
   const batch = ref.firestore.batch().delete(ref, { lastUpdateTime: updateTime });
   for (const name of Object.keys(RENDITION_EDGES))
     batch.delete(ref.collection('renditions').doc(name));
-  await batch.commit().catch((error) => {
-    if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
-  });
+  await batch.commit().catch(ignoreGrpcStatus(GrpcStatus.FAILED_PRECONDITION));
 }
 
 export async function removeUnusedImages({ firestore, getNow }) {

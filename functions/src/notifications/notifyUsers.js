@@ -1,7 +1,7 @@
 /**
  * Delivers an event, `{ request, key, type, label, at, step? }`, as a notification and a push. `key`
  * is unique within the request and fixes the notification's id, so a repeated call only completes
- * what is missing. A `text` replaces the number and `label`. Both functions reject when Firestore
+ * what is missing. A `text` replaces the number and `label`. Each function rejects when Firestore
  * fails, which makes a trigger retry.
  */
 import { omitUndefined, STAFF_ROLES } from '@marmar/domain';

@@ -1,4 +1,4 @@
-import { DomainError } from '@marmar/domain';
+import { assertRevision } from '../callable.js';
 
 /**
  * Refuses a staff call based on an outdated staff document. `details.internal` holds the current
@@ -7,10 +7,6 @@ import { DomainError } from '@marmar/domain';
  */
 export function assertInternalRevision(expectedRevision, internal) {
   const { revision, erasedRevision = 0, internalNote = '', offerDraft = null } = internal;
-  if (expectedRevision === undefined || expectedRevision === revision) return;
-  throw new DomainError(
-    'stale-revision',
-    `expected internal revision is ${expectedRevision}, current revision is ${revision}`,
-    { currentRevision: revision, internal: { revision, erasedRevision, internalNote, offerDraft } },
-  );
+  const details = { internal: { revision, erasedRevision, internalNote, offerDraft } };
+  assertRevision(expectedRevision, revision, details);
 }

@@ -2,7 +2,7 @@
  * The company details and terms that an offer stores. An offer of version 1.1.0 has none, and takes
  * those that stood at the upgrade, which the first later save keeps in `settings/companyAtUpgrade`.
  */
-import { omitUndefined } from '@marmar/domain';
+import { pickFields } from '@marmar/domain';
 
 const COMPANY_FIELD_NAMES = [
   'name',
@@ -16,9 +16,7 @@ const COMPANY_FIELD_NAMES = [
 ];
 
 const pickOfferCompany = (settingsSnapshot) =>
-  omitUndefined(
-    Object.fromEntries(COMPANY_FIELD_NAMES.map((name) => [name, settingsSnapshot.get(name)])),
-  );
+  pickFields(settingsSnapshot.data(), COMPANY_FIELD_NAMES);
 
 export async function readOfferCompany(transaction, { firestore }) {
   return pickOfferCompany(await transaction.get(firestore.doc('settings/company')));

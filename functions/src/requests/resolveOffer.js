@@ -9,9 +9,9 @@ import {
 } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { createOfferStones } from './createOfferStones.js';
 import { readOfferCompany } from './offerCompany.js';
 import { readOfferSalesperson } from './readOfferSalesperson.js';
-import { readOfferStones } from './readOfferStones.js';
 import { readPricing } from './readPricing.js';
 import { resolveOfferLines } from './resolveOfferLines.js';
 
@@ -58,7 +58,7 @@ export async function resolveOffer(
     sentAt: Timestamp.fromDate(now),
     company: await readOfferCompany(transaction, dependencies),
     salesperson: await readOfferSalesperson(transaction, { request, byStaffId }, dependencies),
-    stones: await readOfferStones(transaction, allLines, dependencies),
+    stones: createOfferStones(allLines, pricing.productsById),
   };
   assertOfferSize(offer);
   return { offer, listDiscount: measureListDiscount(offer, request, pricing) };

@@ -1,5 +1,6 @@
 import { getPreviewKey, ROOM_SCENES } from '@marmar/domain/catalog/roomPreviews';
 
+import { readRendition } from '../readRendition.js';
 import { reuseImages, storeImages } from '../storeImages.js';
 
 /**
@@ -10,12 +11,12 @@ export async function ensureRoomPreviews(dependencies, stone) {
   const { firestore } = dependencies;
   const previewKeys = ROOM_SCENES.map((scene) => getPreviewKey(stone, scene));
   if (await reuseImages(dependencies, previewKeys)) return true;
-  const photo = await firestore.doc(`images/${stone.textureImageKey}/renditions/zoom`).get();
-  if (!photo.exists) return false;
+  const photoBytes = await readRendition(firestore, stone.textureImageKey, 'zoom');
+  if (!photoBytes) return false;
 
   // Imported on first use, so that no cold start builds its lookup tables.
   const { renderPreviews } = await import('./renderPreviews.js');
-  const previews = await renderPreviews(photo.get('bytes'), stone.type, ROOM_SCENES);
+  const previews = await renderPreviews(photoBytes, stone.type, ROOM_SCENES);
   await storeImages(
     dependencies,
     previews.map(({ scene, renditions }) => ({
