@@ -39,3 +39,5 @@ export function parseDecimal(text) {
 export function roundToHundredths(value) {
   return Math.round(value * 100) / 100;
 }
+
+export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);

@@ -1,5 +1,6 @@
 /** A worktop has one, two or three runs (straight, L, U), each measured along its wall. */
 import { Big } from 'big.js';
+import { sumValues } from '../decimal.js';
 
 import { omitUndefined } from '../objects.js';
 
@@ -15,8 +16,6 @@ export function listFrontLengthsCm({ runLengthsCm, depthCm }) {
 export function getExposedEnds({ exposedEndCount = 0, isFirstEndExposed }) {
   return ['none', isFirstEndExposed ? 'first' : 'last', 'both'][exposedEndCount];
 }
-
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /**
  * The area counts each corner once and includes a splash along every wall. The edge is the front

@@ -5,6 +5,7 @@
 import { stripArticle, tokenizeText } from '@marmar/domain/tokenize';
 
 import { groupByKey } from '../groupByKey';
+import { memoizeByArgument } from '../memoizeByArgument';
 import { queryCatalog } from '../search';
 import {
   COMMON_NAME_TOKENS,
@@ -39,14 +40,6 @@ function groupTermsByConsonants(termPostings) {
     return key.length >= (/[a-z]/.test(key) ? 2 : 3) && !GENERIC_TOKENS.has(term);
   });
   return groupByKey(terms, getConsonantKey);
-}
-
-function memoizeByArgument(computeValue) {
-  const cache = new Map();
-  return (argument) => {
-    if (!cache.has(argument)) cache.set(argument, computeValue(argument));
-    return cache.get(argument);
-  };
 }
 
 export function createStoneMatcher(searchIndex) {

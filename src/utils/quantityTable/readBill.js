@@ -1,9 +1,9 @@
 /** Reads the sheets of a bill of quantities into rows for review. No row is dropped unreported. */
+import { sumValues } from '@marmar/domain/decimal';
 import { assertRowCount, MAX_HEADER_ROW_COUNT } from '../table';
 import { createBillRow, createIgnoredRow } from './createBillRow';
 import { createStoneMatcher } from './createStoneMatcher';
 import { readLine } from './lines/readLine';
-import { sumValues } from './mentions/numbers';
 import { createCell, createCellMention } from './mentions/scanCell';
 import { readSheetRows } from './readSheetRows';
 import { isStoneNamed, readRecords, splitTables } from './records/readRecords';

@@ -1,7 +1,7 @@
 export { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT, UNIT_MM_BY_TOKEN } from './lengthUnits';
 export { matchColumns, tokenizeAliases } from './matchColumns';
 export { parseTableText } from './parseTableText';
-export { readNumberColumn } from './readNumberColumn';
+export { findCommonSeparator, parseNumber, readNumberColumn } from './readNumberColumn';
 export { assertByteCount, readTableBytes } from './readTableBytes';
 export {
   assertRowCount,

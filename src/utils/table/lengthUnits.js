@@ -1,5 +1,5 @@
 /** The length units of a cell or a header. */
-export const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000 };
+export const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, inch: 25.4, foot: 304.8 };
 
 export const LENGTH_UNIT_SPELLINGS = {
   mm: ['ملليمتر', 'مليمتر', 'مللي', 'ملي', 'ملم', 'مم', 'mm'],

@@ -4,8 +4,6 @@ import { tokenizeText } from '@marmar/domain/tokenize';
 
 import { MM_PER_UNIT, UNIT_MM_BY_TOKEN } from '../../table';
 
-const MM_PER_INCH = 25.4;
-const MM_PER_FOOT = 304.8;
 const INCH_PATTERN =
   /(?:\d\s*|\()(?:["″”]|''|in\b)|inch|بوص[ةه]|(?<![\u0621-\u064A])(?:بال)?[إا]نش(?![\u0621-\u064A])|\bin\.?$/i;
 const FOOT_PATTERN = /(?<![a-z])(?:ft|feet|foot)\b|(?<![\u0621-\u064A])(?:بال)?قدم|\d\s*['′]/i;
@@ -16,12 +14,13 @@ const MAX_UNITLESS_SLAB_SIDE_M = 4;
 const LENGTH_PATTERN = /(\d+(?:[.٫]\d+)?)\s*([a-z\u0621-\u0647\u0649\u064A]*)\.?/gi;
 const LIST_SEPARATOR_PATTERN = /^[\s,،;؛/\\|&+\-–و]*$/;
 
-export const isImperialUnit = (unitMm) => unitMm === MM_PER_INCH || unitMm === MM_PER_FOOT;
+export const isImperialUnit = (unitMm) =>
+  unitMm === MM_PER_UNIT.inch || unitMm === MM_PER_UNIT.foot;
 
 /** Returns the millimetres in the unit that `text` names, or undefined. */
 export function findUnitMm(text) {
-  if (INCH_PATTERN.test(text)) return MM_PER_INCH;
-  if (FOOT_PATTERN.test(text)) return MM_PER_FOOT;
+  if (INCH_PATTERN.test(text)) return MM_PER_UNIT.inch;
+  if (FOOT_PATTERN.test(text)) return MM_PER_UNIT.foot;
   return UNIT_MM_BY_TOKEN.get(tokenizeText(text).findLast((token) => UNIT_MM_BY_TOKEN.has(token)));
 }
 

@@ -1,7 +1,7 @@
 /** Converts written lengths, each `{ numberText, lengthUnit }`, and infers the units they omit. */
 import { normalizeNumberText, parseDecimal, roundToHundredths } from '@marmar/domain/decimal';
 
-import { MM_PER_LENGTH_UNIT } from '../mentions/units';
+import { MM_PER_UNIT } from '../../table';
 
 const MAX_SIDE_CM = { long: 400, short: 220 };
 const MAX_HALL_SIDE_M = { long: 30, short: 20 };
@@ -20,7 +20,7 @@ function parseLength({ numberText }, lengthUnit) {
 
 /** A malformed number gives 0, which the line's schema refuses. */
 export const convertToMm = (length, lengthUnit = length.lengthUnit) =>
-  roundToHundredths(parseLength(length, lengthUnit) * MM_PER_LENGTH_UNIT[lengthUnit]);
+  roundToHundredths(parseLength(length, lengthUnit) * MM_PER_UNIT[lengthUnit]);
 
 export function convertThickness(thickness) {
   const value = parseLength(thickness);

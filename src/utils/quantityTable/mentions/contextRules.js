@@ -1,6 +1,7 @@
 /** The rules for numbers that are not a line's measures. Only `irrelevant` needs no explanation. */
+import { parseNumber } from '../../table';
 import { LENGTH_WITH_UNIT } from './measureRules';
-import { NUMBER_WORD, parseNumber } from './numbers';
+import { NUMBER_WORD } from './numbers';
 import { defineRule, LETTER, matchWord, NUMBER } from './patterns';
 import {
   DETACHED_LENGTH_UNIT,

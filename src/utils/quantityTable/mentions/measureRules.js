@@ -1,5 +1,6 @@
 /** The rules that read a size, a thickness or a quantity. Each list is in order of precedence. */
-import { NUMBER_WORD, parseNumber, parseSum } from './numbers';
+import { parseNumber } from '../../table';
+import { NUMBER_WORD, parseSum } from './numbers';
 import { defineRule, LABEL_GAP, LETTER, matchWord, NUMBER } from './patterns';
 import {
   findLengthUnit,

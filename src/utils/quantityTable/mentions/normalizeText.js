@@ -1,5 +1,6 @@
 /** Gives a cell one spelling for the rules to match, and maps a match back to what was written. */
 import { normalizeCharacters } from '@marmar/domain/text';
+import { memoizeByArgument } from '../../memoizeByArgument';
 
 const VARIANT_PATTERN = /[^ -@a-z\u0627\u0628\u062A-\u063A\u0641-\u0648\u064A]/gu;
 // U+20E3 is the frame of a keycap emoji, which numbers a list.
@@ -23,9 +24,7 @@ function normalizeCharacter(character) {
     .replace(/./g, (letter) => REPLACEMENTS[letter] ?? letter);
 }
 
-const normalizedCharacters = {};
-const getNormalizedCharacter = (character) =>
-  (normalizedCharacters[character] ??= normalizeCharacter(character));
+const getNormalizedCharacter = memoizeByArgument(normalizeCharacter);
 
 export const normalizeText = (cell) =>
   String(cell).replace(VARIANT_PATTERN, getNormalizedCharacter);

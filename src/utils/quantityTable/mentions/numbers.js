@@ -1,7 +1,7 @@
 /** Reads numbers in digits and in words. */
-import { normalizeNumberText, parseDecimal } from '@marmar/domain/decimal';
 
-import { AMBIGUOUS_PATTERN, inferDecimalSeparator } from '../../table/readNumberColumn';
+import { sumValues } from '@marmar/domain/decimal';
+import { findCommonSeparator, parseNumber } from '../../table';
 import { LETTER, NUMBER } from './patterns';
 
 const NUMBER_WORDS = [
@@ -37,23 +37,9 @@ export const NUMBER_WORD = `(?:${NUMBER_WORDS.map(({ source }) => source).join('
 const NUMBER_PATTERN = new RegExp(NUMBER, 'g');
 const TERM_PATTERN = new RegExp(`${NUMBER}|${LETTER}+`, 'g');
 
-/** Returns the decimal separator that `texts` prove: '.', ',', 'mixed', or undefined for none. */
-export function findDecimalSeparator(texts) {
-  const separators = new Set(
-    texts
-      .flatMap((text) => text.match(NUMBER_PATTERN) ?? [])
-      .flatMap((numberText) => inferDecimalSeparator(normalizeNumberText(numberText)) ?? []),
-  );
-  return separators.size > 1 ? 'mixed' : [...separators][0];
-}
-
-/** Returns null for a number that is malformed, or ambiguous under `decimalSeparator`. */
-export function parseNumber(numberText, decimalSeparator) {
-  const match = AMBIGUOUS_PATTERN.exec(normalizeNumberText(numberText));
-  if (!match || !decimalSeparator) return parseDecimal(numberText);
-  if (decimalSeparator === 'mixed') return null;
-  return Number([match[1], match[3]].join(match[2] === decimalSeparator ? '.' : ''));
-}
+/** Returns the `findCommonSeparator` of every number inside `texts`. */
+export const findDecimalSeparator = (texts) =>
+  findCommonSeparator(texts.flatMap((text) => text.match(NUMBER_PATTERN) ?? []));
 
 /** Returns the total of «20+15», «12 ونص» or «خمسة وعشرين», or null. */
 export function parseSum(text, decimalSeparator) {
@@ -67,8 +53,6 @@ export function parseSum(text, decimalSeparator) {
     );
   return values.includes(undefined) ? null : Number(sumValues(values).toPrecision(15));
 }
-
-export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /** True when `value` is `expectedValue` apart from the rounding of a displayed figure. */
 export const isCloseTo = (value, expectedValue) =>

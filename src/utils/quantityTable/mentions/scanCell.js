@@ -2,11 +2,10 @@
  * Splits a cell into mentions. Each rule claims its text, which no later rule sees, and the last
  * rules claim every remaining number and unit, so that nothing is skipped unnoticed.
  */
-import { isErrorCell } from '../../table';
+import { isErrorCell, parseNumber } from '../../table';
 import { LEADING_RULES, REMAINDER_RULES, TRAILING_RULES } from './contextRules';
 import { DIMENSION_RULES, QUANTITY_RULES, UNIT_RULE, UNLABELLED_RULES } from './measureRules';
 import { normalizeText } from './normalizeText';
-import { parseNumber } from './numbers';
 import { markExponents } from './units';
 
 const RULES = [

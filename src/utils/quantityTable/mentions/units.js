@@ -1,5 +1,5 @@
 /** The spellings of quantity and length units. */
-import { LENGTH_UNIT_SPELLINGS, MM_PER_UNIT } from '../../table';
+import { LENGTH_UNIT_SPELLINGS } from '../../table';
 import { LETTER, matchWord } from './patterns';
 
 const METRE = 'مترا?|امتار|م|met(?:er|re)s?|mtrs?|mt|m';
@@ -73,8 +73,6 @@ export function readUnit(text) {
 /** Returns the unit inside a header such as «الكمية (م²)». */
 export const findQuantityUnit = (text) =>
   QUANTITY_UNITS.find(({ wordPattern }) => wordPattern.test(text))?.value;
-
-export const MM_PER_LENGTH_UNIT = { ...MM_PER_UNIT, inch: 25.4, foot: 304.8 };
 
 const LENGTH_UNIT_SOURCES = {
   mm: `${LENGTH_UNIT_SPELLINGS.mm.join('|')}|millimet(?:er|re)s?`,

@@ -1,7 +1,7 @@
 /** A field is a cell under a header. Its column's role says what its numbers mean. */
-import { roundToHundredths } from '@marmar/domain/decimal';
+import { roundToHundredths, sumValues } from '@marmar/domain/decimal';
+import { parseNumber } from '../../table';
 
-import { parseNumber, sumValues } from '../mentions/numbers';
 import { LETTER, matchWord } from '../mentions/patterns';
 import { createCell, createCellMention, scanCell } from '../mentions/scanCell';
 import { findLengthUnit, findQuantityUnit, LENGTH_UNIT, readUnit } from '../mentions/units';

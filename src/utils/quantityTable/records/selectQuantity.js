@@ -1,5 +1,7 @@
 /** Chooses the column that holds a row's quantity, and checks the row's other figures against it. */
-import { isCloseTo, parseNumber, sumValues } from '../mentions/numbers';
+import { sumValues } from '@marmar/domain/decimal';
+import { parseNumber } from '../../table';
+import { isCloseTo } from '../mentions/numbers';
 import { createWordPattern } from '../mentions/patterns';
 import { TOTAL_PATTERN } from '../vocabulary';
 import { QUANTITY_COLUMNS, UNIT_BY_COLUMN } from './columnAliases';
