@@ -91,7 +91,8 @@ export const imageAdmin = {
   moveLater: (name) => `تأخير ${name}`,
   unnamed: 'صورة بلا اسم',
   uploading: 'جارٍ رفع الصور',
-  progress: (doneCount, totalCount) => `جارٍ رفع الصور: اكتمل ${doneCount} من ${totalCount}`,
+  progress: (doneCount, totalCount) =>
+    `جارٍ رفع الصور: بقي ${totalCount - doneCount} من ${totalCount}`,
   cancel: 'إيقاف الرفع',
   unresolved: 'أعد رفع الصورة المتعثرة أو أزِلها قبل الحفظ.',
 };

@@ -25,7 +25,8 @@ export const textureAdmin = {
   batchHint: 'اختر لكل خامة صورة مستوية يملؤها سطحها، لنصنع منها المعاينات.',
   selectFirstImages: 'اختيار الصورة الأولى للكل',
   start: (productCount) => `إنشاء المعاينات (${productCount})`,
-  progress: (doneCount, totalCount) => `جارٍ إنشاء المعاينات: اكتمل ${doneCount} من ${totalCount}`,
+  progress: (doneCount, totalCount) =>
+    `جارٍ إنشاء المعاينات: بقي ${totalCount - doneCount} من ${totalCount}`,
   cancel: 'إيقاف',
   ready: 'جاهزة',
   readyCount: (countText) => `اكتملت المعاينات: ${countText}.`,

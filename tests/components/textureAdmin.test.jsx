@@ -81,7 +81,7 @@ test('marking many shows progress, stops on request and retries only what is not
   await pressControl('اختيار الصورة الأولى للكل');
   await pressControl('إنشاء المعاينات (5)');
   await act(async () => saves[0].resolve({ revision: 2 }));
-  expect(screen.getByText('جارٍ إنشاء المعاينات: اكتمل 1 من 5')).toBeOnTheScreen();
+  expect(screen.getByText('جارٍ إنشاء المعاينات: بقي 4 من 5')).toBeOnTheScreen();
   expect(queryPreviews()).toHaveLength(4);
 
   await pressControl('إيقاف');
