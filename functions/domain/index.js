@@ -6,6 +6,7 @@ export * from './catalog/catalogSchemas.js';
 export * from './catalog/images.js';
 export * from './catalog/importSchemas.js';
 export * from './catalog/priceAdjustment.js';
+export * from './catalog/priceConversion.js';
 export * from './catalog/productFormSchema.js';
 export * from './catalog/productPages.js';
 export * from './constants.js';

@@ -1,9 +1,7 @@
 /** Limits and arguments of the catalog import. */
 import * as z from 'zod';
 
-import { createNumberSchema, makeOptional } from '../fieldSchemas.js';
-import { vatPercentSchema } from '../offers/offerSchemas.js';
-import { IMPORT_BATCH_SIZE, MAX_EXCHANGE_RATE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
+import { IMPORT_BATCH_SIZE, MAX_PRODUCT_COUNT } from './catalogLimits.js';
 import { saveProductSchema } from './catalogSchemas.js';
 
 /** The export of a full catalog can be imported again. */
@@ -19,15 +17,4 @@ export const importProductsSchema = z.object({
       (edits) => new Set(edits.map(({ productId }) => productId)).size === edits.length,
       'invalid-argument',
     ),
-});
-
-const exchangeRateSchema = createNumberSchema(
-  z.number().min(1, 'exchange-rate-range').max(MAX_EXCHANGE_RATE, 'exchange-rate-range'),
-);
-
-/** The VAT that a supplier's prices include, and the EGP in one unit of their currency. */
-export const priceConversionsSchema = z.object({
-  vatPercent: makeOptional(vatPercentSchema),
-  USD: makeOptional(exchangeRateSchema),
-  EUR: makeOptional(exchangeRateSchema),
 });

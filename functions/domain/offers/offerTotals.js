@@ -5,7 +5,7 @@ import { DomainError } from '../errors.js';
 import { findLine } from '../lines/lineIds.js';
 import { getUnitAreaM2 } from '../lines/measures.js';
 
-const roundToPiastre = (amount) => amount.round(2, Big.roundHalfUp);
+export const roundToPiastre = (amount) => amount.round(2, Big.roundHalfUp);
 const calculatePercentage = (amount, percent) => roundToPiastre(amount.times(percent).div(100));
 
 export function calculateLineAmount({ quantity, unitPrice }) {

@@ -1,7 +1,12 @@
 /** Reads a row's price cells as list prices: EGP per m² before VAT. */
-import { DomainError, listPriceSchema, normalizeNumberText } from '@marmar/domain';
+import {
+  convertToListPrice,
+  DomainError,
+  listPriceSchema,
+  normalizeNumberText,
+} from '@marmar/domain';
 
-import { getCell, normalizeCell, readNumberColumn } from '../../table';
+import { getCell, readNumberColumn } from '../../table';
 import { describeText } from '../text/describeText';
 import { listDepartures, readLabelBasis, readTitleBasis } from '../text/priceBasis';
 import { isBlankCell, readPriceText } from '../text/readPriceText';
@@ -79,12 +84,11 @@ function convertPrice(number, basis, { conversions, usedConversions }) {
   if (currency?.value === 'other') throw createError('sheet-price-currency-unknown', currency);
   if (currency) usedConversions.add(currency.value);
   if (vat) usedConversions.add('vatPercent');
-  const rate = currency ? conversions[currency.value] : 1;
+  const exchangeRate = currency ? conversions[currency.value] : 1;
   const vatPercent = vat ? conversions.vatPercent : 0;
-  if (rate === undefined) throw createError('sheet-price-currency', currency);
+  if (exchangeRate === undefined) throw createError('sheet-price-currency', currency);
   if (vatPercent === undefined) throw createError('sheet-price-vat', vat);
-  // normalizeCell drops the floating-point error, which could round half a piastre down.
-  return Math.round(normalizeCell((number * rate * 10_000) / (100 + vatPercent))) / 100;
+  return convertToListPrice(number, { exchangeRate, vatPercent });
 }
 
 function readQuote(row, column, context) {
