@@ -14,6 +14,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         background: #fbf9f8;
       }

@@ -44,6 +44,8 @@ export function startFirstView(firstView) {
     for (const input of firstView.querySelectorAll('input')) transferInput(input, appRoot);
     firstView.inert = true;
     for (const label of listTappedLabels()) replayTap(label, appRoot);
-    firstView.animate({ opacity: [1, 0] }, FADE_TIMING).onfinish = () => firstView.remove();
+    // A fade would cover the screen that the tap opens.
+    if (firstView.querySelector('[aria-busy][data-tap-group="navigation"]')) firstView.remove();
+    else firstView.animate({ opacity: [1, 0] }, FADE_TIMING).onfinish = () => firstView.remove();
   };
 }

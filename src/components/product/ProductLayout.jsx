@@ -5,7 +5,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useFailedImageKeys } from '../../hooks/catalog/useFailedImageKeys';
-import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { createShareText } from '../../i18n/productText';
 import { MIN_WIDE_PRODUCT_WIDTH } from '../../theme/layoutMetrics';
 import { DeferredModal } from '../DeferredModal';
@@ -22,7 +21,6 @@ export const ProductLayout = memo(function ProductLayout({ product, onAddToQuote
   const scenes = listProductScenes(product).filter(
     (scene) => !failedKeys.includes(getPreviewKey(product, scene)),
   );
-  useFirstViewHandover(true);
 
   return (
     <>
