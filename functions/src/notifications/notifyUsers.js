@@ -10,6 +10,8 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { canReceivePush, isPushAbandoned, pushNotification } from './pushNotification.js';
 import { eraseProjectName, getNotificationExpiry } from './requestNotifications.js';
 
+export const CUSTOMER_NOTIFICATION_TYPE = 'status_changed';
+
 /**
  * Returns false if the notification already exists. The profile's `latestNotification` signals a
  * new one without a second listener.
@@ -67,7 +69,7 @@ export async function notifyCustomer(event, dependencies) {
   if (!userId) return;
   const snapshot = await dependencies.firestore.doc(`users/${userId}`).get();
   if (snapshot.exists)
-    await notifyProfiles([snapshot], { ...event, type: 'status_changed' }, dependencies);
+    await notifyProfiles([snapshot], { ...event, type: CUSTOMER_NOTIFICATION_TYPE }, dependencies);
 }
 
 export async function notifyAdmins(event, dependencies) {

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { DomainError, MAX_NAME_LENGTH, omitUndefined, STAFF_ROLES } from '@marmar/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { deleteStaffNotifications } from '../notifications/deleteStaffNotifications.js';
 import { fetchMemberState } from './invitations.js';
 import { removeStaffMember, unassignOpenRequests } from './removeStaffMember.js';
 
@@ -92,6 +93,7 @@ export async function assignRole({ email, role, name }, dependencies) {
   try {
     if (!isGrant) await unassignOpenRequests(uid, dependencies);
     await writeProfiles({ uid, email, role, name }, dependencies);
+    if (!isGrant) await deleteStaffNotifications(uid, dependencies);
   } finally {
     // After a failed or concurrent change the profile decides: a mismatch would deny all access.
     await writeClaim(auth, user, (await firestore.doc(`users/${uid}`).get()).get('role'));

@@ -2,6 +2,9 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { notifyCustomer, notifyStaff } from '../../../functions/src/notifications/notifyUsers.js';
 import { assignRole } from '../../../functions/src/staff/assignRole.js';
 import { setUserRole } from '../../../functions/src/staff/setUserRole.js';
 import { createIsolatedBackend } from '../../support/backend.js';
@@ -67,6 +70,30 @@ test('promotes an existing account only once its email is verified, keeping its 
   await backend.auth.updateUser(uid, { emailVerified: true });
   await callSetUserRole({ email, role: 'staff', name: 'اسم آخر' });
   expect(await backend.readDocument(`users/${uid}`)).toMatchObject({ role: 'staff', name, phone });
+});
+
+test('a removed member keeps only the notifications of their own requests', async () => {
+  const { uid, email } = await backend.createUser({ role: 'staff' });
+  const buildEvent = (id) => ({
+    request: { id, number: 'Q-000001', status: 'submitted', userId: uid },
+    key: 'created',
+    type: 'new_request',
+    label: 'طلب جديد',
+    at: Timestamp.now(),
+  });
+  const listRequestIds = async (userId) => {
+    const { docs } = await backend.firestore.collection(`users/${userId}/notifications`).get();
+    return docs.map((snapshot) => snapshot.get('requestId'));
+  };
+  await notifyCustomer(buildEvent('own'), backend);
+  await notifyStaff(buildEvent('other'), backend);
+  expect(await listRequestIds(uid)).toEqual(['other', 'own']);
+
+  await callSetUserRole({ email, role: 'customer' });
+
+  expect(await listRequestIds(uid)).toEqual(['own']);
+  expect(await listRequestIds(admin.uid)).toEqual(['other']);
+  expect(await backend.readDocument(`users/${uid}`)).not.toHaveProperty('latestNotification');
 });
 
 test('creates no account when removing an unknown email', async () => {
