@@ -4,5 +4,7 @@
  */
 export async function readOfferSalesperson(transaction, { request, byStaffId }, { firestore }) {
   const snapshot = await transaction.get(firestore.doc(`users/${request.assigneeId ?? byStaffId}`));
-  return snapshot.exists ? { name: snapshot.get('name') } : null;
+  const name = snapshot.get('name');
+  // `assignRole` uses the email as the name of a member who was added without one.
+  return name && !name.includes('@') ? { name } : null;
 }

@@ -51,3 +51,10 @@ test('the salesperson is the assignee when a colleague sends the offer', async (
   await changeStatus(request, 'offer_sent');
   expect((await readRequest(request)).offer.salesperson).toEqual({ name: 'المسؤول عن الطلب' });
 });
+
+test('an offer has no salesperson while the member is named by their sign-in email', async () => {
+  await renameUser(users.staff, 'staff@marmar.test');
+  const request = await createRequest();
+  await changeStatus(request, 'offer_sent');
+  expect((await readRequest(request)).offer.salesperson).toBeNull();
+});
