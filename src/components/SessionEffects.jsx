@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { useSignOutCleanup } from '../hooks/account/useSignOutCleanup';
 import { useAttachmentSession } from '../hooks/attachments/useAttachmentSession';
 import { useSearchIndexPreload } from '../hooks/catalog/useSearchIndex';
 import { useThumbnailPrefetch } from '../hooks/catalog/useThumbnailPrefetch';
@@ -18,6 +19,7 @@ export function SessionEffects() {
   usePushMessages();
   useReadMarks();
   useAttachmentSession();
+  useSignOutCleanup();
   useUnfinishedDraftReminder();
   useSearchIndexPreload();
   useLibraryPreload();

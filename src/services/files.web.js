@@ -1,6 +1,9 @@
 /** Reads a picked document, and saves a generated file as a browser download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
+/** A browser keeps no copy of a picked or generated file. */
+export async function deleteCachedFiles() {}
+
 export async function readDocumentBytes(asset) {
   URL.revokeObjectURL(asset.uri);
   return new Uint8Array(await asset.file.arrayBuffer());

@@ -53,8 +53,4 @@ export function usePushMessages() {
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [isUserLoading, pushService]);
-
-  useEffect(() => {
-    if (!isUserLoading && !userId) pushService.dismissAll().catch(() => {});
-  }, [isUserLoading, pushService, userId]);
 }

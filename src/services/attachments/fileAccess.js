@@ -1,8 +1,10 @@
 /** Reads a picked file, and opens a downloaded one. Base64 is converted in native code. */
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+
+import { createOutputFile } from '../files';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -12,8 +14,7 @@ export function readBase64(asset) {
 
 /** The share sheet saves a file, and on iOS also lists the apps that open it. */
 export async function openFile({ fileName, mimeType, base64 }) {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = createOutputFile(fileName);
   file.write(base64, { encoding: 'base64' });
   const shareFile = () => shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   if (Platform.OS !== 'android') return shareFile();

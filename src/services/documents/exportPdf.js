@@ -1,11 +1,12 @@
 /** Renders a document to a PDF file and opens the share sheet. */
 import { runWithTimeout } from '@marmar/domain/runWithTimeout';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { PRINT_PAGE } from '../../theme/printPage';
+import { createOutputFile } from '../files';
 import { addFontFaces } from './addFontFaces';
 import { addWebKitPagination } from './addWebKitPagination';
 
@@ -30,7 +31,7 @@ async function renderPdf(html) {
 
 export async function exportPdf({ html, baseName }) {
   const { uri } = await runWithTimeout(renderPdf(html), RENDER_TIMEOUT_MS);
-  const namedFile = new File(Paths.cache, `${baseName}.pdf`);
+  const namedFile = createOutputFile(`${baseName}.pdf`);
   await new File(uri).move(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

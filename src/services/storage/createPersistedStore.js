@@ -7,8 +7,16 @@ import { writeUserEntry } from './writeUserEntry';
 // Android writes a larger entry, and then fails every read of it.
 const MAX_ENTRY_BYTE_COUNT = 2_000_000;
 
+const getStorageKey = (name) => `marmar.${name}`;
+const getBackupKey = (name) => `${getStorageKey(name)}.unreadable`;
+
+export const removeStoredValue = (storage, name) => storage.removeItem(getStorageKey(name));
+
+/** Removes the copy that a store keeps of an entry that it could not read. */
+export const removeBackup = (storage, name) => storage.removeItem(getBackupKey(name));
+
 export function createPersistedStore({ storage, name, initialValue, onError }) {
-  const key = `marmar.${name}`;
+  const key = getStorageKey(name);
   const store = createStore({ value: initialValue, isLoaded: false });
   let format = null;
   // Updates made before the stored value was read; null afterwards. They are replayed on top of it.
@@ -33,7 +41,7 @@ export function createPersistedStore({ storage, name, initialValue, onError }) {
     try {
       return format.parseEntry(JSON.parse(text));
     } catch (error) {
-      await writeUserEntry(storage, `${key}.unreadable`, text);
+      await writeUserEntry(storage, getBackupKey(name), text);
       await storage.removeItem(key);
       onError(
         new DomainError('storage-read-failed', `storage key ${key} is unreadable: ${error.name}`),

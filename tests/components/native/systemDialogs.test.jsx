@@ -29,6 +29,7 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn((...segments) => ({
     uri: segments.join('/'),
     base64: async () => 'AAAA',
+    create() {},
     move: async () => {},
   })),
 }));

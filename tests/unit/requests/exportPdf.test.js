@@ -24,6 +24,10 @@ jest.mock('expo-file-system', () => ({
       this.uri = segments.join('/');
     }
 
+    create() {
+      mockFiles.set(this.uri, '');
+    }
+
     async base64() {
       return btoa(mockFiles.get(this.uri));
     }
@@ -77,11 +81,11 @@ test.each([
 });
 
 test('shares a PDF named after the request, replacing an earlier copy', async () => {
-  mockFiles.set('file:///cache/Q-000123.pdf', 'earlier copy');
+  mockFiles.set('file:///cache/Shared/Q-000123.pdf', 'earlier copy');
   await exportPdf(DOCUMENT);
-  expect(mockFiles.get('file:///cache/Q-000123.pdf')).toContain('offer');
+  expect(mockFiles.get('file:///cache/Shared/Q-000123.pdf')).toContain('offer');
   expect(shareAsync.mock.calls).toEqual([
-    ['file:///cache/Q-000123.pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }],
+    ['file:///cache/Shared/Q-000123.pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }],
   ]);
 });
 
