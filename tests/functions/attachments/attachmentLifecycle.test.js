@@ -11,6 +11,8 @@ import { buildSubmission } from '../../support/factories.js';
 import { getRefusalCode, PLAIN_OFFER } from '../requests/setUpWorkflow.js';
 import { createLargePdf, setUpAttachments } from './setUpAttachments.js';
 
+jest.mock('firebase-functions/logger');
+
 const { backend, users, uploadFile, downloadFile, listExpiryTimes, ...workflow } =
   setUpAttachments();
 

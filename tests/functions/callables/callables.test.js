@@ -9,7 +9,9 @@ import { getRefusalCode, setUpWorkflow } from '../requests/setUpWorkflow.js';
 import { CALLABLE_CASES, CALLER_NAMES } from './callableCases.js';
 import { generateMalformedArguments } from './generateMalformedArguments.js';
 
-const SUBCOLLECTION_IDS = ['internal', 'notifications', 'renditions'];
+jest.mock('firebase-functions/logger');
+
+const SUBCOLLECTION_IDS = ['chunks', 'formerContacts', 'internal', 'notifications', 'renditions'];
 
 const workflow = setUpWorkflow();
 const { backend, users } = workflow;
@@ -29,9 +31,9 @@ const listFunctionNames = (matchesEndpoint) =>
 
 const callFunction = (name, user, data) => backend.callHandler(functions[name].run, user, data);
 
-/** Returns the update time of every document, and the claims of every account. */
-async function readBackendState() {
-  const { firestore, auth } = backend;
+/** Returns a snapshot of every document, without its fields. */
+async function listDocuments() {
+  const { firestore } = backend;
   const collectionIds = [
     ...(await firestore.listCollections()).map(({ id }) => id),
     ...SUBCOLLECTION_IDS,
@@ -39,14 +41,31 @@ async function readBackendState() {
   const results = await Promise.all(
     collectionIds.map((id) => firestore.collectionGroup(id).select().get()),
   );
+  return results.flatMap(({ docs }) => docs);
+}
+
+/** Returns the update time of every document, and the claims of every account. */
+async function readBackendState() {
+  const [documents, accounts] = await Promise.all([listDocuments(), backend.auth.listUsers()]);
   return Object.fromEntries([
-    ...results.flatMap(({ docs }) =>
-      docs.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()]),
-    ),
-    ...(await auth.listUsers()).users.map(({ uid, customClaims }) => [uid, customClaims ?? null]),
+    ...documents.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()]),
+    ...accounts.users.map(({ uid, customClaims }) => [uid, customClaims ?? null]),
   ]);
 }
 
+async function deleteDocumentsAddedSince(backendState) {
+  const batch = backend.firestore.batch();
+  for (const { ref } of await listDocuments()) {
+    if (!(ref.path in backendState)) batch.delete(ref);
+  }
+  await batch.commit();
+}
+
+let seededState;
+
+beforeAll(async () => {
+  seededState = await readBackendState();
+});
 afterAll(async () => {
   await getFirestore().terminate();
   await deleteApp(getApp());
@@ -92,6 +111,9 @@ describe.each(Object.entries(CALLABLE_CASES))(
   '%s',
   (name, { allowedCallers, refusalCodes, isReadOnly, buildArguments }) => {
     const expectedCodes = { guest: 'unauthenticated', ...refusalCodes };
+
+    // Every test reads the whole database twice, so its size decides the file's duration.
+    afterAll(() => deleteDocumentsAddedSince(seededState));
 
     test.each(
       CALLER_NAMES.map((callerName) => [
