@@ -3,19 +3,13 @@ import { DomainError, MAX_OFFER_LINES } from '@marmar/domain';
 import { useState } from 'react';
 
 import { useCatalog } from '../../../context/CatalogContext';
-import { useServices } from '../../../context/ServicesContext';
+import { useBillReader } from '../../../hooks/billImport/useBillReader';
 import { useSearchIndex } from '../../../hooks/catalog/useSearchIndex';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
 import { changeLine } from '../../../utils/offer/draftLines';
-import {
-  BILL_LIMITS,
-  readBill,
-  readBillText,
-  resolveBillRow,
-  restoreIgnoredRow,
-} from '../../../utils/quantityTable';
+import { resolveBillRow, restoreIgnoredRow } from '../../../utils/quantityTable';
 import { BillNotices } from '../../billImport/BillNotices';
 import { BillRowCard } from '../../billImport/BillRowCard';
 import { BillRowSheet } from '../../billImport/BillRowSheet';
@@ -55,8 +49,6 @@ function BillRows({ bill, entries, onChange }) {
 }
 
 export function BillSheet({ onSubmit, onClose }) {
-  const { spreadsheets } = useServices();
-  const searchIndex = useSearchIndex();
   const productsById = useCatalog((catalog) => catalog.productsById);
   const [text, setText] = useState('');
   const [bill, setBill] = useState(null);
@@ -65,31 +57,19 @@ export function BillSheet({ onSubmit, onClose }) {
   const invalidCount = entries.filter(({ status }) => status === 'invalid').length;
   const submitAction = useAsyncAction(() => onSubmit(lines));
 
-  const readAction = useAsyncAction(async (readSource) => {
-    const nextBill = await readSource();
-    const rowCount = nextBill?.rows.length;
-    if (rowCount === 0) throw new DomainError('bill-empty', 'bill has no line rows');
-    if (rowCount > MAX_OFFER_LINES)
-      throw new DomainError('offer-line-limit', `bill has ${rowCount} line rows`);
+  const reader = useBillReader((nextBill) => {
+    if (nextBill.rows.length > MAX_OFFER_LINES)
+      throw new DomainError('offer-line-limit', `bill has ${nextBill.rows.length} line rows`);
     setBill(nextBill);
   });
 
-  async function readFile() {
-    const file = await spreadsheets.pickTableFile(BILL_LIMITS);
-    return file && readBill(file.sheets, searchIndex);
-  }
-
   const sourceFooter = (
     <FieldRow>
-      <AppButton
-        variant="secondary"
-        label={strings.common.pickFile}
-        onPress={() => readAction.run(readFile)}
-      />
+      <AppButton variant="secondary" label={strings.common.pickFile} onPress={reader.readFile} />
       <AppButton
         label={strings.billImport.review}
-        isLoading={readAction.isPending}
-        onPress={() => readAction.run(() => readBillText(text, searchIndex))}
+        isLoading={reader.isPending}
+        onPress={() => reader.readText(text)}
       />
     </FieldRow>
   );
@@ -115,7 +95,7 @@ export function BillSheet({ onSubmit, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={readAction.error ?? submitAction.error} />
+          <ErrorNotice error={reader.error ?? submitAction.error} />
           {bill ? reviewFooter : sourceFooter}
         </>
       }

@@ -1,10 +1,8 @@
 /** The outcome of a `useTextureBatch` so far, and its next step. */
-import { useAppTheme } from '../../../context/ThemeContext';
-import { useGoBack } from '../../../hooks/navigation/useGoBack';
 import { strings } from '../../../i18n';
 import { formatCount } from '../../../i18n/format';
-import { ActionBar, AppButton, Column, Notice, OnlineButton } from '../../ui';
-import { UploadProgress } from '../editing/UploadStatus';
+import { Notice } from '../../ui';
+import { BatchActionBar } from '../editing/BatchActionBar';
 
 const PROGRESS_TEXTS = {
   progress: strings.textureAdmin.progress,
@@ -15,24 +13,21 @@ const PROGRESS_TEXTS = {
 const formatProductCount = (count) => formatCount(count, strings.counts.product);
 
 export function TextureBatchActions({ batch }) {
-  const { spacing } = useAppTheme();
-  const goBack = useGoBack('/admin/products');
   const { progress, pendingCount, savedCount, failedCount } = batch;
-  if (progress) {
-    return (
-      <ActionBar>
-        <Column style={{ padding: spacing.sm }}>
-          <UploadProgress
-            progress={progress}
-            texts={PROGRESS_TEXTS}
-            onCancel={batch.cancelSaving}
-          />
-        </Column>
-      </ActionBar>
-    );
-  }
+  const startAction = pendingCount > 0 && {
+    label:
+      failedCount === pendingCount
+        ? strings.common.retry
+        : strings.textureAdmin.start(pendingCount),
+    onPress: batch.startSaving,
+  };
   return (
-    <ActionBar>
+    <BatchActionBar
+      progress={progress}
+      texts={PROGRESS_TEXTS}
+      startAction={startAction}
+      onCancel={batch.cancelSaving}
+    >
       {savedCount > 0 && (
         <Notice
           isAlert
@@ -46,18 +41,6 @@ export function TextureBatchActions({ batch }) {
           message={strings.textureAdmin.failedCount(formatProductCount(failedCount))}
         />
       )}
-      {pendingCount > 0 ? (
-        <OnlineButton
-          label={
-            failedCount === pendingCount
-              ? strings.common.retry
-              : strings.textureAdmin.start(pendingCount)
-          }
-          onPress={batch.startSaving}
-        />
-      ) : (
-        <AppButton variant="secondary" label={strings.productAdmin.backToList} onPress={goBack} />
-      )}
-    </ActionBar>
+    </BatchActionBar>
   );
 }
