@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MS = 250;
+const DEFAULT_DELAY_MS = 250;
 
-export function useDebouncedValue(value) {
+export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [delayMs, value]);
   return debouncedValue;
 }

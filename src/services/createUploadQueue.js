@@ -1,4 +1,5 @@
 import { createStore } from '../utils/createStore';
+import { insertElement } from '../utils/insertElement';
 
 /**
  * Runs the async `upload(file, abortSignal)` for up to `concurrency` files at a time. Its state is
@@ -73,7 +74,7 @@ export function createUploadQueue({ upload, concurrency = 1 }) {
     if (results.includes(result)) return results;
     const index = results.findIndex((other) => laterResults.includes(other));
     if (index < 0) return [...results, result];
-    return [...results.slice(0, index), result, ...results.slice(index)];
+    return insertElement(results, index, result);
   }
 
   return {

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../useAsyncAction';
+import { useIsMountedRef } from '../useIsMountedRef';
 
 const SLOW_THRESHOLD_MS = 4000;
 
@@ -9,14 +10,7 @@ const SLOW_THRESHOLD_MS = 4000;
 export function useAccountAction(action) {
   const { showError } = useToast();
   const [isSlow, setIsSlow] = useState(false);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   const asyncAction = useAsyncAction(async (values) => {
     const timer = setTimeout(() => setIsSlow(true), SLOW_THRESHOLD_MS);

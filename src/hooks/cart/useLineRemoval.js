@@ -4,12 +4,9 @@ import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { formatCount } from '../../i18n/format';
+import { insertElement } from '../../utils/insertElement';
 
-const insertLine = (lines, { line, index }) => [
-  ...lines.slice(0, index),
-  line,
-  ...lines.slice(index),
-];
+const insertLine = (lines, { line, index }) => insertElement(lines, index, line);
 
 /**
  * Returns `removeWithUndo(lineId, name)`. Removals accumulate while their toast is visible and Undo

@@ -7,6 +7,7 @@ import { useCatalogStore } from '../../context/CatalogContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
 import { useStoreSelector } from '../../state/useStoreSelector';
+import { insertElement } from '../../utils/insertElement';
 import { resolveShortlist } from '../../utils/shortlist';
 import { useShortlist } from './useShortlist';
 
@@ -16,7 +17,7 @@ const omitId = (ids, omittedId) => ids.filter((id) => id !== omittedId);
 
 function insertId(ids, id, index) {
   const otherIds = omitId(ids, id);
-  return [...otherIds.slice(0, index), id, ...otherIds.slice(index)];
+  return insertElement(otherIds, index, id);
 }
 
 function useStoredShortlist(store, maxCount) {

@@ -22,7 +22,7 @@ const mergeChanges = (documentsById, changedDocuments) =>
 
 export function useCatalogTransfer() {
   const { catalogApi, catalogImportApi, priceApi, spreadsheets } = useServices();
-  const localCatalog = useCatalog((catalog) => catalog);
+  const localCatalog = useCatalog();
   const { rows: plannedRows, preview, openFile } = useImportPlan();
   const [{ isStarted, sentCount, rejections }, setProgress] = useState(INITIAL_PROGRESS);
   const edits = useMemo(() => listPlannedEdits(plannedRows), [plannedRows]);

@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { mergeEdits } from '../../utils/mergeEdits';
 import { copyPathValues, hasOverlappingPath } from '../../utils/valuePaths';
+import { useIsMountedRef } from '../useIsMountedRef';
 import { useObservedAction } from '../useObservedAction';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -20,14 +21,7 @@ export function useRevisionedForm({ schema, storedValues, save }) {
   const { defaultValues: baseValues, errors, isDirty } = formState;
   // Null until a merge, and again after a save.
   const [conflictPaths, setConflictPaths] = useState(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   function rebaseEdits(previousBaseValues, nextBaseValues) {
     const merge = mergeEdits(previousBaseValues, getValues(), nextBaseValues);

@@ -17,7 +17,7 @@ const MAX_REQUEST_COUNT = 10;
  */
 export function useDueOfferCheck() {
   const { profileResource, isStaff, isProfileLoading } = useAccount();
-  const { value: lastCheck, isLoaded } = useStoreSelector(useOfferCheckStore(), (state) => state);
+  const { value: lastCheck, isLoaded } = useStoreSelector(useOfferCheckStore());
   const profile = profileResource.data;
   if (!profile || !isLoaded || isProfileLoading || isStaff) return null;
   const notificationId = profile.latestNotification?.id;

@@ -1,13 +1,12 @@
 /** Writes of the catalog, the company settings and staff roles. */
-import { collection, doc, getDocFromServer, orderBy, query } from 'firebase/firestore';
+import { collection, doc, orderBy, query } from 'firebase/firestore';
 
-import { convertDocument, watchQuery } from './documents';
+import { fetchDocument, watchQuery } from './documents';
 
 export function createAdminApi({ firestore, callFunction }) {
   return {
     createDocumentId: (collectionName) => doc(collection(firestore, collectionName)).id,
-    fetchProduct: async (productId) =>
-      convertDocument(await getDocFromServer(doc(firestore, 'products', productId))),
+    fetchProduct: (productId) => fetchDocument(doc(firestore, 'products', productId)),
     watchStaffProfiles: (onData, onError) =>
       watchQuery(query(collection(firestore, 'staffProfiles'), orderBy('name')), onData, onError),
     saveProduct: (data) => callFunction('saveProduct', data),

@@ -7,13 +7,12 @@ import {
   doc,
   enableNetwork,
   getCountFromServer,
-  getDocsFromServer,
   onSnapshot,
   query,
   where,
 } from 'firebase/firestore';
 
-import { convertDocument, watchDocument } from './documents';
+import { fetchQuery, watchDocument } from './documents';
 
 // Beyond this many changed products, as after a price adjustment, the pages cost fewer reads.
 const MAX_CHANGED_PRODUCT_COUNT = 2 * IMPORT_BATCH_SIZE;
@@ -21,10 +20,7 @@ const MAX_CHANGED_PRODUCT_COUNT = 2 * IMPORT_BATCH_SIZE;
 export function createCatalogApi({ firestore }) {
   async function fetchDocuments(collectionName, afterRevision) {
     const constraints = afterRevision === null ? [] : [where('revision', '>', afterRevision)];
-    const snapshot = await getDocsFromServer(
-      query(collection(firestore, collectionName), ...constraints),
-    );
-    return snapshot.docs.map(convertDocument);
+    return fetchQuery(query(collection(firestore, collectionName), ...constraints));
   }
 
   const productSource = {

@@ -1,10 +1,10 @@
 /** What staff read and do about one customer. */
 import { MAX_HISTORY_REQUEST_COUNT } from '@marmar/domain/inbox/inboxLimits';
 import { getRequestContact, isFinalStatus } from '@marmar/domain/requests/requestStatus';
-import { doc, getDocFromServer, getDocsFromServer, limit } from 'firebase/firestore';
+import { getDocFromServer, limit } from 'firebase/firestore';
 
-import { convertDocument } from './documents';
-import { createRequestQuery } from './requestApi';
+import { fetchQuery } from './documents';
+import { createRequestQuery, getInternalReference } from './requestApi';
 
 export function createCustomerApi({ firestore, callFunction, migrations }) {
   const { migrateRequest, migrateSaleOutcome } = migrations;
@@ -15,14 +15,12 @@ export function createCustomerApi({ firestore, callFunction, migrations }) {
       filter,
       limit(MAX_HISTORY_REQUEST_COUNT + 2),
     );
-    return (await getDocsFromServer(latestRequests)).docs.map(convertDocument).map(migrateRequest);
+    return (await fetchQuery(latestRequests)).map(migrateRequest);
   }
 
   async function addOutcome(request) {
     if (!isFinalStatus(request.status)) return request;
-    const snapshot = await getDocFromServer(
-      doc(firestore, 'requests', request.id, 'internal', 'staff'),
-    );
+    const snapshot = await getDocFromServer(getInternalReference(firestore, request.id));
     const { saleOutcome, isSpam } = migrateSaleOutcome({
       request,
       internal: snapshot.data() ?? {},

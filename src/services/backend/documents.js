@@ -1,5 +1,13 @@
-/** Converts Firestore snapshots to plain objects, with timestamps as epoch milliseconds. */
-import { endAt, limit, onSnapshot, startAfter, Timestamp } from 'firebase/firestore';
+/** Reads Firestore documents as plain objects, with timestamps as epoch milliseconds. */
+import {
+  endAt,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  startAfter,
+  Timestamp,
+} from 'firebase/firestore';
 
 function convertValue(value) {
   if (value === null || typeof value !== 'object') return value;
@@ -14,6 +22,12 @@ export function convertDocument(snapshot) {
   if (!snapshot.exists()) return null;
   return { ...convertValue(snapshot.data({ serverTimestamps: 'estimate' })), id: snapshot.id };
 }
+
+export const fetchDocument = async (reference) =>
+  convertDocument(await getDocFromServer(reference));
+
+export const fetchQuery = async (documentQuery) =>
+  (await getDocsFromServer(documentQuery)).docs.map(convertDocument);
 
 /**
  * Reports the document, or null once the server confirms that it does not exist. A cached copy is

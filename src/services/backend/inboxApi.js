@@ -1,8 +1,8 @@
 /** Staff-only reads of requests. */
-import { doc, getDocsFromServer, limit, startAfter } from 'firebase/firestore';
+import { getDocsFromServer, limit, startAfter } from 'firebase/firestore';
 
 import { convertDocument, watchDocument } from './documents';
-import { createRequestQuery } from './requestApi';
+import { createRequestQuery, getInternalReference } from './requestApi';
 
 const EXPORT_PAGE_SIZE = 500;
 
@@ -25,7 +25,7 @@ export function createInboxApi({ firestore, migrations }) {
     /** A missing document is reported as revision 0. */
     watchInternalDocument: (requestId, onData, onError) =>
       watchDocument(
-        doc(firestore, 'requests', requestId, 'internal', 'staff'),
+        getInternalReference(firestore, requestId),
         (internal) => onData(migrateInternal(internal ?? { revision: 0 })),
         onError,
       ),

@@ -5,8 +5,6 @@ import {
   collection,
   doc,
   getCountFromServer,
-  getDocFromServer,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -14,7 +12,13 @@ import {
 } from 'firebase/firestore';
 
 import { retryWithBackoff } from '../../utils/retryWithBackoff';
-import { convertDocument, createPageConstraints, watchDocument, watchQuery } from './documents';
+import {
+  createPageConstraints,
+  fetchDocument,
+  fetchQuery,
+  watchDocument,
+  watchQuery,
+} from './documents';
 import { createRequestQuery } from './requestApi';
 
 // Firestore bills a count as one read per 1,000 index entries.
@@ -73,14 +77,14 @@ export function createInboxEntryApi({ firestore, migrations }) {
   return {
     async fetchEntries(selector, maxCount) {
       const constraints = maxCount ? [limit(maxCount)] : [];
-      const { docs } = await getDocsFromServer(query(createEntryQuery(selector), ...constraints));
-      return docs.map(convertDocument).map(convertEntry);
+      const page = await fetchQuery(query(createEntryQuery(selector), ...constraints));
+      return page.map(convertEntry);
     },
     async fetchRequests(entryList) {
-      const snapshots = await Promise.all(
-        entryList.map(({ id }) => getDocFromServer(doc(firestore, 'requests', id))),
+      const requests = await Promise.all(
+        entryList.map(({ id }) => fetchDocument(doc(firestore, 'requests', id))),
       );
-      return snapshots.map(convertDocument).map(migrateRequest);
+      return requests.map(migrateRequest);
     },
     /** Reports null for a request that is not migrated yet. */
     watchEntry: (sequenceNumber, onData, onError) =>

@@ -1,31 +1,20 @@
 /** The report, which reads one document per day, and the requests behind it for an export. */
 import { getCairoTimeRange } from '@marmar/domain/dates';
 import { indexById } from '@marmar/domain/mergeById';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, query, where } from 'firebase/firestore';
 
-import { convertDocument, watchQuery } from './documents';
+import { fetchDocument, fetchQuery, watchQuery } from './documents';
+import { getInternalReference } from './requestApi';
 
 const CONCURRENT_READ_COUNT = 100;
-
-const fetchDocuments = async (documentQuery) =>
-  (await getDocsFromServer(documentQuery)).docs.map(convertDocument);
 
 export function createReportApi({ firestore, migrations }) {
   const { migrateInternal, migrateRequest, migrateSaleOutcome } = migrations;
   async function mergeStaffDocument(storedRequest) {
-    const snapshot = await getDocFromServer(
-      doc(firestore, 'requests', storedRequest.id, 'internal', 'staff'),
-    );
+    const storedInternal = await fetchDocument(getInternalReference(firestore, storedRequest.id));
     const { request, internal } = migrateSaleOutcome({
       request: storedRequest,
-      internal: migrateInternal(convertDocument(snapshot) ?? {}),
+      internal: migrateInternal(storedInternal ?? {}),
     });
     return { ...internal, ...request };
   }
@@ -44,7 +33,7 @@ export function createReportApi({ firestore, migrations }) {
     /** Resolves to the numbered requests that the report of `period` covers, newest first. */
     async fetchPeriodRequests(period) {
       const { startTime, endTime } = getCairoTimeRange(period);
-      const requests = await fetchDocuments(
+      const requests = await fetchQuery(
         query(
           collection(firestore, 'requests'),
           where('createdAt', '>=', startTime),
@@ -67,8 +56,8 @@ export function createReportApi({ firestore, migrations }) {
     /** Resolves to a Map of id to `{ name, isFormer }`, for current and removed staff. */
     async fetchMembers() {
       const [formerMembers, members] = await Promise.all([
-        fetchDocuments(collection(firestore, 'formerStaff')),
-        fetchDocuments(collection(firestore, 'staffProfiles')),
+        fetchQuery(collection(firestore, 'formerStaff')),
+        fetchQuery(collection(firestore, 'staffProfiles')),
       ]);
       return indexById([
         ...formerMembers.map((member) => ({ ...member, isFormer: true })),

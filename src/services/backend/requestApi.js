@@ -16,6 +16,9 @@ export function createRequestQuery(firestore, filter, ...constraints) {
   );
 }
 
+export const getInternalReference = (firestore, requestId) =>
+  doc(firestore, 'requests', requestId, 'internal', 'staff');
+
 export function createRequestApi({ auth, firestore, migrations }) {
   const { migrateRequest } = migrations;
   return {

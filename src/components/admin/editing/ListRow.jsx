@@ -10,7 +10,7 @@ export function ListRow({ label, image, actions, isDisabled, onPress, style, chi
     <Card isPadded={false} style={[styles.card, style]}>
       <PressableScale
         aria-label={label}
-        disabled={isDisabled}
+        isDisabled={isDisabled}
         onPress={onPress}
         style={styles.body}
       >

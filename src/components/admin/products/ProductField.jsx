@@ -20,7 +20,7 @@ function ValueSelect({ labels, values = Object.keys(labels), ...fieldProps }) {
 }
 
 function CategorySelect(fieldProps) {
-  const { categories, categoriesById } = useCatalog((catalog) => catalog);
+  const { categories, categoriesById } = useCatalog();
   const labels = Object.fromEntries([...categoriesById].map(([id, { nameAr }]) => [id, nameAr]));
   return <ValueSelect labels={labels} values={categories.map(({ id }) => id)} {...fieldProps} />;
 }

@@ -14,10 +14,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
   const categoriesById = useCatalog((catalog) => catalog.categoriesById);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const categoryIds = [...categoriesById.values()]
-    .filter((category) => category.active)
-    .sort((first, second) => first.sortOrder - second.sortOrder)
-    .map((category) => category.id);
+  const categoryIds = useCatalog((catalog) => catalog.categories).map(({ id }) => id);
   const facets = [
     { name: 'type', label: strings.listPrices.typeFilter, values: STONE_TYPES },
     { name: 'categoryId', label: strings.listPrices.categoryFilter, values: categoryIds },

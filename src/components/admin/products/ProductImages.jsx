@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
+import { insertElement } from '../../../utils/insertElement';
 import { StoneImage } from '../../catalog/StoneImage';
 import { Checkbox } from '../../form';
 import { AppButton, Card, RoundButton, Row, Tag } from '../../ui';
@@ -17,8 +18,7 @@ function ImageTile({ imageKeys, index, textureField, onChange }) {
   const imageKey = imageKeys[index];
   const name = strings.imageAdmin.numbered(index + 1);
   const otherKeys = imageKeys.filter((key) => key !== imageKey);
-  const moveTo = (targetIndex) =>
-    onChange([...otherKeys.slice(0, targetIndex), imageKey, ...otherKeys.slice(targetIndex)]);
+  const moveTo = (targetIndex) => onChange(insertElement(otherKeys, targetIndex, imageKey));
   const isTexture = imageKey === textureField.value;
 
   function removeImage() {
