@@ -20,7 +20,7 @@ export const requests = {
   },
   offerWithdrawn: 'نعدّل عرض السعر الآن، وسيظهر العرض الجديد هنا.',
   cancel: 'إلغاء الطلب',
-  keep: 'إبقاء الطلب',
+  keep: 'لا، احتفظ به',
   cancelTitle: (number) => `إلغاء الطلب ${number}؟`,
   cancelMessage: 'لن يراجعه فريق المبيعات، ولا يمكن التراجع عن الإلغاء.',
   cancelled: 'أُلغي طلبك',

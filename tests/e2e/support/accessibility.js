@@ -81,7 +81,7 @@ export async function auditAfterPress(buttonName, readyLocator) {
 /** `auditSteps` runs while the dialog is open. */
 export async function auditDialog(page, buttonName, auditSteps) {
   const dialog = page.getByRole('dialog');
-  const closeButton = dialog.getByRole('button', { name: /^(إغلاق|إلغاء|إبقاء الطلب|لا)$/ });
+  const closeButton = dialog.getByRole('button', { name: /^(إغلاق|إلغاء|لا، احتفظ به|لا)$/ });
   await getButton(page, buttonName).click();
   // A trial click waits until a sheet has stopped moving.
   await closeButton.click({ trial: true });
