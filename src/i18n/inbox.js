@@ -50,7 +50,7 @@ export const inboxSelection = {
   assign: 'إسناد',
   assignTitle: 'المسؤول عن الطلبات',
   assigned: (countText) => `تغيّر المسؤول: ${countText}`,
-  skipped: (countText) => `بقي كما هو لأنه منتهٍ: ${countText}`,
+  skipped: (countText) => `بقي كما هو لأنه منتهٍ أو تغيّر بعد تحديده: ${countText}`,
 };
 
 export const spam = {

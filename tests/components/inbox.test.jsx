@@ -103,7 +103,9 @@ test('warns before marking handled requests as spam, and keeps the selection aft
   expect(markSpam).not.toHaveBeenCalled();
 
   await pressControl('نعم، وهمي');
-  expect(markSpam.mock.calls).toEqual([[{ requestIds: ['r1001', 'r1002'] }]]);
+  expect(markSpam.mock.calls).toEqual([
+    [{ requestIds: ['r1001', 'r1002'], handledRequestIds: ['r1002'] }],
+  ]);
   expect(await screen.findByText(/تعذّر الاتصال بالخادم/)).toBeOnTheScreen();
   expect(screen.getByText('المحدد: 2')).toBeOnTheScreen();
 });
@@ -157,7 +159,7 @@ test.each([
 
   await pressControl('نعم، وهمي');
   expect(markSpam.mock.calls).toEqual([
-    [{ requestIds: expectedIndexes.map((index) => entries[index].id) }],
+    [{ requestIds: expectedIndexes.map((index) => entries[index].id), handledRequestIds: [] }],
   ]);
 });
 

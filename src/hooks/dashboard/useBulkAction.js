@@ -6,13 +6,14 @@ import { useAsyncAction } from '../useAsyncAction';
 
 // Half of what a call accepts, so that it ends well within its timeout.
 const BATCH_SIZE = 50;
+const REFUSAL_CODES = ['request-final', 'stale-revision'];
 
 /** A call fails when every one of its requests is refused. */
 async function countRefusals(callAction, data) {
   try {
     return (await callAction(data)).refusals.length;
   } catch (error) {
-    if (error.code !== 'request-final') throw error;
+    if (!REFUSAL_CODES.includes(error.code)) throw error;
     return data.requestIds.length;
   }
 }

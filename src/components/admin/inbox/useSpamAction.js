@@ -1,3 +1,5 @@
+import { isHandledByStaff } from '@marmar/domain';
+
 import { useServices } from '../../../context/ServicesContext';
 import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
 import { strings } from '../../../i18n';
@@ -5,13 +7,10 @@ import { formatRequestCount } from '../../../i18n/inboxText';
 import { isolateLtr } from '../../../i18n/numbers';
 import { isFlaggedEntry, listBurstOutliers } from '../../../utils/burstEntries';
 
-const isInProgress = ({ status, assigneeId }) =>
-  status === 'submitted' ? Boolean(assigneeId) : status !== 'cancelled';
-
 function listBulkWarnings(entries, outlierCount) {
-  const inProgressCount = entries.filter(isInProgress).length;
+  const handledCount = entries.filter(isHandledByStaff).length;
   return [
-    inProgressCount > 0 && strings.spam.handledWarning(formatRequestCount(inProgressCount)),
+    handledCount > 0 && strings.spam.handledWarning(formatRequestCount(handledCount)),
     outlierCount > 0
       ? strings.spam.outliersKept(formatRequestCount(outlierCount))
       : entries.some(isFlaggedEntry) && strings.spam.burstWarning,
@@ -40,7 +39,8 @@ export function useSpamAction(confirmAction, onComplete) {
       cancelLabel: strings.common.no,
       isDestructive: true,
     });
-    if (isConfirmed) await action.run(entries);
+    const handledRequestIds = entries.filter(isHandledByStaff).map(({ id }) => id);
+    if (isConfirmed) await action.run(entries, { handledRequestIds });
   }
 
   return { ...action, run };
