@@ -6,12 +6,11 @@ export const MAX_OFFER_LINES = 150;
 /** An update event of 512 KB holds the request twice, and a request holds two offers. */
 export const MAX_OFFER_BYTES = 85_000;
 export const MAX_OFFER_EXTENSIONS = 10;
-export const DEFAULT_DISCOUNT_THRESHOLD_PERCENT = 10;
 export const DEFAULT_OFFER_VALIDITY_DAYS = 14;
 export const MAX_OFFER_RESPONSES = 10;
 
 export const DEFAULT_PRICING_SETTINGS = {
   servicePrices: {},
-  discountThresholdPercent: DEFAULT_DISCOUNT_THRESHOLD_PERCENT,
+  discountThresholdPercent: 10,
   revision: 0,
 };
