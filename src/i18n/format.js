@@ -17,6 +17,11 @@ export function formatCount(count, forms) {
   return `${formatNumber(count)} ${form}`;
 }
 
+export const formatLineCount = (count) => formatCount(count, strings.counts.line);
+export const formatProductCount = (count) => formatCount(count, strings.counts.product);
+export const formatRequestCount = (count) => formatCount(count, strings.counts.request);
+export const formatRowCount = (count) => formatCount(count, strings.counts.row);
+
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
@@ -24,7 +29,7 @@ export function joinDetails(parts) {
 /** The line count and the attachment count of a request, each only when it is above 0. */
 export function formatRequestContent({ items, attachmentIds = [] }) {
   return joinDetails([
-    items.length > 0 && formatCount(items.length, strings.counts.line),
+    items.length > 0 && formatLineCount(items.length),
     attachmentIds.length > 0 && formatCount(attachmentIds.length, strings.attachments.count),
   ]);
 }

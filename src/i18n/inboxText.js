@@ -1,12 +1,10 @@
 /** Display text for an inbox entry and a customer's history. */
 import { getCairoDate } from '@marmar/domain';
 
-import { formatCount, formatDate, formatMeasure, formatMoney, joinDetails } from './format';
+import { formatDate, formatMeasure, formatMoney, formatRequestCount, joinDetails } from './format';
 import { strings } from './index';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-export const formatRequestCount = (count) => formatCount(count, strings.counts.request);
 
 /** Names yesterday, today and tomorrow, and omits the current year from any other date. */
 export function formatDay(isoDate, nowMs) {

@@ -28,6 +28,11 @@ export function isolateLtr(text) {
   return `\u2066${text}\u2069`;
 }
 
+/** Keeps a name that may be Arabic or Latin in its own order. For display only. */
+export function isolateText(text) {
+  return `\u2068${text}\u2069`;
+}
+
 /** A left-to-right measure that wraps inside an Arabic sentence reads out of order. */
 export function preventWrapping(text) {
   return text.replaceAll(' ', '\u00A0');

@@ -1,17 +1,17 @@
 /** Display text for a bulk change of list prices. */
-import { formatCount, formatDateTime, joinDetails } from './format';
+import { formatDateTime, formatProductCount, joinDetails } from './format';
 import { strings } from './index';
-import { formatNumber, isolateLtr } from './numbers';
+import { formatPercent } from './numbers';
 
 export function formatPriceChange({ percent }) {
   const direction = strings.priceAdjustment.directions[percent > 0 ? 'raise' : 'lower'];
-  return `${direction} ${isolateLtr(`${formatNumber(Math.abs(percent))}%`)}`;
+  return `${direction} ${formatPercent(Math.abs(percent))}`;
 }
 
 export function formatAppliedAdjustment({ percent, changedCount, createdAt }) {
   return joinDetails([
     formatPriceChange({ percent }),
-    formatCount(changedCount, strings.counts.product),
+    formatProductCount(changedCount),
     createdAt && formatDateTime(createdAt),
   ]);
 }

@@ -2,10 +2,10 @@
 import { UNASSIGNED_KEY } from '@marmar/domain';
 
 import { strings } from './index';
-import { isolateLtr } from './numbers';
+import { formatPercent } from './numbers';
 
 export function formatWinRate(winRate) {
-  return winRate === null ? strings.reports.noValue : isolateLtr(`${Math.round(winRate * 100)}%`);
+  return winRate === null ? strings.reports.noValue : formatPercent(Math.round(winRate * 100));
 }
 
 /** `membersById` is the result of `reportApi.fetchMembers`. A deleted account has no name. */

@@ -1,11 +1,10 @@
 import { MAX_EXCHANGE_RATE } from '@marmar/domain/catalog/catalogLimits';
 
-import { formatNumber, isolateLtr } from './numbers';
+import { formatNumber, isolateLtr, isolateText } from './numbers';
 
 const MAX_QUOTE_LENGTH = 80;
 
-/** A first-strong isolate keeps an Arabic or a Latin text in its own order. */
-const quoteText = (text) => `«\u2068${String(text).slice(0, MAX_QUOTE_LENGTH)}\u2069»`;
+const quoteText = (text) => `«${isolateText(String(text).slice(0, MAX_QUOTE_LENGTH))}»`;
 
 export const catalogSheet = {
   productsSheet: 'الخامات',

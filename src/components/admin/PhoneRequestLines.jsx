@@ -2,7 +2,7 @@
 import { useLineList } from '../../context/LineListContext';
 import { useCartList } from '../../context/QuoteCartContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { AddLineButton } from '../cart/AddLineButton';
 import { CartLineGroups } from '../cart/CartLineGroups';
 import { CatalogGate } from '../catalog/CatalogGate';
@@ -22,7 +22,7 @@ export function PhoneRequestLines({ lines }) {
         <AppButton
           variant="text"
           icon="cart-outline"
-          label={strings.phoneRequest.copyCart(formatCount(cartLines.length, strings.counts.line))}
+          label={strings.phoneRequest.copyCart(formatLineCount(cartLines.length))}
           onPress={() => updateLines(() => cartLines)}
         />
       )}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatMeasure, joinDetails } from '../../i18n/format';
+import { isolateText } from '../../i18n/numbers';
 import { AppIcon, AppText, Caption, Column, Row } from '../ui';
 
 const ICONS_BY_NAME_PATTERN = [
@@ -32,9 +33,8 @@ export function FileSummary({ file: { fileName, byteCount }, detail, tone = 'pri
       </View>
       <Column gap="xs" isFlexible>
         <Column>
-          {/* A first-strong isolate keeps an Arabic or a Latin name in its own order. */}
           <AppText variant="label" isVerbatim>
-            {`\u2068${stripInvisibleControls(fileName)}\u2069`}
+            {isolateText(stripInvisibleControls(fileName))}
           </AppText>
           <Caption>{joinDetails([byteCount > 0 && formatByteCount(byteCount), detail])}</Caption>
         </Column>

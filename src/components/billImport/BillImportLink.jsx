@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 
 import { useBillStore } from '../../context/BillImportContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatRowCount } from '../../i18n/format';
 import { useStoreSelector } from '../../state/useStoreSelector';
 import { AppButton, Notice } from '../ui';
 
@@ -24,7 +24,7 @@ export function BillImportLink() {
   return (
     <Notice
       tone="info"
-      message={strings.billImport.savedRows(formatCount(savedRowCount, strings.counts.row))}
+      message={strings.billImport.savedRows(formatRowCount(savedRowCount))}
       action={{ label: strings.billImport.resume, onPress: openImport }}
     />
   );

@@ -2,7 +2,7 @@
 import { UNITS } from '@marmar/domain';
 
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatCount, formatRowCount } from '../../i18n/format';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, Notice } from '../ui';
 
@@ -24,16 +24,14 @@ export function BillNotices({
       {inCartCount > 0 && (
         <Notice
           tone="warning"
-          message={strings.billImport.alreadyInCart(formatCount(inCartCount, strings.counts.row))}
+          message={strings.billImport.alreadyInCart(formatRowCount(inCartCount))}
         />
       )}
       {hasOverflow && <Notice tone="warning" message={strings.billImport.overflow} />}
       {missingUnitCount > 0 && (
         <Card>
           <ChoiceField
-            label={strings.billImport.missingUnits(
-              formatCount(missingUnitCount, strings.counts.row),
-            )}
+            label={strings.billImport.missingUnits(formatRowCount(missingUnitCount))}
             options={createOptions(UNITS, strings.units)}
             onChange={onSelectUnit}
           />

@@ -7,7 +7,7 @@ import { EMPTY_BILL, useBillStore } from '../../context/BillImportContext';
 import { useToast } from '../../context/ToastContext';
 import { useBillReview } from '../../hooks/billImport/useBillReview';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatRowCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
 import {
   ActionBar,
@@ -23,8 +23,6 @@ import {
 import { BillNotices } from './BillNotices';
 import { BillRowCard } from './BillRowCard';
 import { BillRowSheet } from './BillRowSheet';
-
-const formatRowCount = (rowCount) => formatCount(rowCount, strings.counts.row);
 
 function groupEntries(entries, ignoredRows) {
   const groups = { all: entries, invalid: [], included: [], postponed: [], skipped: [] };

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useBillStore } from '../../context/BillImportContext';
 import { useBillReader } from '../../hooks/billImport/useBillReader';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatRowCount } from '../../i18n/format';
 import { BILL_LIMITS } from '../../utils/quantityTable';
 import { CatalogGate } from '../catalog/CatalogGate';
 import { FieldRow, useUnsavedChangesGuard } from '../form';
@@ -21,7 +21,7 @@ import {
 import { BillExample } from './BillExample';
 
 const LIMITS_TEXT = strings.billImport.limits(
-  formatCount(BILL_LIMITS.maxRowCount, strings.counts.row),
+  formatRowCount(BILL_LIMITS.maxRowCount),
   BILL_LIMITS.maxByteCount / 2 ** 20,
 );
 

@@ -7,7 +7,7 @@ import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { usePreferredLineFields } from '../../hooks/lines/useThicknessPreference';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { LineSheet } from '../lines/LineSheet';
@@ -20,9 +20,7 @@ function NextStoneSheet({ lines, ...sheetProps }) {
   return (
     <ProductPickerSheet
       title={strings.lines.chooseStone}
-      subtitle={
-        lines.length > 0 && strings.lines.addedSoFar(formatCount(lines.length, strings.counts.line))
-      }
+      subtitle={lines.length > 0 && strings.lines.addedSoFar(formatLineCount(lines.length))}
       suggestedProducts={usedProducts}
       {...sheetProps}
     />

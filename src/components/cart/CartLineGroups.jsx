@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { groupByKey } from '../../utils/groupByKey';
 import { Caption, Card, Column, Heading, Row } from '../ui';
 import { CartLine } from './CartLine';
@@ -19,7 +19,7 @@ export function CartLineGroups({ lines }) {
           <Heading variant="label" color="primary">
             {purposeText}
           </Heading>
-          <Caption>{formatCount(groupLines.length, strings.counts.line)}</Caption>
+          <Caption>{formatLineCount(groupLines.length)}</Caption>
         </Row>
       )}
       <Card isDivided role="list" aria-label={purposeText || strings.requests.lines}>

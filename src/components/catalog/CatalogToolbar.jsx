@@ -5,7 +5,7 @@ import { memo, useCallback, useState } from 'react';
 import { useCatalog } from '../../context/CatalogContext';
 import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { toggleFilter } from '../../utils/search';
 import { DeferredModal } from '../DeferredModal';
 import { AppButton, Caption, Chip, ChipRow, Row } from '../ui';
@@ -97,7 +97,7 @@ function SortButton({ criteria: { query, sortOrder }, onChange }) {
 }
 
 export function ResultCount({ productCount }) {
-  return <Caption aria-live="polite">{formatCount(productCount, strings.counts.product)}</Caption>;
+  return <Caption aria-live="polite">{formatProductCount(productCount)}</Caption>;
 }
 
 export const CatalogToolbar = memo(function CatalogToolbar({ criteria, productCount, onChange }) {

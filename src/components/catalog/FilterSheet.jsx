@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useCatalog } from '../../context/CatalogContext';
 import { useSearchIndex } from '../../hooks/catalog/useSearchIndex';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numbers';
 import { LABELED_FIELDS } from '../../i18n/productFields';
 import { formatFacetValue } from '../../i18n/productText';
@@ -79,7 +79,7 @@ export function FilterSheet({ filters, selection, onChange, onClose }) {
         <AppButton
           label={
             products.length > 0
-              ? strings.catalog.showResults(formatCount(products.length, strings.counts.product))
+              ? strings.catalog.showResults(formatProductCount(products.length))
               : strings.catalog.noResults
           }
           onPress={onClose}

@@ -7,7 +7,7 @@ import { useGridColumnCount } from '../../hooks/layout/useGridColumnCount';
 import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { CATEGORY_ASPECT_RATIO } from '../../theme/layoutMetrics';
 import { listHomeCategories } from '../../utils/homeContent';
 import { EmptyCatalog } from '../catalog/EmptyCatalog';
@@ -26,7 +26,7 @@ export function CategoryCardGrid({ onSelect }) {
   return (
     <View style={styles.grid}>
       {cards.map(({ id, nameAr, imageKey, productCount }) => {
-        const countText = formatCount(productCount, strings.counts.product);
+        const countText = formatProductCount(productCount);
         return (
           <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <Card

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../context/CatalogContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount, formatMeasure } from '../../i18n/format';
+import { formatLineCount, formatMeasure } from '../../i18n/format';
 import { formatNumber } from '../../i18n/numbers';
 import { AppText, Caption, Column, Row } from '../ui';
 
@@ -27,7 +27,7 @@ function MeasureTotal({ label, totalText, isPartial }) {
 }
 
 const formatOmission = (formatText, lineCount) =>
-  lineCount > 0 && formatText(formatCount(lineCount, strings.counts.line));
+  lineCount > 0 && formatText(formatLineCount(lineCount));
 
 export function MeasureTotals({ lines }) {
   const styles = useThemedStyles(createStyles);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQuoteCart } from '../../context/QuoteCartContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount, joinDetails } from '../../i18n/format';
+import { formatCount, formatLineCount, joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
 import { formatListName } from '../../utils/quoteCart/projects';
 import { findListRecord } from '../../utils/quoteCart/submissions';
@@ -17,7 +17,7 @@ function formatListState({ outbox, receipts, userId }, { id, lines, attachments,
     joinDetails([
       findListRecord(outbox, id, userId) && strings.cart.sendingTag,
       checkout?.errorCode && strings.projects.refused,
-      lines.length > 0 && formatCount(lines.length, strings.counts.line),
+      lines.length > 0 && formatLineCount(lines.length),
       attachments?.length > 0 && formatCount(attachments.length, strings.attachments.count),
     ]) || (receipt ? strings.projects.sent(isolateLtr(receipt.number)) : strings.projects.empty)
   );

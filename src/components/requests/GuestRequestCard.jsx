@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount, formatDateTime, joinDetails } from '../../i18n/format';
+import { formatDateTime, formatLineCount, joinDetails } from '../../i18n/format';
 import { AppIcon, AppText, Caption, Card, Column, PressableScale, Row } from '../ui';
 import { RequestLine } from './RequestLine';
 
@@ -19,9 +19,7 @@ export function GuestRequestCard({ guestRequest, isInitiallyOpen }) {
         <AppText variant="heading">{number}</AppText>
         <Caption>
           {joinDetails([
-            hasLines
-              ? formatCount(lines.length, strings.counts.line)
-              : strings.attachments.filesOnly,
+            hasLines ? formatLineCount(lines.length) : strings.attachments.filesOnly,
             sentAt && formatDateTime(sentAt),
           ])}
         </Caption>

@@ -7,14 +7,12 @@ import { useLineList } from '../../context/LineListContext';
 import { useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useToast } from '../../context/ToastContext';
 import { getErrorText, strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { playSuccessHaptic } from '../../services/haptics';
 import { addRequestedLines } from '../../utils/quoteCart/addRequestedLines';
 import { Sheet } from '../sheet';
 import { AppButton, AppText, Card, Notice } from '../ui';
 import { RequestLine } from './RequestLine';
-
-const formatLineCount = (lineCount) => formatCount(lineCount, strings.counts.line);
 
 function PreviewSheet({ preview, onConfirm, onBrowse, onClose }) {
   const { addedCount, hasMergedLines, skippedLines } = preview;

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../context/ConnectivityContext';
 import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppText, Caption, Card, Column, Notice, PressableScale, RoundButton, Row } from '../ui';
 
@@ -54,7 +54,7 @@ export function ShortlistNotices({ shortlist }) {
     unknownCount > 0 && !isOnline && strings.shortlist.unknownOffline(unknownCount),
     omittedCount > 0 &&
       strings.shortlist.omitted(
-        formatCount(products.length, strings.counts.product),
+        formatProductCount(products.length),
         products.length + omittedCount,
       ),
   ].filter(Boolean);

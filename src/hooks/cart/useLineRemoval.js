@@ -3,7 +3,7 @@ import { removeLine } from '@marmar/domain';
 import { useLineList } from '../../context/LineListContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { insertElement } from '../../utils/insertElement';
 
 const insertLine = (lines, { line, index }) => insertElement(lines, index, line);
@@ -31,7 +31,7 @@ export function useLineRemoval() {
     showToast(
       removals.length === 1
         ? strings.cart.removed(name)
-        : strings.cart.removedLines(formatCount(removals.length, strings.counts.line)),
+        : strings.cart.removedLines(formatLineCount(removals.length)),
       {
         tone: 'info',
         removals,

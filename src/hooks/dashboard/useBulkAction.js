@@ -1,7 +1,6 @@
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
-import { formatRequestCount } from '../../i18n/inboxText';
+import { formatRequestCount, joinDetails } from '../../i18n/format';
 import { useAsyncAction } from '../useAsyncAction';
 
 // Half of what a call accepts, so that it ends well within its timeout.

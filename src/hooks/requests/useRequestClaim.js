@@ -5,7 +5,7 @@ import { useQuoteCartActions } from '../../context/QuoteCartContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatRequestCount } from '../../i18n/format';
 import { removeGuestRequests } from '../../utils/quoteCart/guestRequests';
 import { useAsyncAction } from '../useAsyncAction';
 
@@ -22,9 +22,7 @@ export function useRequestClaim() {
     cartStore.update((quoteCart) => removeGuestRequests(quoteCart, claimedIds));
     // A claimed request may have an offer, of which the account was never notified.
     offerCheckStore.update(() => null);
-    showToast(
-      strings.guestRequests.claimed(formatCount(claimedIds.length, strings.counts.request)),
-    );
+    showToast(strings.guestRequests.claimed(formatRequestCount(claimedIds.length)));
     const [refusal] = refusals;
     if (refusal)
       throw new DomainError(refusal.errorCode, `claim of ${refusal.requestId} is refused`);

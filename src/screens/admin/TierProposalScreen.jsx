@@ -8,7 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useTierSave } from '../../hooks/catalogAdmin/useTierSave';
 import { useGoBack } from '../../hooks/navigation/useGoBack';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { useFetch } from '../../state/useFetch';
 import { listReferencePrices } from '../../utils/priceTiers/listReferencePrices';
 import { proposeTierLimits } from '../../utils/priceTiers/tierLimits';
@@ -47,7 +47,7 @@ export function TierProposalScreen() {
         <EmptyState
           icon={savedCount > 0 ? 'checkmark-circle' : 'warning-outline'}
           tone={savedCount > 0 ? 'success' : 'warning'}
-          title={strings.tierProposal.complete(formatCount(savedCount, strings.counts.product))}
+          title={strings.tierProposal.complete(formatProductCount(savedCount))}
           action={backAction}
         />
       </Screen>

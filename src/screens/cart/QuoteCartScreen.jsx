@@ -15,7 +15,7 @@ import { Caption, Screen, SkeletonList } from '../../components/ui';
 import { useCartList, useIsQuoteCartLoaded } from '../../context/QuoteCartContext';
 import { useSubmission } from '../../hooks/checkout/useSubmission';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatLineCount } from '../../i18n/format';
 import { isListEmpty } from '../../utils/quoteCart/lists';
 
 export function QuoteCartScreen() {
@@ -47,8 +47,7 @@ export function QuoteCartScreen() {
           <CartLineGroups lines={lines} />
           <MeasureTotals lines={lines} />
           <Caption align="center">
-            {lines.length > 0 &&
-              strings.cart.lineUsage(formatCount(lines.length, strings.counts.line))}
+            {lines.length > 0 && strings.cart.lineUsage(formatLineCount(lines.length))}
           </Caption>
           <CartAttachments collapsedLabel={strings.attachments.attach} />
           <BillImportLink />

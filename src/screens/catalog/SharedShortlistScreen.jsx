@@ -4,7 +4,7 @@ import { ShortlistActionBar } from '../../components/shortlist/ShortlistActionBa
 import { ShortlistLayout } from '../../components/shortlist/ShortlistLayout';
 import { useSharedShortlist } from '../../hooks/catalog/useShortlist';
 import { strings } from '../../i18n';
-import { formatCount } from '../../i18n/format';
+import { formatProductCount } from '../../i18n/format';
 import { MAX_SHARED_PRODUCTS } from '../../utils/shortlist';
 
 export function SharedShortlistScreen() {
@@ -14,7 +14,7 @@ export function SharedShortlistScreen() {
     <ShortlistLayout
       shortlist={shortlist}
       title={strings.shortlist.sharedTitle}
-      hint={strings.shortlist.sharedHint(formatCount(products.length, strings.counts.product))}
+      hint={strings.shortlist.sharedHint(formatProductCount(products.length))}
       footer={<ShortlistActionBar products={products} />}
       emptyState={
         <BrowsePrompt

@@ -5,8 +5,8 @@
 import { findLine, stripInvisibleControls } from '@marmar/domain';
 
 import { strings } from '../../i18n';
-import { formatMeasure, formatSize, joinDetails } from '../../i18n/format';
-import { formatWorktop } from '../../i18n/lineText';
+import { joinDetails } from '../../i18n/format';
+import { formatLineSize, formatWorktop } from '../../i18n/lineText';
 import { createColumn, IDENTITY_COLUMNS } from './identityColumns';
 
 function getOfferedName({ offerLine }) {
@@ -22,12 +22,6 @@ function describeLineType({ line, offerLine }) {
     offerLine?.kind === 'service' ? lineTypes.service : stoneType,
     (offerLine?.isOptional || offerLine?.parentLineId) && lineTypes.optional,
   ]);
-}
-
-function formatOfferedSize({ lengthCm, widthCm, thicknessMm }) {
-  return stripInvisibleControls(
-    joinDetails([formatSize(lengthCm, widthCm), thicknessMm && formatMeasure(thicknessMm, 'mm')]),
-  );
 }
 
 const LINE_COLUMNS = [
@@ -49,7 +43,7 @@ const LINE_COLUMNS = [
   createColumn(
     strings.salesExport.offeredSize,
     22,
-    ({ offerLine }) => offerLine && formatOfferedSize(offerLine),
+    ({ offerLine }) => offerLine && stripInvisibleControls(formatLineSize(offerLine)),
   ),
   createColumn(strings.offerDocument.unitPrice, 13, ({ offerLine }) => offerLine?.unitPrice),
   createColumn(strings.offerDocument.amount, 13, ({ offerLine, isCounted }) =>

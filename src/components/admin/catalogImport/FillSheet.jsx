@@ -2,7 +2,7 @@
 import { useMemo, useState } from 'react';
 
 import { strings } from '../../../i18n';
-import { formatCount, formatMeasure } from '../../../i18n/format';
+import { formatMeasure, formatProductCount } from '../../../i18n/format';
 import { fillGaps, listGaps, STANDARD_THICKNESSES_MM } from '../../../utils/catalogSheet';
 import { SelectField } from '../../form';
 import { Sheet } from '../../sheet';
@@ -22,7 +22,7 @@ function listValueLabels({ kind, valueLabels }, categoriesById) {
 }
 
 const formatRows = (rows) =>
-  rows.length === 1 ? formatCell(rows[0].name) : formatCount(rows.length, strings.counts.product);
+  rows.length === 1 ? formatCell(rows[0].name) : formatProductCount(rows.length);
 
 export function FillSheet({ rows, preview: { fills, categoriesById }, onApply, onClose }) {
   const gaps = useMemo(() => listGaps(rows), [rows]);

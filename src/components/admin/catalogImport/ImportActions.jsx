@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { ActionBar, AppButton, AppText, ErrorNotice, OnlineButton, ProgressBar } from '../../ui';
 
@@ -34,7 +34,7 @@ export function ImportActions({ preview, pickAction, importAction, fillAction })
           label={
             importError
               ? strings.common.retry
-              : strings.catalogImport.confirm(formatCount(editCount, strings.counts.product))
+              : strings.catalogImport.confirm(formatProductCount(editCount))
           }
           isLoading={importAction.isPending}
           isDisabled={pickAction.isPending}

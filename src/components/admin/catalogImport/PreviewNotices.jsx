@@ -1,6 +1,6 @@
 /** What the import left out of the file, and what it could not be sure of. */
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatCount, formatRowCount } from '../../../i18n/format';
 import { Notice } from '../../ui';
 import { NameListNotice } from '../editing/NameListNotice';
 
@@ -15,7 +15,7 @@ const isLargePriceChange = ({ isPrice, previousCell, nextCell }) =>
 export function PreviewNotices({ preview }) {
   const { sheetNames, rowCount, columnCount } = preview.hiddenContent;
   const hiddenParts = [
-    rowCount > 0 && formatCount(rowCount, strings.counts.row),
+    rowCount > 0 && formatRowCount(rowCount),
     columnCount > 0 && formatCount(columnCount, strings.counts.column),
     ...sheetNames.map(strings.catalogImport.hiddenSheet),
   ].filter(Boolean);

@@ -3,7 +3,7 @@ import { MAX_IMPORT_ROW_COUNT } from '@marmar/domain';
 
 import { useCatalog } from '../../../context/CatalogContext';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatRowCount } from '../../../i18n/format';
 import {
   AppIcon,
   AppText,
@@ -40,9 +40,7 @@ export function TransferOptions({ pickAction, exportAction }) {
       <OptionCard
         icon="cloud-upload-outline"
         title={strings.catalogImport.importTitle}
-        hint={strings.catalogImport.importHint(
-          formatCount(MAX_IMPORT_ROW_COUNT, strings.counts.row),
-        )}
+        hint={strings.catalogImport.importHint(formatRowCount(MAX_IMPORT_ROW_COUNT))}
         label={strings.common.pickFile}
         action={pickAction}
       />

@@ -6,7 +6,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSearchIndex } from '../../../hooks/catalog/useSearchIndex';
 import { useCatalogWrite } from '../../../hooks/catalogAdmin/useCatalogWrite';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { StoneImage } from '../../catalog/StoneImage';
 import { AppText, Caption, Column, RoundButton, SectionHeader } from '../../ui';
 import { ListRow } from '../editing/ListRow';
@@ -25,9 +25,7 @@ function CategoryRow({ category, onEdit, children }) {
         {category.nameAr}
       </AppText>
       <Caption>
-        {productCount
-          ? formatCount(productCount, strings.counts.product)
-          : strings.categoryAdmin.noProducts}
+        {productCount ? formatProductCount(productCount) : strings.categoryAdmin.noProducts}
       </Caption>
     </ListRow>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
+import { isolateText } from '../../../i18n/numbers';
 import { useErrorReport } from '../../../state/errorReporting';
 import {
   AppButton,
@@ -16,11 +17,10 @@ import {
   Row,
 } from '../../ui';
 
-/** A first-strong isolate keeps an Arabic or a Latin file name in its own order. */
 export function PhotoName({ photo, ...textProps }) {
   return (
     <AppText isVerbatim numberOfLines={1} {...textProps}>
-      {`\u2068${getPhotoName(photo)}\u2069`}
+      {isolateText(getPhotoName(photo))}
     </AppText>
   );
 }

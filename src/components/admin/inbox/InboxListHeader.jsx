@@ -1,7 +1,7 @@
 /** Above the rows: the notice of a burst, what the list holds, and the start of a selection. */
 import { useAppTheme } from '../../../context/ThemeContext';
 import { strings } from '../../../i18n';
-import { formatRequestCount } from '../../../i18n/inboxText';
+import { formatRequestCount } from '../../../i18n/format';
 import { AppButton, Caption, Column, Notice, Row } from '../../ui';
 
 function getHint({ criteria, isSearching, isMigrated }) {

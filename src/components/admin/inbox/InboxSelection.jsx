@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
 import { strings } from '../../../i18n';
-import { formatRequestCount } from '../../../i18n/inboxText';
+import { formatRequestCount } from '../../../i18n/format';
 import { ActionBar, AppButton, OnlineButton, RoundButton, Row, useConfirmation } from '../../ui';
 import { AssigneeSheet } from '../request/AssigneeSheet';
 import { useSpamAction } from './useSpamAction';

@@ -2,7 +2,7 @@
 import { getDueHour, isFinalStatus, isOfferExpired } from '@marmar/domain';
 
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatCount, formatLineCount } from '../../../i18n/format';
 import { formatDay } from '../../../i18n/inboxText';
 import { DECISION_ICONS } from '../../requests/OfferResponseNotice';
 
@@ -42,7 +42,7 @@ export function listEntryFacts(entry, { nowMs, assigneeName }) {
     isSold && { icon: 'trophy-outline', text: strings.staffRequest.outcomes.won },
     unpricedLineCount > 0 && {
       icon: 'pricetag-outline',
-      text: strings.offerEditor.unpricedLines(formatCount(unpricedLineCount, strings.counts.line)),
+      text: strings.offerEditor.unpricedLines(formatLineCount(unpricedLineCount)),
     },
     neededByDate && {
       icon: 'calendar-outline',

@@ -3,7 +3,7 @@ import { isHandledByStaff } from '@marmar/domain';
 import { useServices } from '../../../context/ServicesContext';
 import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
 import { strings } from '../../../i18n';
-import { formatRequestCount } from '../../../i18n/inboxText';
+import { formatRequestCount } from '../../../i18n/format';
 import { isolateLtr } from '../../../i18n/numbers';
 import { isFlaggedEntry, listBurstOutliers } from '../../../utils/burstEntries';
 

@@ -7,7 +7,7 @@ import { useBillReader } from '../../../hooks/billImport/useBillReader';
 import { useSearchIndex } from '../../../hooks/catalog/useSearchIndex';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatLineCount, formatRowCount } from '../../../i18n/format';
 import { changeLine } from '../../../utils/offer/draftLines';
 import { resolveBillRow, restoreIgnoredRow } from '../../../utils/quantityTable';
 import { BillNotices } from '../../billImport/BillNotices';
@@ -76,11 +76,10 @@ export function BillSheet({ onSubmit, onClose }) {
   const reviewFooter = (
     <>
       <Caption align="center">
-        {invalidCount > 0 &&
-          strings.offerLines.invalidRows(formatCount(invalidCount, strings.counts.row))}
+        {invalidCount > 0 && strings.offerLines.invalidRows(formatRowCount(invalidCount))}
       </Caption>
       <AppButton
-        label={strings.offerLines.addRows(formatCount(lines.length, strings.counts.line))}
+        label={strings.offerLines.addRows(formatLineCount(lines.length))}
         isDisabled={invalidCount > 0 || lines.length === 0}
         isLoading={submitAction.isPending}
         onPress={submitAction.run}

@@ -1,6 +1,6 @@
 /** Tells staff the result of `measureListDiscount`, and past the threshold adds `thresholdText`. */
 import { strings } from '../../../i18n';
-import { formatCount, formatMoney } from '../../../i18n/format';
+import { formatLineCount, formatMoney } from '../../../i18n/format';
 import { formatPercent } from '../../../i18n/numbers';
 import { Notice } from '../../ui';
 
@@ -14,7 +14,7 @@ export function ListDiscountNotice({ listDiscount, thresholdText, hasSelection }
     percent > 0 && belowList(formatMoney(amount), formatPercent(percent)),
     maxPercent > percent && choiceBelowList(formatPercent(maxPercent)),
     isOverThreshold && thresholdText,
-    unpricedLineCount > 0 && unpricedLines(formatCount(unpricedLineCount, strings.counts.line)),
+    unpricedLineCount > 0 && unpricedLines(formatLineCount(unpricedLineCount)),
   ];
   return (
     <Notice

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDraftTotals } from '../../../hooks/offers/useDraftTotals';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatCount, formatMoney } from '../../../i18n/format';
+import { formatLineCount, formatMoney } from '../../../i18n/format';
 import { ActionBar, AppText, Caption, Column, ErrorNotice, OnlineButton, Row } from '../../ui';
 import { EditNotices, SaveIndicator } from '../request/EditFeedback';
 
@@ -17,7 +17,7 @@ function describeIncompleteDraft({ mode, lines }) {
     (line) => line.kind !== 'unavailable' && line.unitPrice === '',
   );
   return mode === 'itemized' && unpricedLines.length > 0
-    ? strings.offerEditor.unpricedLines(formatCount(unpricedLines.length, strings.counts.line))
+    ? strings.offerEditor.unpricedLines(formatLineCount(unpricedLines.length))
     : strings.offerEditor.incompleteTotal;
 }
 

@@ -10,7 +10,7 @@ import { usePriceCache } from '../../../hooks/catalogAdmin/useListPrices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { formatAppliedAdjustment } from '../../../i18n/priceText';
 import { summarizePriceAdjustment } from '../../../utils/summarizePriceAdjustment';
 import {
@@ -81,7 +81,7 @@ export function AdjustmentEditor({
           <Column gap="gutter" style={{ paddingBottom: spacing.sm }}>
             <Card style={{ gap: spacing.gutter }}>
               <Column>
-                <Heading>{formatCount(products.length, strings.counts.product)}</Heading>
+                <Heading>{formatProductCount(products.length)}</Heading>
                 <Caption>{scopeText || strings.priceAdjustment.scopeHint}</Caption>
               </Column>
               <AdjustmentFields control={control} onSubmit={openReview} />

@@ -3,7 +3,7 @@ import { getCairoDate } from '@marmar/domain';
 
 import { useNow } from '../../../hooks/useNow';
 import { strings } from '../../../i18n';
-import { formatCount, formatMoney } from '../../../i18n/format';
+import { formatMoney, formatProductCount } from '../../../i18n/format';
 import { formatAppliedAdjustment, formatPriceChange } from '../../../i18n/priceText';
 import { Sheet } from '../../sheet';
 import { Caption, DetailTable, ErrorNotice, Notice, OfflineNotice, OnlineButton } from '../../ui';
@@ -19,7 +19,7 @@ export function AdjustmentReviewSheet({ review, latestAdjustment, applyAction, o
     .filter(([status]) => summary[status].length > 0)
     .map(([status, label]) => ({
       label,
-      value: formatCount(summary[status].length, strings.counts.product),
+      value: formatProductCount(summary[status].length),
     }));
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatRequestCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { AppText, Column, Row } from '../../ui';
 
@@ -20,7 +20,7 @@ export function BarChart({ rows }) {
           gap="gutter"
           accessible
           role="listitem"
-          aria-label={strings.common.withCount(label, formatCount(count, strings.counts.request))}
+          aria-label={strings.common.withCount(label, formatRequestCount(count))}
         >
           {image}
           <Column gap="xs" isFlexible>

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../../i18n';
-import { formatCount, formatDuration, formatMoney } from '../../../i18n/format';
+import { formatDuration, formatMoney, formatRequestCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatWinRate } from '../../../i18n/reportText';
 import { AppIcon, AppText, Caption, Card, Column, Row } from '../../ui';
@@ -61,14 +61,14 @@ function listMetrics(report) {
       color: 'gold',
       label: strings.reports.offeredValue,
       value: formatMoney(offeredValue),
-      detail: formatCount(offeredCount, strings.counts.request),
+      detail: formatRequestCount(offeredCount),
     },
     {
       icon: 'checkmark-circle-outline',
       color: 'success',
       label: strings.reports.wonValue,
       value: formatMoney(report.wonValue),
-      detail: formatCount(wonCount, strings.counts.request),
+      detail: formatRequestCount(wonCount),
     },
   ];
 }

@@ -5,28 +5,28 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatCount, formatMoney } from '../../../i18n/format';
+import { formatMoney, formatRequestCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatSalesperson, formatWinRate } from '../../../i18n/reportText';
 import { useFetch } from '../../../state/useFetch';
 import { AppText, AsyncContent, Caption, Column, ProgressBar, Row, SkeletonList } from '../../ui';
 import { ChartCard } from './ChartCard';
 
-const formatRequestCount = (count) => count > 0 && formatCount(count, strings.counts.request);
+const formatNonzeroCount = (count) => count > 0 && formatRequestCount(count);
 
 const listCells = (row) => [
   { label: strings.reports.requestCount, value: formatNumber(row.requestCount) },
   {
     label: strings.reports.offeredValue,
     value: formatMoney(row.offeredValue),
-    detail: formatRequestCount(row.offeredCount),
+    detail: formatNonzeroCount(row.offeredCount),
     color: 'gold',
   },
   { label: strings.reports.winRate, value: formatWinRate(row.winRate) },
   {
     label: strings.reports.wonValue,
     value: formatMoney(row.wonValue),
-    detail: formatRequestCount(row.wonCount),
+    detail: formatNonzeroCount(row.wonCount),
     color: 'success',
   },
 ];

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
-import { formatCount, formatPeriod } from '../../../i18n/format';
+import { formatPeriod, formatRequestCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
 import { AppText, Column, Row } from '../../ui';
 
@@ -38,10 +38,7 @@ export function TimeSeriesChart({ series, interval }) {
       key={point.startDate}
       accessible
       role="img"
-      aria-label={strings.common.withCount(
-        formatPeriod(point),
-        formatCount(point.count, strings.counts.request),
-      )}
+      aria-label={strings.common.withCount(formatPeriod(point), formatRequestCount(point.count))}
       style={styles.band}
     >
       <View style={styles.columnArea}>

@@ -9,7 +9,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useInboxEntry } from '../../../hooks/dashboard/useInboxEntries';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
-import { formatRequestCount } from '../../../i18n/inboxText';
+import { formatRequestCount } from '../../../i18n/format';
 import { isolateLtr } from '../../../i18n/numbers';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow, RoundButton, SkeletonBlock, useConfirmation } from '../../ui';

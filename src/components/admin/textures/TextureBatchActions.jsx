@@ -1,6 +1,6 @@
 /** The outcome of a `useTextureBatch` so far, and its next step. */
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { Notice } from '../../ui';
 import { BatchActionBar } from '../editing/BatchActionBar';
 
@@ -9,8 +9,6 @@ const PROGRESS_TEXTS = {
   cancel: strings.textureAdmin.cancel,
   label: strings.textureAdmin.rendering,
 };
-
-const formatProductCount = (count) => formatCount(count, strings.counts.product);
 
 export function TextureBatchActions({ batch }) {
   const { progress, pendingCount, savedCount, failedCount } = batch;

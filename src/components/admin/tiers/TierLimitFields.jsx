@@ -3,7 +3,7 @@ import { PRICE_TIERS } from '@marmar/domain';
 import { StyleSheet } from 'react-native';
 
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { PriceTier } from '../../catalog/PriceTier';
 import { FormTextField } from '../../form';
 import { Caption, Card, Column, Heading, Row } from '../../ui';
@@ -31,7 +31,7 @@ export function TierLimitFields({ control, tierCounts }) {
         {tierCounts.map(({ priceTier, productCount }) => (
           <Row key={priceTier} style={styles.count}>
             <PriceTier priceTier={priceTier} />
-            <Caption>{formatCount(productCount, strings.counts.product)}</Caption>
+            <Caption>{formatProductCount(productCount)}</Caption>
           </Row>
         ))}
       </Row>

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { strings } from '../../../i18n';
-import { formatCount } from '../../../i18n/format';
+import { formatProductCount } from '../../../i18n/format';
 import { planTierChanges } from '../../../utils/priceTiers/planTierChanges';
 import { tierLimitsFormSchema } from '../../../utils/priceTiers/tierLimits';
 import { Checkbox } from '../../form';
@@ -25,8 +25,6 @@ import { TierChangeRow } from './TierChangeRow';
 import { TierLimitFields } from './TierLimitFields';
 
 const EMPTY_PLAN = { changes: [], conflictCount: 0, tierCounts: [] };
-
-const formatProductCount = (count) => formatCount(count, strings.counts.product);
 
 export function TierProposalEditor({ proposal, saveAction, ...screenProps }) {
   const { spacing } = useAppTheme();
