@@ -16,13 +16,13 @@ const FILE_ERROR_PATTERN = /^(attachment|image)-/;
 // With these, the file is acceptable, but neither the app nor the server has its bytes.
 const MISSING_FILE_PATTERN = /^attachment-(interrupted|expired|unreadable)$/;
 
-function UploadProgress({ uploadId }) {
+function AttachmentProgress({ uploadId }) {
   const { fractionsByUploadId } = useServices().attachmentUploader;
   const fraction = useStoreSelector(fractionsByUploadId, (fractions) => fractions[uploadId]);
   return <ProgressBar label={strings.attachments.uploading} fraction={fraction} />;
 }
 
-function UploadFailure({ file, error, onPickAgain }) {
+function AttachmentFailure({ file, error, onPickAgain }) {
   const router = useRouter();
   const pathname = usePathname();
   const { startUpload } = useServices().attachmentUploader;
@@ -59,8 +59,8 @@ export function UnsentAttachment({ attachment, file, isUploading, error, onPickA
         detail={!error && statusText}
         tone={error ? 'error' : undefined}
       >
-        {isUploading && <UploadProgress uploadId={uploadId} />}
-        {error && <UploadFailure file={file} error={error} onPickAgain={onPickAgain} />}
+        {isUploading && <AttachmentProgress uploadId={uploadId} />}
+        {error && <AttachmentFailure file={file} error={error} onPickAgain={onPickAgain} />}
       </FileSummary>
       <RoundButton
         variant="plain"

@@ -49,7 +49,7 @@ function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress
 }
 
 /** What sets an alternative apart from its base line, besides the stone. */
-function formatDeparture(line, baseLine) {
+function formatChangedAspects(line, baseLine) {
   const aspects = line && baseLine ? listChangedAspects(line, baseLine) : [];
   return formatLineAspects(
     line,
@@ -68,7 +68,7 @@ function AlternativeGroup({ choice: { title, answers }, onChange }) {
           answer={answer}
           details={[
             index === 0 ? strings.offerChoices.included : formatDifference(answer.difference),
-            formatDeparture(answer.line, answers[0].line),
+            formatChangedAspects(answer.line, answers[0].line),
           ]}
           onPress={() => onChange(answer.lineIds)}
         />

@@ -14,7 +14,7 @@ function describeAttachment(attachment, entries, nowMs) {
   return { attachment, ...entry, isUploading: !entry.error };
 }
 
-function getErrorCode(rows) {
+function getBlockingErrorCode(rows) {
   if (rows.length > MAX_ATTACHMENT_COUNT) return 'attachment-count';
   if (rows.some(({ error }) => error)) return 'attachments-failed';
   return rows.some(({ isUploading }) => isUploading) ? 'attachments-uploading' : null;
@@ -31,5 +31,5 @@ export function useAttachmentStatus(attachments) {
   // A file that expires while the screen is open is marked by the server's refusal.
   const [nowMs] = useState(Date.now);
   const rows = attachments.map((attachment) => describeAttachment(attachment, entries, nowMs));
-  return { rows, errorCode: getErrorCode(rows) };
+  return { rows, errorCode: getBlockingErrorCode(rows) };
 }

@@ -17,7 +17,7 @@ import { formatMoney } from '../../i18n/format';
 import { syncDraft } from '../../utils/offer/syncDraft';
 
 /** Returns the new list price of the first line whose typed price outlasted a change of it. */
-function findBypassedListPrice(previousLines, lines, pricing) {
+function findOverriddenListPrice(previousLines, lines, pricing) {
   for (const line of lines) {
     const listPrice = findListPrice(line, pricing);
     const previousListPrice = findListPrice(findLine(previousLines, line.id) ?? line, pricing);
@@ -52,7 +52,7 @@ export function useDraftEditor(session, { servicePrices, siteAddress }) {
         );
       }
       session.editField('offerDraft', draft);
-      const listPrice = findBypassedListPrice(previousDraft.lines, draft.lines, pricing);
+      const listPrice = findOverriddenListPrice(previousDraft.lines, draft.lines, pricing);
       if (listPrice)
         showToast(strings.edits.typedPriceKept(formatMoney(listPrice)), { tone: 'info' });
     }

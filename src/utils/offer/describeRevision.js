@@ -12,10 +12,10 @@ function formatRole({ kind, baseLineId, isOptional }) {
   return isOptional ? strings.offerChoices.optional : strings.offerRevision.required;
 }
 
-const formatUnitPrice = ({ unitPrice }) =>
+const formatLabeledPrice = ({ unitPrice }) =>
   unitPrice !== undefined && `${strings.offerDocument.unitPrice} ${formatMoney(unitPrice)}`;
 
-const LINE_FORMATTERS = [formatRole, ...Object.values(ASPECT_FORMATTERS), formatUnitPrice];
+const LINE_FORMATTERS = [formatRole, ...Object.values(ASPECT_FORMATTERS), formatLabeledPrice];
 
 const OFFER_FORMATTERS = {
   [strings.offer.discount]: ({ discountPercent, discountAmount }) =>

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
+import { useSpamAction } from '../../../hooks/dashboard/useSpamAction';
 import { strings } from '../../../i18n';
 import { formatRequestCount } from '../../../i18n/format';
 import { ActionBar, AppButton, OnlineButton, RoundButton, Row, useConfirmation } from '../../ui';
 import { AssigneeSheet } from '../request/AssigneeSheet';
-import { useSpamAction } from './useSpamAction';
 
 export function SelectionButtons({ selection, loadedCount }) {
   const { selectedEntries, selectAllAction, startSelection, stopSelection } = selection;

@@ -44,7 +44,7 @@ function LineAmount({ control, index, isCounted, isNarrow }) {
   );
 }
 
-export function LineFields({ control, editor, index, line, lineName, onSubmitPrice }) {
+export function LinePriceFields({ control, editor, index, line, lineName, onSubmitPrice }) {
   const { id, kind, unit, baseLineId, isOptional } = line;
   // A stone's quantity also moves its alternatives and services.
   const quantityProps = kind === 'item' && {

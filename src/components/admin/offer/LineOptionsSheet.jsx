@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useProduct } from '../../../context/CatalogContext';
 import { useSimilarProducts } from '../../../hooks/catalog/useSimilarProducts';
+import { useStoneLineActions } from '../../../hooks/offers/useStoneLineActions';
 import { strings } from '../../../i18n';
 import { formatMeasure } from '../../../i18n/format';
 import { formatLineAspects, formatLineSize, formatLineTitle } from '../../../i18n/lineText';
@@ -14,7 +15,6 @@ import { LineSheet } from '../../lines/LineSheet';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow } from '../../ui';
 import { StoneLineMenu } from './StoneLineMenu';
-import { useStoneLineActions } from './useStoneLineActions';
 
 const STONE_PICKERS = {
   substitute: { title: strings.offerEditor.substitute, actionName: 'substituteStone' },

@@ -20,7 +20,7 @@ function DraftTotals({ control }) {
   return <OfferTotals totals={useDraftTotals(control).totals} style={styles.totals} />;
 }
 
-function OfferTerms({ control, children }) {
+function TermsFields({ control, children }) {
   const today = getCairoDate(new Date(useNow()));
   return (
     <Card style={styles.card}>
@@ -46,7 +46,7 @@ function OfferTerms({ control, children }) {
 function PlainFields({ form: { control }, items }) {
   return (
     <>
-      <OfferTerms control={control}>
+      <TermsFields control={control}>
         <FormTextField
           control={control}
           name="total"
@@ -54,7 +54,7 @@ function PlainFields({ form: { control }, items }) {
           label={strings.offerEditor.total}
           suffix={strings.common.currency}
         />
-      </OfferTerms>
+      </TermsFields>
       <RequestedLines lines={items} />
     </>
   );
@@ -98,7 +98,7 @@ function ItemizedFields({ form: { control, setFocus }, editor, items }) {
           />
           <DraftTotals control={control} />
         </Card>
-        <OfferTerms control={control} />
+        <TermsFields control={control} />
       </PaneColumns>
     </>
   );

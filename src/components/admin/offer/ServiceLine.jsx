@@ -9,7 +9,7 @@ import { joinDetails } from '../../../i18n/format';
 import { FormTextField } from '../../form';
 import { ChoiceTag } from '../../requests/ChoiceTag';
 import { AppText, Caption, Column, Row } from '../../ui';
-import { LineFields, LineLayout, LineOptionsButton } from './LineLayout';
+import { LineLayout, LineOptionsButton, LinePriceFields } from './LineLayout';
 
 export const ServiceLine = memo(function ServiceLine({ parentName, onOpenOptions, ...fieldProps }) {
   const { sizes } = useAppTheme();
@@ -39,7 +39,7 @@ export const ServiceLine = memo(function ServiceLine({ parentName, onOpenOptions
           <ChoiceTag line={line} />
         </Row>
       }
-      fields={<LineFields {...fieldProps} lineName={lineName} />}
+      fields={<LinePriceFields {...fieldProps} lineName={lineName} />}
       button={<LineOptionsButton lineName={lineName} onPress={() => onOpenOptions(line.id)} />}
     />
   );

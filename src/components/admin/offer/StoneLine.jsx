@@ -13,7 +13,7 @@ import { LineMeasures } from '../../lines/LineMeasures';
 import { LineSummary } from '../../lines/LineSummary';
 import { ChoiceTag } from '../../requests/ChoiceTag';
 import { AppText, Chip, Row, Tag } from '../../ui';
-import { LineFields, LineLayout, LineOptionsButton } from './LineLayout';
+import { LineLayout, LineOptionsButton, LinePriceFields } from './LineLayout';
 
 /** The measures of the typed quantity, and what the customer requested if the line differs. */
 function QuantityDetails({ control, index, line, requestedLine }) {
@@ -84,7 +84,7 @@ export const StoneLine = memo(function StoneLine({
       }
       fields={
         isAvailable && (
-          <LineFields {...{ control, editor, index, line, onSubmitPrice }} lineName={name} />
+          <LinePriceFields {...{ control, editor, index, line, onSubmitPrice }} lineName={name} />
         )
       }
       button={<LineOptionsButton lineName={name} onPress={() => onOpenOptions(line.id)} />}

@@ -49,7 +49,7 @@ export function ProductBasics({ control, productId }) {
   );
 }
 
-export function ProductSpecs({ control }) {
+export function ProductSpecFields({ control }) {
   return (
     <FormSection title={strings.productAdmin.specs}>
       {SPEC_PAIRS.map((names) => (

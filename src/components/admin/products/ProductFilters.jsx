@@ -22,7 +22,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
   const selectedFacets = facets.filter(({ name }) => criteria[name]);
   const formatValue = (name, value) =>
     value ? formatFacetValue(name, value, categoriesById) : strings.common.all;
-  const formatProductCount = (filter) => formatNumber(productsByFilter[filter].length);
+  const formatMatchCount = (filter) => formatNumber(productsByFilter[filter].length);
 
   return (
     <>
@@ -57,7 +57,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
             <Chip
               key={filter}
               role="radio"
-              label={`${strings.productAdmin.filters[filter]} ${formatProductCount(filter)}`}
+              label={`${strings.productAdmin.filters[filter]} ${formatMatchCount(filter)}`}
               isSelected={filter === criteria.filter}
               onPress={() => onChange({ filter })}
             />
@@ -70,7 +70,7 @@ export function ProductFilters({ criteria, productsByFilter, onChange }) {
           onClose={closeSheet}
           footer={
             <AppButton
-              label={strings.catalog.showResults(formatProductCount(criteria.filter))}
+              label={strings.catalog.showResults(formatMatchCount(criteria.filter))}
               onPress={closeSheet}
             />
           }

@@ -14,7 +14,12 @@ import { useUnsavedChangesGuard } from '../../form';
 import { ActionBar, Column, Screen } from '../../ui';
 import { SaveControls } from '../editing/SaveControls';
 import { describeProductValue } from './describeProductValue';
-import { PRODUCT_FIELD_LABELS, ProductBasics, ProductSpecs, ProductState } from './ProductFields';
+import {
+  PRODUCT_FIELD_LABELS,
+  ProductBasics,
+  ProductSpecFields,
+  ProductState,
+} from './ProductFields';
 import { ProductImages } from './ProductImages';
 import { ThicknessPrices } from './ThicknessPrices';
 
@@ -66,7 +71,7 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
       <Column gap="gutter" style={isWide && { flexDirection: 'row' }}>
         <Column gap="gutter" isFlexible={isWide}>
           <ProductBasics control={control} productId={productId} />
-          <ProductSpecs control={control} />
+          <ProductSpecFields control={control} />
         </Column>
         <Column gap="gutter" isFlexible={isWide}>
           <ProductImages control={control} uploads={uploads} />

@@ -9,7 +9,7 @@ import { AsyncContent } from '../../ui';
 export function AssigneeSheet({ title, selectedId, onSelect, ...sheetProps }) {
   const { user } = useAccount();
   const staff = useStaffProfiles();
-  const createOptions = (members) => [
+  const listAssigneeOptions = (members) => [
     { value: user.uid, label: strings.staffRequest.me },
     { value: '', label: strings.staffRequest.unassigned },
     ...members
@@ -23,7 +23,7 @@ export function AssigneeSheet({ title, selectedId, onSelect, ...sheetProps }) {
           <ChoiceField
             label={title}
             isLabelHidden
-            options={createOptions(members)}
+            options={listAssigneeOptions(members)}
             value={selectedId}
             onChange={onSelect}
           />

@@ -7,13 +7,13 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAppTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useInboxEntry } from '../../../hooks/dashboard/useInboxEntries';
+import { useSpamAction } from '../../../hooks/dashboard/useSpamAction';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { strings } from '../../../i18n';
 import { formatRequestCount } from '../../../i18n/format';
 import { isolateLtr } from '../../../i18n/numbers';
 import { Sheet } from '../../sheet';
 import { Card, ErrorNotice, MenuRow, RoundButton, SkeletonBlock, useConfirmation } from '../../ui';
-import { useSpamAction } from '../inbox/useSpamAction';
 
 function RequestMenuSheet({ request, canMarkSpam, canErase, onClose }) {
   const { customerApi } = useServices();

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useToast } from '../../../context/ToastContext';
-import { usePricingFetch } from '../../../hooks/offers/usePricingFetch';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { strings } from '../../../i18n';
-import { isDraftInOffer } from '../../../utils/offer/sentDraft';
+import { useToast } from '../../context/ToastContext';
+import { strings } from '../../i18n';
+import { isDraftInOffer } from '../../utils/offer/sentDraft';
+import { useAsyncAction } from '../useAsyncAction';
+import { usePricingFetch } from './usePricingFetch';
 
 /** `submitOffer` validates `form` and fills `sheetProps` for SendOfferSheet, whose draft it sends. */
 export function useOfferSubmission({ request, session, form, onGuestOfferSent }) {

@@ -1,13 +1,13 @@
 import { createDraftLine, findLine, mapLineFields, omitRequestedNote } from '@marmar/domain';
 import isEqual from 'fast-deep-equal';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
   changeLine,
   createStoneLines,
   linkAlternative,
   removeDraftLine,
-} from '../../../utils/offer/draftLines';
+} from '../../utils/offer/draftLines';
+import { useAsyncAction } from '../useAsyncAction';
 
 function findNearestThickness({ thicknessesMm }, thicknessMm) {
   const getDistance = (candidate) => Math.abs(candidate - thicknessMm);

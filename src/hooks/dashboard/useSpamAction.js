@@ -1,11 +1,11 @@
 import { isHandledByStaff } from '@marmar/domain';
 
-import { useServices } from '../../../context/ServicesContext';
-import { useBulkAction } from '../../../hooks/dashboard/useBulkAction';
-import { strings } from '../../../i18n';
-import { formatRequestCount } from '../../../i18n/format';
-import { isolateLtr } from '../../../i18n/numbers';
-import { isFlaggedEntry, listBurstOutliers } from '../../../utils/burstEntries';
+import { useServices } from '../../context/ServicesContext';
+import { strings } from '../../i18n';
+import { formatRequestCount } from '../../i18n/format';
+import { isolateLtr } from '../../i18n/numbers';
+import { isFlaggedEntry, listBurstOutliers } from '../../utils/burstEntries';
+import { useBulkAction } from './useBulkAction';
 
 function listBulkWarnings(entries, outlierCount) {
   const handledCount = entries.filter(isHandledByStaff).length;
