@@ -5,7 +5,12 @@ import { createStore } from '../../src/utils/createStore';
 import { createMemoryRequestServer } from '../support/createMemoryRequestServer';
 import { buildOffer } from '../support/offers';
 import { pressControl, typeText } from './support/interactions';
-import { createConstantWatcher, createStaffServices, renderApp } from './support/renderApp';
+import {
+  createConstantWatcher,
+  createPriceApi,
+  createStaffServices,
+  renderApp,
+} from './support/renderApp';
 
 const CONNECTION_ERROR = /^تعذّر الاتصال بالخادم/;
 
@@ -29,13 +34,12 @@ function openRequest(role, requestActionsApi) {
     offer: buildOffer({ version: 2, validUntil: '2999-01-01' }),
     offerHistory: [buildOffer()],
   });
-  const services = createServicesForRole(role);
   renderApp(role === 'customer' ? '/request/r1' : '/admin/requests/r1', {
-    ...services,
-    requestApi: { watchRequest: server.watchRequest },
-    inboxApi: { ...services.inboxApi, watchInternalDocument: server.watchInternalDocument },
+    ...createServicesForRole(role),
+    requestApi: { watchRequest: server.watchRequest, fetchCompanyAtUpgrade: async () => ({}) },
+    inboxApi: { watchInternalDocument: server.watchInternalDocument },
     adminApi: { watchStaffProfiles: createConstantWatcher([]) },
-    priceApi: { ...services.priceApi, fetchPrices: async () => new Map() },
+    priceApi: createPriceApi({}),
     requestActionsApi,
   });
   return (changes) => act(async () => server.updateDocument('request', changes));
@@ -55,7 +59,8 @@ test('an acceptance is reported as sent once the request holds it', async () => 
   await screen.findByText(CONNECTION_ERROR);
 
   const [{ responseId, offerVersion, decision }] = respondToOffer.mock.lastCall;
-  await storeChanges({ offerResponses: [{ id: responseId, offerVersion, decision, at: 0 }] });
+  const response = { id: responseId, offerVersion, decision, total: buildOffer().total, at: 0 };
+  await storeChanges({ offerResponses: [response] });
   await screen.findByText('وصل ردّك إلى فريق المبيعات');
   expect(screen.queryByText(CONNECTION_ERROR)).toBeNull();
 });

@@ -26,7 +26,10 @@ async function startApp(profile, countUnread) {
   const services = renderApp('/', {
     authApi: { watchUser: userEmitter.subscribe },
     profileApi: { watchProfile: (uid, onData) => profileEmitter.subscribe(onData) },
-    requestApi: { watchRequest: createConstantWatcher(null) },
+    requestApi: {
+      watchRequest: createConstantWatcher(null),
+      watchRequestPage: createConstantWatcher([]),
+    },
     notificationApi: {
       countUnread,
       watchUnread: jest.fn((uid, onData) => unreadEmitter.subscribe(onData)),
