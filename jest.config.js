@@ -18,6 +18,28 @@ const NODE_ESM_PACKAGES = [
   'uint8array-extras',
 ];
 
+// Jest's sandbox resolves each global through an interceptor, which slows the property tests.
+const INJECTED_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
+// These assert nothing that depends on the platform, so only the Android preset runs them.
+const PLATFORM_INDEPENDENT_TESTS = [
+  'accountScreens',
+  'accountSession',
+  'cartRenders',
+  'checkout',
+  'companyLogo',
+  'customerOffer',
+  'errorReporting',
+  'listPrices',
+  'offline',
+  'pendingOffer',
+  'sendNavigation',
+  'textureAdmin',
+  'unreadNotifications',
+  'useFetch',
+  'useSubscription',
+];
+
 const createNodeProject = (layer) => ({
   displayName: layer,
   testEnvironment: 'node',
@@ -42,7 +64,18 @@ const createComponentProject = (platform) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    ...['unit', 'rules', 'functions'].map(createNodeProject),
-    ...['android', 'ios'].map(createComponentProject),
+    { ...createNodeProject('unit'), sandboxInjectedGlobals: INJECTED_GLOBALS },
+    createNodeProject('rules'),
+    createNodeProject('functions'),
+    {
+      ...createComponentProject('android'),
+      moduleNameMapper: {
+        '^@expo/ui/jetpack-compose$': '<rootDir>/tests/components/support/jetpackCompose.js',
+      },
+    },
+    {
+      ...createComponentProject('ios'),
+      testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS.map((name) => `/${name}.test.jsx$`),
+    },
   ],
 };
