@@ -4,6 +4,7 @@ import { runCatalogTransaction } from '../../functions/src/catalog/runCatalogTra
 import sampleCatalog from '../sample-catalog/catalog.json' with { type: 'json' };
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const MIN_PRICES_BY_TIER = { 1: 650, 2: 1150, 3: 2500, 4: 4040 };
 
 /** Writes whole documents under the next catalog revision, so that running apps fetch them. */
 export function writeCatalogDocuments({ firestore }, { categories = [], products = [] }) {
@@ -20,9 +21,9 @@ export function writeCatalogDocuments({ firestore }, { categories = [], products
   });
 }
 
-/** Made-up list prices in EGP per m²: imported stone costs more, and each millimetre adds 4%. */
-function generatePrices({ origin, thicknessesMm }, index) {
-  const priceAt20Mm = origin === 'EG' ? 650 + (index % 8) * 50 : 2500 + (index % 8) * 250;
+/** Made-up list prices in EGP per m²: a price band per `priceTier`, and each millimetre adds 4%. */
+function generatePrices({ priceTier = 2, thicknessesMm }, index) {
+  const priceAt20Mm = MIN_PRICES_BY_TIER[priceTier] + (index % 8) * 30;
   return Object.fromEntries(
     thicknessesMm.map((thicknessMm) => [
       thicknessMm,
