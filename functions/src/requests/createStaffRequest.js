@@ -98,6 +98,7 @@ async function prepareCopy(transaction, { sourceRequestId, expectedRevision }, d
       ...(isReplacement && createReplacementFields(request)),
       userId,
       guest,
+      claimTokenHash: request.claimTokenHash,
       customerSnapshot: userId && (await readCustomerSnapshot(transaction, request, dependencies)),
       contactOverrides: request.contactOverrides,
       attachmentIds: request.attachmentIds,

@@ -12,14 +12,16 @@ import { defineCallable } from '../callable.js';
 import { readRequest, updateRequest } from '../requests/requestDocuments.js';
 import { readCustomerSnapshot } from './readCustomerSnapshot.js';
 
-/** Returns the request of `requestId` and the copies with which staff have replaced it. */
-async function readReplacementChain(transaction, requestId, dependencies) {
+/** Reads a guest's request and staff's copies of it, which hold its hash until they are anonymized. */
+async function readRequestWithCopies(transaction, requestId, dependencies) {
   const { request } = await readRequest(transaction, requestId, dependencies);
-  if (!request.replacedByRequestId) return [request];
-  return [
-    request,
-    ...(await readReplacementChain(transaction, request.replacedByRequestId, dependencies)),
-  ];
+  const { docs } = await transaction.get(
+    dependencies.firestore
+      .collection('requests')
+      .where('claimTokenHash', '==', request.claimTokenHash)
+      .where('phoneKey', '==', request.phoneKey),
+  );
+  return Promise.all(docs.map(({ id }) => readRequest(transaction, id, dependencies)));
 }
 
 async function claimRequest(transaction, { requestId, claimToken, userId }, dependencies) {
@@ -36,9 +38,7 @@ async function claimRequest(transaction, { requestId, claimToken, userId }, depe
       `request ${requestId} has a different phone than user ${userId}`,
     );
 
-  for (const request of await readReplacementChain(transaction, requestId, dependencies)) {
-    // An anonymized copy stays anonymous.
-    if (!request.guest) continue;
+  for (const { request } of await readRequestWithCopies(transaction, requestId, dependencies)) {
     const changes = {
       userId,
       customerSnapshot,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { changeRequestStatus } from '../../../functions/src/requests/changeRequestStatus.js';
 import { createStaffRequest } from '../../../functions/src/requests/createStaffRequest.js';
 import { claimRequests } from '../../../functions/src/submissions/claimRequests.js';
 import { generatePhone } from '../../support/factories.js';
@@ -66,4 +67,17 @@ test('also moves the copy with which staff replaced the request', async () => {
   await backend.callHandler(createStaffRequest, users.staff, copy);
   await sendClaims([claim]);
   expect(await readRequest(copy)).toMatchObject({ userId: users.owner.uid, guest: null });
+});
+
+test('moves every copy of an ended request, and no other request from its phone', async () => {
+  const [claim, otherClaim] = [await createClaim(workflow), await createClaim(workflow)];
+  const { requestId } = claim;
+  await backend.callHandler(changeRequestStatus, users.staff, { requestId, status: 'cancelled' });
+  const copies = [1, 2].map(() => ({ requestId: randomUUID(), sourceRequestId: requestId }));
+  copies.push({ requestId: randomUUID(), sourceRequestId: copies[0].requestId });
+  for (const copy of copies) await backend.callHandler(createStaffRequest, users.staff, copy);
+  await sendClaims([claim]);
+  for (const copy of copies)
+    expect(await readRequest(copy)).toMatchObject({ userId: users.owner.uid, guest: null });
+  expect((await readRequest(otherClaim)).userId).toBeNull();
 });
