@@ -33,6 +33,14 @@ export const productAdmin = {
   editTitle: 'تعديل الخامة',
   search: 'ابحث في الخامات',
   photos: 'رفع صور',
+  tools: 'أدوات',
+  toolsTitle: 'أدوات الكتالوج',
+  toolHints: {
+    import: 'قائمة أسعار المورّد، أو الكتالوج في ملف Excel',
+    photos: 'صور خامات كثيرة دفعة واحدة',
+    previews: 'الخامة في أرضية ومطبخ وسلم وحمام',
+    tiers: 'ما يراه العملاء بدل السعر',
+  },
   filterLabel: 'عرض الخامات',
   filters: {
     active: 'المعروضة',

@@ -21,7 +21,6 @@ export const textureAdmin = {
   typeRequired: 'اختر نوع الخامة لتظهر المعاينات.',
   rendering: 'جارٍ تجهيز المعاينات…',
   hiddenScenes: (namesText) => `لا تظهر في صفحة الخامة لأنها خارج استخداماتها: ${namesText}.`,
-  open: 'المعاينات',
   batchHint: 'اختر لكل خامة صورة مستوية يملؤها سطحها، لنصنع منها المعاينات.',
   selectFirstImages: 'اختيار الصورة الأولى للكل',
   start: (productCount) => `إنشاء المعاينات (${productCount})`,

@@ -38,6 +38,7 @@ test('an admin takes an empty project to a catalog in which a guest finds a ston
   await expect(page.getByRole('heading', { name: 'اكتمل الاستيراد' })).toBeVisible();
   await getButton(page, 'الخامات').click();
 
+  await getButton(page, 'أدوات').click();
   await getButton(page, 'رفع صور').click();
   await pickFiles(page, 'اختيار الصور', await buildPngFile('galala-1.png'));
   await failNextUpload(page);

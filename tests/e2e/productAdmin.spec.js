@@ -194,6 +194,7 @@ test('bulk photos go to the product that their names match, and an ambiguous one
       ),
     );
   await openProductList(page, createUser);
+  await getButton(page, 'أدوات').click();
   await getButton(page, 'رفع صور').click();
   const fileNames = [`${products[0].id}_2.png`, `${products[0].nameAr} (3).png`, `${alias}.png`];
   await pickFiles(page, 'اختيار الصور', await Promise.all(fileNames.map(buildPngFile)));

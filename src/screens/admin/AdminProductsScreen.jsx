@@ -3,12 +3,13 @@ import { useRouter } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
 import { CreateButton } from '../../components/admin/editing/CreateButton';
+import { CatalogToolsMenu } from '../../components/admin/products/CatalogToolsMenu';
 import { PriceBar } from '../../components/admin/products/PriceBar';
 import { ProductFilters } from '../../components/admin/products/ProductFilters';
 import { ProductList } from '../../components/admin/products/ProductList';
 import { SetupGuide } from '../../components/admin/setup/SetupGuide';
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import { AppButton, ChipRow, EmptyState, Screen } from '../../components/ui';
+import { EmptyState, Screen } from '../../components/ui';
 import { useCatalog } from '../../context/CatalogContext';
 import {
   DEFAULT_PRODUCT_CRITERIA,
@@ -16,16 +17,6 @@ import {
 } from '../../hooks/catalogAdmin/useAdminProducts';
 import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 import { strings } from '../../i18n';
-
-const BULK_ACTIONS = [
-  {
-    href: '/admin/products/import',
-    icon: 'document-text-outline',
-    label: strings.catalogImport.title,
-  },
-  { href: '/admin/products/photos', icon: 'images-outline', label: strings.productAdmin.photos },
-  { href: '/admin/products/previews', icon: 'home-outline', label: strings.textureAdmin.open },
-];
 
 export function AdminProductsScreen() {
   const router = useRouter();
@@ -36,17 +27,6 @@ export function AdminProductsScreen() {
   const productsByFilter = useAdminProducts(deferredCriteria);
   const products = productsByFilter[deferredCriteria.filter];
 
-  const bulkButtons = BULK_ACTIONS.map(({ href, ...buttonProps }) => (
-    <AppButton
-      key={href}
-      variant="secondary"
-      isCompact
-      onPress={() => router.push(href)}
-      style={!isWide && { flexGrow: 1 }}
-      {...buttonProps}
-    />
-  ));
-
   return (
     <Screen
       title={strings.dashboard.products}
@@ -55,7 +35,7 @@ export function AdminProductsScreen() {
       isScrollable={false}
       headerEnd={
         <>
-          {hasProducts && isWide && bulkButtons}
+          {hasProducts && <CatalogToolsMenu />}
           <CreateButton
             label={strings.productAdmin.create}
             onPress={() => router.push('/admin/products/new')}
@@ -64,14 +44,11 @@ export function AdminProductsScreen() {
       }
       header={
         hasProducts && (
-          <>
-            {!isWide && <ChipRow>{bulkButtons}</ChipRow>}
-            <ProductFilters
-              criteria={criteria}
-              productsByFilter={productsByFilter}
-              onChange={(changes) => setCriteria({ ...criteria, ...changes })}
-            />
-          </>
+          <ProductFilters
+            criteria={criteria}
+            productsByFilter={productsByFilter}
+            onChange={(changes) => setCriteria({ ...criteria, ...changes })}
+          />
         )
       }
     >

@@ -1,4 +1,4 @@
-/** Leads to the tier proposal and the price adjustment of `criteria`, or to an unfinished one. */
+/** Leads to the price adjustment of `criteria`, or to an unfinished one. */
 import { useRouter } from 'expo-router';
 
 import { useServices } from '../../../context/ServicesContext';
@@ -27,22 +27,13 @@ export function PriceBar({ criteria }) {
   return (
     <Row isWrapping justify="space-between" style={{ marginBottom: spacing.xs }}>
       <Caption>{strings.listPrices.basis}</Caption>
-      <Row isWrapping gap="none">
-        <AppButton
-          variant="text"
-          isCompact
-          icon="stats-chart-outline"
-          label={strings.tierProposal.open}
-          onPress={() => router.push('/admin/products/tiers')}
-        />
-        <AppButton
-          variant="text"
-          isCompact
-          icon="pricetags-outline"
-          label={strings.priceAdjustment.title}
-          onPress={openAdjustment}
-        />
-      </Row>
+      <AppButton
+        variant="text"
+        isCompact
+        icon="pricetags-outline"
+        label={strings.priceAdjustment.title}
+        onPress={openAdjustment}
+      />
     </Row>
   );
 }
