@@ -3,6 +3,7 @@
  * stay together because Metro loads any module that two chunks share at start.
  */
 import * as migrations from '@marmar/domain/requests/migrations';
+import * as z from 'zod';
 
 import * as components from './components/deferredComponents';
 import * as screens from './screens';
@@ -15,6 +16,9 @@ import { photoLibrary } from './services/photoLibrary';
 import { spreadsheets } from './services/spreadsheets';
 import { storedFormats } from './services/storage/storedFormats';
 import { addSampleLine } from './utils/quoteCart/addSampleLine';
+
+// Otherwise zod compiles a schema with `new Function`, which the Content Security Policy forbids.
+z.config({ jitless: true });
 
 /** Returns the part that works without the back end. */
 export const getDeviceModules = () => ({ addSampleLine, components, storedFormats });
