@@ -1,3 +1,5 @@
+import { REQUEST_FORMAT_VERSION } from '@marmar/domain';
+
 import { createStaffRequest } from '../../functions/src/requests/createStaffRequest.js';
 import { SAMPLE_REQUESTS } from './sampleRequests.js';
 import { seedAttachment } from './seedAttachment.js';
@@ -41,4 +43,8 @@ export async function seedRequests(dependencies) {
       await runStep(request, pastDependencies);
     }
   }
+  // They are in the current format, so the first dashboard has nothing to rewrite.
+  await dependencies.firestore
+    .doc(`migrations/${REQUEST_FORMAT_VERSION}`)
+    .set({ isComplete: true });
 }
