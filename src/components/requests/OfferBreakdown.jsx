@@ -1,4 +1,5 @@
 /** The lines and totals of an itemised offer, for a Card without padding. */
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -32,16 +33,25 @@ export function OfferTotals({ totals, style }) {
   );
 }
 
+// Memoized, so that a change of the selection renders only the lines that enter or leave the total.
+const BreakdownLine = memo(function BreakdownLine({ line, isCounted }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.line}>
+      <RequestLine line={line} isCounted={isCounted} />
+    </View>
+  );
+});
+
 export function OfferBreakdown({ request, offer, selection }) {
   const styles = useThemedStyles(createStyles);
+  const lines = useMemo(() => describeOfferLines(request, offer), [offer, request]);
   const countedIds = new Set(selection.countedLines.map(({ id }) => id));
   return (
     <View role="group" aria-label={strings.offer.breakdown}>
       <View role="list">
-        {describeOfferLines(request, offer).map((line, index) => (
-          <View key={index} style={styles.line}>
-            <RequestLine line={line} isCounted={countedIds.has(line.id)} />
-          </View>
+        {lines.map((line, index) => (
+          <BreakdownLine key={index} line={line} isCounted={countedIds.has(line.id)} />
         ))}
       </View>
       <OfferTotals totals={selection} style={styles.totals} />

@@ -1,6 +1,6 @@
 /** Switches between an offer's alternatives and optional lines. `onChange` gets the new `lineIds`. */
 import { listChangedAspects } from '@marmar/domain';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProduct } from '../../context/CatalogContext';
@@ -19,18 +19,19 @@ function formatDifference(difference) {
   return (difference > 0 ? dearer : cheaper)(formatMoney(Math.abs(difference)));
 }
 
-function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress }) {
+// Memoized, so that a switch renders the content of only the answers that it changes.
+const AnswerContent = memo(function AnswerContent({
+  role,
+  label,
+  productId,
+  detailsText,
+  isSelected,
+}) {
   const styles = useThemedStyles(createStyles);
-  const product = useProduct(line?.productId);
+  const product = useProduct(productId);
   return (
-    <PressableScale
-      role={role}
-      aria-label={joinDetails([label, ...details])}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.answer, isSelected && styles.selectedAnswer]}
-    >
-      {line?.productId ? (
+    <>
+      {productId ? (
         <StoneImage imageKey={product?.imageKeys[0]} size={48} />
       ) : (
         role === 'checkbox' && <ServiceIcon />
@@ -39,11 +40,30 @@ function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress
         <AppText variant="strong" isVerbatim>
           {label}
         </AppText>
-        <Caption>{joinDetails(details)}</Caption>
+        <Caption>{detailsText}</Caption>
       </Column>
       <View style={[styles.mark, styles[role], isSelected && styles.selectedMark]}>
         {isSelected && <AppIcon name="checkmark" size={14} color="onPrimary" />}
       </View>
+    </>
+  );
+});
+
+function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <PressableScale
+      role={role}
+      aria-label={joinDetails([label, ...details])}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.answer, isSelected && styles.selectedAnswer]}
+    >
+      <AnswerContent
+        {...{ role, label, isSelected }}
+        productId={line?.productId}
+        detailsText={joinDetails(details)}
+      />
     </PressableScale>
   );
 }
