@@ -1,8 +1,14 @@
 import { fireEventAsync } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
-import { buildOffer } from '../support/offers';
+import { StoneImage } from '../../src/components/catalog/StoneImage';
+import { buildOffer, buildOfferLine } from '../support/offers';
 import { createConstantWatcher, createNotificationApi, renderApp } from './support/renderApp';
+
+jest.mock('../../src/components/catalog/StoneImage', () => {
+  const actual = jest.requireActual('../../src/components/catalog/StoneImage');
+  return { ...actual, StoneImage: jest.fn((props) => <actual.StoneImage {...props} />) };
+});
 
 const CUSTOMER = { uid: 'customer', id: 'customer', name: 'عميل تجريبي', phone: '01000000001' };
 
@@ -122,4 +128,19 @@ test('compares a third offer with the last offer of the replaced request', async
   expect(await screen.findByLabelText('ما تغيّر عن العرض السابق')).toHaveTextContent(
     /كان: 43,000.*صار: 41,000/,
   );
+});
+
+test('switching one of 5 alternatives renders only its two answers and its two lines', async () => {
+  const [item] = buildRequest().items;
+  const lines = [0, 1, 2, 3, 4].flatMap((index) => [
+    buildOfferLine(item, { id: `line-${index}`, unitPrice: 100 }),
+    buildOfferLine(item, { id: `other-${index}`, baseLineId: `line-${index}`, unitPrice: 150 }),
+  ]);
+  renderRequest({ offer: buildOffer({ lines }) });
+  const radios = await screen.findAllByRole('radio');
+  StoneImage.mockClear();
+  await fireEventAsync.press(radios[1]);
+
+  expect(screen.getAllByText('2,200 ج.م')).toHaveLength(3);
+  expect(StoneImage).toHaveBeenCalledTimes(4);
 });
