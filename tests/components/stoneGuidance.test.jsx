@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import sampleCatalog from '../../dev/sample-catalog/catalog.json';
 import { createCatalogImportApi } from '../../src/services/backend/catalogImportApi';
@@ -25,6 +25,24 @@ test('a catalog without uses or tiers offers neither, and Home omits empty categ
   await pressControl(/^الفلاتر/);
   await screen.findByText('التشطيب');
   expect(screen.queryAllByLabelText(/الاستخدامات|مستوى السعر/)).toEqual([]);
+});
+
+test("a list's thickness reaches Add to quote after the catalog changes behind the stone", async () => {
+  let reportRevision;
+  renderApp('/catalog?query=كرارة 30 مم', {
+    catalogApi: {
+      ...createCatalogApi(sampleCatalog.products),
+      watchRevision(onData) {
+        reportRevision = onData;
+        return createConstantWatcher({ revision: 1 })(onData);
+      },
+    },
+  });
+  await pressControl('كرارة إيطالي');
+  await screen.findByText('أضف إلى طلب السعر');
+  await act(async () => reportRevision({ revision: 2 }));
+  await pressControl('أضف إلى طلب السعر');
+  expect(await screen.findByRole('radio', { name: /30.mm/ })).toBeChecked();
 });
 
 test('tiers for 5,000 products are previewed, keep those set before, and carry no price', async () => {

@@ -1,24 +1,25 @@
 /** Passes the thicknesses of a product list's filter or query to Add to quote. */
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { useLineDraftStores } from '../../context/LineDraftsContext';
 
 /** The preference is that of the list that was focused last, until that list unmounts. */
 export function useThicknessPreference(thicknessesMm) {
   const { sheetStore } = useLineDraftStores();
+  const storedThicknessesRef = useRef(null);
   useFocusEffect(
-    useCallback(
-      () => sheetStore.setState({ preferredThicknessesMm: thicknessesMm }),
-      [sheetStore, thicknessesMm],
-    ),
+    useCallback(() => {
+      storedThicknessesRef.current = thicknessesMm;
+      sheetStore.setState({ preferredThicknessesMm: thicknessesMm });
+    }, [sheetStore, thicknessesMm]),
   );
   useEffect(
     () => () => {
-      if (sheetStore.getState().preferredThicknessesMm === thicknessesMm)
+      if (sheetStore.getState().preferredThicknessesMm === storedThicknessesRef.current)
         sheetStore.setState({ preferredThicknessesMm: [] });
     },
-    [sheetStore, thicknessesMm],
+    [sheetStore],
   );
 }
 
