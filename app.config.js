@@ -8,6 +8,15 @@ function requireSetting(name) {
   return process.env[name];
 }
 
+/** `firebase deploy` gives its predeploy step the target project in GCLOUD_PROJECT. */
+function assertDeployTarget(projectId) {
+  const targetId = process.env.GCLOUD_PROJECT;
+  if (targetId && targetId !== projectId)
+    throw new Error(
+      `FIREBASE_PROJECT_ID is ${projectId}, but GCLOUD_PROJECT, the deploy's target, is ${targetId}`,
+    );
+}
+
 /** The stores refuse a number that does not rise. Version 2.1.3 with BUILD_NUMBER 4 is 2010304. */
 function getVersionCode(version) {
   const parts = [...version.split('.'), process.env.BUILD_NUMBER || '0'];
@@ -35,6 +44,7 @@ module.exports = ({ config: staticConfig }) => {
     appId: requireSetting('FIREBASE_APP_ID'),
   };
   const { projectId } = firebase;
+  assertDeployTarget(projectId);
   const versionCode = getVersionCode(config.version);
   return {
     ...config,

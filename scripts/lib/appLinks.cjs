@@ -20,6 +20,9 @@ function addAppLinks(config, environment) {
   );
   if (!webBaseUrl) return config;
   const host = new URL(webBaseUrl).hostname;
+  // A first deploy prints this address, where the function's name precedes every path.
+  if (host.endsWith('.cloudfunctions.net'))
+    throw new Error(`WEB_BASE_URL must be serveWeb's run.app URL or a mapped domain, got ${host}`);
   const intentFilter = {
     action: 'VIEW',
     autoVerify: true,

@@ -53,6 +53,11 @@ test.each(['100', '-1', 'x'])('refuses BUILD_NUMBER %s', (BUILD_NUMBER) => {
   expect(() => buildConfig({ BUILD_NUMBER })).toThrow('BUILD_NUMBER must be 0 to 99');
 });
 
+test("a deploy refuses another project's settings", () => {
+  expect(() => buildConfig({ GCLOUD_PROJECT: 'staging' })).toThrow('FIREBASE_PROJECT_ID is shop');
+  expect(buildConfig({ GCLOUD_PROJECT: 'shop' }).extra.firebase.projectId).toBe('shop');
+});
+
 test('a build without SENTRY_ORG has no upload step', () => {
   expect(JSON.stringify(buildConfig().plugins)).not.toContain('sentry');
 });

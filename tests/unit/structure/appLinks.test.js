@@ -38,6 +38,7 @@ test('an empty setting adds nothing', () => {
 
 test.each([
   ['WEB_BASE_URL', 'stones.example'],
+  ['WEB_BASE_URL', 'https://europe-west1-shop.cloudfunctions.net/serveWeb'],
   ['APPLE_TEAM_ID', 'com.marmar.app'],
   ['ANDROID_CERT_FINGERPRINTS', Array(20).fill('AB').join(':')],
 ])('a malformed %s stops the build', (name, value) => {
