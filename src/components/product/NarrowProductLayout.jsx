@@ -65,7 +65,7 @@ export function NarrowProductLayout({ product, roomPreviews, onAddToQuote }) {
         />
         <View style={styles.panel}>
           <OfflineBanner />
-          <ProductSpecs product={product}>{roomPreviews}</ProductSpecs>
+          <ProductSpecs product={product} roomPreviews={roomPreviews} />
           <SimilarProducts product={product} />
         </View>
       </Animated.ScrollView>

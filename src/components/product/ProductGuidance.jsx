@@ -1,4 +1,4 @@
-/** What a buyer asks before the specs: the stone's uses, its price tier and its care. */
+/** A stone's uses, price tier and care. */
 import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';

@@ -1,4 +1,4 @@
-/** A product's name, stock, description, guidance, sample and spec table. */
+/** A product's name, stock, description, spec table, guidance and sample. */
 import { memo, useDeferredValue } from 'react';
 
 import { useFirstViewHandover } from '../../hooks/useFirstViewHandover';
@@ -9,20 +9,21 @@ import { ProductGuidance } from './ProductGuidance';
 import { SampleNotice } from './SampleNotice';
 
 /** Below the fold on a phone, so it mounts after the first frame, which completes the screen. */
-function SampleAndTable({ product }) {
+function DeferredSections({ product, roomPreviews }) {
   const isMounted = useDeferredValue(true, false);
   useFirstViewHandover(isMounted);
   if (!isMounted) return null;
   return (
     <>
+      {roomPreviews}
+      <ProductGuidance product={product} />
       <SampleNotice product={product} />
-      <DetailTable rows={listTableSpecs(product)} />
     </>
   );
 }
 
-/** `children` follow the description. */
-export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
+/** `children` precede the spec table, and `roomPreviews` follows it. */
+export const ProductSpecs = memo(function ProductSpecs({ product, roomPreviews, children }) {
   return (
     <Column gap="gutter">
       <Row>
@@ -35,8 +36,8 @@ export const ProductSpecs = memo(function ProductSpecs({ product, children }) {
       </Row>
       {Boolean(product.description) && <AppText color="muted">{product.description}</AppText>}
       {children}
-      <ProductGuidance product={product} />
-      <SampleAndTable product={product} />
+      <DetailTable rows={listTableSpecs(product)} />
+      <DeferredSections product={product} roomPreviews={roomPreviews} />
     </Column>
   );
 });

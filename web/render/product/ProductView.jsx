@@ -1,4 +1,4 @@
-/** Product Detail, down to the spec table. */
+/** Product Detail, without the similar products. */
 import { listProductScenes } from '@marmar/domain/catalog/roomPreviews';
 
 import {
@@ -37,7 +37,7 @@ function NarrowLayout({ product, origin, scenes }) {
           borderRadius={`${radii.xl}px ${radii.xl}px 0 0`}
           background={colors.background}
         >
-          <Specs product={product}>{scenes}</Specs>
+          <Specs product={product} scenes={scenes} />
         </Column>
       </ScrollArea>
       <FloatingFooter>

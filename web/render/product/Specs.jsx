@@ -7,8 +7,8 @@ import { DividedCard, Tag } from '../surfaces';
 import { radii, spacing, tones } from '../theme';
 import { Guidance, SpecRow } from './Guidance';
 
-/** `children` follow the description. */
-export function Specs({ product, children }) {
+/** `children` precede the spec table, and `scenes` follows it. */
+export function Specs({ product, scenes, children }) {
   return (
     <Column gap={spacing.gutter}>
       <Row>
@@ -19,6 +19,12 @@ export function Specs({ product, children }) {
       </Row>
       {Boolean(product.description) && <Text color="muted">{product.description}</Text>}
       {children}
+      <DividedCard>
+        {listTableSpecs(product).map(({ label, value }) => (
+          <SpecRow key={label} label={label} value={value} />
+        ))}
+      </DividedCard>
+      {scenes}
       <Guidance product={product} />
       <Row paddingInline={spacing.gutter} borderRadius={radii.md} background={tones.primary}>
         <Icon name="layers-outline" size={20} color="primary" />
@@ -27,11 +33,6 @@ export function Specs({ product, children }) {
         </Text>
         <TextButton label={strings.samples.add} tapGroup="sample" />
       </Row>
-      <DividedCard>
-        {listTableSpecs(product).map(({ label, value }) => (
-          <SpecRow key={label} label={label} value={value} />
-        ))}
-      </DividedCard>
     </Column>
   );
 }
