@@ -40,6 +40,7 @@ test('a guest sends a plan alone, and staff open it and add a photo', async ({
   expect(await downloadFile(page, PLAN_FILE.name)).toEqual(PLAN_FILE.buffer);
 
   const photo = { name: 'site.jpg', mimeType: 'image/jpeg', buffer: await createRotatedPhoto() };
+  await page.getByRole('button', { name: 'أرفق ملفًا وصلك من العميل' }).click();
   await attachFiles(page, [photo], 'أرفق صورة');
   const photoBytes = await downloadFile(page, photo.name);
   const { width, height, exif } = await sharp(photoBytes).metadata();

@@ -35,8 +35,8 @@ function SourceButtons({ onPick }) {
 
 /**
  * Edits unsent `attachments` through `updateAttachments(updater)`, or uploads straight to a numbered
- * `request`, whose stored files are the `children`. Without any file, a `collapsedLabel` reduces it
- * to one button.
+ * `request`, whose stored files are the `children`. Without an unsent file, a `collapsedLabel`
+ * reduces the pickers to one button.
  */
 export function AttachmentEditor({ collapsedLabel, children, ...options }) {
   const { attachments, request } = options;
@@ -44,20 +44,24 @@ export function AttachmentEditor({ collapsedLabel, children, ...options }) {
   const { rows } = useAttachmentStatus(attachments);
   const { canAdd, selectionError, pickFiles, removeAttachment } = useAttachmentActions(options);
   const hasFiles = rows.length > 0 || request?.attachments?.length > 0;
+  const isCollapsed = !isExpanded && rows.length === 0;
+  const expandButton = (
+    <AppButton
+      variant="text"
+      isCompact={hasFiles}
+      icon="attach"
+      label={collapsedLabel}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
 
-  if (!isExpanded && !hasFiles) {
-    return (
-      <AppButton
-        variant="text"
-        icon="attach"
-        label={collapsedLabel}
-        onPress={() => setIsExpanded(true)}
-      />
-    );
-  }
+  if (isCollapsed && !hasFiles) return expandButton;
   return (
     <Column gap="sm">
-      <Heading>{strings.attachments.title}</Heading>
+      <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
+        <Heading>{strings.attachments.title}</Heading>
+        {canAdd && isCollapsed && expandButton}
+      </Row>
       {hasFiles && (
         <Card isDivided role="list" aria-label={strings.attachments.title}>
           {children}
@@ -72,7 +76,7 @@ export function AttachmentEditor({ collapsedLabel, children, ...options }) {
         </Card>
       )}
       <ErrorNotice error={selectionError} />
-      {canAdd && (
+      {canAdd && !isCollapsed && (
         <>
           <SourceButtons onPick={pickFiles} />
           <Caption>

@@ -1,13 +1,14 @@
 import { strings } from '../../../i18n';
 import { formatNumber } from '../../../i18n/numbers';
-import { createOptions, FieldRow, FormChoiceField, FormTextField } from '../../form';
+import { createOptions, FormChoiceField, FormTextField } from '../../form';
+import { Row } from '../../ui';
 
 const ROUNDING_STEPS = [1, 5, 10, 50];
 
 export function AdjustmentFields({ control, onSubmit }) {
   return (
     <>
-      <FieldRow>
+      <Row gap="gutter" align="flex-start" isWrapping>
         <FormChoiceField
           control={control}
           name="direction"
@@ -21,8 +22,9 @@ export function AdjustmentFields({ control, onSubmit }) {
           label={strings.priceAdjustment.percent}
           suffix="%"
           onSubmitEditing={onSubmit}
+          style={{ flexGrow: 1, flexBasis: 96 }}
         />
-      </FieldRow>
+      </Row>
       <FormChoiceField
         control={control}
         name="roundingStep"

@@ -1,4 +1,4 @@
-/** The layout of the product form's fields. One that is not named here follows the specs. */
+/** The layout of the product form's fields. One that is not named here follows the slab size. */
 import { strings } from '../../../i18n';
 import { LABELED_FIELDS } from '../../../i18n/productFields';
 import { FieldRow } from '../../form';
@@ -7,22 +7,22 @@ import { DuplicateNameNotice } from '../editing/DuplicateNameNotice';
 import { FormSection } from '../editing/FormSection';
 import { ProductField } from './ProductField';
 
-const BASIC_NAMES = ['categoryId', 'aliases', 'description'];
-const GUIDANCE_NAMES = ['suitableUses', 'priceTier'];
-const STATE_NAMES = ['inStock', 'active'];
-const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys', 'textureImageKey'];
-const SPEC_PAIRS = [
+const BASIC_PAIRS = [
   ['type', 'finish'],
   ['colorFamily', 'origin'],
-  ['slabLengthCm', 'slabWidthCm'],
 ];
+const DETAIL_NAMES = ['suitableUses', 'priceTier', 'description', 'aliases'];
+const SLAB_NAMES = ['slabLengthCm', 'slabWidthCm'];
+const STATE_NAMES = ['inStock', 'active'];
+const OWN_SECTION_NAMES = ['thicknessesMm', 'imageKeys', 'textureImageKey'];
 const POSITIONED_NAMES = [
   'nameAr',
-  BASIC_NAMES,
-  GUIDANCE_NAMES,
+  'categoryId',
+  ...BASIC_PAIRS,
+  DETAIL_NAMES,
+  SLAB_NAMES,
   STATE_NAMES,
   OWN_SECTION_NAMES,
-  ...SPEC_PAIRS,
 ].flat();
 const OTHER_NAMES = Object.keys(LABELED_FIELDS).filter((name) => !POSITIONED_NAMES.includes(name));
 
@@ -44,18 +44,20 @@ export function ProductBasics({ control, productId }) {
         documentId={productId}
         formatMessage={strings.productAdmin.duplicateName}
       />
-      {renderFields(control, BASIC_NAMES)}
+      <ProductField control={control} name="categoryId" />
+      {BASIC_PAIRS.map((names) => (
+        <FieldRow key={names[0]}>{renderFields(control, names)}</FieldRow>
+      ))}
     </FormSection>
   );
 }
 
-export function ProductSpecFields({ control }) {
+export function ProductDetailFields({ control }) {
   return (
-    <FormSection title={strings.productAdmin.specs}>
-      {SPEC_PAIRS.map((names) => (
-        <FieldRow key={names[0]}>{renderFields(control, names)}</FieldRow>
-      ))}
-      {renderFields(control, [...OTHER_NAMES, ...GUIDANCE_NAMES])}
+    <FormSection title={strings.productAdmin.details}>
+      {renderFields(control, DETAIL_NAMES)}
+      <FieldRow>{renderFields(control, SLAB_NAMES)}</FieldRow>
+      {renderFields(control, OTHER_NAMES)}
     </FormSection>
   );
 }

@@ -17,7 +17,7 @@ import { describeProductValue } from './describeProductValue';
 import {
   PRODUCT_FIELD_LABELS,
   ProductBasics,
-  ProductSpecFields,
+  ProductDetailFields,
   ProductState,
 } from './ProductFields';
 import { ProductImages } from './ProductImages';
@@ -71,12 +71,12 @@ export function ProductForm({ title, productId, product, pricesPerM2 }) {
       <Column gap="gutter" style={isWide && { flexDirection: 'row' }}>
         <Column gap="gutter" isFlexible={isWide}>
           <ProductBasics control={control} productId={productId} />
-          <ProductSpecFields control={control} />
+          <ThicknessPrices control={control} />
+          <ProductState control={control} />
         </Column>
         <Column gap="gutter" isFlexible={isWide}>
           <ProductImages control={control} uploads={uploads} />
-          <ThicknessPrices control={control} />
-          <ProductState control={control} />
+          <ProductDetailFields control={control} />
         </Column>
       </Column>
       {confirmationDialog}

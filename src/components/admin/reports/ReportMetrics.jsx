@@ -59,6 +59,7 @@ function listMetrics(report) {
     {
       icon: 'pricetags-outline',
       color: 'gold',
+      isTotal: true,
       label: strings.reports.offeredValue,
       value: formatMoney(offeredValue),
       detail: formatRequestCount(offeredCount),
@@ -66,6 +67,7 @@ function listMetrics(report) {
     {
       icon: 'checkmark-circle-outline',
       color: 'success',
+      isTotal: true,
       label: strings.reports.wonValue,
       value: formatMoney(report.wonValue),
       detail: formatRequestCount(wonCount),
@@ -76,18 +78,20 @@ function listMetrics(report) {
 export function ReportMetrics({ report }) {
   const { maxWidths, spacing } = useAppTheme();
   const isNarrow = useWindowDimensions().width < maxWidths.form;
-  const narrowBasis = useIsSingleColumn() ? '100%' : '40%';
-  const cardStyle = isNarrow
-    ? { flexBasis: narrowBasis, padding: spacing.gutter }
-    : { flexBasis: '30%' };
+  const isSingleColumn = useIsSingleColumn();
+  // A total in the millions would wrap in half of a phone's width.
+  const getCardStyle = (isTotal) =>
+    isNarrow
+      ? { flexBasis: isTotal || isSingleColumn ? '100%' : '40%', padding: spacing.gutter }
+      : { flexBasis: '30%' };
   return (
     <Row gap="gutter" align="stretch" isWrapping>
-      {listMetrics(report).map(({ icon, color, label, value, detail }) => (
+      {listMetrics(report).map(({ icon, color, label, value, detail, isTotal }) => (
         <Card
           key={label}
           role="group"
           aria-label={label}
-          style={[cardStyle, { flexGrow: 1, gap: spacing.xs }]}
+          style={[getCardStyle(isTotal), { flexGrow: 1, gap: spacing.xs }]}
         >
           <Row>
             <Column isFlexible>

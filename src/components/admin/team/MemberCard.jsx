@@ -20,18 +20,20 @@ export function MemberCard({ member, onPress }) {
           <AppIcon name={isAdmin ? 'shield-checkmark-outline' : 'person-outline'} color="primary" />
         </View>
         <Column isFlexible>
-          <AppText variant="strong" isVerbatim>
-            {member.name}
-          </AppText>
+          <Row>
+            <AppText variant="strong" isVerbatim style={styles.name}>
+              {member.name}
+            </AppText>
+            <Tag
+              tone={isAdmin ? 'primary' : 'muted'}
+              label={joinDetails([roleName, isSelf && strings.team.you])}
+            />
+          </Row>
           <Caption isVerbatim>{isolateLtr(member.email)}</Caption>
           {member.isInvited && (
             <Tag tone="warning" label={strings.team.invitationPending} style={styles.invitation} />
           )}
         </Column>
-        <Tag
-          tone={isAdmin ? 'primary' : 'muted'}
-          label={joinDetails([roleName, isSelf && strings.team.you])}
-        />
       </Row>
     </Card>
   );
@@ -47,5 +49,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderRadius: radii.round,
       backgroundColor: colors.tint,
     },
+    name: { flex: 1 },
     invitation: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });
