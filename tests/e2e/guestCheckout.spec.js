@@ -62,7 +62,7 @@ test('a guest sends three stones, sees the number, and staff see the request wit
   const number = await readConfirmedNumber(page);
   await expect(page.getByText('تتبّع الطلبات يحتاج إلى حساب')).toBeVisible();
   await expect(staffPage.getByRole('link', { name: number })).toContainText(
-    /جديد.*كرارة إيطالي وغيرها.*36 m²/,
+    /جديد.*كرارة إيطالي وغيرها.*36\sm²/,
   );
   await page.getByRole('button', { name: 'العودة إلى الرئيسية' }).click();
   await expect(page).toHaveURL('/');
