@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { defineConfig } = require('@playwright/test');
 
 const { getChromiumLaunchOptions } = require('./scripts/lib/chromium.cjs');
@@ -10,7 +12,8 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // The emulators need about one core.
+  workers: availableParallelism() < 4 ? 2 : 3,
   reporter: 'list',
   use: {
     baseURL: process.env.E2E_BASE_URL ?? 'http://localhost:8081',

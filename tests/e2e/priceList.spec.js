@@ -22,8 +22,7 @@ test("an admin completes a supplier's price list in the preview, and confirms it
   const buffer = buildWorkbook([{ rows, hiddenRowIndexes: [2] }]);
   const selectOption = (name, label) =>
     page.getByRole('combobox', { name, exact: true }).selectOption({ label });
-  await signIn(page, await createUser({ role: 'admin' }));
-  await page.goto('/admin/products/import');
+  await signIn(page, await createUser({ role: 'admin' }), '/admin/products/import');
   await pickFiles(page, 'اختيار ملف', [
     { name: 'list.xlsx', mimeType: 'application/octet-stream', buffer },
   ]);

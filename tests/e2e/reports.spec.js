@@ -41,8 +41,7 @@ test('staff read the live report of a chosen period, and export it', async ({
   await page.route('**/getServerTime', (route) =>
     route.fulfill({ json: { result: { nowMs: Date.parse('2021-03-12T10:00Z') } } }),
   );
-  await signIn(page, staff);
-  await page.goto('/admin/reports');
+  await signIn(page, staff, '/admin/reports');
   await expect(getGroup('قيمة العروض')).toContainText('60,000 ج.م');
   await expect(getGroup('قيمة المبيعات')).toContainText('45,000 ج.م');
   await expect(getGroup('متوسط زمن أول رد')).toContainText('ساعة و30 دقيقة');

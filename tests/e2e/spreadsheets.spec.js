@@ -26,8 +26,7 @@ test('staff export the catalog, edit it, and import it after a preview', async (
 }) => {
   const product = await createProduct({ pricesPerM2: { 20: 650, 30: 900 } });
   const contestedProduct = await createProduct();
-  await signIn(page, await createUser({ role: 'staff' }));
-  await page.goto('/admin/products/import');
+  await signIn(page, await createUser({ role: 'staff' }), '/admin/products/import');
 
   const [records] = await readWorkbookRecords(await downloadWorkbook(page, 'تصدير الكتالوج'));
   const findRecord = ({ id }) => records.find((record) => record['المعرّف'] === id);
