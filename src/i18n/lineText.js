@@ -73,12 +73,15 @@ export const formatAlternatives = ({ alternativeProductNames: names }) =>
   names && strings.lines.alternativeDetail(names);
 
 /** Everything that the title does not say. */
-export function formatLineDetails(line, { hasQuantity = true, hasAlternatives = true } = {}) {
+export function formatLineDetails(
+  line,
+  { hasQuantity = true, hasAlternatives = true, hasWorktopText = true } = {},
+) {
   const aspects = Object.keys(ASPECT_FORMATTERS).filter(
     (aspect) => aspect !== 'substitute' && (hasQuantity || aspect !== 'quantity'),
   );
   return joinDetails([
-    formatLineAspects(line, aspects),
+    formatLineAspects(hasWorktopText ? line : { ...line, worktop: undefined }, aspects),
     hasAlternatives && formatAlternatives(line),
   ]);
 }

@@ -43,9 +43,10 @@ function renderCheckout({ storage = createCartStorage(), user = USER } = {}) {
     createRequest: submissionApi.createRequest,
     setUser: (nextUser) => act(async () => account.setState({ user: nextUser })),
     sendResult: (result) => act(async () => results.emit(result)),
-    pickFiles(fileNames, buttonName = 'أرفق ملفًا') {
+    async pickFiles(fileNames, replaceButtonName) {
+      if (!replaceButtonName) await pressControl('أرفق مخططات أو صورًا');
       attachmentFiles.pickAssets.mockResolvedValueOnce(fileNames.map((fileName) => ({ fileName })));
-      return pressControl(buttonName);
+      await pressControl(replaceButtonName ?? 'أرفق ملفًا');
     },
   };
 }

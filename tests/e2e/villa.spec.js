@@ -132,6 +132,7 @@ test(`a guest sends a whole villa in at most ${MAX_TAP_COUNT} taps, and staff se
   await tapAndType('الاسم', 'عميل تجريبي');
   await tapAndType('رقم الهاتف', generatePhone());
   await tapAndType('المدينة', 'القاهرة');
+  await clickButton(page, 'أرفق مخططات أو صورًا');
   await attachFiles(page);
   await expect(page.getByText('تم الرفع').last()).toBeVisible();
   await clickButton(page, 'إرسال الطلب');

@@ -1,5 +1,6 @@
 /** The first step of the import: paste cells, type rows or pick a file. */
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useBillStore } from '../../context/BillImportContext';
 import { useBillReader } from '../../hooks/billImport/useBillReader';
@@ -7,7 +8,7 @@ import { strings } from '../../i18n';
 import { formatRowCount } from '../../i18n/format';
 import { BILL_LIMITS } from '../../utils/quantityTable';
 import { CatalogGate } from '../catalog/CatalogGate';
-import { FieldRow, useUnsavedChangesGuard } from '../form';
+import { useUnsavedChangesGuard } from '../form';
 import {
   ActionBar,
   AppButton,
@@ -15,6 +16,7 @@ import {
   Caption,
   Card,
   ErrorNotice,
+  Row,
   Screen,
   TextField,
 } from '../ui';
@@ -49,20 +51,22 @@ export function BillSource() {
         <Card>
           <AppText>{strings.billImport.introduction}</AppText>
           <BillExample />
-          <FieldRow>
+          <Row isWrapping>
             <AppButton
               icon="clipboard-outline"
               label={strings.billImport.paste}
               isLoading={reader.isPending}
               onPress={reader.readClipboard}
+              style={styles.source}
             />
             <AppButton
               variant="secondary"
               icon="document-outline"
               label={strings.common.pickFile}
               onPress={reader.readFile}
+              style={styles.source}
             />
-          </FieldRow>
+          </Row>
           <Caption>{LIMITS_TEXT}</Caption>
         </Card>
         <ErrorNotice error={reader.error} />
@@ -80,3 +84,5 @@ export function BillSource() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ source: { flexGrow: 1 } });

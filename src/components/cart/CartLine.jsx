@@ -61,6 +61,7 @@ export const CartLine = memo(function CartLine({ line: storedLine }) {
         <LineSummary
           line={line}
           hasQuantity={false}
+          hasWorktopText={false}
           onPressImage={() => openProduct({ id: line.productId })}
         />
         <RoundButton

@@ -45,7 +45,7 @@ export function LineActionsSheet({ line, product, onClose }) {
   return (
     <Sheet
       title={formatLineTitle(line)}
-      subtitle={formatLineDetails(line, { hasQuantity: false })}
+      subtitle={formatLineDetails(line, { hasQuantity: false, hasWorktopText: false })}
       headerStart={<StoneImage imageKey={product.imageKeys[0]} size={48} />}
       onClose={onClose}
     >

@@ -78,7 +78,7 @@ export function CheckoutForm({ lines, errorCode }) {
         </>
       )}
       <ProjectFields form={form} />
-      <CartAttachments />
+      <CartAttachments collapsedLabel={strings.attachments.attach} />
       <LinesSummary lines={lines} />
     </Screen>
   );

@@ -17,10 +17,14 @@ import { AppText, Caption, Column, PressableScale, Row, Tag } from '../ui';
 import { AlternativeList } from './AlternativeList';
 import { Drawing } from './Drawing';
 
-/** `titleEnd` follows the title and `children` the details. `hasQuantity` is false beside its input. */
+/**
+ * `titleEnd` follows the title and `children` the details. `hasQuantity` is false beside its input.
+ * When `hasWorktopText` is false, only the drawing and its label describe a worktop.
+ */
 export function LineSummary({
   line,
   hasQuantity,
+  hasWorktopText,
   imageSize = 48,
   titleEnd,
   onPressImage,
@@ -30,7 +34,11 @@ export function LineSummary({
   const product = useProduct(line.productId);
   const isUnavailable = line.kind === 'unavailable';
   const title = formatLineTitle(line);
-  const detailsText = formatLineDetails(line, { hasQuantity, hasAlternatives: false });
+  const detailsText = formatLineDetails(line, {
+    hasQuantity,
+    hasWorktopText,
+    hasAlternatives: false,
+  });
   const image = (
     <StoneImage
       imageKey={product?.imageKeys[0] ?? line.snapshotImageKey}

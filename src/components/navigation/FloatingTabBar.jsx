@@ -7,12 +7,17 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { AppIcon, AppText, CountBadge, GlassPanel, PressableScale } from '../ui';
 
+// A narrower window, as under a browser's zoom, has room only for the icons.
+const MIN_LABEL_WINDOW_WIDTH = 320;
+
 /** A tab is `{ name, label, icon, badgeCount }`; `icon` has an `-outline` variant in Ionicons. */
 export function FloatingTabBar({ tabs, activeName, onSelect }) {
   const styles = useThemedStyles(createStyles);
   const bottomInset = useBottomInset();
   const { maxWidths } = useAppTheme();
-  const hasAllLabels = useWindowDimensions().width >= maxWidths.form;
+  const { width } = useWindowDimensions();
+  const hasAllLabels = width >= maxWidths.form;
+  const hasActiveLabel = width >= MIN_LABEL_WINDOW_WIDTH;
   return (
     <View style={[styles.anchor, { bottom: bottomInset }]}>
       <GlassPanel role="tablist" radius="xxl" style={styles.bar}>
@@ -25,7 +30,7 @@ export function FloatingTabBar({ tabs, activeName, onSelect }) {
               aria-label={badgeCount ? strings.common.withCount(label, badgeCount) : label}
               aria-selected={isActive}
               onPress={() => onSelect(name)}
-              style={[styles.tab, isActive && styles.activeTab]}
+              style={[styles.tab, isActive && styles.activeTab, !hasActiveLabel && styles.iconTab]}
             >
               <View style={!isActive && styles.iconFrame}>
                 <AppIcon
@@ -35,7 +40,7 @@ export function FloatingTabBar({ tabs, activeName, onSelect }) {
                 />
                 {!isActive && <CountBadge count={badgeCount} />}
               </View>
-              {(isActive || hasAllLabels) && (
+              {(isActive ? hasActiveLabel : hasAllLabels) && (
                 <AppText
                   variant="label"
                   color={isActive ? 'onPrimary' : 'muted'}
@@ -80,5 +85,6 @@ const createStyles = ({ colors, maxWidths, radii, sizes, spacing }) =>
       borderRadius: radii.round,
     },
     activeTab: { gap: spacing.sm, paddingHorizontal: spacing.sm, backgroundColor: colors.primary },
+    iconTab: { flexBasis: 0, minWidth: 0 },
     iconFrame: { padding: spacing.sm },
   });

@@ -1,8 +1,8 @@
 /** The cart's header action: a new project at first, and then the current one, which opens them all. */
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCartList, useQuoteCart } from '../../context/QuoteCartContext';
+import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { formatListName } from '../../utils/quoteCart/projects';
 import { AppButton, Chip, Column } from '../ui';
@@ -12,13 +12,14 @@ import { ProjectsSheet } from './ProjectsSheet';
 export function ProjectSwitcher() {
   const hasProjects = useQuoteCart(({ lists }) => lists.some((list) => list.name));
   const name = useCartList(formatListName);
+  const isSingleColumn = useIsSingleColumn();
   const [sheet, setSheet] = useState(null);
   const openProjects = () => setSheet({ type: 'projects' });
   const openNameForm = (list) => setSheet({ type: 'name', list });
   const closeSheet = () => setSheet(null);
 
   return (
-    <Column style={styles.switcher}>
+    <Column style={{ maxWidth: isSingleColumn ? '100%' : '45%' }}>
       {hasProjects ? (
         <Chip
           endIcon="chevron-down"
@@ -44,5 +45,3 @@ export function ProjectSwitcher() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ switcher: { maxWidth: '45%' } });

@@ -8,6 +8,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { formatMoney, joinDetails } from '../../i18n/format';
 import { formatLineAspects } from '../../i18n/lineText';
+import { preventWrapping } from '../../i18n/numbers';
 import { describeChoices } from '../../utils/offer/describeChoices';
 import { StoneImage } from '../catalog/StoneImage';
 import { AppIcon, AppText, Caption, Column, PressableScale } from '../ui';
@@ -16,7 +17,7 @@ import { ServiceIcon } from './ServiceIcon';
 function formatDifference(difference) {
   if (difference === 0) return strings.offerChoices.samePrice;
   const { dearer, cheaper } = strings.offerChoices;
-  return (difference > 0 ? dearer : cheaper)(formatMoney(Math.abs(difference)));
+  return (difference > 0 ? dearer : cheaper)(preventWrapping(formatMoney(Math.abs(difference))));
 }
 
 // Memoized, so that a switch renders the content of only the answers that it changes.

@@ -73,6 +73,7 @@ export function OfferResponseSheet({ request, offer, selection, initialDecision,
         control={control}
         name="decision"
         label={strings.offer.decision}
+        hint={strings.offer.decisionHints[decision]}
         options={createOptions(OFFER_DECISIONS, strings.offer.decisionActions)}
       />
       {decision === 'accepted' && (
@@ -88,7 +89,6 @@ export function OfferResponseSheet({ request, offer, selection, initialDecision,
         control={control}
         name="comment"
         label={strings.offer.comment}
-        hint={strings.offer.decisionHints[decision]}
         isOptional
         multiline
       />

@@ -65,6 +65,7 @@ describe('pickers', () => {
       .mockResolvedValueOnce({ canceled: true, assets: null })
       .mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///plan', ...fields }] });
 
+    await pressControl(strings.attachments.attach);
     await startAction(sourceActions[source]);
     expect(screen.getByRole('button', { name: 'إرسال الطلب' })).toBeEnabled();
     await startAction(sourceActions[source]);
@@ -79,6 +80,7 @@ describe('pickers', () => {
   test('a refused camera permission says what to do', async () => {
     renderCheckout();
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await pressControl(strings.attachments.attach);
     await pressControl(sourceActions.camera);
     expect(screen.getByText(getErrorText('camera-denied'))).toBeOnTheScreen();
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
