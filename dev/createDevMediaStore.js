@@ -12,7 +12,7 @@ export function createDevMediaStore({ sampleStore, serverStore }) {
     },
     createPreviews: serverStore.createPreviews,
     urlFor: (imageKey, rendition) =>
-      sampleStore.urlFor(imageKey) ?? serverStore.urlFor(imageKey, rendition),
+      sampleStore.urlFor(imageKey, rendition) ?? serverStore.urlFor(imageKey, rendition),
     failNextUpload() {
       shouldFailNextUpload = true;
     },

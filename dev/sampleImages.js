@@ -4,7 +4,10 @@ const sampleImages = require.context('./sample-catalog/images', false, /\.webp$/
 const samplePaths = new Set(sampleImages.keys());
 
 /** Returns null when `imageKey` names no bundled sample image. */
-export function getSampleImageUrl(imageKey) {
+export function getSampleImageUrl(imageKey, rendition) {
   const samplePath = `./${imageKey}.webp`;
-  return samplePaths.has(samplePath) ? Asset.fromModule(sampleImages(samplePath)).uri : null;
+  if (!samplePaths.has(samplePath)) return null;
+  const { uri } = Asset.fromModule(sampleImages(samplePath));
+  // The preview server sends a thumbnail by default. Metro ignores the parameter.
+  return rendition === 'zoom' ? `${uri}${uri.includes('?') ? '&' : '?'}rendition=zoom` : uri;
 }

@@ -1,6 +1,6 @@
 import { hashText } from '../../src/utils/hashText';
 
-/** MediaStore that keeps uploads in memory. Any other key gets `getPlaceholderUrl(imageKey)`. */
+/** MediaStore that keeps uploads in memory. Any other key goes to `getPlaceholderUrl`. */
 export function createFakeMediaStore(getPlaceholderUrl) {
   const uploadedUrls = new Map();
 
@@ -11,6 +11,7 @@ export function createFakeMediaStore(getPlaceholderUrl) {
       return imageKey;
     },
     createPreviews: async () => ({}),
-    urlFor: (imageKey) => uploadedUrls.get(imageKey) ?? getPlaceholderUrl(imageKey),
+    urlFor: (imageKey, rendition) =>
+      uploadedUrls.get(imageKey) ?? getPlaceholderUrl(imageKey, rendition),
   };
 }

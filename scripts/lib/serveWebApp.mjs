@@ -1,14 +1,19 @@
 /** Local web servers. Each listens until the script ends, and its function resolves to its URL. */
 import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { createImageUrl } from '@marmar/domain/webPaths';
 import express from 'express';
+import sharp from 'sharp';
 import sirv from 'sirv';
 
 import { EMULATOR_HOST, getEmulatorPort, getFunctionUrl } from '../../dev/emulatorSettings.js';
+import {
+  encodeRendition,
+  MAX_RENDITION_BYTE_COUNTS,
+} from '../../functions/src/media/createRenditions.js';
 import { readRendition } from '../../functions/src/media/readRendition.js';
 import { createCatalogReader } from '../../functions/src/web/createCatalogReader.js';
 import { createWebHandler } from '../../functions/src/web/createWebHandler.js';
@@ -27,6 +32,23 @@ const indexSamplePaths = (directory) =>
       .filter((filePath) => filePath.endsWith('.webp'))
       .map((filePath) => [path.basename(filePath).split('.')[0], `/${filePath}`]),
   );
+
+/** Middleware that sends a large sample photo as the thumbnail that its upload would produce. */
+function createThumbnailSender(directory, samplePaths) {
+  const largePaths = [...samplePaths.values()].filter(
+    (urlPath) => statSync(path.join(directory, urlPath)).size > MAX_RENDITION_BYTE_COUNTS.thumbnail,
+  );
+  const thumbnailsByPath = {};
+  return async function sendThumbnail({ path: urlPath, query }, response, next) {
+    if (query.rendition === 'zoom' || !largePaths.includes(urlPath)) return next();
+    thumbnailsByPath[urlPath] ??= encodeRendition(
+      sharp(path.join(directory, urlPath)),
+      'thumbnail',
+    );
+    response.set('Cache-Control', 'public, max-age=31536000, immutable');
+    return response.type('webp').send(await thumbnailsByPath[urlPath]);
+  };
+}
 
 /** Serves an export of the dev entry through the handler of `serveWeb`, over the emulators. */
 export function serveWebApp(directory, backend, { host = EMULATOR_HOST, port } = {}) {
@@ -48,7 +70,8 @@ export function serveWebApp(directory, backend, { host = EMULATOR_HOST, port } =
         ? readFileSync(path.join(directory, samplePaths.get(imageKey)))
         : readRendition(backend.firestore, imageKey, 'zoom'),
   });
-  return startServer(express().use(handleRequest), { host, port });
+  const sendThumbnail = createThumbnailSender(directory, samplePaths);
+  return startServer(express().use(sendThumbnail, handleRequest), { host, port });
 }
 
 /** Serves any web export as a static server does: with no first view and no catalog response. */

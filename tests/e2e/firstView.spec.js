@@ -93,3 +93,15 @@ test('a search begun before the app is ready keeps its text and focus', async ({
   await expect(page.getByRole('searchbox')).toHaveValue('كشمير');
   await expect(getCards(page)).toHaveCount(2);
 });
+
+test('the first view of the sample stone with the largest photo takes at most 200 KB', async ({
+  page,
+}) => {
+  await openFirstView(page, '/product/new-halayeb');
+  const byteCount = await page.evaluate(async () => {
+    await document.querySelector('#first-view img[src]').decode();
+    return performance.getEntries().reduce((sum, { transferSize = 0 }) => sum + transferSize, 0);
+  });
+  expect(byteCount).toBeGreaterThan(100_000);
+  expect(byteCount).toBeLessThanOrEqual(200_000);
+});

@@ -45,14 +45,16 @@ test('stores a rotated 12 MP photo with GPS tags upright, resized and without me
   }
 });
 
-test('fits incompressible noise in a document at the full zoom size', async () => {
+test('fits incompressible noise in a 100 KB thumbnail, and in a document at the full zoom size', async () => {
   const edge = RENDITION_EDGES.zoom;
   const noise = await sharp(randomBytes(edge * edge * 3), {
     raw: { width: edge, height: edge, channels: 3 },
   })
     .jpeg({ quality: 95 })
     .toBuffer();
-  const bytes = await readRendition(await uploadBytes(noise), 'zoom');
+  const imageKey = await uploadBytes(noise);
+  expect((await readRendition(imageKey, 'thumbnail')).length).toBeLessThanOrEqual(100_000);
+  const bytes = await readRendition(imageKey, 'zoom');
   expect(bytes.length).toBeLessThanOrEqual(1_000_000);
   expect((await sharp(bytes).metadata()).width).toBe(edge);
 });
