@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from './lib/processes.mjs';
 
 const FONT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/fonts');
 const ICON_FONT_URL = import.meta.resolve('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
-const TEXT_FAMILIES = ['IBMPlexSansArabic-Regular', 'IBMPlexSansArabic-SemiBold'];
+const TEXT_WEIGHTS = ['Regular', 'SemiBold'];
 const FORMATS_BY_EXTENSION = { ttf: 'sfnt', woff2: 'woff2' };
 
 const listCharacters = (firstCodePoint, lastCodePoint) =>
@@ -27,21 +27,34 @@ const TEXT_CHARACTERS = [
   '\u00a0£€«»°±¹²³¼½¾·×÷−–—‘’“”•…àáçèéíñóöúü',
 ].join('');
 
-async function writeSubset(family, sourcePath, characters) {
+const encodeFontName = (name) => Buffer.from(name, 'utf16le').swap16().toString('latin1');
+
+/** The licence reserves "Plex" for unmodified fonts. Names of equal length keep the table's offsets. */
+function renameFont(bytes) {
+  const renamedText = bytes
+    .toString('latin1')
+    .replaceAll(encodeFontName('IBM Plex'), encodeFontName('Marmar X'))
+    .replaceAll(encodeFontName('IBMPlex'), encodeFontName('MarmarX'));
+  return Buffer.from(renamedText, 'latin1');
+}
+
+async function writeSubset(family, sourceBytes, characters) {
   for (const [extension, targetFormat] of Object.entries(FORMATS_BY_EXTENSION)) {
     const options = { targetFormat, noHinting: true };
-    const font = await subsetFont(readFileSync(sourcePath), characters, options);
+    const font = await subsetFont(sourceBytes, characters, options);
     writeFileSync(path.join(FONT_DIRECTORY, `${family}.${extension}`), font);
     console.log(`${family}.${extension}: ${font.length} bytes`);
   }
 }
 
-for (const family of TEXT_FAMILIES)
-  await writeSubset(family, path.join(FONT_DIRECTORY, `sources/${family}.ttf`), TEXT_CHARACTERS);
+for (const weight of TEXT_WEIGHTS) {
+  const bytes = readFileSync(path.join(FONT_DIRECTORY, `sources/IBMPlexSansArabic-${weight}.ttf`));
+  await writeSubset(`MarmarSans-${weight}`, renameFont(bytes), TEXT_CHARACTERS);
+}
 
 const glyphs = findUsedGlyphs();
 const iconCharacters = String.fromCodePoint(...Object.values(glyphs));
-await writeSubset('IoniconsSubset', new URL(ICON_FONT_URL), iconCharacters);
+await writeSubset('IoniconsSubset', readFileSync(new URL(ICON_FONT_URL)), iconCharacters);
 writeFileSync(
   path.join(FONT_DIRECTORY, 'IoniconsSubset.json'),
   `${JSON.stringify(glyphs, null, 2)}\n`,

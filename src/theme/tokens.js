@@ -51,7 +51,7 @@ const darkColors = {
   info: '#8DBBE8',
 };
 
-const fonts = { regular: 'IBMPlexSansArabic-Regular', semibold: 'IBMPlexSansArabic-SemiBold' };
+const fonts = { regular: 'MarmarSans-Regular', semibold: 'MarmarSans-SemiBold' };
 
 const createTextStyle = (fontSize, fontFamily) => ({
   fontSize,

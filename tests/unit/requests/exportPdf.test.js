@@ -9,8 +9,8 @@ const mockFiles = new Map();
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../../../assets/fonts/IBMPlexSansArabic-Regular.ttf', () => 'regular');
-jest.mock('../../../assets/fonts/IBMPlexSansArabic-SemiBold.ttf', () => 'semibold');
+jest.mock('../../../assets/fonts/MarmarSans-Regular.ttf', () => 'regular');
+jest.mock('../../../assets/fonts/MarmarSans-SemiBold.ttf', () => 'semibold');
 jest.mock('../../../assets/fonts/IoniconsSubset.ttf', () => 'icons');
 jest.mock('expo-asset', () => ({
   Asset: {
@@ -65,7 +65,7 @@ test('prints on A4 with margins, unscaled text and both fonts inlined', async ()
   });
   for (const weight of ['Regular', 'SemiBold']) {
     expect(html).toContain(
-      `'IBMPlexSansArabic-${weight}'; src: url('data:font/ttf;base64,${btoa(weight)}')`,
+      `'MarmarSans-${weight}'; src: url('data:font/ttf;base64,${btoa(weight)}')`,
     );
   }
 });
