@@ -6,6 +6,7 @@ import {
   auditRoute,
   expectAccessible,
 } from './support/accessibility.js';
+import { attachFiles } from './support/attachments.js';
 import { buildCartLine, fillGuestDetails, seedCart } from './support/cart.js';
 import { expect, signIn, test } from './support/index.js';
 import { getButton, getCheckbox } from './support/locators.js';
@@ -33,6 +34,9 @@ test('the catalog screens have no serious axe violation', async ({ page }) => {
   await auditRoute('/product/galala', getHeading(page, 'خامات مشابهة'));
   await auditDialog(page, 'عرض بملء الشاشة');
   await auditDialog(page, 'أضف إلى طلب السعر', async () => {
+    await page.getByRole('radio', { name: 'درج' }).click();
+    await getButton(page, 'التشطيب والحرف').click();
+    await expectAccessible(page.getByRole('img', { name: 'رسم الدرج' }));
     const worktopChip = page.getByRole('radio', { name: 'رخامة مطبخ' });
     await worktopChip.click();
     await expectAccessible(page.getByRole('img', { name: 'رسم الرخامة' }));
@@ -50,7 +54,12 @@ test("a guest's cart, checkout and account screens have no serious axe violation
   await page.goto('/cart');
   await expectAccessible(page.getByText('لم تعد متاحة'));
   await getButton(page, 'حذف خامة مؤرشفة').click();
+  await auditDialog(page, 'خيارات جلالة');
   await getButton(page, 'إتمام الطلب').click();
+  await getButton(page, /^التوريد والتركيب/).click();
+  await getButton(page, 'أرفق مخططات أو صورًا').click();
+  await attachFiles(page);
+  await expect(page.getByText('تم الرفع').last()).toBeVisible();
   await auditAfterPress('إرسال الطلب', page.getByText('أدخل المدينة'));
   await fillGuestDetails(page);
   await auditAfterPress('إرسال الطلب', getHeading(page, 'استلمنا طلبك'));
@@ -59,8 +68,12 @@ test("a guest's cart, checkout and account screens have no serious axe violation
   await page.getByRole('textbox').fill(BILL_TEXT);
   await auditAfterPress('مراجعة الصفوف', getHeading(page, 'مراجعة الجدول'));
   await auditRoute('/contact', getButton(page, 'نسخ العنوان'));
+  await auditRoute('/cart', getHeading(page, 'سلة عرض السعر فارغة'));
+  await auditAfterPress('مشروع جديد', getButton(page, 'إنشاء المشروع'));
+  await page.getByRole('dialog').getByRole('textbox').fill('فيلا التجمع');
+  await getButton(page, 'إنشاء المشروع').click();
+  await auditDialog(page, 'المشروع الحالي: فيلا التجمع');
   for (const [path, heading] of [
-    ['/cart', 'سلة عرض السعر فارغة'],
     ['/requests', 'طلباتي'],
     ['/profile', 'حسابي'],
     ['/account/sign-in', 'تسجيل الدخول'],
@@ -82,12 +95,16 @@ test("a customer's screens have no serious axe violation", async ({
 }) => {
   const [user, staff] = await Promise.all([createUser(), createUser({ role: 'staff' })]);
   const submittedRequest = await createRequest({ user });
-  const { id: requestId, items } = await createRequest({ user });
+  const { id: requestId, number: requestNumber, items } = await createRequest({ user });
   await backend.callHandler(changeRequestStatus, staff, {
     requestId,
     status: 'offer_sent',
     offer: {
-      lines: [buildOfferLine(items[0], { id: 'line-0', quantity: 90 })],
+      lines: [
+        buildOfferLine(items[0], { quantity: 90 }),
+        buildOfferLine(items[0], { id: 'thicker', baseLineId: items[0].id, thicknessMm: 30 }),
+        { id: 'delivery', kind: 'service', label: 'نقل', unitPrice: 1500, isOptional: true },
+      ],
       vatPercent: 14,
       validUntil: '2099-01-21',
     },
@@ -96,6 +113,7 @@ test("a customer's screens have no serious axe violation", async ({
   await signIn(page, user, '/requests');
   await expectAccessible(page.getByRole('link', { name: submittedRequest.number }));
 
+  await auditRoute('/', page.getByText(requestNumber));
   await auditRoute('/notifications', page.getByRole('button', { name: 'غير مقروء' }));
   await auditRoute(`/request/${requestId}`, getButton(page, 'واتساب'));
   await auditDialog(page, 'قبول العرض');
