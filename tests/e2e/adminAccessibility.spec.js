@@ -1,3 +1,4 @@
+import { VILLA_LINES } from '../../dev/seed/villaLines.js';
 import {
   auditAfterPress,
   auditDialog,
@@ -75,6 +76,7 @@ test('staff price and send an offer from the inbox by keyboard alone', async ({
   await typeAndSubmit(getTextbox(page, 'الخصم'), '500');
   await tabToControl(getButton(page, 'إرسال العرض'));
   await keyboard.press('Enter');
+  await expect(getButton(page, 'تأكيد الإرسال')).toBeInViewport();
   await tabToControl(getButton(page, 'تأكيد الإرسال'));
   await keyboard.press('Enter');
 
@@ -93,10 +95,14 @@ test('the sales screens have no serious axe violation', async ({
   createUser,
   createRequest,
 }) => {
-  const request = await createRequest();
+  const worktopLine = VILLA_LINES.find(({ purpose }) => purpose === 'worktop');
+  const request = await createRequest({ items: [buildRequestLine(PRODUCT), worktopLine] });
+  await createRequest({ guest: request.guest });
   await signIn(page, await createUser({ role: 'staff' }));
   await page.getByRole('searchbox').fill(request.number);
   await expectAccessible(getInboxRow(page, request));
+  await auditAfterPress('تحديد', getButton(page, 'إسناد'));
+  await getButton(page, 'إنهاء التحديد').click();
   await auditRoute('/admin/more', getButton(page, 'واجهة العملاء'));
   await auditRoute('/admin/team', page.getByText('هذه الصفحة للمدير فقط.'));
   await auditRoute('/admin/reports', page.getByRole('group', { name: 'نسبة البيع' }));
@@ -112,6 +118,9 @@ test('the sales screens have no serious axe violation', async ({
   await getButton(page, 'حذف البند').click();
   await auditDialog(page, 'خيارات البند: جلالة');
   await auditDialog(page, 'المسؤول: لا أحد');
+  await auditDialog(page, 'متابعة');
+  await auditDialog(page, 'السجل');
+  await auditDialog(page, 'لصق جدول كميات');
   await auditDialog(page, /^سارٍ حتى/);
   await auditDialog(page, 'تغيير الحالة', () =>
     auditAfterPress('إغلاق الطلب', page.getByRole('radio', { name: 'لم يتم البيع' })),
@@ -123,6 +132,7 @@ test('the sales screens have no serious axe violation', async ({
   await getButton(page, 'إغلاق').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectAccessible(getButton(page, 'تعديل العرض'));
+  await auditDialog(page, 'تمديد الصلاحية');
 });
 
 test('the administration screens have no serious axe violation', async ({ page, createUser }) => {
@@ -130,6 +140,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
   await signIn(page, admin, '/admin/company');
   await expectAccessible(getButton(page, 'حفظ'));
   await auditRoute('/admin/services', getTextbox(page, 'حرف ملفوف'));
+  await auditRoute('/admin/setup', getButton(page, 'أرسل إشعارًا تجريبيًا'));
   await auditRoute('/admin/team', getButton(page, `${admin.name}، مدير`));
   await auditDialog(page, 'إضافة عضو');
   await auditDialog(page, `${admin.name}، مدير`);
@@ -140,6 +151,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
   await page.getByRole('searchbox', { name: 'ابحث في الخامات' }).fill(PRODUCT.nameAr);
   await expectAccessible(getButton(page, 'أرشفة جلالة'));
   await auditDialog(page, 'أرشفة جلالة');
+  await auditDialog(page, 'أدوات');
   await auditAfterPress('تعديل جلالة', getButton(page, 'إضافة سُمك'));
 
   await auditRoute('/admin/products/import', getButton(page, 'اختيار ملف'));
@@ -150,6 +162,7 @@ test('the administration screens have no serious axe violation', async ({ page, 
   });
   await expectAccessible(page.getByText('خامة مجهولة'));
   await auditRoute('/admin/products/prices', getButton(page, 'مراجعة التعديل'));
+  await auditRoute('/admin/products/tiers', page.getByText('حدود المستويات بالجنيه'));
   await auditRoute('/admin/products/previews', getButton(page, 'اختيار الصورة الأولى للكل'));
   await auditRoute('/admin/products/photos', getButton(page, 'اختيار الصور'));
   await pickFiles(

@@ -85,4 +85,4 @@ export function SelectionBar({ selection: { selectedEntries, stopSelection } }) 
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
