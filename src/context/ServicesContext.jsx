@@ -1,5 +1,7 @@
 /** Gives components the entry point's services and, once loaded, the deferred ones. */
-import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+
+const DOWNLOAD_RETRY_DELAY_MS = 5000;
 
 const ServicesContext = createContext(null);
 
@@ -17,6 +19,13 @@ export function ServicesProvider({ services, children }) {
       mergeState({ loadError });
     }
   }, [services]);
+
+  // A download can fail, and a connection return, with no change in the device's network state.
+  useEffect(() => {
+    if (deferred.loadError?.code !== 'unreachable') return undefined;
+    const timer = setTimeout(startDeferredLoad, DOWNLOAD_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [deferred.loadError, startDeferredLoad]);
 
   const value = useMemo(
     () => ({ ...deferred, services: { ...services, ...deferred.services }, startDeferredLoad }),

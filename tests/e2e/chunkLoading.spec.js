@@ -37,3 +37,17 @@ test('browsing needs no later chunk, and Add to quote keeps its tap and needs no
   releaseBackendChunk();
   await expect(page.getByRole('heading', { name: 'سلة عرض السعر', exact: true })).toBeVisible();
 });
+
+test('Add to quote opens without another tap once a failed download succeeds', async ({
+  page,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowNetworkFailures();
+  await page.route(/\/deferred[.-]/, (route) => route.abort());
+  await page.goto('/product/galala');
+  await getButton(page, 'أضف إلى طلب السعر').click();
+  await expect(getButton(page.getByRole('dialog'), 'إعادة المحاولة')).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(page.getByRole('textbox', { name: 'الكمية' })).toBeVisible();
+});
