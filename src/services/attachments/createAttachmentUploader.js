@@ -31,6 +31,7 @@ export function createAttachmentUploader({ attachmentApi, attachmentFiles }) {
     fractionsByUploadId.setState({ [file.uploadId]: 0 });
     const { result } = await queue.enqueueFile(file);
     if (!result) return;
+    base64ByFile.delete(file);
     file.onUploaded(result);
     queue.removeFiles([file]);
   }
