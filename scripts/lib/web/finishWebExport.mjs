@@ -11,7 +11,7 @@ import { bundleScript } from './bundleScript.mjs';
 import { compressFiles } from './compressFiles.mjs';
 import { writeInstallFiles } from './writeInstallFiles.mjs';
 
-const STAFF_SCRIPT_PATTERN = /\/(staff|spreadsheet)[^/]*$/i;
+const STAFF_SCRIPT_PATTERN = /\/spreadsheet[^/]*$/i;
 // The Functions runtime answers /favicon.ico with a 404 before any function runs.
 const FAVICON_TAG_PATTERN = /<link rel="(shortcut )?icon"[^>]*>/;
 
