@@ -3,7 +3,10 @@ import { createContext, useContext } from 'react';
 
 export const LineListContext = createContext(null);
 
-/** Returns the stable `{ getLines, updateLines }`. An updater that throws changes nothing. */
+/**
+ * Returns the stable `{ getLines, updateLines, texts? }`. An updater that throws changes nothing.
+ * `texts` replaces the entries of `strings.cart` that name the cart.
+ */
 export function useLineList() {
   return useContext(LineListContext);
 }

@@ -32,7 +32,6 @@ export const productAdmin = {
   create: 'خامة جديدة',
   editTitle: 'تعديل الخامة',
   search: 'ابحث في الخامات',
-  photos: 'رفع صور',
   tools: 'أدوات',
   toolsTitle: 'أدوات الكتالوج',
   toolHints: {
@@ -100,13 +99,15 @@ export const imageAdmin = {
   unnamed: 'صورة بلا اسم',
   uploading: 'جارٍ رفع الصور',
   progress: (doneCount, totalCount) =>
-    `جارٍ رفع الصور: بقي ${totalCount - doneCount} من ${totalCount}`,
+    doneCount < totalCount
+      ? `جارٍ رفع الصور: بقي ${totalCount - doneCount} من ${totalCount}`
+      : 'جارٍ الحفظ…',
   cancel: 'إيقاف الرفع',
   unresolved: 'أعد رفع الصورة المتعثرة أو أزِلها قبل الحفظ.',
 };
 
 export const photoUpload = {
-  title: 'رفع صور الخامات',
+  title: 'رفع صور',
   introTitle: 'ارفع صور الكتالوج دفعة واحدة',
   introHint:
     'سمِّ كل ملف باسم الخامة أو أحد أسمائها الأخرى أو معرّفها، وللصور التالية أضف رقمًا: «جلالة»، «جلالة\u00A02». ستراجع المطابقة قبل الرفع.',

@@ -21,8 +21,7 @@ export const guidance = {
 };
 
 export const tierProposal = {
-  open: 'مستويات السعر',
-  title: 'اقتراح مستويات السعر',
+  title: 'مستويات السعر',
   limits: 'حدود المستويات بالجنيه',
   hint: 'اقترحناها من سعر المتر بسُمك 20 مم، ويمكنك تعديلها. يرى العملاء المستوى وحده، دون الأسعار والحدود.',
   limitLabel: (tierName) => `${tierName} حتى`,

@@ -16,6 +16,13 @@ export const phoneRequest = {
   emptyHint: 'أضف الخامات والكميات التي يطلبها العميل.',
   create: 'تسجيل الطلب',
   created: (number) => `سُجّل الطلب ${number}`,
+  listTexts: {
+    addToCart: 'أضف إلى الطلب',
+    added: (name) => `أُضيفت خامة «${name}» إلى الطلب`,
+    removed: (name) => `حُذفت خامة «${name}» من الطلب`,
+    removedLines: (lineCountText) => `حُذف من الطلب ${lineCountText}`,
+    merged: 'دُمج البند مع بند مطابق في الطلب',
+  },
 };
 
 export const lossReasons = {

@@ -11,7 +11,11 @@ import { createPhotoQueue } from './createPhotoQueue';
 
 const UPLOAD_CONCURRENCY = 3;
 
-export const isUploadable = (entry) => entry.productId !== null && !entry.isAttached;
+/** True when `error` concerns the file itself, so that a retry would fail again. */
+export const isFileRefused = (error) => /^image-(?!count)/.test(error?.code);
+
+export const isUploadable = ({ productId, isAttached, error }) =>
+  productId !== null && !isAttached && !isFileRefused(error);
 
 function groupByProduct(entries) {
   const sortedEntries = [...entries].sort(

@@ -99,6 +99,29 @@ test("sends a guest's 10-line request at list prices in 3 taps, and leads to Wha
   expect((await backend.readDocument(`users/${staff.uid}`)).pushTokens).toHaveLength(1);
 });
 
+test("shows a line's quantity and amount unbroken at 320 px", async ({
+  page,
+  createUser,
+  createRequest,
+}) => {
+  const request = await createRequest({ items: [buildLine('galala', { quantity: 1250.5 })] });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, await createUser({ role: 'staff' }), `/admin/requests/${request.id}`);
+  await getTextbox(page, 'سعر الوحدة: جلالة').fill('4250');
+
+  const lineCount = await page
+    .getByText('5,314,625', { exact: true })
+    .first()
+    .evaluate((text) =>
+      Math.round(text.clientHeight / parseFloat(getComputedStyle(text).lineHeight)),
+    );
+  expect(lineCount).toBe(1);
+  const clippedWidth = await getTextbox(page, 'الكمية: جلالة').evaluate(
+    (input) => input.scrollWidth - input.clientWidth,
+  );
+  expect(clippedWidth).toBe(0);
+});
+
 test('keeps an itemized draft, sends it, revises it once and copies it to a new request', async ({
   page,
   backend,

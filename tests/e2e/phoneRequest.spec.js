@@ -51,7 +51,8 @@ test('staff enter a phone request, and a retry after a lost reply creates it onc
   await page.getByRole('dialog').getByRole('searchbox').fill('جلالة');
   await clickButton(page, 'جلالة');
   await getTextbox(page, 'الكمية').fill('٣٠');
-  await clickButton(page, 'أضف إلى السلة');
+  await clickButton(page, 'أضف إلى الطلب');
+  await expect(page.getByText('أُضيفت خامة «جلالة» إلى الطلب')).toBeVisible();
   await expect(page.getByRole('listitem', { name: 'جلالة' })).toBeVisible();
 
   await submitAndDropReply(page, consoleMonitor);

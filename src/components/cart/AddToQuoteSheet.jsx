@@ -33,7 +33,7 @@ function NextStoneSheet({ lines, ...sheetProps }) {
  * saves a last line.
  */
 export function AddToQuoteSheet({ product: firstProduct, template, onAdded, onClose }) {
-  const { getLines, updateLines } = useLineList();
+  const { getLines, updateLines, texts = strings.cart } = useLineList();
   const { showToast } = useToast();
   const preferredFields = usePreferredLineFields(firstProduct);
   const [initialLine, setInitialLine] = useState({
@@ -50,7 +50,7 @@ export function AddToQuoteSheet({ product: firstProduct, template, onAdded, onCl
 
   function addAndClose(...formLines) {
     addLines(formLines);
-    showToast(strings.cart.added(product.nameAr));
+    showToast(texts.added(product.nameAr));
     onClose();
     onAdded?.();
   }
@@ -75,7 +75,7 @@ export function AddToQuoteSheet({ product: firstProduct, template, onAdded, onCl
       initialLine={initialLine}
       isNew
       hasSkirtingOption
-      submitLabel={strings.cart.addToCart}
+      submitLabel={texts.addToCart}
       onSubmit={addAndClose}
       onSubmitAndContinue={addAndContinue}
       onClose={onClose}

@@ -71,7 +71,9 @@ export function DatePicker({ title, value, minimumDate, onSelect, onClose }) {
       <Row gap="none" isWrapping>
         {strings.calendar.weekdays.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <Caption align="center">{weekday}</Caption>
+            <Caption variant="micro" align="center">
+              {weekday}
+            </Caption>
           </View>
         ))}
         {listGridDates(monthStart).map(renderDay)}

@@ -8,14 +8,14 @@ import { strings } from '../../i18n';
 import { LineSheet } from './LineSheet';
 
 export function EditLineSheet({ line, product, onClose }) {
-  const { getLines, updateLines } = useLineList();
+  const { getLines, updateLines, texts = strings.cart } = useLineList();
   const { showToast } = useToast();
   const [initialLine] = useState(() => detachMissingSkirting(getLines(), line));
 
   function saveLine(editedLine) {
     updateLines((lines) => replaceLineAndSkirting(lines, initialLine, editedLine));
     onClose();
-    if (!findLine(getLines(), line.id)) showToast(strings.cart.merged, { tone: 'info' });
+    if (!findLine(getLines(), line.id)) showToast(texts.merged, { tone: 'info' });
   }
 
   return (

@@ -13,7 +13,7 @@ const insertLine = (lines, { line, index }) => insertElement(lines, index, line)
  * restores them all, because each toast replaces the previous one.
  */
 export function useLineRemoval() {
-  const { getLines, updateLines } = useLineList();
+  const { getLines, updateLines, texts = strings.cart } = useLineList();
   const { store: toastStore, showToast } = useToast();
 
   function restoreLines(removals) {
@@ -30,8 +30,8 @@ export function useLineRemoval() {
     updateLines((lines) => removeLine(lines, lineId));
     showToast(
       removals.length === 1
-        ? strings.cart.removed(name)
-        : strings.cart.removedLines(formatLineCount(removals.length)),
+        ? texts.removed(name)
+        : texts.removedLines(formatLineCount(removals.length)),
       {
         tone: 'info',
         removals,

@@ -36,7 +36,7 @@ const EMPTY_VALUES = { ...EMPTY_PROJECT, guest: EMPTY_GUEST };
 
 export function PhoneRequestScreen() {
   const router = useRouter();
-  const { lineList, lines } = useTemporaryLineList();
+  const { lineList, lines } = useTemporaryLineList(strings.phoneRequest.listTexts);
   const listErrorCode = useListErrorCode(lines);
   const [attachments, setAttachments] = useState([]);
   const attachmentErrorCode = useAttachmentStatus(attachments).errorCode;
@@ -86,6 +86,10 @@ export function PhoneRequestScreen() {
     >
       <Row gap="lg" align="flex-start" isWrapping>
         <Column gap="gutter" style={styles.section}>
+          <SectionHeader title={strings.phoneRequest.customer} />
+          <GuestFields form={form} phoneLookup={<CallerNotice form={form} />} />
+        </Column>
+        <Column gap="gutter" style={styles.section}>
           <SectionHeader title={strings.requests.lines} />
           <LineListContext value={lineList}>
             <PhoneRequestLines lines={lines} />
@@ -95,10 +99,6 @@ export function PhoneRequestScreen() {
             updateAttachments={setAttachments}
             collapsedLabel={strings.attachments.staffAttach}
           />
-        </Column>
-        <Column gap="gutter" style={styles.section}>
-          <SectionHeader title={strings.phoneRequest.customer} />
-          <GuestFields form={form} phoneLookup={<CallerNotice form={form} />} />
           <ProjectFields form={form} />
         </Column>
       </Row>

@@ -15,7 +15,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { strings } from '../../i18n';
-import { createPhotoBatch } from '../../services/createPhotoBatch';
+import { createPhotoBatch, isFileRefused } from '../../services/createPhotoBatch';
 import { useStoreSelector } from '../../state/useStoreSelector';
 
 /** Failed files come first, then those that matched no single product, assigned since or not. */
@@ -30,7 +30,9 @@ export function PhotoUploadScreen() {
   const { entries, progress } = useStoreSelector(batch);
   const [chosenEntry, setChosenEntry] = useState(null);
   const [skippedNames, setSkippedNames] = useState([]);
-  const { confirmationDialog } = useUnsavedChangesGuard(entries.some((entry) => !entry.isAttached));
+  const { confirmationDialog } = useUnsavedChangesGuard(
+    entries.some(({ isAttached, error }) => !isAttached && !isFileRefused(error)),
+  );
   const hasEntries = entries.length > 0;
 
   useEffect(() => batch.stopUpload, [batch]);

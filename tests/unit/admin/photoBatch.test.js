@@ -55,6 +55,15 @@ test('retries only the step that failed', async () => {
   expect(upload).toHaveBeenCalledTimes(3);
 });
 
+test('does not retry a file that is not an image', async () => {
+  const { batch, upload, readOutcomes } = createFixture(['galala-1']);
+  upload.mockRejectedValueOnce(new DomainError('image-invalid', 'file is not an image'));
+  await batch.startUpload();
+  await batch.startUpload();
+  expect(readOutcomes()).toEqual(['image-invalid']);
+  expect(upload).toHaveBeenCalledTimes(1);
+});
+
 test('a retried photo goes before the photos that follow it', async () => {
   const { batch, product, upload } = createFixture(['galala-1', 'galala-2'], ['old']);
   upload.mockRejectedValueOnce(NETWORK_ERROR);

@@ -4,13 +4,29 @@ import { useRouter } from 'expo-router';
 import { strings } from '../../../i18n';
 import { formatProductCount } from '../../../i18n/format';
 import { formatNumber } from '../../../i18n/numbers';
-import { ActionBar, AppButton, AppText, ErrorNotice, OnlineButton, ProgressBar } from '../../ui';
+import {
+  ActionBar,
+  AppButton,
+  AppText,
+  ErrorNotice,
+  OnlineButton,
+  ProgressBar,
+  Row,
+} from '../../ui';
 
-export function ImportActions({ preview, pickAction, importAction, fillAction }) {
+const BUTTON_STYLE = { flexGrow: 1, flexShrink: 1 };
+
+/** `fillAction` and `pickAnotherAction` take AppButton's props, or are false. */
+export function ImportActions({
+  preview,
+  pickAction,
+  importAction,
+  fillAction,
+  pickAnotherAction,
+}) {
   const router = useRouter();
   const { sentCount, editCount, isStarted, isComplete } = preview;
   const importError = isStarted ? importAction.error : null;
-  const hasMainAction = editCount > 0 || Boolean(fillAction);
   return (
     <ActionBar>
       <ErrorNotice error={pickAction.error} />
@@ -26,36 +42,42 @@ export function ImportActions({ preview, pickAction, importAction, fillAction })
           />
         </>
       )}
-      {fillAction && (
-        <AppButton variant={editCount > 0 ? 'secondary' : 'primary'} {...fillAction} />
-      )}
-      {sentCount < editCount && (
-        <OnlineButton
-          label={
-            importError
-              ? strings.common.retry
-              : strings.catalogImport.confirm(formatProductCount(editCount))
-          }
-          isLoading={importAction.isPending}
-          isDisabled={pickAction.isPending}
-          onPress={importAction.run}
-        />
-      )}
-      {isComplete && (
-        <AppButton
-          label={strings.catalogImport.viewProducts}
-          onPress={() => router.dismissTo('/admin/products')}
-        />
-      )}
-      {!importAction.isPending && (
-        <OnlineButton
-          variant={hasMainAction ? 'text' : 'primary'}
-          isCompact={hasMainAction}
-          label={strings.catalogImport.pickAnotherFile}
-          isLoading={pickAction.isPending}
-          onPress={pickAction.run}
-        />
-      )}
+      <Row isWrapping>
+        {fillAction && (
+          <AppButton
+            variant={editCount > 0 ? 'secondary' : 'primary'}
+            {...fillAction}
+            style={BUTTON_STYLE}
+          />
+        )}
+        {sentCount < editCount && (
+          <OnlineButton
+            label={
+              importError
+                ? strings.common.retry
+                : strings.catalogImport.confirm(formatProductCount(editCount))
+            }
+            isLoading={importAction.isPending}
+            isDisabled={pickAction.isPending}
+            onPress={importAction.run}
+            style={BUTTON_STYLE}
+          />
+        )}
+        {isComplete && (
+          <AppButton
+            label={strings.catalogImport.viewProducts}
+            onPress={() => router.dismissTo('/admin/products')}
+            style={BUTTON_STYLE}
+          />
+        )}
+        {pickAnotherAction && (
+          <OnlineButton
+            {...pickAnotherAction}
+            variant={isComplete ? 'secondary' : 'primary'}
+            style={BUTTON_STYLE}
+          />
+        )}
+      </Row>
     </ActionBar>
   );
 }

@@ -45,6 +45,13 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
     label: formatFillLabel(formatNumber(targetRows.length)),
     onPress: () => setRowsToFill(targetRows),
   };
+  const pickAnotherAction = !importAction.isPending && {
+    label: strings.catalogImport.pickAnotherFile,
+    isLoading: pickAction.isPending,
+    onPress: pickAction.run,
+  };
+  // While there is something to fill or confirm, the action bar holds only that.
+  const hasPendingWork = !isComplete && (preview.editCount > 0 || Boolean(fillAction));
 
   function applyFills(nextFills) {
     applyCorrections({ fills: nextFills });
@@ -76,7 +83,12 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
     <Screen
       {...screenProps}
       isScrollable={false}
-      footer={<ImportActions {...{ preview, pickAction, importAction, fillAction }} />}
+      footer={
+        <ImportActions
+          {...{ preview, pickAction, importAction, fillAction }}
+          pickAnotherAction={!hasPendingWork && pickAnotherAction}
+        />
+      }
     >
       <FlatList
         // A new key returns the list to its top, where the result is.
@@ -92,6 +104,7 @@ export function ImportPreview({ preview, pickAction, importAction, screenProps }
             preview={preview}
             rowsByStatus={rowsByStatus}
             status={status}
+            pickAnotherAction={hasPendingWork && pickAnotherAction}
             onSelectStatus={setSelectedStatus}
           />
         }

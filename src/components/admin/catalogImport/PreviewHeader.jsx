@@ -3,7 +3,17 @@ import { useState } from 'react';
 
 import { strings } from '../../../i18n';
 import { formatNumber } from '../../../i18n/numbers';
-import { AppButton, AppIcon, AppText, Column, EmptyState, Notice, Row } from '../../ui';
+import {
+  AppButton,
+  AppIcon,
+  AppText,
+  Caption,
+  Column,
+  EmptyState,
+  Notice,
+  OnlineButton,
+  Row,
+} from '../../ui';
 import { ColumnsSheet } from './ColumnsSheet';
 import { ConversionNotice } from './ConversionNotice';
 import { MissingCategories } from './MissingCategories';
@@ -30,29 +40,40 @@ function ImportResult({ rowsByStatus }) {
   );
 }
 
-export function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus }) {
+export function PreviewHeader({
+  preview,
+  rowsByStatus,
+  status,
+  pickAnotherAction,
+  onSelectStatus,
+}) {
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   if (preview.isComplete) return <ImportResult rowsByStatus={rowsByStatus} />;
   const hasInvalidRows = rowsByStatus.invalid.length > 0;
   const removalRows = preview.rows.filter((row) => row.withRemovals);
   return (
     <Column gap="gutter">
-      <Row>
-        <AppIcon name="document-text-outline" color="primary" />
-        <Column isFlexible>
-          <AppText variant="strong" isVerbatim numberOfLines={1}>
-            {preview.fileName}
-          </AppText>
-        </Column>
-        {!preview.isStarted && (
-          <AppButton
-            variant="secondary"
-            isCompact
-            icon="options-outline"
-            label={strings.importColumns.title}
-            onPress={() => setIsMappingOpen(true)}
-          />
-        )}
+      <Row isWrapping>
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
+          <AppIcon name="document-text-outline" color="primary" />
+          <Column isFlexible>
+            <AppText variant="strong" isVerbatim numberOfLines={1}>
+              {preview.fileName}
+            </AppText>
+          </Column>
+        </Row>
+        <Row isWrapping style={{ flexShrink: 1 }}>
+          {!preview.isStarted && (
+            <AppButton
+              variant="secondary"
+              isCompact
+              icon="options-outline"
+              label={strings.importColumns.title}
+              onPress={() => setIsMappingOpen(true)}
+            />
+          )}
+          {pickAnotherAction && <OnlineButton variant="text" isCompact {...pickAnotherAction} />}
+        </Row>
       </Row>
       {removalRows.length > 0 && !preview.isStarted && (
         <RemovalList
@@ -70,7 +91,7 @@ export function PreviewHeader({ preview, rowsByStatus, status, onSelectStatus })
       )}
       <PreviewNotices preview={preview} />
       {hasInvalidRows && status === 'invalid' && (
-        <Notice tone="info" message={strings.catalogImport.invalidRowsSkipped} />
+        <Caption>{strings.catalogImport.invalidRowsSkipped}</Caption>
       )}
       {rowsByStatus.unchanged.length === preview.rows.length && removalRows.length === 0 && (
         <Notice isAlert tone="success" message={strings.catalogImport.nothingToImport} />

@@ -1,6 +1,7 @@
 /** The preview's row count per status. Pressing a count lists those rows. */
 import { StyleSheet } from 'react-native';
 
+import { useIsSingleColumn } from '../../../hooks/layout/useIsSingleColumn';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { strings } from '../../../i18n';
 import { formatNumber } from '../../../i18n/numbers';
@@ -15,8 +16,9 @@ export const STATUS_TONES = {
 
 export function StatusFilter({ rowsByStatus, selectedStatus, onSelect }) {
   const styles = useThemedStyles(createStyles);
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <Row role="radiogroup" aria-label={strings.common.rowStatus} align="stretch">
+    <Row role="radiogroup" aria-label={strings.common.rowStatus} align="stretch" isWrapping>
       {Object.entries(STATUS_TONES).map(([status, tone]) => {
         const rowCount = rowsByStatus[status].length;
         const label = strings.catalogImport.statuses[status];
@@ -29,7 +31,7 @@ export function StatusFilter({ rowsByStatus, selectedStatus, onSelect }) {
             isSelected={status === selectedStatus}
             isPadded={false}
             onPress={() => onSelect(status)}
-            style={styles.option}
+            style={[styles.option, isSingleColumn && styles.halfWidth]}
           >
             <AppText variant="heading" align="center" color={rowCount > 0 ? tone : 'muted'}>
               {formatNumber(rowCount)}
@@ -47,4 +49,5 @@ export function StatusFilter({ rowsByStatus, selectedStatus, onSelect }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     option: { flex: 1, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+    halfWidth: { minWidth: '40%' },
   });

@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getErrorText, strings } from '../../../i18n';
 import { isolateText } from '../../../i18n/numbers';
+import { isFileRefused } from '../../../services/createPhotoBatch';
 import { useErrorReport } from '../../../state/errorReporting';
 import {
   AppButton,
@@ -19,7 +20,7 @@ import {
 
 export function PhotoName({ photo, ...textProps }) {
   return (
-    <AppText isVerbatim numberOfLines={1} {...textProps}>
+    <AppText isVerbatim numberOfLines={2} {...textProps}>
       {isolateText(getPhotoName(photo))}
     </AppText>
   );
@@ -54,7 +55,6 @@ export function UploadProgress({ progress, texts = UPLOAD_TEXTS, onCancel }) {
 
 function UploadFailure({ photo, error, uploads }) {
   const styles = useThemedStyles(createStyles);
-  const isFileRefused = error.code?.startsWith('image-');
   useErrorReport(error);
   useAnnouncement(getErrorText(error));
   return (
@@ -66,7 +66,7 @@ function UploadFailure({ photo, error, uploads }) {
             {getErrorText(error)}
           </AppText>
         </Column>
-        {!isFileRefused && (
+        {!isFileRefused(error) && (
           <AppButton
             variant="text"
             isCompact

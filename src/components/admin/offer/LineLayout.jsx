@@ -13,15 +13,14 @@ import { previewLineAmount } from '../../../utils/offer/previewDraft';
 import { FormTextField } from '../../form';
 import { AppText, Caption, Column, RoundButton, Row, Tag } from '../../ui';
 
-const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
-const WIDE_FIELDS_WIDTH = 300;
+const WIDE_FIELDS_WIDTH = 340;
 
 function getPriceFlag(unitPrice) {
   if (!unitPrice) return strings.listPrices.unpriced;
   return parseDecimal(unitPrice) === 0 ? strings.offerLines.zeroPrice : null;
 }
 
-function LineAmount({ control, index, isCounted, isNarrow }) {
+function LineAmount({ control, index, isCounted }) {
   const flag = useWatch({ control, name: `lines.${index}.unitPrice`, compute: getPriceFlag });
   const amount = useWatch({ control, name: `lines.${index}`, compute: previewLineAmount });
   if (flag)
@@ -30,16 +29,13 @@ function LineAmount({ control, index, isCounted, isNarrow }) {
         <Tag tone="warning" label={flag} />
       </Row>
     );
-  const amountText = amount === null ? '—' : formatAmount(amount);
-  const fullSizeVariant = isCounted ? 'strong' : 'body';
-  const isCompact = isNarrow && amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
   return (
     <AppText
-      variant={isCompact ? 'micro' : fullSizeVariant}
+      variant={isCounted ? 'strong' : 'body'}
       align="end"
       color={amount !== null && isCounted ? 'text' : 'muted'}
     >
-      {amountText}
+      {amount === null ? '—' : formatAmount(amount)}
     </AppText>
   );
 }
@@ -61,7 +57,7 @@ export function LinePriceFields({ control, editor, index, line, lineName, onSubm
     style: isStacked ? styles.fullWidth : styles[fieldName],
   });
   return (
-    <Row align="flex-start" isWrapping={isStacked}>
+    <Row align="flex-start" isWrapping>
       <FormTextField
         {...getFieldProps('quantity', strings.cart.quantity)}
         {...quantityProps}
@@ -75,13 +71,8 @@ export function LinePriceFields({ control, editor, index, line, lineName, onSubm
         submitBehavior="submit"
         onSubmitEditing={() => onSubmitPrice(index)}
       />
-      <View style={[isStacked ? styles.fullWidth : styles.amount, styles.amountValue]}>
-        <LineAmount
-          control={control}
-          index={index}
-          isCounted={!baseLineId && !isOptional}
-          isNarrow={!isStacked}
-        />
+      <View style={styles.amount}>
+        <LineAmount control={control} index={index} isCounted={!baseLineId && !isOptional} />
       </View>
     </Row>
   );
@@ -122,7 +113,7 @@ export function LineHeader() {
     <Row>
       <Caption style={styles.quantity}>{strings.cart.quantity}</Caption>
       <Caption style={styles.unitPrice}>{strings.offerDocument.unitPrice}</Caption>
-      <Caption align="end" style={styles.amount}>
+      <Caption align="end" style={styles.amountTitle}>
         {strings.offerEditor.amountColumn}
       </Caption>
     </Row>
@@ -142,9 +133,10 @@ const createStyles = ({ colors, sizes, spacing }) =>
     line: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
     outsideTotal: { backgroundColor: colors.background },
     fullWidth: { width: '100%' },
-    quantity: { flex: 11 },
-    unitPrice: { flex: 8.5 },
-    amount: { flex: 8 },
-    amountValue: { minHeight: sizes.control, justifyContent: 'center' },
+    quantity: { width: '40%' },
+    unitPrice: { width: '28%' },
+    // Never shrinks: an amount wider than its column moves below the fields, unbroken.
+    amount: { flexGrow: 1, alignSelf: 'center' },
+    amountTitle: { flex: 1 },
     buttonSpacer: { width: sizes.touchTarget },
   });

@@ -8,9 +8,9 @@ import { AppButton, Card, MenuRow } from '../../ui';
 
 const TOOLS = [
   { routeName: 'import', icon: 'document-text-outline', label: strings.catalogImport.title },
-  { routeName: 'photos', icon: 'images-outline', label: strings.productAdmin.photos },
+  { routeName: 'photos', icon: 'images-outline', label: strings.photoUpload.title },
   { routeName: 'previews', icon: 'home-outline', label: strings.textureAdmin.title },
-  { routeName: 'tiers', icon: 'stats-chart-outline', label: strings.tierProposal.open },
+  { routeName: 'tiers', icon: 'stats-chart-outline', label: strings.tierProposal.title },
 ];
 
 export function CatalogToolsMenu() {

@@ -103,9 +103,15 @@ export function ProductImages({ control, uploads }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
-    tile: { width: '47.5%', maxWidth: 168, borderRadius: radii.md },
+    // The minimum holds three buttons and the border.
+    tile: {
+      width: '47.5%',
+      minWidth: 3 * sizes.touchTarget + 2,
+      maxWidth: 168,
+      borderRadius: radii.md,
+    },
     image: { aspectRatio: 4 / 3 },
     textureCheckbox: {
       paddingHorizontal: spacing.gutter,

@@ -20,7 +20,7 @@ export function MemberCard({ member, onPress }) {
           <AppIcon name={isAdmin ? 'shield-checkmark-outline' : 'person-outline'} color="primary" />
         </View>
         <Column isFlexible>
-          <Row>
+          <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
             <AppText variant="strong" isVerbatim style={styles.name}>
               {member.name}
             </AppText>
@@ -49,6 +49,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderRadius: radii.round,
       backgroundColor: colors.tint,
     },
-    name: { flex: 1 },
+    name: { flexShrink: 1 },
     invitation: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });
