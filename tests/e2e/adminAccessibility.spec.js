@@ -135,8 +135,14 @@ test('the sales screens have no serious axe violation', async ({
   await auditDialog(page, 'تمديد الصلاحية');
 });
 
-test('the administration screens have no serious axe violation', async ({ page, createUser }) => {
+test('the administration screens have no serious axe violation', async ({
+  page,
+  createUser,
+  createProduct,
+}) => {
   const admin = await createUser({ role: 'admin' });
+  // The previews screen lists only products without previews, and every sample stone has them.
+  await createProduct();
   await signIn(page, admin, '/admin/company');
   await expectAccessible(getButton(page, 'حفظ'));
   await auditRoute('/admin/services', getTextbox(page, 'حرف ملفوف'));

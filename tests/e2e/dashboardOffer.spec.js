@@ -263,6 +263,8 @@ test('tells the second of two people about a conflict and keeps what they typed'
   await expect(getAlert(page, 'عدّل شخص آخر')).toBeVisible();
 
   await expect(getTextbox(colleaguePage, 'إجمالي العرض')).toHaveValue('52000');
+  // An autosave before the send would replace the first member's draft instead of outdating it.
+  await colleaguePage.route('**/saveOfferDraft', (route) => route.abort());
   await fillPlainTotal(colleaguePage, '48000');
   await sendOffer(colleaguePage, '48,000');
   await expect(getAlert(page, 'مسودتك أدناه لم تُرسل')).toBeVisible();
