@@ -47,9 +47,11 @@ export const billImport = {
     `في السلة من قبل: ${rowCountText}. ستُجمع الكميتان، فتخطَّ ما سبق أن أضفته.`,
   includeRow: 'في هذا الطلب',
   overflow: `يتسع الطلب لـ ${MAX_CART_LINES} بندًا. اختر ما يدخل الآن، ونحفظ الباقي للطلب التالي.`,
-  missingUnits: (rowCountText) => `بلا وحدة واضحة: ${rowCountText}. اختر وحدتها:`,
+  missingUnit: (rowNumber) => `ما وحدة الكمية في الصف ${rowNumber}؟`,
+  missingUnits: (rowNumber, otherRowsText) =>
+    `ما وحدة الكمية في الصف ${rowNumber} وما يشبهه (${otherRowsText})؟`,
   remainder: (rowCountText) => `لن يُضاف الآن، ويبقى محفوظًا: ${rowCountText}`,
-  confirm: (rowCountText) => `أضف إلى السلة (${rowCountText})`,
+  confirm: (rowCountText) => (rowCountText ? `أضف إلى السلة (${rowCountText})` : 'أضف إلى السلة'),
   added: (rowCountText) => `أُضيف إلى السلة: ${rowCountText}`,
   savedRows: (rowCountText) => `بقي من جدول الكميات: ${rowCountText}`,
   resume: 'متابعة الاستيراد',

@@ -80,7 +80,6 @@ export const offer = {
   showAllResponses: (count) => `عرض كل الردود (${count})`,
   acceptedWarning: 'تنبيه: العميل قبل هذا العرض.',
   documentButton: 'ملف PDF',
-  shortDocumentButton: 'PDF',
   decisionActions: { accepted: 'قبول العرض', change_requested: 'طلب تعديل', declined: 'رفض العرض' },
   decisionHints: {
     accepted:

@@ -2,6 +2,7 @@ import { fireEventAsync } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { StoneImage } from '../../src/components/catalog/StoneImage';
+import { strings } from '../../src/i18n';
 import { buildOffer, buildOfferLine } from '../support/offers';
 import { createConstantWatcher, createNotificationApi, renderApp } from './support/renderApp';
 
@@ -143,4 +144,17 @@ test('switching one of 5 alternatives renders only its two answers and its two l
 
   expect(screen.getAllByText('2,200 ج.م')).toHaveLength(3);
   expect(StoneImage).toHaveBeenCalledTimes(4);
+});
+
+test('names the thickness of each answer of one stone, and of the one being accepted', async () => {
+  const item = { ...buildRequest().items[0], thicknessMm: 20 };
+  const lines = [
+    buildOfferLine(item),
+    buildOfferLine(item, { id: 'thicker', baseLineId: item.id, thicknessMm: 30 }),
+  ];
+  renderRequest({ offer: buildOffer({ lines }) });
+  expect(await screen.findByRole('radio', { name: /جلالة.*20\smm/ })).toBeChecked();
+  await fireEventAsync.press(screen.getByRole('radio', { name: /جلالة.*30\smm/ }));
+  await fireEventAsync.press(screen.getByLabelText('قبول العرض'));
+  expect(screen.getByLabelText(strings.offerChoices.selection)).toHaveTextContent(/جلالة.*30 mm/);
 });

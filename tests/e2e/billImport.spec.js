@@ -100,7 +100,10 @@ test('unread text is highlighted and accepted, a unit is chosen, and an ignored 
   await pasteText(page, 'جلالة 4 شقق 90 م2\nسيلفيا 120 متر\nإجمالي سماحة 30 م2');
   await expect(getRow(page, 1).getByTestId('unused-text')).toHaveText('4 شقق');
   await getRow(page, 1).getByRole('button', { name: 'القراءة صحيحة' }).click();
-  await page.getByRole('radio', { name: 'متر طولي' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'ما وحدة الكمية في الصف 2؟' })
+    .getByRole('radio', { name: 'متر طولي' })
+    .click();
   await page.getByRole('radio', { name: 'عناوين وإجماليات' }).click();
   await getRow(page, 3).getByRole('button', { name: 'استعادة كبند' }).click();
   await confirmImport(page);

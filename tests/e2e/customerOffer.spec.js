@@ -4,7 +4,7 @@ import { changeRequestStatus } from '../../functions/src/requests/changeRequestS
 import { buildRequestLine } from '../support/factories.js';
 import { buildOffer, buildOfferLine } from '../support/offers.js';
 import { expect, signIn, test } from './support/index.js';
-import { clickButton } from './support/locators.js';
+import { clickButton, getButton } from './support/locators.js';
 import { printOffer } from './support/printing.js';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
@@ -24,7 +24,6 @@ const REVISED_LINES = [
 test('a customer asks for a change, then declines and accepts the revised offer, on a device a year ahead', async ({
   page,
   backend,
-  consoleMonitor,
   createUser,
   createRequest,
 }) => {
@@ -57,18 +56,18 @@ test('a customer asks for a change, then declines and accepts the revised offer,
   );
 
   await test.step('a response typed for the first offer is not applied to the second', async () => {
-    consoleMonitor.allowNetworkFailures();
     await clickButton(page, 'تغيير الرد');
     await commentField.fill('تعليق متأخر');
     await changeStatus('contacted');
     await expect(page.getByText('مسحوب', { exact: true })).toBeAttached();
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('سُحب هذا العرض');
     await changeStatus('offer_sent', {
       lines: REVISED_LINES,
       vatPercent: 14,
       validUntil: VALID_UNTIL,
     });
     await expect(page.getByText('عرض السعر المعدّل')).toBeAttached();
-    await clickButton(page, 'إرسال الرد');
+    await expect(getButton(page, 'إرسال الرد')).toBeDisabled();
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText('وصلك عرض أحدث');
     await expect(commentField).toHaveValue('تعليق متأخر');
     await clickButton(page, 'إغلاق');

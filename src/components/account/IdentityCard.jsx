@@ -7,7 +7,6 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { strings } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
-import { FieldRow } from '../form';
 import {
   AppButton,
   AppIcon,
@@ -49,6 +48,7 @@ function ContactDetail({ icon, text }) {
 }
 
 function GuestCard() {
+  const styles = useThemedStyles(createStyles);
   const router = useRouter();
   const openRoute = (pathname) => router.navigate({ pathname, params: { returnTo: '/profile' } });
   return (
@@ -61,14 +61,19 @@ function GuestCard() {
             <Caption>{strings.account.registerHint}</Caption>
           </Column>
         </Row>
-        <FieldRow>
-          <AppButton label={strings.common.signIn} onPress={() => openRoute('/account/sign-in')} />
+        <Row isWrapping>
+          <AppButton
+            label={strings.common.signIn}
+            onPress={() => openRoute('/account/sign-in')}
+            style={styles.button}
+          />
           <AppButton
             variant="secondary"
             label={strings.common.register}
             onPress={() => openRoute('/account/register')}
+            style={styles.button}
           />
-        </FieldRow>
+        </Row>
       </Column>
     </Card>
   );
@@ -129,6 +134,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       borderTopWidth: 1,
       borderColor: colors.border,
     },
+    button: { flexGrow: 1 },
     shrinking: { flexShrink: 1 },
     role: { alignSelf: 'flex-start' },
   });

@@ -2,7 +2,6 @@
 import { useAccount } from '../../context/AccountContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useAppTheme } from '../../context/ThemeContext';
-import { useIsSingleColumn } from '../../hooks/layout/useIsSingleColumn';
 import { strings } from '../../i18n';
 import { THEME_MODES } from '../../services/storage/startupFormats';
 import { ChoiceField, createOptions } from '../form';
@@ -13,23 +12,17 @@ import { SwitchRow } from './SwitchRow';
 function ThemeRow() {
   const { spacing } = useAppTheme();
   const { themeMode, updatePreferences } = usePreferences();
-  const isSingleColumn = useIsSingleColumn();
-  const choices = (
-    <ChoiceField
-      isLabelHidden
-      label={strings.profile.theme}
-      options={createOptions(THEME_MODES, strings.profile.themeModes)}
-      value={themeMode}
-      onChange={(mode) => updatePreferences({ themeMode: mode })}
-      style={isSingleColumn ? { padding: spacing.md, paddingTop: 0 } : { maxWidth: '68%' }}
-    />
-  );
   return (
     <Column>
-      <MenuRow icon="contrast-outline" label={strings.profile.theme}>
-        {!isSingleColumn && choices}
-      </MenuRow>
-      {isSingleColumn && choices}
+      <MenuRow icon="contrast-outline" label={strings.profile.theme} />
+      <ChoiceField
+        isLabelHidden
+        label={strings.profile.theme}
+        options={createOptions(THEME_MODES, strings.profile.themeModes)}
+        value={themeMode}
+        onChange={(mode) => updatePreferences({ themeMode: mode })}
+        style={{ margin: spacing.md, marginTop: -spacing.sm, marginBottom: spacing.sm }}
+      />
     </Column>
   );
 }

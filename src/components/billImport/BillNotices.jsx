@@ -6,11 +6,16 @@ import { formatCount, formatRowCount } from '../../i18n/format';
 import { ChoiceField, createOptions } from '../form';
 import { Card, Column, Notice } from '../ui';
 
+const formatUnitQuestion = ([{ rowNumber }, ...otherRows]) =>
+  otherRows.length === 0
+    ? strings.billImport.missingUnit(rowNumber)
+    : strings.billImport.missingUnits(rowNumber, formatRowCount(otherRows.length));
+
 export function BillNotices({
   hiddenCounts = {},
   hasOverflow,
   inCartCount,
-  missingUnitCount,
+  unitlessRows = [],
   onSelectUnit,
 }) {
   const hiddenTexts = Object.entries(hiddenCounts)
@@ -28,10 +33,10 @@ export function BillNotices({
         />
       )}
       {hasOverflow && <Notice tone="warning" message={strings.billImport.overflow} />}
-      {missingUnitCount > 0 && (
+      {unitlessRows.length > 0 && (
         <Card>
           <ChoiceField
-            label={strings.billImport.missingUnits(formatRowCount(missingUnitCount))}
+            label={formatUnitQuestion(unitlessRows)}
             options={createOptions(UNITS, strings.units)}
             onChange={onSelectUnit}
           />

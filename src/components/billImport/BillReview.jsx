@@ -99,7 +99,9 @@ export function BillReview() {
             </Caption>
           )}
           <AppButton
-            label={strings.billImport.confirm(formatRowCount(groups.included.length))}
+            label={strings.billImport.confirm(
+              groups.included.length > 0 && formatRowCount(groups.included.length),
+            )}
             isDisabled={groups.included.length === 0}
             onPress={addToCart}
           />
@@ -117,7 +119,7 @@ export function BillReview() {
             hiddenCounts={review.hiddenCounts}
             hasOverflow={hasOverflow}
             inCartCount={groups.included.filter(({ isInCart }) => isInCart).length}
-            missingUnitCount={groups.invalid.filter(({ row }) => !row.line.unit).length}
+            unitlessRows={groups.invalid.map(({ row }) => row).filter(({ line }) => !line.unit)}
             onSelectUnit={review.fillMissingUnits}
           />
         }

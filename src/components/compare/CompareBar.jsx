@@ -16,17 +16,16 @@ export const CompareBar = memo(function CompareBar() {
   return (
     <ActionBar>
       <Row gap="xs">
-        {products.map(({ id, imageKeys }) => (
-          <StoneImage key={id} imageKey={imageKeys[0]} size={32} />
-        ))}
+        {!isSingleColumn &&
+          products.map(({ id, imageKeys }) => (
+            <StoneImage key={id} imageKey={imageKeys[0]} size={32} />
+          ))}
         <Column isFlexible>
-          {!isSingleColumn && (
-            <Caption align="center">
-              {products.length === 0
-                ? strings.shortlist.archivedCount(archivedProducts.length)
-                : strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
-            </Caption>
-          )}
+          <Caption align="center">
+            {products.length === 0
+              ? strings.shortlist.archivedCount(archivedProducts.length)
+              : strings.compare.usage(products.length, MAX_COMPARED_PRODUCTS)}
+          </Caption>
         </Column>
         <AppButton
           isCompact

@@ -88,7 +88,7 @@ export function CompareTable({ products, onRemove, children }) {
               {values.map((value, index) => (
                 <View key={products[index].id} role="cell" style={styles.cell}>
                   <AppText variant={isDifferent ? 'label' : 'caption'} align="center">
-                    {value}
+                    {value || '—'}
                   </AppText>
                 </View>
               ))}

@@ -41,20 +41,16 @@ function DecisionButtons({ documentProps, onSelect }) {
     <Column gap="xs">
       <Row isWrapping>
         <AppButton {...getButtonProps('accepted')} style={styles.flexibleButton} />
-        <AppButton {...getButtonProps('change_requested')} variant="secondary" />
-        <OfferDocumentButton
-          {...documentProps}
-          icon={null}
-          label={strings.offer.shortDocumentButton}
-          aria-label={strings.offer.documentButton}
+        <AppButton
+          {...getButtonProps('change_requested')}
+          variant="secondary"
+          style={styles.flexibleButton}
         />
       </Row>
-      <AppButton
-        {...getButtonProps('declined')}
-        variant="text"
-        isCompact
-        style={styles.declineButton}
-      />
+      <Row isWrapping justify="space-between" style={styles.minorActions}>
+        <OfferDocumentButton {...documentProps} variant="text" isCompact />
+        <AppButton {...getButtonProps('declined')} variant="text" isCompact />
+      </Row>
     </Column>
   );
 }
@@ -124,6 +120,6 @@ export function CustomerOffer({
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     flexibleButton: { flexGrow: 1 },
-    // The touch target extends into the card's padding.
-    declineButton: { marginBottom: -spacing.gutter },
+    // The touch targets extend into the card's padding.
+    minorActions: { marginBottom: -spacing.gutter },
   });

@@ -1,5 +1,4 @@
 /** Switches between an offer's alternatives and optional lines. `onChange` gets the new `lineIds`. */
-import { listChangedAspects } from '@marmar/domain';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,18 +62,9 @@ function AnswerRow({ role, answer: { label, line, isSelected }, details, onPress
       <AnswerContent
         {...{ role, label, isSelected }}
         productId={line?.productId}
-        detailsText={joinDetails(details)}
+        detailsText={details.filter(Boolean).join('\n')}
       />
     </PressableScale>
-  );
-}
-
-/** What sets an alternative apart from its base line, besides the stone. */
-function formatChangedAspects(line, baseLine) {
-  const aspects = line && baseLine ? listChangedAspects(line, baseLine) : [];
-  return formatLineAspects(
-    line,
-    aspects.filter((aspect) => aspect !== 'substitute'),
   );
 }
 
@@ -88,8 +78,8 @@ function AlternativeGroup({ choice: { title, answers }, onChange }) {
           role="radio"
           answer={answer}
           details={[
+            answer.aspectsText,
             index === 0 ? strings.offerChoices.included : formatDifference(answer.difference),
-            formatChangedAspects(answer.line, answers[0].line),
           ]}
           onPress={() => onChange(answer.lineIds)}
         />

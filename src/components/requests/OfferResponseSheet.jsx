@@ -12,7 +12,7 @@ import { formatMoney, joinDetails } from '../../i18n/format';
 import { isolateLtr } from '../../i18n/numbers';
 import { createOptions, FormChoiceField, FormTextField } from '../form';
 import { Sheet } from '../sheet';
-import { AppButton, Card, ErrorNotice } from '../ui';
+import { Card, ErrorNotice, OfflineNotice, OnlineButton } from '../ui';
 import { OfferTotals } from './OfferBreakdown';
 import { OfferTerms } from './OfferTerms';
 import { SelectionSummary } from './SelectionSummary';
@@ -27,6 +27,9 @@ export function OfferResponseSheet({ request, offer, selection, initialDecision,
     comment: '',
   });
   const { decision, comment } = useWatch({ control });
+  const staleOfferCode =
+    request.offer?.version !== offer.version &&
+    (request.offer ? 'offer-superseded' : 'offer-withdrawn');
   const responseAction = useObservedAction(
     (values) =>
       requestActionsApi.respondToOffer({
@@ -60,9 +63,11 @@ export function OfferResponseSheet({ request, offer, selection, initialDecision,
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={responseAction.error} />
-          <AppButton
+          <OfflineNotice />
+          <ErrorNotice error={staleOfferCode || responseAction.error} />
+          <OnlineButton
             label={strings.offer.sendResponse}
+            isDisabled={Boolean(staleOfferCode)}
             isLoading={responseAction.isPending}
             onPress={handleSubmit(responseAction.run)}
           />

@@ -2,8 +2,11 @@
 import { useMemo } from 'react';
 
 import { strings } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
 import { describeChoices } from '../../utils/offer/describeChoices';
 import { AppIcon, AppText, Caption, Column, Row } from '../ui';
+
+const formatAnswer = ({ label, aspectsText }) => joinDetails([label, aspectsText]);
 
 export function SelectionSummary({ offer, lineIds }) {
   const choices = useMemo(() => describeChoices(offer, lineIds), [lineIds, offer]);
@@ -15,7 +18,7 @@ export function SelectionSummary({ offer, lineIds }) {
           <AppIcon name="checkmark" size={18} color="primary" />
           <Row isFlexible isWrapping style={{ rowGap: 0 }}>
             <AppText variant="strong" isVerbatim style={{ flexShrink: 1 }}>
-              {answers.find(({ isSelected }) => isSelected).label}
+              {formatAnswer(answers.find(({ isSelected }) => isSelected))}
             </AppText>
             <Caption>{type === 'alternative' && title}</Caption>
           </Row>

@@ -22,7 +22,7 @@ function ConfirmationDialog({
     <Dialog label={title} onRequestClose={() => onAnswer(false)}>
       <Heading>{title}</Heading>
       {Boolean(message) && <AppText color="muted">{message}</AppText>}
-      <Row align="stretch" style={styles.actions}>
+      <Row isWrapping align="stretch" style={styles.actions}>
         <AppButton
           variant="secondary"
           label={cancelLabel}
@@ -75,5 +75,5 @@ export function useConfirmation() {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     actions: { marginTop: spacing.sm },
-    button: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1 },
   });

@@ -1,6 +1,7 @@
 /** The customer's choices in an offer, as the screens and the offer document present them. */
 import {
   answerChoice,
+  listChangedAspects,
   listChoiceAnswers,
   listOfferChoices,
   priceSelection,
@@ -9,13 +10,15 @@ import {
 
 import { strings } from '../../i18n';
 import { formatQuantity, joinDetails } from '../../i18n/format';
-import { formatLineTitle } from '../../i18n/lineText';
+import { formatLineAspects, formatLineTitle } from '../../i18n/lineText';
 
 const getLineName = (line) => line.productName ?? line.label;
 
-/** Each returns the `title`, and a `{ label, line? }` for each of `listChoiceAnswers`. */
-const CHOICE_DESCRIBERS = {
-  alternative: ({ baseLine, lines }) => ({
+/** Two answers can have one stone, so each states the other aspects in which any of them differ. */
+function describeAlternative({ baseLine, lines }) {
+  const changedAspects = lines.flatMap((line) => listChangedAspects(line, baseLine));
+  const aspects = [...new Set(changedAspects)].filter((aspect) => aspect !== 'substitute');
+  return {
     title: joinDetails([
       strings.purposes[baseLine.purpose] ?? getLineName(baseLine),
       formatQuantity(baseLine),
@@ -23,9 +26,14 @@ const CHOICE_DESCRIBERS = {
     answers: [baseLine, ...lines].map((line) =>
       line.kind === 'unavailable'
         ? { label: strings.offerChoices.without(getLineName(line)) }
-        : { label: getLineName(line), line },
+        : { label: getLineName(line), line, aspectsText: formatLineAspects(line, aspects) },
     ),
-  }),
+  };
+}
+
+/** Each returns the `title`, and a `{ label, line?, aspectsText? }` per `listChoiceAnswers`. */
+const CHOICE_DESCRIBERS = {
+  alternative: describeAlternative,
   option: ({ lines: [line] }) => ({
     title: formatLineTitle(line),
     answers: [
