@@ -1,4 +1,5 @@
 /** Renders a page on the server. The build bundles this file, with the app's strings and tokens. */
+/* global DEFERRED_SCRIPT_PATH -- defined by finishWebExport */
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { HomeView } from './home/HomeView';
@@ -18,9 +19,11 @@ function selectView({ catalog, product, origin }) {
 }
 
 /** The app's scripts move into a template, so that the page script can load the photo first. */
-function addFirstView(html, view) {
+function addFirstView(html, view, { product }) {
+  // Add to quote is in the deferred chunk.
+  const prefetchAttribute = product?.active ? ` data-prefetch="${DEFERRED_SCRIPT_PATH}"` : '';
   const resourceTags = html.match(APP_RESOURCE_PATTERN).join('');
-  const viewHtml = `<div id="first-view"><style>${STYLE_SHEET}</style>${renderToStaticMarkup(view)}<template>${resourceTags}</template></div>`;
+  const viewHtml = `<div id="first-view"${prefetchAttribute}><style>${STYLE_SHEET}</style>${renderToStaticMarkup(view)}<template>${resourceTags}</template></div>`;
   return html
     .replace(APP_RESOURCE_PATTERN, '')
     .replace('<body>', (tag) => tag + FONT_PRELOAD_TAGS + viewHtml);
@@ -30,7 +33,7 @@ function addFirstView(html, view) {
 export function renderPage({ shellHtml, getImageUrl, ...page }) {
   const view = selectView(page);
   const html = view
-    ? addFirstView(shellHtml, <ImageUrlContext value={getImageUrl}>{view}</ImageUrlContext>)
+    ? addFirstView(shellHtml, <ImageUrlContext value={getImageUrl}>{view}</ImageUrlContext>, page)
     : shellHtml;
   return html
     .replace('<html', '<html data-has-catalog-endpoint')

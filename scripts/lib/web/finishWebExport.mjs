@@ -7,6 +7,7 @@ import { SERVICE_WORKER_PATH } from '@marmar/domain/webPaths';
 
 import { RENDERER_PATH, SETTINGS_PATH } from '../../../functions/src/web/readWebBuild.js';
 import { createWellKnownFiles } from '../appLinks.cjs';
+import { addCompileHint } from './addCompileHint.cjs';
 import { bundleScript } from './bundleScript.mjs';
 import { compressFiles } from './compressFiles.mjs';
 import { writeInstallFiles } from './writeInstallFiles.mjs';
@@ -48,6 +49,8 @@ export async function finishWebExport(directory, config, projectDirectory) {
   const html = readFileSync(path.join(directory, 'index.html'), 'utf8');
   const { scriptPaths, fontPaths } = listAppFiles(directory, html);
   const appPaths = [...scriptPaths, ...fontPaths];
+  for (const urlPath of scriptPaths)
+    if (html.includes(urlPath)) addCompileHint(path.join(directory, urlPath));
   const installTags = await writeInstallFiles(directory, config, projectDirectory);
   const pageScript = await bundleScript('page/index.js');
   writeBuildFile(
@@ -69,7 +72,11 @@ export async function finishWebExport(directory, config, projectDirectory) {
     webOrigin: webBaseUrl && new URL(webBaseUrl).origin,
   };
   writeBuildFile(SETTINGS_PATH, JSON.stringify(settings));
-  const define = { FONT_PATHS: JSON.stringify(fontPaths), 'process.env.NODE_ENV': '"production"' };
+  const define = {
+    FONT_PATHS: JSON.stringify(fontPaths),
+    DEFERRED_SCRIPT_PATH: JSON.stringify(scriptPaths.find((name) => name.includes('/deferred-'))),
+    'process.env.NODE_ENV': '"production"',
+  };
   writeBuildFile(
     RENDERER_PATH,
     await bundleScript('render/renderPage.jsx', { platform: 'node', define }),
