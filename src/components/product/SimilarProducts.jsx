@@ -1,4 +1,4 @@
-/** A row of similar products. Its cards render after the rest of the screen has been shown. */
+/** A row of similar products. It needs the search index, so it renders after the first frame. */
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
@@ -9,10 +9,9 @@ import { ChipRow, Column, SectionHeader } from '../ui';
 
 const CARD_WIDTH = 156;
 const MAX_CARD_WIDTH = 192;
-const NO_PRODUCTS = [];
 
-export const SimilarProducts = memo(function SimilarProducts({ product }) {
-  const products = useDeferredValue(useSimilarProducts(product), NO_PRODUCTS);
+function SimilarProductRow({ product }) {
+  const products = useSimilarProducts(product);
   const cardHeight = useProductCardHeight(CARD_WIDTH);
   if (products.length === 0) return null;
   return (
@@ -30,4 +29,8 @@ export const SimilarProducts = memo(function SimilarProducts({ product }) {
       </ChipRow>
     </Column>
   );
+}
+
+export const SimilarProducts = memo(function SimilarProducts({ product }) {
+  return useDeferredValue(true, false) && <SimilarProductRow product={product} />;
 });
