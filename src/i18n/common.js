@@ -110,7 +110,7 @@ export const commonErrors = {
   required: 'هذا الحقل مطلوب',
   'name-required': 'أدخل الاسم',
   'name-length': `أدخل اسمًا من ${MIN_NAME_LENGTH} إلى ${MAX_NAME_LENGTH} حرفًا`,
-  'phone-required': 'أدخل رقم الهاتف لنتواصل معك',
+  'phone-required': 'أدخل رقم الهاتف',
   'phone-invalid': `أدخل رقم هاتف من ${MIN_PHONE_DIGITS} إلى ${MAX_PHONE_DIGITS} رقمًا، بلا حروف`,
   'email-required': 'أدخل البريد الإلكتروني',
   'email-invalid': 'البريد الإلكتروني غير صحيح',

@@ -30,7 +30,7 @@ test('a guest browses, adds a stone and sends the request', async () => {
   await typeText('الاسم', 'عميل تجريبي');
   await typeText('المدينة', 'القاهرة');
   await pressControl('إرسال الطلب');
-  await screen.findByText('أدخل رقم الهاتف لنتواصل معك');
+  await screen.findByText('أدخل رقم الهاتف');
   await typeText('رقم الهاتف', '٠١٠٠ ٠٠٠ ٠٠٠١');
   await pressControl('إرسال الطلب');
 

@@ -25,7 +25,7 @@ test('a guest without a phone gets an error under the field, and no request is c
   await page.getByRole('textbox', { name: 'اسم المشروع' }).fill(projectName);
   await getSendButton(page).click();
   const phoneField = page.getByRole('textbox', { name: 'رقم الهاتف' });
-  await expect(phoneField).toHaveAccessibleDescription('أدخل رقم الهاتف لنتواصل معك');
+  await expect(phoneField).toHaveAccessibleDescription('أدخل رقم الهاتف');
   await expect(phoneField).toBeFocused();
 
   await phoneField.fill(generatePhone());
