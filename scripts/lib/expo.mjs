@@ -1,7 +1,7 @@
 /** Runs the Expo CLI on the production project ('.') or the dev project ('dev'). */
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync } from 'node:fs';
+import { cpSync, mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -93,7 +93,7 @@ export async function exportProductionApp(
   ]);
   const exitCode = await expo.exitCode;
   if (exitCode !== 0) throw new ScriptError(`expo export exited with code ${exitCode}.`);
-  if (project === '.' && existsSync(path.join(outputDirectory, 'index.html')))
+  if (project === '.' && ['web', 'all'].includes(platform))
     await finishWebExport(outputDirectory, expo.config, ROOT_DIRECTORY);
 }
 
