@@ -1,4 +1,5 @@
 /** The editable lines of a list, in one card for each purpose. */
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -8,9 +9,15 @@ import { groupByKey } from '../../utils/groupByKey';
 import { Caption, Card, Column, Heading, Row } from '../ui';
 import { CartLine } from './CartLine';
 
+// More than a screen holds. The other lines mount after the first frame.
+const FIRST_FRAME_LINE_COUNT = 6;
+
 export function CartLineGroups({ lines }) {
   const styles = useThemedStyles(createStyles);
   const groups = groupByKey(lines, (line) => strings.purposes[line.purpose] ?? '');
+  const mountedLineCount = useDeferredValue(Infinity, FIRST_FRAME_LINE_COUNT);
+  const mountedLines = [...groups.values()].flat().slice(0, mountedLineCount);
+  const isMounted = (line) => mountedLines.includes(line);
   return [...groups].map(([purposeText, groupLines]) => (
     <Column key={purposeText} gap="xs">
       {/* A single line needs no heading, since its title begins with the purpose. */}
@@ -23,7 +30,7 @@ export function CartLineGroups({ lines }) {
         </Row>
       )}
       <Card isDivided role="list" aria-label={purposeText || strings.requests.lines}>
-        {groupLines.map((line) => (
+        {groupLines.filter(isMounted).map((line) => (
           <CartLine key={line.id} line={line} />
         ))}
       </Card>
