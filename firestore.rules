@@ -155,10 +155,11 @@ service cloud.firestore {
       // A resend. It fails once the request is numbered, as it would keep or remove server fields.
       allow update: if getWrittenKeys().hasOnly(['createdAt', 'updatedAt'])
         && isValidSubmission(request.resource.data);
+    }
 
-      match /internal/staff {
-        allow get: if isStaff();
-      }
+    // requests/{requestId}/internal/staff, which an export queries as a collection group.
+    match /{parentPath=**}/internal/{documentId} {
+      allow read: if isStaff();
     }
 
     match /inboxEntries/{entryId} {

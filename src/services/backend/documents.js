@@ -9,6 +9,9 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 
+// The limit of Firestore's `in` operator.
+const MAX_KEYS_PER_QUERY = 30;
+
 function convertValue(value) {
   if (value === null || typeof value !== 'object') return value;
   if (value instanceof Timestamp) return value.toMillis();
@@ -28,6 +31,20 @@ export const fetchDocument = async (reference) =>
 
 export const fetchQuery = async (documentQuery) =>
   (await getDocsFromServer(documentQuery)).docs.map(convertDocument);
+
+/**
+ * `fetchDocument` for each of `references`, with far fewer queries. `createQuery(batch)` selects the
+ * documents of a batch of them.
+ */
+export async function fetchDocuments(references, createQuery) {
+  const documentsByPath = new Map();
+  for (let index = 0; index < references.length; index += MAX_KEYS_PER_QUERY) {
+    const batch = references.slice(index, index + MAX_KEYS_PER_QUERY);
+    for (const snapshot of (await getDocsFromServer(createQuery(batch))).docs)
+      documentsByPath.set(snapshot.ref.path, convertDocument(snapshot));
+  }
+  return references.map(({ path }) => documentsByPath.get(path) ?? null);
+}
 
 /**
  * Reports the document, or null once the server confirms that it does not exist. A cached copy is

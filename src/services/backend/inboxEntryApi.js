@@ -14,7 +14,7 @@ import {
 import { retryWithBackoff } from '../../utils/retryWithBackoff';
 import {
   createPageConstraints,
-  fetchDocument,
+  fetchDocuments,
   fetchQuery,
   watchDocument,
   watchQuery,
@@ -81,8 +81,9 @@ export function createInboxEntryApi({ firestore, migrations }) {
       return page.map(convertEntry);
     },
     async fetchRequests(entryList) {
-      const requests = await Promise.all(
-        entryList.map(({ id }) => fetchDocument(doc(firestore, 'requests', id))),
+      const requests = await fetchDocuments(
+        entryList.map(({ id }) => doc(firestore, 'requests', id)),
+        (batch) => query(collection(firestore, 'requests'), where('__name__', 'in', batch)),
       );
       return requests.map(migrateRequest);
     },

@@ -1,17 +1,14 @@
 /** The report, which reads one document per day, and the requests behind it for an export. */
 import { getCairoTimeRange } from '@marmar/domain/dates';
 import { indexById } from '@marmar/domain/mergeById';
-import { collection, query, where } from 'firebase/firestore';
+import { collection, collectionGroup, query, where } from 'firebase/firestore';
 
-import { fetchDocument, fetchQuery, watchQuery } from './documents';
+import { fetchDocuments, fetchQuery, watchQuery } from './documents';
 import { getInternalReference } from './requestApi';
-
-const CONCURRENT_READ_COUNT = 100;
 
 export function createReportApi({ firestore, migrations }) {
   const { migrateInternal, migrateRequest, migrateSaleOutcome } = migrations;
-  async function mergeStaffDocument(storedRequest) {
-    const storedInternal = await fetchDocument(getInternalReference(firestore, storedRequest.id));
+  function mergeStaffDocument(storedRequest, storedInternal) {
     const { request, internal } = migrateSaleOutcome({
       request: storedRequest,
       internal: migrateInternal(storedInternal ?? {}),
@@ -46,12 +43,11 @@ export function createReportApi({ firestore, migrations }) {
         .map(migrateRequest);
     },
     async mergeStaffDocuments(requests) {
-      const records = [];
-      for (let index = 0; index < requests.length; index += CONCURRENT_READ_COUNT) {
-        const batch = requests.slice(index, index + CONCURRENT_READ_COUNT);
-        records.push(...(await Promise.all(batch.map(mergeStaffDocument))));
-      }
-      return records;
+      const internals = await fetchDocuments(
+        requests.map(({ id }) => getInternalReference(firestore, id)),
+        (batch) => query(collectionGroup(firestore, 'internal'), where('__name__', 'in', batch)),
+      );
+      return requests.map((request, index) => mergeStaffDocument(request, internals[index]));
     },
     /** Resolves to a Map of id to `{ name, isFormer }`, for current and removed staff. */
     async fetchMembers() {

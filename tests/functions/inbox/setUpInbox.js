@@ -11,6 +11,7 @@ import { EMULATOR_HOST, getEmulatorPort } from '../../../dev/emulatorSettings.js
 import { createCustomerApi } from '../../../src/services/backend/customerApi.js';
 import { createInboxApi } from '../../../src/services/backend/inboxApi.js';
 import { createInboxEntryApi } from '../../../src/services/backend/inboxEntryApi.js';
+import { createReportApi } from '../../../src/services/backend/reportApi.js';
 import { createSearchSources } from '../../../src/utils/createInboxSources.js';
 import { setUpWorkflow } from '../requests/setUpWorkflow.js';
 
@@ -45,6 +46,7 @@ export function setUpInbox() {
     });
     inbox.customerApi = createCustomerApi({ firestore, migrations });
     inbox.inboxApi = createInboxApi({ firestore, migrations });
+    inbox.reportApi = createReportApi({ firestore, migrations });
     inbox.entryApi = createInboxEntryApi({ firestore, migrations });
   });
   afterAll(() => deleteApp(app));

@@ -51,7 +51,7 @@ const ACCESS_BY_PATH = {
     createData: buildGuestRequest(),
     updateData: TIMESTAMPS,
   },
-  'requests/numbered/internal/staff': { get: STAFF },
+  'requests/numbered/internal/staff': { get: STAFF, list: STAFF },
   'submissionResults/numbered': { get: ANYONE },
   'categories/stored': { get: ANYONE, list: ANYONE },
   'products/stored': { get: ANYONE, list: ANYONE },

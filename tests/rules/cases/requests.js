@@ -224,11 +224,16 @@ const queryScenarios = [
       buildQueryCase(field, value),
     ],
   ),
-  ...['internal', 'notifications'].map((path) => [
-    `a collection group query on ${path}`,
+  [
+    "a customer's collection group query on internal",
+    { caller: 'staff', operation: 'listGroup', path: 'internal' },
+    { operation: 'listGroup', path: 'internal' },
+  ],
+  [
+    'a collection group query on notifications',
     {},
-    { operation: 'listGroup', path },
-  ]),
+    { operation: 'listGroup', path: 'notifications' },
+  ],
 ].map(([description, ...cases]) =>
   pairCases(`list rejects ${description}`, OWN_QUERY_CASE, ...cases),
 );

@@ -64,7 +64,8 @@ const formatIndex = (collectionId, isGroup, fields) =>
 /** Returns the index that `query` needs, or null when the automatic single-field indexes serve it. */
 function getRequiredIndex({ collectionId, isGroup, filters, orders }) {
   const equalityFields = filters
-    .filter(({ operator }) => operator in MODE_BY_EQUALITY_OPERATOR)
+    // Documents are stored in the order of their keys, so a lookup by key needs no index.
+    .filter(({ field, operator }) => field !== '__name__' && operator in MODE_BY_EQUALITY_OPERATOR)
     .map(({ field, operator }) => `${field} ${MODE_BY_EQUALITY_OPERATOR[operator]}`);
   const directionsByField = new Map(orders.map(({ field, direction }) => [field, direction]));
   // Every ascending index already ends in the document id.
