@@ -85,6 +85,30 @@ test('taps made before the app is ready take effect', async ({ page }) => {
     .toContain('galala');
 });
 
+test('an early tap takes effect after a long outage, and the offline banner clears', async ({
+  page,
+  context,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowNetworkFailures();
+  await page.clock.install();
+  // Chrome can omit the `change` event of `navigator.connection`.
+  await page.addInitScript(() => (navigator.connection.addEventListener = () => {}));
+  await page.route('**/catalog.json', async (route) => {
+    await context.setOffline(true);
+    await route.abort();
+  });
+  const startApp = await openFirstView(page, '/product/galala');
+  await getButton(page, 'أضف إلى طلب السعر').click();
+  await startApp();
+  await expect(page.getByText('أنت غير متصل بالإنترنت')).toBeVisible();
+
+  await page.clock.fastForward('02:00');
+  await context.setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('جلالة', { timeout: 30_000 });
+  await expect(page.getByText('لا يوجد اتصال')).toHaveCount(0);
+});
+
 test('a search begun before the app is ready keeps its text and focus', async ({ page }) => {
   const startApp = await openFirstView(page, '/');
   await page.getByRole('searchbox').pressSequentially('كشم');

@@ -1,5 +1,4 @@
 /** Taps made before the app is ready. A control is identified by its accessible name. */
-const REPLAY_TIMEOUT_MS = 30_000;
 
 export const findControl = (label, appRoot) =>
   appRoot.querySelector(`[role][aria-label="${CSS.escape(label)}"]`);
@@ -47,7 +46,7 @@ export function replayTap(label, appRoot) {
   }
 
   observer.observe(appRoot, { childList: true, subtree: true });
-  window.addEventListener('pointerdown', stopWaiting, { once: true });
-  setTimeout(stopWaiting, REPLAY_TIMEOUT_MS);
+  for (const type of ['pointerdown', 'keydown'])
+    window.addEventListener(type, stopWaiting, { once: true, capture: true });
   pressControl();
 }
