@@ -103,7 +103,7 @@ test('compares three stones, refuses a fourth and adds to the quote from a colum
   await expect(getRow('المنشأ').getByRole('cell')).toHaveText(['إيطاليا', 'إيطاليا', 'تركيا']);
   await expect(getRow('المنشأ')).toContainText('مختلف');
   await expect(getRow('النوع')).not.toContainText('مختلف');
-  await expect(getRow('الكثافة').getByRole('cell')).toHaveText([/2,680/, '', '']);
+  await expect(getRow('الكثافة').getByRole('cell')).toHaveText([/2,680/, '—', '—']);
 
   await getButton(page, 'أضف كلاكتا إلى طلب السعر').click();
   await page.getByRole('textbox', { name: 'الكمية' }).fill('12');
