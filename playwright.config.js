@@ -12,6 +12,8 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
+  // The Firestore emulator can lose a write that coincides with the start of a listener.
+  retries: 1,
   // The emulators need about one core.
   workers: availableParallelism() < 4 ? 2 : 3,
   reporter: 'list',

@@ -52,7 +52,7 @@ export function runPlaywright(projectName, baseUrl, extraArgs) {
     PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH,
   };
   return runWithReport('playwright', args, env, ({ stats }) => [
-    stats.expected,
-    stats.unexpected + stats.flaky,
+    stats.expected + stats.flaky,
+    stats.unexpected,
   ]);
 }

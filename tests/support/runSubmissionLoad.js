@@ -32,11 +32,11 @@ function createEventQueue(backend) {
 }
 
 /** Resolves to `[requestId, number]`. The resend races the first delivery. */
-async function submitTwice(client, submission, enqueueEvent) {
+async function submitTwice(client, submission, { backend, enqueueEvent }) {
   const requestId = randomUUID();
   await client.sendRequest(requestId, submission);
   const [{ number }] = await Promise.all([
-    waitForSubmissionResult(client, requestId),
+    waitForSubmissionResult(backend, requestId),
     enqueueEvent(requestId).then(() => enqueueEvent(requestId)),
     client.sendRequest(requestId, submission).catch((error) => {
       if (error.code !== 'permission-denied') throw error;
@@ -85,7 +85,7 @@ export async function runSubmissionLoad({ submissionCount, clientCount }) {
         for (let index = clientIndex; index < submissionCount; index += clientCount) {
           const guest = { ...submission.guest, phone: `012${String(index).padStart(8, '0')}` };
           receivedNumbersById.set(
-            ...(await submitTwice(client, { ...submission, guest }, enqueueEvent)),
+            ...(await submitTwice(client, { ...submission, guest }, { backend, enqueueEvent })),
           );
         }
       }),

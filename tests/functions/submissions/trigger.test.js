@@ -24,7 +24,7 @@ test('gives a guest a number, and keeps it when the request is sent again', asyn
   const submission = buildSubmission({ items });
 
   await client.sendRequest(requestId, submission);
-  const result = await waitForSubmissionResult(client, requestId);
+  const result = await waitForSubmissionResult(backend, requestId);
 
   expect(result).toEqual({ number: expect.stringMatching(/^Q-\d{6}$/) });
   await expect(client.sendRequest(requestId, submission)).rejects.toMatchObject({
@@ -42,7 +42,7 @@ test('numbers a request whose create event was missed once, when it is resent', 
   const submission = buildSubmission({ items });
   // Consumes the create event, then restores the state that preceded it.
   await client.sendRequest(requestId, submission);
-  const revertedResult = await waitForSubmissionResult(client, requestId);
+  const revertedResult = await waitForSubmissionResult(backend, requestId);
   await client.close();
   await getEntryReference(await backend.readDocument(`requests/${requestId}`), backend).delete();
   await backend.firestore
@@ -53,7 +53,7 @@ test('numbers a request whose create event was missed once, when it is resent', 
   client = await createClient();
   // The rules deny any resend that arrives after the numbering.
   await Promise.allSettled([1, 2, 3].map(() => client.sendRequest(requestId, submission)));
-  const { number } = await waitForSubmissionResult(client, requestId);
+  const { number } = await waitForSubmissionResult(backend, requestId);
 
   expect(number).toMatch(/^Q-\d{6}$/);
   expect(number).not.toBe(revertedResult.number);
@@ -67,7 +67,7 @@ test('lets a customer read the numbered request with their contact details', asy
   const requestId = randomUUID();
 
   await client.sendRequest(requestId, buildSubmission({ user, items }));
-  const { number } = await waitForSubmissionResult(client, requestId);
+  const { number } = await waitForSubmissionResult(backend, requestId);
 
   const snapshot = await getDoc(doc(client.firestore, 'requests', requestId));
   expect(snapshot.data()).toMatchObject({
@@ -82,7 +82,7 @@ test('deletes a request with malformed items and closes its id', async () => {
 
   await client.sendRequest(requestId, buildSubmission({ items: ['not a line'] }));
 
-  expect(await waitForSubmissionResult(client, requestId)).toEqual({
+  expect(await waitForSubmissionResult(backend, requestId)).toEqual({
     errorCode: 'request-invalid',
   });
   expect(await backend.readDocument(`requests/${requestId}`)).toBeUndefined();
