@@ -36,7 +36,7 @@ export const fetchQuery = async (documentQuery) =>
  * `fetchDocument` for each of `references`, with far fewer queries. `createQuery(batch)` selects the
  * documents of a batch of them.
  */
-export async function fetchDocuments(references, createQuery) {
+export async function fetchDocumentsInBatches(references, createQuery) {
   const documentsByPath = new Map();
   for (let index = 0; index < references.length; index += MAX_KEYS_PER_QUERY) {
     const batch = references.slice(index, index + MAX_KEYS_PER_QUERY);

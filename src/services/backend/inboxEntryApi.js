@@ -14,7 +14,7 @@ import {
 import { retryWithBackoff } from '../../utils/retryWithBackoff';
 import {
   createPageConstraints,
-  fetchDocuments,
+  fetchDocumentsInBatches,
   fetchQuery,
   watchDocument,
   watchQuery,
@@ -81,7 +81,7 @@ export function createInboxEntryApi({ firestore, migrations }) {
       return page.map(convertEntry);
     },
     async fetchRequests(entryList) {
-      const requests = await fetchDocuments(
+      const requests = await fetchDocumentsInBatches(
         entryList.map(({ id }) => doc(firestore, 'requests', id)),
         (batch) => query(collection(firestore, 'requests'), where('__name__', 'in', batch)),
       );

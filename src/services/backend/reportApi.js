@@ -3,7 +3,7 @@ import { getCairoTimeRange } from '@marmar/domain/dates';
 import { indexById } from '@marmar/domain/mergeById';
 import { collection, collectionGroup, query, where } from 'firebase/firestore';
 
-import { fetchDocuments, fetchQuery, watchQuery } from './documents';
+import { fetchDocumentsInBatches, fetchQuery, watchQuery } from './documents';
 import { getInternalReference } from './requestApi';
 
 export function createReportApi({ firestore, migrations }) {
@@ -43,7 +43,7 @@ export function createReportApi({ firestore, migrations }) {
         .map(migrateRequest);
     },
     async mergeStaffDocuments(requests) {
-      const internals = await fetchDocuments(
+      const internals = await fetchDocumentsInBatches(
         requests.map(({ id }) => getInternalReference(firestore, id)),
         (batch) => query(collectionGroup(firestore, 'internal'), where('__name__', 'in', batch)),
       );
