@@ -84,6 +84,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['functions/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Promise',
+          property: 'all',
+          message: 'Use awaitAll, which leaves no work pending.',
+        },
+      ],
+    },
+  },
+  {
     files: ['*.config.js', '{benchmarks,dev,functions,plugins,scripts,tests}/**'],
     ignores: ['functions/domain/**'],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },

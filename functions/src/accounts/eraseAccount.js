@@ -2,6 +2,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { deleteUnsentAttachments } from '../attachments/attachmentStorage.js';
+import { awaitAll } from '../awaitAll.js';
 import { removeStaffMember, unassignOpenRequests } from '../staff/removeStaffMember.js';
 import { anonymizeRequest } from './anonymizeRequest.js';
 import { readFormerContacts } from './formerContacts.js';
@@ -14,7 +15,7 @@ async function findRequests({ uid, email, emailVerified }, { firestore }) {
   const requests = firestore.collection('requests').select('number', 'guest', 'customerSnapshot');
   const queries = [requests.where('userId', '==', uid)];
   if (emailVerified) queries.push(requests.where('guest.email', '==', email.toLowerCase()));
-  const results = await Promise.all(queries.map((query) => query.get()));
+  const results = await awaitAll(queries.map((query) => query.get()));
   return results.flatMap(({ docs }) => docs);
 }
 

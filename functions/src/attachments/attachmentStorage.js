@@ -5,6 +5,7 @@
 import { DomainError } from '@marmar/domain';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
 import { ignoreGrpcStatus } from '../ignoreGrpcStatus.js';
 
 // A Firestore document holds 1,048,576 bytes, its path and field names included.
@@ -25,7 +26,7 @@ const listChunkReferences = (attachmentId, byteCount, dependencies) =>
 
 /** Keeps a chunk that exists, so that a slow duplicate call cannot make a bound file expire. */
 export function writeChunks(attachmentId, { bytes, expiresAt }, dependencies) {
-  return Promise.all(
+  return awaitAll(
     listChunkReferences(attachmentId, bytes.length, dependencies).map((reference, index) =>
       reference
         .create({
@@ -49,7 +50,7 @@ export async function readChunks(attachmentId, byteCount, dependencies) {
 /** Handler of the trigger that follows an attachment's binding. Idempotent. */
 export async function endChunkExpiry(attachmentId, dependencies) {
   const { docs } = await getChunks(attachmentId, dependencies).select().get();
-  await Promise.all(
+  await awaitAll(
     docs.map(({ ref }) =>
       ref.update({ expiresAt: FieldValue.delete() }).catch(ignoreGrpcStatus(GrpcStatus.NOT_FOUND)),
     ),
@@ -60,7 +61,7 @@ export async function endChunkExpiry(attachmentId, dependencies) {
 export async function deleteAttachments(attachmentIds, dependencies) {
   for (const attachmentId of attachmentIds ?? []) {
     const { docs } = await getChunks(attachmentId, dependencies).select().get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
+    await awaitAll(docs.map(({ ref }) => ref.delete()));
     await getAttachmentReference(attachmentId, dependencies).delete();
   }
 }

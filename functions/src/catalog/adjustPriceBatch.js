@@ -1,5 +1,6 @@
 import { IMPORT_BATCH_SIZE, planPriceAdjustment } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
 
 /** Returns the status of the product's plan, or `unknown` or `stale` when there is no plan. */
@@ -26,7 +27,7 @@ export function adjustPriceBatch(reference, { firestore }) {
     const adjustment = (await transaction.get(reference)).data();
     const productIds = adjustment.pendingIds.splice(0, IMPORT_BATCH_SIZE);
     if (productIds.length === 0) return adjustment;
-    const [productSnapshots, priceSnapshots] = await Promise.all(
+    const [productSnapshots, priceSnapshots] = await awaitAll(
       ['products', 'prices'].map((collectionId) =>
         transaction.getAll(...productIds.map((id) => firestore.doc(`${collectionId}/${id}`))),
       ),

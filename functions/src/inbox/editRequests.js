@@ -1,10 +1,11 @@
 import { DomainError } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { readRequest, REQUESTS_PER_TRANSACTION } from '../requests/requestDocuments.js';
 
 async function editBatch(transaction, requestIds, { assertEditable, applyEdit }, dependencies) {
   const refusals = [];
-  const results = await Promise.all(
+  const results = await awaitAll(
     requestIds.map(async (requestId) => {
       try {
         const documents = await readRequest(transaction, requestId, dependencies);

@@ -2,6 +2,7 @@
 import { DomainError, eraseGuestSchema } from '@marmar/domain';
 
 import { anonymizeRequest } from '../accounts/anonymizeRequest.js';
+import { awaitAll } from '../awaitAll.js';
 import { defineCallable } from '../callable.js';
 import { readRequest } from '../requests/requestDocuments.js';
 
@@ -9,7 +10,7 @@ import { readRequest } from '../requests/requestDocuments.js';
 async function findGuestRequests({ phoneKey, guest }, { firestore }) {
   const requests = firestore.collection('requests').select('number', 'guest');
   // A request that is not migrated yet may have another `phoneKey` for the same phone.
-  const results = await Promise.all([
+  const results = await awaitAll([
     requests.where('phoneKey', '==', phoneKey).get(),
     requests.where('guest.phone', '==', guest.phone).get(),
   ]);

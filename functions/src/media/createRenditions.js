@@ -1,6 +1,8 @@
 /** Encodes a decoded image as WebP renditions. */
 import { RENDITION_EDGES } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
+
 export const MAX_RENDITION_BYTE_COUNTS = {
   // Half of the 200 KB that a stone's first view may download.
   thumbnail: 100_000,
@@ -29,7 +31,7 @@ export async function encodeRendition(sourceImage, rendition, overlays = []) {
  * Resolves to `[{ rendition, bytes }]`.
  */
 export function createRenditions(image, overlaysByRendition = {}) {
-  return Promise.all(
+  return awaitAll(
     Object.keys(RENDITION_EDGES).map(async (rendition) => ({
       rendition,
       bytes: await encodeRendition(image, rendition, overlaysByRendition[rendition]),

@@ -1,6 +1,7 @@
 /** The production `sendPush`: one POST per platform to a gateway with gorush's API. */
 import { DomainError } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { readGatewayReply } from './readGatewayReply.js';
 
 const PUSH_TITLE = 'مرمر';
@@ -55,7 +56,7 @@ export function createPushSender({ gatewayUrl, getGatewayToken }) {
     }
 
     const platforms = Object.entries(PLATFORM_FIELD_BUILDERS);
-    const outcomes = (await Promise.all(platforms.map(sendToPlatform))).flat();
+    const outcomes = (await awaitAll(platforms.map(sendToPlatform))).flat();
     return {
       acceptedCount: outcomes.reduce((sum, { acceptedCount }) => sum + acceptedCount, 0),
       rejectedTokens: outcomes.flatMap(({ rejectedTokens }) => rejectedTokens),

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
 import { CUSTOMER_NOTIFICATION_TYPE } from './notifyUsers.js';
 
 /** A removed member still reads their own notifications, which name others' projects and discounts. */
@@ -12,6 +13,6 @@ export async function deleteStaffNotifications(uid, { firestore }) {
     .get();
   if (docs.length === 0) return;
   const writer = firestore.bulkWriter();
-  await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+  await awaitAll([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
   await profileReference.update({ latestNotification: FieldValue.delete() });
 }

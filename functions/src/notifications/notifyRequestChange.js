@@ -5,6 +5,7 @@
  */
 import { getStepName, migrateRequest, STATUS_LABELS } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { getInternalPath } from '../requests/requestDocuments.js';
 import { notifyAdmins, notifyCustomer, notifyStaff } from './notifyUsers.js';
 
@@ -21,7 +22,7 @@ function notifyStatusChange(request, dependencies) {
   const event = { request, key: `status-${index}`, step, at };
   const label = step === 'replaced' ? `حلّ محله ${request.replacedByNumber}` : STATUS_LABELS[step];
   const cancellation = { request, key: 'cancelled', type: 'customer_cancelled', at };
-  return Promise.all([
+  return awaitAll([
     notifyCustomer({ ...event, label }, dependencies),
     !byStaffId && notifyStaff({ ...cancellation, label: 'ألغاه العميل' }, dependencies),
   ]);

@@ -7,6 +7,7 @@
 import { omitUndefined, STAFF_ROLES } from '@marmar/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
 import { canReceivePush, isPushAbandoned, pushNotification } from './pushNotification.js';
 import { eraseProjectName, getNotificationExpiry } from './requestNotifications.js';
 
@@ -54,7 +55,7 @@ async function notifyProfiles(profileSnapshots, event, dependencies) {
     expiresAt: getNotificationExpiry(at),
     readAt: null,
   });
-  await Promise.all(
+  await awaitAll(
     profileSnapshots.map((snapshot) => notifyProfile(snapshot, notification, dependencies)),
   );
   if (!request.projectName) return;

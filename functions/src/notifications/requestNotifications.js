@@ -1,6 +1,8 @@
 /** Retention of the stored notifications of a request, across all of their recipients. */
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
+
 const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
 
 /** The `expiresAt` of a notification, after which Firestore's TTL policy deletes it. */
@@ -13,7 +15,7 @@ async function updateNotifications(requestId, getChanges, { firestore }) {
     .collectionGroup('notifications')
     .where('requestId', '==', requestId)
     .get();
-  await Promise.all(
+  await awaitAll(
     docs.map((snapshot) => {
       const changes = getChanges(snapshot.data());
       return changes && snapshot.ref.update(changes);

@@ -1,5 +1,6 @@
 import { getCairoTimeRange } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { readRequest } from '../requests/requestDocuments.js';
 import { replaceDailyStats } from './dailyStats.js';
 
@@ -18,7 +19,7 @@ export function recountDailyStats(date, dependencies) {
         .where('createdAt', '<', endTime)
         .select('number'),
     );
-    const results = await Promise.all(
+    const results = await awaitAll(
       docs
         .filter((snapshot) => snapshot.get('number'))
         .map(({ id }) => readRequest(transaction, id, dependencies)),

@@ -6,6 +6,7 @@ import {
   STAFF_ROLES,
 } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { defineCallable } from '../callable.js';
 import { readLineSummary } from '../inbox/readLineSummary.js';
 import { addMissingExpiry } from '../notifications/requestNotifications.js';
@@ -53,10 +54,10 @@ export const migrateStoredData = defineCallable({
       .select('sequenceNumber', 'createdAt')
       .get();
     const company = await readCompanyAtUpgrade(dependencies);
-    await Promise.all(docs.map(({ id }) => rewriteRequest(id, company, dependencies)));
+    await awaitAll(docs.map(({ id }) => rewriteRequest(id, company, dependencies)));
     const dates = docs.map((snapshot) => getCairoDate(snapshot.get('createdAt').toDate()));
     const newDates = [...new Set(dates)].filter((date) => date !== lastDate);
-    await Promise.all(newDates.map((date) => recountDailyStats(date, dependencies)));
+    await awaitAll(newDates.map((date) => recountDailyStats(date, dependencies)));
     const isComplete = docs.length < MIGRATION_PAGE_SIZE;
     await progressSnapshot.ref.set(
       isComplete

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { DomainError, MAX_NAME_LENGTH, omitUndefined, STAFF_ROLES } from '@marmar/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
 import { deleteStaffNotifications } from '../notifications/deleteStaffNotifications.js';
 import { fetchMemberState } from './invitations.js';
 import { removeStaffMember, unassignOpenRequests } from './removeStaffMember.js';
@@ -35,9 +36,7 @@ function reserveDemotion(uid, dependencies) {
     const target = docs.find(({ id }) => id === uid);
     if (!target) return;
     const otherAdmins = docs.filter((admin) => admin !== target && !admin.get('isDemotionPending'));
-    const states = await Promise.all(
-      otherAdmins.map(({ id }) => fetchMemberState(id, dependencies)),
-    );
+    const states = await awaitAll(otherAdmins.map(({ id }) => fetchMemberState(id, dependencies)));
     if (!states.includes('active')) {
       throw new DomainError('last-admin', `user ${uid} is the last active admin`);
     }

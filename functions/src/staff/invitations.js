@@ -1,6 +1,7 @@
 /** Auth records whether an account has been used, so an invitation needs no stored state. */
 import { emptyArgumentsSchema } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { defineCallable } from '../callable.js';
 
 /** Returns "active", "invited" before the first sign-in, or "blocked" once disabled or deleted. */
@@ -20,7 +21,7 @@ export const listPendingInvitations = defineCallable({
   async execute(call, dependencies) {
     const { docs } = await dependencies.firestore.collection('staffProfiles').select().get();
     const memberIds = docs.map(({ id }) => id);
-    const states = await Promise.all(memberIds.map((id) => fetchMemberState(id, dependencies)));
+    const states = await awaitAll(memberIds.map((id) => fetchMemberState(id, dependencies)));
     return { userIds: memberIds.filter((id, index) => states[index] === 'invited') };
   },
 });

@@ -1,5 +1,6 @@
 import { isFinalStatus, REQUEST_STATUSES } from '@marmar/domain';
 
+import { awaitAll } from '../awaitAll.js';
 import { applyAssignment } from '../requests/assignRequest.js';
 import { readRequest, REQUESTS_PER_TRANSACTION } from '../requests/requestDocuments.js';
 
@@ -15,9 +16,7 @@ async function unassignBatch(transaction, uid, dependencies) {
       .limit(REQUESTS_PER_TRANSACTION)
       .select(),
   );
-  const results = await Promise.all(
-    docs.map(({ id }) => readRequest(transaction, id, dependencies)),
-  );
+  const results = await awaitAll(docs.map(({ id }) => readRequest(transaction, id, dependencies)));
   for (const documents of results) applyAssignment(transaction, documents, null, dependencies);
   return docs.length === REQUESTS_PER_TRANSACTION;
 }

@@ -8,6 +8,7 @@ import {
 } from '@marmar/domain';
 
 import { recordFormerContact } from '../accounts/formerContacts.js';
+import { awaitAll } from '../awaitAll.js';
 import { defineCallable } from '../callable.js';
 import { readRequest, updateRequest } from '../requests/requestDocuments.js';
 import { readCustomerSnapshot } from './readCustomerSnapshot.js';
@@ -21,7 +22,7 @@ async function readRequestWithCopies(transaction, requestId, dependencies) {
       .where('claimTokenHash', '==', request.claimTokenHash)
       .where('phoneKey', '==', request.phoneKey),
   );
-  return Promise.all(docs.map(({ id }) => readRequest(transaction, id, dependencies)));
+  return awaitAll(docs.map(({ id }) => readRequest(transaction, id, dependencies)));
 }
 
 async function claimRequest(transaction, { requestId, claimToken, userId }, dependencies) {

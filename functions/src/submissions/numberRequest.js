@@ -3,6 +3,7 @@ import { DomainError, omitUndefined, submissionSchema } from '@marmar/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { bindAttachments, resolveAttachments } from '../attachments/bindAttachments.js';
+import { awaitAll } from '../awaitAll.js';
 import { applyDailyLimit, readGuestTraffic, recordGuestTraffic } from './guestTraffic.js';
 import { readCustomerSnapshot } from './readCustomerSnapshot.js';
 import { resolveRequestLines } from './resolveRequestLines.js';
@@ -56,7 +57,7 @@ function writeRefusal(transaction, { requestId, error }, { firestore }) {
 }
 
 async function processSubmissions(transaction, requestIds, dependencies) {
-  const [traffic, ...results] = await Promise.all([
+  const [traffic, ...results] = await awaitAll([
     readGuestTraffic(transaction, dependencies),
     ...requestIds.map((requestId) => checkSubmission(transaction, requestId, dependencies)),
   ]);

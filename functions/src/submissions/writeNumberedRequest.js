@@ -6,6 +6,7 @@ import {
 } from '@marmar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { awaitAll } from '../awaitAll.js';
 import { readLineSummary } from '../inbox/readLineSummary.js';
 import { updateDailyStats } from '../reports/dailyStats.js';
 import { writeRequest } from '../requests/requestDocuments.js';
@@ -34,7 +35,7 @@ const createRequest = ({ requestId, fields, byStaffId }, sequenceNumber, now) =>
 export async function writeNumberedRequests(transaction, submissions, dependencies) {
   if (submissions.length === 0) return [];
   const { firestore, getNow } = dependencies;
-  const [counterSnapshot, ...lineSummaries] = await Promise.all([
+  const [counterSnapshot, ...lineSummaries] = await awaitAll([
     transaction.get(firestore.doc('counters/requests')),
     ...submissions.map(({ fields }) => readLineSummary(transaction, fields, dependencies)),
   ]);

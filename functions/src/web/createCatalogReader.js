@@ -2,6 +2,7 @@
 import { EMPTY_CATALOG, fetchCatalogUpdate } from '@marmar/domain/catalog/catalogSync';
 import { fetchAllProducts } from '@marmar/domain/catalog/productPages';
 
+import { awaitAll } from '../awaitAll.js';
 import { convertDocument, createProductSource, fetchDocuments } from '../catalog/catalogSource.js';
 
 const DEFAULT_MAX_AGE_MS = 10_000;
@@ -14,7 +15,7 @@ export function createCatalogReader({ firestore, getNow }, maxAgeMs = DEFAULT_MA
   let refreshTimeMs = -Infinity;
 
   async function fetchChanges(afterRevision, revision) {
-    const [products, categories] = await Promise.all([
+    const [products, categories] = await awaitAll([
       afterRevision === null
         ? fetchAllProducts(productSource, revision)
         : productSource.fetchProducts(afterRevision),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { assignLineIds, MAX_REQUESTS_PER_HOUR } from '@marmar/domain';
 import * as fc from 'fast-check';
-import { GeoPoint, Timestamp } from 'firebase-admin/firestore';
+import { GeoPoint, Timestamp, Transaction } from 'firebase-admin/firestore';
 
 import { numberRequest } from '../../../functions/src/submissions/numberRequest.js';
 import { createIsolatedBackend } from '../../support/backend.js';
@@ -212,6 +212,10 @@ describe('rate limit', () => {
 });
 
 describe('redelivery and contention', () => {
+  function throwFailure() {
+    throw new Error('injected failure');
+  }
+
   test('leaves a request that staff have changed since as it is', async () => {
     const requestId = await writeSubmission();
     await numberRequest(requestId, backend);
@@ -237,17 +241,34 @@ describe('redelivery and contention', () => {
   test('rethrows an unexpected failure without a write, so that a redelivery succeeds', async () => {
     const requestId = await writeSubmission();
     const expected = await readOutcome(requestId);
-    const getNow = () => {
-      throw new Error('injected failure');
-    };
 
-    await expect(numberRequest(requestId, { ...backend, getNow })).rejects.toThrow(
+    await expect(numberRequest(requestId, { ...backend, getNow: throwFailure })).rejects.toThrow(
       'injected failure',
     );
     expect(await readOutcome(requestId)).toEqual(expected);
 
     await numberRequest(requestId, backend);
     expect((await readOutcome(requestId)).result).toEqual({ number: 'Q-000001' });
+  });
+
+  test('has no read pending when a failure rolls its transaction back', async () => {
+    const requestId = await writeSubmission();
+    const { getAll } = Transaction.prototype;
+    let pendingReadCount = 0;
+    const getAllSpy = jest
+      .spyOn(Transaction.prototype, 'getAll')
+      .mockImplementation(function countRead(...parameters) {
+        pendingReadCount += 1;
+        return getAll.apply(this, parameters).finally(() => (pendingReadCount -= 1));
+      });
+
+    await expect(numberRequest(requestId, { ...backend, getNow: throwFailure })).rejects.toThrow(
+      'injected failure',
+    );
+
+    expect(getAllSpy).toHaveBeenCalled();
+    getAllSpy.mockRestore();
+    expect(pendingReadCount).toBe(0);
   });
 
   test('gives consecutive numbers to overlapping deliveries of two requests', async () => {

@@ -1,4 +1,5 @@
 /** Converts a stone's photo to a square texture of 2 × 2 m, as interleaved linear RGB. */
+import { awaitAll } from '../../awaitAll.js';
 import { loadSharp } from '../loadSharp.js';
 import { LINEAR_BY_SRGB } from './colorSpace.js';
 
@@ -44,7 +45,7 @@ function tileCell(cell) {
 
 async function createGranitePixels(photo) {
   const cellImage = photo.resize(CELL_EDGE, CELL_EDGE);
-  const [cell, lighting] = await Promise.all(
+  const [cell, lighting] = await awaitAll(
     [cellImage, cellImage.clone().blur(LIGHTING_BLUR_SIGMA)].map(readLinearPixels),
   );
   const meanLighting = calculateMeanColor(lighting);

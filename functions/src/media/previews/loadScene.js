@@ -1,6 +1,7 @@
 /** Decodes a scene's layers once per instance. docs/room-previews.md describes their format. */
 import path from 'node:path';
 
+import { awaitAll } from '../../awaitAll.js';
 import { loadSharp } from '../loadSharp.js';
 import sceneDirectory from './scenes/directory.cjs';
 
@@ -16,7 +17,7 @@ async function decodeLayers(scene) {
     const filePath = path.join(sceneDirectory, `${scene}-${name}.webp`);
     return [name, await sharp(filePath).removeAlpha().raw().toBuffer()];
   });
-  return Object.fromEntries(await Promise.all(entries));
+  return Object.fromEntries(await awaitAll(entries));
 }
 
 /** Resolves to `{ dark, light, uv, mask }`, each as interleaved 8-bit RGB. */

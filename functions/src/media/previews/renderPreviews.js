@@ -1,4 +1,5 @@
 /** Shades a scene with a texture, by interpolating between its dark and its light rendering. */
+import { awaitAll } from '../../awaitAll.js';
 import { createRenditions } from '../createRenditions.js';
 import { loadSharp } from '../loadSharp.js';
 import { encodeSrgb, LINEAR_BY_SRGB } from './colorSpace.js';
@@ -48,7 +49,7 @@ function shadePixels({ dark, light, uv, mask }, { pixels, meanColor }) {
 export async function renderPreviews(photoBytes, type, scenes) {
   const sharp = await loadSharp();
   const texture = await createTexture(photoBytes, type);
-  return Promise.all(
+  return awaitAll(
     scenes.map(async (scene) => {
       const pixels = shadePixels(await loadScene(scene), texture);
       const image = sharp(pixels, { raw: { ...SCENE_SIZE, channels: CHANNEL_COUNT } });
