@@ -24,10 +24,11 @@ const buildRequest = (fields) => ({
   ...fields,
 });
 
-/** Each argument holds the fields of one of the customer's requests. The screen opens `r1`. */
-function renderRequest(...fieldSets) {
+/** Each of `fieldSets` is one of the customer's requests. The screen opens `r1`. */
+function renderRequests(fieldSets, overrides) {
   const requests = fieldSets.map(buildRequest);
   return renderApp('/request/r1', {
+    ...overrides,
     authApi: { watchUser: createConstantWatcher(CUSTOMER), fetchRoleClaim: async () => 'customer' },
     profileApi: { watchProfile: createConstantWatcher(CUSTOMER) },
     notificationApi: createNotificationApi(),
@@ -39,6 +40,8 @@ function renderRequest(...fieldSets) {
     },
   });
 }
+
+const renderRequest = (...fieldSets) => renderRequests(fieldSets);
 
 test.each([
   ['its own terms', { offerTerms: 'شروط وقت الإرسال' }, 'شروط وقت الإرسال'],
@@ -144,6 +147,30 @@ test('switching one of 5 alternatives renders only its two answers and its two l
 
   expect(screen.getAllByText('2,200 ج.م')).toHaveLength(3);
   expect(StoneImage).toHaveBeenCalledTimes(4);
+});
+
+test('a revision keeps the choices that it still offers, until the customer changes them', async () => {
+  const [item] = buildRequest().items;
+  const buildLines = (secondProductId) =>
+    ['galala', secondProductId].flatMap((productId, index) => [
+      buildOfferLine(item, { id: `line-${index}` }),
+      buildOfferLine(item, { id: `other-${index}`, baseLineId: `line-${index}`, productId }),
+    ]);
+  const listCheckedStates = () =>
+    screen.getAllByRole('radio').map(({ props }) => props.accessibilityState.checked);
+  const firstOffer = buildOffer({ lines: buildLines('galala') });
+  const { storage } = renderRequest({ offer: firstOffer });
+  await fireEventAsync.press((await screen.findAllByRole('radio'))[1]);
+  await fireEventAsync.press(screen.getAllByRole('radio')[3]);
+  screen.unmount();
+
+  const offer = buildOffer({ version: 2, lines: buildLines('sunny') });
+  renderRequests([{ offer, offerHistory: [firstOffer] }], { storage });
+  await screen.findAllByRole('radio');
+  expect(listCheckedStates()).toEqual([false, true, true, false]);
+
+  await fireEventAsync.press(screen.getAllByRole('radio')[0]);
+  expect(listCheckedStates()).toEqual([true, false, true, false]);
 });
 
 test('names the thickness of each answer of one stone, and of the one being accepted', async () => {

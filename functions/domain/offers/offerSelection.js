@@ -3,9 +3,12 @@
  * lines are chosen together, and a service with a `parentLineId` is chosen with that stone line.
  */
 import { DomainError } from '../errors.js';
+import { findLine } from '../lines/lineIds.js';
 import { getLatestOffer, listOfferResponses } from '../requests/requestStatus.js';
 import { calculateLineAmount, calculateOfferBreakdown, listCountedLines } from './offerTotals.js';
 import { isInstallationLine } from './services.js';
+
+const CHOICE_FIELDS = ['kind', 'productId', 'serviceId', 'baseLineId', 'isOptional'];
 
 const isUnderInstallationSwitch = (line, { installation }) =>
   line.isOptional && isInstallationLine(line) && (!line.parentLineId || installation === 'both');
@@ -58,6 +61,16 @@ export function completeSelection(offer, lineIds) {
     return hasInstallation && (!line.parentLineId || ids.has(line.parentLineId));
   }
   return lines.filter(isSelected).map(({ id }) => id);
+}
+
+/** Returns those of `lineIds`, chosen in `previousOffer`, that mean the same choice in `offer`. */
+export function carrySelection(previousOffer, offer, lineIds) {
+  return lineIds.filter((lineId) => {
+    const [previousLine, line] = [previousOffer, offer].map(({ lines = [] }) =>
+      findLine(lines, lineId),
+    );
+    return line && CHOICE_FIELDS.every((field) => previousLine?.[field] === line[field]);
+  });
 }
 
 /** Returns a caller's selection as it is stored, or throws `selection-invalid`. */

@@ -1,21 +1,30 @@
-import { getEffectiveSelection, priceSelection } from '@marmar/domain';
+import { carrySelection, getEffectiveSelection, priceSelection } from '@marmar/domain';
+import { useMemo } from 'react';
 
 import { usePersistedStore } from '../../context/usePersistedStore';
 import { useStoreSelector } from '../../state/useStoreSelector';
 
 const MAX_STORED_SELECTIONS = 20;
 
+const getEntryKey = (requestId, offer) => `${requestId}/${offer?.version}`;
+
+const useStoredLineIds = (store, key) =>
+  useStoreSelector(store, ({ value }) => value.find((entry) => entry.key === key)?.lineIds);
+
 /**
  * The `selection` that the customer sees in the current offer, or null without one: the accepted or
- * sold one, else that of `lineIds`, which the device keeps.
+ * sold one, else that of `lineIds`, which the device keeps and carries into a revision.
  */
 export function useOfferSelection(request) {
   const store = usePersistedStore('offerSelections', []);
-  const { id, offer } = request;
-  const key = `${id}/${offer?.version}`;
-  const lineIds = useStoreSelector(
-    store,
-    ({ value }) => value.find((entry) => entry.key === key)?.lineIds,
+  const { id, offer, offerHistory } = request;
+  const previousOffer = offerHistory?.at(-1);
+  const key = getEntryKey(id, offer);
+  const currentIds = useStoredLineIds(store, key);
+  const previousIds = useStoredLineIds(store, getEntryKey(id, previousOffer));
+  const lineIds = useMemo(
+    () => currentIds ?? (offer && previousIds && carrySelection(previousOffer, offer, previousIds)),
+    [currentIds, offer, previousIds, previousOffer],
   );
   const setLineIds = (nextIds) =>
     store.update((entries) =>

@@ -1,5 +1,6 @@
 import {
   calculateOfferTotals,
+  carrySelection,
   completeSelection,
   listChoiceAnswers,
   listExtremeSelections,
@@ -189,4 +190,18 @@ describe('a selection', () => {
     expect(completeSelection(offer, lineIds)).toEqual(expected);
     expect(resolveSelection(offer, [...expected].reverse())).toEqual(expected);
   });
+});
+
+test.each([
+  ['is repriced', { unitPrice: 90 }, ['other']],
+  ['is removed', { id: 'added' }, []],
+  ['has another stone', { productId: 'sunny' }, []],
+  ['is unavailable', { kind: 'unavailable' }, []],
+  ['replaces another line', { baseLineId: 'second' }, []],
+  ['is optional', { baseLineId: undefined, isOptional: true }, []],
+])('carrySelection when the chosen alternative %s', (change, fields, expectedLineIds) => {
+  const line = { id: 'other', kind: 'item', productId: 'galala', baseLineId: 'first' };
+  expect(carrySelection({ lines: [line] }, { lines: [{ ...line, ...fields }] }, ['other'])).toEqual(
+    expectedLineIds,
+  );
 });
