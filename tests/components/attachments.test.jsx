@@ -15,9 +15,11 @@ const PROFILE = { ...USER, id: USER.uid, name: 'اسم الحساب', phone: '01
 function renderCheckout({ storage = createCartStorage(), user = USER } = {}) {
   const account = createStore({ user });
   const results = createEmitter();
+  const network = createEmitter();
   const uploads = [];
   const { attachmentFiles, submissionApi } = renderApp('/checkout', {
     storage,
+    connectivity: { watchConnection: network.subscribe },
     authApi: {
       watchUser(onData) {
         onData(user);
@@ -42,6 +44,7 @@ function renderCheckout({ storage = createCartStorage(), user = USER } = {}) {
     uploads,
     createRequest: submissionApi.createRequest,
     setUser: (nextUser) => act(async () => account.setState({ user: nextUser })),
+    setNetwork: (hasNetwork) => act(async () => network.emit(hasNetwork)),
     sendResult: (result) => act(async () => results.emit(result)),
     async pickFiles(fileNames, replaceButtonName) {
       if (!replaceButtonName) await pressControl('أرفق مخططات أو صورًا');
@@ -80,6 +83,18 @@ test('Send waits until each file is uploaded or cancelled, and a retry repeats t
   expect(app.uploads[2].data).toEqual(app.uploads[0].data);
   await completeUpload(app.uploads[2]);
   expect(await sendRequest(app)).toEqual(['a']);
+});
+
+test('reconnecting retries the upload that the network cut, and not a refused one', async () => {
+  const app = renderCheckout();
+  await app.pickFiles(['a', 'b']);
+  await app.setNetwork(false);
+  await failUpload(app.uploads[0], 'unreachable');
+  await failUpload(app.uploads[1], 'attachment-too-large');
+
+  await app.setNetwork(true);
+
+  expect(app.uploads.slice(2).map(({ data }) => data)).toEqual([app.uploads[0].data]);
 });
 
 test('refuses a selection over the count limit', async () => {

@@ -40,13 +40,17 @@ export function createAttachmentUploader({ attachmentApi, attachmentFiles }) {
     queue.removeFiles(findFiles(({ file }) => file.uploadId === uploadId));
   }
 
+  function retryUploads(errorCode) {
+    findFiles(({ error }) => error?.code === errorCode).forEach(startUpload);
+  }
+
   /** Signing out drops every file. Signing in retries those that the guests' quota refused. */
   function switchUser(nextUserId) {
     if (nextUserId === userId) return;
     if (userId) queue.removeFiles(findFiles(() => true));
-    else findFiles(({ error }) => error?.code === 'guest-upload-limit').forEach(startUpload);
+    else retryUploads('guest-upload-limit');
     userId = nextUserId;
   }
 
-  return { queue, fractionsByUploadId, startUpload, cancelUpload, switchUser };
+  return { queue, fractionsByUploadId, startUpload, cancelUpload, retryUploads, switchUser };
 }
