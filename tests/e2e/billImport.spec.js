@@ -129,7 +129,7 @@ test('past 30 lines the user chooses the rows, and the rest survive a restart', 
   await page.getByRole('radio', { name: 'للطلب التالي (3)' }).click();
   await getRow(page, 33).getByRole('checkbox').click();
   await getRow(page, 32).getByRole('checkbox').click();
-  await expect(page.getByRole('alert')).toContainText('السلة تتسع');
+  await expect(page.getByRole('alert')).toContainText('يتسع الطلب');
   await confirmImport(page);
   await expect(page.getByRole('listitem')).toHaveCount(30);
 
