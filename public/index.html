@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A focused field and its error scroll clear of a footer that overlaps the content. */
+      input,
+      textarea {
+        scroll-margin-bottom: 96px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #110e14;

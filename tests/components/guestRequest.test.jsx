@@ -81,7 +81,7 @@ describe('the quote sheet', () => {
   });
 
   test.each([
-    ['under the footer', { top: 380, bottom: 450 }, [[{ y: 158, animated: false }]]],
+    ['under the footer', { top: 380, bottom: 450 }, [[{ y: 198, animated: false }]]],
     ['that is visible', { top: 120, bottom: 170 }, []],
     ['taller than the viewport', { top: 150, bottom: 900 }, [[{ y: 80, animated: false }]]],
   ])('keeps a focused input %s in view', async (_, inputRect, expectedCalls) => {

@@ -178,3 +178,25 @@ test('the administration screens have no serious axe violation', async ({
   );
   await expectAccessible(page.getByText('لا توجد خامة بهذا الاسم'));
 });
+
+test('an invalid field under the Save bar is scrolled clear of it, with its error', async ({
+  page,
+  createUser,
+}) => {
+  await signIn(page, await createUser({ role: 'admin' }), '/admin/services');
+  const field = page.getByRole('textbox').nth(12);
+  await field.fill('-5');
+  await field.evaluate((input) => {
+    input.scrollIntoView({ block: 'end' });
+    input.blur();
+  });
+  await getButton(page, 'حفظ').click();
+
+  await expect(field).toBeFocused();
+  const isErrorUncovered = (input) => {
+    const error = document.getElementById(input.getAttribute('aria-describedby'));
+    const { x, width, bottom } = error.getBoundingClientRect();
+    return error.contains(document.elementFromPoint(x + width / 2, bottom - 1));
+  };
+  await expect.poll(() => field.evaluate(isErrorUncovered)).toBe(true);
+});

@@ -61,7 +61,7 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(
     spacing.sm + (footer ? sizes.control : 0) + bottomInset,
   );
-  const inputScrollProps = useFocusedInputScroll(footerHeight + spacing.sm);
+  const inputScrollProps = useFocusedInputScroll(footerHeight);
   const { confirmDiscard, confirmationDialog } = useConfirmation();
   useUnloadGuard(isDirty);
 

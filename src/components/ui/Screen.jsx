@@ -43,7 +43,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset({ isTab });
   const contentStyle = useScreenContentStyle({ width, isTab, hasFooter: Boolean(footer) });
-  const inputScrollProps = useFocusedInputScroll(useAppTheme().spacing.xxl);
+  const inputScrollProps = useFocusedInputScroll(useAppTheme().spacing.lg);
   return (
     <KeyboardAvoidingView
       behavior="padding"

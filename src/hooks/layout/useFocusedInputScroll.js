@@ -1,15 +1,23 @@
 import { useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 
+// Two lines of a field's error.
+const ERROR_HEIGHT = 48;
+
+const getFocusedInput = () =>
+  Platform.OS === 'web'
+    ? TextInput.State.currentlyFocusedField()
+    : TextInput.State.currentlyFocusedInput();
+
 /**
- * Returns ScrollView props that keep its focused input `bottomClearance` above its bottom edge when
- * the keyboard shrinks it. Native scrolling does not account for a footer drawn over the content.
+ * Returns ScrollView props that keep its focused input and that input's error in view when the
+ * keyboard or a notice shrinks it. The platforms ignore a footer that covers `footerOverlap` of it.
  */
-export function useFocusedInputScroll(bottomClearance) {
+export function useFocusedInputScroll(footerOverlap) {
   const scrollRef = useRef(null);
 
   function revealFocusedInput() {
-    const input = TextInput.State.currentlyFocusedInput();
+    const input = getFocusedInput();
     const scrollView = scrollRef.current;
     if (!input || !scrollView?.contains(input)) return;
     const [inputRect, viewportRect, contentRect] = [
@@ -19,12 +27,12 @@ export function useFocusedInputScroll(bottomClearance) {
     ].map((element) => element.getBoundingClientRect());
     // An input that is taller than the viewport keeps its top edge visible.
     const distance = Math.min(
-      inputRect.bottom + bottomClearance - viewportRect.bottom,
+      inputRect.bottom + ERROR_HEIGHT + footerOverlap - viewportRect.bottom,
       inputRect.top - viewportRect.top,
     );
     if (distance > 0)
       scrollView.scrollTo({ y: viewportRect.top - contentRect.top + distance, animated: false });
   }
 
-  return Platform.OS === 'web' ? null : { ref: scrollRef, onLayout: revealFocusedInput };
+  return { ref: scrollRef, onLayout: revealFocusedInput };
 }
