@@ -17,6 +17,7 @@ export const offerChoices = {
 };
 
 export const offerRevision = {
+  baseTotal: 'الإجمالي بدون البدائل والإضافات',
   title: 'ما تغيّر عن العرض السابق',
   added: 'بند جديد',
   removed: 'حُذف من العرض',

@@ -173,6 +173,23 @@ test('a revision keeps the choices that it still offers, until the customer chan
   expect(listCheckedStates()).toEqual([true, false, true, false]);
 });
 
+test("a revision starts from the accepted choices on any device, and names its comparison's total", async () => {
+  const [item] = buildRequest().items;
+  const buildLines = (unitPrice) => [
+    buildOfferLine(item, { unitPrice }),
+    buildOfferLine(item, { id: 'other', baseLineId: item.id }),
+  ];
+  renderRequest({
+    offerHistory: [buildOffer({ lines: buildLines(100) })],
+    offer: buildOffer({ version: 2, lines: buildLines(90) }),
+    offerResponses: [{ offerVersion: 1, decision: 'accepted', selectedLineIds: ['other'], at: 0 }],
+  });
+  expect((await screen.findAllByRole('radio'))[1]).toBeChecked();
+  expect(screen.getByLabelText('ما تغيّر عن العرض السابق')).toHaveTextContent(
+    /الإجمالي بدون البدائل والإضافاتكان: 400.*صار: 360/,
+  );
+});
+
 test('names the thickness of each answer of one stone, and of the one being accepted', async () => {
   const item = { ...buildRequest().items[0], thicknessMm: 20 };
   const lines = [

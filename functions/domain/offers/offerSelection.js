@@ -8,7 +8,7 @@ import { getLatestOffer, listOfferResponses } from '../requests/requestStatus.js
 import { calculateLineAmount, calculateOfferBreakdown, listCountedLines } from './offerTotals.js';
 import { isInstallationLine } from './services.js';
 
-const CHOICE_FIELDS = ['kind', 'productId', 'serviceId', 'baseLineId', 'isOptional'];
+const CHOICE_FIELDS = ['kind', 'productId', 'thicknessMm', 'label', 'baseLineId', 'isOptional'];
 
 const isUnderInstallationSwitch = (line, { installation }) =>
   line.isOptional && isInstallationLine(line) && (!line.parentLineId || installation === 'both');

@@ -1,5 +1,5 @@
 /** What a revised offer changes in the one before it. */
-import { findLine } from '@marmar/domain';
+import { findLine, listOfferChoices } from '@marmar/domain';
 
 import { strings } from '../../i18n';
 import { formatMoney, joinDetails } from '../../i18n/format';
@@ -24,7 +24,6 @@ const OFFER_FORMATTERS = {
       : discountAmount > 0 && formatMoney(discountAmount),
   [strings.offerEditor.vat]: ({ vatPercent }) => vatPercent > 0 && formatPercent(vatPercent),
   [strings.common.fields.notes]: ({ notes }) => notes,
-  [strings.offer.total]: ({ total }) => formatMoney(total),
 };
 
 /** Returns null when every one of `formatters` gives both versions the same text. */
@@ -54,11 +53,14 @@ function listLineChanges(previousLines, lines) {
 
 /** Lists `{ label, text }`. Lines are compared when both offers have them. */
 export function describeRevision(previousOffer, offer) {
+  const hasChoices = [previousOffer, offer].some((version) => listOfferChoices(version).length > 0);
+  const totalLabel = hasChoices ? strings.offerRevision.baseTotal : strings.offer.total;
+  const formatters = { ...OFFER_FORMATTERS, [totalLabel]: ({ total }) => formatMoney(total) };
   return [
     ...(previousOffer.lines && offer.lines
       ? listLineChanges(previousOffer.lines, offer.lines)
       : []),
-    ...Object.entries(OFFER_FORMATTERS).map(([label, format]) => ({
+    ...Object.entries(formatters).map(([label, format]) => ({
       label,
       text: describeDifference([format], previousOffer, offer),
     })),

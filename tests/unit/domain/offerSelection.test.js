@@ -196,6 +196,8 @@ test.each([
   ['is repriced', { unitPrice: 90 }, ['other']],
   ['is removed', { id: 'added' }, []],
   ['has another stone', { productId: 'sunny' }, []],
+  ['has another thickness', { thicknessMm: 30 }, []],
+  ['has another label', { label: 'نقل' }, []],
   ['is unavailable', { kind: 'unavailable' }, []],
   ['replaces another line', { baseLineId: 'second' }, []],
   ['is optional', { baseLineId: undefined, isOptional: true }, []],
