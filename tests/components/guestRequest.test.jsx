@@ -81,24 +81,30 @@ describe('the quote sheet', () => {
   });
 
   test.each([
-    ['under the footer', { top: 380, bottom: 450 }, [[{ y: 198, animated: false }]]],
-    ['that is visible', { top: 120, bottom: 170 }, []],
-    ['taller than the viewport', { top: 150, bottom: 900 }, [[{ y: 80, animated: false }]]],
-  ])('keeps a focused input %s in view', async (_, inputRect, expectedCalls) => {
+    ['under the footer', { top: 380, bottom: 450 }, 500, [[{ y: 198, animated: false }]]],
+    ['that is visible', { top: 120, bottom: 170 }, 500, []],
+    ['taller than the viewport', { top: 150, bottom: 900 }, 500, [[{ y: 80, animated: false }]]],
+    ['that was scrolled out of view', { top: 700, bottom: 750 }, 500, []],
+    ['in a viewport that grows', { top: 380, bottom: 450 }, 200, []],
+  ])('a resize with a focused input %s', async (_, inputRect, previousHeight, expectedCalls) => {
     const scrollView = within(screen.UNSAFE_getByType(Modal)).UNSAFE_getByType(ScrollView);
+    const resizeViewport = (height) =>
+      fireEventAsync(scrollView, 'layout', { nativeEvent: { layout: { height } } });
+    await resizeViewport(previousHeight);
     const { scrollTo } = Object.assign(scrollView.instance, {
       scrollTo: jest.fn(),
       contains: () => true,
       getBoundingClientRect: () => ({ top: 100, bottom: 400 }),
       getInnerViewRef: () => ({ getBoundingClientRect: () => ({ top: 70 }) }),
     });
-    jest
+    const focusSpy = jest
       .spyOn(TextInput.State, 'currentlyFocusedInput')
-      .mockReturnValueOnce({ getBoundingClientRect: () => inputRect });
+      .mockReturnValue({ getBoundingClientRect: () => inputRect });
     await fireEventAsync(screen.getByLabelText('أضف إلى السلة'), 'layout', {
       nativeEvent: { layout: { height: 70 } },
     });
-    await fireEventAsync(scrollView, 'layout');
+    await resizeViewport(300);
+    focusSpy.mockRestore();
     expect(scrollTo.mock.calls).toEqual(expectedCalls);
   });
 

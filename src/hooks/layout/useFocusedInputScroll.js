@@ -15,16 +15,21 @@ const getFocusedInput = () =>
  */
 export function useFocusedInputScroll(footerOverlap) {
   const scrollRef = useRef(null);
+  const heightRef = useRef(Infinity);
 
-  function revealFocusedInput() {
+  function revealFocusedInput({ nativeEvent: { layout } }) {
+    const heightLoss = heightRef.current - layout.height;
+    heightRef.current = layout.height;
     const input = getFocusedInput();
     const scrollView = scrollRef.current;
-    if (!input || !scrollView?.contains(input)) return;
+    if (heightLoss <= 0 || !input || !scrollView?.contains(input)) return;
     const [inputRect, viewportRect, contentRect] = [
       input,
       scrollView,
       scrollView.getInnerViewRef(),
     ].map((element) => element.getBoundingClientRect());
+    // The user had scrolled away from it.
+    if (inputRect.top > viewportRect.bottom + heightLoss) return;
     // An input that is taller than the viewport keeps its top edge visible.
     const distance = Math.min(
       inputRect.bottom + ERROR_HEIGHT + footerOverlap - viewportRect.bottom,
