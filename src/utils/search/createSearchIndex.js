@@ -15,17 +15,23 @@ const BATCH_SIZE = 400;
 
 // A sync replaces only the changed products, so the others are not analyzed again.
 const productAnalyses = new WeakMap();
-const attributeTerms = new Map();
+const attributePhrases = new Map();
 
 /** A word keeps its article as a second term, which matches while the article is being typed. */
-const listTerms = (words) => [...words, ...words.map(stripArticle)];
+const listTerms = (words) =>
+  words.concat(words.map(stripArticle).filter((stem, index) => stem !== words[index]));
 
-function getAttributeTerms(code, label = '') {
-  if (!attributeTerms.has(code)) {
-    const synonyms = ORIGIN_ALIASES[code] ?? code;
-    attributeTerms.set(code, [...new Set(listTerms(splitWords(`${label} ${synonyms}`)))]);
+const createPhrase = (words, fieldWeight) => ({
+  terms: listTerms(words),
+  weight: fieldWeight + Math.max(0, MAX_BREVITY_BONUS - words.length),
+});
+
+function getAttributePhrase(code, label = '') {
+  if (!attributePhrases.has(code)) {
+    const terms = listTerms(splitWords(`${label} ${ORIGIN_ALIASES[code] ?? code}`));
+    attributePhrases.set(code, { terms, weight: FIELD_WEIGHTS.attribute });
   }
-  return attributeTerms.get(code);
+  return attributePhrases.get(code);
 }
 
 // Unicode lists the normalized letters in alphabetical order. Intl.Collator is avoided because on
@@ -37,32 +43,23 @@ function createSortKey(nameWords) {
     .replace(/^(?=[a-z])/, '\uFFFF');
 }
 
-function analyzeProduct({ nameAr, aliases, type, colorFamily, finish, origin }) {
-  const termWeights = new Map();
-  const addTerms = (terms, weight) =>
-    terms.forEach((term) => termWeights.set(term, Math.max(weight, termWeights.get(term) ?? 0)));
-  const addPhrase = (words, fieldWeight) =>
-    addTerms(listTerms(words), fieldWeight + Math.max(0, MAX_BREVITY_BONUS - words.length));
-
+/** `phrases` are in the form `{ terms, weight }`, and may share terms. */
+function analyzeProduct(product) {
+  const { nameAr, aliases, type, colorFamily, finish, origin } = product;
   const nameWords = splitWords(nameAr);
-  addPhrase(nameWords, FIELD_WEIGHTS.name);
-  aliases?.forEach((alias) => addPhrase(splitWords(alias), FIELD_WEIGHTS.alias));
-  [
-    getAttributeTerms(type, stoneTypes[type]),
-    getAttributeTerms(colorFamily, colorFamilies[colorFamily]),
-    getAttributeTerms(finish, finishes[finish]),
-    getAttributeTerms(origin, origins[origin]),
-  ].forEach((terms) => addTerms(terms, FIELD_WEIGHTS.attribute));
-  return {
-    terms: [...termWeights.keys()],
-    weights: [...termWeights.values()],
-    sortKey: createSortKey(nameWords),
-  };
+  const phrases = [
+    createPhrase(nameWords, FIELD_WEIGHTS.name),
+    getAttributePhrase(type, stoneTypes[type]),
+    getAttributePhrase(colorFamily, colorFamilies[colorFamily]),
+    getAttributePhrase(finish, finishes[finish]),
+    getAttributePhrase(origin, origins[origin]),
+  ];
+  aliases?.forEach((alias) => phrases.push(createPhrase(splitWords(alias), FIELD_WEIGHTS.alias)));
+  return { product, phrases, sortKey: createSortKey(nameWords) };
 }
 
 function getAnalysis(product) {
-  if (!productAnalyses.has(product))
-    productAnalyses.set(product, { product, ...analyzeProduct(product) });
+  if (!productAnalyses.has(product)) productAnalyses.set(product, analyzeProduct(product));
   return productAnalyses.get(product);
 }
 
@@ -71,15 +68,20 @@ function compareByName(first, second) {
   return first.product.id < second.product.id ? -1 : 1;
 }
 
-function addTermPostings(postings, { terms, weights }, productIndex) {
+/** Call in ascending `productIndex`. A term that a product repeats keeps its highest weight. */
+function addTermPostings(postings, { terms, weight }, productIndex) {
   for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
     let posting = postings.get(terms[termIndex]);
     if (!posting) {
       posting = { productIndexes: [], weights: [] };
       postings.set(terms[termIndex], posting);
     }
-    posting.productIndexes.push(productIndex);
-    posting.weights.push(weights[termIndex]);
+    const { productIndexes, weights } = posting;
+    if (productIndexes.at(-1) === productIndex) weights.push(Math.max(weight, weights.pop()));
+    else {
+      productIndexes.push(productIndex);
+      weights.push(weight);
+    }
   }
 }
 
@@ -108,7 +110,9 @@ function* buildIndex(unsortedProducts, categories) {
   yield* visitInBatches(unsortedProducts, (product) => analyses.push(getAnalysis(product)));
   const products = analyses.sort(compareByName).map((analysis) => analysis.product);
   const postings = new Map();
-  yield* visitInBatches(analyses, (analysis, index) => addTermPostings(postings, analysis, index));
+  yield* visitInBatches(analyses, ({ phrases }, index) =>
+    phrases.forEach((phrase) => addTermPostings(postings, phrase, index)),
+  );
   const termPostings = new SearchableMap();
   yield* visitInBatches([...postings], ([term, posting]) => termPostings.set(term, posting));
   const nameOrder = [...products.keys()];
