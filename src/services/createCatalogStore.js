@@ -21,6 +21,7 @@ export function createCatalogStore({ storage, fetchCatalog }) {
   const store = createStore({
     ...deriveCatalogState(EMPTY_CATALOG),
     isCacheLoaded: false,
+    isDownloading: false,
     isServerReachable: true,
     isSynced: false,
     syncError: null,
@@ -30,7 +31,7 @@ export function createCatalogStore({ storage, fetchCatalog }) {
 
   function setCatalog(newCatalog) {
     catalog = newCatalog;
-    store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true });
+    store.setState({ ...deriveCatalogState(catalog), isCacheLoaded: true, isDownloading: false });
   }
 
   async function applyUpdate({ catalog: newCatalog, baseCatalog, changes }) {
@@ -43,9 +44,15 @@ export function createCatalogStore({ storage, fetchCatalog }) {
     }).catch(() => evictCatalogCopy(storage));
   }
 
+  /** Unless the page already has the response, the screens render while it arrives. */
+  function downloadCatalog() {
+    const timer = setTimeout(() => store.setState({ isCacheLoaded: true, isDownloading: true }));
+    return fetchCatalog().finally(() => clearTimeout(timer));
+  }
+
   async function loadInitialCatalog() {
     const storedCatalog = await readCatalogCopy(storage).catch(() => null);
-    const fetchedCatalog = storedCatalog ? null : await fetchCatalog();
+    const fetchedCatalog = storedCatalog ? null : await downloadCatalog();
     if (!fetchedCatalog) return setCatalog(storedCatalog ?? EMPTY_CATALOG);
     return applyUpdate({
       catalog: fetchedCatalog,

@@ -29,6 +29,7 @@ export function RootNavigator() {
   const theme = useAppTheme();
   const { themeMode, isLoaded: arePreferencesLoaded } = usePreferences();
   const isCatalogCacheLoaded = useCatalog((catalog) => catalog.isCacheLoaded);
+  const isCatalogDownloading = useCatalog((catalog) => catalog.isDownloading);
   const isReady = useAreFontsReady() && arePreferencesLoaded && isCatalogCacheLoaded;
   const isOnline = useIsOnline();
   const { screens, startDeferredLoad } = useDeferredChunk();
@@ -36,13 +37,15 @@ export function RootNavigator() {
 
   useEffect(() => applySystemTheme(theme, themeMode), [theme, themeMode]);
 
-  // The timeout lets the first screen paint. A failed download is repeated when `isOnline` changes.
+  // The first screen gets its catalog and paints before the deferred chunk is downloaded. A failed
+  // download is repeated when `isOnline` changes.
   useEffect(() => {
     if (!isReady) return undefined;
     SplashScreen.hide();
+    if (isCatalogDownloading) return undefined;
     const timer = setTimeout(startDeferredLoad);
     return () => clearTimeout(timer);
-  }, [isOnline, isReady, startDeferredLoad]);
+  }, [isCatalogDownloading, isOnline, isReady, startDeferredLoad]);
 
   if (!isReady) return null;
   return (
