@@ -129,3 +129,51 @@ test('the first view of the sample stone with the largest photo takes at most 20
   expect(byteCount).toBeGreaterThan(100_000);
   expect(byteCount).toBeLessThanOrEqual(200_000);
 });
+
+test("a stone's text appears when the fonts arrive, and without them after a timeout", async ({
+  page,
+}) => {
+  let releaseFonts;
+  const releasePromise = new Promise((resolve) => (releaseFonts = resolve));
+  await page.route('**/*.woff2', (route) => releasePromise.then(() => route.continue()));
+  await page.route('**/_expo/**', () => {});
+  const session = await page.context().newCDPSession(page);
+  await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
+  await page.goto('/product/galala', { waitUntil: 'domcontentloaded' });
+  const headings = page.locator('#first-view h1').filter({ visible: true });
+  const seekAnimations = (timeMs) =>
+    page.evaluate((currentTime) => {
+      window.animations ??= document.getAnimations();
+      for (const animation of window.animations) Object.assign(animation, { currentTime }).pause();
+    }, timeMs);
+
+  await seekAnimations(1501);
+  await expect(headings).toHaveCount(1);
+  await seekAnimations(0);
+  await expect(headings).toHaveCount(0);
+  releaseFonts();
+  await expect(headings).toHaveCount(1);
+});
+
+test('the app renders while the catalog arrives, and downloads nothing else until then', async ({
+  page,
+}) => {
+  let releaseCatalog;
+  const releasePromise = new Promise((resolve) => (releaseCatalog = resolve));
+  await page.route('**/catalog.json', (route) => releasePromise.then(() => route.continue()));
+  const chunkUrls = [];
+  page.on(
+    'request',
+    (request) => /\/deferred-/.test(request.url()) && chunkUrls.push(request.url()),
+  );
+  await page.goto('/');
+
+  await expect(page.locator('#root [role="searchbox"]')).toBeAttached();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await expect(page.locator('#first-view')).toBeVisible();
+  expect(chunkUrls).toEqual([]);
+
+  releaseCatalog();
+  await expect(page.locator('#first-view')).toHaveCount(0);
+  await expect.poll(() => chunkUrls).not.toEqual([]);
+});

@@ -35,6 +35,9 @@ export function startFirstView(firstView) {
   const waitForRelease = watchPresses(firstView);
   appRoot.inert = true;
   applyPreferences(firstView);
+  Promise.allSettled([...document.fonts].map((font) => font.load())).then(() =>
+    firstView.toggleAttribute('data-has-fonts', true),
+  );
 
   return async function dismissFirstView() {
     await waitForRelease();

@@ -3,6 +3,9 @@
 import { MIN_CARD_WIDTH, MIN_COLUMN_COUNT } from '../../src/theme/layoutMetrics';
 import { colors, fonts, maxWidths, SCHEME_RULES } from './theme';
 
+// Text that wraps differently in the fallback font is hidden until the fonts load, or this long.
+const FONT_TIMEOUT_MS = 1500;
+
 function declareFont(fontPath) {
   const family = fontPath.split('/').at(-1).split('.')[0];
   const display = Object.values(fonts).includes(family) ? 'swap' : 'block';
@@ -27,6 +30,8 @@ export const STYLE_SHEET = `${FONT_PATHS.map(declareFont).join('')}${SCHEME_RULE
 #first-view input::placeholder{color:${colors.muted}}
 #first-view label:focus-within{outline:2px solid ${colors.primary};outline-offset:-1px}
 #first-view img:not([src]){visibility:hidden}
+#first-view:not([data-has-fonts]) [data-awaits-fonts]{animation:first-view-hidden ${FONT_TIMEOUT_MS}ms}
+@keyframes first-view-hidden{from,to{visibility:hidden}}
 #first-view[aria-busy]::after{content:"";position:absolute;inset:0 0 auto;z-index:2;height:4px;background:${colors.primary};transform-origin:right;animation:first-view-progress 12s cubic-bezier(0,.7,.2,1)}
 @keyframes first-view-progress{from{transform:scaleX(0)}}
 @media (prefers-reduced-motion){#first-view[aria-busy]::after{animation:none}}`;

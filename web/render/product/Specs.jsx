@@ -10,7 +10,7 @@ import { Guidance, SpecRow } from './Guidance';
 /** `children` precede the spec table, and `scenes` follows it. */
 export function Specs({ product, scenes, children }) {
   return (
-    <Column gap={spacing.gutter}>
+    <Column gap={spacing.gutter} attributes={{ 'data-awaits-fonts': '' }}>
       <Row>
         <Text tag="h1" variant="title" flex={1}>
           {product.nameAr}
