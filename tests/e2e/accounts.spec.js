@@ -1,5 +1,5 @@
 import { getEmulatorPort } from '../../dev/emulatorSettings.js';
-import { fetchEmailLink, readDeviceStorage } from './support/account.js';
+import { delayProfileWrite, fetchEmailLink, readDeviceStorage } from './support/account.js';
 import { readConfirmedNumber, seedCart } from './support/cart.js';
 import { expect, generateEmail, signIn, test } from './support/index.js';
 import { clickButton, getTextbox } from './support/locators.js';
@@ -22,6 +22,7 @@ test('a guest registers, verifies the email and edits the profile', async ({
   await clickButton(page, 'إنشاء حساب');
   await expect(page.getByRole('alert')).toContainText('لهذا البريد حساب بالفعل');
   await getTextbox(page, 'البريد الإلكتروني').fill(email);
+  await delayProfileWrite(page);
   await getTextbox(page, 'كلمة المرور').press('Enter');
 
   await expect.poll(() => fetchEmailLink(email, 'VERIFY_EMAIL')).toBeDefined();

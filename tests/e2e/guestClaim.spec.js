@@ -1,3 +1,4 @@
+import { delayProfileWrite } from './support/account.js';
 import { fillGuestDetails, readConfirmedNumber, seedCart } from './support/cart.js';
 import { expect, generateEmail, test } from './support/index.js';
 import { clickButton, getButton, getTextbox } from './support/locators.js';
@@ -16,6 +17,7 @@ test('a guest who registers moves the request to the account with one confirmati
   await clickButton(page, 'إنشاء حساب');
   await getTextbox(page, 'البريد الإلكتروني').fill(generateEmail());
   await getTextbox(page, 'كلمة المرور').fill('new-password-1');
+  await delayProfileWrite(page);
   await clickButton(page, 'إنشاء حساب');
   await clickButton(page, 'نقل إلى حسابي');
   await expect(getButton(page, 'نقل إلى حسابي')).toBeHidden();

@@ -1,7 +1,11 @@
 /** Steps shared by the account and notification tests. */
+import { setTimeout } from 'node:timers/promises';
+
 import { expect } from '@playwright/test';
 
 import { EMULATOR_PROJECT_ID, getEmulatorAddress } from '../../../dev/emulatorSettings.js';
+
+const LISTENER_START_MS = 500;
 
 /** The link in the last PASSWORD_RESET or VERIFY_EMAIL message that the Auth emulator sent. */
 export async function fetchEmailLink(email, requestType) {
@@ -22,4 +26,20 @@ export async function signOut(page) {
 
 export function readDeviceStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+/**
+ * Call just before a registration. If the profile's write races its listener's start, the emulator
+ * can report it as absent at a read time after its creation, and the SDK then discards it.
+ */
+export async function delayProfileWrite(page) {
+  const listenerPromise = page.waitForResponse((response) =>
+    response.request().postData()?.includes('%2Fusers%2F'),
+  );
+  const delayCommit = async (route) => {
+    await listenerPromise;
+    await setTimeout(LISTENER_START_MS);
+    await route.continue();
+  };
+  await page.route(/documents:commit/, delayCommit, { times: 1 });
 }
