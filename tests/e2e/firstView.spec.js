@@ -4,11 +4,17 @@ import { getButton, getCards } from './support/locators.js';
 test.skip(!process.env.E2E_BASE_URL, 'Metro serves no first view');
 test.use({ hasFirstView: true });
 
+/** Resolves to the function that lets the requests matching `urlPattern` continue. */
+async function withholdRequests(page, urlPattern) {
+  let releaseRequests;
+  const releasePromise = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(urlPattern, (route) => releasePromise.then(() => route.continue()));
+  return releaseRequests;
+}
+
 /** Opens `url` with the app's scripts withheld, and resolves to the function that releases them. */
 async function openFirstView(page, url) {
-  let releaseScripts;
-  const releasePromise = new Promise((resolve) => (releaseScripts = resolve));
-  await page.route('**/_expo/**', (route) => releasePromise.then(() => route.continue()));
+  const releaseScripts = await withholdRequests(page, '**/_expo/**');
   await page.goto(url, { waitUntil: 'domcontentloaded' });
   await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   return async function startApp() {
@@ -133,10 +139,8 @@ test('the first view of the sample stone with the largest photo takes at most 20
 test("a stone's text appears when the fonts arrive, and without them after a timeout", async ({
   page,
 }) => {
-  let releaseFonts;
-  const releasePromise = new Promise((resolve) => (releaseFonts = resolve));
-  await page.route('**/*.woff2', (route) => releasePromise.then(() => route.continue()));
-  await page.route('**/_expo/**', () => {});
+  const releaseFonts = await withholdRequests(page, '**/*.woff2');
+  await withholdRequests(page, '**/_expo/**');
   const session = await page.context().newCDPSession(page);
   await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
   await page.goto('/product/galala', { waitUntil: 'domcontentloaded' });
@@ -158,9 +162,7 @@ test("a stone's text appears when the fonts arrive, and without them after a tim
 test('the app renders while the catalog arrives, and downloads nothing else until then', async ({
   page,
 }) => {
-  let releaseCatalog;
-  const releasePromise = new Promise((resolve) => (releaseCatalog = resolve));
-  await page.route('**/catalog.json', (route) => releasePromise.then(() => route.continue()));
+  const releaseCatalog = await withholdRequests(page, '**/catalog.json');
   const chunkUrls = [];
   page.on(
     'request',
